@@ -1,0 +1,131 @@
+import { readdirSync } from "node:fs";
+import js from "@eslint/js";
+import react from "eslint-plugin-react";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const tests = ["**/tests/**", "e2e/**"];
+const features = readdirSync(new URL("app/src/features", import.meta.url));
+
+const workspaces = (...names) => ({
+  regex: `^@jackdaw/(${names.join("|")})(/|$)`,
+  message:
+    "Imports run one way: dev → app → keyboard → common, and dev → desktop → common.",
+});
+const farRelatives = {
+  regex: "^\\.\\./\\.\\./",
+  message: "Import from further than one folder up by package name: @jackdaw/…",
+};
+const reactAndExpo = {
+  regex: "^(@?react|@?expo|zustand$)",
+  message: "This code runs without React or Expo.",
+};
+const node = { regex: "^node:", message: "This code runs on phones." };
+const heavyweights = {
+  regex:
+    "^(@?expo|react-native-|@react-navigation|@tanstack|@shopify|drizzle-orm|@jackdaw/common/database)",
+  message: "The keyboard has no memory to spare for this.",
+};
+const otherFeatures = (feature) => ({
+  regex: `^@jackdaw/app/src/features/(?!${feature}/)\\w+/`,
+  message: "Use what the other feature's index exports.",
+});
+
+const forbid = (files, ...patterns) => ({
+  files: [files],
+  ignores: tests,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      { patterns: [farRelatives, ...patterns] },
+    ],
+  },
+});
+
+const outsideApp = [workspaces("desktop", "dev"), node];
+const outsideKeyboard = [
+  workspaces("app", "desktop", "dev"),
+  node,
+  heavyweights,
+];
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "app/ios",
+    "app/android",
+    "dev/public",
+  ]),
+  js.configs.recommended,
+  typescript.configs.strictTypeChecked,
+  {
+    languageOptions: {
+      globals: globals.node,
+      parserOptions: {
+        project: "tsconfig.json",
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      eqeqeq: "error",
+      "func-style": "error",
+      "no-else-return": "error",
+      "no-nested-ternary": "error",
+      "@typescript-eslint/no-confusing-void-expression": [
+        "error",
+        { ignoreArrowShorthand: true },
+      ],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true },
+      ],
+      "@typescript-eslint/restrict-template-expressions": [
+        "error",
+        { allowNumber: true },
+      ],
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    ...reactHooks.configs.flat.recommended,
+    files: ["{app,dev,keyboard}/src/**"],
+  },
+  {
+    files: ["{app,keyboard}/src/**/*.tsx"],
+    plugins: { react },
+    rules: { "react/jsx-no-literals": "error" },
+  },
+  forbid(
+    "common/**/*.ts",
+    workspaces("app", "keyboard", "desktop", "dev"),
+    reactAndExpo,
+    node,
+  ),
+  forbid("keyboard/src/**", ...outsideKeyboard),
+  forbid(
+    "keyboard/src/{contracts,engine}/**",
+    ...outsideKeyboard,
+    reactAndExpo,
+  ),
+  forbid("app/src/**", ...outsideApp),
+  features.map((feature) =>
+    forbid(
+      `app/src/features/${feature}/**`,
+      ...outsideApp,
+      otherFeatures(feature),
+    ),
+  ),
+  forbid("desktop/src/**", workspaces("app", "keyboard", "dev")),
+  forbid("dev/src/**"),
+  {
+    files: [...tests, "**/*.{js,mjs}"],
+    extends: [typescript.configs.disableTypeChecked],
+    languageOptions: { globals: globals.jest },
+  },
+);
