@@ -1,0 +1,66 @@
+import type { Clip, ClipContent } from "./clip";
+
+// Every way a clip changes, as pure functions. `at` is the change's stamp.
+
+export const created = (
+  id: string,
+  content: ClipContent,
+  sourceDevice: string,
+  at: number,
+): Clip => ({
+  ...content,
+  id,
+  sourceDevice,
+  createdAt: at,
+  updatedAt: at,
+  deletedAt: null,
+  pinnedAt: null,
+  pinUpdatedAt: 0,
+  syncState: "pending",
+});
+
+export const withPin = (
+  clip: Clip,
+  pinnedAt: number | null,
+  at: number,
+): Clip =>
+  clip.pinnedAt === pinnedAt
+    ? clip
+    : { ...clip, pinnedAt, pinUpdatedAt: at, syncState: "pending" };
+
+/** A live clip keeps its pin. One that was just deleted comes back unpinned. */
+export const copiedAgain = (
+  clip: Clip,
+  sourceDevice: string,
+  at: number,
+): Clip => ({
+  ...(clip.deletedAt === null ? clip : withPin(clip, null, at)),
+  sourceDevice,
+  createdAt: at,
+  updatedAt: Math.max(at, clip.updatedAt + 1),
+  deletedAt: null,
+  syncState: "pending",
+});
+
+export const edited = (clip: Clip, content: ClipContent, at: number): Clip => ({
+  ...clip,
+  ...content,
+  updatedAt: at,
+  syncState: "pending",
+});
+
+/** Laid over a clip, this leaves a tombstone: only its id and its times. */
+export const erasedAt = (at: number) =>
+  ({
+    kind: "text",
+    text: null,
+    fileName: null,
+    mimeType: null,
+    byteSize: 0,
+    assetRef: null,
+    hash: null,
+    sourceDevice: "",
+    updatedAt: at,
+    deletedAt: at,
+    syncState: "pending",
+  }) satisfies Partial<Clip>;

@@ -1,0 +1,42 @@
+export const clipKinds = ["text", "link", "image", "file"] as const;
+export type ClipKind = (typeof clipKinds)[number];
+
+export const syncStates = ["pending", "synced", "failed"] as const;
+export type SyncState = (typeof syncStates)[number];
+
+export interface ClipContent {
+  kind: ClipKind;
+  text: string | null;
+  fileName: string | null;
+  mimeType: string | null;
+  byteSize: number;
+  /** The name of an image's or file's bytes in the asset folder. */
+  assetRef: string | null;
+  /** SHA-256 of the text or the bytes. Null only in a tombstone. */
+  hash: string | null;
+}
+
+/** Times are stamps (see `stamp.ts`), so they can lie ahead of this device's clock. */
+export interface Clip extends ClipContent {
+  id: string;
+  sourceDevice: string;
+  /** When it was last copied. */
+  createdAt: number;
+  /** When it was last copied, edited or deleted for good. */
+  updatedAt: number;
+  deletedAt: number | null;
+  pinnedAt: number | null;
+  /** When it was last pinned or unpinned, or 0. Pins merge apart from content. */
+  pinUpdatedAt: number;
+  syncState: SyncState;
+}
+
+/** What a list needs of a clip: never the whole text. */
+export interface ClipSummary extends Omit<Clip, "text"> {
+  preview: string;
+  /** The time to show: `createdAt`, or when this device first saw it if that is earlier. */
+  copiedAt: number;
+}
+
+export const isTextKind = (kind: ClipKind) =>
+  kind === "text" || kind === "link";

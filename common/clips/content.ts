@@ -1,0 +1,60 @@
+import type { ClipContent } from "./clip";
+import { MAX_TEXT_BYTES } from "./limits";
+import { isLink } from "./link";
+
+interface Hasher<Data> {
+  sha256: (data: Data) => Promise<string>;
+}
+
+/** An image or file on its way in. Its bytes are read only once its size has been accepted. */
+export interface IncomingFile {
+  fileName: string | null;
+  mimeType: string;
+  byteSize: number;
+  read: () => Promise<Uint8Array>;
+}
+
+export type TextProblem = "empty" | "textTooLarge";
+
+const utf8Length = (text: string) => new TextEncoder().encode(text).length;
+
+export const textKind = (text: string) => (isLink(text) ? "link" : "text");
+
+export const textProblem = (text: string): TextProblem | null => {
+  if (!/\S/.test(text)) return "empty";
+  return text.length > MAX_TEXT_BYTES || utf8Length(text) > MAX_TEXT_BYTES
+    ? "textTooLarge"
+    : null;
+};
+
+export const textContent = async (text: string, { sha256 }: Hasher<string>) =>
+  ({
+    kind: textKind(text),
+    text,
+    fileName: null,
+    mimeType: null,
+    byteSize: utf8Length(text),
+    assetRef: null,
+    hash: await sha256(text),
+  }) satisfies ClipContent;
+
+/** The picture formats that every platform can draw. Others are kept as files. */
+const DRAWABLE_IMAGE = /^image\/(?:png|jpeg|gif|webp|bmp)$/;
+
+export const fileContent = async (
+  { fileName, mimeType }: IncomingFile,
+  bytes: Uint8Array,
+  { sha256 }: Hasher<string | Uint8Array>,
+) => {
+  const hash = await sha256(bytes);
+  return {
+    kind: DRAWABLE_IMAGE.test(mimeType) ? "image" : "file",
+    text: null,
+    fileName,
+    mimeType,
+    byteSize: bytes.length,
+    assetRef: hash,
+    // Hashed again under a label, so a text file never counts as a duplicate of the text inside it.
+    hash: await sha256(`\0asset\0${hash}`),
+  } satisfies ClipContent;
+};

@@ -1,0 +1,8 @@
+export const MEBIBYTE = 1024 * 1024;
+
+export const MAX_TEXT_BYTES = 5 * MEBIBYTE;
+export const MAX_FILE_BYTES = 50 * MEBIBYTE;
+
+/** How long Undo is offered after a delete. */
+export const UNDO_MS = 6_000;
+export const TOMBSTONE_DAYS = 30;

@@ -1,0 +1,26 @@
+import type { ClipContent } from "./clip";
+
+/** In UTF-16 units: enough for two lines on a tablet. */
+export const PREVIEW_LENGTH = 200;
+
+/** How far into a text to look for a preview's worth of characters that are not whitespace. */
+const PREVIEW_REACH = PREVIEW_LENGTH * 10;
+
+/** The start of a text on one line, never ending in half a character. */
+export const oneLine = (text: string) =>
+  text
+    .trimStart()
+    .slice(0, PREVIEW_REACH)
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .slice(0, PREVIEW_LENGTH)
+    .replace(/\p{Cs}/gu, "")
+    .trim();
+
+export const previewOf = ({
+  kind,
+  text,
+  fileName,
+}: Pick<ClipContent, "kind" | "text" | "fileName">) => {
+  const line = oneLine(text ?? fileName ?? "");
+  return kind === "link" ? line.replace(/^https?:\/\//i, "") : line;
+};

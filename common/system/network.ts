@@ -1,0 +1,6 @@
+import type { Subscribe } from "./signal";
+
+export interface Network {
+  isOnline: () => boolean;
+  onChange: Subscribe;
+}

@@ -1,0 +1,31 @@
+import { app } from "./app";
+import { capture } from "./capture";
+import { clip } from "./clip";
+import { clipDetail } from "./clipDetail";
+import { desktop } from "./desktop";
+import { finds } from "./finds";
+import { history } from "./history";
+import { insights } from "./insights";
+import { keyboard } from "./keyboard";
+import { onboarding } from "./onboarding";
+import { settings } from "./settings";
+import { sync } from "./sync";
+import { tray } from "./tray";
+import { upgrade } from "./upgrade";
+
+export const english = {
+  app,
+  capture,
+  clip,
+  clipDetail,
+  desktop,
+  finds,
+  history,
+  insights,
+  keyboard,
+  onboarding,
+  settings,
+  sync,
+  tray,
+  upgrade,
+};
