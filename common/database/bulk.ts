@@ -1,0 +1,45 @@
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Queries } from "./database";
+
+// Lists travel as one JSON parameter. The statement is then the same for any number of items, so it
+// is quick to build, crosses a bridge once and never meets SQLite's limit on parameters.
+
+export const isAmong = (
+  column: SQLiteColumn,
+  values: readonly (string | number)[],
+) => sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+
+/** Inserts rows that all have the same fields. A row whose key exists updates those fields instead. */
+export const upsertAll = async <Table extends SQLiteTable>(
+  db: Queries,
+  table: Table,
+  key: SQLiteColumn,
+  rows: readonly (Table["$inferInsert"] & Record<string, unknown>)[],
+  updates: Partial<Record<string, SQL>> = {},
+) => {
+  const [first] = rows;
+  if (!first) return;
+
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(
+    ([field]) => field in first,
+  );
+  const values = rows.map((row) =>
+    columns.map(([field, column]) =>
+      row[field] === null ? null : column.mapToDriverValue(row[field]),
+    ),
+  );
+  const names = columns.map(([, { name }]) => `"${name}"`).join();
+  const picks = columns.map((_, position) => `value ->> ${position}`).join();
+  const assignments = columns
+    .filter(([, column]) => column !== key)
+    .map(
+      ([field, { name }]) =>
+        sql`${sql.identifier(name)} = ${updates[field] ?? sql.raw(`excluded."${name}"`)}`,
+    );
+
+  await db.run(sql`
+    INSERT INTO ${table} (${sql.raw(names)})
+    SELECT ${sql.raw(picks)} FROM json_each(${JSON.stringify(values)}) WHERE true
+    ON CONFLICT (${sql.identifier(key.name)}) DO UPDATE SET ${sql.join(assignments, sql`, `)}`);
+};

@@ -1,0 +1,153 @@
+import { and, eq, isNotNull, not, sql, type SQL } from "drizzle-orm";
+import {
+  copiedAgain,
+  created,
+  edited,
+  erasedAt,
+  withPin,
+} from "../clips/changes";
+import type { Clip, ClipContent } from "../clips/clip";
+import { nextStamp } from "../clips/stamp";
+import { mayPin } from "../clips/tier";
+import type { Queries } from "../database/database";
+import type { LibraryContext } from "./context";
+import { readCounters } from "./counters";
+import {
+  isLive,
+  isPinned,
+  selectClips,
+  tombstoneExpiry,
+  writeClips,
+} from "./rows";
+import { clips } from "./tables";
+
+type HashedContent = ClipContent & { hash: string };
+
+export type ClipEditor = ReturnType<typeof createClipEditor>;
+
+/**
+ * The changes that can be made inside one transaction. A change that happened earlier, as in the
+ * keyboard, brings its own stamp and yields to whatever has happened since.
+ */
+export const createClipEditor = (
+  db: Queries,
+  { clock, crypto, deviceName, isPro }: LibraryContext,
+) => {
+  const stamp = async () =>
+    nextStamp(clock.now(), await readCounters(db, "latestStamp"));
+  const write = (...changed: Clip[]) => writeClips(db, changed, clock.now());
+  const find = async (...conditions: SQL[]): Promise<Clip | undefined> =>
+    (await selectClips(db, and(...conditions)))[0];
+  const findLive = (id: string) => find(eq(clips.id, id), isLive);
+
+  const save = async (
+    content: HashedContent,
+    earlier?: { id: string; at: number },
+  ) => {
+    const at = earlier?.at ?? (await stamp());
+    const twin = await find(eq(clips.hash, content.hash));
+    if (!twin) {
+      const id = earlier?.id ?? crypto.newId();
+      await write(created(id, content, deviceName, at));
+      return { id, isNew: true };
+    }
+
+    if (at > (twin.deletedAt ?? twin.createdAt))
+      await write(copiedAgain(twin, deviceName, at));
+    return { id: twin.id, isNew: false };
+  };
+
+  /** Sets the pin exactly, whatever the tier allows. Undo uses it to give a pin its place back. */
+  const setPin = async (
+    id: string,
+    pinnedAt: number | null,
+    earlierAt?: number,
+  ) => {
+    const at = earlierAt ?? (await stamp());
+    const clip = await findLive(id);
+    if (clip && at > clip.pinUpdatedAt)
+      await write(withPin(clip, pinnedAt, at));
+  };
+
+  /** False when the free tier has no pin left. */
+  const pin = async (id: string) => {
+    if ((await findLive(id))?.pinnedAt !== null) return true;
+    if (!mayPin(isPro(), await db.$count(clips, isPinned))) return false;
+
+    await setPin(id, await stamp());
+    return true;
+  };
+
+  /** A clip that already has the new text is merged into this one. False when the clip is gone. */
+  const edit = async (id: string, content: HashedContent) => {
+    const clip = await findLive(id);
+    if (!clip) return false;
+    if (clip.hash === content.hash) return true;
+
+    const at = await stamp();
+    const twin = await find(eq(clips.hash, content.hash));
+    const liveTwin = twin?.deletedAt === null ? twin : clip;
+    if (twin) await write({ ...twin, ...erasedAt(at) });
+    await write({
+      ...withPin(
+        edited(clip, content, at),
+        clip.pinnedAt ?? liveTwin.pinnedAt,
+        at,
+      ),
+      createdAt: Math.max(clip.createdAt, liveTwin.createdAt),
+    });
+    return true;
+  };
+
+  /** Hides the clip at once. Its content stays until Undo lapses. */
+  const remove = async (id: string) => {
+    const clip = await findLive(id);
+    if (clip) await write({ ...clip, deletedAt: await stamp() });
+  };
+
+  /** False once Undo has lapsed. */
+  const restore = async (id: string) => {
+    const clip = await find(eq(clips.id, id), isNotNull(clips.hash));
+    if (clip) await write({ ...clip, deletedAt: null });
+    return clip !== undefined;
+  };
+
+  /** Deletes with no Undo. */
+  const erase = async (id: string, earlierAt?: number) => {
+    const at = earlierAt ?? (await stamp());
+    const clip = await find(eq(clips.id, id), isNotNull(clips.hash));
+    if (clip && at > clip.updatedAt) await write({ ...clip, ...erasedAt(at) });
+  };
+
+  const clear = async ({ keepPins }: { keepPins: boolean }) => {
+    await db
+      .update(clips)
+      .set({
+        ...erasedAt(await stamp()),
+        preview: "",
+        expiresAt: tombstoneExpiry(clock.now()),
+      })
+      .where(
+        and(
+          isNotNull(clips.hash),
+          keepPins ? not(sql`(${isPinned})`) : undefined,
+        ),
+      );
+  };
+
+  const holdFromSync = async (id: string, heldUntil: number) => {
+    await db.update(clips).set({ heldUntil }).where(eq(clips.id, id));
+  };
+
+  return {
+    save,
+    pin,
+    setPin,
+    edit,
+    remove,
+    restore,
+    erase,
+    clear,
+    holdFromSync,
+  };
+};

@@ -1,0 +1,101 @@
+import { addDays } from "date-fns/addDays";
+import { sql, type SQL } from "drizzle-orm";
+import type { Clip } from "../clips/clip";
+import { TOMBSTONE_DAYS, UNDO_MS } from "../clips/limits";
+import { previewOf } from "../clips/preview";
+import type { Queries } from "../database/database";
+import { upsertAll } from "../database/bulk";
+import { clips } from "./tables";
+
+/** Room for clips that share one millisecond. Ranks stay safe integers until the year 2248. */
+const RANKS_PER_MS = 1024;
+/** Covers a tap on Undo as its message fades. */
+const UNDO_GRACE_MS = 1_000;
+
+// Spelled as in the partial indexes, which SQLite uses only for the same words.
+export const isLive = sql`${clips.deletedAt} IS NULL`;
+export const isPinned = sql`${isLive} AND ${clips.pinnedAt} IS NOT NULL`;
+export const isUnpinned = sql`${isLive} AND ${clips.pinnedAt} IS NULL`;
+
+const sharedColumns = {
+  id: clips.id,
+  kind: clips.kind,
+  fileName: clips.fileName,
+  mimeType: clips.mimeType,
+  byteSize: clips.byteSize,
+  assetRef: clips.assetRef,
+  hash: clips.hash,
+  sourceDevice: clips.sourceDevice,
+  createdAt: clips.createdAt,
+  updatedAt: clips.updatedAt,
+  deletedAt: clips.deletedAt,
+  pinnedAt: clips.pinnedAt,
+  pinUpdatedAt: clips.pinUpdatedAt,
+  syncState: clips.syncState,
+};
+
+export const summaryColumns = {
+  ...sharedColumns,
+  preview: clips.preview,
+  copiedAt: clips.copiedAt,
+};
+
+export const selectClips = (db: Queries, condition: SQL | undefined) =>
+  db
+    .select({ ...sharedColumns, text: clips.text })
+    .from(clips)
+    .where(condition);
+
+/** Gives each clip the rank it has, or the next free one in its millisecond. */
+const createRanker = async (db: Queries, incoming: readonly Clip[]) => {
+  const times = JSON.stringify([
+    ...new Set(incoming.map((clip) => clip.createdAt)),
+  ]);
+  const neighbours = await db.values<[string, number, number]>(sql`
+    SELECT ${clips.id}, ${clips.createdAt}, ${clips.rank} FROM json_each(${times}) CROSS JOIN ${clips}
+    WHERE ${clips.rank} >= value * ${RANKS_PER_MS} AND ${clips.rank} < (value + 1) * ${RANKS_PER_MS}`);
+  const kept = new Map(
+    neighbours.map(([id, createdAt, rank]) => [`${id}@${createdAt}`, rank]),
+  );
+  const taken = new Set(kept.values());
+
+  return ({ id, createdAt }: Clip) => {
+    const keptRank = kept.get(`${id}@${createdAt}`);
+    if (keptRank !== undefined) return keptRank;
+
+    let rank = createdAt * RANKS_PER_MS;
+    while (taken.has(rank)) rank += 1;
+    taken.add(rank);
+    return rank;
+  };
+};
+
+const expiryOf = ({ deletedAt, hash }: Clip, now: number) => {
+  if (deletedAt === null) return null;
+  return hash === null
+    ? tombstoneExpiry(Math.min(deletedAt, now))
+    : now + UNDO_MS + UNDO_GRACE_MS;
+};
+
+export const tombstoneExpiry = (deletedAt: number) =>
+  addDays(deletedAt, TOMBSTONE_DAYS).getTime();
+
+/** Inserts or replaces whole clips by id, in order, and works out the columns that follow from them. */
+export const writeClips = async (
+  db: Queries,
+  incoming: readonly Clip[],
+  now: number,
+) => {
+  const rankOf = await createRanker(db, incoming);
+  const rows = incoming.map((clip) => ({
+    ...clip,
+    rank: rankOf(clip),
+    copiedAt: Math.min(clip.createdAt, now),
+    expiresAt: expiryOf(clip, now),
+    preview: previewOf(clip),
+  }));
+
+  await upsertAll(db, clips, clips.id, rows, {
+    copiedAt: sql`iif(created_at = excluded.created_at, copied_at, excluded.copied_at)`,
+  });
+};

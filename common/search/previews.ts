@@ -1,0 +1,31 @@
+import type { ClipSummary } from "../clips/clip";
+import { PREVIEW_LENGTH } from "../clips/preview";
+import { isAmong } from "../database/bulk";
+import type { Queries } from "../database/database";
+import { clips } from "../history/tables";
+import { excerpt } from "./excerpt";
+import { fold } from "./fold";
+
+/** Moves each preview to its clip's first match. A text is read only if its preview falls short. */
+export const showingMatches = async (
+  db: Queries,
+  found: ClipSummary[],
+  words: readonly string[],
+) => {
+  const deepIds = found
+    .filter(({ preview }) => {
+      const opening = fold(preview.slice(0, PREVIEW_LENGTH / 2));
+      return !words.some((word) => opening.includes(word));
+    })
+    .map(({ id }) => id);
+  const deep = await db
+    .select({ id: clips.id, text: clips.text })
+    .from(clips)
+    .where(isAmong(clips.id, deepIds));
+  const texts = new Map(deep.map(({ id, text }) => [id, text]));
+
+  return found.map((clip) => ({
+    ...clip,
+    preview: excerpt(texts.get(clip.id) ?? clip.preview, words),
+  }));
+};
