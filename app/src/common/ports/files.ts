@@ -1,0 +1,17 @@
+import type { IncomingFile } from "@jackdaw/common/clips/content";
+import type { StoredAsset } from "@jackdaw/common/clips/assets";
+
+export interface DocumentPicker {
+  /** Null when the user cancels. */
+  pick: () => Promise<IncomingFile | null>;
+}
+
+export interface Sharing {
+  shareText: (text: string) => Promise<void>;
+  shareAsset: (asset: StoredAsset) => Promise<void>;
+}
+
+export interface Images {
+  /** The image as a `data:` address, scaled down to fit a square. Rejects if it is missing or broken. */
+  scaled: (asset: StoredAsset, pixels: number) => Promise<string>;
+}

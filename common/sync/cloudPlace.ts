@@ -1,0 +1,28 @@
+import type { Folder } from "../system/folder";
+
+/** Somewhere in the user's own cloud that this device can sync through. */
+export interface CloudPlace {
+  kind: "icloud" | "googleDrive" | "folder";
+  /** Never asks the user anything. Null while nobody is signed in, or no folder is chosen. */
+  open: () => Promise<CloudFolder | null>;
+  /** Asks for the account's consent or for a folder. False when the user declines. */
+  connect: () => Promise<boolean>;
+}
+
+/** Unlike a local folder, it may show a file late, twice or half written. */
+export interface CloudFolder extends Folder {
+  /** A chosen folder's name, to show in Settings. */
+  label?: string;
+}
+
+export type CloudTrouble = "unreachable" | "refused" | "full";
+
+/** A cloud folder rejects with this when it knows the cause. Any other error counts as unreachable. */
+export class CloudError extends Error {
+  readonly trouble: CloudTrouble;
+
+  constructor(trouble: CloudTrouble, options?: ErrorOptions) {
+    super(`Cloud store: ${trouble}`, options);
+    this.trouble = trouble;
+  }
+}

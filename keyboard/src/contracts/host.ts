@@ -1,0 +1,51 @@
+import type { ClipboardReader } from "@jackdaw/common/capture/clipboard";
+import type { StoredAsset } from "@jackdaw/common/clips/assets";
+import type { Clock } from "@jackdaw/common/system/clock";
+import type { Crypto } from "@jackdaw/common/system/crypto";
+import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { Subscribe } from "@jackdaw/common/system/signal";
+import type { TextField } from "./field";
+import type { Session } from "./session";
+
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** All that the keyboard needs from the system that shows it. */
+export interface KeyboardHost {
+  platform: "ios" | "android";
+  clock: Clock;
+  crypto: { sha256: (text: string) => Promise<string>; newId: Crypto["newId"] };
+
+  /** Reports the current session to a new listener, then each later one. Null when hidden. */
+  onSession: Subscribe<Session | null>;
+  field: TextField;
+
+  /** Shared with the app. Behind a closed gate, only the settings file may be read. */
+  handoff: TextFolder;
+  /** The keyboard's own files. Always writable, and outside backups and sync. */
+  learning: TextFolder;
+  /** The files in `keyboard/assets`, which ship beside the bundle: `dictionary.bin` and `emoji.json`. */
+  loadDictionary: () => Promise<ArrayBuffer>;
+  loadEmoji: () => Promise<string>;
+  /** Names from the user's contacts. Empty without permission. */
+  contactNames: () => Promise<string[]>;
+
+  // These three need Full Access.
+  clipboard: Pick<ClipboardReader, "describe" | "readText">;
+  /** Puts an image or file into the field if that takes it, and otherwise on the clipboard. */
+  pasteAsset: (asset: StoredAsset) => Promise<"inserted" | "copied">;
+  haptic: (strength: "light" | "firm") => void;
+
+  setHeight: (points: number) => void;
+  switchKeyboard: () => void;
+  /** iOS lays its own control over the globe key, which alone can offer the list of keyboards. */
+  placeGlobeKey: (frame: Frame | null) => void;
+  /** iOS only: an image address for an emoji, since each one drawn as text stays in memory for good. */
+  emojiImage?: (emoji: string, points: number) => Promise<string>;
+  /** The keys are on screen and work. Until then the host counts the launch as failed. */
+  reportReady: () => void;
+}

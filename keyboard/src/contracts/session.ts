@@ -1,0 +1,14 @@
+import type { FieldTraits, TextContext } from "./field";
+
+/** One opening of the keyboard on one field. Any change to these facts starts a new session. */
+export interface Session {
+  traits: FieldTraits;
+  context: TextContext;
+  /** iOS's permission. Android has none and reports true: its gate is a switch in the settings file. */
+  hasFullAccess: boolean;
+  isDeviceLocked: boolean;
+  needsGlobeKey: boolean;
+  isDark: boolean;
+  isTablet: boolean;
+  isLandscape: boolean;
+}
