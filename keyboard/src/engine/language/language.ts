@@ -1,3 +1,6 @@
+import type { Settings } from "@jackdaw/common/settings/settings";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+
 /** A touch on the letter rows: x runs 0 to 1 across the ten top keys, and y 0 to 1 down the three rows. */
 export interface Point {
   x: number;
@@ -10,7 +13,7 @@ export interface Point {
 export interface TypedWord {
   /** As it stands in the field. Empty between words. */
   text: string;
-  /** Where each character was touched. Null for one that was not tapped just now. */
+  /** Where each UTF-16 unit of the text was touched. Null or missing for one that was not tapped just now. */
   touches: readonly (Point | null)[];
   /** The text before it. */
   context: string;
@@ -19,21 +22,39 @@ export interface TypedWord {
 export interface Suggestions {
   /** Up to 3, best first, in the case of what was typed: corrections, completions or next words. */
   words: string[];
-  /** What auto-correction would put in its place, or null to leave it. */
+  /** What auto-correction would put in its place, or null to leave it. It can be two words. */
   correction: string | null;
 }
 
-/** What the typing engine knows of English, and of this user. */
+export interface Outcome {
+  /** What stayed in the field. */
+  kept: string;
+  /** The user chose the word as typed, or undid its correction. */
+  isInsisted: boolean;
+}
+
+export type LanguageHost = Pick<
+  KeyboardHost,
+  "clock" | "learning" | "loadDictionary" | "contactNames"
+>;
+
+export interface LanguageSession {
+  settings: Pick<Settings, "adaptive" | "learnContacts" | "learningResetAt">;
+  /** Nothing learned is then shown, and nothing more is learned. */
+  isDeviceLocked: boolean;
+}
+
+/** What the typing engine knows of English, and of this user. It suggests nothing until it has opened. */
 export interface Language {
+  /** Starts a session, loading what is not yet in memory. A file that cannot be read is done without. */
+  open: (session: LanguageSession) => Promise<void>;
+  /** Ends the session and stores what was learned. A failed write is tried again later. */
+  close: () => Promise<void>;
   suggest: (word: TypedWord) => Suggestions;
-  /** Up to 4 words for a swipe, best first. */
+  /** Whether a tap on the lower edge of a letter key, straight after this word, was aimed at the space bar. */
+  isAimedAtSpace: (word: TypedWord, touch: Point) => boolean;
+  /** Up to 4 words for a swipe, best first, in the dictionary's case. */
   decodeSwipe: (path: readonly Point[], context: string) => string[];
-  /**
-   * Learns from a finished word. The user insists on a word by choosing it as typed, or by undoing
-   * its correction.
-   */
-  learn: (
-    word: TypedWord,
-    outcome: { kept: string; isInsisted: boolean },
-  ) => void;
+  /** Learns from a finished word. */
+  learn: (word: TypedWord, outcome: Outcome) => void;
 }
