@@ -1,0 +1,31 @@
+import type { CloudPlace, CloudTrouble } from "./cloudPlace";
+
+export type SyncPhase =
+  /** The first look at the store has not ended yet. */
+  | "starting"
+  | "ready"
+  | "off"
+  /** Nobody is signed in, or no folder is chosen. */
+  | "localOnly"
+  | PauseReason;
+
+/** The store is not the one that this device knows, so sync waits for the user's word. */
+export type StoreQuestion = "wiped" | "foreign";
+
+export type PauseReason = "offline" | CloudTrouble | StoreQuestion;
+
+export interface SyncStatus {
+  phase: SyncPhase;
+  place: CloudPlace["kind"] | null;
+  /** A chosen folder's name. */
+  label: string | null;
+  lastSyncedAt: number | null;
+  /** How many files in the store could not be read, and were skipped. */
+  skippedFiles: number;
+}
+
+export const isQuestion = (phase: SyncPhase): phase is StoreQuestion =>
+  phase === "wiped" || phase === "foreign";
+
+export const isPaused = (phase: SyncPhase): phase is PauseReason =>
+  !["starting", "ready", "off", "localOnly"].includes(phase);
