@@ -1,1 +1,6 @@
-export const app = {} as const;
+export const app = {
+  loading: "Loading",
+  retry: "Try again",
+  back: "Back",
+  cancel: "Cancel",
+} as const;

@@ -1,0 +1,14 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+
+export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface GlyphProps {
+  name: GlyphName;
+  color?: string;
+  size?: number;
+}
+
+/** An icon that only decorates, so screen readers pass over it. */
+export const Glyph = ({ name, color, size = 22 }: GlyphProps) => (
+  <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />
+);
