@@ -1,0 +1,65 @@
+// Lets Expo load the plugins and the palette, which are TypeScript.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import publisher from "@jackdaw/common/publisher.json";
+import { palettes } from "@jackdaw/common/theme/palette";
+import { version } from "./package.json";
+
+const { appId, appGroup } = publisher;
+const appleTeamId = publisher.appleTeamId as string | null;
+
+const config: ExpoConfig = {
+  name: "Jackdaw",
+  slug: "jackdaw",
+  scheme: "jackdaw",
+  version,
+  platforms: ["ios", "android"],
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: appleTeamId ?? undefined,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { JackdawAppGroup: appGroup },
+    entitlements: { "com.apple.security.application-groups": [appGroup] },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: palettes.light.primary,
+    },
+    // The template and the libraries ask for these, and Jackdaw uses none.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CONTACTS",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    // Android 9 brought the calls that switch keyboard.
+    ["expo-build-properties", { android: { minSdkVersion: 28 } }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: palettes.light.background,
+        dark: { backgroundColor: palettes.dark.background },
+      },
+    ],
+    [
+      "expo-contacts",
+      {
+        contactsPermission:
+          "The keyboard suggests your contacts' names as you type. They never leave this device.",
+      },
+    ],
+    "expo-background-task",
+    ["@bacons/apple-targets", { root: "./native/targets" }],
+  ],
+};
+
+export default config;

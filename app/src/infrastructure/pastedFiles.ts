@@ -1,0 +1,17 @@
+import { File } from "expo-file-system";
+import type { PastedFile } from "@jackdaw/app/native/modules/device";
+import type { IncomingFile } from "@jackdaw/common/clips/content";
+
+export const incomingFile = ({
+  uri,
+  mimeType,
+  fileName,
+}: PastedFile): IncomingFile => {
+  const copy = new File(uri);
+  return {
+    mimeType,
+    fileName,
+    byteSize: copy.size,
+    read: () => copy.bytes().finally(() => copy.delete()),
+  };
+};
