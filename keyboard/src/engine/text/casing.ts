@@ -1,0 +1,40 @@
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+
+export type Shift = "off" | "once" | "locked";
+
+export const caseStyles = ["capitalized", "lowercase", "uppercase"] as const;
+export type CaseStyle = (typeof caseStyles)[number];
+
+/** In UTF-16 units. iOS has not been seen to shorten one sentence of this length. */
+const SAFE_IOS_SELECTION = 200;
+const INNER_BREAK = /[.!?…。！？\n\r\u2028\u2029][^]*[\p{L}\p{N}]/u;
+const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
+
+const capitalize = (word: string) =>
+  word.replace(/^./u, (first) => first.toUpperCase());
+
+export const recase = (text: string, style: CaseStyle) => {
+  if (style === "uppercase") return text.toUpperCase();
+  const lower = text.toLowerCase();
+  return style === "lowercase" ? lower : lower.replace(WORD, capitalize);
+};
+
+/** iOS drops the middle sentences of a long selection, and retyping that would lose them. */
+export const mayRecase = (
+  platform: KeyboardHost["platform"],
+  selected: string,
+) =>
+  selected.toLowerCase() !== selected.toUpperCase() &&
+  (platform === "android" ||
+    (selected.length <= SAFE_IOS_SELECTION && !INNER_BREAK.test(selected)));
+
+export const shiftWord = (word: string, shift: Shift) => {
+  if (shift === "off") return word;
+  return shift === "locked" ? word.toUpperCase() : capitalize(word);
+};
+
+/** A key's text under shift. `ß` and `.com` have no one-character capital, and stay. */
+export const shiftKey = (text: string, shift: Shift) => {
+  const capital = text.toUpperCase();
+  return shift !== "off" && capital.length === 1 ? capital : text;
+};

@@ -1,0 +1,39 @@
+import type { Clock } from "@jackdaw/common/system/clock";
+import type { Point } from "../language/language";
+import type { AccentMenu } from "../layout/accents";
+import type { Board, PlacedKey } from "../layout/board";
+
+/** What a gesture shows while it lasts. */
+export type Look =
+  | { kind: "press"; key: PlacedKey; isFlicked: boolean }
+  | { kind: "accents"; menu: AccentMenu; chosen: number }
+  | { kind: "swipe"; trail: Point[] }
+  | { kind: "slide" };
+
+/** What the user meant. Points here are on the language engine's letter grid. */
+export interface Intents {
+  tap: (key: PlacedKey, touch: Point | null) => void;
+  /** An accent or a flick. */
+  type: (text: string) => void;
+  lockShift: () => void;
+  maySwipe: () => boolean;
+  /** Returns whether the path made a word. */
+  swipe: (path: Point[]) => boolean;
+  slide: (direction: -1 | 1) => void;
+}
+
+/** One finger's doing, from when it lands or changes its mind. */
+export interface Gesture {
+  look: () => Look;
+  move?: (to: Point) => void;
+  lift?: () => void;
+  stopTimer?: () => void;
+}
+
+export interface GestureContext {
+  board: Board;
+  clock: Clock;
+  intents: Intents;
+  /** Hands the finger over to another gesture. */
+  become: (next: Gesture) => void;
+}

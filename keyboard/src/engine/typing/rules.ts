@@ -1,0 +1,25 @@
+import type { Settings } from "@jackdaw/common/settings/settings";
+import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+
+export type Rules = ReturnType<typeof rulesFor>;
+
+/** What the keyboard may do in this field, by the field's traits and the user's settings. */
+export const rulesFor = (
+  { traits, isDeviceLocked }: Pick<Session, "traits" | "isDeviceLocked">,
+  settings: Settings,
+) => {
+  const isProse = traits.kind === "text" && !traits.isPassword;
+  const isPrivate = traits.isPassword || traits.isIncognito;
+  const isCorrectable = isProse && traits.allowsCorrection;
+
+  return {
+    suggests: isProse,
+    corrects: isCorrectable && settings.autoCorrect,
+    swipes: isProse && settings.swipe,
+    addsPeriod: isCorrectable && settings.periodShortcut,
+    capitalization:
+      isProse && settings.autoCap ? traits.capitalization : "none",
+    learns: isCorrectable && !isPrivate && !isDeviceLocked,
+    counts: !isPrivate,
+  };
+};
