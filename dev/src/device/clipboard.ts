@@ -1,0 +1,55 @@
+import type { AppClipboard } from "@jackdaw/app/src/common/ports/clipboard";
+import type { Folder } from "@jackdaw/common/system/folder";
+import { IMAGE, latestCopy, TEXT, writeCopy } from "../browser/clipboardWatch";
+import { drawImage, incomingFile, readAsset } from "../browser/files";
+import type { System } from "./system";
+
+const SECRET_MARKERS = {
+  ios: "org.nspasteboard.ConcealedType",
+  android: "android.content.extra.IS_SENSITIVE",
+};
+
+const plainText = (text: string) => new Blob([text], { type: TEXT });
+
+const asPng = async (image: Blob) =>
+  (await fetch((await drawImage(image)).toDataURL(IMAGE))).blob();
+
+const readImages = async () => {
+  const [item] = await navigator.clipboard.read();
+  return item ? [incomingFile(await item.getType(IMAGE))] : [];
+};
+
+/** Plain words, so that nothing but the marker keeps them out of the history. */
+export const copyFromPasswordManager = () =>
+  writeCopy(plainText("marble otter lantern"), true);
+
+/** The browser's real clipboard, behind this device's paste prompt. */
+export const createClipboard = (
+  system: System,
+  assets: Folder,
+): AppClipboard => {
+  const ifAllowed = async <Content>(read: () => Promise<Content>) =>
+    system.getState().allowsPaste ? read().catch(() => null) : null;
+
+  return {
+    describe: async () => {
+      const { changeCount, types, isConcealed } = await latestCopy();
+      const marker = SECRET_MARKERS[system.getState().platform];
+      return {
+        changeCount,
+        types: isConcealed ? [...types, marker] : [...types],
+        hasText: types.includes(TEXT),
+        hasFiles: types.includes(IMAGE),
+      };
+    },
+    readText: () => ifAllowed(() => navigator.clipboard.readText()),
+    readFiles: async () => (await ifAllowed(readImages)) ?? [],
+    writeText: (text) => writeCopy(plainText(text)),
+    // A browser takes pictures only as PNG, and of any other file only the name.
+    writeAsset: async (asset) => {
+      const content = await readAsset(assets, asset);
+      const name = plainText(asset.fileName ?? "");
+      await writeCopy(await asPng(content).catch(() => name));
+    },
+  };
+};

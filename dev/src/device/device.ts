@@ -1,0 +1,100 @@
+import type { AppPorts } from "@jackdaw/app/src/common/ports";
+import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
+import publisher from "@jackdaw/common/publisher.json";
+import { systemClock } from "@jackdaw/common/system/clock";
+import {
+  canvasImages,
+  downloadSharing,
+  fileInputPicker,
+} from "../browser/files";
+import { createKeptStore } from "../browser/keptStore";
+import { webCrypto } from "../browser/webCrypto";
+import { createFakeStore, newAccount } from "../fakes/fakeStore";
+import { createFakeSummarizer } from "../fakes/fakeSummarizer";
+import { showDevicePanel } from "../page/layout";
+import { createClipboard } from "./clipboard";
+import { createKeyboardServices } from "./keyboardServices";
+import { createLifecycle } from "./lifecycle";
+import { createLinks } from "./links";
+import { createNetwork } from "./network";
+import { createStorage } from "./storage";
+import { createSystem, type System } from "./system";
+import { createWidgets } from "./widgets";
+
+const createKeyboardSetup = (system: System): KeyboardSetup => ({
+  status: () => {
+    const { isKeyboardEnabled: isEnabled, hasFullAccess } = system.getState();
+    return Promise.resolve({
+      isEnabled,
+      hasAccess: isEnabled && hasFullAccess,
+    });
+  },
+  openSettings: () => Promise.resolve(showDevicePanel()),
+  requestContacts: () => Promise.resolve(system.getState().allowsContacts),
+});
+
+export type Device = ReturnType<typeof createDevice>;
+
+/** A whole phone, played by the browser. Make each name once: it lasts as long as the page. */
+export const createDevice = (name: string) => {
+  const system = createSystem(name);
+  const { platform } = system.getState();
+  const storage = createStorage(name);
+  const { assets, preferences, learning } = storage;
+  const lifecycle = createLifecycle();
+  const network = createNetwork(system);
+  const links = createLinks();
+  const { widgets, homeScreen } = createWidgets(platform);
+  const store = createFakeStore({
+    store: platform === "ios" ? "apple" : "google",
+    account: createKeptStore(`${name}/storeAccount`, newAccount),
+    isOnline: network.isOnline,
+  });
+  system.subscribe(lifecycle.leaveAndReturn);
+
+  const ports: AppPorts = {
+    platform,
+    deviceName: name,
+    clock: systemClock,
+    crypto: webCrypto,
+    lifecycle,
+    network,
+    databaseFile: storage.databaseFile,
+    preferences: { getItem: preferences.read, setItem: preferences.write },
+    assets,
+    handoff: storage.handoff,
+    deviceOnly: storage.deviceOnly,
+    clipboard: createClipboard(system, assets),
+    keyboardSetup: createKeyboardSetup(system),
+    documents: fileInputPicker,
+    sharing: downloadSharing(assets),
+    images: canvasImages(assets),
+    links,
+    widgets,
+    haptic: () => undefined,
+    cloudPlaces: [],
+    billing: store.billing,
+    purchaseTrust: publisher,
+    summarizer: createFakeSummarizer(() => system.getState().hasModel),
+    detectFinds: () => Promise.resolve([]),
+  };
+
+  return {
+    name,
+    system,
+    ports,
+    keyboard: createKeyboardServices({
+      system,
+      ports,
+      learning,
+      onHandoffWritten: lifecycle.leaveAndReturn,
+    }),
+    store,
+    homeScreen,
+    sendLink: links.send,
+    /** Only while the app is not running. */
+    uninstall: async () => {
+      await Promise.all(Object.values(storage).map(({ erase }) => erase()));
+    },
+  };
+};

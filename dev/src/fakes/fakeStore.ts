@@ -1,0 +1,76 @@
+import publisher from "@jackdaw/common/publisher.json";
+import type {
+  Billing,
+  Ownership,
+  PurchaseProof,
+} from "@jackdaw/common/purchases/billing";
+import { systemClock, type Clock } from "@jackdaw/common/system/clock";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+/** The user's account at the store, which outlives any install. */
+export interface StoreAccount {
+  /** How the store behaves. "cancel" and "pending" concern only buying. */
+  answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
+  status: Ownership["status"];
+  purchasedAt: number;
+}
+
+export const newAccount: StoreAccount = {
+  answer: "succeed",
+  status: "none",
+  purchasedAt: 0,
+};
+
+interface Options {
+  store?: PurchaseProof["store"];
+  account?: StoreApi<StoreAccount>;
+  clock?: Clock;
+  isOnline?: () => boolean;
+}
+
+/** An app store whose proofs are real, and signed with the test keys. */
+export const createFakeStore = ({
+  store = "apple",
+  account = createStore(() => newAccount),
+  clock = systemClock,
+  isOnline = () => true,
+}: Options = {}) => {
+  const { productId } = publisher;
+  const approve = () =>
+    account.setState({ status: "owned", purchasedAt: clock.now() });
+  const refund = () => account.setState({ status: "none" });
+
+  const reach = () => {
+    const { answer } = account.getState();
+    return isOnline() && answer !== "offline" && answer !== "refuse"
+      ? Promise.resolve()
+      : Promise.reject(new Error("The store gave no answer"));
+  };
+
+  const ownership = (): Ownership => {
+    const { status, purchasedAt } = account.getState();
+    if (status !== "owned") return { status };
+    const proof = { store: "apple", jws: store } as const;
+    return { status, purchase: { productId, purchasedAt, proof } };
+  };
+
+  const order = () => {
+    const { answer, status } = account.getState();
+    if (status !== "none") return;
+    if (answer === "succeed") approve();
+    if (answer === "pending") account.setState({ status: "pending" });
+  };
+
+  const billing: Billing = {
+    getProduct: () => reach().then(() => ({ id: productId, price: "$9.99" })),
+    buy: () => reach().then(order).then(ownership),
+    restore: () => reach().then(ownership),
+    getEntitlement: () => reach().then(ownership),
+    onChange: (listener) =>
+      account.subscribe((now, before) => {
+        if (now.status !== before.status) listener();
+      }),
+  };
+
+  return { billing, account, approve, refund };
+};

@@ -1,0 +1,34 @@
+import { App } from "@jackdaw/app/src/app/App";
+import { useStore } from "zustand";
+import type { Device } from "../device/device";
+import { DevicePanel } from "../panel/DevicePanel";
+import { layout } from "./layout";
+
+const SidePane = ({ device }: { device: Device }) => {
+  const isOpen = useStore(layout, ({ isSideOpen }) => isSideOpen);
+
+  return (
+    <aside className="side" data-open={isOpen} aria-label="Outside Jackdaw">
+      <button
+        className="handle"
+        aria-label="Other app and device"
+        aria-expanded={isOpen}
+        onClick={() => layout.setState({ isSideOpen: !isOpen })}
+      />
+      <div className="side-content">
+        <DevicePanel device={device} />
+      </div>
+    </aside>
+  );
+};
+
+export const Panes = ({ device }: { device: Device }) => (
+  <div className="page">
+    <main className="devices">
+      <section className="device" aria-label={device.name}>
+        <App ports={device.ports} />
+      </section>
+    </main>
+    <SidePane device={device} />
+  </div>
+);

@@ -1,0 +1,43 @@
+import { createStore } from "zustand";
+import { watchClipboard } from "../browser/clipboardWatch";
+import { becomeOnlyTab } from "../browser/tabLock";
+import { createDevice, type Device } from "../device/device";
+import { runErrand } from "./errands";
+
+export interface NoticeText {
+  title: string;
+  detail: string;
+}
+
+/** Switches the phone on. Until it runs, a notice may say what it waits for. */
+export const launch = () => {
+  const progress = createStore<{ device?: Device; notice?: NoticeText }>(
+    () => ({}),
+  );
+  const say = (title: string, detail: string) =>
+    progress.setState({ notice: { title, detail } });
+
+  const start = async () => {
+    await becomeOnlyTab(() =>
+      say(
+        "Jackdaw is open in another tab",
+        "Only one tab at a time can hold your clips. Close the other one, and this one takes over.",
+      ),
+    );
+    progress.setState({ notice: undefined });
+    watchClipboard();
+    const device = createDevice("Phone");
+    await runErrand(device, (count) =>
+      say(
+        `Adding ${count.toLocaleString("en")} sample clips`,
+        "Jackdaw opens once they are saved and indexed.",
+      ),
+    );
+    progress.setState({ device });
+  };
+
+  start().catch((error: unknown) =>
+    say("The page could not start", String(error)),
+  );
+  return progress;
+};

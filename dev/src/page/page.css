@@ -1,0 +1,119 @@
+:root {
+  color-scheme: light dark;
+  background: var(--background);
+  color: var(--text);
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+}
+
+.page,
+.devices,
+.device,
+.side-content {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  min-height: 0;
+}
+
+.devices {
+  gap: 1px;
+  background: var(--border);
+}
+
+.device,
+.side-content {
+  position: relative;
+  flex-direction: column;
+  overflow: hidden;
+  background: var(--background);
+}
+
+.side {
+  display: flex;
+  width: 390px;
+  border-left: 1px solid var(--border);
+}
+
+.handle {
+  display: none;
+}
+
+.notice {
+  max-width: 340px;
+  margin: auto;
+  padding: 24px;
+  text-align: center;
+}
+
+.notice h1 {
+  margin: 20px 0 8px;
+  font-size: 22px;
+}
+
+.notice p {
+  margin: 0;
+  color: var(--mutedText);
+  font-size: 16px;
+  line-height: 24px;
+}
+
+@media (width < 720px) {
+  .devices {
+    flex-direction: column;
+  }
+}
+
+@media (width < 1100px) {
+  .side {
+    position: fixed;
+    inset: 0 0 0 auto;
+    width: auto;
+    border: 0;
+  }
+
+  .side[data-open="true"] {
+    width: 100%;
+  }
+
+  .side[data-open="false"] .side-content {
+    display: none;
+  }
+
+  /* Hidden but still laid out, so that lists keep their place. */
+  .page:has(.side[data-open="true"]) .devices {
+    visibility: hidden;
+  }
+
+  /* Narrow enough to stay in the margin of every screen. */
+  .handle {
+    position: fixed;
+    top: 36%;
+    right: 0;
+    z-index: 1;
+    display: block;
+    width: 16px;
+    height: 64px;
+    padding: 0;
+    border: 0;
+    border-radius: 8px 0 0 8px;
+    background: var(--primary);
+    color: var(--onPrimary);
+    font-size: 20px;
+    cursor: pointer;
+  }
+
+  .handle::before {
+    content: "‹";
+  }
+
+  .handle[aria-expanded="true"]::before {
+    content: "›";
+  }
+}

@@ -1,0 +1,34 @@
+import type { Device } from "../device/device";
+import { relaunch } from "../page/errands";
+import { Choice, Group, SystemToggle } from "./controls";
+
+const SWITCHES = [
+  ["isKeyboardEnabled", "Keyboard enabled"],
+  ["hasFullAccess", "Full Access"],
+  ["isLocked", "Locked screen"],
+  ["isAirplaneMode", "Airplane mode"],
+  ["allowsContacts", "Allow contacts"],
+  ["hasModel", "On-device model"],
+] as const;
+
+export const SystemControls = ({ device }: { device: Device }) => (
+  <Group title="System">
+    {SWITCHES.map(([name, label]) => (
+      <SystemToggle
+        key={name}
+        label={label}
+        system={device.system}
+        name={name}
+      />
+    ))}
+    <Choice
+      label="Manners"
+      value={device.ports.platform}
+      options={{ ios: "iOS", android: "Android" }}
+      onChange={(platform) => {
+        device.system.setState({ platform });
+        relaunch();
+      }}
+    />
+  </Group>
+);

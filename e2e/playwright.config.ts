@@ -1,0 +1,25 @@
+import {
+  chromiumOptions,
+  contextOptions,
+} from "@jackdaw/dev/scripts/chromium";
+import { defineConfig } from "@playwright/test";
+
+export default defineConfig({
+  globalSetup: "./support/serve.ts",
+  outputDir: "../test-results",
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  // Generous, so that a busy machine makes a test slow and never wrong.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...contextOptions,
+    launchOptions: chromiumOptions(),
+    contextOptions: { reducedMotion: "reduce" },
+    baseURL: process.env.PAGE_URL,
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,25 @@
+import { drivePhone } from "@jackdaw/dev/scripts/phone";
+import { test as base, expect } from "@playwright/test";
+
+export { expect };
+
+export const test = base.extend<{ phone: ReturnType<typeof drivePhone> }>({
+  /** Fails the test if any of its tabs logs an error or throws. */
+  context: async ({ context }, use) => {
+    const errors: string[] = [];
+    context.on("weberror", (thrown) => errors.push(thrown.error().stack));
+    context.on("console", (message) => {
+      if (message.type() === "error") errors.push(message.text());
+    });
+    await use(context);
+    expect(errors).toEqual([]);
+  },
+
+  /** A fresh install, with onboarding at its last step. */
+  phone: async ({ page }, use) => {
+    const phone = drivePhone(page);
+    await page.goto("/");
+    await phone.app.waitFor();
+    await use(phone);
+  },
+});
