@@ -37,6 +37,8 @@ export const runExpo = async (args: string[], stdio: StdioOptions) => {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
+      // The types are checked from the repository root.
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
       BROWSER: "none",
     },
   });
