@@ -32,7 +32,8 @@ export const createShadow = (
   /** Earlier beliefs that a late report may still describe, oldest first. */
   let past: { around: Surroundings; until: number }[] = [];
   let editedAt = clock.now();
-  let isReportBehind = false;
+  /** Whether the system has reported our latest edit, an earlier one, or nothing since. */
+  let echo: "heard" | "behind" | "awaited" = "heard";
 
   const isEchoDue = () => clock.now() - editedAt <= ECHO_MS;
   const recentPast = () =>
@@ -40,8 +41,8 @@ export const createShadow = (
 
   const current = () => {
     // The reports never caught up: the app may have refused or undone our edit.
-    if (isReportBehind && !isEchoDue()) {
-      isReportBehind = false;
+    if (echo === "behind" && !isEchoDue()) {
+      echo = "awaited";
       around = { ...around, certain: 0 };
     }
     return around;
@@ -49,6 +50,7 @@ export const createShadow = (
 
   const believe = (change: Partial<Surroundings>) => {
     const previous = current();
+    echo = "awaited";
     editedAt = clock.now();
     past = [...recentPast(), { around: previous, until: editedAt }];
     around = trimmed({ ...previous, selected: "", ...change });
@@ -118,27 +120,25 @@ export const createShadow = (
       : "wordEdge";
   };
 
-  /** Takes in a report from the system. Returns whether someone else changed the field. */
-  const hear = (report: TextContext) => {
-    if (agrees(current(), report)) {
-      isReportBehind = false;
-      // An unprompted report with no news can be a stale one after a tap elsewhere in the text.
-      const isSuspect = !isEchoDue();
-      if (isSuspect) around = { ...fromReport(report), certain: 0 };
-      else around = widened(around, report);
-      // Typing and deleting can come back to the same text, so an older belief may be the one meant.
-      if (!past.some((belief) => agrees(belief.around, report))) past = [];
-      return isSuspect;
-    }
-
+  /** Takes in a report from the system. If someone else changed the field, says so before believing it. */
+  const hear = (report: TextContext, onOutsideChange: () => void) => {
+    const isNews = !agrees(current(), report);
+    // An unprompted report with no news can be a stale one, after a tap elsewhere in the text.
+    const isSuspect = !isNews && echo === "heard" && !isEchoDue();
     const recent = recentPast();
     const described = recent.findIndex((belief) =>
       agrees(belief.around, report),
     );
-    isReportBehind = described >= 0;
-    past = isReportBehind ? recent.slice(described) : [];
-    if (!isReportBehind) around = fromReport(report);
-    return !isReportBehind;
+    past = described < 0 ? [] : recent.slice(described);
+    echo = isNews && described >= 0 ? "behind" : "heard";
+    if (echo === "behind") return;
+
+    if (!isNews && !isSuspect) {
+      around = widened(around, report);
+      return;
+    }
+    onOutsideChange();
+    around = { ...fromReport(report), ...(isSuspect && { certain: 0 }) };
   };
 
   return {

@@ -1,0 +1,28 @@
+import type { TextFolder } from "@jackdaw/common/system/folder";
+import { parseJson } from "@jackdaw/common/system/json";
+import { createQueue } from "@jackdaw/common/system/queue";
+import * as z from "zod/mini";
+
+const FILE = "recent-emoji.json";
+const fileSchema = z.object({
+  version: z.literal(1),
+  emoji: z.array(z.string()),
+});
+
+const KEPT = 32;
+
+/** The emoji last used, latest first. They are only a convenience, so a failing disk goes unmentioned. */
+export const createRecents = (folder: TextFolder) => {
+  const inTurn = createQueue();
+  const read = async () =>
+    parseJson(fileSchema, await folder.read(FILE))?.emoji ?? [];
+
+  return {
+    list: () => inTurn(read).catch((): string[] => []),
+    add: (used: string) =>
+      inTurn(async () => {
+        const emoji = [...new Set([used, ...(await read())])].slice(0, KEPT);
+        await folder.write(FILE, JSON.stringify({ version: 1, emoji }));
+      }).catch(() => undefined),
+  };
+};

@@ -1,0 +1,46 @@
+import type { Language, Outcome, TypedWord } from "../language/language";
+import type { Shadow } from "../text/shadow";
+import type { Counter } from "./counter";
+import type { Draft } from "./draft";
+import type { Rules } from "./rules";
+
+/** The latest edit, where it changes what the next key does. */
+export type LastEdit =
+  | { kind: "correction"; word: TypedWord; corrected: string; ending: string }
+  | { kind: "swipe"; word: string; alternatives: string[] }
+  /** The space that follows a picked suggestion. */
+  | { kind: "automaticSpace" }
+  | { kind: "space" }
+  | { kind: "paste" }
+  | null;
+
+/** What the typing rules work with during one session. */
+export interface Desk {
+  shadow: Shadow;
+  draft: Draft;
+  language: Language;
+  counter: Pick<Counter, "key" | "word" | "correction">;
+  rules: () => Rules;
+  last: LastEdit;
+  /** Words whose correction was refused. Kept here too, since some fields forbid learning. */
+  insisted: Set<string>;
+}
+
+export const learn = (desk: Desk, word: TypedWord, outcome: Outcome) => {
+  if (outcome.isInsisted) desk.insisted.add(word.text.toLowerCase());
+  if (desk.rules().learns) desk.language.learn(word, outcome);
+};
+
+/** Counts and learns the word at the cursor, if the user made it, as the cursor moves on. */
+export const finishWord = (desk: Desk, outcome?: Outcome) => {
+  const { draft, last } = desk;
+  const isSwiped = last?.kind === "swipe";
+  if (isSwiped || draft.isOwn()) {
+    const word = draft.word();
+    desk.counter.word(isSwiped ? "swiped" : "tapped");
+    if (word)
+      learn(desk, word, outcome ?? { kept: word.text, isInsisted: false });
+  }
+  draft.clear();
+  desk.last = null;
+};

@@ -1,0 +1,130 @@
+import type { TextContext } from "@jackdaw/keyboard/src/contracts/field";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+import type { Settings } from "@jackdaw/common/settings/settings";
+import type { Language, Point } from "../language/language";
+import { mayRecase, recase, type CaseStyle, type Shift } from "../text/casing";
+import { createShadow } from "../text/shadow";
+import { startsWithCapital } from "../text/words";
+import { finishWord, type Desk } from "./desk";
+import { createDraft } from "./draft";
+import { backspace, submit, typeText } from "./keystrokes";
+import { rulesFor } from "./rules";
+import {
+  pickSuggestion,
+  suggestionsFor,
+  typeSwipe,
+  type Suggestion,
+} from "./suggestions";
+
+/** What the strip has to offer at the cursor. */
+export type Offer =
+  { kind: "clips" | "case" } | { kind: "words"; suggestions: Suggestion[] };
+
+interface TypistOptions extends Pick<Desk, "language" | "counter"> {
+  host: Pick<KeyboardHost, "field" | "clock" | "platform">;
+  session: Session;
+  settings: () => Settings;
+}
+
+const uncounted: Desk["counter"] = {
+  key: () => undefined,
+  word: () => undefined,
+  correction: () => undefined,
+};
+
+export type Typist = ReturnType<typeof createTypist>;
+
+/** Makes every edit to the field during one session. */
+export const createTypist = ({
+  host,
+  session,
+  settings,
+  language,
+  counter,
+}: TypistOptions) => {
+  const shadow = createShadow(host.field, host.clock, session.context);
+  const rules = () => rulesFor(session, settings());
+  const desk: Desk = {
+    shadow,
+    language,
+    rules,
+    draft: createDraft(shadow),
+    counter: rules().counts ? counter : uncounted,
+    last: null,
+    insisted: new Set(),
+  };
+
+  const keystroke =
+    <Args extends unknown[], Result>(
+      edit: (desk: Desk, ...args: Args) => Result,
+    ) =>
+    (...args: Args) => {
+      const result = edit(desk, ...args);
+      desk.counter.key();
+      return result;
+    };
+
+  const wantsCapital = (gap = "") => {
+    const { before, isAnchored } = shadow.read();
+    // Where the start is out of sight, assume the middle of a word.
+    const seen = isAnchored ? before : `x${before}`;
+    return startsWithCapital(rules().capitalization, seen + gap);
+  };
+
+  /** Text that the user did not type, and so is never corrected, learned or counted. */
+  const insert = (text: string) => {
+    finishWord(desk);
+    shadow.insert(text);
+  };
+
+  const offer = (shift: Shift): Offer => {
+    if (shadow.isEmpty()) return { kind: "clips" };
+    if (session.traits.isPassword) return { kind: "words", suggestions: [] };
+
+    const { selected } = shadow.read();
+    if (mayRecase(host.platform, selected)) return { kind: "case" };
+    return selected || desk.last?.kind === "paste" || !rules().suggests
+      ? { kind: "clips" }
+      : { kind: "words", suggestions: suggestionsFor(desk, shift) };
+  };
+
+  return {
+    offer,
+    insert,
+    wantsCapital,
+    type: keystroke(typeText),
+    backspace: keystroke(backspace),
+    pick: keystroke(pickSuggestion),
+    enter: keystroke(() =>
+      session.traits.returnKey === "newline"
+        ? typeText(desk, "\n", null)
+        : submit(desk),
+    ),
+    maySwipe: () => rules().swipes,
+    // A swipe brings its own space, which can begin a sentence.
+    swipe: keystroke((_, path: Point[], shift: Shift) =>
+      typeSwipe(
+        desk,
+        path,
+        shift === "off" && !wantsCapital() && wantsCapital(" ")
+          ? "once"
+          : shift,
+      ),
+    ),
+    paste: (text: string) => {
+      insert(text);
+      desk.last = { kind: "paste" };
+    },
+    changeCase: (style: CaseStyle) => {
+      const { selected } = shadow.read();
+      if (mayRecase(host.platform, selected)) insert(recase(selected, style));
+    },
+    slide: (direction: -1 | 1) => {
+      finishWord(desk);
+      return shadow.step(direction);
+    },
+    hear: (report: TextContext) => shadow.hear(report, () => finishWord(desk)),
+    end: () => finishWord(desk),
+  };
+};
