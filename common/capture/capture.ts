@@ -1,41 +1,38 @@
-import {
-  textProblem,
-  type IncomingFile,
-  type TextProblem,
-} from "../clips/content";
+import type { IncomingFile } from "../clips/content";
 import type { ClipboardDescription, ClipboardReader } from "./clipboard";
-import { isProtected } from "./markers";
-import { looksSecret } from "./secretShape";
+import {
+  hasChangedSince,
+  readCopy,
+  type Copy,
+  type ReadProblem,
+} from "./reading";
+import {
+  createTextCapture,
+  type LastCapture,
+  type TextCaptureContext,
+  type TextOutcome,
+} from "./textCapture";
 
 type FileOutcome = "saved" | "needsPro" | "fileTooLarge";
 
 export type CaptureOutcome =
+  | TextOutcome
   | FileOutcome
-  | TextProblem
+  | ReadProblem
   /** Automatic capture only: this clipboard was dealt with before. */
   | "unchanged"
-  /** Marked as secret, and so never read. */
-  | "protected"
-  /** Shaped like a secret. `saveAnyway` overrules it. */
-  | "likelySecret"
-  | "refused"
-  | "changedWhileReading"
-  | "failed";
+  /** Keyboard only: nothing is saved from a password or incognito field. */
+  | "privateField";
 
 export interface CaptureResult {
   outcome: CaptureOutcome;
-  /** The text that was read, and the clipboard it came from. It may be pasted, saved or not. */
-  copy?: { text: string; changeCount: number };
+  /** Present if text was read. It may be pasted, saved or not. */
+  copy?: Copy;
 }
 
-export interface CaptureContext {
+export interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
-  /** The change count of the clipboard that Jackdaw last saved, or wrote itself. */
-  lastCapture: {
-    get: () => number | null;
-    set: (changeCount: number) => Promise<void>;
-  };
-  saveText: (text: string) => Promise<unknown>;
+  lastCapture: LastCapture;
   saveFile: (file: IncomingFile) => Promise<FileOutcome>;
 }
 
@@ -43,76 +40,41 @@ type Content = Pick<ClipboardReader, "readText" | "readFiles">;
 
 export type Capture = ReturnType<typeof createCapture>;
 
-/** The one way from a clipboard into the history, for app, keyboard and desktop. */
-export const createCapture = ({
-  clipboard,
-  lastCapture,
-  saveText,
-  saveFile,
-}: CaptureContext) => {
-  // New content may carry a marker that the check before the read did not see.
-  const hasChangedSince = async (changeCount: number) =>
-    (await clipboard.describe()).changeCount !== changeCount;
-
-  const store = async (copy: {
-    text: string;
-    changeCount: number;
-  }): Promise<CaptureResult> => {
-    try {
-      await saveText(copy.text);
-      await lastCapture.set(copy.changeCount);
-      return { outcome: "saved", copy };
-    } catch {
-      return { outcome: "failed", copy };
-    }
-  };
-
-  const takeText = async (
-    content: Content,
-    changeCount: number,
-  ): Promise<CaptureResult> => {
-    const text = await content.readText();
-    if (await hasChangedSince(changeCount))
-      return { outcome: "changedWhileReading" };
-    if (text === null) return { outcome: "refused" };
-
-    const copy = { text, changeCount };
-    const obstacle =
-      textProblem(text) ?? (looksSecret(text) ? "likelySecret" : null);
-    return obstacle ? { outcome: obstacle, copy } : store(copy);
-  };
+/** The way from a clipboard into the history. The keyboard takes the same steps for text alone. */
+export const createCapture = (context: CaptureContext) => {
+  const { clipboard, lastCapture, saveFile } = context;
+  const texts = createTextCapture(context);
 
   const takeFiles = async (
     content: Content,
-    changeCount: number,
-  ): Promise<CaptureResult> => {
+    description: ClipboardDescription,
+  ): Promise<CaptureOutcome> => {
     const files = await content.readFiles();
-    if (await hasChangedSince(changeCount))
-      return { outcome: "changedWhileReading" };
-    if (files.length === 0) return { outcome: "refused" };
+    if (await hasChangedSince(clipboard, description))
+      return "changedWhileReading";
+    if (files.length === 0) return "refused";
 
     const outcomes: FileOutcome[] = [];
     for (const file of files) outcomes.push(await saveFile(file));
-    if (outcomes.includes("saved")) await lastCapture.set(changeCount);
-    return {
-      outcome: outcomes.find((outcome) => outcome !== "saved") ?? "saved",
-    };
+    if (outcomes.includes("saved"))
+      await lastCapture.set(description.changeCount);
+    return outcomes.find((outcome) => outcome !== "saved") ?? "saved";
   };
 
   const take = async (
     content: Content,
-    isWanted: (description: ClipboardDescription) => boolean,
+    changeCountToSkip?: LastCapture["get"],
   ): Promise<CaptureResult> => {
     try {
       const description = await clipboard.describe();
-      if (!isWanted(description)) return { outcome: "unchanged" };
-      if (isProtected(description)) return { outcome: "protected" };
-      // Spreadsheets offer their cells as a picture too, so text comes first.
-      if (description.hasText)
-        return await takeText(content, description.changeCount);
-      if (description.hasFiles)
-        return await takeFiles(content, description.changeCount);
-      return { outcome: "empty" };
+      if (description.changeCount === (await changeCountToSkip?.()))
+        return { outcome: "unchanged" };
+
+      const copy = await readCopy({ ...clipboard, ...content }, description);
+      if (copy === "needsApp")
+        return { outcome: await takeFiles(content, description) };
+      if (typeof copy === "string") return { outcome: copy };
+      return { outcome: await texts.save(copy), copy };
     } catch {
       return { outcome: "failed" };
     }
@@ -120,11 +82,13 @@ export const createCapture = ({
 
   return {
     /** A save that the user asked for. A system paste control hands its content in. */
-    save: (content: Content = clipboard) => take(content, () => true),
+    save: (content: Content = clipboard) => take(content),
     /** A save that nobody asked for. An unchanged clipboard is not read. */
-    saveIfChanged: () =>
-      take(clipboard, ({ changeCount }) => changeCount !== lastCapture.get()),
-    saveAnyway: store,
+    saveIfChanged: () => take(clipboard, lastCapture.get),
+    saveAnyway: async (copy: Copy): Promise<CaptureResult> => ({
+      outcome: await texts.saveAnyway(copy),
+      copy,
+    }),
     /** Call after writing to the clipboard, so that our own copy is not captured again. */
     ignoreCurrent: async () =>
       lastCapture.set((await clipboard.describe()).changeCount),

@@ -10,6 +10,8 @@ export const capture = {
     textTooLarge: "Not saved: text can be up to 5 MB",
     fileTooLarge: "Not saved: files can be up to 50 MB",
     needsPro: "Not saved: the free tier keeps text and links",
+    needsApp: "Not saved: images and files are saved in the Jackdaw app",
+    privateField: "Not saved: this field is private",
     failed: "Could not save. Check your free storage and try again",
   },
   saveAnyway: "Save anyway",

@@ -1,0 +1,42 @@
+import type { ClipboardDescription, ClipboardReader } from "./clipboard";
+import { isProtected } from "./markers";
+
+/** A text that was read, and the clipboard that it came from. */
+export interface Copy {
+  text: string;
+  changeCount: number;
+}
+
+export type ReadProblem =
+  /** Marked as secret, and so never read. */
+  | "protected"
+  | "empty"
+  /** An image or file, which the keyboard has no memory for. */
+  | "needsApp"
+  | "refused"
+  | "changedWhileReading";
+
+type TextReader = Pick<ClipboardReader, "describe" | "readText">;
+
+/** New content may carry a marker that the check before the read did not see. */
+export const hasChangedSince = async (
+  clipboard: Pick<ClipboardReader, "describe">,
+  { changeCount }: ClipboardDescription,
+) => (await clipboard.describe()).changeCount !== changeCount;
+
+/** Reads the text of the clipboard that was just described, if it may be read. */
+export const readCopy = async (
+  clipboard: TextReader,
+  description: ClipboardDescription,
+): Promise<Copy | ReadProblem> => {
+  if (isProtected(description)) return "protected";
+  // Spreadsheets offer their cells as a picture too, so text comes first.
+  if (!description.hasText) return description.hasFiles ? "needsApp" : "empty";
+
+  const text = await clipboard.readText();
+  if (await hasChangedSince(clipboard, description))
+    return "changedWhileReading";
+  return text === null
+    ? "refused"
+    : { text, changeCount: description.changeCount };
+};

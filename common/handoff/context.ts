@@ -1,0 +1,21 @@
+import type { StoredAsset } from "../clips/assets";
+import type { LibraryContext } from "../history/context";
+import type { ClipLibrary } from "../history/library";
+import type { TypingStat } from "../insights/typingStat";
+import type { Settings } from "../settings/settings";
+import type { TextFolder } from "../system/folder";
+import type { Subscribe } from "../system/signal";
+import type { ReadonlyStore } from "../system/storedValue";
+
+export interface HandoffContext extends Omit<LibraryContext, "assets"> {
+  /** Shared with the keyboard. */
+  folder: TextFolder;
+  library: ClipLibrary;
+  settings: ReadonlyStore<Settings>;
+  onTierChange: Subscribe;
+  lifecycle: { isActive: () => boolean; onChange: Subscribe };
+  /** A small picture of an image, as a `data:` address. */
+  thumbnail: (asset: StoredAsset) => Promise<string>;
+  /** Receives running totals, and so the same day many times. */
+  saveTypingCounts: (days: TypingStat[]) => Promise<unknown>;
+}

@@ -1,0 +1,55 @@
+import * as z from "zod/mini";
+import { hashSchema, stampSchema } from "./format";
+
+const about = { id: z.string(), at: stampSchema, hash: hashSchema };
+/** Finds the clip if its text, and so its hash, has been edited since. */
+const clipId = z.string();
+
+const captureSchema = z.object({
+  type: z.literal("capture"),
+  ...about,
+  kind: z.enum(["text", "link"]),
+  preview: z.string(),
+  byteSize: z.number(),
+  /** Null in the stub that stands for a long text's event among the recent ones. */
+  text: z.nullable(z.string()),
+});
+
+export const eventSchema = z.discriminatedUnion("type", [
+  captureSchema,
+  z.object({ type: z.literal("pin"), ...about, clipId, isPinned: z.boolean() }),
+  z.object({ type: z.literal("delete"), ...about, clipId }),
+]);
+
+/** Something that the user did in the keyboard. */
+export type InboxEvent = z.infer<typeof eventSchema>;
+export type CaptureEvent = z.infer<typeof captureSchema>;
+
+/** Each clip's events, oldest first. The clip that was touched last comes first. */
+export const groupByClip = (events: readonly InboxEvent[]) => {
+  const groups = new Map<string, InboxEvent[]>();
+  for (const event of [...events].sort((a, b) => b.at - a.at)) {
+    const group = groups.get(event.hash);
+    if (group) group.unshift(event);
+    else groups.set(event.hash, [event]);
+  }
+  return [...groups.values()];
+};
+
+const netOfClip = (events: InboxEvent[]) => {
+  if (events.length === 1) return events;
+
+  let latest: Partial<Record<InboxEvent["type"], InboxEvent>> = {};
+  for (const event of events) {
+    if (event.type === "delete") latest = {};
+    latest[event.type] = event;
+  }
+  // The pin goes last even if it is older, since it may need the capture to make its clip.
+  return [latest.delete, latest.capture, latest.pin].filter(
+    (event) => event !== undefined,
+  );
+};
+
+/** The fewest events with the same effect, in the order to apply them. Deleted text drops out. */
+export const netEvents = (events: readonly InboxEvent[]) =>
+  groupByClip(events).flatMap(netOfClip);

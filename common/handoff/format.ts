@@ -1,0 +1,34 @@
+import * as z from "zod/mini";
+import type { TextFolder } from "../system/folder";
+import { parseJson } from "../system/json";
+
+const VERSION = 1;
+/** In the year 2248. The history cannot order a later one. */
+const LAST_STAMP = 2 ** 43 - 1;
+
+export const stampSchema = z.int().check(z.gte(0), z.lte(LAST_STAMP));
+/** Hashes become parts of file names, so nothing else may pass for one. */
+export const hashSchema = z.string().check(z.regex(/^[\da-f]{64}$/));
+
+const laterFormat = z.object({ version: z.int().check(z.gt(VERSION)) });
+
+export const isFromLaterRelease = (json: string) =>
+  parseJson(laterFormat, json) !== null;
+
+/** One kind of file in the hand-off folder. A missing, damaged or later file decodes to null. */
+export const defineFormat = <Content>(schema: z.ZodMiniType<Content>) => {
+  const envelope = z.object({ version: z.literal(VERSION), content: schema });
+  const decode = (json: string | null): Content | null =>
+    parseJson(envelope, json)?.content ?? null;
+
+  const named = (name: string) => ({
+    name,
+    decode,
+    read: async (folder: Pick<TextFolder, "read">) =>
+      decode(await folder.read(name)),
+    write: (folder: TextFolder, content: Content) =>
+      folder.write(name, JSON.stringify({ version: VERSION, content })),
+  });
+
+  return { decode, named };
+};

@@ -1,0 +1,107 @@
+import { createStore } from "zustand/vanilla";
+import type { Settings } from "../settings/settings";
+import { createQueue } from "../system/queue";
+import type { HandoffContext } from "./context";
+import { takeInbox } from "./intake";
+import { sharedLastCapture } from "./lastCapture";
+import { heartbeatFile, settingsFile, typingCountsFile } from "./notes";
+import { createPublisher } from "./publisher";
+
+/** The keyboard can be in use while the app is in front, and has no way to call it. */
+const WATCH_MS = 1_000;
+
+export type Handoff = ReturnType<typeof createHandoff>;
+
+/** The app's side of the folder that it shares with the keyboard. See docs/handoff.md. */
+export const createHandoff = (context: HandoffContext) => {
+  const { folder, library, clock, settings, lifecycle } = context;
+  const publisher = createPublisher(context);
+  const inTurn = createQueue();
+  const { setState: setKeyboard, ...keyboard } = createStore<{
+    /** When the keyboard last opened with Full Access. */
+    seenAt: number | null;
+  }>(() => ({ seenAt: null }));
+
+  let isSnapshotStale = true;
+  let sentSettings: Settings | null = null;
+  let takenCounts: string | null = null;
+  let nextRound: Promise<void> | null = null;
+  let cancelWatch: (() => void) | undefined;
+  let isStopped = false;
+
+  const sendSettings = async () => {
+    const current = settings.getState();
+    if (current !== sentSettings) await settingsFile.write(folder, current);
+    sentSettings = current;
+  };
+
+  const takeNotes = async () => {
+    const heartbeat = await heartbeatFile.read(folder);
+    if (heartbeat && heartbeat.seenAt !== keyboard.getState().seenAt)
+      setKeyboard(heartbeat);
+
+    const counts = await folder.read(typingCountsFile.name);
+    const days = counts !== takenCounts && typingCountsFile.decode(counts);
+    if (days) await context.saveTypingCounts(days);
+    takenCounts = counts;
+  };
+
+  const publishIfStale = async () => {
+    if (!isSnapshotStale) return;
+    isSnapshotStale = false;
+    try {
+      await publisher.publish();
+    } catch (error) {
+      isSnapshotStale = true;
+      throw error;
+    }
+  };
+
+  const exchangeClips = async () => {
+    // An inbox that cannot be taken must not keep a deleted clip in the tray.
+    const spent = await takeInbox(context).catch(() => []);
+    await publishIfStale();
+    for (const name of spent) await folder.remove(name);
+    await publisher.drawThumbnails(() => isStopped || nextRound !== null);
+  };
+
+  const watch = () => {
+    cancelWatch?.();
+    if (!isStopped && lifecycle.isActive())
+      cancelWatch = clock.after(WATCH_MS, () => void refresh());
+  };
+
+  /** Never rejects: a step that fails leaves its work for the next round. */
+  const refresh = () =>
+    (nextRound ??= inTurn(async () => {
+      nextRound = null;
+      if (isStopped) return;
+      await Promise.allSettled([sendSettings(), takeNotes(), exchangeClips()]);
+      watch();
+    }));
+
+  const republish = () => {
+    isSnapshotStale = true;
+    void refresh();
+  };
+
+  const subscriptions = [
+    library.onChange(republish),
+    context.onTierChange(republish),
+    settings.subscribe(() => void refresh()),
+    // Opening the app mends whatever has been damaged in the folder.
+    lifecycle.onChange(() => {
+      sentSettings = null;
+      republish();
+    }),
+  ];
+  void refresh();
+
+  const stop = () => {
+    isStopped = true;
+    cancelWatch?.();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+
+  return { lastCapture: sharedLastCapture(folder), keyboard, refresh, stop };
+};

@@ -1,0 +1,68 @@
+import * as z from "zod/mini";
+import { UNDO_MS } from "../clips/limits";
+import type { TextFolder } from "../system/folder";
+import { eventSchema } from "./events";
+import { defineFormat, isFromLaterRelease } from "./format";
+
+/** How long the app leaves a delete alone. The margin covers a tap on Undo as its message fades. */
+export const HOLD_MS = UNDO_MS + 1_000;
+
+/** The starts of file names. The rest is unique, and a file never changes once it is written. */
+export const inboxPrefix = {
+  any: "inbox-",
+  /** The only ones that the keyboard reads when it opens. */
+  recent: "inbox-recent-",
+  /** About clips that have dropped off the end of the tray. */
+  older: "inbox-older-",
+  /** One capture, with its long text. */
+  long: (hash: string) => `inbox-long-${hash}-`,
+};
+
+const batchSchema = z.object({
+  // One damaged event does not cost the rest of its file.
+  events: z.pipe(
+    z.array(z.catch(z.nullable(eventSchema), null)),
+    z.transform((events) => events.filter((event) => event !== null)),
+  ),
+  /** On a delete that Undo can still take back: when it was made, by the device's clock. */
+  heldAt: z.optional(z.number()),
+});
+
+export type Batch = z.infer<typeof batchSchema>;
+export type InboxFile = Batch & { name: string };
+
+export const batchFormat = defineFormat(batchSchema);
+
+/** A clock that has been set back ends the hold too. */
+export const isHeld = ({ heldAt }: Batch, now: number) =>
+  heldAt !== undefined && Math.abs(now - heldAt) < HOLD_MS;
+
+/**
+ * Reads the files with this prefix, but for those already known. A damaged file reads as empty,
+ * and one from a later release is left out, so that nobody removes it.
+ */
+export const readInbox = async (
+  folder: TextFolder,
+  prefix: string,
+  known: readonly InboxFile[] = [],
+): Promise<{ files: InboxFile[]; names: string[] }> => {
+  const seen = new Map<string, InboxFile | null>(
+    known.map((file) => [file.name, file]),
+  );
+  const visit = async (name: string) => {
+    const json = await folder.read(name);
+    const batch = batchFormat.decode(json);
+    const isOurs = batch !== null || (json !== null && !isFromLaterRelease(json));
+    seen.set(name, isOurs ? { events: [], ...batch, name } : null);
+    return json === null ? "gone" : "read";
+  };
+
+  // A file that goes before it is read has been folded into a new one, or taken by the app.
+  for (;;) {
+    const names = await folder.list();
+    const wanted = names.filter((name) => name.startsWith(prefix));
+    const visits = wanted.filter((name) => !seen.has(name)).map(visit);
+    if (!(await Promise.all(visits)).includes("gone"))
+      return { files: wanted.flatMap((name) => seen.get(name) ?? []), names };
+  }
+};

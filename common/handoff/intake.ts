@@ -1,0 +1,88 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { eq, lt } from "drizzle-orm";
+import { textContent, textProblem } from "../clips/content";
+import { isAmong, upsertAll } from "../database/bulk";
+import type { Queries } from "../database/database";
+import type { ClipEditor } from "../history/editor";
+import { clips } from "../history/tables";
+import type { HandoffContext } from "./context";
+import { groupByClip, netEvents, type InboxEvent } from "./events";
+import { inboxPrefix, isHeld, readInbox } from "./inbox";
+import { inboxReceipts } from "./tables";
+
+/** Few enough that History, which waits its turn at the database, stays responsive. */
+const CLIPS_PER_COMMIT = 100;
+/** A receipt outlives its file, since the keyboard may be folding that into a new one. */
+const RECEIPT_LIFE_MS = 30 * millisecondsInDay;
+
+const isStub = (event: InboxEvent) =>
+  event.type === "capture" && event.text === null;
+
+/** Gives each event a receipt, and returns those that had none. */
+const claim = async (db: Queries, events: InboxEvent[]) => {
+  const ids = events.map(({ id }) => id);
+  const receipts = await db
+    .select()
+    .from(inboxReceipts)
+    .where(isAmong(inboxReceipts.id, ids));
+  const applied = new Set(receipts.map(({ id }) => id));
+
+  const fresh = events.filter(({ id }) => !applied.has(id));
+  const rows = fresh.map(({ id, at }) => ({ id, at }));
+  await upsertAll(db, inboxReceipts, inboxReceipts.id, rows);
+  return fresh;
+};
+
+const apply = async (
+  event: InboxEvent,
+  editor: ClipEditor,
+  db: Queries,
+  { crypto }: HandoffContext,
+) => {
+  if (event.type === "capture") {
+    if (event.text !== null && !textProblem(event.text))
+      await editor.save(await textContent(event.text, crypto), event);
+    return;
+  }
+
+  const [clip] = await db
+    .select({ id: clips.id })
+    .from(clips)
+    .where(eq(clips.hash, event.hash));
+  const id = clip?.id ?? event.clipId;
+  if (event.type === "delete") await editor.erase(id, event.at);
+  else await editor.setPin(id, event.isPinned ? event.at : null, event.at);
+};
+
+/** Commits the keyboard's events, each exactly once. Returns the files that are now spent. */
+export const takeInbox = async (context: HandoffContext) => {
+  const { folder, library, database, clock } = context;
+  // Read first: an Undo made while the files are being read must find its delete still held.
+  const startedAt = clock.now();
+  const { files } = await readInbox(folder, inboxPrefix.any);
+  const due = files.filter(
+    (file) => !isHeld(file, startedAt) && !isHeld(file, clock.now()),
+  );
+  const events = due
+    .flatMap((file) => file.events)
+    .filter((event) => !isStub(event));
+
+  const groups = groupByClip(events);
+  while (groups.length > 0) {
+    const batch = groups.splice(0, CLIPS_PER_COMMIT).flat();
+    await library.change(async (editor, db) => {
+      for (const event of netEvents(await claim(db, batch)))
+        await apply(event, editor, db, context);
+    });
+  }
+
+  if (events.length > 0) {
+    const oldest = events.reduce((at, event) => Math.min(at, event.at), Infinity);
+    await database.write((db) =>
+      db
+        .delete(inboxReceipts)
+        .where(lt(inboxReceipts.at, oldest - RECEIPT_LIFE_MS)),
+    );
+  }
+  return due.map(({ name }) => name);
+};

@@ -1,0 +1,63 @@
+import { isTextKind } from "../clips/clip";
+import type { HandoffContext } from "./context";
+import {
+  assetOf,
+  isAttachment,
+  longTextFile,
+  snapshotFile,
+  thumbnailFile,
+  type SharedClip,
+} from "./snapshot";
+import { takeSnapshot } from "./takeSnapshot";
+
+/** Writes the snapshot and the files beside it, and removes those of clips that have left it. */
+export const createPublisher = ({
+  folder,
+  library,
+  database,
+  deviceName,
+  isPro,
+  thumbnail,
+}: HandoffContext) => {
+  let undrawn: SharedClip[] = [];
+  const undrawable = new Set<string>();
+
+  const publish = async () => {
+    const snapshot = await database.read((db) =>
+      takeSnapshot(db, { isPro: isPro(), deviceName }),
+    );
+    const unclaimed = new Set((await folder.list()).filter(isAttachment));
+    const unwritten = snapshot.clips
+      .filter(({ kind, text }) => isTextKind(kind) && text === null)
+      .filter(({ hash }) => !unclaimed.delete(longTextFile(hash).name));
+    undrawn = snapshot.clips
+      .filter(({ kind }) => kind === "image" && snapshot.isPro)
+      .filter(({ hash }) => !unclaimed.delete(thumbnailFile(hash).name))
+      .filter(({ hash }) => !undrawable.has(hash));
+
+    // Removing comes first, so that a full disk cannot keep a deleted text.
+    for (const name of unclaimed) await folder.remove(name);
+    for (const { id, hash } of unwritten) {
+      const clip = await library.get(id);
+      if (clip?.hash === hash && clip.text !== null)
+        await longTextFile(hash).write(folder, clip.text);
+    }
+    await snapshotFile.write(folder, snapshot);
+  };
+
+  /** Slow, so it follows the snapshot and gives way to the next one. */
+  const drawThumbnails = async (mustYield: () => boolean) => {
+    while (!mustYield()) {
+      const image = undrawn.shift();
+      const asset = image && assetOf(image);
+      if (!asset) return;
+
+      await thumbnail(asset).then(
+        (address) => thumbnailFile(image.hash).write(folder, address),
+        () => undrawable.add(image.hash),
+      );
+    }
+  };
+
+  return { publish, drawThumbnails };
+};

@@ -1,0 +1,129 @@
+import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
+import type { ClipboardDescription } from "@jackdaw/common/capture/clipboard";
+import { isProtected } from "@jackdaw/common/capture/markers";
+import { readCopy, type Copy } from "@jackdaw/common/capture/reading";
+import { createTextCapture } from "@jackdaw/common/capture/textCapture";
+import {
+  lastCaptureFile,
+  sharedLastCapture,
+  type LastCaptureNote,
+} from "@jackdaw/common/handoff/lastCapture";
+import type { GuardedHost } from "./guardedHost";
+
+export interface Offers {
+  /** The clipboard holds text that Jackdaw has neither saved nor written. */
+  offersPaste: boolean;
+  /** The text on the clipboard was taken for a secret. */
+  offersSaveAnyway: boolean;
+}
+
+interface CopyingContext {
+  host: GuardedHost;
+  canSave: boolean;
+  saveText: (text: string) => Promise<unknown>;
+  show: (offers: Offers) => void;
+}
+
+/** Remembered, because each new read of the same clipboard would raise the paste prompt again. */
+const SKIPS: Partial<Record<CaptureOutcome, LastCaptureNote["skipped"]>> = {
+  likelySecret: "likelySecret",
+  // What was pasted into a private field must not be captured from the next field either.
+  privateField: "likelySecret",
+  refused: "unsaved",
+  empty: "unsaved",
+  textTooLarge: "unsaved",
+};
+
+/** The keyboard's routes from the clipboard. None of them rejects. */
+export const createCopying = ({
+  host: { handoff, clipboard },
+  canSave,
+  saveText,
+  show,
+}: CopyingContext) => {
+  const lastCapture = sharedLastCapture(handoff);
+  const texts = createTextCapture({ lastCapture, saveText });
+
+  const noteOn = async ({ changeCount }: Pick<Copy, "changeCount">) => {
+    const note = await lastCaptureFile.read(handoff);
+    return note?.changeCount === changeCount ? note : null;
+  };
+
+  /** After a reboot the count starts again, and would climb back to the noted one. */
+  const forgetIfRestarted = async () => {
+    const noted = await lastCapture.get();
+    if (noted !== null && (await clipboard.describe()).changeCount < noted)
+      await handoff.remove(lastCaptureFile.name);
+  };
+
+  const updateOffers = async () => {
+    const description = await clipboard.describe();
+    const note = await noteOn(description);
+    const isReadable = description.hasText && !isProtected(description);
+    show({
+      offersPaste: isReadable && (!note || note.skipped !== undefined),
+      offersSaveAnyway:
+        isReadable && canSave && note?.skipped === "likelySecret",
+    });
+  };
+
+  const noteSkip = async (
+    { changeCount }: ClipboardDescription,
+    outcome: CaptureOutcome,
+  ) => {
+    const skipped = SKIPS[outcome];
+    const isNews = skipped === "likelySecret" || !(await noteOn({ changeCount }));
+    if (skipped && isNews)
+      await lastCaptureFile.write(handoff, { changeCount, skipped });
+  };
+
+  const take = async (handle: (copy: Copy) => Promise<CaptureOutcome>) => {
+    try {
+      const description = await clipboard.describe();
+      const copy = await readCopy(clipboard, description);
+      const outcome = typeof copy === "string" ? copy : await handle(copy);
+      await noteSkip(description, outcome)
+        .then(updateOffers)
+        .catch(() => undefined);
+      return outcome;
+    } catch {
+      return "failed";
+    }
+  };
+
+  const save = async (
+    handle: (copy: Copy) => Promise<CaptureOutcome>,
+  ): Promise<CaptureOutcome> => (canSave ? take(handle) : "privateField");
+
+  const begin = async (autoCaptures: boolean) => {
+    await forgetIfRestarted();
+    if (autoCaptures && !(await noteOn(await clipboard.describe())))
+      await save(texts.save);
+    await updateOffers();
+  };
+
+  /** Reads again, so that no secret waits in memory. A newer copy gets no such pardon. */
+  const saveAnyway = () =>
+    save(async (copy) =>
+      (await noteOn(copy))?.skipped === "likelySecret"
+        ? texts.saveAnyway(copy)
+        : texts.save(copy),
+    );
+
+  /** Null when there is nothing to tell the user. */
+  const pasteCopied = async (insert: (text: string) => void) => {
+    const outcome = await take(async (copy) => {
+      insert(copy.text);
+      return canSave ? texts.save(copy) : "privateField";
+    });
+    return outcome === "privateField" ? null : outcome;
+  };
+
+  return {
+    begin: (autoCaptures: boolean) => begin(autoCaptures).catch(() => undefined),
+    updateOffers: () => updateOffers().catch(() => undefined),
+    saveClipboard: () => save(texts.save),
+    saveAnyway,
+    pasteCopied,
+  };
+};

@@ -1,0 +1,80 @@
+import { netEvents, type InboxEvent } from "@jackdaw/common/handoff/events";
+import {
+  batchFormat,
+  inboxPrefix,
+  type Batch,
+  type InboxFile,
+} from "@jackdaw/common/handoff/inbox";
+import type { Snapshot } from "@jackdaw/common/handoff/snapshot";
+import { eventsIn, type FolderContents } from "./folderReader";
+import type { GuardedHost } from "./guardedHost";
+import { replay } from "./replay";
+
+/** Each recent file costs a read whenever the keyboard opens. */
+const MOST_RECENT_FILES = 16;
+/** Events are set aside this many at a time, so that the older files stay few. */
+const EVENTS_PER_OLDER_FILE = 250;
+
+/** Returns the name of the new file. */
+export const addBatch = async (
+  { handoff, crypto }: GuardedHost,
+  prefix: string,
+  batch: Batch,
+) => {
+  const file = batchFormat.named(`${prefix}${crypto.newId()}.json`);
+  await file.write(handoff, batch);
+  return file.name;
+};
+
+/** Takes a deleted clip's text out of the files that a fold does not rewrite. */
+const dropText = async (host: GuardedHost, hash: string) => {
+  const { handoff } = host;
+  for (const name of await handoff.list()) {
+    if (name.startsWith(inboxPrefix.long(hash))) await handoff.remove(name);
+    if (!name.startsWith(inboxPrefix.older)) continue;
+
+    const json = await handoff.read(name);
+    const batch = json?.includes(hash) ? batchFormat.decode(json) : null;
+    if (!batch) continue;
+
+    const events = batch.events.filter((event) => event.hash !== hash);
+    await addBatch(host, inboxPrefix.older, { events });
+    await handoff.remove(name);
+  }
+};
+
+/** An event is older once it bears on no clip that the tray would show, with or without it. */
+const splitByAge = (events: InboxEvent[], published: Snapshot) => {
+  const inReach = new Set(
+    [...published.clips, ...replay(published, events).clips].map(
+      ({ hash }) => hash,
+    ),
+  );
+  const older = events.filter(({ hash }) => !inReach.has(hash));
+  return older.length < EVENTS_PER_OLDER_FILE
+    ? { older: [], recent: events }
+    : { older, recent: events.filter(({ hash }) => inReach.has(hash)) };
+};
+
+/**
+ * Merges these recent files if they are many, or if one holds a delete that has become final.
+ * Each event is in its new file before its old one goes, so a kill leaves at worst a duplicate.
+ */
+export const foldIfDue = async (
+  host: GuardedHost,
+  files: InboxFile[],
+  { published }: FolderContents,
+) => {
+  const deletes = files.filter(({ heldAt }) => heldAt !== undefined);
+  const others = files.filter(({ heldAt }) => heldAt === undefined);
+  if (deletes.length === 0 && others.length <= MOST_RECENT_FILES) return;
+
+  for (const { hash } of eventsIn(deletes)) await dropText(host, hash);
+  const { older, recent } = splitByAge(netEvents(eventsIn(files)), published);
+  if (older.length > 0)
+    await addBatch(host, inboxPrefix.older, { events: older });
+  await addBatch(host, inboxPrefix.recent, { events: recent });
+  // The deletes go last: while one remains, the next opening folds again.
+  for (const { name } of [...others, ...deletes])
+    await host.handoff.remove(name);
+};

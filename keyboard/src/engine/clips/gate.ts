@@ -1,0 +1,110 @@
+import {
+  heartbeatFile,
+  settingsFile,
+  typingCountsFile,
+} from "@jackdaw/common/handoff/notes";
+import type { TypingStat } from "@jackdaw/common/insights/typingStat";
+import {
+  defaultSettings,
+  type Settings,
+} from "@jackdaw/common/settings/settings";
+import { createQueue } from "@jackdaw/common/system/queue";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+import { createStore } from "zustand/vanilla";
+import { guardClipboard, guardFolder } from "./guardedHost";
+import { openShelf, type Shelf } from "./shelf";
+
+/** The host without what needs Full Access. Only the gate is handed the whole of it. */
+export type TypingHost = Omit<
+  KeyboardHost,
+  "handoff" | "clipboard" | "pasteAsset" | "haptic"
+>;
+
+type Obstacle = "noFullAccess" | "switchedOff" | "locked";
+
+/** Behind a closed gate there is no shelf to ask. `checking` also holds while hidden. */
+export type Access =
+  { status: "open"; shelf: Shelf } | { status: "checking" | Obstacle };
+
+export type Gate = ReturnType<typeof createGate>;
+
+const obstacleIn = (session: Session): Obstacle | null => {
+  if (session.isDeviceLocked) return "locked";
+  return session.hasFullAccess ? null : "noFullAccess";
+};
+
+/** Decides, for each opening of the keyboard, whether it may do more than type. */
+export const createGate = (host: KeyboardHost) => {
+  const { clock, crypto } = host;
+  const { setState, ...store } = createStore<{
+    settings: Settings;
+    access: Access;
+  }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
+  const inTurn = createQueue();
+
+  let opening = 0;
+  let decision = Promise.resolve();
+  let closeShelf: (() => void) | undefined;
+  // Outlasts its session, so that a write can finish as the keyboard hides.
+  let mayUseFolder = false;
+  const handoff = guardFolder(host, {
+    isGranted: () => mayUseFolder,
+    decided: () => decision,
+  });
+
+  const decide = async (session: Session, isCurrent: () => boolean) => {
+    const settings =
+      (await settingsFile.read(host.handoff).catch(() => null)) ??
+      defaultSettings;
+    if (!isCurrent()) return;
+
+    const isOff = host.platform === "android" && !settings.androidFullAccess;
+    const obstacle = obstacleIn(session) ?? (isOff ? "switchedOff" : null);
+    if (obstacle) {
+      setState({ settings, access: { status: obstacle } });
+      return;
+    }
+
+    mayUseFolder = true;
+    const clipboard = guardClipboard(host, { isGranted: isCurrent });
+    const { shelf, close } = openShelf({
+      host: { clock, crypto, handoff, ...clipboard },
+      traits: session.traits,
+      autoCaptures: settings.autoCaptureOnOpen,
+      inTurn,
+    });
+    closeShelf = close;
+    setState({ settings, access: { status: "open", shelf } });
+    heartbeatFile.write(handoff, { seenAt: clock.now() }).catch(() => null);
+  };
+
+  const follow = (session: Session | null) => {
+    const thisOpening = ++opening;
+    if (session) {
+      mayUseFolder = false;
+      decision = decide(session, () => opening === thisOpening);
+    }
+    closeShelf?.();
+    closeShelf = undefined;
+    setState({
+      access: { status: (session && obstacleIn(session)) ?? "checking" },
+    });
+  };
+  const unsubscribe = host.onSession(follow);
+
+  return {
+    ...store,
+    haptic: (strength: Parameters<KeyboardHost["haptic"]>[0]) => {
+      const { access, settings } = store.getState();
+      if (access.status === "open" && settings.haptics) host.haptic(strength);
+    },
+    /** Totals that cannot be handed over now go with the next ones. */
+    shareTypingCounts: (days: TypingStat[]) =>
+      typingCountsFile.write(handoff, days).catch(() => undefined),
+    stop: () => {
+      unsubscribe();
+      follow(null);
+    },
+  };
+};

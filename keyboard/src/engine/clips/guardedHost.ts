@@ -1,0 +1,45 @@
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+
+/** What the shelf may use. Each call on the folder or clipboard is checked against the gate. */
+export type GuardedHost = Pick<
+  KeyboardHost,
+  "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
+>;
+
+export interface Permit {
+  isGranted: () => boolean;
+  /** Resolves once the gate has decided, so that a call made while it checks is not refused. */
+  decided?: () => Promise<unknown>;
+}
+
+const guard =
+  <Args extends unknown[], Result>(
+    { isGranted, decided }: Permit,
+    call: (...args: Args) => Promise<Result>,
+  ) =>
+  async (...args: Args) => {
+    if (!isGranted()) await decided?.();
+    if (!isGranted()) throw new Error("The gate is closed");
+    return call(...args);
+  };
+
+export const guardFolder = (
+  { handoff }: KeyboardHost,
+  permit: Permit,
+): GuardedHost["handoff"] => ({
+  list: guard(permit, handoff.list),
+  read: guard(permit, handoff.read),
+  write: guard(permit, handoff.write),
+  remove: guard(permit, handoff.remove),
+});
+
+export const guardClipboard = (
+  { clipboard, pasteAsset }: KeyboardHost,
+  permit: Permit,
+): Pick<GuardedHost, "clipboard" | "pasteAsset"> => ({
+  clipboard: {
+    describe: guard(permit, clipboard.describe),
+    readText: guard(permit, clipboard.readText),
+  },
+  pasteAsset: guard(permit, pasteAsset),
+});

@@ -1,0 +1,74 @@
+import { copiedAgain, created, withPin } from "@jackdaw/common/clips/changes";
+import type { Clip } from "@jackdaw/common/clips/clip";
+import { visibleClips } from "@jackdaw/common/clips/tier";
+import {
+  netEvents,
+  type CaptureEvent,
+  type InboxEvent,
+} from "@jackdaw/common/handoff/events";
+import {
+  NEWEST_CLIPS,
+  type SharedClip,
+  type Snapshot,
+} from "@jackdaw/common/handoff/snapshot";
+
+const asClip = (clip: SharedClip): Clip => ({
+  ...clip,
+  deletedAt: null,
+  syncState: "pending",
+});
+
+const captured = (
+  twin: SharedClip | undefined,
+  { id, at, hash, kind, text, byteSize, preview }: CaptureEvent,
+  deviceName: string,
+): SharedClip => {
+  const noFile = { fileName: null, mimeType: null, assetRef: null };
+  const clip = twin
+    ? copiedAgain(asClip(twin), deviceName, at)
+    : created(id, { kind, text, byteSize, hash, ...noFile }, deviceName, at);
+  return Object.assign(clip, { hash, preview, copiedAt: at });
+};
+
+/** As in the app, an event yields to whatever has happened to its clip since. */
+const after = (
+  clip: SharedClip | undefined,
+  event: InboxEvent,
+  { deviceName, takenThrough }: Snapshot,
+): SharedClip | undefined => {
+  const { at, hash } = event;
+  if (event.type === "capture") {
+    // The app may have taken this capture, and its clip been deleted or edited there.
+    const isNews = at > Math.max(takenThrough, clip?.createdAt ?? 0);
+    return isNews ? captured(clip, event, deviceName) : clip;
+  }
+  if (!clip) return undefined;
+  if (event.type === "delete") return at > clip.updatedAt ? undefined : clip;
+  if (at <= clip.pinUpdatedAt) return clip;
+
+  const pinnedAt = event.isPinned ? at : null;
+  return { ...clip, ...withPin(asClip(clip), pinnedAt, at), hash };
+};
+
+export const countPins = (clips: readonly SharedClip[]) =>
+  clips.filter(({ pinnedAt }) => pinnedAt !== null).length;
+
+/** The snapshot that the app would publish after taking these events, in the tray's order. */
+export const replay = (
+  snapshot: Snapshot,
+  events: readonly InboxEvent[],
+): Snapshot => {
+  const byHash = new Map(snapshot.clips.map((clip) => [clip.hash, clip]));
+  let latestStamp = Math.max(snapshot.latestStamp, snapshot.takenThrough);
+  for (const event of netEvents(events)) {
+    const clip = after(byHash.get(event.hash), event, snapshot);
+    if (clip) byHash.set(event.hash, clip);
+    else byHash.delete(event.hash);
+    latestStamp = Math.max(latestStamp, event.at);
+  }
+
+  const all = visibleClips(true, [...byHash.values()]);
+  const clips = all.slice(0, countPins(all) + NEWEST_CLIPS);
+  const hasOlder = snapshot.hasOlder || clips.length < all.length;
+  return { ...snapshot, clips, latestStamp, hasOlder };
+};

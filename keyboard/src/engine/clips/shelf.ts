@@ -1,0 +1,160 @@
+import { isLocked, visibleClips } from "@jackdaw/common/clips/tier";
+import { inboxPrefix } from "@jackdaw/common/handoff/inbox";
+import {
+  assetOf,
+  thumbnailFile,
+  type SharedClip,
+  type Snapshot,
+} from "@jackdaw/common/handoff/snapshot";
+import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
+import { createStore } from "zustand/vanilla";
+import { createCopying, type Offers } from "./copying";
+import { namesWith, type FolderContents } from "./folderReader";
+import type { GuardedHost } from "./guardedHost";
+import { createJournal, type Queue } from "./journal";
+import { createTraySearch, type Found } from "./traySearch";
+import { wholeText } from "./wholeText";
+
+/** As many as the strip of a tablet can show. */
+const STRIP_CLIPS = 10;
+
+export interface ShelfState extends Offers {
+  /** `unreadable`: the app must be opened. What the keyboard saved itself may still show. */
+  status: "loading" | "ready" | "unreadable";
+  isPro: boolean;
+  /** What the tier shows, pins first. */
+  clips: SharedClip[];
+  /** The latest copies, pinned or not. */
+  newest: SharedClip[];
+  /** There are more clips than the keyboard shows. */
+  hasOlder: boolean;
+  found: Found | null;
+}
+
+const EMPTY: ShelfState = {
+  status: "loading",
+  isPro: false,
+  clips: [],
+  newest: [],
+  hasOlder: false,
+  found: null,
+  offersPaste: false,
+  offersSaveAnyway: false,
+};
+
+interface ShelfContext {
+  host: GuardedHost;
+  traits: FieldTraits;
+  autoCaptures: boolean;
+  /** Shared with earlier shelves, whose last writes may still be under way. */
+  inTurn: Queue;
+}
+
+export type Shelf = ReturnType<typeof openShelf>["shelf"];
+
+const viewOf = (contents: FolderContents) => {
+  const { isPro, clips: held, hasOlder } = contents.current;
+  const clips = visibleClips(isPro, held);
+  return {
+    isPro,
+    clips,
+    newest: clips
+      .filter((clip) => !isLocked(isPro, clip))
+      .sort((a, b) => b.createdAt - a.createdAt)
+      .slice(0, STRIP_CLIPS),
+    hasOlder:
+      hasOlder ||
+      clips.length < held.length ||
+      namesWith(inboxPrefix.older, contents).length > 0,
+  };
+};
+
+const failed = () => "failed" as const;
+
+/** The clips, and all that can be done with them, for one opening of the gate. No call rejects. */
+export const openShelf = ({
+  host,
+  traits,
+  autoCaptures,
+  inTurn,
+}: ShelfContext) => {
+  const { setState, ...store } = createStore<ShelfState>(() => EMPTY);
+  const canSave = !traits.isPassword && !traits.isIncognito;
+  let isOpen = true;
+  let query = "";
+  let shown: Snapshot | undefined;
+
+  const show = (change: Partial<ShelfState>) => {
+    if (isOpen) setState(change);
+  };
+  const textOf = (clip: SharedClip) =>
+    wholeText(host.handoff, clip).catch(() => null);
+
+  const traySearch = createTraySearch(textOf, (found) => show({ found }));
+  const search = (text: string) => {
+    query = text;
+    traySearch.search(store.getState().clips, text);
+  };
+
+  const journal = createJournal(host, inTurn, (contents) => {
+    const status = contents.isUnreadable ? "unreadable" : "ready";
+    if (contents.current === shown && status === store.getState().status) return;
+    shown = contents.current;
+    show({ status, ...viewOf(contents) });
+    if (query) search(query);
+  });
+  const load = () =>
+    journal.refresh().catch(() => show({ status: "unreadable" }));
+
+  const { begin, updateOffers, ...copying } = createCopying({
+    host,
+    canSave,
+    saveText: journal.saveText,
+    show,
+  });
+
+  const paste = async (clip: SharedClip, insert: (text: string) => void) => {
+    if (isLocked(store.getState().isPro, clip)) return "locked";
+    const asset = assetOf(clip);
+    if (asset) return host.pasteAsset(asset);
+
+    const text = clip.text ?? (await textOf(clip));
+    // By now the focus may be in another field, which did not ask for this text.
+    if (text === null || !isOpen) return "failed";
+    insert(text);
+    return "inserted";
+  };
+
+  const shelf = {
+    ...store,
+    ...copying,
+    canSave,
+    refresh: async () => void (await Promise.all([load(), updateOffers()])),
+    search,
+    excerpt: traySearch.lineOf,
+    textOf,
+    thumbnailOf: ({ hash }: SharedClip) =>
+      thumbnailFile(hash)
+        .read(host.handoff)
+        .catch(() => null),
+    paste: (clip: SharedClip, insert: (text: string) => void) =>
+      paste(clip, insert).catch(failed),
+    setPinned: (clip: SharedClip, isPinned: boolean) =>
+      journal.setPinned(clip, isPinned).catch(failed),
+    remove: (clip: SharedClip) =>
+      journal.remove(clip).then(() => "done" as const, failed),
+    undoRemove: (clip: SharedClip) => journal.undoRemove(clip).catch(failed),
+  };
+
+  const close = () => {
+    search("");
+    show(EMPTY);
+    isOpen = false;
+    journal.settle();
+  };
+
+  void load();
+  journal.settle();
+  void begin(autoCaptures);
+  return { shelf, close };
+};
