@@ -52,7 +52,8 @@ export const readInbox = async (
   const visit = async (name: string) => {
     const json = await folder.read(name);
     const batch = batchFormat.decode(json);
-    const isOurs = batch !== null || (json !== null && !isFromLaterRelease(json));
+    const isOurs =
+      batch !== null || (json !== null && !isFromLaterRelease(json));
     seen.set(name, isOurs ? { events: [], ...batch, name } : null);
     return json === null ? "gone" : "read";
   };

@@ -77,7 +77,10 @@ export const takeInbox = async (context: HandoffContext) => {
   }
 
   if (events.length > 0) {
-    const oldest = events.reduce((at, event) => Math.min(at, event.at), Infinity);
+    const oldest = events.reduce(
+      (at, event) => Math.min(at, event.at),
+      Infinity,
+    );
     await database.write((db) =>
       db
         .delete(inboxReceipts)

@@ -72,7 +72,8 @@ export const createCopying = ({
     outcome: CaptureOutcome,
   ) => {
     const skipped = SKIPS[outcome];
-    const isNews = skipped === "likelySecret" || !(await noteOn({ changeCount }));
+    const isNews =
+      skipped === "likelySecret" || !(await noteOn({ changeCount }));
     if (skipped && isNews)
       await lastCaptureFile.write(handoff, { changeCount, skipped });
   };
@@ -120,7 +121,8 @@ export const createCopying = ({
   };
 
   return {
-    begin: (autoCaptures: boolean) => begin(autoCaptures).catch(() => undefined),
+    begin: (autoCaptures: boolean) =>
+      begin(autoCaptures).catch(() => undefined),
     updateOffers: () => updateOffers().catch(() => undefined),
     saveClipboard: () => save(texts.save),
     saveAnyway,

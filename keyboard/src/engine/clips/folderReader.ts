@@ -54,7 +54,8 @@ export const createFolderReader = (folder: TextFolder) => {
     );
     const json = await folder.read(snapshotFile.name);
 
-    const { published, isUnreadable } = last?.json === json ? last : parse(json);
+    const { published, isUnreadable } =
+      last?.json === json ? last : parse(json);
     const current =
       last?.published === published && areSame(last.recent, recent)
         ? last.current

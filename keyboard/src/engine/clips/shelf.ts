@@ -98,7 +98,8 @@ export const openShelf = ({
 
   const journal = createJournal(host, inTurn, (contents) => {
     const status = contents.isUnreadable ? "unreadable" : "ready";
-    if (contents.current === shown && status === store.getState().status) return;
+    if (contents.current === shown && status === store.getState().status)
+      return;
     shown = contents.current;
     show({ status, ...viewOf(contents) });
     if (query) search(query);

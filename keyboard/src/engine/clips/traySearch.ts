@@ -22,7 +22,8 @@ interface Query {
   passages: Map<string, string | null>;
 }
 
-const isLong = ({ kind, text }: SharedClip) => isTextKind(kind) && text === null;
+const isLong = ({ kind, text }: SharedClip) =>
+  isTextKind(kind) && text === null;
 const atHand = ({ text, fileName, preview }: SharedClip) =>
   text ?? fileName ?? preview;
 
@@ -44,7 +45,9 @@ export const createTraySearch = (
   };
 
   const nextUnread = () =>
-    query?.clips.find((clip) => isLong(clip) && !query?.passages.has(clip.hash));
+    query?.clips.find(
+      (clip) => isLong(clip) && !query?.passages.has(clip.hash),
+    );
 
   const answer = ({ clips, words, passages }: Query) =>
     show({
