@@ -12,6 +12,7 @@ import { inboxReceipts } from "./tables";
 const FREE_WITH_RESERVE = 4 * FREE_CLIPS;
 
 const { deletedAt, syncState, ...sharedColumns } = summaryColumns;
+const liveHash = sql<string>`${clips.hash}`;
 const inlineText: SQL<string | null> =
   sql`iif(${clips.byteSize} <= ${INLINE_TEXT_BYTES}, ${clips.text}, NULL)`.mapWith(
     clips.text,
@@ -26,7 +27,7 @@ export const takeSnapshot = async (
 ): Promise<Snapshot> => {
   const select = (condition: SQL | undefined) =>
     db
-      .select({ ...sharedColumns, text: inlineText })
+      .select({ ...sharedColumns, hash: liveHash, text: inlineText })
       .from(clips)
       .where(condition);
 

@@ -3,6 +3,7 @@ import type { ClipboardDescription } from "@jackdaw/common/capture/clipboard";
 import { isProtected } from "@jackdaw/common/capture/markers";
 import { readCopy, type Copy } from "@jackdaw/common/capture/reading";
 import { createTextCapture } from "@jackdaw/common/capture/textCapture";
+import type { StoredAsset } from "@jackdaw/common/clips/assets";
 import {
   lastCaptureFile,
   sharedLastCapture,
@@ -36,11 +37,12 @@ const SKIPS: Partial<Record<CaptureOutcome, LastCaptureNote["skipped"]>> = {
 
 /** The keyboard's routes from the clipboard. None of them rejects. */
 export const createCopying = ({
-  host: { handoff, clipboard },
+  host,
   canSave,
   saveText,
   show,
 }: CopyingContext) => {
+  const { handoff, clipboard } = host;
   const lastCapture = sharedLastCapture(handoff);
   const texts = createTextCapture({ lastCapture, saveText });
 
@@ -120,6 +122,14 @@ export const createCopying = ({
     return outcome === "privateField" ? null : outcome;
   };
 
+  /** A file that ends up on the clipboard is our own write, and is not captured from there. */
+  const pasteAsset = async (asset: StoredAsset) => {
+    const route = await host.pasteAsset(asset);
+    if (route === "copied")
+      await lastCapture.set((await clipboard.describe()).changeCount);
+    return route;
+  };
+
   return {
     begin: (autoCaptures: boolean) =>
       begin(autoCaptures).catch(() => undefined),
@@ -127,5 +137,6 @@ export const createCopying = ({
     saveClipboard: () => save(texts.save),
     saveAnyway,
     pasteCopied,
+    pasteAsset,
   };
 };

@@ -107,7 +107,7 @@ export const openShelf = ({
   const load = () =>
     journal.refresh().catch(() => show({ status: "unreadable" }));
 
-  const { begin, updateOffers, ...copying } = createCopying({
+  const { begin, updateOffers, pasteAsset, ...copying } = createCopying({
     host,
     canSave,
     saveText: journal.saveText,
@@ -117,7 +117,7 @@ export const openShelf = ({
   const paste = async (clip: SharedClip, insert: (text: string) => void) => {
     if (isLocked(store.getState().isPro, clip)) return "locked";
     const asset = assetOf(clip);
-    if (asset) return host.pasteAsset(asset);
+    if (asset) return pasteAsset(asset);
 
     const text = clip.text ?? (await textOf(clip));
     // By now the focus may be in another field, which did not ask for this text.
@@ -130,7 +130,7 @@ export const openShelf = ({
     ...store,
     ...copying,
     canSave,
-    refresh: async () => void (await Promise.all([load(), updateOffers()])),
+    refresh: () => load().then(updateOffers),
     search,
     excerpt: traySearch.lineOf,
     textOf,

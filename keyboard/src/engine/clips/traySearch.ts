@@ -89,13 +89,16 @@ export const createTraySearch = (
 
   const search = (clips: SharedClip[], text: string) => {
     const words = wordsOf(text);
-    if (words.length === 0) return end();
+    if (words.length === 0) {
+      end();
+      return;
+    }
 
     query = { clips, words, passages: new Map() };
     for (const [hash, longText] of kept)
       query.passages.set(hash, longText.passageWith(words));
     answer(query);
-    return void readLongTexts();
+    void readLongTexts();
   };
 
   /** The line that a tile shows: the preview, or the part of the clip that matches. */
