@@ -33,6 +33,6 @@ export interface TextField {
   moveCursor: (offset: number) => void;
   /** Performs the return key's action, when that is not a new line. */
   submit: () => void;
-  /** After each change to the text or the selection, our own edits included. In order, but often late. */
+  /** After the app or the user changed the text or the selection, and sometimes after our own edits. */
   onContext: Subscribe<TextContext>;
 }

@@ -32,8 +32,7 @@ export const createShadow = (
   /** Earlier beliefs that a late report may still describe, oldest first. */
   let past: { around: Surroundings; until: number }[] = [];
   let editedAt = clock.now();
-  /** Whether the system has reported our latest edit, an earlier one, or nothing since. */
-  let echo: "heard" | "behind" | "awaited" = "heard";
+  let isReportBehind = false;
 
   const isEchoDue = () => clock.now() - editedAt <= ECHO_MS;
   const recentPast = () =>
@@ -41,8 +40,8 @@ export const createShadow = (
 
   const current = () => {
     // The reports never caught up: the app may have refused or undone our edit.
-    if (echo === "behind" && !isEchoDue()) {
-      echo = "awaited";
+    if (isReportBehind && !isEchoDue()) {
+      isReportBehind = false;
       around = { ...around, certain: 0 };
     }
     return around;
@@ -50,7 +49,6 @@ export const createShadow = (
 
   const believe = (change: Partial<Surroundings>) => {
     const previous = current();
-    echo = "awaited";
     editedAt = clock.now();
     past = [...recentPast(), { around: previous, until: editedAt }];
     around = trimmed({ ...previous, selected: "", ...change });
@@ -124,14 +122,14 @@ export const createShadow = (
   const hear = (report: TextContext, onOutsideChange: () => void) => {
     const isNews = !agrees(current(), report);
     // An unprompted report with no news can be a stale one, after a tap elsewhere in the text.
-    const isSuspect = !isNews && echo === "heard" && !isEchoDue();
+    const isSuspect = !isNews && !isEchoDue();
     const recent = recentPast();
     const described = recent.findIndex((belief) =>
       agrees(belief.around, report),
     );
     past = described < 0 ? [] : recent.slice(described);
-    echo = isNews && described >= 0 ? "behind" : "heard";
-    if (echo === "behind") return;
+    isReportBehind = isNews && described >= 0;
+    if (isReportBehind) return;
 
     if (!isNews && !isSuspect) {
       around = widened(around, report);
