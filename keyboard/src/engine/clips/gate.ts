@@ -95,6 +95,8 @@ export const createGate = (host: KeyboardHost) => {
 
   return {
     ...store,
+    /** Resolves once the settings for this opening have been read. */
+    decided: () => decision,
     haptic: (strength: Parameters<KeyboardHost["haptic"]>[0]) => {
       const { access, settings } = store.getState();
       if (access.status === "open" && settings.haptics) host.haptic(strength);

@@ -11,6 +11,7 @@ interface SurfaceOptions {
   clock: Clock;
   intents: Intents;
   board: () => Board | null;
+  onLand: () => void;
   onLook: (look: Look | null) => void;
 }
 
@@ -22,6 +23,7 @@ export const createSurface = ({
   clock,
   intents,
   board: currentBoard,
+  onLand,
   onLook,
 }: SurfaceOptions) => {
   let active: { finger: number; gesture: Gesture } | null = null;
@@ -53,6 +55,7 @@ export const createSurface = ({
       onLook(gesture.look());
     };
     const isHurried = clock.now() - lastTapAt < BURST_MS;
+    onLand();
     become(press({ board, clock, intents, become }, at, isHurried));
   };
 

@@ -11,6 +11,7 @@ export const rulesFor = (
   const isProse = traits.kind === "text" && !traits.isPassword;
   const isPrivate = traits.isPassword || traits.isIncognito;
   const isCorrectable = isProse && traits.allowsCorrection;
+  const remembers = !isPrivate && !isDeviceLocked;
 
   return {
     suggests: isProse,
@@ -19,7 +20,8 @@ export const rulesFor = (
     addsPeriod: isCorrectable && settings.periodShortcut,
     capitalization:
       isProse && settings.autoCap ? traits.capitalization : "none",
-    learns: isCorrectable && !isPrivate && !isDeviceLocked,
+    remembers,
+    learns: isCorrectable && remembers,
     counts: !isPrivate,
   };
 };

@@ -90,6 +90,7 @@ export const createTypist = ({
   };
 
   return {
+    rules,
     offer,
     insert,
     wantsCapital,
@@ -101,7 +102,6 @@ export const createTypist = ({
         ? typeText(desk, "\n", null)
         : submit(desk),
     ),
-    maySwipe: () => rules().swipes,
     // A swipe brings its own space, which can begin a sentence.
     swipe: keystroke((_, path: Point[], shift: Shift) =>
       typeSwipe(
