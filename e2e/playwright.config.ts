@@ -1,7 +1,4 @@
-import {
-  chromiumOptions,
-  contextOptions,
-} from "@jackdaw/dev/scripts/chromium";
+import { chromiumOptions, contextOptions } from "@jackdaw/dev/scripts/chromium";
 import { defineConfig } from "@playwright/test";
 
 export default defineConfig({

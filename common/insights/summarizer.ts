@@ -1,4 +1,6 @@
-/** The system's on-device model. It rejects where there is none, or when it fails. */
+/** The system's on-device model. */
 export interface Summarizer {
+  isAvailable: () => Promise<boolean>;
+  /** Rejects when the model fails. */
   summarize: (texts: string[]) => Promise<string>;
 }

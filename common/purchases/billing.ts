@@ -11,6 +11,12 @@ export interface Purchase {
   proof: PurchaseProof;
 }
 
+/** What a verified proof says. Every device's proof of one purchase gives the same id. */
+export interface Transaction {
+  id: string;
+  purchasedAt: number;
+}
+
 export interface Product {
   id: string;
   /** As the store formats it, in the user's currency. */

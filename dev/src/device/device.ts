@@ -1,6 +1,5 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
-import publisher from "@jackdaw/common/publisher.json";
 import { systemClock } from "@jackdaw/common/system/clock";
 import {
   canvasImages,
@@ -11,6 +10,7 @@ import { createKeptStore } from "../browser/keptStore";
 import { webCrypto } from "../browser/webCrypto";
 import { createFakeStore, newAccount } from "../fakes/fakeStore";
 import { createFakeSummarizer } from "../fakes/fakeSummarizer";
+import { testTrust } from "../fakes/testProofs";
 import { showDevicePanel } from "../page/layout";
 import { createClipboard } from "./clipboard";
 import { createKeyboardServices } from "./keyboardServices";
@@ -74,8 +74,10 @@ export const createDevice = (name: string) => {
     haptic: () => undefined,
     cloudPlaces: [],
     billing: store.billing,
-    purchaseTrust: publisher,
-    summarizer: createFakeSummarizer(() => system.getState().hasModel),
+    purchaseTrust: testTrust,
+    summarizer: createFakeSummarizer(() =>
+      platform === "ios" ? system.getState().model : "missing",
+    ),
     detectFinds: () => Promise.resolve([]),
   };
 
@@ -94,6 +96,7 @@ export const createDevice = (name: string) => {
     sendLink: links.send,
     /** Only while the app is not running. */
     uninstall: async () => {
+      store.account.setState({ isSignedIn: false });
       await Promise.all(Object.values(storage).map(({ erase }) => erase()));
     },
   };

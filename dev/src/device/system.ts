@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand";
 import { createKeptStore } from "../browser/keptStore";
+import type { ModelState } from "../fakes/fakeSummarizer";
 
 /** The operating system's side of a device. The Device panel changes it, and a reinstall does not. */
 export interface SystemState {
@@ -12,7 +13,7 @@ export interface SystemState {
   /** The user's answer to the paste prompt. */
   allowsPaste: boolean;
   allowsContacts: boolean;
-  hasModel: boolean;
+  model: ModelState;
 }
 
 export type System = StoreApi<SystemState>;
@@ -26,5 +27,5 @@ export const createSystem = (deviceName: string): System =>
     isAirplaneMode: false,
     allowsPaste: true,
     allowsContacts: true,
-    hasModel: true,
+    model: "working",
   });

@@ -6,6 +6,9 @@ import type {
 } from "@jackdaw/common/purchases/billing";
 import { systemClock, type Clock } from "@jackdaw/common/system/clock";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { signAppleProof, signGoogleProof } from "./testProofs";
+
+const SIGNERS = { apple: signAppleProof, google: signGoogleProof };
 
 /** The user's account at the store, which outlives any install. */
 export interface StoreAccount {
@@ -13,12 +16,15 @@ export interface StoreAccount {
   answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
   status: Ownership["status"];
   purchasedAt: number;
+  /** A new install hears of an earlier purchase only once the user restores it, or buys again. */
+  isSignedIn: boolean;
 }
 
 export const newAccount: StoreAccount = {
   answer: "succeed",
   status: "none",
   purchasedAt: 0,
+  isSignedIn: true,
 };
 
 interface Options {
@@ -47,10 +53,14 @@ export const createFakeStore = ({
       : Promise.reject(new Error("The store gave no answer"));
   };
 
+  const signIn = () =>
+    reach().then(() => account.setState({ isSignedIn: true }));
+
   const ownership = (): Ownership => {
-    const { status, purchasedAt } = account.getState();
+    const { status, purchasedAt, isSignedIn } = account.getState();
+    if (!isSignedIn) return { status: "none" };
     if (status !== "owned") return { status };
-    const proof = { store: "apple", jws: store } as const;
+    const proof = SIGNERS[store](purchasedAt);
     return { status, purchase: { productId, purchasedAt, proof } };
   };
 
@@ -63,8 +73,8 @@ export const createFakeStore = ({
 
   const billing: Billing = {
     getProduct: () => reach().then(() => ({ id: productId, price: "$9.99" })),
-    buy: () => reach().then(order).then(ownership),
-    restore: () => reach().then(ownership),
+    buy: () => signIn().then(order).then(ownership),
+    restore: () => signIn().then(ownership),
     getEntitlement: () => reach().then(ownership),
     onChange: (listener) =>
       account.subscribe((now, before) => {

@@ -1,11 +1,14 @@
 import type { Summarizer } from "@jackdaw/common/insights/summarizer";
 
-const SUMMARY =
-  "Last week you mostly saved errands and plans to meet, along with a few addresses, parcel numbers and links to recipes.";
+export type ModelState = "working" | "failing" | "missing";
 
-export const createFakeSummarizer = (hasModel: () => boolean): Summarizer => ({
+const SUMMARY =
+  "Last week you mostly saved errands and plans to meet, along with a few addresses, parcel numbers and shopping lists.";
+
+export const createFakeSummarizer = (model: () => ModelState): Summarizer => ({
+  isAvailable: () => Promise.resolve(model() !== "missing"),
   summarize: () =>
-    hasModel()
+    model() === "working"
       ? Promise.resolve(SUMMARY)
-      : Promise.reject(new Error("This device has no model")),
+      : Promise.reject(new Error("The model gave no answer")),
 });

@@ -1,3 +1,4 @@
+import { useStore } from "zustand";
 import type { Device } from "../device/device";
 import { relaunch } from "../page/errands";
 import { Choice, Group, SystemToggle } from "./controls";
@@ -8,7 +9,6 @@ const SWITCHES = [
   ["isLocked", "Locked screen"],
   ["isAirplaneMode", "Airplane mode"],
   ["allowsContacts", "Allow contacts"],
-  ["hasModel", "On-device model"],
 ] as const;
 
 export const SystemControls = ({ device }: { device: Device }) => (
@@ -21,6 +21,12 @@ export const SystemControls = ({ device }: { device: Device }) => (
         name={name}
       />
     ))}
+    <Choice
+      label="On-device model"
+      value={useStore(device.system).model}
+      options={{ working: "Works", failing: "Fails", missing: "None" }}
+      onChange={(model) => device.system.setState({ model })}
+    />
     <Choice
       label="Manners"
       value={device.ports.platform}

@@ -77,7 +77,7 @@ export const Choice = <Value extends string>({
 interface SystemToggleProps {
   label: string;
   system: System;
-  name: Exclude<keyof SystemState, "platform">;
+  name: Exclude<keyof SystemState, "platform" | "model">;
 }
 
 export const SystemToggle = ({ label, system, name }: SystemToggleProps) => (

@@ -1,0 +1,71 @@
+import * as z from "zod/mini";
+import { nextStamp } from "../clips/stamp";
+import { parseJson } from "../system/json";
+import type { PurchaseTrust } from "./billing";
+import { proofSchema, verifyProof } from "./proof";
+
+// Devices pass around a ledger with the latest word on each purchase: owned or refunded. Either
+// word counts only with the store's proof of that very purchase.
+
+/** Verifying is slow on a phone, and nobody buys Pro this often. */
+const MAX_ENTRIES = 8;
+
+const entrySchema = z.object({
+  id: z.string(),
+  purchasedAt: z.number(),
+  proof: proofSchema,
+  isRefunded: z.boolean(),
+  stamp: z.number(),
+});
+
+export const ledgerSchema = z
+  .array(entrySchema)
+  .check(z.maxLength(MAX_ENTRIES));
+
+const noteSchema = z.object({ version: z.literal(1), ledger: ledgerSchema });
+
+type Entry = z.infer<typeof entrySchema>;
+export type Ledger = Entry[];
+
+export const entryOf = (ledger: Ledger, id: string | null) =>
+  ledger.find((entry) => entry.id === id);
+
+const withEntry = (ledger: Ledger, entry: Entry) =>
+  [entry, ...ledger.filter(({ id }) => id !== entry.id)]
+    .sort((a, b) => b.purchasedAt - a.purchasedAt)
+    .slice(0, MAX_ENTRIES);
+
+/** Enters what this device's own store says, after all that it has heard of that purchase. */
+export const withStoreWord = (
+  ledger: Ledger,
+  word: Omit<Entry, "stamp">,
+  now: number,
+) => {
+  const known = entryOf(ledger, word.id);
+  if (known?.isRefunded === word.isRefunded) return ledger;
+  const stamp = nextStamp(now, known?.stamp ?? 0);
+  return withEntry(ledger, { ...word, stamp });
+};
+
+const isNews = (heard: Entry, known: Entry | undefined) => {
+  if (!known) return true;
+  if (heard.stamp !== known.stamp) return heard.stamp > known.stamp;
+  return heard.isRefunded && !known.isRefunded;
+};
+
+export const noteOf = (ledger: Ledger) =>
+  JSON.stringify({ version: 1, ledger } satisfies z.infer<typeof noteSchema>);
+
+export const withNotes = (
+  ledger: Ledger,
+  notes: string[],
+  trust: PurchaseTrust,
+) =>
+  notes
+    .flatMap((note) => parseJson(noteSchema, note)?.ledger ?? [])
+    .reduce((merged, heard) => {
+      if (!isNews(heard, entryOf(merged, heard.id))) return merged;
+      const transaction = verifyProof(heard.proof, trust);
+      if (transaction?.id !== heard.id) return merged;
+      return withEntry(merged, { ...heard, ...transaction });
+    }, ledger);
