@@ -8,6 +8,9 @@ export type SearchEntry = typeof searchEntries.$inferSelect;
 /** As much text as a phone works through in about one frame. */
 const PIECE_LENGTH = 65_536;
 
+/** Megabytes with no spaces, such as base64, would keep the database busy for seconds. */
+const LONGEST_INDEXED_WHOLE = 262_144;
+
 /** Lets waiting touches, timers and frames through. */
 export const pause = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -34,9 +37,24 @@ export const wordList = async (text: string) => {
   return [...words].join("\n");
 };
 
+const distinctTrigrams = async (text: string) => {
+  const trigrams = new Set<string>();
+  let [first, second] = ["", ""];
+  await forEachPiece(text, (piece) => {
+    for (const third of piece) {
+      trigrams.add(first + second + third);
+      first = second;
+      second = third;
+    }
+  });
+  return [...trigrams].join("\n");
+};
+
 /** The text that FTS5 is given for an entry. It must be given the same text again to forget it. */
 export const gramText = async ({ kind, words }: SearchEntry) => {
-  let text = `${kindGram(kind)}\n${words}\n `;
-  await forEachPiece(words, (piece) => (text += spaced(piece).slice(1)));
-  return text;
+  const text =
+    words.length > LONGEST_INDEXED_WHOLE
+      ? await distinctTrigrams(words)
+      : words;
+  return `${kindGram(kind)}\n${text}\n${spaced(text)}`;
 };

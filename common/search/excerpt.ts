@@ -20,15 +20,16 @@ const firstMatch = (folded: string, words: readonly string[]) =>
     ...words.map((word) => folded.indexOf(word)).filter((at) => at >= 0),
   );
 
-const unfoldOffset = (text: string, foldedOffset: number) => {
-  let offset = 0;
-  let foldedLength = 0;
-  for (const character of text) {
-    foldedLength += fold(character).length;
-    if (foldedLength > foldedOffset) break;
-    offset += character.length;
-  }
-  return offset;
+/** Where the character at an offset in the folded text stands in the text itself, found by halving. */
+const unfoldOffset = (text: string, foldedOffset: number): number => {
+  const [half = text] = piecesOf(text, Math.floor(text.length / 2) || 1);
+  if (half === text) return 0;
+
+  const foldedHalf = fold(half).length;
+  return foldedOffset < foldedHalf
+    ? unfoldOffset(half, foldedOffset)
+    : half.length +
+        unfoldOffset(text.slice(half.length), foldedOffset - foldedHalf);
 };
 
 const locate = (text: string, words: readonly string[]) => {

@@ -11,7 +11,8 @@ import { searchEntries, searchQueue } from "./tables";
 const BATCH_CLIPS = 500;
 const BATCH_BYTES = 256 * 1024;
 /** Taking one entry out, leaving no trace, costs about as much as putting this many in. */
-const REMOVAL_COST = 50;
+const REMOVAL_COST = 200;
+const MASS_DELETION = 20;
 
 /** The oldest queued ranks, up to one batch. */
 const takeBatch = async (db: Queries) => {
@@ -19,17 +20,16 @@ const takeBatch = async (db: Queries) => {
     .select({
       position: searchQueue.position,
       rank: searchQueue.rank,
-      bytes: sql<number | null>`octet_length(${clips.text})`,
+      bytes: sql<number>`ifnull(octet_length(${clips.text}), 0) + ifnull(octet_length(${searchEntries.words}), 0) * ${REMOVAL_COST}`,
     })
     .from(searchQueue)
     .leftJoin(clips, eq(clips.rank, searchQueue.rank))
+    .leftJoin(searchEntries, eq(searchEntries.rank, searchQueue.rank))
     .orderBy(searchQueue.position)
     .limit(BATCH_CLIPS);
 
   let total = 0;
-  const last = queued.findIndex(
-    ({ bytes }) => (total += bytes ?? 0) >= BATCH_BYTES,
-  );
+  const last = queued.findIndex(({ bytes }) => (total += bytes) >= BATCH_BYTES);
   return last < 0 ? queued : queued.slice(0, last + 1);
 };
 
@@ -71,7 +71,7 @@ const restartIfMostlyStale = async (db: Queries) => {
     and(inArray(searchEntries.rank, queuedRanks), hasNoClip),
   );
   if (
-    stale < REMOVAL_COST ||
+    stale < MASS_DELETION ||
     stale * REMOVAL_COST < (await db.$count(searchEntries))
   )
     return;
