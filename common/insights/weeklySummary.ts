@@ -1,0 +1,94 @@
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { subWeeks } from "date-fns/subWeeks";
+import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { isAmong } from "../database/bulk";
+import type { Queries } from "../database/database";
+import type { LibraryContext } from "../history/context";
+import { isLive } from "../history/rows";
+import { clips } from "../history/tables";
+import { createQueue } from "../system/queue";
+import type { Summarizer } from "./summarizer";
+import { summarySources, weeklySummaries } from "./tables";
+import { dayOf } from "./week";
+
+const MAX_SOURCES = 60;
+/** The model's window is 4,096 tokens with its answer, and a token is three bytes or more. */
+const MAX_SOURCE_BYTES = 8_000;
+
+export type WeeklySummary = typeof weeklySummaries.$inferSelect;
+
+export interface SummaryContext extends Pick<
+  LibraryContext,
+  "database" | "clock" | "isPro"
+> {
+  summarizer: Summarizer;
+}
+
+/** The openings of the newest text clips of a span of time, as many as the model can read. */
+const readSources = async (db: Queries, from: Date, to: Date) => {
+  const newest = await db
+    .select({
+      hash: sql<string>`${clips.hash}`,
+      preview: clips.preview,
+      copiedAt: clips.copiedAt,
+    })
+    .from(clips)
+    .where(and(isLive, eq(clips.kind, "text"), lt(clips.copiedAt, +to)))
+    .orderBy(desc(clips.rank))
+    .limit(MAX_SOURCES);
+
+  // The span's start is tested here, since in a quiet week SQLite would read all history for it.
+  let bytes = 0;
+  return newest.filter(({ preview, copiedAt }) => {
+    bytes += new TextEncoder().encode(preview).length;
+    return copiedAt >= +from && bytes <= MAX_SOURCE_BYTES;
+  });
+};
+
+const areAllLive = async (db: Queries, sources: { hash: string }[]) => {
+  const hashes = sources.map(({ hash }) => hash);
+  const live = await db.$count(clips, and(isAmong(clips.hash, hashes), isLive));
+  return live === hashes.length;
+};
+
+/** A summary is out of date as soon as a source is deleted, before Undo has lapsed. */
+const readCurrent = async (db: Queries, weekStart: string) => {
+  const [summary] = await db.select().from(weeklySummaries);
+  if (summary?.weekStart !== weekStart) return null;
+  const sources = await db.select().from(summarySources);
+  return (await areAllLive(db, sources)) ? summary : null;
+};
+
+/** Gives last week's summary, and makes it first if need be, so a missed Monday is made up. */
+export const createWeeklySummary = (context: SummaryContext) => {
+  const { database, clock, summarizer, isPro } = context;
+  const inTurn = createQueue();
+
+  const readOrMake = async (): Promise<WeeklySummary | "noClips" | null> => {
+    if (!isPro() || !(await summarizer.isAvailable())) return null;
+
+    const to = startOfISOWeek(clock.now());
+    const from = subWeeks(to, 1);
+    const weekStart = dayOf(from);
+    const current = await database.read((db) => readCurrent(db, weekStart));
+    if (current) return current;
+
+    const sources = await database.read((db) => readSources(db, from, to));
+    if (sources.length === 0) return "noClips";
+    const texts = sources.map(({ preview }) => preview);
+    const text = (await summarizer.summarize(texts)).trim();
+    const summary = { weekStart, text, generatedAt: clock.now() };
+
+    return database.write(async (db) => {
+      // A source may have been deleted while the model worked.
+      if (text === "" || !(await areAllLive(db, sources))) return null;
+      await db.delete(weeklySummaries);
+      await db.delete(summarySources);
+      await db.insert(weeklySummaries).values(summary);
+      await db.insert(summarySources).values(sources);
+      return summary;
+    });
+  };
+
+  return () => inTurn(readOrMake).catch(() => null);
+};
