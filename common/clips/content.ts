@@ -41,20 +41,31 @@ export const textContent = async (text: string, { sha256 }: Hasher<string>) =>
 /** The picture formats that every platform can draw. Others are kept as files. */
 const DRAWABLE_IMAGE = /^image\/(?:png|jpeg|gif|webp|bmp)$/;
 
-export const fileContent = async (
-  { fileName, mimeType }: IncomingFile,
-  bytes: Uint8Array,
-  { sha256 }: Hasher<string | Uint8Array>,
-) => {
-  const hash = await sha256(bytes);
-  return {
+interface AssetFacts extends Omit<IncomingFile, "read"> {
+  /** SHA-256 of the bytes. */
+  assetRef: string;
+}
+
+export const assetContent = async (
+  { fileName, mimeType, byteSize, assetRef }: AssetFacts,
+  { sha256 }: Hasher<string>,
+) =>
+  ({
     kind: DRAWABLE_IMAGE.test(mimeType) ? "image" : "file",
     text: null,
     fileName,
     mimeType,
-    byteSize: bytes.length,
-    assetRef: hash,
+    byteSize,
+    assetRef,
     // Hashed again under a label, so a text file never counts as a duplicate of the text inside it.
-    hash: await sha256(`\0asset\0${hash}`),
-  } satisfies ClipContent;
+    hash: await sha256(`\0asset\0${assetRef}`),
+  }) satisfies ClipContent;
+
+export const fileContent = async (
+  file: IncomingFile,
+  bytes: Uint8Array,
+  hasher: Hasher<string | Uint8Array>,
+) => {
+  const assetRef = await hasher.sha256(bytes);
+  return assetContent({ ...file, byteSize: bytes.length, assetRef }, hasher);
 };

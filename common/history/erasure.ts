@@ -1,8 +1,20 @@
-import { and, eq, gt, isNotNull, isNull, lte, min, sql } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lte,
+  min,
+  notExists,
+  or,
+  sql,
+} from "drizzle-orm";
 import { assetRefOf } from "../clips/assets";
 import { erasedAt } from "../clips/changes";
 import { nextStamp } from "../clips/stamp";
 import type { Queries } from "../database/database";
+import { syncCopies, syncFiles, syncPurged } from "../sync/tables";
 import type { Folder } from "../system/folder";
 import { selectClips, writeClips } from "./rows";
 import { clips, counters } from "./tables";
@@ -24,8 +36,22 @@ export const eraseLapsed = async (db: Queries, now: number) => {
   return tombstones.length;
 };
 
+/** A tombstone outlives its time while it is unsent and the cloud still holds the clip. */
 export const purgeTombstones = async (db: Queries, now: number) => {
-  await db.delete(clips).where(and(lte(clips.expiresAt, now), isNull(hash)));
+  const cloudCopies = db
+    .select()
+    .from(syncCopies)
+    .where(eq(syncCopies.clipId, clips.id));
+  const isDue = and(
+    lte(clips.expiresAt, now),
+    isNull(hash),
+    or(eq(clips.syncState, "synced"), notExists(cloudCopies)),
+  );
+
+  await db.run(sql`
+    INSERT OR REPLACE INTO ${syncPurged} SELECT ${clips.id}, ${clips.updatedAt} FROM ${clips}
+    WHERE ${isDue} AND EXISTS (SELECT 1 FROM ${syncFiles})`);
+  await db.delete(clips).where(isDue);
 };
 
 export const nextExpiry = async (db: Queries, now: number) => {

@@ -26,3 +26,6 @@ export class CloudError extends Error {
     this.trouble = trouble;
   }
 }
+
+export const troubleOf = (error: unknown): CloudTrouble =>
+  error instanceof CloudError ? error.trouble : "unreachable";

@@ -4,6 +4,7 @@ import type { TextFolder } from "../system/folder";
 import type { Network } from "../system/network";
 import type { Preferences } from "../system/preferences";
 import type { CloudPlace } from "./cloudPlace";
+import type { CloudStore } from "./store/cloudStore";
 
 /** Each device may leave one short text in the store for the others, such as its proof of purchase. */
 export interface DeviceNotes {
@@ -25,4 +26,14 @@ export interface SyncContext extends Pick<
   /** The first is the default. */
   cloudPlaces: CloudPlace[];
   notes: DeviceNotes;
+}
+
+export interface SessionContext extends SyncContext {
+  /** Fires when sync is stopped, switched off or started afresh. */
+  signal: AbortSignal;
+}
+
+/** What each step of a cycle works with. */
+export interface Cycle extends SessionContext {
+  store: CloudStore;
 }

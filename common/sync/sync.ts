@@ -1,8 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
+import { createQueue } from "../system/queue";
 import { loadStoredValue, type ReadonlyStore } from "../system/storedValue";
 import type { CloudPlace } from "./cloudPlace";
 import type { SyncContext } from "./context";
+import { createSession, type Session } from "./session";
 import type { SyncStatus } from "./status";
 
 export interface Sync {
@@ -22,30 +25,103 @@ export interface Sync {
   stop: () => Promise<void>;
 }
 
+const savedSchema = z.object({
+  isOn: z._default(z.boolean(), true),
+  place: z._default(z.nullable(z.string()), null),
+  lastSyncedAt: z._default(z.nullable(z.number()), null),
+});
+
 export const createSync = async (context: SyncContext): Promise<Sync> => {
-  const places = context.cloudPlaces.map(({ kind }) => kind);
-  const choice = await loadStoredValue(
-    context.preferences,
-    "sync",
-    z.object({ isOn: z._default(z.boolean(), true) }),
-  );
+  const { cloudPlaces, library, network, preferences } = context;
+  const saved = await loadStoredValue(preferences, "sync", savedSchema);
+  const placeOf = (kind: string | null) =>
+    cloudPlaces.find((place) => place.kind === kind);
   const status = createStore<SyncStatus>(() => ({
     phase: "starting",
-    place: places[0] ?? null,
+    place: null,
     label: null,
-    lastSyncedAt: null,
+    lastSyncedAt: saved.getState().lastSyncedAt,
     skippedFiles: 0,
   }));
-  const settled = () => Promise.resolve();
+  const inTurn = createQueue();
+  let session: Session | null = null;
+  let isInUse = false;
+  let wasOnline = network.isOnline();
+
+  const endSession = async () => {
+    await session?.stop();
+    session = null;
+  };
+
+  const beginSession = (hasConsent: boolean) => {
+    const { isOn, place: kind } = saved.getState();
+    const place = placeOf(kind) ?? cloudPlaces[0];
+    status.setState({ place: place?.kind ?? null, skippedFiles: 0 });
+    if (!isOn || !place) {
+      status.setState({ phase: isOn ? "localOnly" : "off" });
+      return;
+    }
+
+    session = createSession(context, {
+      place,
+      hasConsent,
+      isInUse: () => isInUse,
+      onStatus: status.setState,
+    });
+  };
+
+  /** Drops any call that hangs and any backoff, and tries at once. */
+  const restart = ({ hasConsent = false } = {}) =>
+    inTurn(async () => {
+      await endSession();
+      if (status.getState().phase !== "localOnly")
+        status.setState({ phase: "starting" });
+      beginSession(hasConsent);
+      void session?.runNow();
+    });
+
+  const choosePlace = async (kind: CloudPlace["kind"]) => {
+    if (!(await placeOf(kind)?.connect())) return;
+
+    // Signing in again is no consent to another account's store. Picking a new place is.
+    const hasConsent = kind === "folder" || kind !== status.getState().place;
+    await saved.update({ place: kind, isOn: true });
+    await restart({ hasConsent });
+  };
+
+  const subscriptions = [
+    library.onChange(() => session?.runSoon()),
+    network.onChange(() => {
+      if (network.isOnline() !== wasOnline) void restart();
+      wasOnline = network.isOnline();
+    }),
+    status.subscribe(({ lastSyncedAt }) => {
+      const gap = (lastSyncedAt ?? 0) - (saved.getState().lastSyncedAt ?? 0);
+      // It is only shown, and only to the minute.
+      if (Math.abs(gap) >= millisecondsInMinute)
+        saved.update({ lastSyncedAt }).catch(() => undefined);
+    }),
+  ];
+  beginSession(false);
 
   return {
     status,
-    places,
-    setOn: (isOn) => choice.update({ isOn }),
-    choosePlace: settled,
-    acceptStore: settled,
-    setInUse: () => undefined,
-    runOnce: settled,
-    stop: settled,
+    places: cloudPlaces.map(({ kind }) => kind),
+    setOn: async (isOn) => {
+      await saved.update({ isOn });
+      await restart();
+    },
+    choosePlace,
+    acceptStore: () => restart({ hasConsent: true }),
+    setInUse: (isNowInUse) => {
+      isInUse = isNowInUse;
+      void session?.runNow();
+    },
+    runOnce: async () =>
+      (await inTurn(() => Promise.resolve(session)))?.runToEnd(),
+    stop: () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return inTurn(endSession);
+    },
   };
 };

@@ -1,0 +1,12 @@
+/** A change file stays under this, unless one clip is larger. A delete rewrites about this much. */
+export const BATCH_BYTES = 512 * 1024;
+
+/** The first items that fit in one change file, and at least one. */
+export const firstBatch = <Item extends { byteSize: number }>(
+  items: readonly Item[],
+) => {
+  let total = 0;
+  return items.filter(
+    ({ byteSize }, index) => (total += byteSize) <= BATCH_BYTES || index === 0,
+  );
+};

@@ -1,0 +1,44 @@
+import type { Cycle } from "./context";
+import { takeIn } from "./intake";
+import { knownNames } from "./ledger";
+import type { Change } from "./merge";
+import { nextToSend } from "./outbox";
+import type { Batch } from "./store/cloudStore";
+
+const apply = ({ library, clock }: Cycle, batch: Batch) =>
+  library.change((_, db) => takeIn(db, batch, clock.now()));
+
+export const pullAll = async (cycle: Cycle) => {
+  const { database, store } = cycle;
+  let token: ReadonlySet<string> | null = await database.read(knownNames);
+  while (token) {
+    const { batches, nextToken } = await store.pull(token);
+    for (const batch of batches) {
+      // A batch that the database refuses must not hold up the ones behind it.
+      await apply(cycle, batch).catch(() =>
+        store.skipped.add(batch.file, "unusable"),
+      );
+    }
+    token = nextToken;
+  }
+};
+
+export const push = async (cycle: Cycle, changes: readonly Change[]) =>
+  apply(cycle, await cycle.store.push(changes));
+
+export const pushAll = async (cycle: Cycle) => {
+  const { database, store, clock } = cycle;
+  const known = await database.read(knownNames);
+  const uploadedAssets = store
+    .list("asset")
+    .filter(({ name }) => known.has(name))
+    .map(({ checksum }) => checksum);
+
+  for (;;) {
+    const changes = await database.read((db) =>
+      nextToSend(db, uploadedAssets, clock.now()),
+    );
+    if (changes.length === 0) return;
+    await push(cycle, changes);
+  }
+};

@@ -1,0 +1,84 @@
+import { erasedAt, withPin } from "../clips/changes";
+import type { Clip } from "../clips/clip";
+import {
+  compareText,
+  isSameVersion,
+  merge,
+  toChange,
+  type Change,
+} from "./merge";
+
+/** Gives back `local` itself when the change holds nothing new. */
+const receive = (local: Clip | undefined, change: Change): Clip => {
+  if (!local) return { ...change, syncState: "synced" };
+
+  const merged = merge(toChange(local), change);
+  const isInCloud = isSameVersion(merged, change);
+  const isNewlySent = isInCloud && local.syncState !== "synced";
+  if (isSameVersion(merged, local) && !isNewlySent) return local;
+
+  const awaitsUndo =
+    merged.hash !== null && (local.deletedAt ?? 0) > merged.updatedAt;
+  return {
+    ...merged,
+    deletedAt: awaitsUndo ? local.deletedAt : merged.deletedAt,
+    // A blend of both sides is in no file yet.
+    syncState: isInCloud ? "synced" : "pending",
+  };
+};
+
+const inheritPin = (heir: Clip, twin: Clip) =>
+  heir.pinnedAt === null && twin.deletedAt === null
+    ? withPin(
+        heir,
+        twin.pinnedAt,
+        Math.max(heir.pinUpdatedAt + 1, twin.pinUpdatedAt),
+      )
+    : heir;
+
+/**
+ * Two clips with the same content become one, alike on every device. The older one's tombstone is
+ * stamped just after that clip, so it yields to any edit that has not arrived yet.
+ */
+const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
+  const isNewer = (a.updatedAt - b.updatedAt || compareText(a.id, b.id)) > 0;
+  const [newer, older] = isNewer ? [a, b] : [b, a];
+  const heir = inheritPin(newer, older);
+  return [
+    older.createdAt > heir.createdAt
+      ? { ...heir, createdAt: older.createdAt, syncState: "pending" }
+      : heir,
+    { ...older, ...erasedAt(older.updatedAt + 1) },
+  ];
+};
+
+/**
+ * Merges changes into the local clips that share an id or a hash with one of them. A clip that is
+ * left as it was comes back as the same object.
+ */
+export const reconcile = (
+  local: ReadonlyMap<string, Clip>,
+  changes: readonly Change[],
+) => {
+  const byId = new Map(local);
+  for (const change of changes)
+    byId.set(change.id, receive(byId.get(change.id), change));
+
+  const byHash = new Map<string | null, Clip>();
+  for (const clip of [...byId.values()]) {
+    if (clip.hash === null) continue;
+    const twin = byHash.get(clip.hash);
+    const folded: [Clip, ...Clip[]] = twin ? foldTwins(clip, twin) : [clip];
+    byHash.set(clip.hash, folded[0]);
+    for (const result of folded) byId.set(result.id, result);
+  }
+
+  // Another device may have folded a clip into its twin before it heard of the pin made here.
+  for (const { id, hash, pinUpdatedAt } of changes) {
+    const dropped = hash === null ? local.get(id) : undefined;
+    const heir = dropped && byHash.get(dropped.hash);
+    if (heir && dropped.pinUpdatedAt > pinUpdatedAt)
+      byId.set(heir.id, inheritPin(heir, dropped));
+  }
+  return byId;
+};

@@ -1,0 +1,107 @@
+import { troubleOf, type CloudPlace } from "./cloudPlace";
+import { compactSome } from "./compaction";
+import type { Cycle, SyncContext } from "./context";
+import { pullAll, pushAll } from "./exchange";
+import { openInterruptible } from "./interruptible";
+import { enterStore, loadWriter } from "./membership";
+import { createNoteReader, publishNote } from "./notes";
+import { markFailed } from "./outbox";
+import { resendLost } from "./repair";
+import { createSchedule } from "./schedule";
+import type { SyncStatus } from "./status";
+import { openCloudStore } from "./store/cloudStore";
+import { createSkipList } from "./store/skipList";
+import { createTransfers } from "./transfers";
+
+interface SessionOptions {
+  place: CloudPlace;
+  /** The user has agreed to join whatever store is there now. */
+  hasConsent: boolean;
+  isInUse: () => boolean;
+  onStatus: (news: Partial<SyncStatus>) => void;
+}
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Syncs with one place until it is stopped. */
+export const createSession = (
+  syncContext: SyncContext,
+  { place, hasConsent, isInUse, onStatus }: SessionOptions,
+) => {
+  const stopper = new AbortController();
+  const context = { ...syncContext, signal: stopper.signal };
+  const { clock, crypto, network, signal } = context;
+  const skipped = createSkipList(clock);
+  const readNotes = createNoteReader();
+  let mayJoin = hasConsent;
+
+  const report = (news: Partial<SyncStatus>) => {
+    if (!signal.aborted) onStatus(news);
+  };
+
+  const exchange = async (cycle: Cycle) => {
+    await readNotes(cycle);
+    await pullAll(cycle);
+    await resendLost(cycle);
+    do await pushAll(cycle);
+    while (await compactSome(cycle));
+    await publishNote(cycle);
+  };
+
+  const visit = async (): Promise<Partial<SyncStatus>> => {
+    const folder = await openInterruptible(place, signal);
+    report({ label: folder?.label ?? null });
+    if (!folder) return { phase: "localOnly" };
+    if (!network.isOnline()) return { phase: "offline" };
+
+    // Asked before the listing, which must not predate the end of the last round.
+    const mayTransfer = transfers.mayStart();
+    const writer = await loadWriter(context);
+    const store = await openCloudStore(folder, {
+      writer,
+      skipped,
+      clock,
+      crypto,
+    });
+    const cycle = { ...context, store };
+    const question = await enterStore(cycle, mayJoin);
+    if (question) return { phase: question };
+    mayJoin = false;
+
+    await exchange(cycle);
+    if (mayTransfer) transfers.start(cycle);
+    return {
+      phase: transfers.trouble() ?? "ready",
+      lastSyncedAt: clock.now(),
+      skippedFiles: store.list().filter(skipped.has).length,
+    };
+  };
+
+  const runCycle = async () => {
+    try {
+      report(await visit());
+      return true;
+    } catch (error) {
+      await markFailed(context);
+      report({ phase: network.isOnline() ? troubleOf(error) : "offline" });
+      return false;
+    }
+  };
+
+  const schedule = createSchedule(clock, runCycle, isInUse);
+  const transfers = createTransfers(clock, schedule.runSoon);
+
+  const runToEnd = async () => {
+    await transfers.finished();
+    do await schedule.runNow();
+    while ((await transfers.finished()) && !signal.aborted);
+  };
+
+  const stop = async () => {
+    stopper.abort();
+    await schedule.stop();
+    await transfers.finished();
+  };
+
+  return { runNow: schedule.runNow, runSoon: schedule.runSoon, runToEnd, stop };
+};

@@ -1,0 +1,48 @@
+import { compareText } from "../merge";
+
+/** The `store` file marks a folder as one that has been synced, so that a wipe or a swap shows. */
+export type FileKind = "store" | "changes" | "asset" | "note";
+
+/** A file never changes once written, and its name says all that is needed to decide on reading it. */
+export interface CloudFile {
+  name: string;
+  kind: FileKind;
+  /** The installation that wrote it. */
+  writer: string;
+  /** By the writer's clock. */
+  writtenAt: number;
+  /** SHA-256 of the content. */
+  checksum: string;
+}
+
+// File sync tools put marks such as " (1)" or " (conflicted copy)" before the extension.
+const NAME =
+  /^jackdaw-(store|changes|asset|note)-([\da-f]{12})-(\d{1,15})-([\da-f]{64})[^/\\\p{Cc}]{0,100}\.(?:json|bin)$/u;
+
+/** Null for a file that is not ours, such as the user's own in a chosen folder. */
+export const parseFileName = (name: string): CloudFile | null => {
+  const [, kind, writer, writtenAt, checksum] = NAME.exec(name) ?? [];
+  if (!writer || !checksum) return null;
+  return {
+    name,
+    kind: kind as FileKind,
+    writer,
+    writtenAt: Number(writtenAt),
+    checksum,
+  };
+};
+
+export const nameFile = (file: Omit<CloudFile, "name">): CloudFile => {
+  const { kind, writer, writtenAt, checksum } = file;
+  const extension = kind === "asset" ? "bin" : "json";
+  return {
+    ...file,
+    name: `jackdaw-${kind}-${writer}-${writtenAt}-${checksum}.${extension}`,
+  };
+};
+
+/** Oldest first, alike on every device. A file counts as newer than its marked copies. */
+export const byAge = (a: CloudFile, b: CloudFile) =>
+  a.writtenAt - b.writtenAt ||
+  b.name.length - a.name.length ||
+  compareText(a.name, b.name);

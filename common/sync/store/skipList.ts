@@ -1,0 +1,29 @@
+import type { Clock } from "@jackdaw/common/system/clock";
+import { backoffMs } from "../backoff";
+import type { CloudFile } from "./fileNames";
+
+/** A torn file fails its checksum. An unusable one may only be late, or from a newer release. */
+type Flaw = "torn" | "unusable";
+
+export type SkipList = ReturnType<typeof createSkipList>;
+
+/** The files that could not be read. Each is tried again, ever more rarely. */
+export const createSkipList = (clock: Clock) => {
+  const flaws = new Map<string, Flaw>();
+  const retries = new Map<string, { failures: number; dueAt: number }>();
+
+  const add = ({ name }: CloudFile, flaw: Flaw) => {
+    const failures = (retries.get(name)?.failures ?? 0) + 1;
+    retries.set(name, { failures, dueAt: clock.now() + backoffMs(failures) });
+    flaws.set(name, flaw);
+  };
+
+  return {
+    add,
+    pardon: ({ name }: CloudFile) => flaws.delete(name),
+    has: ({ name }: CloudFile) => flaws.has(name),
+    isTorn: ({ name }: CloudFile) => flaws.get(name) === "torn",
+    mayTry: ({ name }: CloudFile) =>
+      (retries.get(name)?.dueAt ?? 0) <= clock.now(),
+  };
+};

@@ -1,0 +1,43 @@
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** The cloud files that this device has written, or read whole. */
+export const syncFiles = sqliteTable("sync_files", {
+  id: integer("id").primaryKey(),
+  name: text("name").notNull().unique(),
+  byteSize: integer("byte_size").notNull(),
+  missingSince: integer("missing_since"),
+});
+
+/** Which change files hold a version of which clips. */
+export const syncCopies = sqliteTable(
+  "sync_copies",
+  {
+    id: integer("id").primaryKey(),
+    clipId: text("clip_id").notNull(),
+    fileId: integer("file_id").notNull(),
+    /** The one copy of this clip that the cloud must keep. Any other is redundant. */
+    isCurrent: integer("is_current", { mode: "boolean" }).notNull(),
+    /** It holds content that has since been deleted or edited away. A trigger sets this. */
+    isErased: integer("is_erased", { mode: "boolean" }).notNull(),
+  },
+  (table) => [
+    index("sync_copies_by_clip").on(table.clipId),
+    index("sync_copies_by_file").on(
+      table.fileId,
+      table.isCurrent,
+      table.isErased,
+    ),
+  ],
+);
+
+/** The ids of purged tombstones, so that a device that was away for longer cannot bring one back. */
+export const syncPurged = sqliteTable("sync_purged", {
+  clipId: text("clip_id").primaryKey(),
+  deletedAt: integer("deleted_at").notNull(),
+});
+
+/** Cloud files that seem to be of no use, and since when. */
+export const syncStrays = sqliteTable("sync_strays", {
+  name: text("name").primaryKey(),
+  since: integer("since").notNull(),
+});

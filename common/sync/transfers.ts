@@ -1,0 +1,46 @@
+import { isNotNull } from "drizzle-orm";
+import { clips } from "../history/tables";
+import type { Clock } from "../system/clock";
+import { moveAssets } from "./assets";
+import { backoffMs } from "./backoff";
+import { troubleOf, type CloudTrouble } from "./cloudPlace";
+import type { Cycle } from "./context";
+import { markFailed } from "./outbox";
+
+/** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
+export const createTransfers = (clock: Clock, onNews: () => void) => {
+  let round: Promise<boolean> | null = null;
+  let setback: { trouble: CloudTrouble; count: number; until: number } | null =
+    null;
+
+  /** True when it leaves news for another cycle to send or report. */
+  const run = async (cycle: Cycle) => {
+    try {
+      const hasNews = (await moveAssets(cycle)) || setback !== null;
+      setback = null;
+      return hasNews;
+    } catch (error) {
+      const count = (setback?.count ?? 0) + 1;
+      const until = clock.now() + backoffMs(count);
+      setback = { trouble: troubleOf(error), count, until };
+      await markFailed(cycle, isNotNull(clips.assetRef));
+      return true;
+    }
+  };
+
+  const start = (cycle: Cycle) => {
+    round = run(cycle).then((hasNews) => {
+      round = null;
+      if (hasNews) onNews();
+      return hasNews;
+    });
+  };
+
+  return {
+    start,
+    mayStart: () => !round && (setback?.until ?? 0) <= clock.now(),
+    /** Waits for the round under way, if any. True when that left news. */
+    finished: async () => (await round) ?? false,
+    trouble: () => setback?.trouble,
+  };
+};
