@@ -1,31 +1,73 @@
+import { createCapture } from "@jackdaw/common/capture/capture";
 import { openDatabase } from "@jackdaw/common/database/database";
+import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createClipLibrary } from "@jackdaw/common/history/library";
 import { settingsSchema } from "@jackdaw/common/settings/settings";
+import type { Subscribe } from "@jackdaw/common/system/signal";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import { createStore } from "zustand/vanilla";
+import { createThumbnailer } from "../common/clips/assets";
 import type { AppPorts } from "../common/ports";
+import { flagsSchema } from "../common/services/flags";
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Assembles all that works without a screen. The background task calls it too. */
 export const createServices = async (ports: AppPorts) => {
-  const { assets, clock, crypto, deviceName, preferences } = ports;
+  const { assets, clock, crypto, deviceName, preferences, lifecycle } = ports;
   const settings = await loadStoredValue(
     preferences,
     "settings",
     settingsSchema,
   );
+  const flags = await loadStoredValue(preferences, "flags", flagsSchema);
   const entitlement = createStore(() => ({ pro: false }));
   const isPro = () => entitlement.getState().pro;
+  const onTierChange: Subscribe = (listener) =>
+    entitlement.subscribe((now, before) => {
+      if (now.pro !== before.pro) listener();
+    });
 
   const database = await openDatabase(ports.databaseFile);
+  if (database.wasSetAside) await flags.update({ wasSetAside: true });
+
   const context = { database, assets, clock, crypto, deviceName, isPro };
   const library = createClipLibrary(context);
+  const thumbnail = createThumbnailer(ports);
+  const handoff = createHandoff({
+    ...context,
+    folder: ports.handoff,
+    library,
+    settings,
+    onTierChange,
+    lifecycle,
+    thumbnail,
+    saveTypingCounts: () => Promise.resolve(),
+  });
+  const capture = createCapture({
+    clipboard: ports.clipboard,
+    lastCapture: handoff.lastCapture,
+    saveText: library.saveText,
+    saveFile: library.saveFile,
+  });
 
   const stop = async () => {
+    handoff.stop();
     library.stop();
     await database.close();
   };
 
-  return { ports, database, library, settings, entitlement, stop };
+  return {
+    ports,
+    database,
+    library,
+    capture,
+    handoff,
+    thumbnail,
+    settings,
+    flags,
+    entitlement,
+    onTierChange,
+    stop,
+  };
 };

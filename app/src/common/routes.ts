@@ -7,13 +7,18 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-export type TabRoutes = Record<"History" | "Insights" | "Settings", undefined>;
+export type TabRoutes = {
+  /** A new `savedAt` starts the list afresh, so that the clip just saved is in view. */
+  History: { savedAt: number } | undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
 
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ClipDetail: { id: string };
-  EditClip: { id: string };
+  EditClip: { id: string; text: string };
   Upgrade: undefined;
   About: undefined;
 };

@@ -1,6 +1,38 @@
 export const app = {
+  promise: "No account. No ads. No tracking.",
+  tabs: { History: "History", Insights: "Insights", Settings: "Settings" },
   loading: "Loading",
   retry: "Try again",
   back: "Back",
   cancel: "Cancel",
+  ok: "OK",
+  failed: "That did not work. Check your free storage and try again",
+  settingsFailed: "Could not open the system settings",
+  crash: {
+    title: "Something went wrong",
+    message: "Your clips are safe.",
+  },
+  unopened: {
+    title: "Jackdaw could not open your clips",
+    message: "Nothing was changed. Check your free storage and try again.",
+  },
+  newer: {
+    title: "Update Jackdaw to see your clips",
+    message:
+      "They were saved by a newer version, and are kept just as they are.",
+  },
+  setAside: {
+    title: "Your history could not be read",
+    message:
+      "Its file is damaged, so Jackdaw has put it aside and started a new history. The old file is still on this device.",
+  },
+  clip: {
+    copy: "Copy",
+    copied: "Copied",
+    copyFailed: "Could not copy. Try again",
+    pinned: "Clip pinned",
+    unpinned: "Clip unpinned",
+    unpinnedAndHidden: "Unpinned and moved to your older clips",
+    tooLateToUndo: "Too late to undo: the clip is erased",
+  },
 } as const;

@@ -1,25 +1,26 @@
 import { space } from "@jackdaw/common/theme/metrics";
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeFrame } from "./SafeFrame";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { ToastArea } from "./ToastArea";
 
 /** One column of text is hard to read when it grows past this many points. */
 const READING_WIDTH = 680;
 
-/** Keeps its content clear of the notch and the home bar. */
-export const SafeFrame = ({ children }: { children: ReactNode }) => {
-  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  return (
-    <SafeAreaView
-      edges={isAboveTabs ? ["top", "left", "right"] : undefined}
-      style={styles.frame}
-    >
-      {children}
-    </SafeAreaView>
-  );
-};
+export const ScrollColumn = ({ children }: { children: ReactNode }) => (
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[styles.column, styles.content]}
+  >
+    {children}
+  </ScrollView>
+);
+
+export const Footer = ({ children }: { children: ReactNode }) => (
+  <View style={[styles.column, styles.footer]}>{children}</View>
+);
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -33,19 +34,14 @@ export const Screen = ({ children, footer, ...header }: ScreenProps) => (
     <View style={styles.column}>
       <ScreenHeader {...header} />
     </View>
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, styles.content]}
-    >
-      {children}
-    </ScrollView>
-    {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+    <ToastArea>
+      <ScrollColumn>{children}</ScrollColumn>
+    </ToastArea>
+    {footer && <Footer>{footer}</Footer>}
   </SafeFrame>
 );
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
   column: { alignSelf: "center", maxWidth: READING_WIDTH, width: "100%" },
   content: { flexGrow: 1, gap: space(5), padding: space(4), paddingTop: 0 },
   footer: { gap: space(3), padding: space(4), paddingTop: space(2) },

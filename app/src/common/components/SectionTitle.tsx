@@ -1,11 +1,19 @@
 import { space } from "@jackdaw/common/theme/metrics";
+import type { TextProps } from "react-native";
 import { Text } from "react-native-paper";
 import { makeStyles } from "../theme/makeStyles";
 
-export const SectionTitle = ({ children }: { children: string }) => (
+interface SectionTitleProps extends Pick<TextProps, "role"> {
+  children: string;
+}
+
+export const SectionTitle = ({
+  children,
+  role = "heading",
+}: SectionTitleProps) => (
   <Text
-    role="heading"
-    aria-level={2}
+    role={role}
+    aria-level={role === "heading" ? 2 : undefined}
     variant="titleSmall"
     style={useStyles().title}
   >

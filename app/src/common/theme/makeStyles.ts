@@ -2,7 +2,7 @@ import { palettes, type Palette } from "@jackdaw/common/theme/palette";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
-const useScheme = () => (useTheme().dark ? "dark" : "light");
+export const useScheme = () => (useTheme().dark ? "dark" : "light");
 
 export const usePalette = () => palettes[useScheme()];
 

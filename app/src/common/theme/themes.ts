@@ -88,13 +88,16 @@ const navigationTheme = (dark: boolean, palette: Palette): Theme => ({
   },
 });
 
+const themesOf = (base: MD3Theme, palette: Palette, inverse: Palette) => {
+  const paper = paperTheme(base, palette, inverse);
+  return {
+    paper,
+    stillPaper: { ...paper, animation: { scale: 0 } },
+    navigation: navigationTheme(base.dark, palette),
+  };
+};
+
 export const themes = {
-  light: {
-    paper: paperTheme(MD3LightTheme, palettes.light, palettes.dark),
-    navigation: navigationTheme(false, palettes.light),
-  },
-  dark: {
-    paper: paperTheme(MD3DarkTheme, palettes.dark, palettes.light),
-    navigation: navigationTheme(true, palettes.dark),
-  },
+  light: themesOf(MD3LightTheme, palettes.light, palettes.dark),
+  dark: themesOf(MD3DarkTheme, palettes.dark, palettes.light),
 };

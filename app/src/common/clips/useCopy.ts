@@ -1,0 +1,17 @@
+import { t } from "@jackdaw/common/translations/translate";
+import { useServices } from "../services/context";
+import { useToasts } from "../services/toasts";
+
+/** Every write to the clipboard goes through this, so that the keyboard never saves our own copy. */
+export const useCopy = () => {
+  const { capture, ports } = useServices();
+  const { show, attempt } = useToasts();
+
+  return (write: () => Promise<void>) =>
+    attempt(async () => {
+      await write();
+      await capture.ignoreCurrent();
+      ports.haptic();
+      show(t("app.clip.copied"));
+    }, t("app.clip.copyFailed"));
+};

@@ -1,0 +1,40 @@
+import { t } from "@jackdaw/common/translations/translate";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { useServices } from "../services/context";
+import { useToasts } from "../services/toasts";
+
+/** How far the keyboard is set up. It is asked again whenever the user comes back to the app. */
+export const useKeyboardSetup = () => {
+  const { ports, settings } = useServices();
+  const { keyboardSetup, lifecycle, platform } = ports;
+  const { attempt } = useToasts();
+  const isGateOpen = useStore(settings).androidFullAccess || platform === "ios";
+  const { data, isFetched, refetch } = useQuery({
+    queryKey: ["keyboardStatus"],
+    queryFn: keyboardSetup.status,
+  });
+  useEffect(
+    () => lifecycle.onChange(() => void refetch()),
+    [lifecycle, refetch],
+  );
+
+  const grantAccess = async () => {
+    if (!isGateOpen) await settings.update({ androidFullAccess: true });
+    if (!data?.hasAccess) await keyboardSetup.openSettings("access");
+  };
+
+  return {
+    isKnown: isFetched,
+    isEnabled: data?.isEnabled ?? false,
+    /** Null when iOS will not say. */
+    hasAccess: data && isGateOpen ? data.hasAccess : false,
+    enable: () =>
+      attempt(
+        () => keyboardSetup.openSettings("enable"),
+        t("app.settingsFailed"),
+      ),
+    grantAccess: () => attempt(grantAccess, t("app.settingsFailed")),
+  };
+};
