@@ -1,0 +1,24 @@
+import type { ClipAction } from "@jackdaw/app/src/common/clips/useClipActions";
+import { Card } from "@jackdaw/app/src/common/components/Card";
+import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
+import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import { Text, TouchableRipple } from "react-native-paper";
+import { useStylesClipDetail } from "../styles/useStylesClipDetail";
+
+export const ActionTile = ({ label, icon, isDestructive, run }: ClipAction) => {
+  const styles = useStylesClipDetail();
+  const palette = usePalette();
+  const color = isDestructive ? palette.danger : palette.text;
+  return (
+    <Card style={styles.tile}>
+      <TouchableRipple role="button" onPress={run} style={styles.tileTarget}>
+        <>
+          <Glyph name={icon} color={color} />
+          <Text variant="labelMedium" style={{ color }}>
+            {label}
+          </Text>
+        </>
+      </TouchableRipple>
+    </Card>
+  );
+};

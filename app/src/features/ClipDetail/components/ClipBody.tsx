@@ -1,0 +1,55 @@
+import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+} from "@jackdaw/app/src/common/components/States";
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { openableUrl } from "@jackdaw/common/clips/link";
+import { isLocked } from "@jackdaw/common/clips/tier";
+import { t } from "@jackdaw/common/translations/translate";
+import type { useClip } from "../services/useClip";
+import { useOpenLink } from "../services/useOpenLink";
+import { ContentCard } from "./ContentCard";
+
+export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
+  const navigation = useAppNavigation();
+  const isPro = useIsPro();
+  const openLink = useOpenLink();
+  const clip = query.data;
+
+  if (query.isError)
+    return (
+      <ErrorState title={t("clipDetail.failed")} onRetry={query.refetch} />
+    );
+  if (!clip) return <LoadingState />;
+  if (isLocked(isPro, clip))
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title={t("clipDetail.locked.title")}
+        message={t("clipDetail.locked.message")}
+        action={{
+          label: t("clipDetail.locked.action"),
+          onPress: () => navigation.navigate("Upgrade"),
+        }}
+      />
+    );
+
+  const url = clip.kind === "link" ? openableUrl(clip.text ?? "") : null;
+  return (
+    <>
+      <ContentCard clip={clip} />
+      {url !== null && (
+        <PillButton
+          mode="contained-tonal"
+          icon="open-in-new"
+          onPress={() => openLink(url)}
+        >
+          {t("clipDetail.open")}
+        </PillButton>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,50 @@
+import { KIND_ICONS, titleOf } from "@jackdaw/app/src/common/clips/appearance";
+import { assetOf } from "@jackdaw/app/src/common/clips/assets";
+import { Card } from "@jackdaw/app/src/common/components/Card";
+import { EmptyState } from "@jackdaw/app/src/common/components/States";
+import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
+import { Text } from "react-native-paper";
+import { factsOf } from "../services/facts";
+import { isLong } from "../services/passages";
+import type { WholeClip } from "../services/useClip";
+import { useStylesClipDetail } from "../styles/useStylesClipDetail";
+import { ImagePreview } from "./ImagePreview";
+import { LongText } from "./LongText";
+import { t } from "@jackdaw/common/translations/translate";
+
+const Content = ({ clip }: { clip: WholeClip }) => {
+  const styles = useStylesClipDetail();
+  if (clip.text !== null)
+    return isLong(clip.text) ? (
+      <LongText text={clip.text} />
+    ) : (
+      <Text selectable style={styles.text}>
+        {clip.text}
+      </Text>
+    );
+
+  const asset = assetOf(clip);
+  return asset && clip.kind === "image" ? (
+    <ImagePreview asset={asset} />
+  ) : (
+    <EmptyState
+      icon={KIND_ICONS.file}
+      title={titleOf(clip)}
+      message={t("clipDetail.fileHint")}
+    />
+  );
+};
+
+export const ContentCard = ({ clip }: { clip: WholeClip }) => {
+  const styles = useStylesClipDetail();
+  const now = useNow();
+  const fillsScreen = clip.kind === "image" || isLong(clip.text ?? "");
+  return (
+    <Card padded style={fillsScreen && styles.tallCard}>
+      <Content key={clip.hash} clip={clip} />
+      <Text variant="bodySmall" style={styles.facts}>
+        {factsOf(clip, now)}
+      </Text>
+    </Card>
+  );
+};

@@ -1,0 +1,3 @@
+export { ClipPane } from "./components/ClipPane";
+export { ClipDetailScreen } from "./screens/ClipDetailScreen";
+export { EditClipScreen } from "./screens/EditClipScreen";

@@ -1,0 +1,18 @@
+import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
+import { space } from "@jackdaw/common/theme/metrics";
+
+export const useStylesClipDetail = makeStyles((palette) => ({
+  tallCard: { flexGrow: 1 },
+  viewer: { flexGrow: 1, minHeight: space(70) },
+  text: { color: palette.text, fontSize: 17, lineHeight: 26 },
+  facts: { color: palette.mutedText },
+  finds: { columnGap: space(2), flexDirection: "row", flexWrap: "wrap" },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space(2) },
+  tile: { flexGrow: 1, minWidth: space(18) },
+  tileTarget: {
+    alignItems: "center",
+    gap: space(1),
+    paddingHorizontal: space(2),
+    paddingVertical: space(3),
+  },
+}));
