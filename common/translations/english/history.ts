@@ -1,1 +1,22 @@
-export const history = {} as const;
+export const history = {
+  paste: "Paste",
+  addFile: "Add file",
+  clearSearch: "Clear search",
+  filters: "Show only",
+  kinds: { text: "Text", link: "Links", image: "Images", file: "Files" },
+  list: "Clip history",
+  recent: "Recent",
+  results_one: "{{amount}} clip",
+  results_other: "{{amount}} clips",
+  hidden_one: "{{amount}} older clip saved – unlock all",
+  hidden_other: "{{amount}} older clips saved – unlock all",
+  hiddenMatches: "{{amount}} more in older clips – unlock all",
+  pending: "Pending",
+  details: "Details",
+  copyHint: "Copies the clip",
+  unlockHint: "Locked. Opens Jackdaw Pro",
+  empty: "Copy something, then tap Paste",
+  emptyHint: "What you save shows up here and in the keyboard.",
+  noMatchHint: "Try fewer words, or just a part of one.",
+  failed: "Your clips could not be loaded",
+} as const;

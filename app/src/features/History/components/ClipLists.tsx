@@ -1,0 +1,93 @@
+import { Notice } from "@jackdaw/app/src/common/components/Notice";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import {
+  Fragment,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from "react";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
+import type { HistoryAnswer, HistoryItem } from "../services/answer";
+
+export interface ListHandle {
+  scrollToTop: () => void;
+}
+
+interface ListProps {
+  ref: Ref<ListHandle>;
+  answer: HistoryAnswer;
+  renderItem: (info: { item: HistoryItem }) => ReactElement;
+}
+
+const scrolling = {
+  contentContainerStyle: {
+    paddingBottom: space(4),
+    paddingHorizontal: space(4),
+  },
+  keyboardShouldPersistTaps: "handled",
+} satisfies ScrollViewProps;
+
+/** The free tier's few clips, and the banner that counts the rest. */
+export const ShortList = ({ ref, answer, renderItem }: ListProps) => {
+  const navigation = useAppNavigation();
+  const list = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.current?.scrollTo({ y: 0, animated: false }),
+  }));
+
+  return (
+    <ScrollView ref={list} {...scrolling}>
+      <View role="list" aria-label={t("history.list")}>
+        {answer.items.map((item) => (
+          <Fragment key={item.clip.id}>{renderItem({ item })}</Fragment>
+        ))}
+      </View>
+      {answer.lockedMessage !== null && (
+        <Notice
+          icon="lock-outline"
+          message={answer.lockedMessage}
+          onPress={() => navigation.navigate("Upgrade")}
+        />
+      )}
+    </ScrollView>
+  );
+};
+
+/** About two screenfuls. */
+const TOP_ROWS = 20;
+
+// The list holds still around the keys that it knows. Rows at the top go by their place, so that a
+// new clip comes into view there. Further down they go by their clip, so that nothing shifts.
+const keyOf = ({ clip }: HistoryItem, index: number) =>
+  index < TOP_ROWS ? String(index) : clip.id;
+
+/** The full history. Only the rows near the screen are drawn. */
+export const EndlessList = ({
+  ref,
+  answer,
+  renderItem,
+  onEndReached,
+}: ListProps & { onEndReached: () => void }) => {
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.current?.scrollToTop(),
+  }));
+
+  return (
+    <FlashList
+      ref={list}
+      role="list"
+      aria-label={t("history.list")}
+      data={answer.items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      {...scrolling}
+    />
+  );
+};

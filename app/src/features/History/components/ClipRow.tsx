@@ -1,0 +1,108 @@
+import { titleOf } from "@jackdaw/app/src/common/clips/appearance";
+import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
+import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
+import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import { isLocked } from "@jackdaw/common/clips/tier";
+import { t } from "@jackdaw/common/translations/translate";
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import type { HistoryItem } from "../services/answer";
+import { useStylesClipRow } from "../styles/useStylesClipRow";
+import { ClipTile } from "./ClipTile";
+import { ClipWords } from "./ClipWords";
+import { SwipeRow } from "./SwipeRow";
+import type { ClipSummary } from "@jackdaw/common/clips/clip";
+
+interface ClipRowProps extends HistoryItem {
+  words: readonly string[];
+  now: number;
+  isSelected: boolean;
+  onOpen: (id: string) => void;
+  onHold: (clip: ClipSummary) => void;
+}
+
+/** A tap copies the clip, a swipe pins or deletes it, a hold lists all three, and the chevron opens it. */
+export const ClipRow = memo(
+  ({
+    clip,
+    heading,
+    closesCard,
+    words,
+    now,
+    isSelected,
+    onOpen,
+    onHold,
+  }: ClipRowProps) => {
+    const styles = useStylesClipRow();
+    const { mutedText } = usePalette();
+    const navigation = useAppNavigation();
+    const locked = isLocked(useIsPro(), clip);
+    const { copy, togglePin, remove } = useClipActions(clip);
+    const spoken = [togglePin, remove];
+
+    return (
+      <View style={heading !== null && styles.cardStart}>
+        {/* A list may hold nothing but its items, so this is not marked as a heading. */}
+        {heading !== null && <SectionTitle role="none">{heading}</SectionTitle>}
+        <View
+          role="listitem"
+          style={[
+            styles.item,
+            heading !== null && styles.first,
+            closesCard && styles.last,
+          ]}
+        >
+          <SwipeRow actions={{ right: togglePin, left: remove }}>
+            {(isSwiping) => (
+              <View style={[styles.row, isSelected && styles.selected]}>
+                <Pressable
+                  role="button"
+                  accessibilityHint={t(
+                    locked ? "history.unlockHint" : "history.copyHint",
+                  )}
+                  accessibilityActions={spoken.map(({ label }) => ({
+                    name: label,
+                    label,
+                  }))}
+                  onAccessibilityAction={({ nativeEvent }) =>
+                    spoken
+                      .find(({ label }) => label === nativeEvent.actionName)
+                      ?.run()
+                  }
+                  disabled={isSwiping}
+                  onPress={
+                    locked ? () => navigation.navigate("Upgrade") : copy.run
+                  }
+                  onLongPress={() => onHold(clip)}
+                  style={({ pressed }) => [
+                    styles.body,
+                    pressed && styles.pressed,
+                  ]}
+                >
+                  <ClipTile clip={clip} isLocked={locked} />
+                  <ClipWords clip={clip} words={words} now={now} />
+                </Pressable>
+                <Pressable
+                  role="button"
+                  aria-label={t("history.details")}
+                  accessibilityHint={titleOf(clip)}
+                  disabled={isSwiping}
+                  onPress={() => onOpen(clip.id)}
+                  style={({ pressed }) => [
+                    styles.chevron,
+                    pressed && styles.pressed,
+                  ]}
+                >
+                  <Glyph name="chevron-right" color={mutedText} />
+                </Pressable>
+              </View>
+            )}
+          </SwipeRow>
+        </View>
+      </View>
+    );
+  },
+);

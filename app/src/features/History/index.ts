@@ -1,0 +1,3 @@
+export { PasteButton } from "./components/PasteButton";
+export { SaveLinkListener } from "./components/SaveLinkListener";
+export { HistoryScreen } from "./screens/HistoryScreen";

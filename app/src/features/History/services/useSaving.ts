@@ -1,0 +1,41 @@
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { useServices } from "@jackdaw/app/src/common/services/context";
+import { useToasts } from "@jackdaw/app/src/common/services/toasts";
+import type { Capture, CaptureResult } from "@jackdaw/common/capture/capture";
+import { t } from "@jackdaw/common/translations/translate";
+
+/** The ways to save a clip. Each tells the user how it went. */
+export const useSaving = (onSaved: () => void) => {
+  const { capture, library, entitlement, ports } = useServices();
+  const { show, attempt } = useToasts();
+  const navigation = useAppNavigation();
+
+  const report = ({ outcome, copy }: CaptureResult) => {
+    if (outcome === "needsPro") return navigation.navigate("Upgrade");
+    if (outcome === "saved") {
+      ports.haptic();
+      onSaved();
+    }
+
+    const saveAnyway = copy && {
+      label: t("capture.saveAnyway"),
+      onPress: () => void capture.saveAnyway(copy).then(report),
+    };
+    show(
+      t(`capture.outcome.${outcome}`),
+      outcome === "likelySecret" ? saveAnyway : undefined,
+    );
+  };
+
+  const addFile = async () => {
+    if (!entitlement.getState().pro) return report({ outcome: "needsPro" });
+    const file = await ports.documents.pick();
+    if (file) report({ outcome: await library.saveFile(file) });
+  };
+
+  return {
+    paste: (...content: Parameters<Capture["save"]>) =>
+      void capture.save(...content).then(report),
+    addFile: () => attempt(addFile, t("capture.outcome.failed")),
+  };
+};

@@ -1,0 +1,43 @@
+import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
+import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
+
+export const useStylesClipRow = makeStyles((palette) => ({
+  cardStart: { paddingTop: space(2) },
+  item: {
+    borderColor: palette.border,
+    borderTopWidth: 0,
+    borderWidth: 1,
+    overflow: "hidden",
+  },
+  first: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderTopWidth: 1,
+  },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    marginBottom: space(3),
+  },
+  row: { backgroundColor: palette.surface, flexDirection: "row" },
+  selected: {
+    backgroundColor: palette.background,
+    boxShadow: `inset 3px 0 0 ${palette.primary}`,
+  },
+  body: {
+    alignItems: "center",
+    flex: 1,
+    flexDirection: "row",
+    gap: space(3),
+    outlineOffset: -2,
+    paddingStart: space(3),
+    paddingVertical: space(3),
+  },
+  chevron: {
+    alignItems: "center",
+    justifyContent: "center",
+    outlineOffset: -2,
+    width: MIN_TARGET,
+  },
+  pressed: { opacity: 0.6 },
+}));
