@@ -1,0 +1,2 @@
+export { OnboardingScreen } from "./screens/OnboardingScreen";
+export { useNeedsOnboarding } from "./services/useNeedsOnboarding";

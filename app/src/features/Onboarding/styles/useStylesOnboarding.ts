@@ -1,0 +1,42 @@
+import { TILE_SIZE } from "@jackdaw/app/src/common/components/IconTile";
+import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
+import { radius, space } from "@jackdaw/common/theme/metrics";
+
+export const useStylesOnboarding = makeStyles((palette) => ({
+  skip: { alignSelf: "flex-end", margin: space(2) },
+  column: {
+    alignSelf: "center",
+    flexGrow: 1,
+    gap: space(6),
+    maxWidth: space(120),
+    width: "100%",
+  },
+  hero: { alignItems: "center", gap: space(2) },
+  title: { marginTop: space(3), textAlign: "center" },
+  tagline: {
+    color: palette.mutedText,
+    maxWidth: space(70),
+    textAlign: "center",
+  },
+  muted: { color: palette.mutedText, flexShrink: 1 },
+  step: { flexDirection: "row", gap: space(3), padding: space(3) },
+  badge: {
+    alignItems: "center",
+    alignSelf: "flex-start",
+    backgroundColor: palette.tint,
+    borderRadius: radius.tile,
+    justifyContent: "center",
+    minHeight: TILE_SIZE,
+    width: TILE_SIZE,
+  },
+  currentBadge: { backgroundColor: palette.primary },
+  doneBadge: { backgroundColor: palette.successTint },
+  stepWords: { flex: 1, gap: space(1), justifyContent: "center" },
+  stepButtons: { paddingBottom: space(1), paddingTop: space(2) },
+  promise: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: space(1),
+    justifyContent: "center",
+  },
+}));

@@ -1,0 +1,3 @@
+export { AboutScreen } from "./screens/AboutScreen";
+export { SettingsScreen } from "./screens/SettingsScreen";
+export { useLiveActivityRenewal } from "./services/useLiveActivityRenewal";

@@ -1,0 +1,63 @@
+import manifest from "@jackdaw/app/package.json";
+import { Mark } from "@jackdaw/app/src/common/components/Mark";
+import { Row } from "@jackdaw/app/src/common/components/Row";
+import { Screen } from "@jackdaw/app/src/common/components/Screen";
+import { Section } from "@jackdaw/app/src/common/components/Section";
+import type { ScreenProps } from "@jackdaw/app/src/common/routes";
+import { space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { useStylesSettings } from "../styles/useStylesSettings";
+
+const PROMISES = [
+  ["clips", "cloud-lock-outline"],
+  ["typing", "keyboard-outline"],
+  ["passwords", "key-outline"],
+  ["tracking", "eye-off-outline"],
+] as const;
+
+const CREDITS = [
+  "phrases",
+  "spelling",
+  "ranks",
+  "offensive",
+  "emoji",
+  "icons",
+] as const;
+
+export const AboutScreen = ({ navigation }: ScreenProps<"About">) => {
+  const styles = useStylesSettings();
+  return (
+    <Screen
+      title={t("settings.about.title")}
+      onBack={() => navigation.goBack()}
+    >
+      <View style={styles.identity}>
+        <Mark size={space(18)} />
+        <Text variant="titleMedium">
+          {t("settings.about.version", { version: manifest.version })}
+        </Text>
+      </View>
+      <Section title={t("settings.sections.privacy")}>
+        {PROMISES.map(([name, icon]) => (
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`settings.privacy.${name}.title`)}
+            description={t(`settings.privacy.${name}.description`)}
+          />
+        ))}
+      </Section>
+      <Section title={t("settings.sections.credits")}>
+        {CREDITS.map((name) => (
+          <Row
+            key={name}
+            title={t(`settings.credits.${name}.title`)}
+            description={t(`settings.credits.${name}.description`)}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+};
