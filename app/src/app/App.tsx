@@ -1,14 +1,27 @@
-import { useColorScheme } from "react-native";
-import { PaperProvider } from "react-native-paper";
-import { EmptyState } from "../common/components/States";
+import { ErrorBoundary } from "react-error-boundary";
+import { t } from "@jackdaw/common/translations/translate";
+import { ErrorState } from "../common/components/States";
 import type { AppPorts } from "../common/ports";
-import { themes } from "../common/theme/themes";
+import { Navigator } from "./Navigator";
+import { SetAsideDialog } from "./SetAsideDialog";
+import { Shell } from "./Shell";
+import { Startup } from "./Startup";
 
-export const App = ({ ports }: { ports: AppPorts }) => {
-  const theme = themes[useColorScheme() === "dark" ? "dark" : "light"];
-  return (
-    <PaperProvider theme={theme.paper}>
-      <EmptyState icon="cellphone" title={ports.deviceName} />
-    </PaperProvider>
-  );
-};
+export const App = ({ ports }: { ports: AppPorts }) => (
+  <Shell>
+    <Startup ports={ports}>
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <ErrorState
+            title={t("app.crash.title")}
+            message={t("app.crash.message")}
+            onRetry={resetErrorBoundary}
+          />
+        )}
+      >
+        <Navigator />
+        <SetAsideDialog />
+      </ErrorBoundary>
+    </Startup>
+  </Shell>
+);
