@@ -1,0 +1,84 @@
+// What each kind of typing mistake costs, wherever on its key a finger landed.
+import { ALPHABET, KEYS, keysApart } from "../keys";
+
+// One letter for another.
+const VOWEL_FOR_VOWEL = 5.5;
+const SOUND_ALIKE = 6;
+const NEIGHBOUR_KEY = 6.5;
+const ANY_LETTER = 9;
+// A letter left out.
+const MISSING_DOUBLE = 3;
+const MISSING_VOWEL = 4.5;
+const MISSING_CONSONANT = 5;
+// A letter too many.
+const EXTRA_DOUBLE = 4.5;
+const EXTRA_NEIGHBOUR = 6.5;
+const EXTRA_VOWEL = 6.5;
+const EXTRA_CONSONANT = 7.5;
+
+/** Two letters in the wrong order. */
+export const SWAPPED = 5;
+/** Added to a mistake in the first letter, which people seldom get wrong. */
+export const AT_WORD_START = 1.5;
+
+const VOWELS = "aeiouy";
+const SOUND_GROUPS = [
+  "ckq",
+  "csz",
+  "cst",
+  "sx",
+  "gj",
+  "mn",
+  "dt",
+  "bp",
+  "fv",
+  "uw",
+];
+/** In key sizes: the keys beside a key, and those that touch it above and below. */
+const NEIGHBOUR_DISTANCE = 1.2;
+
+type Key = (typeof KEYS)[number];
+
+const areIn = (group: string, a: Key, b: Key) =>
+  group.includes(a.id) && group.includes(b.id);
+
+const areNeighbours = (a: Key, b: Key) => keysApart(a, b) < NEIGHBOUR_DISTANCE;
+
+const replacementCost = (typed: Key, meant: Key) => {
+  if (typed === meant) return 0;
+  if (areIn(VOWELS, typed, meant)) return VOWEL_FOR_VOWEL;
+  if (SOUND_GROUPS.some((group) => areIn(group, typed, meant)))
+    return SOUND_ALIKE;
+  return areNeighbours(typed, meant) ? NEIGHBOUR_KEY : ANY_LETTER;
+};
+
+const omissionCost = (missing: string, previous: string | undefined) => {
+  if (missing === previous) return MISSING_DOUBLE;
+  const cost = VOWELS.includes(missing) ? MISSING_VOWEL : MISSING_CONSONANT;
+  return previous ? cost : cost + AT_WORD_START;
+};
+
+const omissionsAfter = (previous?: string) =>
+  Array.from(ALPHABET, (missing) => omissionCost(missing, previous));
+
+/** By the letter typed, then the letter meant. */
+export const REPLACEMENT_COSTS = KEYS.map((typed) =>
+  KEYS.map((meant) => replacementCost(typed, meant)),
+);
+
+/** By the letter before the gap, then the missing letter. */
+export const OMISSION_COSTS = Array.from(ALPHABET, omissionsAfter);
+export const FIRST_OMISSION_COSTS = omissionsAfter();
+
+/** The cost of taking the letter at this index as one that the word does not have. */
+export const extraLetterCost = (letters: readonly number[], index: number) => {
+  const [before, key, after] = [index - 1, index, index + 1].map(
+    (at) => KEYS[letters[at] ?? -1],
+  );
+  if (!key) return Infinity;
+  if (key === before) return EXTRA_DOUBLE;
+  if ([before, after].some((other) => other && areNeighbours(key, other)))
+    return EXTRA_NEIGHBOUR;
+  const cost = VOWELS.includes(key.id) ? EXTRA_VOWEL : EXTRA_CONSONANT;
+  return before ? cost : cost + AT_WORD_START;
+};

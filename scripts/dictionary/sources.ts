@@ -1,0 +1,37 @@
+import { readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { gunzipSync } from "node:zlib";
+import naughtyWords from "naughty-words/en.json";
+import { words as wikipedia } from "popular-english-words";
+import { isWord } from "@jackdaw/keyboard/src/engine/language/spelling";
+
+const spellingList = async (packageName: string, file: string) => {
+  // It ships only as an ES module.
+  const { decodeTrie } = await import("cspell-trie-lib");
+  const folder = dirname(require.resolve(`${packageName}/cspell-ext.json`));
+  const trie = decodeTrie(
+    gunzipSync(readFileSync(join(folder, file))).toString(),
+  );
+  return [...trie.words()].filter(
+    (word) => isWord(word) && !word.endsWith("'"),
+  );
+};
+
+const ownList = (name: string) =>
+  readFileSync(join(__dirname, "lists", `${name}.txt`), "utf8")
+    .replace(/#.*/g, "")
+    .trim()
+    .split(/\s+/);
+
+export const readWordSources = async () => ({
+  american: await spellingList("@cspell/dict-en_us", "en_US.trie.gz"),
+  british: await spellingList("@cspell/dict-en-gb-mit", "en_GB.trie.gz"),
+  /** Commonest first. It holds misspellings and markup, so it ranks words and adds none. */
+  wikipedia: wikipedia.getAll(),
+  names: ownList("names"),
+  informal: ownList("informal"),
+  offensive: [...naughtyWords.filter(isWord), ...ownList("offensive")],
+  harmless: ownList("harmless"),
+});
+
+export type WordSources = Awaited<ReturnType<typeof readWordSources>>;
