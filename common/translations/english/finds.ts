@@ -1,1 +1,9 @@
-export const finds = {} as const;
+export const finds = {
+  type: {
+    link: "Link",
+    address: "Address",
+    code: "Code",
+    date: "Date",
+    plan: "Plan",
+  },
+} as const;

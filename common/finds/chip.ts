@@ -1,0 +1,26 @@
+import { openableUrl } from "../clips/link";
+import { previewOf } from "../clips/preview";
+import { t } from "../translations/translate";
+import type { Find } from "./find";
+
+const EMAIL = /^[^\s:/@]+@[^\s:/@]+$/;
+
+const addressToOpen = (link: string) =>
+  EMAIL.test(link) ? `mailto:${link}` : openableUrl(link.replace(/^\/\//, ""));
+
+interface FindChip {
+  label: string;
+  typeName: string;
+  action: { open: string } | { copy: string };
+}
+
+/** What a find's chip shows, and what a tap does. Only a web, e-mail or phone link opens. */
+export const chipOf = ({ type, value, reading = value }: Find): FindChip => {
+  const kind = type === "link" ? "link" : "text";
+  const address = kind === "link" ? addressToOpen(value) : null;
+  return {
+    label: previewOf({ kind, text: reading, fileName: null }),
+    typeName: t(`finds.type.${type}`),
+    action: address ? { open: address } : { copy: reading },
+  };
+};

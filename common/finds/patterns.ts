@@ -1,0 +1,19 @@
+/** A group that matches any of these patterns, which whitespace separates. `_` stands for a space. */
+export const anyOf = (patterns: string) =>
+  `(?:${patterns.trim().split(/\s+/).join("|").replaceAll("_", " ")})`;
+
+export const spanOf = (match: RegExpExecArray) => ({
+  start: match.index,
+  end: match.index + match[0].length,
+});
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** The text on either side of a span, up to this many characters. */
+export const around = (text: string, { start, end }: Span, reach: number) => ({
+  before: text.slice(Math.max(0, start - reach), start),
+  after: text.slice(end, end + reach),
+});
