@@ -2,10 +2,11 @@ import { createCapture } from "@jackdaw/common/capture/capture";
 import { openDatabase } from "@jackdaw/common/database/database";
 import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createClipLibrary } from "@jackdaw/common/history/library";
+import { loadEntitlement } from "@jackdaw/common/purchases/entitlement";
 import { settingsSchema } from "@jackdaw/common/settings/settings";
+import { createSync } from "@jackdaw/common/sync/sync";
 import type { Subscribe } from "@jackdaw/common/system/signal";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
-import { createStore } from "zustand/vanilla";
 import { createThumbnailer } from "../common/clips/assets";
 import type { AppPorts } from "../common/ports";
 import { flagsSchema } from "../common/services/flags";
@@ -21,7 +22,7 @@ export const createServices = async (ports: AppPorts) => {
     settingsSchema,
   );
   const flags = await loadStoredValue(preferences, "flags", flagsSchema);
-  const entitlement = createStore(() => ({ pro: false }));
+  const entitlement = await loadEntitlement(ports);
   const isPro = () => entitlement.getState().pro;
   const onTierChange: Subscribe = (listener) =>
     entitlement.subscribe((now, before) => {
@@ -51,7 +52,15 @@ export const createServices = async (ports: AppPorts) => {
     saveFile: library.saveFile,
   });
 
+  const sync = await createSync({
+    ...ports,
+    database,
+    library,
+    notes: entitlement.notes,
+  });
+
   const stop = async () => {
+    await sync.stop();
     handoff.stop();
     library.stop();
     await database.close();
@@ -63,6 +72,7 @@ export const createServices = async (ports: AppPorts) => {
     library,
     capture,
     handoff,
+    sync,
     thumbnail,
     settings,
     flags,

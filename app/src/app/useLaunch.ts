@@ -15,7 +15,12 @@ const start = async (ports: AppPorts) => {
     services.onTierChange,
   ]);
 
+  const reportUse = () => services.sync.setInUse(ports.lifecycle.isActive());
+  const stopReporting = ports.lifecycle.onChange(reportUse);
+  reportUse();
+
   const stop = () => {
+    stopReporting();
     stopRefreshing();
     toasts.dismiss();
     queryClient.clear();
