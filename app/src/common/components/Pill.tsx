@@ -5,7 +5,7 @@ import { makeStyles, usePalette } from "../theme/makeStyles";
 import { Glyph, type GlyphName } from "./Glyph";
 
 interface PillProps extends PressableProps {
-  icon: GlyphName;
+  icon?: GlyphName;
   label: string;
   /** When given, the chip is one that can be switched on and off. */
   isOn?: boolean;
@@ -27,7 +27,7 @@ export const Pill = ({ icon, label, isOn, ...props }: PillProps) => {
         <View
           style={[styles.pill, isOn && styles.on, pressed && styles.pressed]}
         >
-          <Glyph name={icon} color={color} size={18} />
+          {icon && <Glyph name={icon} color={color} size={18} />}
           <Text
             variant="titleSmall"
             numberOfLines={1}

@@ -1,11 +1,11 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 /** Keeps a screen clear of the notch, the home bar and the keyboard. */
 export const SafeFrame = ({ children }: { children: ReactNode }) => {
-  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabs = use(TabBarLayoutContext) !== undefined;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView

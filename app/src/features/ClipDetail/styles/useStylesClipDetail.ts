@@ -8,11 +8,11 @@ export const useStylesClipDetail = makeStyles((palette) => ({
   facts: { color: palette.mutedText },
   finds: { columnGap: space(2), flexDirection: "row", flexWrap: "wrap" },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space(2) },
-  tile: { flexGrow: 1, minWidth: space(18) },
+  tile: { flexGrow: 1, minWidth: "22%" },
   tileTarget: {
     alignItems: "center",
     gap: space(1),
-    paddingHorizontal: space(2),
+    paddingHorizontal: space(1),
     paddingVertical: space(3),
   },
 }));

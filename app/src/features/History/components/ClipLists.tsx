@@ -24,10 +24,7 @@ interface ListProps {
 }
 
 const scrolling = {
-  contentContainerStyle: {
-    paddingBottom: space(4),
-    paddingHorizontal: space(4),
-  },
+  contentContainerStyle: { padding: space(4), paddingTop: space(2) },
   keyboardShouldPersistTaps: "handled",
 } satisfies ScrollViewProps;
 

@@ -44,7 +44,7 @@ export const ClipRow = memo(
     const spoken = [togglePin, remove];
 
     return (
-      <View style={heading !== null && styles.cardStart}>
+      <View>
         {/* A list may hold nothing but its items, so this is not marked as a heading. */}
         {heading !== null && <SectionTitle role="none">{heading}</SectionTitle>}
         <View

@@ -1,22 +1,17 @@
 import { KIND_ICONS } from "@jackdaw/app/src/common/clips/appearance";
 import { assetOf } from "@jackdaw/app/src/common/clips/assets";
+import { useImage } from "@jackdaw/app/src/common/clips/useImage";
 import {
   IconTile,
   TILE_SIZE,
 } from "@jackdaw/app/src/common/components/IconTile";
-import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { StoredAsset } from "@jackdaw/common/clips/assets";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { radius } from "@jackdaw/common/theme/metrics";
-import { useQuery } from "@tanstack/react-query";
 import { Image, StyleSheet } from "react-native";
 
 const Thumbnail = ({ asset }: { asset: StoredAsset }) => {
-  const { thumbnail } = useServices();
-  const { data: uri } = useQuery({
-    queryKey: ["thumbnail", asset],
-    queryFn: () => thumbnail(asset),
-  });
+  const { data: uri } = useImage(asset, "thumbnail");
   return uri ? (
     <Image source={{ uri }} style={styles.thumbnail} />
   ) : (

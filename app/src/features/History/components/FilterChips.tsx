@@ -1,4 +1,3 @@
-import { KIND_ICONS } from "@jackdaw/app/src/common/clips/appearance";
 import { Pill } from "@jackdaw/app/src/common/components/Pill";
 import { clipKinds } from "@jackdaw/common/clips/clip";
 import type { ClipQuery } from "@jackdaw/common/history/query";
@@ -22,7 +21,6 @@ export const FilterChips = ({ query, onChange }: FilterChipsProps) => (
     contentContainerStyle={styles.chips}
   >
     <Pill
-      icon="pin-outline"
       label={t("clip.pinned")}
       isOn={query.pinnedOnly === true}
       onPress={() => onChange({ ...query, pinnedOnly: !query.pinnedOnly })}
@@ -30,7 +28,7 @@ export const FilterChips = ({ query, onChange }: FilterChipsProps) => (
     {clipKinds.map((kind) => (
       <Pill
         key={kind}
-        icon={KIND_ICONS[kind]}
+
         label={t(`history.kinds.${kind}`)}
         isOn={query.kind === kind}
         onPress={() =>
@@ -43,5 +41,5 @@ export const FilterChips = ({ query, onChange }: FilterChipsProps) => (
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space(2), paddingHorizontal: space(4) },
+  chips: { gap: space(1.5), paddingHorizontal: space(4) },
 });

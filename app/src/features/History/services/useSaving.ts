@@ -1,3 +1,4 @@
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
@@ -6,12 +7,16 @@ import { t } from "@jackdaw/common/translations/translate";
 
 /** The ways to save a clip. Each tells the user how it went. */
 export const useSaving = (onSaved: () => void) => {
-  const { capture, library, entitlement, ports } = useServices();
+  const { capture, library, ports } = useServices();
   const { show, attempt } = useToasts();
+  const isPro = useIsPro();
   const navigation = useAppNavigation();
 
   const report = ({ outcome, copy }: CaptureResult) => {
-    if (outcome === "needsPro") return navigation.navigate("Upgrade");
+    if (outcome === "needsPro") {
+      navigation.navigate("Upgrade");
+      return;
+    }
     if (outcome === "saved") {
       ports.haptic();
       onSaved();
@@ -28,7 +33,6 @@ export const useSaving = (onSaved: () => void) => {
   };
 
   const addFile = async () => {
-    if (!entitlement.getState().pro) return report({ outcome: "needsPro" });
     const file = await ports.documents.pick();
     if (file) report({ outcome: await library.saveFile(file) });
   };
@@ -36,6 +40,9 @@ export const useSaving = (onSaved: () => void) => {
   return {
     paste: (...content: Parameters<Capture["save"]>) =>
       void capture.save(...content).then(report),
-    addFile: () => attempt(addFile, t("capture.outcome.failed")),
+    addFile: () =>
+      isPro
+        ? attempt(addFile, t("capture.outcome.failed"))
+        : navigation.navigate("Upgrade"),
   };
 };

@@ -2,7 +2,6 @@ import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 
 export const useStylesClipRow = makeStyles((palette) => ({
-  cardStart: { paddingTop: space(2) },
   item: {
     borderColor: palette.border,
     borderTopWidth: 0,
@@ -17,7 +16,7 @@ export const useStylesClipRow = makeStyles((palette) => ({
   last: {
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
-    marginBottom: space(3),
+    marginBottom: space(4),
   },
   row: { backgroundColor: palette.surface, flexDirection: "row" },
   selected: {
