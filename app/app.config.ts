@@ -23,6 +23,16 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: { JackdawAppGroup: appGroup },
     entitlements: { "com.apple.security.application-groups": [appGroup] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType:
+            "NSPrivacyAccessedAPICategoryActiveKeyboards",
+          NSPrivacyAccessedAPITypeReasons: ["3EC4.1"],
+        },
+      ],
+    },
   },
   android: {
     package: appId,
@@ -59,6 +69,11 @@ const config: ExpoConfig = {
     ],
     "expo-background-task",
     ["@bacons/apple-targets", { root: "./native/targets" }],
+    ["./plugins/withAppGroupSetting.ts", appGroup],
+    "./plugins/withKeyboardBundlePhase.ts",
+    "./plugins/withKeyboardPods.ts",
+    "./plugins/withKeyboardService.ts",
+    ["./plugins/withInputMethodResource.ts", appId],
   ],
 };
 

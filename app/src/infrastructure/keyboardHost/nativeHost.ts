@@ -1,0 +1,57 @@
+import { Platform } from "react-native";
+import {
+  escapeText,
+  unescapeText,
+} from "@jackdaw/app/native/modules/device/escapedText";
+import { keyboard } from "@jackdaw/app/native/modules/keyboard";
+import { systemClock } from "@jackdaw/common/system/clock";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import { nativeFolder } from "../nativeFolder";
+import { loadDictionary } from "./dictionary";
+import { field } from "./field";
+import { onSession } from "./sessions";
+
+const isIos = Platform.OS === "ios";
+const NO_FRAME = { x: 0, y: 0, width: 0, height: 0 };
+
+export const nativeHost: KeyboardHost = {
+  platform: isIos ? "ios" : "android",
+  clock: systemClock,
+  crypto: {
+    sha256: (text) => keyboard.sha256(escapeText(text)),
+    newId: () => keyboard.randomId(),
+  },
+
+  onSession,
+  field,
+
+  handoff: nativeFolder(keyboard, "handoff"),
+  learning: nativeFolder(keyboard, "learning"),
+  loadDictionary,
+  loadEmoji: () => keyboard.readEmoji(),
+  contactNames: () => keyboard.contactNames(),
+
+  clipboard: {
+    describe: () => keyboard.describeClipboard(),
+    readText: async () => unescapeText(await keyboard.readClipboardText()),
+  },
+  pasteAsset: async ({ assetRef, mimeType, fileName }) => {
+    if (!isIos && (await keyboard.commitAsset(assetRef, mimeType, fileName)))
+      return "inserted";
+    await keyboard.copyAsset(assetRef, mimeType, fileName);
+    return "copied";
+  },
+  haptic: (strength) => keyboard.haptic(strength === "firm"),
+
+  setHeight: (points) => keyboard.setHeight(points),
+  switchKeyboard: () => keyboard.switchKeyboard(),
+  placeGlobeKey: (frame) => {
+    if (!isIos) return;
+    const { x, y, width, height } = frame ?? NO_FRAME;
+    keyboard.placeGlobeKey(x, y, width, height);
+  },
+  emojiImage: isIos
+    ? (emoji, points) => keyboard.drawEmoji(emoji, points)
+    : undefined,
+  reportReady: () => keyboard.reportReady(),
+};
