@@ -94,10 +94,10 @@ export default defineConfig(
   },
   {
     ...reactHooks.configs.flat.recommended,
-    files: ["{app,dev,keyboard}/src/**"],
+    files: ["{app,desktop,dev,keyboard}/src/**"],
   },
   {
-    files: ["{app,keyboard}/src/**/*.tsx"],
+    files: ["{app,desktop,keyboard}/src/**/*.tsx"],
     plugins: { react },
     rules: { "react/jsx-no-literals": "error" },
   },

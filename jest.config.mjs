@@ -11,7 +11,7 @@ export default {
         "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
       },
       // These packages ship only ES modules.
-      transformIgnorePatterns: ["/node_modules/(?!(uuid|@noble)/)"],
+      transformIgnorePatterns: ["/node_modules/(?!(uuid|mime|@noble)/)"],
       setupFiles: ["<rootDir>/common/tests/support/seed.ts"],
     },
     {
