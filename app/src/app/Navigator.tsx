@@ -9,6 +9,7 @@ import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
 import { SaveLinkListener } from "../features/History";
 import { OnboardingScreen, useNeedsOnboarding } from "../features/Onboarding";
 import { AboutScreen, useLiveActivityRenewal } from "../features/Settings";
+import { UpgradeScreen } from "../features/Upgrade";
 import { sceneLayout } from "./Scene";
 import { Tabs } from "./Tabs";
 
@@ -34,6 +35,7 @@ export const Navigator = () => {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
         <Stack.Screen name="EditClip" component={EditClipScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <SaveLinkListener />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { TabRoutes } from "../common/routes";
 import { HistoryScreen } from "../features/History";
+import { InsightsScreen } from "../features/Insights";
 import { SettingsScreen } from "../features/Settings";
 import { sceneLayout } from "./Scene";
 import { TabBar } from "./TabBar";
@@ -14,6 +15,7 @@ export const Tabs = () => (
     tabBar={(props) => <TabBar {...props} />}
   >
     <Tab.Screen name="History" component={HistoryScreen} />
+    <Tab.Screen name="Insights" component={InsightsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

@@ -2,7 +2,9 @@ import { createCapture } from "@jackdaw/common/capture/capture";
 import { openDatabase } from "@jackdaw/common/database/database";
 import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createClipLibrary } from "@jackdaw/common/history/library";
+import { createInsights } from "@jackdaw/common/insights/insights";
 import { loadEntitlement } from "@jackdaw/common/purchases/entitlement";
+import { createPurchases } from "@jackdaw/common/purchases/purchases";
 import { settingsSchema } from "@jackdaw/common/settings/settings";
 import { createSync } from "@jackdaw/common/sync/sync";
 import type { Subscribe } from "@jackdaw/common/system/signal";
@@ -34,6 +36,7 @@ export const createServices = async (ports: AppPorts) => {
 
   const context = { database, assets, clock, crypto, deviceName, isPro };
   const library = createClipLibrary(context);
+  const insights = createInsights({ ...ports, database, isPro });
   const thumbnail = createThumbnailer(ports);
   const handoff = createHandoff({
     ...context,
@@ -43,7 +46,7 @@ export const createServices = async (ports: AppPorts) => {
     onTierChange,
     lifecycle,
     thumbnail,
-    saveTypingCounts: () => Promise.resolve(),
+    saveTypingCounts: insights.saveTypingCounts,
   });
   const capture = createCapture({
     clipboard: ports.clipboard,
@@ -58,8 +61,10 @@ export const createServices = async (ports: AppPorts) => {
     library,
     notes: entitlement.notes,
   });
+  const purchases = createPurchases(ports.billing, entitlement);
 
   const stop = async () => {
+    purchases.stop();
     await sync.stop();
     handoff.stop();
     library.stop();
@@ -77,6 +82,8 @@ export const createServices = async (ports: AppPorts) => {
     settings,
     flags,
     entitlement,
+    purchases,
+    insights,
     onTierChange,
     stop,
   };

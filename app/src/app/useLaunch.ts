@@ -15,7 +15,12 @@ const start = async (ports: AppPorts) => {
     services.onTierChange,
   ]);
 
-  const reportUse = () => services.sync.setInUse(ports.lifecycle.isActive());
+  const reportUse = () => {
+    const { sync, purchases, insights } = services;
+    const isActive = ports.lifecycle.isActive();
+    sync.setInUse(isActive);
+    if (isActive) void purchases.refresh().then(insights.weeklySummary);
+  };
   const stopReporting = ports.lifecycle.onChange(reportUse);
   reportUse();
 

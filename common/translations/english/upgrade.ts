@@ -1,1 +1,47 @@
-export const upgrade = {} as const;
+export const upgrade = {
+  title: "Upgrade",
+  product: "Jackdaw Pro",
+  pitch: "Everything you ever copied, on every device you own.",
+  active: "Pro is active",
+  thanks: "Thank you. Everything below is yours for good.",
+  benefits: {
+    history: {
+      title: "Your full history",
+      description:
+        "Not just the latest {{clips}}. Your older clips are already saved.",
+    },
+    files: {
+      title: "Images and files",
+      description: "Pictures and documents of up to {{megabytes}} MB each.",
+    },
+    pins: {
+      title: "Unlimited pins",
+      description: "Keep more than {{pins}} clips at hand.",
+    },
+    finds: {
+      title: "Clip Finds",
+      description: "Links, addresses, codes and plans, picked out for you.",
+    },
+    summary: {
+      title: "Weekly summary",
+      description: "A private recap, on devices with on-device AI.",
+    },
+  },
+  terms: "One-time purchase. No subscription.",
+  loadingPrice: "Asking the store for the price…",
+  noPrice: "The store can’t be reached, so there is no price to show.",
+  buy: "Buy",
+  restore: "Restore",
+  done: "Done",
+  notes: {
+    pending:
+      "Your purchase is pending. Pro unlocks once the store has approved it.",
+    cancelled: "Purchase cancelled. You were not charged.",
+    notBought:
+      "The store could not complete the purchase. Check your connection and payment method, then try again.",
+    restored: "Your purchase has been restored.",
+    nothingToRestore: "This store account has no purchase to restore.",
+    notRestored:
+      "The store did not answer. Check your connection, then try again.",
+  },
+} as const;

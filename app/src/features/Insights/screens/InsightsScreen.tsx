@@ -1,0 +1,56 @@
+import { Row } from "@jackdaw/app/src/common/components/Row";
+import { Screen } from "@jackdaw/app/src/common/components/Screen";
+import { Section } from "@jackdaw/app/src/common/components/Section";
+import {
+  ErrorState,
+  LoadingState,
+} from "@jackdaw/app/src/common/components/States";
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import type { TypingReport } from "@jackdaw/common/insights/report";
+import { t } from "@jackdaw/common/translations/translate";
+import { Text } from "react-native-paper";
+import { DaysChart } from "../components/DaysChart";
+import { RhythmChart } from "../components/RhythmChart";
+import { SummaryCard } from "../components/SummaryCard";
+import { Totals } from "../components/Totals";
+import { useTypingReport } from "../services/queries";
+import { useInsightsStyles } from "../styles/useInsightsStyles";
+
+const Report = (report: TypingReport) => (
+  <>
+    <Totals title={t("insights.today")} totals={report.today} />
+    <Totals title={t("insights.week")} totals={report.week} />
+    {report.week.words > 0 ? (
+      <>
+        <DaysChart {...report} />
+        <RhythmChart {...report} />
+      </>
+    ) : (
+      <Section>
+        <Row
+          icon="keyboard-outline"
+          title={t("insights.empty.title")}
+          description={t("insights.empty.message")}
+        />
+      </Section>
+    )}
+    {useIsPro() && <SummaryCard />}
+    <Text variant="bodySmall" style={useInsightsStyles().privacy}>
+      {t("insights.privacy")}
+    </Text>
+  </>
+);
+
+export const InsightsScreen = () => {
+  const { status, data, refetch } = useTypingReport();
+
+  return (
+    <Screen title={t("insights.title")}>
+      {status === "pending" && <LoadingState />}
+      {status === "error" && (
+        <ErrorState title={t("insights.failed")} onRetry={refetch} />
+      )}
+      {status === "success" && <Report {...data} />}
+    </Screen>
+  );
+};
