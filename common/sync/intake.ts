@@ -40,14 +40,14 @@ const readKnown = async (db: Queries, changes: readonly Change[]) => {
     copies.map(({ id, name }) => [id, parseFileName(name)]),
   );
 
-  // A purged tombstone returns for as long as it takes to answer a change to its clip.
+  // A purged tombstone returns to meet a change to its clip, and is sent again if that was live.
   const deleteStamps = new Map(
     purged.map((row) => [row.clipId, row.deletedAt]),
   );
   for (const change of changes) {
     const deletedAt = deleteStamps.get(change.id);
     if (deletedAt === undefined || local.has(change.id)) continue;
-    const syncState = currentFiles.has(change.id) ? "synced" : "pending";
+    const syncState = change.hash === null ? "synced" : "pending";
     local.set(change.id, { ...change, ...erasedAt(deletedAt), syncState });
   }
   return { rows, local, currentFiles };

@@ -27,7 +27,7 @@ const receive = (local: Clip | undefined, change: Change): Clip => {
   };
 };
 
-const inheritPin = (heir: Clip, twin: Clip) =>
+const inheritPin = (heir: Clip, twin: Change) =>
   heir.pinnedAt === null && twin.deletedAt === null
     ? withPin(
         heir,
@@ -52,6 +52,14 @@ const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
   ];
 };
 
+/** One device may fold a clip into its twin while another pins it. This finds the pinned version. */
+const pinnedUnheard = (a: Change, b: Change) => {
+  const [tombstone, live] = a.hash === null ? [a, b] : [b, a];
+  return tombstone.hash === null && live.pinUpdatedAt > tombstone.pinUpdatedAt
+    ? live
+    : undefined;
+};
+
 /**
  * Merges changes into the local clips that share an id or a hash with one of them. A clip that is
  * left as it was comes back as the same object.
@@ -73,12 +81,10 @@ export const reconcile = (
     for (const result of folded) byId.set(result.id, result);
   }
 
-  // Another device may have folded a clip into its twin before it heard of the pin made here.
-  for (const { id, hash, pinUpdatedAt } of changes) {
-    const dropped = hash === null ? local.get(id) : undefined;
+  for (const change of changes) {
+    const dropped = pinnedUnheard(local.get(change.id) ?? change, change);
     const heir = dropped && byHash.get(dropped.hash);
-    if (heir && dropped.pinUpdatedAt > pinUpdatedAt)
-      byId.set(heir.id, inheritPin(heir, dropped));
+    if (heir) byId.set(heir.id, inheritPin(heir, dropped));
   }
   return byId;
 };

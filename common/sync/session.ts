@@ -92,15 +92,15 @@ export const createSession = (
   const transfers = createTransfers(clock, schedule.runSoon);
 
   const runToEnd = async () => {
-    await transfers.finished();
+    await transfers.finish();
     do await schedule.runNow();
-    while ((await transfers.finished()) && !signal.aborted);
+    while ((await transfers.finish()) && !signal.aborted);
   };
 
   const stop = async () => {
     stopper.abort();
     await schedule.stop();
-    await transfers.finished();
+    await transfers.finish();
   };
 
   return { runNow: schedule.runNow, runSoon: schedule.runSoon, runToEnd, stop };

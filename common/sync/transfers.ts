@@ -9,16 +9,17 @@ import { markFailed } from "./outbox";
 
 /** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
 export const createTransfers = (clock: Clock, onNews: () => void) => {
-  let round: Promise<boolean> | null = null;
+  let round: Promise<void> | null = null;
+  let hasNews = false;
   let setback: { trouble: CloudTrouble; count: number; until: number } | null =
     null;
 
   /** True when it leaves news for another cycle to send or report. */
   const run = async (cycle: Cycle) => {
     try {
-      const hasNews = (await moveAssets(cycle)) || setback !== null;
+      const isNews = (await moveAssets(cycle)) || setback !== null;
       setback = null;
-      return hasNews;
+      return isNews;
     } catch (error) {
       const count = (setback?.count ?? 0) + 1;
       const until = clock.now() + backoffMs(count);
@@ -29,18 +30,25 @@ export const createTransfers = (clock: Clock, onNews: () => void) => {
   };
 
   const start = (cycle: Cycle) => {
-    round = run(cycle).then((hasNews) => {
+    round = run(cycle).then((isNews) => {
       round = null;
-      if (hasNews) onNews();
-      return hasNews;
+      hasNews = isNews;
+      if (isNews) onNews();
     });
+  };
+
+  /** Waits for the round under way, and answers true once if the last one left news. */
+  const finish = async () => {
+    await round;
+    const answer = hasNews;
+    hasNews = false;
+    return answer;
   };
 
   return {
     start,
+    finish,
     mayStart: () => !round && (setback?.until ?? 0) <= clock.now(),
-    /** Waits for the round under way, if any. True when that left news. */
-    finished: async () => (await round) ?? false,
     trouble: () => setback?.trouble,
   };
 };

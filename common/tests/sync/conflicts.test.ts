@@ -1,0 +1,215 @@
+import { UNDO_MS } from "@jackdaw/common/clips/limits";
+import {
+  DAY_MS,
+  openPair,
+  syncAll,
+  waitAll,
+  whileApart,
+} from "./support/devices";
+
+const pinned = { pinnedAt: expect.any(Number) };
+
+test("text arrives exactly as it was copied", async () => {
+  const texts = [
+    "\t a\r\nb  \n",
+    "שלום",
+    "👩‍💻🇫🇷",
+    "a\0b",
+    "\uFEFFa",
+    "a\uD83D",
+    "a",
+    "a ",
+  ];
+  const { phone, tablet } = await openPair(...texts, "https://example.com");
+
+  expect(await tablet.rows()).toEqual(await phone.rows());
+  expect((await tablet.live()).slice(0, -1)).toMatchObject(
+    texts.map((text) => ({ text, sourceDevice: "Phone", syncState: "synced" })),
+  );
+});
+
+describe.each(["phone", "tablet"])("when the %s reconnects first", (first) => {
+  /** The live clips on both devices, after they did this work apart. */
+  const outcome = async (texts, work) => {
+    const pair = await openPair(...texts);
+    const { phone, tablet } = pair;
+    const order = first === "phone" ? [phone, tablet] : [tablet, phone];
+    await whileApart(order, () => work(pair));
+
+    expect(await tablet.live()).toEqual(await phone.live());
+    return phone.live();
+  };
+
+  test("the same text saved on both is one clip: the newest copy, pinned if either was", async () => {
+    let newest;
+    const clips = await outcome([], async ({ phone, tablet }) => {
+      await phone.library.pin(...(await phone.saveAll("blue door")));
+      await tablet.wait(5_000);
+      await tablet.saveAll("blue door");
+      newest = tablet.clock.now();
+    });
+    expect(clips).toMatchObject([
+      { text: "blue door", createdAt: newest, ...pinned },
+    ]);
+  });
+
+  test("a pin survives when its clip gives way to a twin", async () => {
+    const clips = await outcome(
+      ["blue door", "blue dor"],
+      async ({ phone, tablet, ids }) => {
+        await phone.library.pin(ids[0]);
+        await tablet.library.editText(ids[1], "blue door");
+      },
+    );
+    expect(clips).toMatchObject([{ text: "blue door", ...pinned }]);
+  });
+
+  test.each([0, 5_000])(
+    "a pin and an edit both survive, with the pin %i ms late",
+    async (lateMs) => {
+      const clips = await outcome(
+        ["room 12"],
+        async ({ phone, tablet, ids }) => {
+          await phone.wait(lateMs);
+          await phone.library.pin(ids[0]);
+          await tablet.wait(1_000);
+          await tablet.library.editText(ids[0], "room 14");
+        },
+      );
+      expect(clips).toMatchObject([{ text: "room 14", ...pinned }]);
+    },
+  );
+
+  test.each([
+    ["edit", ({ library }, id) => library.editText(id, "room 14"), ["room 14"]],
+    ["copy", ({ library }) => library.saveText("room 12"), ["room 12"]],
+    ["pin", ({ library }, id) => library.pin(id), []],
+  ])("a delete meets a later %s", async (_, change, texts) => {
+    const clips = await outcome(["room 12"], async ({ phone, tablet, ids }) => {
+      await phone.erase(ids[0]);
+      await tablet.wait(60_000);
+      await change(tablet, ids[0]);
+    });
+    expect(clips.map(({ text }) => text)).toEqual(texts);
+  });
+
+  test("a delete wins over an earlier edit", async () => {
+    const clips = await outcome(["room 12"], async ({ phone, tablet, ids }) => {
+      await tablet.library.editText(ids[0], "room 14");
+      await phone.wait(60_000);
+      await phone.erase(ids[0]);
+    });
+    expect(clips).toEqual([]);
+  });
+
+  test("two clips can swap their texts", async () => {
+    const clips = await outcome(["a", "b"], async ({ phone, ids }) => {
+      await phone.library.editText(ids[0], "spare");
+      await phone.library.editText(ids[1], "a");
+      await phone.library.editText(ids[0], "b");
+    });
+    expect(clips.map(({ text }) => text)).toEqual(["b", "a"]);
+  });
+});
+
+test("a pinned clip that is deleted and copied again is unpinned everywhere", async () => {
+  const { phone, tablet, ids } = await openPair("blue door");
+  await phone.library.pin(ids[0]);
+  await syncAll(phone, tablet);
+  await whileApart([phone, tablet], async () => {
+    await phone.erase(ids[0]);
+    await phone.saveAll("blue door");
+  });
+  expect(await tablet.live()).toMatchObject([{ pinnedAt: null }]);
+});
+
+test("a delete is sent only once Undo has lapsed, and a pin meanwhile leaves it hidden", async () => {
+  const { phone, tablet, ids } = await openPair("blue door");
+  await phone.library.remove(ids[0]);
+  await tablet.library.pin(ids[0]);
+  await syncAll(phone, tablet);
+  expect(await tablet.previews()).toEqual(["blue door"]);
+  expect(await phone.previews()).toEqual([]);
+
+  await phone.wait(2 * UNDO_MS);
+  await syncAll(phone, tablet);
+  expect(await tablet.rows()).toMatchObject([{ text: null, hash: null }]);
+});
+
+test("with one clock a day fast, later changes still win and no time reads as future", async () => {
+  const { phone, tablet } = await openPair();
+  await tablet.wait(DAY_MS);
+  const [id] = await tablet.saveAll("room 12");
+  await syncAll(tablet, phone);
+
+  await phone.library.editText(id, "room 14");
+  await phone.saveAll("newest");
+  await syncAll(phone, tablet);
+
+  expect(await tablet.previews()).toEqual(["newest", "room 14"]);
+  for (const { copiedAt } of (await phone.library.list()).clips)
+    expect(copiedAt).toBeLessThanOrEqual(phone.clock.now());
+});
+
+test("two free devices that pin three each keep all six, and can pin no more", async () => {
+  const { phone, tablet, ids } = await openPair(..."abcdefg");
+  phone.tier.isPro = tablet.tier.isPro = false;
+  await whileApart([phone, tablet], async () => {
+    for (const id of ids.slice(0, 3)) await phone.library.pin(id);
+    for (const id of ids.slice(3, 6)) await tablet.library.pin(id);
+  });
+
+  expect((await phone.live()).filter(({ pinnedAt }) => pinnedAt)).toHaveLength(
+    6,
+  );
+  expect(await phone.library.pin(ids[6])).toBe(false);
+});
+
+describe("a device that returns after 45 days", () => {
+  test("brings no deleted clip back and loses no unsent one", async () => {
+    const { cloud, phone, tablet, ids } = await openPair("doomed", "kept");
+    await tablet.network.set(false);
+    await tablet.library.pin(ids[0]);
+    await tablet.saveAll("unsent");
+    await phone.erase(ids[0]);
+    await syncAll(phone);
+    await waitAll(45 * DAY_MS, phone, tablet);
+    expect(await phone.rows()).toMatchObject([{ text: "kept" }]);
+
+    await tablet.network.set(true);
+    await syncAll(phone, tablet);
+    expect(await phone.previews()).toEqual(["unsent", "kept"]);
+    expect(await tablet.previews()).toEqual(["unsent", "kept"]);
+    expect(cloud.holds("doomed")).toBe(false);
+  });
+
+  test("brings none back even if the cloud has lost the tombstone", async () => {
+    const { cloud, phone, tablet, ids } = await openPair("doomed");
+    await tablet.network.set(false);
+    await tablet.library.pin(ids[0]);
+    await phone.erase(ids[0]);
+    await syncAll(phone);
+    await waitAll(44 * DAY_MS, phone, tablet);
+    cloud.names("changes").forEach((name) => cloud.files.delete(name));
+    await syncAll(phone);
+
+    await tablet.network.set(true);
+    await syncAll(phone, tablet);
+    expect(await phone.previews()).toEqual([]);
+    await waitAll(DAY_MS, phone, tablet);
+    await syncAll(phone, tablet);
+    expect(await tablet.previews()).toEqual([]);
+  });
+
+  test("still sends a delete that it made before leaving, then purges it", async () => {
+    const { phone, tablet, ids } = await openPair("doomed");
+    await whileApart([tablet, phone], async () => {
+      await tablet.erase(ids[0]);
+      await waitAll(45 * DAY_MS, phone, tablet);
+    });
+    await waitAll(1_000, phone, tablet);
+
+    expect(await phone.rows()).toEqual([]);
+    expect(await tablet.rows()).toEqual([]);
+  });
+});

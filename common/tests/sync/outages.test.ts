@@ -1,0 +1,155 @@
+import { POLL_MS, SETTLE_MS } from "@jackdaw/common/sync/schedule";
+import { SLOW_CALL_MS } from "@jackdaw/dev/src/fakes/fakeCloud";
+import { openPair, syncAll } from "./support/devices";
+
+const states = async (device) =>
+  (await device.rows()).map(({ syncState }) => syncState);
+
+test("a change is sent by itself, and a device in use finds it within one poll", async () => {
+  const { phone, tablet } = await openPair();
+  tablet.sync.setInUse(true);
+  await phone.saveAll("blue door");
+  await phone.wait(SETTLE_MS);
+  await tablet.wait(POLL_MS);
+
+  expect(await tablet.previews()).toEqual(["blue door"]);
+  expect(tablet.status()).toMatchObject({
+    phase: "ready",
+    lastSyncedAt: tablet.clock.now(),
+  });
+});
+
+test("an idle cycle lists once, and reads, writes and signals nothing", async () => {
+  const { cloud, phone, tablet } = await openPair("one", "two");
+  phone.notes.own = "proof";
+  await syncAll(phone, tablet);
+  const [list, ...others] = ["list", "read", "write", "remove"].map((call) =>
+    jest.spyOn(cloud.folder, call),
+  );
+  const onChange = jest.fn();
+  phone.library.onChange(onChange);
+
+  await phone.sync.runOnce();
+  expect(list).toHaveBeenCalledTimes(1);
+  for (const spy of [...others, onChange]) expect(spy).not.toHaveBeenCalled();
+});
+
+test("offline, a clip stays pending, and reconnecting sends it at once", async () => {
+  const { phone } = await openPair();
+  await phone.network.set(false);
+  await phone.saveAll("blue door");
+  await phone.wait(SETTLE_MS);
+  expect(await states(phone)).toEqual(["pending"]);
+  expect(phone.status().phase).toBe("offline");
+
+  await phone.network.set(true);
+  expect(await states(phone)).toEqual(["synced"]);
+});
+
+test("on a slow store a clip stays pending, and an edit made during its upload is not lost", async () => {
+  const { cloud, phone, tablet } = await openPair();
+  cloud.controls.setState({ state: "slow" });
+  const [id] = await phone.saveAll("room 12");
+  await phone.wait(SETTLE_MS);
+  cloud.clock.advance(SLOW_CALL_MS);
+  await phone.wait(SLOW_CALL_MS);
+  expect(await states(phone)).toEqual(["pending"]);
+
+  await phone.library.editText(id, "room 14");
+  cloud.controls.setState({ state: "working" });
+  cloud.clock.advance(SLOW_CALL_MS);
+  await syncAll(phone, tablet);
+  expect(await tablet.previews()).toEqual(["room 14"]);
+  expect(cloud.holds("room 12")).toBe(false);
+});
+
+test.each([
+  ["unreachable", "unreachable"],
+  ["refusing", "refused"],
+  ["full", "full"],
+])(
+  "a store that is %s fails the clip, and is retried from 5 seconds to 10 minutes",
+  async (state, phase) => {
+    const { cloud, phone } = await openPair();
+    cloud.controls.setState({ state });
+    await phone.saveAll("blue door");
+    await phone.wait(SETTLE_MS);
+    expect(await states(phone)).toEqual(["failed"]);
+    expect(phone.status().phase).toBe(phase);
+
+    const attempted = jest.fn();
+    phone.sync.status.subscribe(attempted);
+    for (const seconds of [5, 10, 20, 40, 80, 160, 320, 600, 600]) {
+      await phone.saveAll("blue door");
+      await phone.wait(seconds * 1_000 - 1);
+      expect(attempted).not.toHaveBeenCalled();
+      await phone.wait(1);
+      expect(attempted).toHaveBeenCalled();
+      attempted.mockClear();
+    }
+
+    await phone.network.set(false);
+    cloud.controls.setState({ state: "working" });
+    await phone.network.set(true);
+    expect(await states(phone)).toEqual(["synced"]);
+    expect(phone.status().phase).toBe("ready");
+  },
+);
+
+test("signed out, the device is local-only until the user signs in", async () => {
+  const { cloud, phone } = await openPair();
+  cloud.controls.setState({ state: "signedOut" });
+  await phone.saveAll("blue door");
+  await syncAll(phone);
+  expect(phone.status().phase).toBe("localOnly");
+  expect(await states(phone)).toEqual(["pending"]);
+
+  await phone.sync.choosePlace("icloud");
+  await phone.wait(0);
+  expect(await states(phone)).toEqual(["synced"]);
+});
+
+test("switched off, even in the middle of a call, sync leaves the store alone across launches", async () => {
+  const { cloud, phone } = await openPair();
+  cloud.controls.setState({ state: "slow" });
+  await phone.saveAll("blue door");
+  await phone.wait(SETTLE_MS);
+
+  await phone.sync.setOn(false);
+  cloud.controls.setState({ state: "working" });
+  cloud.clock.advance(SLOW_CALL_MS);
+  await phone.relaunch();
+  await syncAll(phone);
+  expect(phone.status().phase).toBe("off");
+  expect(cloud.holds("blue door")).toBe(false);
+
+  await phone.sync.setOn(true);
+  await phone.wait(0);
+  expect(cloud.holds("blue door")).toBe(true);
+});
+
+test("a held clip waits out its hold, and others pass it", async () => {
+  const { phone, tablet } = await openPair();
+  const [id] = await phone.saveAll("hunter2", "blue door");
+  await phone.library.change((editor) =>
+    editor.holdFromSync(id, phone.clock.now() + 60_000),
+  );
+  await syncAll(phone, tablet);
+  expect(await tablet.previews()).toEqual(["blue door"]);
+
+  await phone.wait(60_000);
+  await syncAll(phone, tablet);
+  expect(await tablet.previews()).toEqual(["blue door", "hunter2"]);
+});
+
+test("each device hears the others' newest notes, and only when they change", async () => {
+  const { cloud, phone, tablet } = await openPair();
+  for (const note of ["bought", "refunded"]) {
+    phone.notes.own = note;
+    await syncAll(phone, tablet);
+  }
+
+  expect(tablet.notes.heard).toEqual([[], ["bought"], ["refunded"]]);
+  expect(phone.notes.heard).toEqual([[]]);
+  expect(cloud.names("note")).toHaveLength(1);
+});
