@@ -1,5 +1,6 @@
 import { createCapture } from "@jackdaw/common/capture/capture";
 import { openDatabase } from "@jackdaw/common/database/database";
+import { createFinds } from "@jackdaw/common/finds/finds";
 import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createClipLibrary } from "@jackdaw/common/history/library";
 import { createInsights } from "@jackdaw/common/insights/insights";
@@ -37,6 +38,12 @@ export const createServices = async (ports: AppPorts) => {
   const context = { database, assets, clock, crypto, deviceName, isPro };
   const library = createClipLibrary(context);
   const insights = createInsights({ ...ports, database, isPro });
+  const finds = createFinds({
+    ...context,
+    library,
+    onTierChange,
+    detect: ports.detectFinds,
+  });
   const thumbnail = createThumbnailer(ports);
   const handoff = createHandoff({
     ...context,
@@ -67,6 +74,7 @@ export const createServices = async (ports: AppPorts) => {
     purchases.stop();
     await sync.stop();
     handoff.stop();
+    finds.stop();
     library.stop();
     await database.close();
   };
@@ -76,6 +84,7 @@ export const createServices = async (ports: AppPorts) => {
     database,
     library,
     capture,
+    finds,
     handoff,
     sync,
     thumbnail,

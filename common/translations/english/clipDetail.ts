@@ -9,6 +9,7 @@ export const clipDetail = {
   kilobytes: "{{size, number}} KB",
   megabytes: "{{size, number}} MB",
   finds: "Clip Finds",
+  find: "{{typeName}}: {{label}}",
   edit: "Edit text",
   share: "Share",
   open: "Open link",

@@ -12,6 +12,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { useClip } from "../services/useClip";
 import { useOpenLink } from "../services/useOpenLink";
 import { ContentCard } from "./ContentCard";
+import { FindChips } from "./FindChips";
 
 export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
   const navigation = useAppNavigation();
@@ -50,6 +51,7 @@ export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
           {t("clipDetail.open")}
         </PillButton>
       )}
+      <FindChips clipId={clip.id} />
     </>
   );
 };

@@ -1,0 +1,56 @@
+import { useCopy } from "@jackdaw/app/src/common/clips/useCopy";
+import type { GlyphName } from "@jackdaw/app/src/common/components/Glyph";
+import { Pill } from "@jackdaw/app/src/common/components/Pill";
+import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
+import { useServices } from "@jackdaw/app/src/common/services/context";
+import { chipOf } from "@jackdaw/common/finds/chip";
+import type { Find, FindType } from "@jackdaw/common/finds/find";
+import { t } from "@jackdaw/common/translations/translate";
+import { View } from "react-native";
+import { useFinds } from "../services/useFinds";
+import { useOpenLink } from "../services/useOpenLink";
+import { useStylesClipDetail } from "../styles/useStylesClipDetail";
+
+const ICONS: Record<FindType, GlyphName> = {
+  link: "link-variant",
+  address: "map-marker-outline",
+  code: "numeric",
+  date: "calendar-outline",
+  plan: "calendar-check-outline",
+};
+
+const FindChip = ({ find }: { find: Find }) => {
+  const { clipboard } = useServices().ports;
+  const copy = useCopy();
+  const openLink = useOpenLink();
+  const { label, typeName, action } = chipOf(find);
+  return (
+    <Pill
+      icon={ICONS[find.type]}
+      label={label}
+      aria-label={t("clipDetail.find", { typeName, label })}
+      onPress={() =>
+        "open" in action
+          ? openLink(action.open)
+          : copy(() => clipboard.writeText(action.copy))
+      }
+    />
+  );
+};
+
+export const FindChips = ({ clipId }: { clipId: string }) => {
+  const styles = useStylesClipDetail();
+  const finds = useFinds(clipId);
+  if (finds.length === 0) return null;
+
+  return (
+    <View>
+      <SectionTitle>{t("clipDetail.finds")}</SectionTitle>
+      <View style={styles.finds}>
+        {finds.map((find) => (
+          <FindChip key={`${find.type}@${find.start}`} find={find} />
+        ))}
+      </View>
+    </View>
+  );
+};
