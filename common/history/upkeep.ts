@@ -1,4 +1,5 @@
 import type { SearchIndex } from "../search/indexer";
+import { createAlarm } from "../system/alarm";
 import { createQueue } from "../system/queue";
 import type { LibraryContext } from "./context";
 import { readCounters } from "./counters";
@@ -17,22 +18,11 @@ export const createUpkeep = (
   onErased: () => void,
 ) => {
   const inTurn = createQueue();
-  let timer: { dueAt: number; cancel: () => void } | null = null;
-  let isStopped = false;
+  const alarm = createAlarm(clock, () => {
+    run().catch(() => alarm.ringWithin(RETRY_MS));
+  });
 
-  const runWithin = (delayMs: number) => {
-    const dueAt = clock.now() + delayMs;
-    if (isStopped || (timer && timer.dueAt <= dueAt)) return;
-
-    timer?.cancel();
-    const cancel = clock.after(delayMs, () => {
-      timer = null;
-      run().catch(() => runWithin(RETRY_MS));
-    });
-    timer = { dueAt, cancel };
-  };
-
-  const run = () =>
+  const run = (): Promise<void> =>
     inTurn(async () => {
       const now = clock.now();
       if (await database.write((db) => eraseLapsed(db, now))) onErased();
@@ -47,13 +37,8 @@ export const createUpkeep = (
         await database.read((db) => scrub(db, assets, erasures));
 
       const expiresAt = await database.read((db) => nextExpiry(db, now));
-      runWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));
+      alarm.ringWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));
     });
 
-  const stop = () => {
-    isStopped = true;
-    timer?.cancel();
-  };
-
-  return { run, runSoon: () => runWithin(SETTLE_MS), stop };
+  return { run, runSoon: () => alarm.ringWithin(SETTLE_MS), stop: alarm.stop };
 };
