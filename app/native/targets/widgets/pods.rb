@@ -1,0 +1,2 @@
+pod 'JackdawCore', path: '../native/modules/device/ios'
+pod 'JackdawWidgetData', path: '../native/modules/widgets/ios'
