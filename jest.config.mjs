@@ -11,7 +11,9 @@ export default {
         "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
       },
       // These packages ship only ES modules.
-      transformIgnorePatterns: ["/node_modules/(?!(uuid|mime|@noble)/)"],
+      transformIgnorePatterns: [
+        "/node_modules/(?!(uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh)/)",
+      ],
       setupFiles: ["<rootDir>/common/tests/support/seed.ts"],
     },
     {

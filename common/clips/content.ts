@@ -21,7 +21,8 @@ const utf8Length = (text: string) => new TextEncoder().encode(text).length;
 export const textKind = (text: string) => (isLink(text) ? "link" : "text");
 
 export const textProblem = (text: string): TextProblem | null => {
-  if (!/\S/.test(text)) return "empty";
+  // Some password managers clear the clipboard by copying a NUL.
+  if (!/[^\s\0]/.test(text)) return "empty";
   return text.length > MAX_TEXT_BYTES || utf8Length(text) > MAX_TEXT_BYTES
     ? "textTooLarge"
     : null;

@@ -12,3 +12,9 @@ export interface DatabaseFile {
   /** Renames the closed database and its log, so that the next open starts afresh and nothing is lost. */
   setAside: () => Promise<void>;
 }
+
+/** The renames that set a database aside. Its log goes first, or a new database could inherit it. */
+export const asideNames = (name: string, now: number) =>
+  ["-wal", "-shm", ""].map(
+    (suffix) => [name + suffix, `${name}.unreadable-${now}${suffix}`] as const,
+  );

@@ -1,0 +1,37 @@
+import { Platform } from "react-native";
+import { billing } from "@jackdaw/app/native/modules/billing";
+import { productId } from "@jackdaw/common/publisher.json";
+import type { Billing, Ownership } from "@jackdaw/common/purchases/billing";
+
+const getEntitlement = async (): Promise<Ownership> => {
+  const current = await billing.currentPurchase(productId);
+  if (!current) return { status: "none" };
+  if (current.isPending) return { status: "pending" };
+
+  const { purchasedAt, proof, unacknowledgedToken } = current;
+  // Google refunds what stays unacknowledged for three days. Each check tries again until it works.
+  if (unacknowledgedToken)
+    await billing.acknowledge(unacknowledgedToken).catch(() => undefined);
+  return { status: "owned", purchase: { productId, purchasedAt, proof } };
+};
+
+export const nativeBilling: Billing = {
+  getProduct: async () => ({
+    id: productId,
+    price: await billing.getPrice(productId),
+  }),
+  buy: async () => {
+    const ending = await billing.checkOut(productId);
+    if (ending === "finished") return getEntitlement();
+    return { status: ending === "pending" ? "pending" : "none" };
+  },
+  restore: async () => {
+    if (Platform.OS === "ios") await billing.signInAndSync();
+    return getEntitlement();
+  },
+  getEntitlement,
+  onChange: (listener) => {
+    const subscription = billing.addListener("onStoreChange", () => listener());
+    return () => subscription.remove();
+  },
+};
