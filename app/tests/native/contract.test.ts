@@ -1,0 +1,90 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { parse } from "@ast-grep/napi";
+import {
+  declaredModules,
+  interfacesIn,
+  membersOf,
+} from "./support/declarations";
+import {
+  expoMembers,
+  keyboardMembers,
+  keyboardMethods,
+  keyboardSources,
+  stringsIn,
+} from "./support/implementations";
+import { NATIVE_FOLDER, sources } from "./support/sources";
+
+/** The parser marks what it cannot read as an error, and makes up an empty node for what is missing. */
+const faultyLines = (node) => {
+  const { start, end } = node.range();
+  return node.is("ERROR") || start.index === end.index
+    ? [start.line + 1]
+    : node.children().flatMap(faultyLines);
+};
+
+const signatures = (members) =>
+  members
+    .map(({ name, kind, arity }) =>
+      kind === "event" ? `event ${name}` : `${kind} ${name}/${arity}`,
+    )
+    .sort();
+
+describe("syntax", () => {
+  test.each([...sources.ios, ...sources.android])("$path", ({ root }) => {
+    expect(faultyLines(root)).toEqual([]);
+  });
+
+  test.each([
+    ["swift", "func type() { insert(1 }"],
+    ["kotlin", "fun type() { insert(1 }"],
+  ])("broken %s is noticed", (language, code) => {
+    expect(faultyLines(parse(language, code).root())).not.toEqual([]);
+  });
+});
+
+test.each(declaredModules)(
+  "$name on $platform has just the methods and events that TypeScript declares",
+  ({ name, platform, isExpo, members }) => {
+    const implemented = isExpo
+      ? expoMembers(name, platform)
+      : keyboardMembers(platform);
+
+    expect(members).not.toEqual([]);
+    expect(signatures(implemented)).toEqual(signatures(members));
+  },
+);
+
+test.each([
+  ["ios", "AndroidField"],
+  ["android", "IosField"],
+])(
+  "the %s keyboard fills in each field of its reports",
+  (platform, foreign) => {
+    const sent = keyboardSources(platform).flatMap(stringsIn);
+    const expected = interfacesIn("keyboard/reports.ts")
+      .filter((report) => report.field("name").text() !== foreign)
+      .flatMap(membersOf)
+      .map(({ name }) => name);
+
+    expect(expected).toContain("isDeviceLocked");
+    expect(expected.filter((name) => !sent.includes(name))).toEqual([]);
+  },
+);
+
+test("Objective-C exports the very selectors that the Swift keyboard module has", () => {
+  const labelOf = (parameter) =>
+    `${parameter.child(0).text().replace("_", "")}:`;
+  const inSwift = keyboardMethods("ios").map(
+    ({ name, parameters }) => name + parameters.map(labelOf).join(""),
+  );
+  const macros = readFileSync(
+    join(NATIVE_FOLDER, "targets/keyboard/KeyboardModuleExports.m"),
+    "utf8",
+  );
+  const exported = [...macros.matchAll(/_METHOD\((.+?)\)\n/gs)].map(
+    ([, method]) => method.replace(/\(.+?\)\w+\s*/g, ""),
+  );
+
+  expect(exported.sort()).toEqual(inSwift.sort());
+});
