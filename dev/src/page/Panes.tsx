@@ -1,6 +1,8 @@
 import { App } from "@jackdaw/app/src/app/App";
 import { useStore } from "zustand";
 import type { Device } from "../device/device";
+import { AppDock } from "../keyboard/AppDock";
+import { OtherApp } from "../keyboard/OtherApp";
 import { DevicePanel } from "../panel/DevicePanel";
 import { layout } from "./layout";
 
@@ -17,6 +19,7 @@ const SidePane = ({ device }: { device: Device }) => {
       />
       <div className="side-content">
         <DevicePanel device={device} />
+        <OtherApp device={device} />
       </div>
     </aside>
   );
@@ -27,6 +30,7 @@ export const Panes = ({ device }: { device: Device }) => (
     <main className="devices">
       <section className="device" aria-label={device.name}>
         <App ports={device.ports} />
+        <AppDock device={device} />
       </section>
     </main>
     <SidePane device={device} />

@@ -1,6 +1,5 @@
 import type { Frame } from "@jackdaw/keyboard/src/contracts/host";
-import type { Board, PlacedKey } from "./board";
-import { BAR_HEIGHT } from "./heights";
+import { clamp, frameAbove, type Board, type PlacedKey } from "./board";
 
 /** What a long press offers, the commonest first. */
 const ACCENTS: Record<string, string> = {
@@ -40,9 +39,6 @@ export interface AccentMenu {
   choices: string[];
 }
 
-const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(value, most));
-
 export const choiceAt = ({ frame, choices }: AccentMenu, x: number) =>
   clamp(
     Math.floor(((x - frame.x) / frame.width) * choices.length),
@@ -62,14 +58,9 @@ export const accentMenuFor = (
   const width = ranked.length * board.keyWidth;
   if (ranked.length === 1 || width > board.width) return null;
 
-  const cellsLeft = Math.floor((ranked.length - 1) / 2);
-  const frame = {
-    x: clamp(key.frame.x - cellsLeft * board.keyWidth, 0, board.width - width),
-    // iOS cuts off whatever rises above the bar.
-    y: key.frame.y - BAR_HEIGHT,
-    width,
-    height: BAR_HEIGHT,
-  };
+  // With an even count, half a cell aside brings the middle of a cell over the key.
+  const offset = ranked.length % 2 === 0 ? board.keyWidth / 2 : 0;
+  const frame = frameAbove(board, key, width, offset);
   const home = choiceAt(
     { frame, choices: ranked },
     key.frame.x + key.frame.width / 2,

@@ -1,5 +1,6 @@
 import type { Frame } from "@jackdaw/keyboard/src/contracts/host";
 import type { Point } from "../language/language";
+import { BAR_HEIGHT } from "./heights";
 import { widthOf, type Key, type Row } from "./key";
 
 /** A key and its cell. Cells touch: the gaps between keys are only drawn. */
@@ -50,6 +51,26 @@ export const keyAt = ({ keys }: Board, point: Point) =>
       ? key
       : nearest,
   );
+
+export const clamp = (value: number, least: number, most: number) =>
+  Math.max(least, Math.min(value, most));
+
+/** Where a bubble stands over a key. iOS cuts off whatever leaves the keyboard, so none does. */
+export const frameAbove = (
+  board: Board,
+  { frame }: PlacedKey,
+  width: number,
+  offset = 0,
+): Frame => ({
+  x: clamp(
+    frame.x + (frame.width - width) / 2 + offset,
+    0,
+    board.width - width,
+  ),
+  y: frame.y - BAR_HEIGHT,
+  width,
+  height: BAR_HEIGHT,
+});
 
 /** In the language engine's units. Phone and tablet stagger their letters alike. */
 export const toLetterGrid = (board: Board, { x, y, time }: Point): Point => ({

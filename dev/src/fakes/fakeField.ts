@@ -1,0 +1,91 @@
+import type { Clock } from "@jackdaw/common/system/clock";
+import { createSignal } from "@jackdaw/common/system/signal";
+import type {
+  TextContext,
+  TextField,
+} from "@jackdaw/keyboard/src/contracts/field";
+import type { Manners, TextState } from "./fieldManners";
+
+/** Another app's text, wherever it is kept. */
+export interface TextDocument {
+  read: () => TextState;
+  /** Leaves the cursor after the new text. */
+  splice: (start: number, end: number, text: string) => void;
+  submit: () => void;
+}
+
+const REPORT_DELAY_MS = 30;
+
+/** Stands between a keyboard and a document as a phone does: it obeys blindly, and reports late. */
+export const createFakeField = (
+  document: TextDocument,
+  manners: Manners,
+  clock: Clock,
+) => {
+  const reports = createSignal<TextContext>();
+  let known = document.read();
+  const context = () => manners.describe((known = document.read()));
+
+  const pending = new Set<() => void>();
+  const dropPending = () => {
+    pending.forEach((cancel) => cancel());
+    pending.clear();
+  };
+  const reportLater = (report: TextContext) => {
+    const cancel = clock.after(REPORT_DELAY_MS, () => {
+      pending.delete(cancel);
+      reports.emit(report);
+    });
+    pending.add(cancel);
+  };
+
+  const edit = (isReported: boolean, change: (state: TextState) => void) => {
+    const stale = context();
+    change(known);
+    const fresh = context();
+    if (!isReported) return;
+    if (manners.startsStale) reportLater(stale);
+    reportLater(fresh);
+  };
+
+  const field: TextField = {
+    replace: (expected, inserted) =>
+      edit(manners.reportsInsertions, ({ start, end }) =>
+        document.splice(Math.max(0, start - expected.length), end, inserted),
+      ),
+    // A code point at a time, as the laziest apps do.
+    deleteBackward: () =>
+      edit(true, ({ text, start, end }) => {
+        const tail = text.slice(Math.max(0, start - 2), start);
+        const last = start === end ? Array.from(tail).pop() : "";
+        document.splice(start - (last?.length ?? 0), end, "");
+      }),
+    moveCursor: (offset) =>
+      edit(true, ({ text, start, end }) => {
+        const from = offset < 0 ? start : end;
+        const to = Math.max(0, Math.min(from + offset, text.length));
+        document.splice(to, to, "");
+      }),
+    submit: () => edit(true, document.submit),
+    onContext: reports.subscribe,
+  };
+
+  return {
+    field,
+    /** The context for a new session, which hears nothing meant for the last one. */
+    begin: () => {
+      dropPending();
+      return context();
+    },
+    /** Call whenever the app or the user may have changed the text or the selection. */
+    notice: () => {
+      const was = known;
+      const report = context();
+      const { text, start, end } = known;
+      if (start === was.start && end === was.end && text === was.text) return;
+      dropPending();
+      if (manners.startsStale) reports.emit(manners.describe(was));
+      reports.emit(report);
+    },
+  };
+};

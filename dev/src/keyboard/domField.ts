@@ -1,0 +1,47 @@
+import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
+import type { TextDocument } from "../fakes/fakeField";
+
+export type FieldElement = HTMLInputElement | HTMLTextAreaElement;
+
+/** A field on the page, and what its app would tell a keyboard about it. */
+export interface Target {
+  element: FieldElement;
+  traits: FieldTraits;
+}
+
+export const PROSE: FieldTraits = {
+  kind: "text",
+  isPassword: false,
+  isIncognito: false,
+  allowsCorrection: true,
+  capitalization: "sentences",
+  returnKey: "newline",
+};
+
+export const isInDock = (target: EventTarget | null) =>
+  target instanceof Element && target.closest(".dock") !== null;
+
+/** A browser follows the cursor only for its own edits. */
+const followCursor = (element: FieldElement) =>
+  requestAnimationFrame(() => {
+    if (element.selectionEnd === element.value.length)
+      element.scrollTo(element.scrollWidth, element.scrollHeight);
+  });
+
+export const documentOf = (element: FieldElement): TextDocument => ({
+  read: () => ({
+    text: element.value,
+    start: element.selectionStart ?? 0,
+    end: element.selectionEnd ?? 0,
+  }),
+  splice: (start, end, text) => {
+    // Measured from the end, since a field may rewrite line breaks and so the text's length.
+    const following = element.value.length - end;
+    element.setRangeText(text, start, end);
+    const cursor = element.value.length - following;
+    element.setSelectionRange(cursor, cursor);
+    element.dispatchEvent(new InputEvent("input", { bubbles: true }));
+    followCursor(element);
+  },
+  submit: () => element.form?.requestSubmit(),
+});

@@ -1,0 +1,74 @@
+import type { KeyboardHost } from "../contracts/host";
+import { createGate, type Gate, type TypingHost } from "../engine/clips/gate";
+import type { Language } from "../engine/language/language";
+import type { CaseStyle } from "../engine/text/casing";
+import { createSurface } from "../engine/touch/surface";
+import { failSafe } from "../engine/typing/failSafe";
+import type { Suggestion } from "../engine/typing/suggestions";
+import { keepBoardPlaced } from "./board";
+import { createClipActions } from "./clips";
+import { createEditing } from "./editing";
+import { createEmojiPicker } from "./emoji";
+import { createKeys } from "./keys";
+import { expireNotices } from "./notices";
+import { createPanels } from "./panels";
+import { followSessions } from "./sessions";
+import { watchShelf } from "./shelfWatch";
+import { createView, showsKeys } from "./view";
+
+export type KeyboardModel = ReturnType<typeof createKeyboard>;
+
+/** The whole keyboard but its drawing. It does nothing until started. */
+export const createKeyboard = (fullHost: KeyboardHost, language: Language) => {
+  const host: TypingHost = fullHost;
+  const { clock } = host;
+  let gate: Gate | undefined;
+  const haptic: Gate["haptic"] = (strength) => gate?.haptic(strength);
+
+  const view = createView();
+  const editing = createEditing(view, clock);
+  const panels = createPanels(view, editing);
+  const keys = createKeys({ host, view, editing, panels, haptic });
+  const emoji = createEmojiPicker(host, view, editing);
+  const surface = createSurface({
+    clock,
+    intents: keys,
+    board: () => (showsKeys(view.getState()) ? view.getState().board : null),
+    onLand: () => haptic("light"),
+    onLook: (look) => view.setState({ look }),
+  });
+
+  const start = () => {
+    gate = createGate(fullHost);
+    const stops = [
+      keepBoardPlaced(view),
+      expireNotices(view, clock),
+      watchShelf(view, clock),
+      emoji.loadOnDemand(),
+      followSessions({
+        host,
+        gate,
+        view,
+        editing,
+        language: failSafe(language),
+        cancelTouch: surface.cancel,
+      }),
+    ];
+    return () => stops.reverse().forEach((stop) => stop());
+  };
+
+  return {
+    start,
+    host,
+    view,
+    surface,
+    keys,
+    panels,
+    emoji,
+    clips: createClipActions(view, editing, panels),
+    pick: (suggestion: Suggestion) =>
+      editing.edit((typist) => typist.pick(suggestion)),
+    changeCase: (style: CaseStyle) =>
+      editing.edit((typist) => typist.changeCase(style)),
+  };
+};

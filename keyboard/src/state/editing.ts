@@ -1,0 +1,61 @@
+import type { Clock } from "@jackdaw/common/system/clock";
+import type { TextContext } from "../contracts/field";
+import type { Typist } from "../engine/typing/typist";
+import { isSearching, type View } from "./view";
+
+export type Editing = ReturnType<typeof createEditing>;
+
+/** Runs edits through the session's typist, and keeps shift and the strip in step with them. */
+export const createEditing = (view: View, clock: Clock) => {
+  let typist: Typist | null = null;
+  let cancelOffer: (() => void) | undefined;
+
+  const updateOffer = () => {
+    cancelOffer?.();
+    if (typist) view.setState({ offer: typist.offer(view.getState().shift) });
+  };
+
+  /** Suggestions wait for the next turn, so that a letter never waits for them. */
+  const updateOfferSoon = () => {
+    cancelOffer?.();
+    cancelOffer = clock.after(0, updateOffer);
+  };
+
+  const updateShift = () => {
+    const state = view.getState();
+    if (state.shift === "locked") return;
+    const isOn = !isSearching(state) && typist?.wantsCapital();
+    view.setState({ shift: isOn ? "once" : "off" });
+  };
+
+  return {
+    updateShift,
+    updateOfferSoon,
+    maySwipe: () => typist?.rules().swipes ?? false,
+
+    edit: <Result>(change: (typist: Typist) => Result) => {
+      if (!typist) return null;
+      const result = change(typist);
+      view.setState({ hasTyped: true, notice: null });
+      updateShift();
+      updateOfferSoon();
+      return result;
+    },
+
+    hear: (report: TextContext) => {
+      if (!typist) return;
+      const wantedCapital = typist.wantsCapital();
+      typist.hear(report);
+      // A mere echo must not undo a tap on Shift.
+      if (typist.wantsCapital() !== wantedCapital) updateShift();
+      updateOfferSoon();
+    },
+
+    handOver: (next: Typist | null) => {
+      typist?.end();
+      typist = next;
+      updateShift();
+      updateOffer();
+    },
+  };
+};

@@ -1,0 +1,102 @@
+import type { Gate, TypingHost } from "../engine/clips/gate";
+import type { Point } from "../engine/language/language";
+import { isLetterKey, type Key } from "../engine/layout/key";
+import { shiftKey, type Shift } from "../engine/text/casing";
+import { lastGrapheme } from "../engine/text/graphemes";
+import type { Intents } from "../engine/touch/gesture";
+import type { Editing } from "./editing";
+import type { Panels } from "./panels";
+import { isSearching, type View } from "./view";
+
+const DOUBLE_TAP_MS = 350;
+
+interface KeysContext {
+  host: Pick<TypingHost, "clock" | "switchKeyboard">;
+  view: View;
+  editing: Editing;
+  panels: Panels;
+  haptic: Gate["haptic"];
+}
+
+/** What each key does: to the search while there is one, and otherwise to the app's field. */
+export const createKeys = ({
+  host,
+  view,
+  editing,
+  panels,
+  haptic,
+}: KeysContext) => {
+  let shiftTappedAt = -Infinity;
+
+  const setShift = (shift: Shift) => {
+    view.setState({ shift });
+    editing.updateOfferSoon();
+  };
+
+  const tapShift = () => {
+    const { shift } = view.getState();
+    const isDoubleTap = host.clock.now() - shiftTappedAt <= DOUBLE_TAP_MS;
+    shiftTappedAt = shift === "locked" ? -Infinity : host.clock.now();
+    if (isDoubleTap && shift !== "locked") setShift("locked");
+    else setShift(shift === "off" ? "once" : "off");
+  };
+
+  const type = (plain: string, touch: Point | null = null) => {
+    const { query, shift } = view.getState();
+    const text = shiftKey(plain, shift);
+    shiftTappedAt = -Infinity;
+    if (query === null) editing.edit((typist) => typist.type(text, touch));
+    else panels.setQuery(query + text);
+  };
+
+  const backspace = () => {
+    const { query } = view.getState();
+    if (query === null) editing.edit((typist) => typist.backspace());
+    else panels.setQuery(query.slice(0, -lastGrapheme(query).length));
+  };
+
+  const enter = () => {
+    if (isSearching(view.getState())) panels.setQuery(null);
+    else editing.edit((typist) => typist.enter());
+  };
+
+  const tap = (key: Key, touch: Point | null) => {
+    switch (key.action) {
+      case "character":
+        return type(key.text, isLetterKey(key) ? touch : null);
+      case "space":
+        type(" ");
+        return view.setState({ page: "letters" });
+      case "return":
+        enter();
+        return view.setState({ page: "letters" });
+      case "backspace":
+        return backspace();
+      case "shift":
+        return tapShift();
+      case "page":
+        return view.setState({ page: key.page });
+      case "emoji":
+        return panels.show("emoji");
+      case "globe":
+        return host.switchKeyboard();
+    }
+  };
+
+  const intents = {
+    tap,
+    type,
+    lockShift: () => setShift("locked"),
+    maySwipe: () => !isSearching(view.getState()) && editing.maySwipe(),
+    swipe: (path) =>
+      editing.edit((typist) => typist.swipe(path, view.getState().shift)) ??
+      false,
+    slide: (direction) => {
+      if (isSearching(view.getState())) return;
+      const reached = editing.edit((typist) => typist.slide(direction));
+      if (reached) haptic(reached === "wordEdge" ? "firm" : "light");
+    },
+  } satisfies Intents;
+
+  return { ...intents, backspace };
+};

@@ -1,0 +1,27 @@
+import type { Editing } from "./editing";
+import { shelfOf, type Panel, type View } from "./view";
+
+export type Panels = ReturnType<typeof createPanels>;
+
+export const createPanels = (view: View, editing: Editing) => {
+  /** Null ends the search. */
+  const setQuery = (query: string | null) => {
+    view.setState({ query });
+    editing.updateShift();
+    const state = view.getState();
+    if (state.panel === "clips") shelfOf(state)?.search(query ?? "");
+  };
+
+  return {
+    setQuery,
+    beginSearch: () => {
+      view.setState({ page: "letters", notice: null });
+      setQuery("");
+    },
+    show: (panel: Panel) => {
+      setQuery(null);
+      view.setState({ panel, page: "letters", openHash: null, notice: null });
+      if (panel === "clips") void shelfOf(view.getState())?.refresh();
+    },
+  };
+};

@@ -1,0 +1,44 @@
+import { MIN_TARGET, space } from "@jackdaw/common/theme/metrics";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { BAR_HEIGHT } from "../engine/layout/heights";
+import { showsKeys } from "../state/view";
+import { useModel, useView } from "./context";
+import { NoticeBar } from "./parts/NoticeBar";
+import { GUTTER } from "./theme";
+
+const styles = StyleSheet.create({
+  place: { position: "absolute", right: 2 * GUTTER, maxWidth: 560 },
+  overStrip: {
+    top: (BAR_HEIGHT - MIN_TARGET) / 2,
+    left: MIN_TARGET + GUTTER,
+  },
+  underPanel: { bottom: space(2), left: 2 * GUTTER },
+  passive: { pointerEvents: "none" },
+});
+
+/** The latest notice. It never covers a key. */
+export const Snackbar = () => {
+  const { host } = useModel();
+  const notice = useView((state) => state.notice);
+  const isOverStrip = useView(showsKeys);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (notice && host.platform === "ios")
+      AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice, host]);
+
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.place,
+        isOverStrip ? styles.overStrip : styles.underPanel,
+        !notice?.action && styles.passive,
+      ]}
+    >
+      {notice && <NoticeBar {...notice} tone="loud" />}
+    </View>
+  );
+};

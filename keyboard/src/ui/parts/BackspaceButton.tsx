@@ -1,0 +1,25 @@
+import { t } from "@jackdaw/common/translations/translate";
+import { repeatWhileHeld } from "@jackdaw/keyboard/src/engine/touch/repeat";
+import { useEffect, useState } from "react";
+import { useModel } from "../context";
+import { Pill } from "./Pill";
+
+/** Backspace for the panels that hide the keys. */
+export const BackspaceButton = () => {
+  const { host, keys } = useModel();
+  const [isHeld, setHeld] = useState(false);
+  useEffect(
+    () => (isHeld ? repeatWhileHeld(host.clock, keys.backspace) : undefined),
+    [isHeld, host, keys],
+  );
+
+  return (
+    <Pill
+      icon="backspace"
+      aria-label={t("keyboard.key.backspace")}
+      onPress={keys.backspace}
+      onPressIn={() => setHeld(true)}
+      onPressOut={() => setHeld(false)}
+    />
+  );
+};

@@ -1,0 +1,71 @@
+import { radius, space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import { ActivityIndicator, View } from "react-native";
+import { useModel, useView } from "../context";
+import { layout, themed, useColors } from "../theme";
+import { Icon, type IconName } from "./Icon";
+import { Label } from "./Label";
+import { Pill } from "./Pill";
+
+const useStyles = themed((colors) => ({
+  message: { gap: space(2), paddingHorizontal: space(6) },
+  badge: {
+    padding: space(2),
+    borderRadius: radius.tile,
+    backgroundColor: colors.tint,
+  },
+  text: { maxWidth: 480, textAlign: "center" },
+}));
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body: string;
+}
+
+/** Fills a panel that has nothing to list, and leads back to the keys. */
+export const Message = ({ icon, title, body }: Props) => {
+  const { panels } = useModel();
+  const styles = useStyles();
+  const isLow = useView(
+    ({ session }) => session?.isLandscape && !session.isTablet,
+  );
+
+  return (
+    <View
+      aria-live="polite"
+      style={[layout.fill, layout.centered, styles.message]}
+    >
+      {!isLow && (
+        <View style={styles.badge}>
+          <Icon name={icon} color="onTint" size={24} />
+        </View>
+      )}
+      <Label variant="title" style={styles.text}>
+        {title}
+      </Label>
+      <Label variant="note" color="mutedText" style={styles.text}>
+        {body}
+      </Label>
+      <Pill tone="primary" onPress={() => panels.show("keys")}>
+        {t("keyboard.keepTyping")}
+      </Pill>
+    </View>
+  );
+};
+
+export const BrokenMessage = () => (
+  <Message
+    icon="alert"
+    title={t("keyboard.broken.title")}
+    body={t("keyboard.broken.body")}
+  />
+);
+
+export const Loading = () => (
+  <ActivityIndicator
+    aria-label={t("keyboard.loading")}
+    color={useColors().primary}
+    style={layout.fill}
+  />
+);

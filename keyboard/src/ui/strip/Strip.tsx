@@ -1,0 +1,95 @@
+import { t } from "@jackdaw/common/translations/translate";
+import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import { caseStyles } from "@jackdaw/keyboard/src/engine/text/casing";
+import type { Suggestion } from "@jackdaw/keyboard/src/engine/typing/suggestions";
+import { shelfOf } from "@jackdaw/keyboard/src/state/view";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useModel, useView } from "../context";
+import { Carousel } from "../parts/Carousel";
+import { Pill } from "../parts/Pill";
+import { layout } from "../theme";
+import { ClipChip } from "../tray/ClipChip";
+
+const styles = StyleSheet.create({
+  // Even thirds, unless one word needs more.
+  slot: { flexGrow: 1, flexShrink: 1, minWidth: "28%" },
+});
+
+const CaseBar = () => {
+  const { changeCase } = useModel();
+  return (
+    <View role="group" aria-label={t("keyboard.changeCase")} style={layout.row}>
+      {caseStyles.map((style) => (
+        <Pill key={style} style={styles.slot} onPress={() => changeCase(style)}>
+          {t(`keyboard.case.${style}`)}
+        </Pill>
+      ))}
+    </View>
+  );
+};
+
+const Suggestions = ({ suggestions }: { suggestions: Suggestion[] }) => {
+  const { pick } = useModel();
+  return (
+    <View
+      role="group"
+      aria-label={t("keyboard.suggestions")}
+      style={layout.row}
+    >
+      {suggestions.map(({ word, role }, slot) => (
+        <Pill
+          key={slot}
+          tone={role === "correction" ? "tinted" : "bare"}
+          accessibilityHint={
+            role === "correction" ? t("keyboard.correctionHint") : undefined
+          }
+          style={styles.slot}
+          onPress={() => pick({ word, role })}
+        >
+          {role === "typed" ? t("keyboard.asTyped", { word }) : word}
+        </Pill>
+      ))}
+    </View>
+  );
+};
+
+const TextOffer = () => {
+  const offer = useView((state) => state.offer);
+  if (offer.kind === "words") return <Suggestions {...offer} />;
+  return offer.kind === "case" && <CaseBar />;
+};
+
+/** A new copy leads until the first key, whatever the field holds. Only a selection outranks it. */
+const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
+  const { clips } = useModel();
+  const kind = useView(({ offer }) => offer.kind);
+  const hasTyped = useView((state) => state.hasTyped);
+  const newest = useStore(shelf, (state) => state.newest);
+  const offersPaste =
+    useStore(shelf, (state) => state.offersPaste) && !hasTyped;
+  if (kind === "case" || (kind === "words" && !offersPaste))
+    return <TextOffer />;
+
+  return (
+    <Carousel name={t("tray.newest")}>
+      {offersPaste && (
+        <Pill
+          tone="tinted"
+          icon="paste"
+          onPress={() => void clips.pasteCopied()}
+        >
+          {t("tray.pasteCopied")}
+        </Pill>
+      )}
+      {newest.map((clip) => (
+        <ClipChip key={clip.hash} clip={clip} />
+      ))}
+    </Carousel>
+  );
+};
+
+export const Strip = () => {
+  const shelf = useView(shelfOf);
+  return shelf ? <ClipsOrText shelf={shelf} /> : <TextOffer />;
+};

@@ -1,0 +1,78 @@
+import { isTextKind } from "@jackdaw/common/clips/clip";
+import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { radius, space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import { passagesOf } from "@jackdaw/keyboard/src/engine/text/passages";
+import { useMemo } from "react";
+import { FlatList, View } from "react-native";
+import { useStore } from "zustand";
+import { useView } from "../context";
+import { Label } from "../parts/Label";
+import { GUTTER, layout, themed } from "../theme";
+import { AssetPicture } from "./AssetPicture";
+import { nameOf } from "./useClipPress";
+import { useLoaded } from "./useLoaded";
+
+const useStyles = themed((colors) => ({
+  card: {
+    flex: 1,
+    overflow: "hidden",
+    marginHorizontal: 2 * GUTTER,
+    marginTop: GUTTER,
+    marginBottom: 2 * GUTTER,
+    borderRadius: radius.tile,
+    backgroundColor: colors.key,
+  },
+  padded: { padding: space(3) },
+  asset: { gap: space(4) },
+}));
+
+interface Props {
+  shelf: Shelf;
+  clip: SharedClip;
+}
+
+export const useOpenClip = (shelf: Shelf) => {
+  const openHash = useView((state) => state.openHash);
+  return useStore(shelf, ({ clips }) =>
+    clips.find(({ hash }) => hash === openHash),
+  );
+};
+
+const WholeText = ({ shelf, clip }: Props) => {
+  const styles = useStyles();
+  const text = useLoaded(shelf.textOf, clip) ?? clip.text ?? clip.preview;
+  const passages = useMemo(() => passagesOf(text), [text]);
+
+  return (
+    <FlatList
+      role="group"
+      aria-label={t("tray.wholeText")}
+      tabIndex={0}
+      data={passages}
+      renderItem={({ item }) => <Label>{item}</Label>}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      contentContainerStyle={styles.padded}
+    />
+  );
+};
+
+export const ClipDetail = (props: Props) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {isTextKind(props.clip.kind) ? (
+        <WholeText {...props} />
+      ) : (
+        <View style={[layout.row, styles.padded, styles.asset]}>
+          <AssetPicture {...props} size={space(32)} />
+          <Label numberOfLines={5} style={layout.fill}>
+            {nameOf(props.clip)}
+          </Label>
+        </View>
+      )}
+    </View>
+  );
+};

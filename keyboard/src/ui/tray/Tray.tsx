@@ -1,0 +1,127 @@
+import { FREE_CLIPS } from "@jackdaw/common/clips/tier";
+import { space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useModel, useView } from "../context";
+import { Grid } from "../parts/Grid";
+import { Loading, Message } from "../parts/Message";
+import { NoticeBar } from "../parts/NoticeBar";
+import { Remark } from "../parts/Remark";
+import { GUTTER, layout } from "../theme";
+import { ClipDetail, useOpenClip } from "./ClipDetail";
+import { ClipTile, TILE } from "./ClipTile";
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 2 * GUTTER, marginVertical: GUTTER },
+  footer: { paddingVertical: space(3) },
+});
+
+interface Props {
+  shelf: Shelf;
+}
+
+/** What stays true for as long as the tray is open. */
+const Banner = ({ shelf }: Props) => {
+  const { saveAnyway } = useModel().clips;
+  const { status, clips, offersSaveAnyway } = useStore(shelf);
+  const isInSnackbar = useView(
+    ({ notice }) => notice?.action?.run === saveAnyway,
+  );
+
+  if (offersSaveAnyway && !isInSnackbar)
+    return (
+      <View style={styles.banner}>
+        <NoticeBar
+          tone="quiet"
+          text={t("capture.outcome.likelySecret")}
+          action={{ label: t("capture.saveAnyway"), run: saveAnyway }}
+        />
+      </View>
+    );
+  if (status !== "unreadable" || clips.length === 0) return null;
+  return (
+    <View style={styles.banner}>
+      <NoticeBar tone="quiet" text={t("tray.unreadable.banner")} />
+    </View>
+  );
+};
+
+const NoClips = ({ shelf }: Props) => {
+  const status = useStore(shelf, (state) => state.status);
+  if (status === "loading") return <Loading />;
+
+  return status === "unreadable" ? (
+    <Message
+      icon="alert"
+      title={t("tray.unreadable.title")}
+      body={t("tray.unreadable.body")}
+    />
+  ) : (
+    <Message
+      icon="clips"
+      title={t("tray.empty.title")}
+      body={t(shelf.canSave ? "tray.empty.body" : "tray.empty.privateField")}
+    />
+  );
+};
+
+const Tiles = ({ shelf }: Props) => {
+  const clips = useStore(shelf, (state) => state.clips);
+  const hasOlder = useStore(shelf, (state) => state.hasOlder);
+  const isPro = useStore(shelf, (state) => state.isPro);
+  if (clips.length === 0) return <NoClips shelf={shelf} />;
+
+  const footer = (
+    <View style={styles.footer}>
+      <Remark>
+        {isPro
+          ? t("tray.older.pro")
+          : t("tray.older.free", { clips: FREE_CLIPS })}
+      </Remark>
+    </View>
+  );
+  return (
+    <Grid
+      name={t("tray.name")}
+      items={clips}
+      keyOf={({ hash }) => hash}
+      draw={(clip) => <ClipTile shelf={shelf} clip={clip} />}
+      cell={TILE}
+      footer={hasOlder ? footer : undefined}
+    />
+  );
+};
+
+const OpenTray = ({ shelf }: Props) => {
+  const clip = useOpenClip(shelf);
+  return (
+    <>
+      {clip && <ClipDetail key={clip.hash} shelf={shelf} clip={clip} />}
+      {/* Only hidden, so that the tiles keep their place. */}
+      <View style={clip ? layout.hidden : layout.fill}>
+        <Banner shelf={shelf} />
+        <Tiles shelf={shelf} />
+      </View>
+    </>
+  );
+};
+
+export const Tray = () => {
+  const access = useView((state) => state.access);
+  if (access.status === "open") return <OpenTray shelf={access.shelf} />;
+  if (access.status === "checking") return <Loading />;
+
+  return (
+    <Message
+      icon="lock"
+      title={t(
+        access.status === "locked"
+          ? "tray.gate.lockedTitle"
+          : "tray.gate.title",
+      )}
+      body={t(`tray.gate.${access.status}`)}
+    />
+  );
+};
