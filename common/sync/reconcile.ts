@@ -17,14 +17,13 @@ const receive = (local: Clip | undefined, change: Change): Clip => {
   const isNewlySent = isInCloud && local.syncState !== "synced";
   if (isSameVersion(merged, local) && !isNewlySent) return local;
 
-  const awaitsUndo =
-    merged.hash !== null && (local.deletedAt ?? 0) > merged.updatedAt;
-  return {
-    ...merged,
-    deletedAt: awaitsUndo ? local.deletedAt : merged.deletedAt,
-    // A blend of both sides is in no file yet.
-    syncState: isInCloud ? "synced" : "pending",
-  };
+  // A blend of both sides is in no file yet.
+  const clip: Clip = { ...merged, syncState: isInCloud ? "synced" : "pending" };
+
+  // A delete that is still within Undo stands against anything older.
+  const { deletedAt } = local;
+  if (deletedAt === null || deletedAt <= clip.updatedAt) return clip;
+  return { ...clip, ...(clip.hash === null ? erasedAt(deletedAt) : { deletedAt }) };
 };
 
 const inheritPin = (heir: Clip, twin: Change) =>
@@ -48,7 +47,7 @@ const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
     older.createdAt > heir.createdAt
       ? { ...heir, createdAt: older.createdAt, syncState: "pending" }
       : heir,
-    { ...older, ...erasedAt(older.updatedAt + 1) },
+    { ...older, ...erasedAt(older.deletedAt ?? older.updatedAt + 1) },
   ];
 };
 

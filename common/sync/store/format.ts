@@ -12,7 +12,7 @@ const FORMAT = 1;
 const MAX_YEARS_AHEAD = 25;
 /** In characters. Lists load names for every row, so a longer one is cut. */
 const MAX_NAME_LENGTH = 1_000;
-const MAX_NOTE_LENGTH = 32_768;
+const MAX_NOTE_LENGTH = 250_000;
 
 const stamp = z.int().check(z.nonnegative());
 const name = z

@@ -1,4 +1,5 @@
 import { fileOf } from "@jackdaw/common/tests/support/library";
+import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createDice } from "@jackdaw/dev/src/samples/dice";
 import {
@@ -28,6 +29,8 @@ export const versionOf = ({ id, text, fileName, updatedAt, deletedAt }) => ({
 export const simulate = async (seed) => {
   const dice = createDice(seed);
   const drive = createUnreliableDrive(dice);
+  // Ids settle ties, so they too must follow from the seed.
+  jest.spyOn(nodeCrypto, "newId").mockImplementation(() => String(dice.between(1e11, 1e12 - 1)));
   const join = (time) =>
     openDevice(cloudAt(drive.addReplica()), { clock: createManualClock(time) });
   const devices = [];
@@ -47,21 +50,22 @@ export const simulate = async (seed) => {
       if (!before.has(version)) authored.push(JSON.parse(version));
   };
   const save = byUser((library) => library.saveText(someText()));
+  const remove = byUser((library, id) => library.remove(id));
   const sync = (device) => device.sync.runOnce();
 
   const actions = [
-    ...[save, save, save, sync, sync, sync],
+    ...[save, save, save, sync, sync, sync, remove],
     byUser((library) =>
       library.saveFile(fileOf(`${someText()}!`, "image/png")),
     ),
     byUser((library, id) => library.editText(id, someText())),
-    byUser((library, id) => library.remove(id)),
     ({ library }, id) => library.pin(id),
     ({ library }, id) => library.unpin(id),
     async (device, id) => {
-      await device.library.remove(id);
+      const { length } = authored;
+      await remove(device, id);
       await sync(device);
-      await device.library.restore(id);
+      if (await device.library.restore(id)) authored.length = length;
     },
     ({ network }) => network.set(dice.fraction() < 0.6),
     async (device) => {
