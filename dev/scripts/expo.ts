@@ -1,6 +1,5 @@
 import { spawn, type StdioOptions } from "node:child_process";
 import { once } from "node:events";
-import { existsSync } from "node:fs";
 import { cp } from "node:fs/promises";
 import { join } from "node:path";
 import { build } from "esbuild";
@@ -21,8 +20,7 @@ const fillPublicFolder = async () => {
     require.resolve("@sqlite.org/sqlite-wasm/sqlite3.wasm"),
     join(PUBLIC, "sqlite3.wasm"),
   );
-  const assets = join(PROJECT, "../keyboard/assets");
-  if (existsSync(assets)) await cp(assets, PUBLIC, { recursive: true });
+  await cp(join(PROJECT, "../keyboard/assets"), PUBLIC, { recursive: true });
 };
 
 /** Runs an Expo command on the dev page, with no download or telemetry. Resolves to its exit code. */

@@ -24,7 +24,7 @@ export const insights = {
   },
   summary: {
     title: "Weekly summary",
-    period: "Clips from {{from}} to {{to}}, summarized on this device",
+    period: "{{from}} to {{to}} · Written on this device",
     noClips: "No text clips from last week",
     schedule:
       "Each Monday, this device sums up what you saved the week before.",

@@ -1,9 +1,9 @@
 export const upgrade = {
   title: "Upgrade",
   product: "Jackdaw Pro",
-  pitch: "Everything you ever copied, on every device you own.",
+  pitch: "Every clip you save, on every device you own.",
   active: "Pro is active",
-  thanks: "Thank you. Everything below is yours for good.",
+  thanks: "Thank you. One purchase covers all your devices.",
   benefits: {
     history: {
       title: "Your full history",
@@ -12,7 +12,7 @@ export const upgrade = {
     },
     files: {
       title: "Images and files",
-      description: "Pictures and documents of up to {{megabytes}} MB each.",
+      description: "Of any kind, up to {{megabytes}} MB each.",
     },
     pins: {
       title: "Unlimited pins",

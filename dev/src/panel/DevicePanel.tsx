@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 import type { Device } from "../device/device";
 import { layout } from "../page/layout";
 import { ClipboardControls } from "./ClipboardControls";
-import { InstallControls } from "./InstallControls";
+import { DataControls } from "./DataControls";
 import { StoreControls } from "./StoreControls";
 import { SystemControls } from "./SystemControls";
 import { WidgetControls } from "./WidgetControls";
@@ -25,7 +25,7 @@ export const DevicePanel = ({ device }: { device: Device }) => {
         <div className="panel-groups">
           <SystemControls device={device} />
           <ClipboardControls device={device} />
-          <InstallControls />
+          <DataControls device={device} />
           <StoreControls device={device} />
           <WidgetControls device={device} />
         </div>

@@ -1,23 +1,25 @@
-import { Row } from "@jackdaw/app/src/common/components/Row";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import type { WeeklySummary } from "@jackdaw/common/insights/weeklySummary";
 import { t } from "@jackdaw/common/translations/translate";
 import { endOfISOWeek } from "date-fns/endOfISOWeek";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
 import { useWeeklySummary } from "../services/queries";
+import { useInsightsStyles } from "../styles/useInsightsStyles";
 
 const wordsOf = (summary: WeeklySummary | "noClips") => {
   if (summary === "noClips")
     return {
-      title: t("insights.summary.noClips"),
-      description: t("insights.summary.schedule"),
+      text: t("insights.summary.noClips"),
+      footnote: t("insights.summary.schedule"),
     };
 
   const monday = parseISO(summary.weekStart);
   return {
-    title: summary.text,
-    description: t("insights.summary.period", {
+    text: summary.text,
+    footnote: t("insights.summary.period", {
       from: format(monday, "MMM d"),
       to: format(endOfISOWeek(monday), "MMM d"),
     }),
@@ -25,12 +27,19 @@ const wordsOf = (summary: WeeklySummary | "noClips") => {
 };
 
 export const SummaryCard = () => {
+  const styles = useInsightsStyles();
   const { data: summary } = useWeeklySummary();
   if (!summary) return null;
 
+  const { text, footnote } = wordsOf(summary);
   return (
     <Section title={t("insights.summary.title")}>
-      <Row icon="creation-outline" {...wordsOf(summary)} />
+      <View style={styles.summary}>
+        <Text variant="bodyLarge">{text}</Text>
+        <Text variant="bodySmall" style={styles.muted}>
+          {footnote}
+        </Text>
+      </View>
     </Section>
   );
 };

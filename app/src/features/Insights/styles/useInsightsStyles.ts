@@ -22,12 +22,13 @@ export const useInsightsStyles = makeStyles((palette) => ({
     minHeight: 2,
     width: "100%",
   },
-  faint: { opacity: 0.45 },
+  faint: { opacity: 0.6 },
   barLabel: {
     color: palette.mutedText,
     height: space(4),
     textAlign: "center",
     width: space(12),
   },
+  summary: { gap: space(2), padding: space(4) },
   privacy: { color: palette.mutedText, textAlign: "center" },
 }));

@@ -1,9 +1,15 @@
+import { typingCountsFile } from "@jackdaw/common/handoff/notes";
+import type { Device } from "../device/device";
 import { relaunch } from "../page/errands";
+import { sampleTyping } from "../samples/typing";
 import { Action, Group, Row } from "./controls";
 
 const SAMPLE_COUNTS = [26, 1_000, 100_000];
 
-export const InstallControls = () => (
+const addTyping = ({ ports }: Device) =>
+  typingCountsFile.write(ports.handoff, sampleTyping(ports.clock.now()));
+
+export const DataControls = ({ device }: { device: Device }) => (
   <Group title="Data">
     <Row title="Add">
       {SAMPLE_COUNTS.map((count) => (
@@ -13,6 +19,9 @@ export const InstallControls = () => (
           onPress={() => relaunch({ kind: "samples", count })}
         />
       ))}
+    </Row>
+    <Row title="Add">
+      <Action label="A week of typing" onPress={() => addTyping(device)} />
     </Row>
     <Row title="Erase the app's data">
       <Action
