@@ -8,7 +8,7 @@ import { themes } from "../common/theme/themes";
 import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
 import { SaveLinkListener } from "../features/History";
 import { OnboardingScreen, useNeedsOnboarding } from "../features/Onboarding";
-import { AboutScreen, useLiveActivityRenewal } from "../features/Settings";
+import { AboutScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
 import { sceneLayout } from "./Scene";
 import { Tabs } from "./Tabs";
@@ -21,7 +21,6 @@ const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 export const Navigator = () => {
   const theme = themes[useScheme()].navigation;
   const needsOnboarding = useNeedsOnboarding();
-  useLiveActivityRenewal();
   if (needsOnboarding === null) return <LoadingState />;
 
   return (

@@ -1,6 +1,5 @@
 import { NewerDatabaseError } from "@jackdaw/common/database/migrate";
 import { t } from "@jackdaw/common/translations/translate";
-import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import {
   EmptyState,
@@ -8,8 +7,7 @@ import {
   LoadingState,
 } from "../common/components/States";
 import type { AppPorts } from "../common/ports";
-import { ServicesContext } from "../common/services/context";
-import { ToastsContext } from "../common/services/toasts";
+import { Providers } from "./Providers";
 import { useLaunch } from "./useLaunch";
 
 interface StartupProps {
@@ -36,13 +34,5 @@ export const Startup = ({ ports, children }: StartupProps) => {
       />
     );
 
-  return (
-    <ServicesContext value={launch.services}>
-      <ToastsContext value={launch.toasts}>
-        <QueryClientProvider client={launch.queryClient}>
-          {children}
-        </QueryClientProvider>
-      </ToastsContext>
-    </ServicesContext>
-  );
+  return <Providers services={launch.services}>{children}</Providers>;
 };

@@ -14,18 +14,14 @@ import { createThumbnailer } from "../common/clips/assets";
 import type { AppPorts } from "../common/ports";
 import { flagsSchema } from "../common/services/flags";
 
-export type Services = Awaited<ReturnType<typeof createServices>>;
-
-/** Assembles all that works without a screen. The background task calls it too. */
-export const createServices = async (ports: AppPorts) => {
-  const { assets, clock, crypto, deviceName, preferences, lifecycle } = ports;
-  const settings = await loadStoredValue(
-    preferences,
-    "settings",
-    settingsSchema,
-  );
-  const flags = await loadStoredValue(preferences, "flags", flagsSchema);
-  const entitlement = await loadEntitlement(ports);
+/** Adds to `stops` as it goes, so that a start that fails halfway can be undone. */
+const assemble = async (ports: AppPorts, stops: (() => unknown)[]) => {
+  const { preferences } = ports;
+  const [settings, flags, entitlement] = await Promise.all([
+    loadStoredValue(preferences, "settings", settingsSchema),
+    loadStoredValue(preferences, "flags", flagsSchema),
+    loadEntitlement(ports),
+  ]);
   const isPro = () => entitlement.getState().pro;
   const onTierChange: Subscribe = (listener) =>
     entitlement.subscribe((now, before) => {
@@ -33,28 +29,25 @@ export const createServices = async (ports: AppPorts) => {
     });
 
   const database = await openDatabase(ports.databaseFile);
+  const library = createClipLibrary({ ...ports, database, isPro });
+  stops.push(database.close, library.stop);
   if (database.wasSetAside) await flags.update({ wasSetAside: true });
 
-  const context = { database, assets, clock, crypto, deviceName, isPro };
-  const library = createClipLibrary(context);
-  const insights = createInsights({ ...ports, database, isPro });
-  const finds = createFinds({
-    ...context,
-    library,
-    onTierChange,
-    detect: ports.detectFinds,
-  });
+  const context = { ...ports, database, library, isPro, onTierChange };
+  const sync = await createSync({ ...context, notes: entitlement.notes });
+  const purchases = createPurchases(ports.billing, entitlement);
+  const finds = createFinds({ ...context, detect: ports.detectFinds });
+  const insights = createInsights(context);
   const thumbnail = createThumbnailer(ports);
   const handoff = createHandoff({
     ...context,
     folder: ports.handoff,
-    library,
     settings,
-    onTierChange,
-    lifecycle,
     thumbnail,
     saveTypingCounts: insights.saveTypingCounts,
   });
+  stops.push(sync.stop, purchases.stop, finds.stop, handoff.stop);
+
   const capture = createCapture({
     clipboard: ports.clipboard,
     lastCapture: handoff.lastCapture,
@@ -62,38 +55,45 @@ export const createServices = async (ports: AppPorts) => {
     saveFile: library.saveFile,
   });
 
-  const sync = await createSync({
-    ...ports,
-    database,
-    library,
-    notes: entitlement.notes,
-  });
-  const purchases = createPurchases(ports.billing, entitlement);
-
-  const stop = async () => {
-    purchases.stop();
-    await sync.stop();
-    handoff.stop();
-    finds.stop();
-    library.stop();
-    await database.close();
+  /** The background task's round: from the keyboard to the cloud, and back. */
+  const catchUp = async () => {
+    await handoff.refresh();
+    await sync.runOnce();
+    await library.tidy();
+    await handoff.refresh();
   };
 
   return {
     ports,
-    database,
-    library,
-    capture,
-    finds,
-    handoff,
-    sync,
-    thumbnail,
     settings,
     flags,
     entitlement,
-    purchases,
-    insights,
     onTierChange,
-    stop,
+    library,
+    sync,
+    purchases,
+    finds,
+    insights,
+    thumbnail,
+    handoff,
+    capture,
+    catchUp,
   };
+};
+
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+/** Starts all that works without a screen. */
+export const createServices = async (ports: AppPorts) => {
+  const stops: (() => unknown)[] = [];
+  const stop = async () => {
+    for (const stopOne of stops.splice(0).reverse()) await stopOne();
+  };
+
+  try {
+    return { ...(await assemble(ports, stops)), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 };

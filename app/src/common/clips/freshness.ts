@@ -11,9 +11,6 @@ export const keepClipsFresh = (client: QueryClient, sources: Subscribe[]) => {
   const inTurn = createQueue();
   let isQueued = false;
 
-  // An answer that no screen shows is dropped, so a deleted clip never comes back from the cache.
-  client.setQueryDefaults(queryKey, { gcTime: 0 });
-
   const refresh = () => {
     if (isQueued) return;
     isQueued = true;

@@ -1,3 +1,2 @@
 export { AboutScreen } from "./screens/AboutScreen";
 export { SettingsScreen } from "./screens/SettingsScreen";
-export { useLiveActivityRenewal } from "./services/useLiveActivityRenewal";
