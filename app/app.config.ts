@@ -5,8 +5,14 @@ import publisher from "@jackdaw/common/publisher.json";
 import { palettes } from "@jackdaw/common/theme/palette";
 import { version } from "./package.json";
 
-const { appId, appGroup } = publisher;
+const { appId, appGroup, iCloudContainer } = publisher;
 const appleTeamId = publisher.appleTeamId as string | null;
+
+/** Apple wants a reason, from its own list, for each of these uses. Pods add theirs at install. */
+const accessedApi = (category: string, reason: string) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: [reason],
+});
 
 const config: ExpoConfig = {
   name: "Jackdaw",
@@ -21,16 +27,18 @@ const config: ExpoConfig = {
     appleTeamId: appleTeamId ?? undefined,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { JackdawAppGroup: appGroup },
-    entitlements: { "com.apple.security.application-groups": [appGroup] },
+    infoPlist: { JackdawAppGroup: appGroup, NSSupportsLiveActivities: true },
+    entitlements: {
+      "com.apple.security.application-groups": [appGroup],
+      "com.apple.developer.icloud-container-identifiers": [iCloudContainer],
+      "com.apple.developer.ubiquity-container-identifiers": [iCloudContainer],
+      "com.apple.developer.icloud-services": ["CloudDocuments"],
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: [
-        {
-          NSPrivacyAccessedAPIType:
-            "NSPrivacyAccessedAPICategoryActiveKeyboards",
-          NSPrivacyAccessedAPITypeReasons: ["3EC4.1"],
-        },
+        accessedApi("ActiveKeyboards", "3EC4.1"),
+        accessedApi("UserDefaults", "CA92.1"),
       ],
     },
   },
@@ -71,9 +79,9 @@ const config: ExpoConfig = {
     ["@bacons/apple-targets", { root: "./native/targets" }],
     ["./plugins/withAppGroupSetting.ts", appGroup],
     "./plugins/withKeyboardBundlePhase.ts",
-    "./plugins/withKeyboardPods.ts",
-    "./plugins/withKeyboardService.ts",
-    ["./plugins/withInputMethodResource.ts", appId],
+    "./plugins/withExtensionPods.ts",
+    ["./plugins/withKeyboardService.ts", appId],
+    ["./plugins/withSaveShortcut.ts", appId],
   ],
 };
 

@@ -3,14 +3,17 @@ import {
   withAndroidManifest,
   type ConfigPlugin,
 } from "expo/config-plugins";
+import { ANDROID_NAMESPACE, withAndroidXml } from "./withAndroidXml";
+
+const SERVICE_NAME = "app.jackdaw.keyboard.KeyboardService";
 
 const SERVICE = {
   $: {
-    "android:name": "app.jackdaw.keyboard.KeyboardService",
+    "android:name": SERVICE_NAME,
     "android:label": "@string/app_name",
     "android:permission": "android.permission.BIND_INPUT_METHOD",
     "android:exported": "true" as const,
-    // React Native has one lifecycle per process, so hiding the keyboard would freeze the app.
+    // On the app's React host, hiding the keyboard would freeze the app's screen.
     "android:process": ":keyboard",
   },
   "intent-filter": [
@@ -26,16 +29,37 @@ const SERVICE = {
   ],
 };
 
-const withKeyboardService: ConfigPlugin = (config) =>
-  withAndroidManifest(config, (config) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
-      config.modResults,
-    );
-    const others = (application.service ?? []).filter(
-      ({ $ }) => $["android:name"] !== SERVICE.$["android:name"],
-    );
-    application.service = [...others, SERVICE];
-    return config;
-  });
+const inputMethod = (appId: string) => ({
+  "input-method": {
+    $: {
+      ...ANDROID_NAMESPACE,
+      "android:settingsActivity": `${appId}.MainActivity`,
+      "android:supportsSwitchingToNextInputMethod": "true",
+    },
+    subtype: {
+      $: {
+        "android:imeSubtypeMode": "keyboard",
+        "android:imeSubtypeLocale": "en_US",
+        "android:languageTag": "en-US",
+        "android:isAsciiCapable": "true",
+      },
+    },
+  },
+});
+
+const withKeyboardService: ConfigPlugin<string> = (config, appId) =>
+  withAndroidManifest(
+    withAndroidXml(config, { name: "input_method", xml: inputMethod(appId) }),
+    (config) => {
+      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+        config.modResults,
+      );
+      const others = (application.service ?? []).filter(
+        ({ $ }) => $["android:name"] !== SERVICE_NAME,
+      );
+      application.service = [...others, SERVICE];
+      return config;
+    },
+  );
 
 export default withKeyboardService;

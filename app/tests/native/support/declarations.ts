@@ -5,13 +5,8 @@ import { allOf, NATIVE_FOLDER, parseFile } from "./sources";
 const MODULES = join(NATIVE_FOLDER, "modules");
 const PLATFORMS = { apple: "ios", android: "android" };
 
-export const interfacesIn = (path) => {
-  const root = parseFile("TypeScript", join(MODULES, path));
-  return [
-    ...allOf(root, "interface_declaration"),
-    ...allOf(root, "class_declaration"),
-  ];
-};
+export const interfacesIn = (path) =>
+  allOf(parseFile("TypeScript", join(MODULES, path)), "interface_declaration");
 
 const kindOf = (name, call) => {
   if (!call) return "value";
@@ -22,20 +17,16 @@ const kindOf = (name, call) => {
 };
 
 export const membersOf = (declaration) =>
-  declaration
-    .field("body")
-    .children()
-    .filter((member) => member.field("name"))
-    .map((member) => {
-      const name = member.field("name").text();
-      const [call] = allOf(member, "function_type");
-      return {
-        name,
-        kind: kindOf(name, call),
-        arity: call ? allOf(call, "required_parameter").length : 0,
-        onlyOn: /@platform (\w+)/.exec(member.prev().text())?.[1],
-      };
-    });
+  allOf(declaration, "property_signature").map((member) => {
+    const name = member.field("name").text();
+    const [call] = allOf(member, "function_type");
+    return {
+      name,
+      kind: kindOf(name, call),
+      arity: call ? allOf(call, "required_parameter").length : 0,
+      onlyOn: /@platform (\w+)/.exec(member.prev().text())?.[1],
+    };
+  });
 
 const declarationIn = (folder) => {
   const source = readFileSync(join(MODULES, folder, "index.ts"), "utf8");

@@ -1,2 +1,0 @@
-pod 'JackdawCore', path: '../native/modules/device/ios'
-pod 'JackdawWidgetData', path: '../native/modules/widgets/ios'

@@ -1,0 +1,58 @@
+import { appFaults, keyboardFaults } from "../../../scripts/build/faults";
+
+const bundleOf = (...modules) => ({
+  bytes: 2_000_000,
+  modules: ["/app/src/keyboard.tsx", ...modules],
+});
+
+test("a keyboard of React Native and our own code passes", () => {
+  expect(
+    keyboardFaults(
+      bundleOf(
+        "/node_modules/react-native/index.js",
+        "/node_modules/react/dev/x.js",
+      ),
+    ),
+  ).toEqual([]);
+});
+
+test("a stand-in or a test helper fails any release bundle", () => {
+  expect(
+    appFaults(
+      bundleOf("/dev/src/fakes/cloud.ts", "/common/tests/support/seed.ts"),
+    ),
+  ).toEqual([
+    "must not hold /dev/src/fakes/cloud.ts",
+    "must not hold /common/tests/support/seed.ts",
+  ]);
+});
+
+test.each([
+  "expo",
+  "expo-sqlite",
+  "react-native-paper",
+  "react-native-reanimated",
+  "@react-navigation",
+  "@tanstack",
+  "drizzle-orm",
+])("%s fails the keyboard alone", (library) => {
+  const bundle = bundleOf(
+    `/node_modules/${library}/a.js`,
+    `/node_modules/${library}/b.js`,
+  );
+
+  expect(keyboardFaults(bundle)).toEqual([`must not hold ${library}`]);
+  expect(appFaults(bundle)).toEqual([]);
+});
+
+test("a keyboard over 2 MB fails", () => {
+  expect(keyboardFaults({ ...bundleOf(), bytes: 2_000_100 })).toEqual([
+    "is 100 bytes too large",
+  ]);
+});
+
+test("paths that the check cannot read fail it", () => {
+  expect(appFaults({ bytes: 1, modules: ["src/index.tsx"] })).toEqual([
+    "lists none of our modules",
+  ]);
+});
