@@ -1,0 +1,5 @@
+import publisher from "@jackdaw/common/publisher.json";
+import { launch } from "./main/launch";
+
+// A desktop has no store to buy from. Pro comes with a phone's proof of purchase, through sync.
+void launch({ trust: publisher, ownership: { status: "none" } });

@@ -1,0 +1,59 @@
+import { existsSync } from "node:fs";
+import { CloudError, type CloudPlace } from "@jackdaw/common/sync/cloudPlace";
+import type { Preferences } from "@jackdaw/common/system/preferences";
+import { loadStoredValue } from "@jackdaw/common/system/storedValue";
+import * as z from "zod/mini";
+import { nodeFolder } from "../storage/nodeFolder";
+
+export interface SyncFolders {
+  /** Overrules the user's choice. */
+  fixed: string | null;
+  /** Used until the user chooses one, if it exists. */
+  usual: string | null;
+}
+
+const choiceSchema = z.object({
+  version: z._default(z.literal(1), 1),
+  path: z._default(z.nullable(z.string()), null),
+});
+
+const explain = (cause: unknown) => {
+  const { code = "" } = cause as NodeJS.ErrnoException;
+  if (["ENOSPC", "EDQUOT"].includes(code))
+    throw new CloudError("full", { cause });
+  if (["EACCES", "EPERM", "EROFS"].includes(code))
+    throw new CloudError("refused", { cause });
+  throw cause;
+};
+
+const cloudFolder = (path: string) => {
+  const folder = nodeFolder(path);
+  return {
+    ...folder,
+    label: path,
+    list: () => folder.list().catch(explain),
+    write: (name: string, content: Uint8Array) =>
+      folder.write(name, content).catch(explain),
+  };
+};
+
+/** The folder to sync through, which the user's own cloud drive keeps in step. */
+export const loadSyncFolder = async (
+  preferences: Preferences,
+  { fixed, usual }: SyncFolders,
+) => {
+  const choice = await loadStoredValue(preferences, "syncFolder", choiceSchema);
+  const usualIfThere = () =>
+    usual !== null && existsSync(usual) ? usual : null;
+
+  const place: CloudPlace = {
+    kind: "folder",
+    open: () => {
+      const path = fixed ?? choice.getState().path ?? usualIfThere();
+      return Promise.resolve(path === null ? null : cloudFolder(path));
+    },
+    // The system's folder dialog belongs to the main thread, which has asked by now.
+    connect: () => Promise.resolve(true),
+  };
+  return { place, choose: (path: string) => choice.update({ path }) };
+};

@@ -1,0 +1,73 @@
+import { isDeepStrictEqual } from "node:util";
+import type { IncomingFile } from "@jackdaw/common/clips/content";
+import { createAlarm } from "@jackdaw/common/system/alarm";
+import { systemClock } from "@jackdaw/common/system/clock";
+import { createSignal } from "@jackdaw/common/system/signal";
+import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import { openServices, type HistorySetup } from "./services";
+import { callsOver, type Port } from "./threadCalls";
+
+/** Gathers a run of commits into one notice, and is too short to see. */
+const NOTICE_MS = 20;
+
+export type WriterState = Pick<
+  Status,
+  "isPro" | "sync" | "isSyncFolderFixed" | "wasDatabaseSetAside"
+>;
+
+export interface WriterEvents {
+  committed: () => void;
+  stateChanged: (state: WriterState) => void;
+}
+
+export type Writer = Awaited<ReturnType<typeof serveWriter>>;
+
+/** Makes every change to the history, at the request of the thread at the port's other end. */
+export const serveWriter = async (port: Port, setup: HistorySetup) => {
+  const committed = createSignal();
+  const services = await openServices(setup, committed.emit);
+  const { entitlement, library, sync, syncFolder } = services;
+
+  const state = (): WriterState => {
+    const { phase, label, skippedFiles } = sync.status.getState();
+    return {
+      isPro: entitlement.getState().pro,
+      sync: { phase, label, skippedFiles },
+      isSyncFolderFixed: setup.syncFolders.fixed !== null,
+      wasDatabaseSetAside: services.database.wasSetAside,
+    };
+  };
+
+  const writer = {
+    ...services.timedClear,
+    state,
+    saveFile: (file: Omit<IncomingFile, "read">, bytes: Uint8Array) =>
+      library.saveFile({ ...file, read: () => Promise.resolve(bytes) }),
+    pin: library.pin,
+    unpin: library.unpin,
+    restorePin: library.restorePin,
+    remove: library.remove,
+    restore: library.restore,
+    clear: library.clear,
+    setSyncOn: sync.setOn,
+    setSyncFolder: (path: string) =>
+      syncFolder.choose(path).then(() => sync.choosePlace("folder")),
+    acceptSyncStore: sync.acceptStore,
+    close: services.close,
+  };
+  const events: WriterEvents = callsOver<WriterEvents, object>(port, writer);
+
+  const notice = createAlarm(systemClock, () => events.committed());
+  committed.subscribe(() => notice.ringWithin(NOTICE_MS));
+
+  let told = state();
+  const tellIfChanged = () => {
+    if (isDeepStrictEqual(told, state())) return;
+    told = state();
+    events.stateChanged(told);
+  };
+  entitlement.subscribe(tellIfChanged);
+  sync.status.subscribe(tellIfChanged);
+
+  return writer;
+};

@@ -1,0 +1,76 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { Worker } from "node:worker_threads";
+import { t } from "@jackdaw/common/translations/translate";
+import { shortcutLabel } from "../shared/shortcut";
+import { startDesktop } from "./desktop";
+import { dataFolder, syncFolders } from "./environment";
+import { connectHistory } from "./history/history";
+import type { HistorySetup } from "./history/services";
+import { claimInstance } from "./instance";
+import { prepareDataFolder } from "./paths";
+import { statusOf } from "./picker/status";
+import { openPlatform } from "./platform/openPlatform";
+import { createThumbnails } from "./thumbnails/thumbnails";
+
+const OWNER_ONLY_MASK = 0o077;
+
+/** A file that the build puts beside this program. */
+const built = (name: string) => join(import.meta.dirname, name);
+
+const run = async (purchases: HistorySetup["purchases"]) => {
+  process.umask(OWNER_ONLY_MASK);
+  const paths = prepareDataFolder(dataFolder);
+  const instance = claimInstance(paths.instance);
+  if (!instance) return t("desktop.start.alreadyRunning");
+
+  const setup: HistorySetup = { paths, syncFolders, purchases };
+  const thread = new Worker(built("thread.mjs"), { workerData: setup });
+  const [history, platform] = await Promise.all([
+    connectHistory(thread.on("error", fail), paths),
+    openPlatform(),
+  ]);
+
+  const quit = async () => {
+    await desktop.stop().catch(fail);
+    instance.release();
+    process.exit();
+  };
+  const thumbnail = createThumbnails(paths.assets, built("shrink.mjs"));
+  const pageHtml = await readFile(built("picker.html"), "utf8");
+  const desktop = await startDesktop({
+    paths,
+    platform,
+    history,
+    pageHtml,
+    thumbnail,
+    quit,
+  });
+
+  const { open } = desktop.picker;
+  instance.onStartedAgain(() => void open());
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.once(signal, () => void quit());
+  platform.showTray(built("tray.png"), [
+    { label: t("desktop.showClips"), run: () => void open() },
+    { label: t("desktop.settings.title"), run: () => void open("settings") },
+    { label: t("desktop.quit"), run: () => void quit() },
+  ]);
+
+  const status = statusOf(desktop);
+  if (status.isShortcutTaken || status.wasDatabaseSetAside) await open();
+  const shortcut = shortcutLabel(status.shortcut);
+  return status.isShortcutTaken
+    ? t("desktop.start.withoutShortcut", { shortcut })
+    : t("desktop.start.running", { shortcut });
+};
+
+const fail = (error: unknown) => {
+  const reason = error instanceof Error ? error.message : String(error);
+  console.error(t("desktop.start.failed", { reason }));
+  process.exit(1);
+};
+
+/** Starts Jackdaw, and says on the terminal how that went. */
+export const launch = (purchases: HistorySetup["purchases"]) =>
+  run(purchases).then(console.log, fail);

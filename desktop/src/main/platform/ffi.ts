@@ -1,0 +1,18 @@
+import koffi, { type KoffiFunc } from "koffi";
+
+/** A C pointer. */
+export type Handle = bigint | null;
+
+/** Loads a system library, and returns a way to declare its functions by their C prototypes. */
+export const library = (name: string) => {
+  const loaded = koffi.load(name);
+  return <Call extends (...args: never[]) => unknown>(prototype: string) =>
+    loaded.func(prototype) as KoffiFunc<Call>;
+};
+
+/** A function that C may call for as long as the process lives. */
+export const callback = (
+  result: string,
+  parameters: string[],
+  run: (...args: never[]) => unknown,
+) => koffi.register(run, koffi.pointer(koffi.proto(result, parameters)));

@@ -1,0 +1,73 @@
+import { readFileSync } from "node:fs";
+import { t } from "@jackdaw/common/translations/translate";
+import koffi from "koffi";
+import { library, type Handle } from "../ffi";
+import type { TrayMenu } from "../platform";
+import type { OwnWindow } from "./ownWindow";
+import { user32 } from "./user32";
+
+const NOTIFYICONDATAW = koffi.struct("NOTIFYICONDATAW", {
+  cbSize: "uint32",
+  hWnd: "void *",
+  uID: "uint",
+  uFlags: "uint",
+  uCallbackMessage: "uint",
+  hIcon: "void *",
+  szTip: "char16[128]",
+  dwState: "uint32",
+  dwStateMask: "uint32",
+  szInfo: "char16[256]",
+  uVersion: "uint",
+  szInfoTitle: "char16[64]",
+  dwInfoFlags: "uint32",
+  guidItem: "uint32[4]",
+  hBalloonIcon: "void *",
+});
+
+const notifyIcon = library("shell32.dll")<
+  (action: number, data: object) => number
+>("int Shell_NotifyIconW(uint32, NOTIFYICONDATAW *)");
+const createIcon = user32<
+  (
+    png: Buffer,
+    length: number,
+    isIcon: 1,
+    version: number,
+    width: 0,
+    height: 0,
+    flags: 0,
+  ) => Handle
+>(
+  "void *CreateIconFromResourceEx(void *, uint32, int, uint32, int, int, uint)",
+);
+
+const ADD = 0;
+const DELETE = 2;
+const HAS_MESSAGE_ICON_AND_TIP = 0b111;
+const ICON_VERSION = 0x30000;
+const WM_APP = 0x8000;
+/** The left button's release, and the right's. */
+const CLICKS = [0x202, 0x205];
+
+export const showTray = (
+  { handle, onMessage }: OwnWindow,
+  iconPath: string,
+  [first]: TrayMenu,
+) => {
+  const png = readFileSync(iconPath);
+  const data = {
+    cbSize: koffi.sizeof(NOTIFYICONDATAW),
+    hWnd: handle,
+    uFlags: HAS_MESSAGE_ICON_AND_TIP,
+    uCallbackMessage: WM_APP,
+    hIcon: createIcon(png, png.length, 1, ICON_VERSION, 0, 0, 0),
+    szTip: t("desktop.name"),
+  };
+
+  notifyIcon(ADD, data);
+  process.once("exit", () => notifyIcon(DELETE, data));
+  onMessage(({ message, lParam }) => {
+    if (message === WM_APP && CLICKS.includes(Number(lParam)))
+      setImmediate(first.run);
+  });
+};

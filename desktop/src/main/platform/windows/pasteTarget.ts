@@ -1,0 +1,50 @@
+import koffi from "koffi";
+import type { PasteTarget } from "../platform";
+import { activate, foregroundWindow, user32 } from "./user32";
+
+const KEYBDINPUT = koffi.struct({
+  wVk: "uint16",
+  wScan: "uint16",
+  dwFlags: "uint32",
+  time: "uint32",
+  dwExtraInfo: "uintptr_t",
+});
+// `ki` lies in a union whose mouse member is 8 bytes longer.
+const INPUT = koffi.struct("INPUT", {
+  type: "uint32",
+  ki: KEYBDINPUT,
+  rest: "uint8[8]",
+});
+
+const sendInput = user32<
+  (count: number, inputs: object[], size: number) => number
+>("uint SendInput(uint, INPUT *, int)");
+const keyState = user32<(key: number) => number>("short GetAsyncKeyState(int)");
+
+const KEYBOARD = 1;
+const KEY_UP = 2;
+const KEYS = { Return: 0x0d, Ctrl: 0x11, V: 0x56 };
+
+const stroke = (wVk: number, dwFlags = 0) => ({
+  type: KEYBOARD,
+  ki: { wVk, dwFlags },
+});
+const CTRL_V = [
+  stroke(KEYS.Ctrl),
+  stroke(KEYS.V),
+  stroke(KEYS.V, KEY_UP),
+  stroke(KEYS.Ctrl, KEY_UP),
+];
+
+/** The state's sign bit is set while the key is down. */
+export const isKeyHeld = () => keyState(KEYS.Return) < 0;
+
+export const foregroundTarget = (): PasteTarget | null => {
+  const window = foregroundWindow();
+  if (!window) return null;
+  return {
+    focus: () => activate(window),
+    pressPaste: () =>
+      sendInput(CTRL_V.length, CTRL_V, koffi.sizeof(INPUT)) === CTRL_V.length,
+  };
+};

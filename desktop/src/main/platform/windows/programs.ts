@@ -1,0 +1,40 @@
+import { basename } from "node:path";
+import { library, type Handle } from "../ffi";
+import { user32 } from "./user32";
+
+const kernel32 = library("kernel32.dll");
+const openProcess = kernel32<
+  (access: number, inherit: 0, id: number) => Handle
+>("void *OpenProcess(uint32, int, uint32)");
+const close = kernel32<(handle: Handle) => number>("int CloseHandle(void *)");
+const readPath = kernel32<
+  (process: Handle, flags: 0, path: Buffer, length: [number]) => number
+>("int QueryFullProcessImageNameW(void *, uint32, void *, _Inout_ uint32 *)");
+const readProcessId = user32<(window: Handle, id: [number]) => number>(
+  "uint32 GetWindowThreadProcessId(void *, _Out_ uint32 *)",
+);
+
+const QUERY_LIMITED_INFORMATION = 0x1000;
+const PATH_CHARACTERS = 1024;
+
+export const processIdOf = (window: Handle) => {
+  const id: [number] = [0];
+  readProcessId(window, id);
+  return id[0];
+};
+
+/** The file name of the program behind a window, or nothing if Windows does not tell. */
+export const programOf = (window: Handle) => {
+  const process = openProcess(
+    QUERY_LIMITED_INFORMATION,
+    0,
+    processIdOf(window),
+  );
+  if (!process) return "";
+
+  const path = Buffer.alloc(PATH_CHARACTERS * 2);
+  const length: [number] = [PATH_CHARACTERS];
+  const isRead = readPath(process, 0, path, length) !== 0;
+  close(process);
+  return isRead ? basename(path.toString("utf16le", 0, length[0] * 2)) : "";
+};

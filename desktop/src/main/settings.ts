@@ -1,0 +1,15 @@
+import type { Preferences } from "@jackdaw/common/system/preferences";
+import { loadStoredValue } from "@jackdaw/common/system/storedValue";
+import * as z from "zod/mini";
+import { DEFAULT_SHORTCUT, shortcutSchema } from "../shared/shortcut";
+
+const schema = z.object({
+  version: z._default(z.literal(1), 1),
+  shortcut: z._default(shortcutSchema, DEFAULT_SHORTCUT),
+  isPaused: z._default(z.boolean(), false),
+});
+
+export type Settings = Awaited<ReturnType<typeof loadSettings>>;
+
+export const loadSettings = (preferences: Preferences) =>
+  loadStoredValue(preferences, "desktop", schema);

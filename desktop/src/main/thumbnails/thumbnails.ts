@@ -1,0 +1,34 @@
+import { execFile } from "node:child_process";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { thumbnailName } from "@jackdaw/common/clips/assets";
+import { createQueue } from "@jackdaw/common/system/queue";
+import { nodeFolder } from "../storage/nodeFolder";
+
+/**
+ * Returns a way to get an asset's thumbnail as a data URL. Pictures are decoded in a short-lived
+ * process, so a huge or broken one costs the app neither memory nor a crash.
+ */
+export const createThumbnails = (assetsPath: string, shrinkScript: string) => {
+  const assets = nodeFolder(assetsPath);
+  const inTurn = createQueue();
+
+  const make = async (assetRef: string) => {
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      [shrinkScript, join(assetsPath, assetRef)],
+      { encoding: "buffer", windowsHide: true },
+    );
+    await assets.write(thumbnailName(assetRef), stdout);
+    return stdout;
+  };
+
+  return async (assetRef: string) => {
+    const png =
+      (await assets.read(thumbnailName(assetRef))) ??
+      (await inTurn(() => make(assetRef)).catch(() => null));
+    return (
+      png && `data:image/png;base64,${Buffer.from(png).toString("base64")}`
+    );
+  };
+};

@@ -1,0 +1,72 @@
+import { t } from "@jackdaw/common/translations/translate";
+import { useLayoutEffect, type UIEvent } from "react";
+import { loadMore, useList } from "../state/list";
+import { ClipRow } from "./ClipRow";
+import { NoRows } from "./NoRows";
+
+export const LIST_ID = "clips";
+
+/** In pixels from the end of the list. */
+const LOAD_AHEAD = 300;
+
+const loadNearEnd = ({ currentTarget: list }: UIEvent) => {
+  if (
+    list.scrollTop > 0 &&
+    list.scrollHeight - list.scrollTop - list.clientHeight < LOAD_AHEAD
+  )
+    loadMore();
+};
+
+export const ClipList = () => {
+  const listing = useList((list) => list.listing);
+  const highlightedId = useList((list) => list.highlightedId);
+  const place = listing?.rows.findIndex(({ id }) => id === highlightedId);
+
+  useLayoutEffect(() => {
+    if (highlightedId)
+      document
+        .getElementById(highlightedId)
+        ?.scrollIntoView({ block: "nearest" });
+  }, [highlightedId, place]);
+
+  if (!listing?.rows.length) return <NoRows />;
+
+  const { rows, words, at } = listing;
+  const groups = [
+    {
+      title: t("clip.pinned"),
+      rows: rows.filter((row) => row.pinnedAt !== null),
+    },
+    {
+      title: t("desktop.list.recent"),
+      rows: rows.filter((row) => row.pinnedAt === null),
+    },
+  ].filter((group) => group.rows.length > 0);
+
+  return (
+    <div
+      id={LIST_ID}
+      className="scroller"
+      role="grid"
+      aria-label={t("desktop.list.name")}
+      onScroll={loadNearEnd}
+    >
+      {groups.map((group) => (
+        <div key={group.title} role="rowgroup" aria-label={group.title}>
+          <h2 aria-hidden>{group.title}</h2>
+          <div className="card">
+            {group.rows.map((row) => (
+              <ClipRow
+                key={row.id}
+                row={row}
+                words={words}
+                now={at}
+                isHighlighted={row.id === highlightedId}
+              />
+            ))}
+          </div>
+        </div>
+      ))}
+    </div>
+  );
+};

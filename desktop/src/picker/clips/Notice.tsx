@@ -1,0 +1,72 @@
+import { isPaused } from "@jackdaw/common/sync/status";
+import { t } from "@jackdaw/common/translations/translate";
+import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import { shortcutLabel } from "@jackdaw/desktop/src/shared/shortcut";
+import {
+  mdiAlertCircleOutline,
+  mdiClipboardOffOutline,
+  mdiCloudOffOutline,
+  mdiKeyboardOutline,
+  mdiPause,
+} from "@mdi/js";
+import { Banner, type BannerProps } from "../parts/Banner";
+import { main } from "../state/main";
+import { attempt, showPane, useShell } from "../state/shell";
+
+const toSettings = (label: string) => ({
+  label,
+  run: () => showPane("settings"),
+});
+
+const mostPressing = (status: Status): BannerProps | null => {
+  if (status.isPaused)
+    return {
+      icon: mdiPause,
+      text: t("desktop.notice.paused"),
+      action: {
+        label: t("desktop.notice.resume"),
+        run: () => attempt(main.setPaused(false)),
+      },
+    };
+  if (status.skipped)
+    return {
+      icon: mdiClipboardOffOutline,
+      text: t(`capture.outcome.${status.skipped}`),
+      action: status.skipped === "likelySecret" && {
+        label: t("capture.saveAnyway"),
+        run: () => attempt(main.saveAnyway()),
+      },
+    };
+  if (status.isShortcutTaken)
+    return {
+      icon: mdiKeyboardOutline,
+      text: t("desktop.notice.shortcutTaken", {
+        shortcut: shortcutLabel(status.shortcut),
+      }),
+      action: toSettings(t("desktop.notice.chooseAnother")),
+    };
+  if (isPaused(status.sync.phase))
+    return {
+      icon: mdiCloudOffOutline,
+      text: t("sync.paused"),
+      action: toSettings(t("desktop.notice.details")),
+    };
+  return null;
+};
+
+export const Notice = () => {
+  const status = useShell((shell) => shell.status);
+  const notice = status && mostPressing(status);
+
+  return (
+    <>
+      {status?.wasDatabaseSetAside && (
+        <Banner
+          icon={mdiAlertCircleOutline}
+          text={t("desktop.notice.setAside")}
+        />
+      )}
+      {notice && <Banner {...notice} />}
+    </>
+  );
+};

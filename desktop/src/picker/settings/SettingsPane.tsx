@@ -1,0 +1,57 @@
+import { t } from "@jackdaw/common/translations/translate";
+import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import { mdiArrowLeft } from "@mdi/js";
+import { useKeys } from "../keys";
+import { Hints } from "../parts/Hints";
+import { IconButton } from "../parts/Icon";
+import { main } from "../state/main";
+import { attempt, showPane } from "../state/shell";
+import { ClearHistory } from "./ClearHistory";
+import { Setting, SwitchSetting } from "./Setting";
+import { ShortcutSetting } from "./ShortcutSetting";
+import { SyncSettings } from "./SyncSettings";
+
+const goBack = () => showPane("clips");
+const KEYS = { Escape: goBack };
+
+export const SettingsPane = ({ status }: { status: Status }) => {
+  useKeys(KEYS);
+  const tier = status.isPro ? "pro" : "free";
+
+  return (
+    <div className="pane settings">
+      <header>
+        <IconButton
+          icon={mdiArrowLeft}
+          label={t("desktop.hint.back")}
+          onClick={goBack}
+        />
+        <h1>{t("desktop.settings.title")}</h1>
+      </header>
+      <div className="scroller">
+        <div className="card">
+          <ShortcutSetting status={status} />
+          <SwitchSetting
+            title={t("desktop.settings.pause")}
+            detail={t("desktop.settings.pauseHint")}
+            isOn={status.isPaused}
+            onChange={(isPaused) => attempt(main.setPaused(isPaused))}
+          />
+          <ClearHistory />
+        </div>
+        <SyncSettings status={status} />
+        <div className="card">
+          <Setting
+            title={t(`desktop.settings.${tier}`)}
+            detail={t(`desktop.settings.${tier}Hint`)}
+          >
+            <button className="pill" onClick={() => attempt(main.quit())}>
+              {t("desktop.quit")}
+            </button>
+          </Setting>
+        </div>
+      </div>
+      <Hints hints={{ Esc: t("desktop.hint.back") }} />
+    </div>
+  );
+};

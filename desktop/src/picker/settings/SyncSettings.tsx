@@ -1,0 +1,55 @@
+import { isPaused, isQuestion } from "@jackdaw/common/sync/status";
+import { t } from "@jackdaw/common/translations/translate";
+import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import { main } from "../state/main";
+import { attempt } from "../state/shell";
+import { Setting, SwitchSetting } from "./Setting";
+
+const describeSync = ({ phase, skippedFiles }: Status["sync"]) => {
+  if (isPaused(phase)) return t("sync.paused");
+  if (phase === "localOnly") return t("sync.localOnly.folder");
+  if (phase !== "ready") return t(`sync.${phase}`);
+  return skippedFiles > 0
+    ? t("sync.skipped", { count: skippedFiles })
+    : t("desktop.settings.syncing");
+};
+
+export const SyncSettings = ({ status }: { status: Status }) => {
+  const { phase, label } = status.sync;
+
+  return (
+    <div className="card">
+      <SwitchSetting
+        title={t("sync.switch")}
+        detail={describeSync(status.sync)}
+        isOn={phase !== "off"}
+        onChange={(isOn) => attempt(main.setSyncOn(isOn))}
+      />
+      {isPaused(phase) && (
+        <Setting title={t("sync.paused")} detail={t(`sync.reason.${phase}`)}>
+          {isQuestion(phase) && (
+            <button
+              className="pill"
+              onClick={() => attempt(main.acceptSyncStore())}
+            >
+              {t(`sync.accept.${phase}`)}
+            </button>
+          )}
+        </Setting>
+      )}
+      <Setting
+        title={t("desktop.settings.folder")}
+        detail={label ?? t("desktop.settings.folderHint")}
+      >
+        {!status.isSyncFolderFixed && (
+          <button
+            className="pill"
+            onClick={() => attempt(main.chooseSyncFolder())}
+          >
+            {t("desktop.settings.chooseFolder")}
+          </button>
+        )}
+      </Setting>
+    </div>
+  );
+};

@@ -1,0 +1,59 @@
+.settings {
+  & header {
+    gap: 4px;
+    padding-left: 8px;
+  }
+  & h1 {
+    font-size: 18px;
+  }
+  & .card + .card {
+    margin-top: 12px;
+  }
+}
+
+.setting {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 60px;
+  padding: 8px 12px 8px 16px;
+
+  & > div {
+    flex: 1;
+    overflow-wrap: anywhere;
+  }
+}
+
+.switch {
+  position: relative;
+  width: 52px;
+
+  /* The track, then the thumb */
+  &::before {
+    content: "";
+    position: absolute;
+    inset: 10px 4px;
+    border-radius: inherit;
+    background: var(--mutedText);
+  }
+  &::after {
+    content: "";
+    position: absolute;
+    top: 14px;
+    left: 8px;
+    width: 16px;
+    height: 16px;
+    border-radius: inherit;
+    background: var(--surface);
+
+    @media (prefers-reduced-motion: no-preference) {
+      transition: left 200ms;
+    }
+  }
+  &[aria-checked="true"]::before {
+    background: var(--primary);
+  }
+  &[aria-checked="true"]::after {
+    left: 28px;
+  }
+}

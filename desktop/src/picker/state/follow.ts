@@ -1,0 +1,23 @@
+import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import { refresh, searchFor } from "./list";
+import { main, news } from "./main";
+import { attempt, showToast, useShell } from "./shell";
+
+const isHidden = () => useShell.getState().pane === null;
+const reload = () => (isHidden() ? searchFor("") : refresh());
+const setStatus = (status: Status) => useShell.setState({ status });
+
+/** Keeps the page in step with the main process, also while hidden, so that it opens ready drawn. */
+export const followMain = () => {
+  news.statusChanged.subscribe(setStatus);
+  news.statusChanged.subscribe(reload);
+  news.clipsChanged.subscribe(reload);
+  news.paneChanged.subscribe((pane) => {
+    if (isHidden() || pane === null) searchFor("");
+    useShell.setState({ pane });
+    showToast(null);
+  });
+
+  attempt(main.status().then(setStatus));
+  refresh();
+};

@@ -1,0 +1,103 @@
+import type { ClipSummary } from "@jackdaw/common/clips/clip";
+import { wordsOf } from "@jackdaw/common/search/match";
+import type { Listing } from "@jackdaw/desktop/src/shared/messages";
+import { create } from "zustand";
+import { main } from "./main";
+
+/** A little more than the window shows. Each further load doubles the list. */
+const FIRST_ROWS = 12;
+
+interface List {
+  query: { search: string; limit: number };
+  /** The latest answer, with the words and the time that it was asked for. */
+  listing: (Listing & { words: string[]; at: number }) | null;
+  hasFailed: boolean;
+  highlightedId: string | undefined;
+}
+
+export const useList = create<List>(() => ({
+  query: { search: "", limit: FIRST_ROWS },
+  listing: null,
+  hasFailed: false,
+  highlightedId: undefined,
+}));
+
+let loading: Promise<void> | null = null;
+let isStale = false;
+let startsAtTop = true;
+
+const highlightedIndex = ({ listing, highlightedId }: List) =>
+  listing?.rows.findIndex(({ id }) => id === highlightedId) ?? 0;
+
+const rowNear = (rows: ClipSummary[], index: number) =>
+  rows[Math.max(0, Math.min(index, rows.length - 1))];
+
+/** The highlight stays on its clip, or passes to the one that takes its place. */
+const rowToHighlight = (rows: ClipSummary[], before: List) => {
+  if (startsAtTop) return rows[0];
+  return (
+    rows.find(({ id }) => id === before.highlightedId) ??
+    rowNear(rows, highlightedIndex(before))
+  );
+};
+
+const load = async () => {
+  const { query } = useList.getState();
+  const listing = await main.list(query);
+  if (query !== useList.getState().query) return;
+
+  useList.setState((before) => ({
+    listing: { ...listing, words: wordsOf(query.search), at: Date.now() },
+    hasFailed: false,
+    highlightedId: rowToHighlight(listing.rows, before)?.id,
+  }));
+  startsAtTop = false;
+};
+
+/** Asks once at a time, so that quick typing or a burst of copies builds up no backlog. */
+const loadUntilFresh = async () => {
+  while (isStale) {
+    isStale = false;
+    await load().catch(() =>
+      useList.setState({ listing: null, hasFailed: true }),
+    );
+  }
+  loading = null;
+};
+
+export const refresh = () => {
+  isStale = true;
+  loading ??= loadUntilFresh();
+};
+
+export const searchFor = (search: string) => {
+  startsAtTop = true;
+  useList.setState({ query: { search, limit: FIRST_ROWS } });
+  refresh();
+};
+
+export const loadMore = () => {
+  const { query, listing } = useList.getState();
+  if (startsAtTop || !listing?.hasMore || listing.rows.length < query.limit)
+    return;
+  useList.setState({ query: { ...query, limit: query.limit * 2 } });
+  refresh();
+};
+
+// A key acts on the list for everything typed before it, so these two wait for that list.
+
+export const highlightedRow = async () => {
+  await loading;
+  const list = useList.getState();
+  return list.listing?.rows[highlightedIndex(list)];
+};
+
+export const moveHighlight = async (steps: number) => {
+  await loading;
+  useList.setState((list) => ({
+    highlightedId: rowNear(
+      list.listing?.rows ?? [],
+      highlightedIndex(list) + steps,
+    )?.id,
+  }));
+};

@@ -1,0 +1,3 @@
+@import "./base.css";
+@import "./clips/clips.css";
+@import "./settings/settings.css";
