@@ -13,8 +13,8 @@ export interface Sync {
   /** Where this device can sync. */
   places: CloudPlace["kind"][];
   setOn: (isOn: boolean) => Promise<void>;
-  /** Asks for the account's consent or for a folder, and syncs there unless the user declines. */
-  choosePlace: (kind: CloudPlace["kind"]) => Promise<void>;
+  /** Asks for the account's consent or for a folder, and syncs there. False when that is declined. */
+  choosePlace: (kind: CloudPlace["kind"]) => Promise<boolean>;
   /** Answers a wiped or foreign store with yes: this device's clips join whatever it holds. */
   acceptStore: () => Promise<void>;
   /** While in use, sync looks for news every few seconds. It always follows a change or a reconnect. */
@@ -81,12 +81,13 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     });
 
   const choosePlace = async (kind: CloudPlace["kind"]) => {
-    if (!(await placeOf(kind)?.connect())) return;
+    if (!(await placeOf(kind)?.connect())) return false;
 
     // Signing in again is no consent to another account's store. Picking a new place is.
     const hasConsent = kind === "folder" || kind !== status.getState().place;
     await saved.update({ place: kind, isOn: true });
     await restart({ hasConsent });
+    return true;
   };
 
   const subscriptions = [

@@ -26,7 +26,34 @@ export const sync = {
     wiped: "Upload my clips again",
     foreign: "Merge my clips with it",
   },
-  skipped_one: "{{count}} file in your cloud can't be read and was skipped.",
-  skipped_other:
-    "{{count}} files in your cloud can't be read and were skipped.",
+  retry: "Try again now",
+  skipped_one: "{{count}} cloud file skipped",
+  skipped_other: "{{count}} cloud files skipped",
+  skippedWhy:
+    "A file may be damaged, still on its way, or from a newer Jackdaw. Everything else syncs as usual.",
+  banner: {
+    localOnly: "Clips stay on this device – set up sync",
+    wiped: "Sync paused – your cloud was emptied",
+    foreign: "Sync paused – this is a different cloud",
+  },
+  place: {
+    icloud: {
+      title: "iCloud",
+      reach: "For iPhone and iPad.",
+      declined:
+        "Sign in to iCloud and turn on iCloud Drive in the Settings app",
+    },
+    googleDrive: {
+      title: "Google Drive",
+      reach: "For Android phones and tablets.",
+      declined: "Google Drive was not connected",
+    },
+    folder: {
+      title: "A folder you choose",
+      reach:
+        "The way to join Android, iPhone and desktop with no sign-in. Pick a folder that your file sync already keeps in step.",
+      declined: "No folder was chosen",
+    },
+  },
+  chosenFolder: "The folder “{{label}}”",
 } as const;

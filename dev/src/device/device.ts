@@ -8,6 +8,7 @@ import {
 } from "../browser/files";
 import { createKeptStore } from "../browser/keptStore";
 import { webCrypto } from "../browser/webCrypto";
+import { cloud } from "../cloud/cloud";
 import { createFakeStore, newAccount } from "../fakes/fakeStore";
 import { createFakeSummarizer } from "../fakes/fakeSummarizer";
 import { testTrust } from "../fakes/testProofs";
@@ -72,7 +73,10 @@ export const createDevice = (name: string) => {
     links,
     widgets,
     haptic: () => undefined,
-    cloudPlaces: [],
+    cloudPlaces: [
+      cloud.placeFor(network, platform === "ios" ? "icloud" : "googleDrive"),
+      cloud.placeFor(network, "folder"),
+    ],
     billing: store.billing,
     purchaseTrust: testTrust,
     summarizer: createFakeSummarizer(() =>

@@ -6,9 +6,9 @@ import {
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { Folder } from "@jackdaw/common/system/folder";
 import type { Network } from "@jackdaw/common/system/network";
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-export type CloudState =
+type CloudState =
   "working" | "slow" | "unreachable" | "refusing" | "full" | "signedOut";
 
 /** How long a slow cloud takes over each call. */
@@ -20,19 +20,18 @@ const TROUBLES: Partial<Record<CloudState, CloudTrouble>> = {
   signedOut: "refused",
 };
 
-export type FakeCloud = ReturnType<typeof createFakeCloud>;
+export const workingCloud: { state: CloudState } = { state: "working" };
 
 /** One user's cloud drive, which any number of devices can share. */
 export const createFakeCloud = ({
   files,
   clock,
+  controls = createStore(() => workingCloud),
 }: {
   files: Folder;
   clock: Clock;
+  controls?: StoreApi<typeof workingCloud>;
 }) => {
-  const controls = createStore<{ state: CloudState }>(() => ({
-    state: "working",
-  }));
   const state = () => controls.getState().state;
 
   const folderFor = (network: Network): Folder => {
@@ -62,7 +61,14 @@ export const createFakeCloud = ({
   ): CloudPlace => ({
     kind,
     open: () =>
-      Promise.resolve(state() === "signedOut" ? null : folderFor(network)),
+      Promise.resolve(
+        state() === "signedOut"
+          ? null
+          : {
+              ...folderFor(network),
+              label: kind === "folder" ? "Clips" : undefined,
+            },
+      ),
     connect: () => {
       if (state() === "signedOut") controls.setState({ state: "working" });
       return Promise.resolve(true);

@@ -1,5 +1,6 @@
 import { App } from "@jackdaw/app/src/app/App";
 import { useStore } from "zustand";
+import { SecondDevice } from "../cloud/SecondDevice";
 import type { Device } from "../device/device";
 import { AppDock } from "../keyboard/AppDock";
 import { OtherApp } from "../keyboard/OtherApp";
@@ -32,6 +33,7 @@ export const Panes = ({ device }: { device: Device }) => (
         <App ports={device.ports} />
         <AppDock device={device} />
       </section>
+      <SecondDevice />
     </main>
     <SidePane device={device} />
   </div>

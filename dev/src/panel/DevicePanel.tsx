@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { CloudControls } from "../cloud/CloudControls";
 import type { Device } from "../device/device";
 import { layout } from "../page/layout";
 import { ClipboardControls } from "./ClipboardControls";
@@ -26,6 +27,7 @@ export const DevicePanel = ({ device }: { device: Device }) => {
           <SystemControls device={device} />
           <ClipboardControls device={device} />
           <DataControls device={device} />
+          <CloudControls />
           <StoreControls device={device} />
           <WidgetControls device={device} />
         </div>

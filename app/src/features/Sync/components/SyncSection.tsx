@@ -1,0 +1,31 @@
+import { Row } from "@jackdaw/app/src/common/components/Row";
+import { Section } from "@jackdaw/app/src/common/components/Section";
+import { useServices } from "@jackdaw/app/src/common/services/context";
+import { isPaused } from "@jackdaw/common/sync/status";
+import { t } from "@jackdaw/common/translations/translate";
+import { useSyncStatus } from "../services/useSyncStatus";
+import { PausedNote } from "./PausedNote";
+import { PlaceRow } from "./PlaceRow";
+import { SyncSwitch } from "./SyncSwitch";
+
+export const SyncSection = () => {
+  const { places } = useServices().sync;
+  const phase = useSyncStatus((status) => status.phase);
+  const skippedFiles = useSyncStatus((status) => status.skippedFiles);
+
+  return (
+    <Section title={t("sync.title")}>
+      <SyncSwitch />
+      {isPaused(phase) && <PausedNote reason={phase} />}
+      {skippedFiles > 0 && (
+        <Row
+          icon="file-alert-outline"
+          title={t("sync.skipped", { count: skippedFiles })}
+          description={t("sync.skippedWhy")}
+        />
+      )}
+      {phase !== "off" &&
+        places.map((kind) => <PlaceRow key={kind} kind={kind} />)}
+    </Section>
+  );
+};

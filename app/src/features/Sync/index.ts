@@ -1,0 +1,3 @@
+export { SyncBanner } from "./components/SyncBanner";
+export { SyncSection } from "./components/SyncSection";
+export { useIsSyncing } from "./services/useSyncStatus";
