@@ -1,8 +1,11 @@
 import { UNDO_MS } from "@jackdaw/common/clips/limits";
 import { selectClips } from "@jackdaw/common/history/rows";
+import { openCloudStore } from "@jackdaw/common/sync/store/cloudStore";
+import { createSkipList } from "@jackdaw/common/sync/store/skipList";
 import { createSync } from "@jackdaw/common/sync/sync";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { openLibrary } from "@jackdaw/common/tests/support/library";
+import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createFakeCloud } from "@jackdaw/dev/src/fakes/fakeCloud";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
@@ -132,3 +135,12 @@ export const whileApart = async (devices, work) => {
   for (const { network } of devices) await network.set(true);
   await syncAll(...devices);
 };
+
+/** The bare store in a folder, as some other device would open it. */
+export const openStore = (folder, clock = createManualClock()) =>
+  openCloudStore(folder, {
+    writer: "0123456789ab",
+    skipped: createSkipList(clock),
+    clock,
+    crypto: nodeCrypto,
+  });

@@ -30,7 +30,9 @@ export const simulate = async (seed) => {
   const dice = createDice(seed);
   const drive = createUnreliableDrive(dice);
   // Ids settle ties, so they too must follow from the seed.
-  jest.spyOn(nodeCrypto, "newId").mockImplementation(() => String(dice.between(1e11, 1e12 - 1)));
+  jest
+    .spyOn(nodeCrypto, "newId")
+    .mockImplementation(() => String(dice.between(1e11, 1e12 - 1)));
   const join = (time) =>
     openDevice(cloudAt(drive.addReplica()), { clock: createManualClock(time) });
   const devices = [];
