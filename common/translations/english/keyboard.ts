@@ -26,6 +26,7 @@ export const keyboard = {
   endSearch: "End search",
   loading: "Loading",
   suggestions: "Suggestions",
+  word: "The word “{{word}}”",
   asTyped: "“{{word}}”",
   correctionHint: "Space puts this word in",
   changeCase: "Change case",

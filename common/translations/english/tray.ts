@@ -18,6 +18,7 @@ export const tray = {
     locked: "They stay hidden while the screen is locked.",
   },
   empty: {
+    strip: "What you save will show here",
     title: "No clips yet",
     body: "Copy something, then tap Save clipboard.",
     privateField: "Nothing is saved from a private field.",

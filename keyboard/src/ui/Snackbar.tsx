@@ -1,7 +1,7 @@
-import { MIN_TARGET, space } from "@jackdaw/common/theme/metrics";
+import { MIN_TARGET } from "@jackdaw/common/theme/metrics";
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { BAR_HEIGHT } from "../engine/layout/heights";
+import { BAR_HEIGHT, BOTTOM_MARGIN } from "../engine/layout/heights";
 import { showsKeys } from "../state/view";
 import { useModel, useView } from "./context";
 import { NoticeBar } from "./parts/NoticeBar";
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     top: (BAR_HEIGHT - MIN_TARGET) / 2,
     left: MIN_TARGET + GUTTER,
   },
-  underPanel: { bottom: space(2), left: 2 * GUTTER },
+  underPanel: { bottom: BOTTOM_MARGIN, left: 2 * GUTTER },
   passive: { pointerEvents: "none" },
 });
 

@@ -1,7 +1,7 @@
 import type { Frame } from "@jackdaw/keyboard/src/contracts/host";
 import type { Point } from "../language/language";
 import { BAR_HEIGHT } from "./heights";
-import { widthOf, type Key, type Row } from "./key";
+import { isLetterKey, widthOf, type Key, type Row } from "./key";
 
 /** A key and its cell. Cells touch: the gaps between keys are only drawn. */
 export type PlacedKey = Key & { id: string; frame: Frame };
@@ -44,13 +44,28 @@ const distanceTo = ({ x, y, width, height }: Frame, point: Point) =>
     Math.max(y - point.y, 0, point.y - y - height),
   );
 
+/** In key sizes. Taps aimed at a letter stray this far onto Shift and Backspace. */
+const LETTER_REACH = 0.25;
+
 /** The nearest key, so that no touch is lost in a margin. */
-export const keyAt = ({ keys }: Board, point: Point) =>
-  keys.reduce((nearest, key) =>
-    distanceTo(key.frame, point) < distanceTo(nearest.frame, point)
-      ? key
-      : nearest,
+export const keyAt = ({ keys, keyWidth, rowHeight }: Board, point: Point) => {
+  const nearestOf = (candidates: PlacedKey[]) =>
+    candidates.reduce((nearest, key) =>
+      distanceTo(key.frame, point) < distanceTo(nearest.frame, point)
+        ? key
+        : nearest,
+    );
+  const hit = nearestOf(keys);
+  if (hit.action !== "shift" && hit.action !== "backspace") return hit;
+
+  const letters = keys.filter(
+    (key) =>
+      isLetterKey(key) &&
+      distanceTo(key.frame, point) <=
+        LETTER_REACH * Math.min(keyWidth, rowHeight),
   );
+  return letters.length > 0 ? nearestOf(letters) : hit;
+};
 
 export const clamp = (value: number, least: number, most: number) =>
   Math.max(least, Math.min(value, most));

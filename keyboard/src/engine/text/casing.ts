@@ -1,4 +1,5 @@
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import { capitalize } from "../language/spelling";
 
 export type Shift = "off" | "once" | "locked";
 
@@ -9,9 +10,6 @@ export type CaseStyle = (typeof caseStyles)[number];
 const SAFE_IOS_SELECTION = 200;
 const INNER_BREAK = /[.!?…。！？\n\r\u2028\u2029][^]*[\p{L}\p{N}]/u;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
-
-const capitalize = (word: string) =>
-  word.replace(/^./u, (first) => first.toUpperCase());
 
 export const recase = (text: string, style: CaseStyle) => {
   if (style === "uppercase") return text.toUpperCase();

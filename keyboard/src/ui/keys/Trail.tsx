@@ -1,9 +1,11 @@
 import type { Point } from "@jackdaw/keyboard/src/engine/language/language";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useColors } from "../theme";
 
 /** Points of width under the finger. The trail tapers to nothing behind it. */
 const HEAD_WIDTH = 8;
+
+const styles = StyleSheet.create({ trail: { flex: 1, opacity: 0.6 } });
 
 const strokeBetween = (from: Point, to: Point, width: number) => {
   const length = Math.hypot(to.x - from.x, to.y - from.y) + width;
@@ -22,17 +24,21 @@ const strokeBetween = (from: Point, to: Point, width: number) => {
 
 export const Trail = ({ points }: { points: readonly Point[] }) => {
   const { primary } = useColors();
-  return points.map((point, index) => (
-    <View
-      key={index}
-      style={{
-        backgroundColor: primary,
-        ...strokeBetween(
-          points[index - 1] ?? point,
-          point,
-          (HEAD_WIDTH * (index + 1)) / points.length,
-        ),
-      }}
-    />
-  ));
+  return (
+    <View needsOffscreenAlphaCompositing style={styles.trail}>
+      {points.map((point, index) => (
+        <View
+          key={index}
+          style={{
+            backgroundColor: primary,
+            ...strokeBetween(
+              points[index - 1] ?? point,
+              point,
+              (HEAD_WIDTH * (index + 1)) / points.length,
+            ),
+          }}
+        />
+      ))}
+    </View>
+  );
 };

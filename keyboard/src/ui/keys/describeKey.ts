@@ -34,7 +34,7 @@ export const faceOf = (
     case "space":
       return {
         name: t("keyboard.key.space"),
-        caption: t("keyboard.brand"),
+        caption: t(key.width > 1 ? "keyboard.brand" : "keyboard.key.space"),
         tone: "letter",
       };
     case "shift":

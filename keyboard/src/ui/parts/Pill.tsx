@@ -24,6 +24,8 @@ const TONES = {
 export interface PillProps extends Omit<PressableProps, "children" | "style"> {
   icon?: IconName;
   tone?: keyof typeof TONES;
+  /** For pills that share a row's width between them. */
+  isTight?: boolean;
   style?: StyleProp<ViewStyle>;
   /** With no text the pill is round, and needs an `aria-label`. */
   children?: ReactNode;
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
 export const Pill = ({
   icon,
   tone = "plain",
+  isTight = false,
   style,
   children,
   ...rest
@@ -62,7 +65,7 @@ export const Pill = ({
           style={[
             styles.pill,
             layout.centered,
-            hasText && styles.padded,
+            hasText && !isTight && styles.padded,
             pressed && layout.pressed,
             { backgroundColor: colors[ground] },
           ]}

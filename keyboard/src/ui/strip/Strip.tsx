@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { useModel, useView } from "../context";
 import { Carousel } from "../parts/Carousel";
 import { Pill } from "../parts/Pill";
+import { Remark } from "../parts/Remark";
 import { layout } from "../theme";
 import { ClipChip } from "../tray/ClipChip";
 
@@ -21,7 +22,12 @@ const CaseBar = () => {
   return (
     <View role="group" aria-label={t("keyboard.changeCase")} style={layout.row}>
       {caseStyles.map((style) => (
-        <Pill key={style} style={styles.slot} onPress={() => changeCase(style)}>
+        <Pill
+          key={style}
+          isTight
+          style={styles.slot}
+          onPress={() => changeCase(style)}
+        >
           {t(`keyboard.case.${style}`)}
         </Pill>
       ))}
@@ -41,9 +47,14 @@ const Suggestions = ({ suggestions }: { suggestions: Suggestion[] }) => {
         <Pill
           key={slot}
           tone={role === "correction" ? "tinted" : "bare"}
+          // Or it could not be told from the key.
+          aria-label={
+            word.length === 1 ? t("keyboard.word", { word }) : undefined
+          }
           accessibilityHint={
             role === "correction" ? t("keyboard.correctionHint") : undefined
           }
+          isTight
           style={styles.slot}
           onPress={() => pick({ word, role })}
         >
@@ -65,11 +76,14 @@ const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
   const { clips } = useModel();
   const kind = useView(({ offer }) => offer.kind);
   const hasTyped = useView((state) => state.hasTyped);
+  const isReady = useStore(shelf, ({ status }) => status === "ready");
   const newest = useStore(shelf, (state) => state.newest);
   const offersPaste =
     useStore(shelf, (state) => state.offersPaste) && !hasTyped;
   if (kind === "case" || (kind === "words" && !offersPaste))
     return <TextOffer />;
+  if (isReady && !offersPaste && newest.length === 0)
+    return <Remark>{t("tray.empty.strip")}</Remark>;
 
   return (
     <Carousel name={t("tray.newest")}>
