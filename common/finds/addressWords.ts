@@ -10,9 +10,9 @@ const PLAIN_STREETS = "Street Avenue Road Boulevard St Ave Rd Blvd";
 export const PLAIN_STREET_TYPE = `${anyOf(PLAIN_STREETS.toLowerCase())}\\b`;
 
 export const STREET_TYPE = named(`
-  ${PLAIN_STREETS} Drive Dr Lane Ln Way Court Ct Place Pl Terrace Ter Circle Cir Square Sq
+  ${PLAIN_STREETS} (?<!Hard_|Flash_|USB_)Drive Dr Lane Ln Way Court Ct Crt Place Pl Terrace Ter Circle Cir Square Sq
   Highway Hwy Freeway Fwy Parkway Pkwy Expressway Turnpike Pike Trail Plaza Alley Row Close
-  Crescent Gardens Grove Mews Parade Quay Wharf Broadway
+  Crescent Cres Gardens Grove Mews Parade Quay Wharf Broadway
 `);
 
 /** French, Spanish and Italian put the kind of street before its name. */
@@ -26,7 +26,7 @@ export const DIRECTION = named(
 );
 
 export const UNIT_TYPE = named(
-  "Suite Ste Apartment Apt Unit Flat Floor Building Bldg Room Bureau",
+  "[Ss]uite Ste Apartment [Aa]pt [Uu]nit Flat Floor Building Bldg Room [Bb]ureau",
 );
 
 export const REGION = named(`

@@ -16,6 +16,7 @@ const NAME = raw`[A-ZÀ-Þ][a-zA-ZÀ-ÿ'’-]{0,24}`;
 /** Only a short word may end in a full stop, so that an address ends with its sentence. */
 const WORD = raw`(?:[A-Z][a-zA-Z]{0,3}\.|${NAME}|#?\d{1,5}[a-zA-Z]{0,2}|de[sl]?|du|la|upon)`;
 const GAP = raw`(?: ?, {0,2}|,? ?\r?\n| {1,2})`;
+const DOT = raw`(?:(?<=\b\w{1,3}|Blvd|Pkwy)\.)?`;
 const HOUSE = raw`\d{1,6}[a-zA-Z]?(?: ?- ?\d{1,6})?`;
 
 const ZIP = raw`\d{5}(?:-\d{4})?\b`;
@@ -26,27 +27,27 @@ const NOT_A_NAME = anyOf(
   "the a an of on in to at by up down and or for from per my our this that",
 );
 const STREET = [
-  raw`${HOUSE},? (?:${WORD} ){1,5}${STREET_TYPE}`,
+  raw`${HOUSE}(?:,| -)? (?:${WORD} ){1,5}${STREET_TYPE}`,
   raw`${HOUSE} (?:(?!${NOT_A_NAME} )\w{1,20} ){1,2}${PLAIN_STREET_TYPE}`,
   raw`${HOUSE},? (?:\d{1,3}e ${LEADING_STREET_TYPE}|${LEADING_STREET_TYPE}(?: de[sl]?| du| la){0,2} (?:[dl]['’])?${NAME}(?: ${NAME})?)`,
   raw`${NAME}(?:stra(?:ß|ss)e|str\.|weg|platz|gasse|allee|straat| Stra(?:ß|ss)e) ${HOUSE}`,
   raw`P\.? ?O\.? Box \d{1,6}`,
 ].join("|");
-const DETAILS = raw`(?:\.? ${DIRECTION})?(?:\.?${GAP}(?:${UNIT_TYPE}\.? #?|#)\w{1,5}\b)?`;
+const DETAILS = raw`(?:${DOT} ${DIRECTION})?(?:${DOT}${GAP}(?:${UNIT_TYPE}\.? #?|#)\w{1,5}\b)?`;
 
 const LAST_PART = raw`(?:\(${REGION}\)|${REGION}|${ZIP}|${POSTCODE}|${COUNTRY})`;
 /** A postcode before its town, else all up to the last part that is surely a place's, else a town. */
 const PLACE = [
   raw`\d{4,5} ${NAME}(?:${GAP}${COUNTRY})?`,
-  raw`(?:${WORD}${GAP}){0,9}?${LAST_PART}(?:\.?${GAP}${LAST_PART}){0,3}`,
+  raw`(?:${WORD}${GAP}){0,9}?${LAST_PART}(?:${DOT}${GAP}${LAST_PART}){0,3}`,
   raw`(?<=, )(?!\w+day\b|I\b)${NAME}(?: ${NAME})?(?=[.,;\n]|$)`,
 ].join("|");
 
-/** With a sure ending, the street needs no word for its kind. */
-const BY_POSTCODE = raw`${HOUSE},? ${NAME}(?: [a-z]{3,12},)?${GAP}(?:${WORD}${GAP}){1,9}(?:\(?${REGION}\)?${GAP}(?:${ZIP}|${POSTCODE})|${POSTCODE})(?:${GAP}${COUNTRY})?`;
+/** With a sure ending, a street can do without its number, or without a word for its kind. */
+const BY_POSTCODE = raw`(?:${HOUSE},? ${NAME} (?:[a-z]{3,12}(?=,)|${WORD})|(?:${NAME} ){1,2}${STREET_TYPE}${DOT})${GAP}(?:${WORD}${GAP}){0,8}(?:\(?${REGION}\)?${GAP}(?:${ZIP}|${POSTCODE})|${POSTCODE})(?:${GAP}${COUNTRY})?`;
 
 const ADDRESS = new RegExp(
-  raw`(?<![\w$€£#/.:-])(?:${UNIT_TYPE} \w{1,5}, )?(?:${BY_POSTCODE}|(?:${STREET})${DETAILS}(?:\.?${GAP}(?:${PLACE}))?)`,
+  raw`(?<![\w$€£#/.:-])(?:${UNIT_TYPE} \w{1,5}, )?(?:${BY_POSTCODE}|(?:${STREET})${DETAILS}(?:${DOT}${GAP}(?:${PLACE}))?)`,
   "g",
 );
 

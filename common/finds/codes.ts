@@ -1,5 +1,5 @@
 import type { Find } from "./find";
-import { anyOf, around, spanOf } from "./patterns";
+import { anyOf, around, sentenceAround, spanOf } from "./patterns";
 
 /** How far from a number, in characters, a word can still speak of it. */
 const REACH = 100;
@@ -14,15 +14,19 @@ const CODE_WORD = String.raw`(?:\b${anyOf(String.raw`
   (?:security|login|verification)_(?:number|token|key) c[oó]digo codice kode?
 `)}\b|код|קוד|رمز|[验校]证码|校验码|动态码|驗證碼|コード|認証番号|인증 ?번호)`;
 const PURPOSE = String.raw`\b${anyOf(`
-  verify authori[sz]e authenticat(?:e|ion) log_?in sign[_-]in
+  verify authori[sz]e authenticat(?:e|ion) log_?in sign[_-]in (?:not|don['’]t|never)_share
 `)}\b`;
 
-const MENTION = new RegExp(`${CODE_WORD}|${PURPOSE}`, "i");
-/** `code is: `, or the `@example.com #` with which a message binds its code to a site. */
+/** With `@example.com #123456`, a message ties its code to one site. */
+const SITE_BINDING = String.raw`@[\w.-]{3,60} (?=#)`;
+
+const MENTION = new RegExp(`${CODE_WORD}|${PURPOSE}|${SITE_BINDING}`, "gi");
+/** Before a code: `your code is: `. */
 const INTRODUCTION = new RegExp(
-  String.raw`(?:${CODE_WORD}(?: (?:for|to) [^\d.\n]{1,40} is| ?${anyOf("is are was ist lautet est es é è 是 为 為 は")})?[\s:：=#"'“(\[–-]{0,5}|@[\w.-]+ #)$`,
+  String.raw`(?:${CODE_WORD}(?: (?:for|to) [^\d.\n]{1,40} is| ?${anyOf("is are was ist lautet est es é è 是 为 為 は")})?[\s:：=#"'“(\[–-]{0,5}|${SITE_BINDING}#)$`,
   "i",
 );
+/** After a code: ` is your Acme code`. */
 const EXPLANATION = new RegExp(
   String.raw`^ (?:is|as|ist|est|es) [^\d.\n]{0,50}${CODE_WORD}`,
   "i",
@@ -31,17 +35,16 @@ const EXPLANATION = new RegExp(
 // Digits in two groups, or one run with a digit in it, that is no part of an amount, a time,
 // a date or a phone number.
 const CANDIDATE =
-  /(?<![\w$€£¥₹+/]|\d[.,:-]|\d\) |\b\d{3} )(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|(?=[a-z]*\d)[a-z\d]{4,8})(?![\w%/]|[.,:]\d|-\d{1,4}\b| \d{3,4}\b)/gi;
+  /(?<![\w$€£¥₹+/~]|\d[.,:-]|\d\) |\b\d{3} )(?:\d{3}[ -]\d{3}|\d{4}[ -]\d{4}|(?=[a-z]*\d)[a-z\d]{4,8})(?![\w%/]|[.,:]\d|-\d{1,4}\b| \d{3,4}\b)/gi;
 
 const YEAR = /^(?:19|20)\d\d(?:\D\d{4})?$/;
 const OTHER_LABEL = new RegExp(
   String.raw`\b${anyOf(`
     card account acct ending(?:_in|_with)? order ref(?:erence)? invoice ticket room
-    port line issue call text to rs inr usd eur
-  `)}[\s.:#]{0,3}$|\b${OTHER_KINDS}[ -]?code\b\D{0,6}$|#$`,
+    port line issue rfc iso call text to rs inr usd eur
+  `)}[\s.:#]{0,3}$|\b${OTHER_KINDS}[ -]?code\b\D{0,6}$|(?:#|[a-z]{4}-)$`,
   "i",
 );
-const SENTENCE_END = /[.!?](?:\s|$)|\n\s*\n/;
 
 const isNamed = (text: string, find: Find) => {
   const { before, after } = around(text, find, REACH);
@@ -50,29 +53,44 @@ const isNamed = (text: string, find: Find) => {
   return !isWord && (INTRODUCTION.test(before) || EXPLANATION.test(after));
 };
 
-const isNearMention = (text: string, find: Find) => {
-  const { before, after } = around(text, find, REACH);
-  const written = text.slice(find.start, find.end);
-  if (/\D/.test(find.value) || YEAR.test(written) || OTHER_LABEL.test(before))
-    return false;
+const gapToMention = ({ before, after }: ReturnType<typeof around>) =>
+  Math.min(
+    ...[...before.matchAll(MENTION)].map(
+      (word) => before.length - spanOf(word).end,
+    ),
+    ...[...after.matchAll(MENTION)].map(({ index }) => index),
+  );
 
-  // Six digits are so rarely anything else that the next sentence is near enough.
-  const context =
-    find.value.length === 6
-      ? [before, after]
-      : [before.split(SENTENCE_END).at(-1), after.split(SENTENCE_END)[0]];
-  return MENTION.test(context.join(" "));
+/** How far plain digits are from a word that speaks of a code. Their own sentence is nearest. */
+const distanceToMention = (text: string, find: Find) => {
+  const near = around(text, find, REACH);
+  const isOtherNumber =
+    YEAR.test(text.slice(find.start, find.end)) ||
+    OTHER_LABEL.test(near.before);
+  if (/\D/.test(find.value) || isOtherNumber) return Infinity;
+
+  // Short numbers are everywhere, so for them the word has to be close.
+  if (find.value.length < 6)
+    return gapToMention(sentenceAround(text, find, REACH / 2));
+  return Math.min(
+    gapToMention(sentenceAround(text, find, REACH)),
+    REACH + gapToMention(near),
+  );
 };
 
-/** One-time codes: those that the text names as such, or failing that, digits near such a word. */
+/** One-time codes: those that the text names as such, or else the digits nearest to such a word. */
 export const findCodes = (text: string): Find[] => {
+  if (text.search(MENTION) < 0) return [];
+
   const candidates = [...text.matchAll(CANDIDATE)].map((match): Find => ({
     type: "code",
     value: match[0].replace(/[ -]/, ""),
     ...spanOf(match),
   }));
   const named = candidates.filter((find) => isNamed(text, find));
-  return named.length > 0
-    ? named
-    : candidates.filter((find) => isNearMention(text, find));
+  if (named.length > 0) return named;
+
+  const distances = candidates.map((find) => distanceToMention(text, find));
+  const nearest = Math.min(2 * REACH, ...distances);
+  return candidates.filter((_, index) => distances[index] === nearest);
 };

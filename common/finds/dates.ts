@@ -1,10 +1,9 @@
 import type { Find } from "./find";
 import { findMoments, type Moment } from "./moments";
-import { anyOf, around } from "./patterns";
+import { anyOf, sentenceAround } from "./patterns";
 
 /** How far from its date, in characters, a plan's activity can stand. */
 const REACH = 80;
-const SENTENCE_END = /[.!?;](?:\s|$)|\n/;
 
 const ACTIVITY_WORD = anyOf(`
   breakfast brunch lunch dinner supper coffee drinks party picnic barbecue bbq wedding birthday
@@ -25,17 +24,16 @@ const LOOSE_END = new RegExp(
 );
 
 const planAt = (text: string, moment: Moment) => {
-  const { before, after } = around(text, moment, REACH);
-  const lead = before.split(SENTENCE_END).at(-1) ?? "";
-  const earlier = ACTIVITY.exec(lead);
-  const match = earlier ?? ACTIVITY.exec(after.split(SENTENCE_END)[0] ?? "");
+  const { before, after } = sentenceAround(text, moment, REACH);
+  const earlier = ACTIVITY.exec(before);
+  const match = earlier ?? ACTIVITY.exec(after);
   if (!match) return null;
 
   const activity = match[0].replace(LOOSE_END, "");
   return {
     type: "plan",
     reading: `${activity.charAt(0).toUpperCase()}${activity.slice(1)}, ${moment.reading}`,
-    start: earlier ? moment.start - lead.length + match.index : moment.start,
+    start: earlier ? moment.start - before.length + match.index : moment.start,
     end: earlier ? moment.end : moment.end + match.index + activity.length,
   } as const;
 };

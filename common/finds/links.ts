@@ -9,7 +9,7 @@ const linkify = new LinkifyIt({
 
 /** Real top-level domains that far more often end a file's or a property's name. */
 const NAME_ENDING =
-  /^(?!www\.)[^/:]*\.(?:md|py|sh|rs|pl|pm|so|cc|ml|mk|mm|ps|tf|am|as|at|by|do|id|is|no|to|name)$/;
+  /^(?!www\.)[^/:]*\.(?:md|py|sh|rs|pl|pm|so|cc|ml|mk|mm|ps|tf|am|as|do|id|is|to|name)(?:#|$)/i;
 /** Two sentences with no space between them: `We left.It rained`. */
 const RUN_ON = /^[^/]*[a-z]\.[A-Z][a-z]+$/;
 

@@ -17,9 +17,15 @@ const HINT =
   /\b(?:to(?:day|night|morrow)|yesterday|noon|midnight|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|at \d\d?|in \w+ (?:days|weeks?))\b|\d(?::\d\d| ?[ap]\.?m\b|[/.-]\d\d?[/.-]\d\d)|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:\w*\W{1,2}\d|(?<=\d.{4,9}))/i;
 
 const RELATIVE_DAY = /today|tonight|tomorrow|yesterday|^in \w+ (?:day|week)/i;
-/** Lengths of time, fractions, version numbers, and short weekdays that are also plain words. */
-const NO_MOMENT =
-  /^(?:now|sat|sun|wed|mon|(?:on )?\d+[/.-]\d+|\d+\.\d+\.\d{1,3})$|^(?:for|within|after) |\b(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|month|year)s?\b|\d ?[smhdwy]\b/i;
+/** What the parser takes for a moment, but a reader would not. */
+const LOOKALIKES = [
+  // Plain words
+  /^(?:now|sat|sun|wed|mon|weekday|weekend)\W*$/i,
+  // Lengths of time
+  /^(?:for|within|after) |\b(?:sec(?:ond)?|min(?:ute)?|h(?:ou)?r|month|year)s?\b|\d ?[smhdwy]\b/i,
+  // Fractions, scores and versions: any figures but a whole date of our own era
+  /^(?:on )?(?!(?:19|20)\d\d(\D)\d+\1|\d+(\D)\d+\2(?:19|20)\d\d$|\d+\/\d+\/\d\d$)[\d/.-]+$/,
+];
 /** `03/04/2027` is in March or in April, by who wrote it. */
 const AMBIGUOUS_DAY = /\b(?:0?[1-9]|1[0-2])([/.-])(?:0?[1-9]|1[0-2])\1\d{2,4}/;
 
@@ -47,7 +53,11 @@ const timeOf = ({ start, text }: ParsedResult) => {
 
 export const findMoments = (text: string, copiedAt: number): Moment[] =>
   (HINT.test(text) ? casual.parse(text, new Date(copiedAt)) : [])
-    .filter((result) => !NO_MOMENT.test(result.text))
+    .filter(
+      (result) => !LOOKALIKES.some((pattern) => pattern.test(result.text)),
+    )
+    // As in `main.ts:12:30`
+    .filter(({ index }) => text[index - 1] !== ":")
     .map((result) => {
       const [day, time] = [dayOf(result), timeOf(result)];
       const isPassing = !time && /today|tonight|yesterday/i.test(result.text);

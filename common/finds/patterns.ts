@@ -17,3 +17,14 @@ export const around = (text: string, { start, end }: Span, reach: number) => ({
   before: text.slice(Math.max(0, start - reach), start),
   after: text.slice(end, end + reach),
 });
+
+const SENTENCE_END = /[.!?;](?:\s|$)|\n/;
+
+/** The same, but no further than the span's own sentence. */
+export const sentenceAround = (text: string, span: Span, reach: number) => {
+  const { before, after } = around(text, span, reach);
+  return {
+    before: before.split(SENTENCE_END).at(-1) ?? "",
+    after: after.split(SENTENCE_END)[0] ?? "",
+  };
+};

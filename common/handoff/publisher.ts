@@ -2,6 +2,7 @@ import { isTextKind } from "../clips/clip";
 import type { HandoffContext } from "./context";
 import {
   assetOf,
+  editionFile,
   isAttachment,
   longTextFile,
   snapshotFile,
@@ -15,12 +16,12 @@ export const createPublisher = ({
   folder,
   library,
   database,
+  crypto,
   deviceName,
   isPro,
   thumbnail,
 }: HandoffContext) => {
   let undrawn: SharedClip[] = [];
-  const undrawable = new Set<string>();
 
   const publish = async () => {
     const snapshot = await database.read((db) =>
@@ -32,8 +33,7 @@ export const createPublisher = ({
       .filter(({ hash }) => !unclaimed.delete(longTextFile(hash).name));
     undrawn = snapshot.clips
       .filter(({ kind }) => kind === "image" && snapshot.isPro)
-      .filter(({ hash }) => !unclaimed.delete(thumbnailFile(hash).name))
-      .filter(({ hash }) => !undrawable.has(hash));
+      .filter(({ hash }) => !unclaimed.delete(thumbnailFile(hash).name));
 
     // Removing comes first, so that a full disk cannot keep a deleted text.
     for (const name of unclaimed) await folder.remove(name);
@@ -43,6 +43,7 @@ export const createPublisher = ({
         await longTextFile(hash).write(folder, clip.text);
     }
     await snapshotFile.write(folder, snapshot);
+    await editionFile.write(folder, crypto.newId());
   };
 
   /** Slow, so it follows the snapshot and gives way to the next one. */
@@ -54,7 +55,8 @@ export const createPublisher = ({
 
       await thumbnail(asset).then(
         (address) => thumbnailFile(image.hash).write(folder, address),
-        () => undrawable.add(image.hash),
+        // Its bytes may still be on their way from the cloud. The next snapshot tries again.
+        () => undefined,
       );
     }
   };

@@ -45,14 +45,17 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 
 export const snapshotFile = defineFormat(snapshotSchema).named("snapshot.json");
 
-const attachment = defineFormat(z.string());
+const plainText = defineFormat(z.string());
+
+/** Changes just after each snapshot, so that an open keyboard can watch for one cheaply. */
+export const editionFile = plainText.named("edition.json");
 
 export const longTextFile = (hash: string) =>
-  attachment.named(`text-${hash}.json`);
+  plainText.named(`text-${hash}.json`);
 
 /** Holds a `data:` address. */
 export const thumbnailFile = (hash: string) =>
-  attachment.named(`thumbnail-${hash}.json`);
+  plainText.named(`thumbnail-${hash}.json`);
 
 export const isAttachment = (name: string) => /^(?:text|thumbnail)-/.test(name);
 

@@ -3,7 +3,11 @@ import {
   readInbox,
   type InboxFile,
 } from "@jackdaw/common/handoff/inbox";
-import { snapshotFile, type Snapshot } from "@jackdaw/common/handoff/snapshot";
+import {
+  editionFile,
+  snapshotFile,
+  type Snapshot,
+} from "@jackdaw/common/handoff/snapshot";
 import type { TextFolder } from "@jackdaw/common/system/folder";
 import { replay } from "./replay";
 
@@ -35,32 +39,33 @@ export const namesWith = (prefix: string, { names }: FolderContents) =>
 const areSame = (a: InboxFile[], b: InboxFile[]) =>
   a.length === b.length && a.every((file) => b.includes(file));
 
-/** Returns a function that reads the hand-off folder, and parses only what has changed. */
-export const createFolderReader = (folder: TextFolder) => {
-  let last: (FolderContents & { json: string | null }) | undefined;
+const readSnapshot = async (folder: TextFolder) => {
+  const json = await folder.read(snapshotFile.name);
+  const snapshot = snapshotFile.decode(json);
+  const isUnreadable = snapshot === null && json !== null;
+  return { published: snapshot ?? NO_SNAPSHOT, isUnreadable };
+};
 
-  const parse = (json: string | null) => {
-    const snapshot = snapshotFile.decode(json);
-    const isUnreadable = snapshot === null && json !== null;
-    return { published: snapshot ?? NO_SNAPSHOT, isUnreadable };
-  };
+/** Returns a function that reads the hand-off folder, but for what has not changed since. */
+export const createFolderReader = (folder: TextFolder) => {
+  let last: (FolderContents & { edition: string | null }) | undefined;
 
   return async (): Promise<FolderContents> => {
-    // The app publishes before it removes, so in this order no event can slip between the two.
+    // The reverse of the order in which the app writes, so that no event can slip between.
     const { files: recent, names } = await readInbox(
       folder,
       inboxPrefix.recent,
       last?.recent,
     );
-    const json = await folder.read(snapshotFile.name);
-
+    const edition = await editionFile.read(folder);
     const { published, isUnreadable } =
-      last?.json === json ? last : parse(json);
+      last?.edition === edition ? last : await readSnapshot(folder);
+
     const current =
       last?.published === published && areSame(last.recent, recent)
         ? last.current
         : replay(published, eventsIn(recent));
-    last = { names, recent, published, current, isUnreadable, json };
+    last = { names, recent, published, current, isUnreadable, edition };
     return last;
   };
 };

@@ -1,0 +1,41 @@
+const PRIVATE_KEY =
+  /-----BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----|PuTTY-User-Key-File-\d:/;
+
+// Every length is bounded, which keeps the search linear. Only a token's start has to match.
+const TOKEN_FORMATS = {
+  age: /AGE-SECRET-KEY-1[A-Z\d]{58}/,
+  aws: /A[KS]IA[A-Z\d]{16}\b/,
+  digitalOcean: /do[opr]_v1_[a-f\d]{64}/,
+  gitHub: /gh[opusr]_[a-zA-Z\d]{30}|github_pat_\w{40}/,
+  gitLab: /glpat-[\w-]{20}/,
+  google: /AIza[\w-]{35}|ya29\.[\w-]{40}|GOCSPX-[\w-]{28}/,
+  huggingFace: /hf_[a-zA-Z\d]{34}/,
+  jwt: /eyJ[\w-]{10,500}\.eyJ[\w-]{10}/,
+  npm: /npm_[a-zA-Z\d]{36}/,
+  openAiAndAnthropic:
+    /sk-(?:(?:proj|svcacct|admin|ant)-[\w-]{30}|[a-zA-Z\d]{32})/,
+  pyPi: /pypi-AgE[\w-]{50}/,
+  sendGrid: /SG\.[\w-]{22}\.[\w-]{43}/,
+  shopify: /shp(?:at|ca|pa|ss)_[a-f\d]{32}/,
+  slack: /(?:xox[abeprs]|xapp)-\d[\w-]{20}/,
+  stripe: /(?:[sr]k_(?:live|test)|whsec)_[a-zA-Z\d]{20}/,
+  telegram: /\d{8,10}:AA[\w-]{33}/,
+};
+
+const TOKEN = new RegExp(
+  `\\b(?:${Object.values(TOKEN_FORMATS)
+    .map(({ source }) => source)
+    .join("|")})`,
+  "g",
+);
+
+/** Documentation shows where a token goes with a run such as `xxxxxxxx`. */
+const PLACEHOLDER = /x{8}/i;
+
+/** Whether a private key or a well-known service's token stands anywhere in the text. */
+export const holdsCredential = (text: string) => {
+  for (const [token] of text.matchAll(TOKEN)) {
+    if (!PLACEHOLDER.test(token)) return true;
+  }
+  return PRIVATE_KEY.test(text);
+};
