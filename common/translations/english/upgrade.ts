@@ -8,7 +8,7 @@ export const upgrade = {
     history: {
       title: "Your full history",
       description:
-        "Not just the latest {{clips}}. Your older clips are already saved.",
+        "Not just the latest {{clipLimit}}. Your older clips are already saved.",
     },
     files: {
       title: "Images and files",
@@ -16,7 +16,7 @@ export const upgrade = {
     },
     pins: {
       title: "Unlimited pins",
-      description: "Keep more than {{pins}} clips at hand.",
+      description: "Keep more than {{pinLimit}} clips at hand.",
     },
     finds: {
       title: "Clip Finds",

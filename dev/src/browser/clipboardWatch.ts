@@ -35,6 +35,11 @@ const count = (copy: Partial<Copy>) =>
     ...copy,
   }));
 
+const countEarly = (copy: Partial<Copy>) => {
+  count(copy);
+  isEventOwed = true;
+};
+
 const look = async () => {
   const name = "clipboard-read" as PermissionName;
   if ((await navigator.permissions.query({ name })).state !== "granted") return;
@@ -47,10 +52,8 @@ const look = async () => {
   const fingerprint = await webCrypto.sha256(bytes);
 
   const known = latest.getState().fingerprint;
-  if (known === null) return latest.setState({ types, fingerprint });
-  if (known === fingerprint) return;
-  count({ types, fingerprint });
-  isEventOwed = true;
+  if (known === null) latest.setState({ types, fingerprint });
+  else if (known !== fingerprint) countEarly({ types, fingerprint });
 };
 
 /** Listens for as long as the page lives. */
@@ -74,7 +77,6 @@ export const writeCopy = (content: Blob, isConcealed = false) =>
   inTurn(async () => {
     const { type } = content;
     await navigator.clipboard.write([new ClipboardItem({ [type]: content })]);
-    count({ types: [type], isConcealed });
-    isEventOwed = true;
+    countEarly({ types: [type], isConcealed });
     await look();
   });

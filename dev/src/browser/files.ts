@@ -61,11 +61,12 @@ const download = (content: Blob, fileName: string) => {
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
+  return Promise.resolve();
 };
 
 /** Desktop browsers have no share sheet, so sharing plays its "Save to Files". */
 export const downloadSharing = (assets: Folder): Sharing => ({
-  shareText: (text) => Promise.resolve(download(new Blob([text]), "Clip.txt")),
+  shareText: (text) => download(new Blob([text]), "Clip.txt"),
   shareAsset: async (asset) =>
     download(await readAsset(assets, asset), asset.fileName ?? "Clip"),
 });

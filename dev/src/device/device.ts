@@ -30,7 +30,7 @@ const createKeyboardSetup = (system: System): KeyboardSetup => ({
       hasAccess: isEnabled && hasFullAccess,
     });
   },
-  openSettings: () => Promise.resolve(showDevicePanel()),
+  openSettings: () => Promise.resolve().then(showDevicePanel),
   requestContacts: () => Promise.resolve(system.getState().allowsContacts),
 });
 

@@ -13,13 +13,15 @@ export const createWidgets = (platform: SystemState["platform"]) => {
     insights: null,
     hasLiveActivity: false,
   }));
-  const setLiveActivity = (hasLiveActivity: boolean) => {
-    homeScreen.setState({ hasLiveActivity });
-    return Promise.resolve(true);
+  const show = (change: Partial<HomeScreen>) => {
+    homeScreen.setState(change);
+    return Promise.resolve();
   };
+  const setLiveActivity = (hasLiveActivity: boolean) =>
+    show({ hasLiveActivity }).then(() => true);
+
   const widgets: Widgets = {
-    showInsights: (insights) =>
-      Promise.resolve(homeScreen.setState({ insights })),
+    showInsights: (insights) => show({ insights }),
     setLiveActivity: platform === "ios" ? setLiveActivity : undefined,
   };
   return { widgets, homeScreen };

@@ -46,6 +46,8 @@
 }
 
 .notice {
+  display: grid;
+  justify-items: center;
   max-width: 340px;
   margin: auto;
   padding: 24px;

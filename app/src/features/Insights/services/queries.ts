@@ -6,17 +6,21 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-/** Reads again after a change and when the day turns, but only while the screen shows. */
+/** While the screen shows, reads again after a change, a return to the app or the turn of the day. */
 const useDailyQuery = <Data>(
   name: string,
   read: () => Promise<Data>,
   onChange: Subscribe,
 ) => {
   const client = useQueryClient();
-  useEffect(
-    () => onChange(() => void client.invalidateQueries({ queryKey: [name] })),
-    [client, name, onChange],
-  );
+  const { lifecycle } = useServices().ports;
+
+  useEffect(() => {
+    const stops = [onChange, lifecycle.onChange].map((subscribe) =>
+      subscribe(() => void client.invalidateQueries({ queryKey: [name] })),
+    );
+    return () => stops.forEach((stop) => stop());
+  }, [client, lifecycle, name, onChange]);
 
   return useQuery({
     queryKey: [name, dayOf(useNow())],

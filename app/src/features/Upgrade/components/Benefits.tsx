@@ -13,8 +13,8 @@ const BENEFITS = [
 ] as const;
 
 const LIMITS = {
-  clips: FREE_CLIPS,
-  pins: FREE_PINS,
+  clipLimit: FREE_CLIPS,
+  pinLimit: FREE_PINS,
   megabytes: MAX_FILE_BYTES / MEBIBYTE,
 };
 

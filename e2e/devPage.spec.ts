@@ -1,0 +1,71 @@
+import { driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
+import { drivePhone } from "@jackdaw/dev/scripts/phone";
+import { expect, test } from "./support/test";
+
+const rowsOf = ({ app }) =>
+  app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
+
+test("clips survive a reload", async ({ page, phone }) => {
+  await phone.paste("blue door");
+  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+
+  await page.reload();
+  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+});
+
+test("a second tab says why it waits, then takes over with every clip", async ({
+  context,
+  page,
+  phone,
+}) => {
+  const secondTab = await context.newPage();
+  await secondTab.goto("/");
+  await expect(
+    secondTab.getByText("Jackdaw is open in another tab"),
+  ).toBeVisible();
+
+  await page.bringToFront();
+  await phone.paste("blue door");
+  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+  await page.close();
+  await expect(rowsOf(drivePhone(secondTab))).toHaveText([/blue door/]);
+});
+
+test("saving, typing and buying make no request beyond the page's origin", async ({
+  context,
+  page,
+  baseURL,
+}) => {
+  const hosts = new Set();
+  const note = (connection) => hosts.add(new URL(connection.url()).host);
+  context.on("request", note);
+  page.on("websocket", note);
+  const phone = drivePhone(page);
+  const keyboard = driveKeyboard(page);
+
+  await page.goto("/");
+  await phone.paste("https://example.com/lemon-tart");
+  await expect(rowsOf(phone)).toHaveText([/lemon-tart/]);
+  await phone.buyPro();
+  await phone.button("Details").click();
+  const message = await keyboard.openOn("Message");
+  await keyboard.type("hello ");
+  await expect(message).toHaveValue(/hello /i);
+
+  expect([...hosts]).toEqual([new URL(baseURL).host]);
+});
+
+test("at phone width, Open Settings shows the Device panel and the handle leads back", async ({
+  page,
+  phone,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await phone.setSwitch("Full Access", false);
+  await expect(phone.panel).toBeHidden();
+
+  await phone.button("Open Settings").click();
+  await phone.panel.getByRole("switch", { name: "Full Access" }).check();
+  await expect(page.getByLabel("Message", { exact: true })).toBeVisible();
+  await page.getByRole("button", { name: "Other app and device" }).click();
+  await expect(phone.button("Paste")).toBeVisible();
+});
