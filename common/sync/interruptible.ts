@@ -1,36 +1,40 @@
-import { CloudError, type CloudFolder, type CloudPlace } from "./cloudPlace";
+import { createSignal } from "../system/signal";
+import { CloudError, type CloudPlace } from "./cloudPlace";
 
-/** Opens a place whose calls all reject once the signal fires, so that stopping never waits for a network. */
-export const openInterruptible = async (
-  place: CloudPlace,
+/** Makes every call to a place reject once the signal fires, so that stopping never waits for a network. */
+export const interruptible = (
+  open: CloudPlace["open"],
   signal: AbortSignal,
-): Promise<CloudFolder | null> => {
+): CloudPlace["open"] => {
+  const aborted = createSignal();
+  signal.addEventListener("abort", () => aborted.emit(), { once: true });
+
   const guard =
     <Args extends unknown[], Result>(
       call: (...args: Args) => Promise<Result>,
     ) =>
     (...args: Args) =>
       new Promise<Result>((resolve, reject) => {
-        const interrupt = () => reject(new CloudError("unreachable"));
-        if (signal.aborted) {
-          interrupt();
-          return;
-        }
+        if (signal.aborted) throw new CloudError("unreachable");
 
-        signal.addEventListener("abort", interrupt);
+        const release = aborted.subscribe(() =>
+          reject(new CloudError("unreachable")),
+        );
         void call(...args)
           .then(resolve, reject)
-          .finally(() => signal.removeEventListener("abort", interrupt));
+          .finally(release);
       });
 
-  const folder = await guard(place.open)();
-  return (
-    folder && {
-      label: folder.label,
-      list: guard(folder.list),
-      read: guard(folder.read),
-      write: guard(folder.write),
-      remove: guard(folder.remove),
-    }
-  );
+  return async () => {
+    const folder = await guard(open)();
+    return (
+      folder && {
+        label: folder.label,
+        list: guard(folder.list),
+        read: guard(folder.read),
+        write: guard(folder.write),
+        remove: guard(folder.remove),
+      }
+    );
+  };
 };

@@ -23,7 +23,10 @@ const receive = (local: Clip | undefined, change: Change): Clip => {
   // A delete that is still within Undo stands against anything older.
   const { deletedAt } = local;
   if (deletedAt === null || deletedAt <= clip.updatedAt) return clip;
-  return { ...clip, ...(clip.hash === null ? erasedAt(deletedAt) : { deletedAt }) };
+  return {
+    ...clip,
+    ...(clip.hash === null ? erasedAt(deletedAt) : { deletedAt }),
+  };
 };
 
 const inheritPin = (heir: Clip, twin: Change) =>

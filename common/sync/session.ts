@@ -2,7 +2,7 @@ import { troubleOf, type CloudPlace } from "./cloudPlace";
 import { compactSome } from "./compaction";
 import type { Cycle, SyncContext } from "./context";
 import { pullAll, pushAll } from "./exchange";
-import { openInterruptible } from "./interruptible";
+import { interruptible } from "./interruptible";
 import { enterStore, loadWriter } from "./membership";
 import { createNoteReader, publishNote } from "./notes";
 import { markFailed } from "./outbox";
@@ -31,6 +31,7 @@ export const createSession = (
   const stopper = new AbortController();
   const context = { ...syncContext, signal: stopper.signal };
   const { clock, crypto, network, signal } = context;
+  const openFolder = interruptible(place.open, signal);
   const skipped = createSkipList(clock);
   const readNotes = createNoteReader();
   let mayJoin = hasConsent;
@@ -49,7 +50,7 @@ export const createSession = (
   };
 
   const visit = async (): Promise<Partial<SyncStatus>> => {
-    const folder = await openInterruptible(place, signal);
+    const folder = await openFolder();
     report({ label: folder?.label ?? null });
     if (!folder) return { phase: "localOnly" };
     if (!network.isOnline()) return { phase: "offline" };
