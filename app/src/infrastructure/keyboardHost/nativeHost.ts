@@ -7,7 +7,7 @@ import { keyboard } from "@jackdaw/app/native/modules/keyboard";
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import { nativeFolder } from "../nativeFolder";
-import { loadDictionary } from "./dictionary";
+import { copyDictionary, mapDictionary } from "./dictionary";
 import { field } from "./field";
 import { onSession } from "./sessions";
 
@@ -27,7 +27,7 @@ export const nativeHost: KeyboardHost = {
 
   handoff: nativeFolder(keyboard, "handoff"),
   learning: nativeFolder(keyboard, "learning"),
-  loadDictionary,
+  loadDictionary: isIos ? mapDictionary : copyDictionary,
   loadEmoji: () => keyboard.readEmoji(),
   contactNames: () => keyboard.contactNames(),
 
