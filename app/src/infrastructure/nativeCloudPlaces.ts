@@ -1,4 +1,3 @@
-import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 import { cloud, type NativePlace } from "@jackdaw/app/native/modules/cloud";
 import {
@@ -19,11 +18,8 @@ const iCloud: CloudPlace = {
   kind: "icloud",
   open: async () =>
     (await cloud.folderName("icloud")) ? filesIn("icloud") : null,
-  connect: async () => {
-    // Only Settings can sign in to iCloud. Sync starts by itself once the user has.
-    if (!(await iCloud.open())) await openSettings();
-    return true;
-  },
+  // Only the Settings app can sign in to iCloud.
+  connect: async () => (await iCloud.open()) !== null,
 };
 
 const driveFolder = googleDriveFolder({
