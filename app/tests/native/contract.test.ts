@@ -13,7 +13,8 @@ import {
   keyboardSources,
   stringsIn,
 } from "./support/implementations";
-import { NATIVE_FOLDER, sources } from "./support/sources";
+import { sources } from "./support/sources";
+import { NATIVE_FOLDER } from "./support/syntax";
 
 /** The parser marks what it cannot read as an error, and makes up an empty node for what is missing. */
 const faultyLines = (node) => {
@@ -87,4 +88,21 @@ test("Objective-C exports the very selectors that the Swift keyboard module has"
   );
 
   expect(exported.sort()).toEqual(inSwift.sort());
+});
+
+test("the C++ module has the name and the methods that TypeScript declares", () => {
+  const read = (path) => readFileSync(join(NATIVE_FOLDER, path), "utf8");
+  const [, name] = /Module>\(\s*"(\w+)"/.exec(
+    read("modules/keyboard/mappedFiles.ts"),
+  );
+  const source = read("targets/keyboard/MappedFiles.cpp");
+
+  expect(source).toContain(`kName = "${name}"`);
+  expect(source.match(/methodMap_.+?,/g)).toEqual(
+    interfacesIn("keyboard/mappedFiles.ts")
+      .flatMap(membersOf)
+      .map(
+        ({ name, arity }) => `methodMap_["${name}"] = MethodMetadata{${arity},`,
+      ),
+  );
 });

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { allOf, NATIVE_FOLDER, parseFile } from "./sources";
+import { allOf, NATIVE_FOLDER, parseFile } from "./syntax";
 
 const MODULES = join(NATIVE_FOLDER, "modules");
 const PLATFORMS = { apple: "ios", android: "android" };

@@ -1,4 +1,5 @@
-import { allOf, sources } from "./sources";
+import { sources } from "./sources";
+import { allOf } from "./syntax";
 
 const EXPO_KINDS = {
   Function: "call",

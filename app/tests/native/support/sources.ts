@@ -1,18 +1,11 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import kotlin from "@ast-grep/lang-kotlin";
 import swift from "@ast-grep/lang-swift";
-import { parse, registerDynamicLanguage } from "@ast-grep/napi";
+import { registerDynamicLanguage } from "@ast-grep/napi";
+import { NATIVE_FOLDER, parseFile } from "./syntax";
 
 registerDynamicLanguage({ kotlin, swift });
-
-export const NATIVE_FOLDER = join(__dirname, "../../../native");
-
-export const parseFile = (language, path) =>
-  parse(language, readFileSync(path, "utf8")).root();
-
-export const allOf = (node, kind, rule = {}) =>
-  node.findAll({ rule: { kind, ...rule } });
 
 const sourcesIn = (language, extension) =>
   readdirSync(NATIVE_FOLDER, { recursive: true })
