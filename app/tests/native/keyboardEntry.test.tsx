@@ -9,6 +9,7 @@ const SETTINGS = { ...defaultSettings, androidFullAccess: true };
 const startKeyboard = async (platform, facts) => {
   const system = installKeyboardSystem(platform, facts);
   await settingsFile.write(nativeFolder(system.native, "handoff"), SETTINGS);
+  system.native.writeFile.mockClear();
   const screen = await startEntry("@jackdaw/app/src/keyboard");
   const { act, find } = screen;
 
