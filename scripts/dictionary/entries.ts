@@ -1,7 +1,6 @@
 // Chooses the dictionary's words, their spelling and how likely each is. Maps are by lower case.
 import type { Entry } from "@jackdaw/keyboard/src/engine/language/dictionary/buildLexicon";
 import { keysOf } from "@jackdaw/keyboard/src/engine/language/keys";
-import { isWord } from "@jackdaw/keyboard/src/engine/language/spelling";
 import { offensiveTest } from "./offensive";
 import type { WordSources } from "./sources";
 import type { SphinxModel } from "./sphinxModel";
@@ -10,8 +9,6 @@ import type { SphinxModel } from "./sphinxModel";
 const WRITTEN_SHARE = 0.35;
 /** Wikipedia may make a word this many times likelier. More than that is its own jargon. */
 const MAX_WRITTEN_GAIN = 20;
-/** Shorter words get no gain: in Wikipedia they are mostly initials and halves of contractions. */
-const MIN_WRITTEN_LENGTH = 3;
 /** What conversation is taken to give a word that its model lacks, when a gain is capped. */
 const UNSPOKEN_PROBABILITY = 2e-7;
 const MIN_PROBABILITY = 4e-9;
@@ -19,9 +16,18 @@ const MIN_OWN_LIST_PROBABILITY = 4e-6;
 /** Of the plain word's probability, where both spellings are listed: `résumé` and `resume`. */
 const ACCENTED_SHARE = 0.1;
 
+/** Wikipedia's own words of this rank and length are mostly names. Longer ones are often misspelt. */
+const MAX_NAME_RANK = 110_000;
+const NAME_LENGTH = /^.{4,7}$/;
+
+/** Nats. An unlisted word that seems commoner than this is a common mistake. */
+const MIN_UNLISTED_COST = 15;
+
 /** Zipf's law, with the steeper fall that sets in after the first 12,000 words. */
 const probabilityAtRank = (rank: number) =>
   0.1 / (rank + 2) / (1 + rank / 12_000);
+
+const isShort = (word: string) => keysOf(word).length <= 2;
 
 const capitalCount = (word: string) => word.match(/\p{Lu}/gu)?.length ?? 0;
 
@@ -56,13 +62,14 @@ export const chooseEntries = (
       ...sources.american.filter(
         (word) => !word.endsWith("'s") || isInUse(word),
       ),
-    ],
-    [...ownWords],
+    ].filter((word) => !isShort(word)),
+    [...sources.short, ...ownWords],
   );
 
   const measured = (word: string) => {
     const said = spoken.get(word);
-    const gain = word.length < MIN_WRITTEN_LENGTH ? 1 : MAX_WRITTEN_GAIN;
+    // In Wikipedia, short words are often initials and halves of contractions.
+    const gain = isShort(word) ? 1 : MAX_WRITTEN_GAIN;
     const read = Math.min(
       written.get(word) ?? 0,
       gain * (said ?? UNSPOKEN_PROBABILITY),
@@ -88,13 +95,20 @@ export const chooseEntries = (
     if (isOffensive(word)) return { spelling, cost, restriction: "offensive" };
     return spellings.has(word)
       ? { spelling, cost }
-      : { spelling, cost, restriction: "unlisted" };
+      : {
+          spelling,
+          cost: Math.max(cost, MIN_UNLISTED_COST),
+          restriction: "unlisted",
+        };
   };
 
-  // A spoken word with the keys of a listed one is that word without its apostrophe or accent.
+  // A word with the keys of a listed one is that word without its apostrophe or accent.
   const listedKeys = new Set([...spellings.keys()].map(keysOf));
-  const unlisted = [...spoken.keys()].filter(
-    (word) => /^[a-z]+$/.test(word) && !listedKeys.has(word),
+  const likelyNames = sources.wikipedia
+    .slice(0, MAX_NAME_RANK)
+    .filter((word) => NAME_LENGTH.test(word));
+  const unlisted = [...spoken.keys(), ...likelyNames].filter(
+    (word) => /^[a-z]{3,}$/.test(word) && !listedKeys.has(word),
   );
   const words = new Set([
     ...spellings.keys(),

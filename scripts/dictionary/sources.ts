@@ -26,9 +26,10 @@ const ownList = (name: string) =>
 export const readWordSources = async () => ({
   american: await spellingList("@cspell/dict-en_us", "en_US.trie.gz"),
   british: await spellingList("@cspell/dict-en-gb-mit", "en_GB.trie.gz"),
-  /** Commonest first. It holds misspellings and markup, so it ranks words and adds none. */
+  /** Commonest first. It holds misspellings and markup, so no word is offered on its say. */
   wikipedia: wikipedia.getAll(),
   names: ownList("names"),
+  short: ownList("short"),
   informal: ownList("informal"),
   offensive: [...naughtyWords.filter(isWord), ...ownList("offensive")],
   harmless: ownList("harmless"),

@@ -3,9 +3,9 @@ import { nearestKey } from "@jackdaw/keyboard/src/engine/language/keys";
 import type {
   Language,
   Point,
-  TypedWord,
 } from "@jackdaw/keyboard/src/engine/language/language";
 import { readJsonLines } from "../jsonLines";
+import { finishWord, tapWord } from "./tapping";
 
 /** One row of a file, ready to be played into the engine. */
 export interface Trial {
@@ -36,25 +36,6 @@ const touchRow = z.extend(anyRow, {
   word: optionalText,
 });
 const textRow = z.extend(anyRow, { typed: z.string(), meant: optionalText });
-
-const finishWord = (
-  language: Language,
-  word: TypedWord,
-): [string, ...string[]] => {
-  const { words, correction } = language.suggest(word);
-  return [correction ?? word.text, ...words];
-};
-
-const tapWord = (language: Language, touches: Point[], context: string) => {
-  const word = { text: "", touches, context };
-  for (const touch of touches) {
-    if (language.isAimedAtSpace(word, touch)) break;
-    word.text += nearestKey(touch);
-  }
-  const words = finishWord(language, word);
-  language.learn(word, { kept: words[0], isInsisted: false });
-  return words;
-};
 
 export const MODES: Record<string, (path: string) => Trial[]> = {
   swipes: (path) =>

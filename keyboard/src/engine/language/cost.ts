@@ -20,3 +20,7 @@ export const cheapest = <Item extends Costed>(
 
 export const lowestCost = (items: readonly Costed[]) =>
   items.reduce((lowest, { cost }) => Math.min(lowest, cost), Infinity);
+
+/** Grows like the error up to about the knee, and then ever more slowly: fingers do blunder. */
+export const eased = (error: number, knee: number) =>
+  knee * Math.log1p(error / knee);

@@ -1,6 +1,7 @@
 import { createQueue } from "@jackdaw/common/system/queue";
 import type { Vocabulary } from "./context";
 import { type Dictionary, openDictionary } from "./dictionary/format";
+import { isBelowLetters } from "./keys";
 import type {
   Language,
   LanguageHost,
@@ -40,6 +41,10 @@ const withDictionary = (
     return suggest(vocabulary(), aim(), word, mayCorrect);
   };
 
+  // What would have been corrected is a slip that was left, not a word of the user's.
+  const isOwnWord = (word: TypedWord) =>
+    profile.isWorthLearning(word.text) && !suggestionsFor(word).correction;
+
   return {
     open: async (next) => {
       session = next;
@@ -51,17 +56,11 @@ const withDictionary = (
     },
     suggest: suggestionsFor,
     isAimedAtSpace: (word, touch) =>
-      isWord(word.text) && isAimedAtSpace(vocabulary(), aim(), word, touch),
+      isAimedAtSpace(vocabulary(), aim(), word, touch),
     decodeSwipe: (path, context) => decodeSwipe(vocabulary(), path, context),
     learn: (word, { kept, isInsisted }) => {
       if (!isPersonal() || !isWord(kept)) return;
-      if (isInsisted) return profile.insistOn(kept);
-      // What would have been corrected is a slip that was left, not a word of the user's.
-      if (
-        kept === word.text &&
-        profile.isWorthLearning(kept) &&
-        !suggestionsFor(word).correction
-      )
+      if (isInsisted || (kept === word.text && isOwnWord(word)))
         profile.countUse(kept);
       if (isAdaptive()) profile.noteTouches(word, kept);
     },
@@ -87,7 +86,7 @@ export const createLanguage = (host: LanguageHost): Language => {
     close: async () => language?.close(),
     suggest: (word) => language?.suggest(word) ?? NO_SUGGESTIONS,
     isAimedAtSpace: (word, touch) =>
-      language?.isAimedAtSpace(word, touch) ?? false,
+      language?.isAimedAtSpace(word, touch) ?? isBelowLetters(touch),
     decodeSwipe: (path, context) => language?.decodeSwipe(path, context) ?? [],
     learn: (word, outcome) => language?.learn(word, outcome),
   };

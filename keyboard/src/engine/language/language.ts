@@ -51,7 +51,7 @@ export interface Language {
   /** Ends the session and stores what was learned. A failed write is tried again later. */
   close: () => Promise<void>;
   suggest: (word: TypedWord) => Suggestions;
-  /** Whether a tap on the lower edge of a letter key, straight after this word, was aimed at the space bar. */
+  /** Whether a tap on a letter or the space bar, straight after this word, was aimed at the bar. */
   isAimedAtSpace: (word: TypedWord, touch: Point) => boolean;
   /** Up to 4 words for a swipe, best first, in the dictionary's case. */
   decodeSwipe: (path: readonly Point[], context: string) => string[];

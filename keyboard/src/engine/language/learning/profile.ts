@@ -29,7 +29,6 @@ const rememberLast = <Input, Output>(compute: (input: Input) => Output) => {
 export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
   const store = createLearningStore(host);
   const contacts = createContacts(host);
-  const insisted = new Set<string>();
   const pack = (words: readonly LearnedWord[]) => lexiconOf(dictionary, words);
   const typedLexicon = rememberLast(pack);
   const contactLexicon = rememberLast(pack);
@@ -37,23 +36,13 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
   /** Packing is slow, so new counts wait here for a new word or a new session. */
   let packedWords = store.current().words;
 
-  const countUse = (word: string) => {
-    store.update(({ words }) => ({
-      words: withUse(words, word, host.clock.now()),
-    }));
-    const { words } = store.current();
-    if (words.at(-1)?.count === USES_TO_LEARN) packedWords = words;
-  };
-
   return {
     load: async ({
       learningResetAt,
       learnContacts,
     }: LanguageSession["settings"]) => {
-      const { resetAt } = store.current();
       if (!learnContacts) contacts.forget();
       await store.load(learningResetAt);
-      if (store.current().resetAt !== resetAt) insisted.clear();
       packedWords = store.current().words;
       if (learnContacts) await contacts.refresh();
     },
@@ -67,20 +56,21 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
 
     /** Whether the user has shown that they mean this very spelling. */
     vouchesFor: (text: string) =>
-      [
-        ...insisted,
-        ...store
-          .current()
-          .words.filter(
-            (entry) => entry.word.length === text.length && isLearned(entry),
-          )
-          .map(({ word }) => word),
-      ].some((word) => styleLike(text, word) === text),
+      store
+        .current()
+        .words.some(
+          (entry) =>
+            entry.word.length === text.length &&
+            isLearned(entry) &&
+            styleLike(text, entry.word) === text,
+        ),
 
-    countUse,
-    insistOn: (word: string) => {
-      insisted.add(word);
-      countUse(word);
+    countUse: (word: string) => {
+      store.update(({ words }) => ({
+        words: withUse(words, word, host.clock.now()),
+      }));
+      const { words } = store.current();
+      if (words.at(-1)?.count === USES_TO_LEARN) packedWords = words;
     },
 
     /** Common words are not counted: they need no help, and the file should say little. */

@@ -1,12 +1,14 @@
 import { readContext, type Vocabulary } from "../context";
-import { cheapest } from "../cost";
-import { spell } from "../dictionary/lexicon";
 import type { Point } from "../language";
-import { searchSwipe } from "./search";
+import { readingsOf } from "../readings";
+import { closeMisfit } from "./fit";
+import { bestSteps, searchSwipe } from "./search";
 import { traceOf } from "./trace";
 
+/** How many words are weighed in context, how many of those get a closer look, and how many win. */
+const LONGLIST_SIZE = 60;
+const SHORTLIST_SIZE = 12;
 const WORD_COUNT = 4;
-const SHORTLIST_SIZE = 24;
 
 export const decodeSwipe = (
   { dictionary, lexicons }: Vocabulary,
@@ -16,12 +18,19 @@ export const decodeSwipe = (
   const trace = traceOf(path);
   if (!trace) return [];
   const context = readContext(dictionary, textBefore);
-  const found = searchSwipe(lexicons, trace).map((last) => ({
-    last,
-    cost: last.misfit + context.costOf(last.lexicon, last.node),
+
+  const longlist = bestSteps(searchSwipe(lexicons, trace), LONGLIST_SIZE).map(
+    (word) => ({
+      ...word,
+      cost: word.misfit + context.costOf(word.lexicon, word.node),
+    }),
+  );
+  const shortlist = bestSteps(longlist, SHORTLIST_SIZE).map((word) => ({
+    ...word,
+    misfit: closeMisfit(trace, word),
   }));
-  const words = cheapest(found, SHORTLIST_SIZE).map(({ last }) =>
-    spell(last.lexicon, last.node),
+  const words = readingsOf(shortlist, context, SHORTLIST_SIZE).map(
+    ({ text }) => text,
   );
   return [...new Set(words)].slice(0, WORD_COUNT);
 };

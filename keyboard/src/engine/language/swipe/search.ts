@@ -1,5 +1,5 @@
 import type { Match } from "../context";
-import { cheapest, COST_STEP } from "../cost";
+import { byCost, COST_STEP } from "../cost";
 import {
   costAt,
   endOfChildren,
@@ -24,7 +24,7 @@ export interface Step extends Match {
 /** Steps that go on from one sample. */
 const BEAM_SIZE = 30;
 /** Nats by which a step may trail the best one that has come at least as far. */
-const BEAM_WIDTH = 14;
+const BEAM_WIDTH = 16;
 /** Nats for a doubled letter, which the path does not show. */
 const DOUBLE_LETTER = 0.5;
 
@@ -32,6 +32,18 @@ const byLetter = (moves: readonly Move[]) => {
   const groups = new Array<Move[] | undefined>(LETTER_COUNT);
   for (const move of moves) (groups[move.letter] ??= []).push(move);
   return groups;
+};
+
+/** The cheapest steps, with only the best way to each node. */
+export const bestSteps = (steps: readonly Step[], count: number) => {
+  const best: Step[] = [];
+  const seen = new Map<number, Lexicon>();
+  for (const step of [...steps].sort(byCost)) {
+    if (best.length === count) break;
+    if (seen.get(step.node) !== step.lexicon) best.push(step);
+    seen.set(step.node, step.lexicon);
+  }
+  return best;
 };
 
 /** A beam search along the path and down the tries. Each result is the last step of a word. */
@@ -46,6 +58,18 @@ export const searchSwipe = (lexicons: readonly Lexicon[], trace: Trace) => {
     beams[step.index]?.push(step);
     for (let at = step.index; step.cost < (leaders[at] ?? -Infinity); at--)
       leaders[at] = step.cost;
+  };
+
+  const finish = (last: Step, node: number) => {
+    const ending = moves.ending(last.letter, last.index);
+    if (ending > BEAM_WIDTH) return;
+    const misfit = last.misfit + ending;
+    words.push({
+      ...last,
+      node,
+      misfit,
+      cost: misfit + costAt(last.lexicon, node),
+    });
   };
 
   const extend = (
@@ -82,25 +106,13 @@ export const searchSwipe = (lexicons: readonly Lexicon[], trace: Trace) => {
     }
   };
 
-  const finish = (last: Step, node: number) => {
-    const ending = moves.ending(last.letter, last.index);
-    if (ending > BEAM_WIDTH) return;
-    const misfit = last.misfit + ending;
-    words.push({
-      ...last,
-      node,
-      misfit,
-      cost: misfit + costAt(last.lexicon, node),
-    });
-  };
-
   const openings = byLetter(moves.first);
   for (const lexicon of lexicons)
     extend({ lexicon, node: ROOT, misfit: 0 }, null, openings);
 
   beams.forEach((beam, index) => {
     const limit = (leaders[index] ?? 0) + BEAM_WIDTH;
-    const survivors = distinct(
+    const survivors = bestSteps(
       beam.filter(({ cost }) => cost < limit),
       BEAM_SIZE,
     );
@@ -109,15 +121,4 @@ export const searchSwipe = (lexicons: readonly Lexicon[], trace: Trace) => {
     for (const step of survivors) extend(step, step, options);
   });
   return words;
-};
-
-/** The cheapest steps, with only the best way to each node. */
-const distinct = (steps: readonly Step[], count: number) => {
-  const seen = new Map<number, Lexicon>();
-  return cheapest(steps, 2 * count)
-    .filter(
-      ({ node, lexicon }) =>
-        seen.get(node) !== lexicon && seen.set(node, lexicon),
-    )
-    .slice(0, count);
 };

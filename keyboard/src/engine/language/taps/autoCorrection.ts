@@ -7,25 +7,29 @@ import { SENTENCE_START } from "../dictionary/ngrams";
 import { keysOf } from "../keys";
 import { isOffensive } from "../offensive";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
-import type { Reading } from "./readings";
+import type { Reading } from "../readings";
 
 /** The head start of a word that is in a lexicon. */
-const KNOWN_WORD_LEAD = 1.5;
+const KNOWN_WORD_LEAD = 2.2;
+/** That of one in no spelling list, which may be a common misspelling. */
+const UNLISTED_WORD_LEAD = 1;
 /** A word that costs less than this is in everyday use, and gives way only to a near miss. */
-const EVERYDAY_COST = 16;
-const NEAR_MISS = 4;
-/** Added to a word that is in use but in no spelling list, since some are common misspellings. */
-const UNLISTED_WORD = 1;
-/** A word that is in no lexicon costs this, and this share of the letter model's cost. */
-const UNKNOWN_WORD = 7;
+const EVERYDAY_COST = 14;
+const NEAR_MISS = 5;
+/** The worst fit that is accepted for each letter. A short text is close to too many words. */
+const MISFIT_PER_LETTER = 3;
+/** A word that is in no lexicon costs these, and this share of the letter model's cost. */
+const UNKNOWN_WORD = 5.5;
+const UNKNOWN_LETTER = 0.6;
 const LETTER_MODEL_WEIGHT = 0.7;
 /** The head start of a word given a capital on purpose: likely a name or an abbreviation. */
-const NAME_LEAD = 3;
+const NAME_LEAD = 5;
 /** A possessive that no lexicon holds costs this more than its owner. */
 const POSSESSIVE = 3;
 
-/** An accent, a closing apostrophe or a capital after a small letter takes intent. */
-const DELIBERATE = /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
+/** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`, `nooo`. */
+const DELIBERATE =
+  /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$|(.)\1\1$|([aiouy])\2\2/;
 const POSSESSIVE_ENDING = /['’]s$/i;
 
 const entriesFor = ({ lexicons }: Vocabulary, text: string) =>
@@ -40,13 +44,14 @@ const costAsKnown = (
   Math.min(
     ...entries.map(
       ({ lexicon, word }) =>
-        context.costOf(lexicon, word) +
-        (isOffered(lexicon, word) ? -KNOWN_WORD_LEAD : UNLISTED_WORD),
+        context.costOf(lexicon, word) -
+        (isOffered(lexicon, word) ? KNOWN_WORD_LEAD : UNLISTED_WORD_LEAD),
     ),
   );
 
 const costAsUnknown = ({ dictionary }: Vocabulary, text: string) =>
   UNKNOWN_WORD +
+  UNKNOWN_LETTER * text.length +
   LETTER_MODEL_WEIGHT * costOfLetters(dictionary.letterCosts, keysOf(text));
 
 const costAsPossessive = (
@@ -86,11 +91,14 @@ export const chooseCorrection = (
       costAsPossessive(vocabulary, context, text),
     ) - (looksLikeName(text, context) ? NAME_LEAD : 0);
 
+  const isCloseEnough = ({ misfit, text: other }: Reading) =>
+    misfit <= MISFIT_PER_LETTER * text.length &&
+    (!isEveryday ||
+      (misfit < NEAR_MISS && keysOf(other).length === keysOf(text).length));
+
   return readings.find((reading) => {
     const isSameWord = plainForm(reading.text) === plainForm(text);
     if (isSameWord) return reading.cost < asUnknown;
-    return (
-      reading.cost < costToBeat && (!isEveryday || reading.misfit < NEAR_MISS)
-    );
+    return reading.cost < costToBeat && isCloseEnough(reading);
   });
 };

@@ -7,19 +7,17 @@ const SOUND_ALIKE = 6;
 const NEIGHBOUR_KEY = 6.5;
 const ANY_LETTER = 9;
 // A letter left out.
-const MISSING_DOUBLE = 3;
+export const MISSING_DOUBLE = 3;
 const MISSING_VOWEL = 4.5;
 const MISSING_CONSONANT = 5;
 // A letter too many.
 const EXTRA_DOUBLE = 4.5;
-const EXTRA_NEIGHBOUR = 6.5;
-const EXTRA_VOWEL = 6.5;
-const EXTRA_CONSONANT = 7.5;
+const EXTRA_NEIGHBOUR = 7.3;
+const EXTRA_VOWEL = 7.5;
+const EXTRA_CONSONANT = 8;
 
 /** Two letters in the wrong order. */
 export const SWAPPED = 5;
-/** Added to a mistake in the first letter, which people seldom get wrong. */
-export const AT_WORD_START = 1.5;
 
 const VOWELS = "aeiouy";
 const SOUND_GROUPS = [
@@ -52,23 +50,15 @@ const replacementCost = (typed: Key, meant: Key) => {
   return areNeighbours(typed, meant) ? NEIGHBOUR_KEY : ANY_LETTER;
 };
 
-const omissionCost = (missing: string, previous: string | undefined) => {
-  if (missing === previous) return MISSING_DOUBLE;
-  const cost = VOWELS.includes(missing) ? MISSING_VOWEL : MISSING_CONSONANT;
-  return previous ? cost : cost + AT_WORD_START;
-};
-
-const omissionsAfter = (previous?: string) =>
-  Array.from(ALPHABET, (missing) => omissionCost(missing, previous));
-
 /** By the letter typed, then the letter meant. */
 export const REPLACEMENT_COSTS = KEYS.map((typed) =>
   KEYS.map((meant) => replacementCost(typed, meant)),
 );
 
-/** By the letter before the gap, then the missing letter. */
-export const OMISSION_COSTS = Array.from(ALPHABET, omissionsAfter);
-export const FIRST_OMISSION_COSTS = omissionsAfter();
+/** By the missing letter, where it is not the second of a double. */
+export const OMISSION_COSTS = Array.from(ALPHABET, (missing) =>
+  VOWELS.includes(missing) ? MISSING_VOWEL : MISSING_CONSONANT,
+);
 
 /** The cost of taking the letter at this index as one that the word does not have. */
 export const extraLetterCost = (letters: readonly number[], index: number) => {
@@ -79,6 +69,5 @@ export const extraLetterCost = (letters: readonly number[], index: number) => {
   if (key === before) return EXTRA_DOUBLE;
   if ([before, after].some((other) => other && areNeighbours(key, other)))
     return EXTRA_NEIGHBOUR;
-  const cost = VOWELS.includes(key.id) ? EXTRA_VOWEL : EXTRA_CONSONANT;
-  return before ? cost : cost + AT_WORD_START;
+  return VOWELS.includes(key.id) ? EXTRA_VOWEL : EXTRA_CONSONANT;
 };

@@ -10,7 +10,7 @@ import {
   ROOT,
 } from "../dictionary/lexicon";
 import { LETTER_COUNT } from "../keys";
-import { FIRST_OMISSION_COSTS, OMISSION_COSTS, SWAPPED } from "./mistakes";
+import { MISSING_DOUBLE, OMISSION_COSTS, SWAPPED } from "./mistakes";
 import type { Tap } from "./taps";
 
 // All in nats. The search looks for words under a limit, which it raises until it finds some.
@@ -23,7 +23,7 @@ const MARGIN = 5;
 const MISFIT_AT_START = 9;
 const MISFIT_PER_TAP = 1.6;
 /** Nodes visited in one lexicon. It bounds the time for any input. */
-const MAX_VISITS = 6000;
+const MAX_VISITS = 8000;
 
 const searchLexicon = (
   lexicon: Lexicon,
@@ -53,8 +53,7 @@ const searchLexicon = (
     const tap = taps[index];
     const nextLetter = taps[index + 1]?.letter;
     const allowance = MISFIT_AT_START + MISFIT_PER_TAP * index - misfit;
-    const omissions =
-      node === ROOT ? FIRST_OMISSION_COSTS : OMISSION_COSTS[symbols[node] ?? 0];
+    const lastLetter = node === ROOT ? null : symbols[node];
     if (!tap) record(prefixes, node, misfit);
 
     const end = endOfChildren(lexicon, node);
@@ -69,7 +68,10 @@ const searchLexicon = (
       const room = slack < allowance ? slack : allowance;
       const tapped = tap?.costs[letter] ?? Infinity;
       if (tapped <= room) visit(child, index + 1, misfit + tapped);
-      const omitted = omissions?.[letter] ?? Infinity;
+      const omitted =
+        letter === lastLetter
+          ? MISSING_DOUBLE
+          : (OMISSION_COSTS[letter] ?? Infinity);
       if (omitted <= room) visit(child, index, misfit + omitted);
       if (letter === nextLetter && tap && SWAPPED <= room) {
         const second = childWith(lexicon, child, tap.letter);

@@ -9,29 +9,39 @@ import { lowestCost } from "../cost";
 import type { Dictionary } from "../dictionary/format";
 import { isOffered, spell, wordsWithKeys } from "../dictionary/lexicon";
 import { shareOf } from "../dictionary/ngrams";
-import { ALPHABET, KEY_HEIGHT, nearestKey, type Position } from "../keys";
+import {
+  ALPHABET,
+  isBelowLetters,
+  KEY_HEIGHT,
+  nearestKey,
+  type Position,
+} from "../keys";
 import type { Point, TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
+import { isWord } from "../spelling";
 import { completionsOfBest } from "./completions";
-import { type Reading, readingsOf } from "./readings";
+import { type Reading, readingsOf } from "../readings";
 import { searchTaps } from "./search";
 import { pressesOf, type Tap, tapsOf } from "./taps";
 
 const KEYS_ABOVE_SPACE = "cvbnm";
-/** The part of a key's height, from its lower edge, in which a tap can be taken as a space at once. */
-const EDGE_DEPTH = 0.25;
-/** Nats against a space for a tap on the very edge, and for each key height above it. */
-const AT_EDGE = 0.5;
+/** In key heights above and below the bar's upper edge: the band in which a tap is in doubt. */
+const DOUBT_ABOVE = 0.25;
+const DOUBT_BELOW = 0.15;
+/** Nats against a space for a tap on that edge, and for each key height above it. */
+const AT_EDGE = -1;
 const PER_KEY_HEIGHT = 16;
+/** Nats by which the key that was hit must be beaten. */
+const HIT_KEY_LEAD = 2;
 /** Nats for a space that hit a key above the bar anywhere, and for one that was left out. */
 const LETTER_FOR_SPACE = 6;
-const MISSING_SPACE = 6;
+const MISSING_SPACE = 7;
 
 /** In key heights above the space bar. */
 const heightOf = (touch: Position) => (1 - touch.y) / KEY_HEIGHT;
 
 const edgeCost = (touch: Position) =>
-  AT_EDGE + PER_KEY_HEIGHT * Math.max(0, heightOf(touch));
+  AT_EDGE + PER_KEY_HEIGHT * heightOf(touch);
 
 const costAsSpace = ({ letter, touch }: Tap) =>
   KEYS_ABOVE_SPACE.includes(ALPHABET.charAt(letter))
@@ -46,8 +56,13 @@ export const isAimedAtSpace = (
   touch: Point,
 ) => {
   const key = nearestKey(touch);
-  if (heightOf(touch) > EDGE_DEPTH || !KEYS_ABOVE_SPACE.includes(key))
-    return false;
+  const height = heightOf(touch);
+  const isOnBar = isBelowLetters(touch);
+  const isInDoubt =
+    height < DOUBT_ABOVE &&
+    height > -DOUBT_BELOW &&
+    KEYS_ABOVE_SPACE.includes(key);
+  if (!isInDoubt || !isWord(word.text)) return isOnBar;
 
   const context = readContext(dictionary, word.context);
   const press = { letter: ALPHABET.indexOf(key), touch };
@@ -58,10 +73,12 @@ export const isAimedAtSpace = (
     context,
     searchTaps(lexicons, taps).prefixes,
   );
-  return (
-    lowestCost(readingsOf(ended, context, 1)) + edgeCost(touch) <
-    lowestCost(readingsOf(continued, context, 1))
-  );
+  const forSpace =
+    lowestCost(readingsOf(continued, context, 1)) -
+    lowestCost(readingsOf(ended, context, 1)) -
+    edgeCost(touch);
+  const isOverruled = (isOnBar ? -forSpace : forSpace) > HIT_KEY_LEAD;
+  return isOnBar !== isOverruled;
 };
 
 /** The ways to read the taps as two words that are known to go together. */

@@ -6,7 +6,7 @@ import type { Aim } from "../learning/touchModel";
 import { styleLike } from "../spelling";
 import { chooseCorrection } from "./autoCorrection";
 import { completionsOfBest } from "./completions";
-import { type Reading, readingsOf } from "./readings";
+import { type Reading, readingsOf } from "../readings";
 import { searchTaps } from "./search";
 import { splitsOf } from "./space";
 import { pressesOf, tapsOf } from "./taps";

@@ -1,7 +1,7 @@
 import { keysOf, lettersOf, type Position } from "../keys";
 import type { TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
-import { AT_WORD_START, extraLetterCost, REPLACEMENT_COSTS } from "./mistakes";
+import { extraLetterCost, REPLACEMENT_COSTS } from "./mistakes";
 
 interface Press {
   letter: number;
@@ -30,24 +30,18 @@ const withSlips = (mistakes: number[], slips: number[], typed: number) => {
 
 /** The letter keys of a word, and where each was touched. Apostrophes are left out. */
 export const pressesOf = ({ text, touches }: TypedWord) =>
-  text
-    .split("")
-    .flatMap((character, index) =>
-      lettersOf(keysOf(character)).map((letter): Press => ({
-        letter,
-        touch: touches[index] ?? null,
-      })),
-    );
+  text.split("").flatMap((character, index) =>
+    lettersOf(keysOf(character)).map((letter): Press => ({
+      letter,
+      touch: touches[index] ?? null,
+    })),
+  );
 
 export const tapsOf = (presses: readonly Press[], aim: Aim): Tap[] => {
   const letters = presses.map(({ letter }) => letter);
 
   return presses.map(({ letter, touch }, index) => {
-    const anywhere = REPLACEMENT_COSTS[letter] ?? [];
-    const mistakes =
-      index > 0
-        ? anywhere
-        : anywhere.map((cost) => cost && cost + AT_WORD_START);
+    const mistakes = REPLACEMENT_COSTS[letter] ?? [];
     return {
       letter,
       touch,

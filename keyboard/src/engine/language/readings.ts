@@ -1,11 +1,11 @@
-import type { Context, Match } from "../context";
-import { cheapest } from "../cost";
-import { spell } from "../dictionary/lexicon";
+import type { Context, Match } from "./context";
+import { cheapest } from "./cost";
+import { spell } from "./dictionary/lexicon";
 
 /** Something that the user may have meant. */
 export interface Reading {
   text: string;
-  /** How badly it fits the taps. */
+  /** How badly it fits what the finger did. */
   misfit: number;
   /** The misfit, and how unlikely the text is here. */
   cost: number;
