@@ -15,11 +15,9 @@ import { syncCopies, syncFiles, syncPurged } from "./tables";
 type ClipsById = ReadonlyMap<string, Clip>;
 type Known = Awaited<ReturnType<typeof readKnown>>;
 
-const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
-
 /** The clips that these changes touch, and the files that hold their current copies. */
 const readKnown = async (db: Queries, changes: readonly Change[]) => {
-  const ids = idsOf(changes);
+  const ids = changes.map(({ id }) => id);
   const hashes = changes.flatMap(({ hash }) => hash ?? []);
   const rows = await selectClips(
     db,
@@ -59,16 +57,23 @@ const writeMerged = async (
   merged: ClipsById,
   now: number,
 ) => {
-  const stored = new Set(rows);
-  const changed = [...merged.values()].filter((clip) => !stored.has(clip));
-  const rehashed = rows.filter(({ id, hash }) => hash !== merged.get(id)?.hash);
+  const changed = new Map(merged);
+  const confirmed: string[] = [];
+  const rehashed: string[] = [];
+  for (const row of rows) {
+    const clip = merged.get(row.id) ?? row;
+    if (clip.hash !== row.hash) rehashed.push(row.id);
+    if (!isSameVersion(clip, row)) continue;
+    changed.delete(row.id);
+    if (clip !== row) confirmed.push(row.id);
+  }
 
+  const update = (ids: string[], fields: Partial<Clip>) =>
+    db.update(clips).set(fields).where(isAmong(clips.id, ids));
+  await update(confirmed, { syncState: "synced" });
   // Hashes are unique, and one clip may take the hash that another gives up.
-  await db
-    .update(clips)
-    .set({ hash: null })
-    .where(isAmong(clips.id, idsOf(rehashed)));
-  await writeClips(db, changed, now);
+  await update(rehashed, { hash: null });
+  await writeClips(db, [...changed.values()], now);
 };
 
 const recordCopies = async (

@@ -63,7 +63,8 @@ test.each(seeds)(
     await expectConverged(devices, clips);
     expect(authored).toEqual(expect.arrayContaining(versions));
     expectNothingLost(authored, versions);
-    for (const history of [authored, ...sightings])
+    const deletes = authored.filter(({ content }) => content === null);
+    for (const history of [deletes, ...sightings])
       expectNothingRevived([...history, ...versions]);
     expectNoDeletedContent(drive, versions);
     for (const { database } of devices) await database.close();
