@@ -45,3 +45,28 @@ export const documentOf = (element: FieldElement): TextDocument => ({
   },
   submit: () => element.form?.requestSubmit(),
 });
+
+/** Calls back whenever anyone but the keyboard may have changed the text or the selection. */
+export const watchField = (
+  element: FieldElement,
+  dock: HTMLElement,
+  onChange: () => void,
+  signal: AbortSignal,
+) => {
+  for (const type of ["beforeinput", "input", "selectionchange"])
+    element.addEventListener(
+      type,
+      ({ isTrusted }) => {
+        if (isTrusted) onChange();
+      },
+      { signal },
+    );
+  // A browser announces a new selection late, and a script's change never.
+  for (const type of ["pointerdown", "click"])
+    dock.addEventListener(type, onChange, { signal, capture: true });
+
+  // Each edit fires this, and react-native-web would take it for the end of the touch.
+  element.addEventListener("select", (event) => event.stopPropagation(), {
+    signal,
+  });
+};

@@ -5,7 +5,7 @@ import type { Device } from "../device/device";
 import { createFakeField, type TextDocument } from "../fakes/fakeField";
 import { createFakeSessions } from "../fakes/fakeSessions";
 import { fieldManners } from "../fakes/fieldManners";
-import { documentOf, isInDock, type Target } from "./domField";
+import { documentOf, isInDock, watchField, type Target } from "./domField";
 
 /** In CSS pixels, on its shorter side. */
 const TABLET_SIZE = 600;
@@ -79,17 +79,7 @@ export const createDomHost = (device: Device, switchKeyboard: () => void) => {
 
     const listening = new AbortController();
     const { signal } = listening;
-    for (const type of ["beforeinput", "input", "selectionchange"])
-      element.addEventListener(
-        type,
-        ({ isTrusted }) => {
-          if (isTrusted) notice();
-        },
-        { signal },
-      );
-    // A browser announces a new selection late, and a script's change never.
-    for (const type of ["pointerdown", "click"])
-      dock.addEventListener(type, notice, { signal, capture: true });
+    watchField(element, dock, notice, signal);
     document.addEventListener(
       "focusin",
       ({ target, relatedTarget }) => {

@@ -1,9 +1,23 @@
-import { learn, type Desk } from "./desk";
+import { finishWord, learn, wasInsisted, type Desk } from "./desk";
 
 /** The word at the cursor, if auto-correction may touch it. */
-export const correctableWord = ({ draft, rules, insisted }: Desk) => {
+export const correctableWord = (desk: Desk) => {
+  const { draft, rules } = desk;
   const word = rules().corrects && draft.isOwn() ? draft.word() : null;
-  return word && !insisted.has(word.text.toLowerCase()) ? word : null;
+  return word && !wasInsisted(desk, word) ? word : null;
+};
+
+/** Corrects the word at the cursor and adds its ending, as one edit. Returns whether it did. */
+export const correctWord = (desk: Desk, ending: string) => {
+  const word = correctableWord(desk);
+  const corrected = word && desk.language.suggest(word).correction;
+  if (!word || !corrected) return false;
+
+  finishWord(desk, { kept: corrected, isInsisted: false });
+  desk.shadow.replace(word.text, corrected + ending);
+  desk.counter.correction();
+  desk.last = { kind: "correction", word, corrected, ending };
+  return true;
 };
 
 /** Puts back what was typed, if the last edit corrected it. Returns that word. */

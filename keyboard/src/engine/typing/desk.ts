@@ -1,4 +1,5 @@
 import type { Language, Outcome, TypedWord } from "../language/language";
+import { plainForm } from "../language/spelling";
 import type { Shadow } from "../text/shadow";
 import type { Counter } from "./counter";
 import type { Draft } from "./draft";
@@ -22,12 +23,15 @@ export interface Desk {
   counter: Pick<Counter, "key" | "word" | "correction">;
   rules: () => Rules;
   last: LastEdit;
-  /** Words whose correction was refused. Kept here too, since some fields forbid learning. */
+  /** Words whose correction was refused. Typing one again insists on it again. */
   insisted: Set<string>;
 }
 
+export const wasInsisted = ({ insisted }: Desk, { text }: TypedWord) =>
+  insisted.has(plainForm(text));
+
 export const learn = (desk: Desk, word: TypedWord, outcome: Outcome) => {
-  if (outcome.isInsisted) desk.insisted.add(word.text.toLowerCase());
+  if (outcome.isInsisted) desk.insisted.add(plainForm(word.text));
   if (desk.rules().learns) desk.language.learn(word, outcome);
 };
 
@@ -39,7 +43,11 @@ export const finishWord = (desk: Desk, outcome?: Outcome) => {
     const word = draft.word();
     desk.counter.word(isSwiped ? "swiped" : "tapped");
     if (word)
-      learn(desk, word, outcome ?? { kept: word.text, isInsisted: false });
+      learn(
+        desk,
+        word,
+        outcome ?? { kept: word.text, isInsisted: wasInsisted(desk, word) },
+      );
   }
   draft.clear();
   desk.last = null;

@@ -1,6 +1,11 @@
 import type { Point } from "../language/language";
 import { hasLetterOrDigit } from "../text/words";
-import { correctableWord, spareAddress, undoCorrection } from "./correction";
+import {
+  correctableWord,
+  correctWord,
+  spareAddress,
+  undoCorrection,
+} from "./correction";
 import { finishWord, type Desk } from "./desk";
 
 const WORD_ENDING = /^[\s.,!?;:)\]…]$/;
@@ -8,19 +13,10 @@ const PUNCTUATION = /^[.,!?;:)\]…]$/;
 const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%] $/u;
 
 const endWord = (desk: Desk, ending: string) => {
-  const word = correctableWord(desk);
-  const corrected = word && desk.language.suggest(word).correction;
-
-  if (!word || !corrected) {
-    finishWord(desk);
-    desk.shadow.insert(ending);
-    if (ending === " ") desk.last = { kind: "space" };
-    return;
-  }
-  finishWord(desk, { kept: corrected, isInsisted: false });
-  desk.shadow.replace(word.text, corrected + ending);
-  desk.counter.correction();
-  desk.last = { kind: "correction", word, corrected, ending };
+  if (correctWord(desk, ending)) return;
+  finishWord(desk);
+  desk.shadow.insert(ending);
+  if (ending === " ") desk.last = { kind: "space" };
 };
 
 /** What the space before the cursor turns into when `text` is typed after it, if it changes. */
@@ -77,7 +73,7 @@ export const backspace = (desk: Desk) => {
 
 /** The last word is corrected as the strip promised, and then the app takes over. */
 export const submit = (desk: Desk) => {
-  if (desk.draft.isOwn()) endWord(desk, "");
+  correctWord(desk, "");
   finishWord(desk);
   desk.shadow.submit();
 };

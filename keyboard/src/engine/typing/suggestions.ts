@@ -24,14 +24,17 @@ export const suggestionsFor = (desk: Desk, shift: Shift): Suggestion[] => {
   const { words, correction } = desk.language.suggest(word);
   if (word.text === "")
     return [...new Set(words.map((next) => shiftWord(next, shift)))].map(other);
-  if (!correction || !correctableWord(desk)) return words.map(other);
 
-  const rest = words.filter((each) => ![word.text, correction].includes(each));
-  return [
-    { word: word.text, role: "typed" },
-    { word: correction, role: "correction" },
-    ...rest.slice(0, SLOTS - 2).map(other),
-  ];
+  const coming = correctableWord(desk) && correction;
+  const leading: Suggestion[] = [];
+  if (coming || (word.text.length > 1 && !words.includes(word.text)))
+    leading.push({ word: word.text, role: "typed" });
+  if (coming) leading.push({ word: coming, role: "correction" });
+
+  const rest = words.filter(
+    (each) => !leading.some(({ word }) => word === each),
+  );
+  return [...leading, ...rest.map(other)].slice(0, SLOTS);
 };
 
 export const pickSuggestion = (desk: Desk, { word, role }: Suggestion) => {

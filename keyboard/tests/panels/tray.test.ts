@@ -1,0 +1,143 @@
+import { UNDO_MS } from "@jackdaw/common/clips/limits";
+import { passagesOf } from "@jackdaw/keyboard/src/engine/text/passages";
+import { openKeyboard } from "../support/keyboard";
+
+const withClips = async (texts: string[], options = {}) => {
+  const keyboard = await openKeyboard(options);
+  for (const text of texts) {
+    keyboard.copy(text);
+    await keyboard.clips.saveClipboard();
+  }
+  keyboard.panels.show("clips");
+  return {
+    ...keyboard,
+    previews: () => keyboard.shelf().clips.map(({ preview }) => preview),
+    clip: (start: string) =>
+      keyboard.shelf().clips.find(({ preview }) => preview.startsWith(start)),
+  };
+};
+
+test.each([
+  ["whitespace", "\t a\r\nb  \n"],
+  ["other scripts and a NUL", "שלום 👩‍💻\0!"],
+  ["2 MB", "ab".repeat(1_000_000)],
+])("a clip with %s is pasted exactly", async (_, copied) => {
+  const { clips, shelf, text } = await withClips([copied]);
+  await clips.paste(shelf().clips[0]);
+  expect(text() === copied).toBe(true);
+});
+
+test.each([
+  ["green tea", "⌫", "green te"],
+  ["green teh", " ", "green teh "],
+  ["green tea", "⌫h ", "green teh "],
+])("pasting %j and typing %j gives %j", async (copied, keys, expected) => {
+  const { clips, clip, panels, type, text } = await withClips([copied]);
+  await clips.paste(clip("green"));
+  panels.show("keys");
+  type(keys);
+  expect(text()).toBe(expected);
+});
+
+test("a search is typed on our keys, and nothing of it reaches the field", async () => {
+  const keyboard = await withClips(["Crème brûlée", "lemon tart"], {
+    text: "draft",
+    traits: { kind: "number", returnKey: "send" },
+  });
+  const { panels, type, drag, at, shelf, state } = keyboard;
+  panels.beginSearch();
+  type("⌫⌫brulee cremx⌫e");
+  drag(at(" "), at(" ", -60));
+  expect(shelf().found.clips).toMatchObject([{ text: "Crème brûlée" }]);
+
+  keyboard.swipe("world");
+  type("\n");
+  expect(state()).toMatchObject({ panel: "clips", query: null });
+  expect([keyboard.text(), keyboard.beforeCursor()]).toEqual([
+    "draft",
+    "draft",
+  ]);
+  expect(keyboard.sent).toEqual([]);
+});
+
+test("a delete can be undone while its notice lasts", async () => {
+  const { clips, clip, state, previews, settle } = await withClips([
+    "one",
+    "two",
+  ]);
+  await clips.remove(clip("one"));
+  expect(previews()).toEqual(["two"]);
+  await state().notice.action.run();
+  expect(previews()).toEqual(["two", "one"]);
+
+  await clips.remove(clip("one"));
+  await settle(UNDO_MS);
+  expect(state().notice).toBeNull();
+});
+
+test("a fourth pin is refused in plain words", async () => {
+  const names = ["one", "two", "three", "four"];
+  const { clips, clip, state } = await withClips(names);
+  for (const name of names) await clips.togglePin(clip(name));
+
+  expect(clip("four").pinnedAt).toBeNull();
+  expect(state().notice).toEqual({
+    text: "You can pin up to 3 clips. Unpin one first",
+  });
+});
+
+test("unpinning an old clip says where it went, with Undo", async () => {
+  const { clips, clip, copy, state, previews } = await withClips(["oldest"]);
+  await clips.togglePin(clip("oldest"));
+  for (let count = 0; count < 25; count += 1) {
+    copy(`newer ${count}`);
+    await clips.saveClipboard();
+  }
+
+  await clips.togglePin(clip("oldest"));
+  expect(state().notice.text).toMatch(/older clips/);
+  await state().notice.action.run();
+  expect(previews()[0]).toBe("oldest");
+});
+
+test("a copy that looks like a password is pasted, but saved only on request", async () => {
+  const { copy, clips, state, text, previews } = await withClips([]);
+  copy("vT7#qL2!xZ9$mK4p");
+  await clips.pasteCopied();
+  expect([text(), previews()]).toEqual(["vT7#qL2!xZ9$mK4p", []]);
+  expect(state().notice.text).toBe("Not saved: protected content");
+
+  await state().notice.action.run();
+  expect(previews()).toHaveLength(1);
+});
+
+test("a refused paste prompt is named", async () => {
+  const { host, reopen, copy, clips, state, text } = await withClips([]);
+  host.clipboard.readText = async () => null;
+  copy("a line");
+  await reopen();
+  await clips.pasteCopied();
+  expect([text(), state().notice.text]).toEqual([
+    "",
+    expect.stringMatching(/refused/),
+  ]);
+});
+
+test("a copy made while the keyboard is up is offered", async () => {
+  const { copy, settle, shelf } = await openKeyboard();
+  copy("a line");
+  await settle(1_000);
+  expect(shelf().offersPaste).toBe(true);
+});
+
+test.each(["ab", "word ", "👍"])(
+  "a long run of %j is shown whole, in passages",
+  (unit) => {
+    const text = unit.repeat(10_001);
+    const passages = passagesOf(text);
+    expect(passages.join("")).toBe(text);
+    expect(
+      passages.filter((part) => part.length > 4_002 || !part.isWellFormed()),
+    ).toEqual([]);
+  },
+);

@@ -1,0 +1,118 @@
+import { hash, randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { createFakeField } from "@jackdaw/dev/src/fakes/fakeField";
+import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
+import { fieldManners } from "@jackdaw/dev/src/fakes/fieldManners";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+
+const asset = (name: string) =>
+  readFileSync(require.resolve(`@jackdaw/keyboard/assets/${name}`));
+const dictionary = new Uint8Array(asset("dictionary.bin")).buffer;
+const emoji = asset("emoji.json").toString();
+
+/** `|` marks the cursor, and two of them a selection. With none, the cursor is at the end. */
+const parse = (marked: string) => {
+  const [before, ...rest] = marked.split("|");
+  const selected = rest.length === 2 ? rest[0] : "";
+  return {
+    text: marked.replaceAll("|", ""),
+    start: before.length,
+    end: before.length + selected.length,
+  };
+};
+
+/** A phone in memory, with one other app in which a field has the focus. */
+export const createFakePhone = ({
+  platform = "ios",
+  manners = fieldManners[platform],
+  text = "",
+} = {}) => {
+  const clock = createManualClock();
+  const sessions = createFakeSessions();
+  const clipboard = { text: "", changeCount: 0, types: [] };
+  const sent: string[] = [];
+  let state = parse(text);
+
+  const { field, begin, notice } = createFakeField(
+    {
+      read: () => state,
+      splice: (start, end, inserted) => {
+        const cursor = start + inserted.length;
+        state = {
+          text: state.text.slice(0, start) + inserted + state.text.slice(end),
+          start: cursor,
+          end: cursor,
+        };
+      },
+      submit: () => {
+        sent.push(state.text);
+        state = parse("");
+      },
+    },
+    manners,
+    clock,
+  );
+
+  const host = {
+    platform,
+    clock,
+    field,
+    crypto: { sha256: async (text) => hash("sha256", text), newId: randomUUID },
+    onSession: sessions.onSession,
+    handoff: createMemoryFolder<string>(),
+    learning: createMemoryFolder<string>(),
+    loadDictionary: async () => dictionary,
+    loadEmoji: async () => emoji,
+    contactNames: async () => [],
+    clipboard: {
+      describe: async () => ({
+        changeCount: clipboard.changeCount,
+        types: clipboard.types,
+        hasText: clipboard.text !== "",
+        hasFiles: false,
+      }),
+      readText: async () => clipboard.text,
+    },
+    pasteAsset: async () => "copied",
+    haptic: jest.fn(),
+    setHeight: jest.fn(),
+    switchKeyboard: jest.fn(),
+    placeGlobeKey: jest.fn(),
+    reportReady: jest.fn(),
+  } satisfies KeyboardHost;
+
+  return {
+    host,
+    clock,
+    sent,
+    text: () => state.text,
+    beforeCursor: () => state.text.slice(0, state.start),
+    /** As the app or the user would, behind the keyboard's back. */
+    setText: (marked: string) => {
+      state = parse(marked);
+      notice();
+    },
+    copy: (copied: string, types = []) =>
+      Object.assign(clipboard, {
+        text: copied,
+        types,
+        changeCount: clipboard.changeCount + 1,
+      }),
+    show: ({ traits = {}, ...facts } = {}) =>
+      sessions.show({
+        hasFullAccess: true,
+        isDeviceLocked: false,
+        needsGlobeKey: false,
+        isDark: false,
+        isTablet: false,
+        isLandscape: false,
+        ...facts,
+        traits: { ...PROSE, capitalization: "none", ...traits },
+        context: begin(),
+      }),
+    hide: () => sessions.show(null),
+  };
+};

@@ -1,0 +1,62 @@
+import { setImmediate } from "node:timers/promises";
+import { settingsFile } from "@jackdaw/common/handoff/notes";
+import { defaultSettings } from "@jackdaw/common/settings/settings";
+import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
+import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";
+import { shelfOf } from "@jackdaw/keyboard/src/state/view";
+import { createFakePhone } from "./fakePhone";
+import { createHands } from "./hands";
+
+/**
+ * The whole keyboard but its drawing, open on a fake phone. Capitals are off unless the traits ask
+ * for them. `alter` can wrap or break the host.
+ */
+export const openKeyboard = async ({
+  settings = {},
+  alter = (host) => host,
+  width = 390,
+  platform,
+  manners,
+  text,
+  ...session
+} = {}) => {
+  const phone = createFakePhone({ platform, manners, text });
+  await settingsFile.write(phone.host.handoff, {
+    ...defaultSettings,
+    androidFullAccess: true,
+    ...settings,
+  });
+
+  const host = alter(phone.host);
+  const model = createKeyboard(host, createLanguage(host));
+  const stop = model.start();
+  model.view.setState({ width });
+
+  /** Lets the promises and due timers run out. */
+  const settle = async (ms = 0) => {
+    await setImmediate();
+    phone.clock.advance(ms);
+    await setImmediate();
+  };
+  const reopen = (facts = {}) => {
+    phone.hide();
+    phone.show({ ...session, ...facts });
+    return settle();
+  };
+  await reopen();
+
+  const state = model.view.getState;
+  const suggestions = () => state().offer.suggestions ?? [];
+  return {
+    ...model,
+    ...phone,
+    ...createHands(model, phone.clock),
+    stop,
+    settle,
+    reopen,
+    state,
+    suggestions,
+    words: () => suggestions().map(({ word }) => word),
+    shelf: () => shelfOf(state())?.getState(),
+  };
+};

@@ -1,0 +1,134 @@
+import { fieldManners } from "@jackdaw/dev/src/fakes/fieldManners";
+import fc from "fast-check";
+import { openKeyboard } from "../support/keyboard";
+
+const silent = {
+  ...fieldManners.android,
+  describe: ({ text }) => ({
+    before: null,
+    selected: "",
+    after: null,
+    hasText: text !== "",
+  }),
+};
+
+describe.each(["ios", "android"])("on %s", (platform) => {
+  const steps = ["🇫🇷🇯🇵👍🏽", "🇫🇷🇯🇵", "🇫🇷", ""];
+  const text = "🇫🇷🇯🇵👍🏽👩‍💻";
+
+  test("Backspace removes one whole emoji", async () => {
+    const keyboard = await openKeyboard({ platform, text });
+    for (const left of steps) {
+      keyboard.type("⌫");
+      expect(keyboard.text()).toBe(left);
+    }
+  });
+
+  test("the cursor slides over one whole emoji", async () => {
+    const { drag, at, beforeCursor } = await openKeyboard({ platform, text });
+    for (const left of steps) {
+      drag(at(" "), at(" ", -25));
+      expect(beforeCursor()).toBe(left);
+    }
+  });
+
+  test("a word is not corrected once the cursor has been put elsewhere", async () => {
+    const { type, setText, text } = await openKeyboard({
+      platform,
+      text: "keep ",
+    });
+    type("teh");
+    setText("keep| teh");
+    type(",");
+    expect(text()).toBe("keep, teh");
+  });
+
+  test("nothing is corrected or suggested inside a word", async () => {
+    const { type, words, text } = await openKeyboard({
+      platform,
+      text: "a |cat",
+    });
+    type("teh");
+    expect(words()).toEqual([]);
+    type(" ");
+    expect(text()).toBe("a teh cat");
+  });
+
+  test("a cleared field brings back the clips and the capital", async () => {
+    const { type, setText, state, settle } = await openKeyboard({
+      platform,
+      traits: { capitalization: "sentences" },
+    });
+    type("hello");
+    setText("");
+    await settle();
+    expect(state()).toMatchObject({ shift: "once", offer: { kind: "clips" } });
+  });
+});
+
+test("with no context, only a word whose start we typed is corrected", async () => {
+  const { type, text } = await openKeyboard({
+    manners: silent,
+    text: "example.com/",
+  });
+  type("teh teh ");
+  expect(text()).toBe("example.com/teh the ");
+});
+
+test("a tap elsewhere that is only ever reported stale costs no text", async () => {
+  let frozen;
+  const { type, clock, setText, text, words } = await openKeyboard({
+    text: "keep ",
+    manners: {
+      describe: (state) => fieldManners.ios.describe(frozen ?? state),
+    },
+  });
+  type("teh");
+  clock.advance(1_000);
+  frozen = { text: "keep teh", start: 8, end: 8 };
+  setText("keep| teh");
+  clock.advance(0);
+
+  expect(words()).toEqual([]);
+  type(",");
+  expect(text()).toBe("keep, teh");
+});
+
+test("late and cut reports give the same text at any speed as prompt and whole ones", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.constantFrom("teh", "a", "dont", " ", " ", ".", ",", "\n", "⌫", "⌫"),
+      ),
+      fc.constantFrom("ios", "android"),
+      fc.integer({ min: 0, max: 40 }),
+      async (keys, platform, gapMs) => {
+        const traits = { capitalization: "sentences" };
+        const calm = await openKeyboard({ platform: "android", traits });
+        const hurried = await openKeyboard({ platform, traits });
+        calm.type(keys.join(""));
+        hurried.type(keys.join(""), gapMs);
+        expect(hurried.text()).toBe(calm.text());
+      },
+    ),
+    { numRuns: 60 },
+  ));
+
+test("without Backspace, the text that was there survives whatever is typed", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom("te", "Hi. teh", "x/", "👍🏽", "one\n"),
+      fc.array(fc.constantFrom("h", "teh", " ", " ", ".", "\n")),
+      fc.constantFrom(fieldManners.ios, fieldManners.android, silent),
+      async (before, keys, manners) => {
+        const { type, text } = await openKeyboard({
+          manners,
+          text: `${before}| end`,
+        });
+        type(keys.join(""), 10);
+        expect(text().slice(0, before.length)).toBe(before);
+        expect(text()).toMatch(/ end$/);
+      },
+    ),
+    { numRuns: 60 },
+  ));
