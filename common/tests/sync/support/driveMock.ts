@@ -32,13 +32,11 @@ export const startDriveMock = async () => {
     const end = start + PAGE_SIZE;
     const asksForToken = query.get("fields").includes("nextPageToken");
     return {
-      files: files
-        .slice(start, end)
-        .map(({ id, name, content }) => ({
-          id,
-          name,
-          size: `${content.length}`,
-        })),
+      files: files.slice(start, end).map(({ id, name, content }) => ({
+        id,
+        name,
+        size: `${content.length}`,
+      })),
       ...(asksForToken && end < files.length && { nextPageToken: `~!+${end}` }),
     };
   };
