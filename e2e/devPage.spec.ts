@@ -5,12 +5,15 @@ import { expect, test } from "./support/test";
 const rowsOf = ({ app }) =>
   app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
 
-test("clips survive a reload", async ({ page, phone }) => {
-  await phone.paste("blue door");
+test("a clip survives a reload unchanged", async ({ page, phone }) => {
+  const text = "\ufeff\t blue door\r\n\0 👩‍💻 \n";
+  await phone.paste(text);
   await expect(rowsOf(phone)).toHaveText([/blue door/]);
 
+  await phone.copy("something else");
   await page.reload();
-  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+  await rowsOf(phone).getByText("blue door").click();
+  await expect.poll(phone.readClipboard).toBe(text);
 });
 
 test("a second tab says why it waits, then takes over with every clip", async ({

@@ -84,10 +84,8 @@ test("Restore finds a purchase that a new install has not heard of", async () =>
   const { account, buy, stop } = await openPhone();
   await buy();
   stop();
-  account.setState({ isSignedIn: false });
 
   const reinstalled = await openPhone({ account });
-  await reinstalled.refresh();
   expect(reinstalled.isPro()).toBe(false);
   expect(await reinstalled.restore()).toBe("owned");
   expect(reinstalled.isPro()).toBe(true);

@@ -56,6 +56,9 @@ const look = async () => {
   else if (known !== fingerprint) countEarly({ types, fingerprint });
 };
 
+/** A window without focus may not look, and then the last that it saw stands. */
+const lookIfAllowed = () => look().catch(() => undefined);
+
 /** Listens for as long as the page lives. */
 export const watchClipboard = () =>
   navigator.clipboard.addEventListener("clipboardchange", (event) => {
@@ -68,8 +71,7 @@ export const watchClipboard = () =>
   });
 
 export const latestCopy = async () => {
-  // A window without focus may not look, and then the last that it saw stands.
-  await inTurn(look).catch(() => undefined);
+  await inTurn(lookIfAllowed);
   return latest.getState();
 };
 
@@ -78,5 +80,5 @@ export const writeCopy = (content: Blob, isConcealed = false) =>
     const { type } = content;
     await navigator.clipboard.write([new ClipboardItem({ [type]: content })]);
     countEarly({ types: [type], isConcealed });
-    await look();
+    await lookIfAllowed();
   });

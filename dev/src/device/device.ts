@@ -100,7 +100,6 @@ export const createDevice = (name: string) => {
     sendLink: links.send,
     /** Only while the app is not running. */
     uninstall: async () => {
-      store.account.setState({ isSignedIn: false });
       await Promise.all(Object.values(storage).map(({ erase }) => erase()));
     },
   };

@@ -16,15 +16,12 @@ export interface StoreAccount {
   answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
   status: Ownership["status"];
   purchasedAt: number;
-  /** A new install hears of an earlier purchase only once the user restores it, or buys again. */
-  isSignedIn: boolean;
 }
 
 export const newAccount: StoreAccount = {
   answer: "succeed",
   status: "none",
   purchasedAt: 0,
-  isSignedIn: true,
 };
 
 interface Options {
@@ -53,12 +50,8 @@ export const createFakeStore = ({
       : Promise.reject(new Error("The store gave no answer"));
   };
 
-  const signIn = () =>
-    reach().then(() => account.setState({ isSignedIn: true }));
-
   const ownership = (): Ownership => {
-    const { status, purchasedAt, isSignedIn } = account.getState();
-    if (!isSignedIn) return { status: "none" };
+    const { status, purchasedAt } = account.getState();
     if (status !== "owned") return { status };
     const proof = SIGNERS[store](purchasedAt);
     return { status, purchase: { productId, purchasedAt, proof } };
@@ -73,8 +66,8 @@ export const createFakeStore = ({
 
   const billing: Billing = {
     getProduct: () => reach().then(() => ({ id: productId, price: "$9.99" })),
-    buy: () => signIn().then(order).then(ownership),
-    restore: () => signIn().then(ownership),
+    buy: () => reach().then(order).then(ownership),
+    restore: () => reach().then(ownership),
     getEntitlement: () => reach().then(ownership),
     onChange: (listener) =>
       account.subscribe((now, before) => {

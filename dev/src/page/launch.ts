@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 import { watchClipboard } from "../browser/clipboardWatch";
-import { becomeOnlyTab } from "../browser/tabLock";
+import { holdLock } from "../browser/webLock";
 import { createDevice, type Device } from "../device/device";
 import { runErrand } from "./errands";
 
@@ -18,7 +18,7 @@ export const launch = () => {
     progress.setState({ notice: { title, detail } });
 
   const start = async () => {
-    await becomeOnlyTab(() =>
+    await holdLock("tab", () =>
       say(
         "Jackdaw is open in another tab",
         "Only one tab at a time can hold your clips. Close the other one, and this one takes over.",

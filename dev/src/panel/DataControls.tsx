@@ -20,7 +20,7 @@ export const DataControls = ({ device }: { device: Device }) => (
         />
       ))}
     </Row>
-    <Row title="Add">
+    <Row title="Fill Insights">
       <Action label="A week of typing" onPress={() => addTyping(device)} />
     </Row>
     <Row title="Erase the app's data">

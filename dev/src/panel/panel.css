@@ -113,14 +113,16 @@
   height: 26px;
   margin: 0;
   border-radius: 13px;
-  background: var(--mutedText)
-    radial-gradient(circle, var(--surface) 9px, transparent 10px) left / 26px
+  color: var(--mutedText);
+  background: var(--border)
+    radial-gradient(circle, currentColor 9px, transparent 10px) left / 26px
     no-repeat;
 }
 
 .panel-row [role="switch"]:checked {
   background-color: var(--primary);
   background-position: right;
+  color: var(--onPrimary);
 }
 
 @media (prefers-reduced-motion: no-preference) {
