@@ -75,10 +75,14 @@ export const latestCopy = async () => {
   return latest.getState();
 };
 
-export const writeCopy = (content: Blob, isConcealed = false) =>
+export const writeCopy = (content: string | Blob, isConcealed = false) =>
   inTurn(async () => {
-    const { type } = content;
-    await navigator.clipboard.write([new ClipboardItem({ [type]: content })]);
-    countEarly({ types: [type], isConcealed });
+    const isText = typeof content === "string";
+    if (isText) await navigator.clipboard.writeText(content);
+    else
+      await navigator.clipboard.write([
+        new ClipboardItem({ [IMAGE]: content }),
+      ]);
+    countEarly({ types: [isText ? TEXT : IMAGE], isConcealed });
     await lookIfAllowed();
   });

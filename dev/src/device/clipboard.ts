@@ -9,8 +9,6 @@ const SECRET_MARKERS = {
   android: "android.content.extra.IS_SENSITIVE",
 };
 
-const plainText = (text: string) => new Blob([text], { type: TEXT });
-
 const asPng = async (image: Blob) =>
   (await fetch((await drawImage(image)).toDataURL(IMAGE))).blob();
 
@@ -21,7 +19,7 @@ const readImages = async () => {
 
 /** Plain words, so that nothing but the marker keeps them out of the history. */
 export const copyFromPasswordManager = () =>
-  writeCopy(plainText("marble otter lantern"), true);
+  writeCopy("marble otter lantern", true);
 
 /** The browser's real clipboard, behind this device's paste prompt. */
 export const createClipboard = (
@@ -44,12 +42,11 @@ export const createClipboard = (
     },
     readText: () => ifAllowed(() => navigator.clipboard.readText()),
     readFiles: async () => (await ifAllowed(readImages)) ?? [],
-    writeText: (text) => writeCopy(plainText(text)),
+    writeText: writeCopy,
     // A browser takes pictures only as PNG, and of any other file only the name.
     writeAsset: async (asset) => {
       const content = await readAsset(assets, asset);
-      const name = plainText(asset.fileName ?? "");
-      await writeCopy(await asPng(content).catch(() => name));
+      await writeCopy(await asPng(content).catch(() => asset.fileName ?? ""));
     },
   };
 };
