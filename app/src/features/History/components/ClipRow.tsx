@@ -24,7 +24,7 @@ interface ClipRowProps extends HistoryItem {
   onHold: (clip: ClipSummary) => void;
 }
 
-/** A tap copies the clip, a swipe pins or deletes it, a hold lists all three, and the chevron opens it. */
+/** A tap copies the clip, a swipe or a hold pins or deletes it, and the chevron opens it. */
 export const ClipRow = memo(
   ({
     clip,
@@ -41,6 +41,7 @@ export const ClipRow = memo(
     const navigation = useAppNavigation();
     const locked = isLocked(useIsPro(), clip);
     const { copy, togglePin, remove } = useClipActions(clip);
+    const press = locked ? () => navigation.navigate("Upgrade") : copy.run;
     const spoken = [togglePin, remove];
 
     return (
@@ -56,7 +57,7 @@ export const ClipRow = memo(
           ]}
         >
           <SwipeRow actions={{ right: togglePin, left: remove }}>
-            {(isSwiping) => (
+            {(unlessDragged) => (
               <View style={[styles.row, isSelected && styles.selected]}>
                 <Pressable
                   role="button"
@@ -72,10 +73,7 @@ export const ClipRow = memo(
                       .find(({ label }) => label === nativeEvent.actionName)
                       ?.run()
                   }
-                  disabled={isSwiping}
-                  onPress={
-                    locked ? () => navigation.navigate("Upgrade") : copy.run
-                  }
+                  onPress={unlessDragged(press)}
                   onLongPress={() => onHold(clip)}
                   style={({ pressed }) => [
                     styles.body,
@@ -89,8 +87,7 @@ export const ClipRow = memo(
                   role="button"
                   aria-label={t("history.details")}
                   accessibilityHint={titleOf(clip)}
-                  disabled={isSwiping}
-                  onPress={() => onOpen(clip.id)}
+                  onPress={unlessDragged(() => onOpen(clip.id))}
                   style={({ pressed }) => [
                     styles.chevron,
                     pressed && styles.pressed,

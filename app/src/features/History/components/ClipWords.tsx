@@ -4,6 +4,7 @@ import {
   makeStyles,
   usePalette,
 } from "@jackdaw/app/src/common/theme/makeStyles";
+import { useIsSyncing } from "@jackdaw/app/src/features/Sync";
 import { describeAge } from "@jackdaw/common/clips/age";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { highlight } from "@jackdaw/common/search/excerpt";
@@ -24,7 +25,7 @@ interface ClipWordsProps {
 export const ClipWords = ({ clip, words, now }: ClipWordsProps) => {
   const styles = useStyles();
   const { mutedText } = usePalette();
-  const isPending = clip.syncState !== "synced";
+  const isPending = useIsSyncing() && clip.syncState !== "synced";
   const facts = [clip.sourceDevice, describeAge(clip.copiedAt, now)];
   // Search results share one card, so there a pin has to say that it is one.
   if (words.length > 0 && clip.pinnedAt !== null)

@@ -4,6 +4,7 @@ import {
   ScreenHeader,
 } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
+import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import type { ClipQuery } from "@jackdaw/common/history/query";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
@@ -55,7 +56,13 @@ export const HistoryPane = (selection: Selection) => {
         />
         <PasteButton onSaved={showNewest} />
       </View>
-      {query && <FilterChips query={query} onChange={setQuery} />}
+      {query ? (
+        <FilterChips query={query} onChange={setQuery} />
+      ) : (
+        <View style={styles.banner}>
+          <SyncBanner />
+        </View>
+      )}
       <Results list={list} query={query ?? {}} {...selection} />
     </ToastArea>
   );

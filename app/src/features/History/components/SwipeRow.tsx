@@ -40,13 +40,13 @@ const Backdrop = ({
 
 interface SwipeRowProps {
   actions: Record<Direction, ClipAction>;
-  /** A drag with a mouse ends in a click, which the content must ignore while `isSwiping`. */
-  children: (isSwiping: boolean) => ReactNode;
+  /** The content wraps its press handlers in this, so that a swipe is never taken for a tap. */
+  children: (unlessDragged: (press: () => void) => () => void) => ReactNode;
 }
 
 /** Dragging the row aside uncovers an action, and letting go there runs it. */
 export const SwipeRow = ({ actions, children }: SwipeRowProps) => {
-  const { gesture, slide, direction } = useSwipe((swiped) =>
+  const { gesture, slide, direction, unlessDragged } = useSwipe((swiped) =>
     actions[swiped].run(),
   );
   return (
@@ -55,9 +55,7 @@ export const SwipeRow = ({ actions, children }: SwipeRowProps) => {
         {direction && (
           <Backdrop action={actions[direction]} direction={direction} />
         )}
-        <Animated.View style={slide}>
-          {children(direction !== null)}
-        </Animated.View>
+        <Animated.View style={slide}>{children(unlessDragged)}</Animated.View>
       </View>
     </GestureDetector>
   );

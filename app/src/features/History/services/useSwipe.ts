@@ -17,17 +17,26 @@ const COMMIT = 88;
 
 export const useSwipe = (onSwipe: (direction: Direction) => void) => {
   const offset = useSharedValue(0);
+  const isDragged = useSharedValue(false);
   const [direction, setDirection] = useState<Direction | null>(null);
+
+  // A drag with a mouse ends in a click, which comes before the next frame.
+  const endDrag = () => requestAnimationFrame(() => isDragged.set(false));
+  const unlessDragged = (press: () => void) => () => {
+    if (!isDragged.get()) press();
+  };
 
   const gesture = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
+    .onStart(() => isDragged.set(true))
     .onUpdate(({ translationX }) => {
       if (Math.sign(translationX) !== Math.sign(offset.get()))
         scheduleOnRN(setDirection, translationX > 0 ? "right" : "left");
       offset.set(translationX);
     })
     .onEnd(({ translationX }, isReleased) => {
+      scheduleOnRN(endDrag);
       if (isReleased && Math.abs(translationX) >= COMMIT)
         scheduleOnRN(onSwipe, translationX > 0 ? "right" : "left");
       offset.set(
@@ -40,5 +49,5 @@ export const useSwipe = (onSwipe: (direction: Direction) => void) => {
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
-  return { gesture, slide, direction };
+  return { gesture, slide, direction, unlessDragged };
 };

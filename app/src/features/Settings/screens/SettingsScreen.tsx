@@ -3,6 +3,7 @@ import { Section } from "@jackdaw/app/src/common/components/Section";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
+import { SyncSection } from "@jackdaw/app/src/features/Sync";
 import { t } from "@jackdaw/common/translations/translate";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
 import { ContactsSwitch } from "../components/ContactsSwitch";
@@ -28,6 +29,7 @@ export const SettingsScreen = () => {
         />
       </Section>
       <TryKeyboard />
+      <SyncSection />
       <Section title={t("settings.sections.clips")}>
         {platform === "android" && <SettingSwitch name="androidFullAccess" />}
         <SettingSwitch name="autoCaptureOnOpen" />
