@@ -1,3 +1,5 @@
+import { createAlarm } from "@jackdaw/common/system/alarm";
+import { systemClock } from "@jackdaw/common/system/clock";
 import type { Requests } from "../shared/messages";
 import { bindShortcut, type GlobalShortcut } from "./globalShortcut";
 import type { History } from "./history/history";
@@ -10,6 +12,9 @@ import type { Platform } from "./platform/platform";
 import { loadSettings, type Settings } from "./settings";
 import { filePreferences } from "./storage/filePreferences";
 import { watchClipboard, type Watcher } from "./watcher";
+
+/** How long changes gather before the list is drawn again. */
+const REDRAW_MS = { open: 15, hidden: 250 };
 
 export interface DesktopPorts extends Pick<Requests, "thumbnail" | "quit"> {
   paths: Paths;
@@ -40,11 +45,15 @@ export const startDesktop = async (ports: DesktopPorts) => {
 
   const parts = { history, settings, watcher, picker, shortcut };
   const page = connectPage(platform.window, createRequests(ports, parts));
+  const redraw = createAlarm(systemClock, page.clipsChanged);
   const releases = [
+    redraw.stop,
     watcher.stop,
     shortcut.release,
     picker.onPaneChange(page.paneChanged),
-    history.onChange(page.clipsChanged),
+    history.onChange(() =>
+      redraw.ringWithin(picker.isOpen() ? REDRAW_MS.open : REDRAW_MS.hidden),
+    ),
     ...followStatus(parts, page.statusChanged),
   ];
   await platform.window.load(ports.pageHtml);

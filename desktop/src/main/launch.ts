@@ -11,12 +11,18 @@ import { claimInstance } from "./instance";
 import { prepareDataFolder } from "./paths";
 import { statusOf } from "./picker/status";
 import { openPlatform } from "./platform/openPlatform";
+import { reasonOf } from "./reasonOf";
 import { createThumbnails } from "./thumbnails/thumbnails";
 
 const OWNER_ONLY_MASK = 0o077;
 
 /** A file that the build puts beside this program. */
 const built = (name: string) => join(import.meta.dirname, name);
+
+const fail = (error: unknown) => {
+  console.error(t("desktop.start.failed", { reason: reasonOf(error) }));
+  process.exit(1);
+};
 
 const run = async (purchases: HistorySetup["purchases"]) => {
   process.umask(OWNER_ONLY_MASK);
@@ -63,12 +69,6 @@ const run = async (purchases: HistorySetup["purchases"]) => {
   return status.isShortcutTaken
     ? t("desktop.start.withoutShortcut", { shortcut })
     : t("desktop.start.running", { shortcut });
-};
-
-const fail = (error: unknown) => {
-  const reason = error instanceof Error ? error.message : String(error);
-  console.error(t("desktop.start.failed", { reason }));
-  process.exit(1);
 };
 
 /** Starts Jackdaw, and says on the terminal how that went. */

@@ -5,6 +5,7 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { History } from "./history/history";
 import type { Outgoing, SystemClipboard } from "./platform/platform";
+import { reasonOf } from "./reasonOf";
 
 const NOTHING_TO_TELL = new Set<CaptureResult["outcome"]>([
   "saved",
@@ -62,7 +63,12 @@ export const watchClipboard = (
 
   return {
     skipped,
-    stop: clipboard.onChange(() => void captureChange().catch(console.error)),
+    stop: clipboard.onChange(
+      () =>
+        void captureChange().catch((error: unknown) =>
+          console.error(reasonOf(error)),
+        ),
+    ),
     saveAnyway: async () => {
       const { outcome, copy } = skipped.getState() ?? {};
       if (outcome !== "likelySecret" || !copy) return;

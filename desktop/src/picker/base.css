@@ -160,7 +160,7 @@ kbd {
 }
 
 .toast {
-  position: fixed;
+  position: absolute;
   inset: auto 0 44px;
   background: var(--text);
   color: var(--background);

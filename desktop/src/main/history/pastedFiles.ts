@@ -1,31 +1,26 @@
 import { constants, copyFile, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Clip } from "@jackdaw/common/clips/clip";
+import { exportName } from "@jackdaw/common/clips/exportName";
 import type { Folder } from "@jackdaw/common/system/folder";
-import { t } from "@jackdaw/common/translations/translate";
-import mime from "mime";
-import sanitize from "sanitize-filename";
 import type { Paths } from "../paths";
 import type { Outgoing } from "../platform/platform";
 import { nodeFolder } from "../storage/nodeFolder";
 
-const safeName = ({ kind, fileName, mimeType }: Clip) =>
-  sanitize(fileName ?? "") ||
-  `${t(`clip.kind.${kind}`)}.${mime.getExtension(mimeType ?? "") ?? "bin"}`;
-
 /** A file goes out as a copy under its own name, which the app that takes it may keep or change. */
 export const outgoingOf = async (
   paths: Paths,
-  clip: Clip,
+  { text, assetRef, mimeType, fileName }: Clip,
 ): Promise<Outgoing> => {
-  if (clip.assetRef === null) return { kind: "text", text: clip.text ?? "" };
+  if (assetRef === null || mimeType === null)
+    return { kind: "text", text: text ?? "" };
 
-  const asset = join(paths.assets, clip.assetRef);
-  if (clip.mimeType === "image/png" && clip.fileName === null)
+  const asset = join(paths.assets, assetRef);
+  if (mimeType === "image/png" && fileName === null)
     return { kind: "picture", path: asset };
 
-  const folder = join(paths.pasted, clip.assetRef);
-  const path = join(folder, safeName(clip));
+  const folder = join(paths.pasted, assetRef);
+  const path = join(folder, exportName({ assetRef, mimeType, fileName }));
   await mkdir(folder, { recursive: true });
   await copyFile(asset, path, constants.COPYFILE_FICLONE);
   return { kind: "file", path };

@@ -1,14 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
-import { createAlarm } from "@jackdaw/common/system/alarm";
-import { systemClock } from "@jackdaw/common/system/clock";
 import { createSignal } from "@jackdaw/common/system/signal";
 import type { Status } from "@jackdaw/desktop/src/shared/messages";
 import { openServices, type HistorySetup } from "./services";
 import { callsOver, type Port } from "./threadCalls";
-
-/** Gathers a run of commits into one notice, and is too short to see. */
-const NOTICE_MS = 20;
 
 export type WriterState = Pick<
   Status,
@@ -57,8 +52,7 @@ export const serveWriter = async (port: Port, setup: HistorySetup) => {
   };
   const events: WriterEvents = callsOver<WriterEvents, object>(port, writer);
 
-  const notice = createAlarm(systemClock, () => events.committed());
-  committed.subscribe(() => notice.ringWithin(NOTICE_MS));
+  committed.subscribe(events.committed);
 
   let told = state();
   const tellIfChanged = () => {

@@ -6,6 +6,7 @@ import {
 } from "@jackdaw/desktop/src/shared/messages";
 import { createBirpc } from "birpc";
 import type { PickerWindow } from "../platform/platform";
+import { reasonOf } from "../reasonOf";
 
 /** Answers the page's requests, each checked against its schema. Returns the page's listeners. */
 export const connectPage = (
@@ -20,5 +21,5 @@ export const connectPage = (
     eventNames: ["paneChanged", "clipsChanged", "statusChanged"],
     resolver: (name, handle) => (input) =>
       handle(requestSchemas[name as RequestName].parse(input)),
-    onFunctionError: (error, name) => console.error(name, error.cause ?? error),
+    onFunctionError: (error, name) => console.error(name, reasonOf(error)),
   });

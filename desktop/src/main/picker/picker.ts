@@ -57,5 +57,11 @@ export const createPicker = ({
     });
 
   window.onDismiss(hide);
-  return { open, close, paste, onPaneChange: paneChanged.subscribe };
+  return {
+    isOpen: () => visit !== null,
+    open,
+    close,
+    paste,
+    onPaneChange: paneChanged.subscribe,
+  };
 };

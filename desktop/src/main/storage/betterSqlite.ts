@@ -1,6 +1,10 @@
 import { existsSync } from "node:fs";
 import { rename } from "node:fs/promises";
-import type { DatabaseFile, SqlDriver } from "@jackdaw/common/database/driver";
+import {
+  asideNames,
+  type DatabaseFile,
+  type SqlDriver,
+} from "@jackdaw/common/database/driver";
 import Sqlite, { type Statement } from "better-sqlite3";
 
 /** Turns what a synchronous call throws into a rejection. */
@@ -27,10 +31,7 @@ const connect = (path: string): SqlDriver => {
 export const betterSqliteFile = (path: string): DatabaseFile => ({
   open: () => settle(() => connect(path)),
   setAside: async () => {
-    const aside = `${path}.unreadable-${Date.now()}`;
-    for (const suffix of ["-wal", "-shm", ""]) {
-      if (existsSync(path + suffix))
-        await rename(path + suffix, aside + suffix);
-    }
+    for (const [from, to] of asideNames(path, Date.now()))
+      if (existsSync(from)) await rename(from, to);
   },
 });

@@ -9,7 +9,7 @@ export const Setting = ({
   title,
   detail,
   children,
-}: Words & { children: ReactNode }) => (
+}: Words & { children?: ReactNode }) => (
   <div className="setting" role="group" aria-label={title}>
     <div>
       <p>{title}</p>

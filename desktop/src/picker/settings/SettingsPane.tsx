@@ -27,6 +27,9 @@ export const SettingsPane = ({ status }: { status: Status }) => {
           onClick={goBack}
         />
         <h1>{t("desktop.settings.title")}</h1>
+        <button className="pill" onClick={() => attempt(main.quit())}>
+          {t("desktop.quit")}
+        </button>
       </header>
       <div className="scroller">
         <div className="card">
@@ -44,11 +47,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
           <Setting
             title={t(`desktop.settings.${tier}`)}
             detail={t(`desktop.settings.${tier}Hint`)}
-          >
-            <button className="pill" onClick={() => attempt(main.quit())}>
-              {t("desktop.quit")}
-            </button>
-          </Setting>
+          />
         </div>
       </div>
       <Hints hints={{ Esc: t("desktop.hint.back") }} />

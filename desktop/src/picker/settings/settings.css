@@ -1,9 +1,10 @@
 .settings {
   & header {
     gap: 4px;
-    padding-left: 8px;
+    padding-inline: 8px 16px;
   }
   & h1 {
+    flex: 1;
     font-size: 18px;
   }
   & .card + .card {

@@ -5,7 +5,9 @@ import { create } from "zustand";
 import { main } from "./main";
 
 /** A little more than the window shows. Each further load doubles the list. */
-const FIRST_ROWS = 12;
+const FIRST_ROWS = 9;
+/** Keys that come closer together than this were queued, and one search serves them all. */
+const KEY_GAP_MS = 8;
 
 interface List {
   query: { search: string; limit: number };
@@ -43,8 +45,11 @@ const rowToHighlight = (rows: ClipSummary[], before: List) => {
 
 const load = async () => {
   const { query } = useList.getState();
-  const listing = await main.list(query);
-  if (query !== useList.getState().query) return;
+  const isWanted = () => query === useList.getState().query;
+  if (query.search)
+    await new Promise((resolve) => setTimeout(resolve, KEY_GAP_MS));
+  const listing = isWanted() && (await main.list(query));
+  if (!listing || !isWanted()) return;
 
   useList.setState((before) => ({
     listing: { ...listing, words: wordsOf(query.search), at: Date.now() },

@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFileSync } from "node:fs";
 import { waitUntil } from "../waitUntil";
 import { ask, type XConnection } from "./connection";
 import { readSlot } from "./properties";
@@ -74,7 +74,7 @@ export const programOf = async (x: XConnection, id: number) => {
     const [client] = await ask<{ value: number[] }[]>((reply) =>
       resources.QueryClientIds([{ client: id, mask: PROCESS_ID_MASK }], reply),
     );
-    return await readFile(`/proc/${String(client?.value[0])}/comm`, "utf8");
+    return readFileSync(`/proc/${String(client?.value[0])}/comm`, "utf8");
   } catch {
     return "";
   }

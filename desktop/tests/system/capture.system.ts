@@ -1,0 +1,96 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { numbered } from "@jackdaw/common/tests/support/library";
+import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { openCopier } from "./support/copier";
+import { openSession } from "./support/session";
+
+const MARKER = { "x-kde-passwordManagerHint": "secret" };
+
+const everythingIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name), "latin1"))
+    .join();
+
+test("a marked secret copied 10 ms after a plain text is never stored", async () => {
+  const { display, jackdaw, save } = await openSession();
+  const { copyEach } = await openCopier(display);
+  const copies = numbered(60).flatMap((text) => [
+    { UTF8_STRING: text },
+    { UTF8_STRING: `hush ${text}`, ...MARKER },
+  ]);
+
+  await copyEach(copies, 10);
+  await copyEach(copies, 0);
+  await save("the end");
+  expect(everythingIn(jackdaw.dataFolder).includes("the end")).toBe(true);
+  expect(everythingIn(jackdaw.dataFolder).includes("hush")).toBe(false);
+});
+
+test("an unmarked copy made in a password manager's window is skipped", async () => {
+  const {
+    jackdaw,
+    start,
+    copy,
+    save,
+    readClipboard,
+    expectFocusOn,
+    openMousepad,
+  } = await openSession();
+  start("xterm", ["-class", "Bitwarden", "-T", "vault", "-e", "cat"]);
+  await expectFocusOn("vault");
+  copy("correct horse");
+  await eventually(async () =>
+    expect(await readClipboard()).toBe("correct horse"),
+  );
+
+  await openMousepad();
+  await save("blue door");
+  expect(jackdaw.texts()).toEqual(["blue door"]);
+});
+
+test("a timed clear erases its token, and an app that quits does not", async () => {
+  const { display, jackdaw, save } = await openSession();
+  const { copyEach, clear } = await openCopier(display);
+  await end(await save("nougat"));
+  await copyEach([{ UTF8_STRING: "marzipan" }]);
+  await eventually(() =>
+    expect(jackdaw.texts()).toEqual(["marzipan", "nougat"]),
+  );
+
+  await clear();
+  await eventually(() => expect(jackdaw.texts()).toEqual(["nougat"]));
+});
+
+test("text over the limit is refused, never cut", async () => {
+  const { display, jackdaw, save, readClipboard } = await openSession();
+  const { copyEach } = await openCopier(display);
+  const text = "ab ".repeat(2_000_000);
+  await copyEach([{ UTF8_STRING: text }]);
+  expect((await readClipboard()).length).toBe(text.length);
+
+  await save("blue door");
+  expect(jackdaw.clips()).toHaveLength(1);
+});
+
+test("kill -9 in a burst loses no stored clip", async () => {
+  const { display, jackdaw, startJackdaw, copy } = await openSession();
+  const { copyEach } = await openCopier(display);
+  const burst = copyEach(
+    numbered(300).map((text) => ({ UTF8_STRING: text })),
+    10,
+  );
+
+  await eventually(() => expect(jackdaw.texts().length).toBeGreaterThan(20));
+  const stored = jackdaw.texts();
+  await jackdaw.stop("SIGKILL");
+  await burst;
+
+  const restarted = await startJackdaw();
+  expect(restarted.texts()).toEqual(expect.arrayContaining(stored));
+  copy("after the crash");
+  await eventually(() =>
+    expect(restarted.texts(1)).toEqual(["after the crash"]),
+  );
+});

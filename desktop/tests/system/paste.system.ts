@@ -1,0 +1,79 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { openSession } from "./support/session";
+
+const AWKWARD = "\t <b>Crème</b> brûlée  \nשלום 👩‍💻 $(date) \\n\n";
+
+test.each([
+  ["awkward text", AWKWARD],
+  [
+    "2 MB of text",
+    Array.from({ length: 50_000 }, (_, line) => `${line} Łódź`.padEnd(36)).join(
+      "\n",
+    ),
+  ],
+])(
+  "the shortcut and Return put %s into Mousepad unchanged",
+  async (_, text) => {
+    const { jackdaw, save, press, openMousepad } = await openSession();
+    const mousepad = await openMousepad();
+    await end(await save(text));
+
+    await press("ctrl+alt+v", "Return");
+    expect((await mousepad.saveOnceChanged()) === text).toBe(true);
+    expect(jackdaw.clips()).toHaveLength(1);
+  },
+);
+
+test("they also paste into a terminal", async () => {
+  const { home, start, save, press, expectFocusOn } = await openSession();
+  start("xterm", ["-T", "shell", "-e", "cat > typed.txt"]);
+  await expectFocusOn("shell");
+  await end(await save(AWKWARD));
+
+  await press("ctrl+alt+v", "Return");
+  await eventually(() =>
+    expect(readFileSync(join(home, "typed.txt"), "utf8")).toBe(AWKWARD),
+  );
+});
+
+test("keys typed straight after the shortcut search, and none reaches the app behind", async () => {
+  const { save, press, openMousepad } = await openSession();
+  const mousepad = await openMousepad();
+  for (const text of ["lemon tart", "lemon curd", "blue door"])
+    await save(text);
+
+  await press("--delay", "0", "ctrl+alt+v", ..."lemon", "Down", "Return");
+  expect(await mousepad.saveOnceChanged()).toBe("lemon tart");
+});
+
+test("with no window to paste into, the clip is copied and the picker stays", async () => {
+  const { save, press, readClipboard, isPickerShown } = await openSession();
+  await save("lemon tart");
+  await save("blue door");
+
+  await press("ctrl+alt+v", "Down", "Return");
+  await eventually(async () =>
+    expect(await readClipboard()).toBe("lemon tart"),
+  );
+  expect(await isPickerShown()).toBe(true);
+});
+
+test("Esc hands the focus back, and losing the focus closes the picker too", async () => {
+  const { run, press, openMousepad, expectFocusOn, isPickerShown } =
+    await openSession();
+  await openMousepad();
+  const leaveBy = [
+    () => press("Escape"),
+    () => run("xdotool", "search", "--name", "note.txt", "windowactivate"),
+  ];
+
+  for (const leave of leaveBy) {
+    await press("ctrl+alt+v");
+    await expectFocusOn(/^Jackdaw/);
+    await leave();
+    await expectFocusOn("note.txt");
+    await eventually(async () => expect(await isPickerShown()).toBe(false));
+  }
+});

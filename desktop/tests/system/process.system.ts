@@ -1,0 +1,73 @@
+import { spawnSync } from "node:child_process";
+import { readdirSync, readFileSync, readlinkSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
+import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
+import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/shared/shortcut";
+import { firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { connect } from "./support/copier";
+import { openDisplay, openSession, program } from "./support/session";
+
+test("starting again opens the first instance's picker", async () => {
+  const { jackdaw, start, expectFocusOn } = await openSession();
+  const second = start(process.execPath, [program], {
+    JACKDAW_DATA_DIR: jackdaw.dataFolder,
+  });
+  expect(await firstLine(second.stdout)).toMatch("already running");
+  await expectFocusOn(/^Jackdaw/);
+});
+
+test("its data is for its owner alone, it has no network socket, and it ends cleanly", async () => {
+  const { jackdaw, save } = await openSession();
+  await save("blue door");
+
+  const paths = [".", ...readdirSync(jackdaw.dataFolder, { recursive: true })];
+  expect(
+    paths.filter(
+      (path) => statSync(join(jackdaw.dataFolder, path)).mode & 0o077,
+    ),
+  ).toEqual([]);
+
+  const proc = `/proc/${jackdaw.process.pid}`;
+  const networkSockets = ["tcp", "tcp6", "udp", "udp6"]
+    .map((table) => readFileSync(`${proc}/net/${table}`, "utf8"))
+    .join();
+  const ownSockets = readdirSync(`${proc}/fd`).flatMap(
+    (descriptor) =>
+      /^socket:\[(\d+)/.exec(readlinkSync(`${proc}/fd/${descriptor}`))?.[1] ??
+      [],
+  );
+  expect(ownSockets).not.toEqual([]);
+  expect(
+    ownSockets.filter((inode) => networkSockets.includes(` ${inode} `)),
+  ).toEqual([]);
+
+  await jackdaw.stop();
+  expect(jackdaw.process.exitCode).toBe(0);
+});
+
+test("when another app has the shortcut, it says so and opens the picker", async () => {
+  const { display, startJackdaw, expectFocusOn } = await openDisplay();
+  await grabShortcut(
+    await connect(display),
+    DEFAULT_SHORTCUT,
+    async () => undefined,
+  );
+
+  expect((await startJackdaw()).greeting).toMatch(
+    "another app uses Ctrl+Alt+V",
+  );
+  await expectFocusOn(/^Jackdaw/);
+});
+
+test("without a display it says what it needs", () => {
+  const env = { JACKDAW_DATA_DIR: scratchFolder() };
+  const { status, stderr } = spawnSync(process.execPath, [program], {
+    env,
+    encoding: "utf8",
+  });
+  expect(stderr).toMatch(
+    /^Jackdaw cannot run\. It needs a desktop session.*\n$/,
+  );
+  expect(status).toBe(1);
+});

@@ -1,0 +1,45 @@
+import { join } from "node:path";
+import type { Clip } from "@jackdaw/common/clips/clip";
+import Sqlite from "better-sqlite3";
+import { end, firstLine, type VirtualDesktop } from "./virtualDesktop";
+
+const ALL = -1;
+
+interface Options {
+  /** The built main.mjs. */
+  program: string;
+  dataFolder: string;
+  syncFolder?: string;
+}
+
+/** Runs Jackdaw on a virtual desktop, and looks into its database from outside. */
+export const startJackdaw = async (
+  desktop: VirtualDesktop,
+  { program, dataFolder, syncFolder }: Options,
+) => {
+  const child = desktop.start(process.execPath, [program], {
+    JACKDAW_DATA_DIR: dataFolder,
+    JACKDAW_SYNC_DIR: syncFolder,
+  });
+  const greeting = await firstLine(child.stdout);
+
+  const database = new Sqlite(join(dataFolder, "clips.db"), { readonly: true });
+  const newest = database.prepare<
+    number,
+    Pick<Clip, "kind" | "text" | "fileName" | "pinnedAt">
+  >(`
+    SELECT kind, text ->> '$' AS text, file_name AS fileName, pinned_at AS pinnedAt
+    FROM clips WHERE deleted_at IS NULL ORDER BY rank DESC LIMIT ?`);
+
+  return {
+    process: child,
+    greeting,
+    dataFolder,
+    clips: () => newest.all(ALL),
+    texts: (count = ALL) => newest.all(count).map(({ text }) => text ?? ""),
+    stop: (signal?: NodeJS.Signals) => {
+      database.close();
+      return end(child, signal);
+    },
+  };
+};

@@ -1,0 +1,160 @@
+import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
+import { test } from "./support/picker";
+import { expect } from "./support/test";
+
+test("typing searches, arrows move and Return pastes", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, pasted, platform } = await openPicker([
+    "Crème brûlée",
+    "crème fraîche",
+    "blue door",
+  ]);
+  await page.keyboard.type("creme");
+  await expect(page.locator("mark")).toHaveText(["crème", "Crème"]);
+
+  await page.keyboard.press("ArrowDown");
+  await page.keyboard.press("Enter");
+  await expect.poll(pasted).toEqual(["Crème brûlée"]);
+
+  await platform.press();
+  await expect(
+    page.getByRole("combobox", { name: "Search clips" }),
+  ).toBeEmpty();
+  await expect(rows).toHaveCount(3);
+  await page.keyboard.press("Escape");
+  await expect.poll(() => platform.isShown).toBe(false);
+});
+
+test("an empty list says why, and markup is drawn as text", async ({
+  page,
+  openPicker,
+}) => {
+  const { copy, rows } = await openPicker();
+  await expect(page.getByText("Nothing copied yet")).toBeVisible();
+
+  const markup = `</script> <img src=x onerror="alert(1)">`;
+  await copy(markup);
+  await expect(rows).toHaveText([markup]);
+  await page.keyboard.type("zebra");
+  await expect(page.getByText("No clips match")).toBeVisible();
+});
+
+test("the highlight stays on its clip when a new one arrives", async ({
+  openPicker,
+}) => {
+  const { copy, rows, highlighted } = await openPicker(["lemon tart"]);
+  await expect(highlighted).toHaveText("lemon tart");
+  await copy("blue door");
+  await expect(rows).toHaveText(["blue door", "lemon tart"]);
+  await expect(highlighted).toHaveText("lemon tart");
+});
+
+test("Return pastes nothing while an input method is composing", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, pasted } = await openPicker([
+    "東京 one",
+    "東京 two",
+    "blue door",
+  ]);
+  const input = await page.context().newCDPSession(page);
+  await input.send("Input.imeSetComposition", {
+    text: "東京",
+    selectionStart: 2,
+    selectionEnd: 2,
+  });
+  await expect(rows).toHaveCount(2);
+  await page.keyboard.press("Enter");
+
+  await input.send("Input.insertText", { text: "東京" });
+  await page.keyboard.press("ArrowDown");
+  await page.keyboard.press("Enter");
+  await expect.poll(pasted).toEqual(["東京 one"]);
+});
+
+test("pin, delete and Undo work by key and by mouse", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, highlighted, button } = await openPicker(numbered(3));
+  await page.keyboard.press("ArrowDown");
+  await page.keyboard.press("Control+p");
+  await expect(rows).toHaveText(["clip 2", "clip 3", "clip 1"]);
+  await page.keyboard.press("Control+d");
+  await expect(highlighted).toHaveText("clip 3");
+  await page.keyboard.press("Control+z");
+  await expect(page.getByRole("rowgroup", { name: "Pinned" })).toContainText(
+    "clip 2",
+  );
+
+  const click = async (name) => {
+    const row = page.getByRole("row", { name: "clip 2" });
+    await row.hover();
+    await row.getByRole("button", { name }).click();
+  };
+  await click("Unpin");
+  await expect(rows).toHaveText(["clip 3", "clip 2", "clip 1"]);
+  await click("Delete");
+  await expect(rows).toHaveCount(2);
+  await button("Undo").click();
+  await expect(rows).toHaveCount(3);
+});
+
+test("the free tier shows 25 clips and 3 pins, and tells of the rest", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, highlighted } = await openPicker([
+    "the oldest",
+    ...numbered(25),
+  ]);
+  await expect(page.getByText("1 older clip saved")).toBeVisible();
+  for (let presses = 0; presses < 6; presses += 1)
+    await page.keyboard.press("PageDown");
+  await expect(highlighted).toHaveText("clip 1");
+  await expect(rows).toHaveCount(25);
+
+  await page.keyboard.type("oldest");
+  await expect(page.getByText("1 more in older clips")).toBeVisible();
+  await expect(page.getByText("No clips match")).toBeHidden();
+
+  for (const search of ["21", "22", "23", "24"]) {
+    await page.getByRole("combobox").fill(search);
+    await expect(highlighted).toHaveText(`clip ${search}`);
+    await page.keyboard.press("Control+p");
+  }
+  await expect(page.getByRole("alert")).toContainText("You can pin 3 clips");
+});
+
+test("it says why a clip was only copied", async ({ page, openPicker }) => {
+  const { rows, platform } = await openPicker(["blue door"]);
+  platform.focused.isOpen = false;
+  await rows.click();
+  await expect(page.getByRole("alert")).toHaveText(
+    "Copied. There is no window to paste into.",
+  );
+});
+
+test("a likely secret is offered for saving, and an image gets its thumbnail", async ({
+  page,
+  openPicker,
+}) => {
+  const url = "data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg'/>";
+  const { rows, button } = await openPicker(
+    [{ files: [fileOf("scan.png", "image/png")] }, "vT7#qL2!xZ9$mK4p"],
+    {
+      isPro: true,
+      thumbnail: async () => url,
+    },
+  );
+  await expect(page.getByRole("row").locator("img")).toHaveAttribute(
+    "src",
+    url,
+  );
+  await expect(page.getByText("Not saved: protected content")).toBeVisible();
+  await button("Save anyway").click();
+  await expect(rows).toHaveText(["vT7#qL2!xZ9$mK4p", "scan.png"]);
+});
