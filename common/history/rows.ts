@@ -65,6 +65,8 @@ const createRanker = async (db: Queries, incoming: readonly Clip[]) => {
 
     let rank = createdAt * RANKS_PER_MS;
     while (taken.has(rank)) rank += 1;
+    if (rank >= (createdAt + 1) * RANKS_PER_MS)
+      throw new RangeError("Too many clips in one millisecond");
     taken.add(rank);
     return rank;
   };

@@ -15,6 +15,7 @@ const readAssetClips = async (db: Queries) => {
     .select({
       rank: clips.rank,
       assetRef: sql<string>`${clips.assetRef}`,
+      byteSize: clips.byteSize,
       deletedAt: clips.deletedAt,
       syncState: clips.syncState,
     })
@@ -82,6 +83,9 @@ const plan = async ({ store, database, assets }: Cycle) => {
     downloads: live
       .filter(({ assetRef }) => !onDevice.has(assetRef))
       .flatMap(({ assetRef }) => sources.get(assetRef) ?? []),
+    unwanted: listed.filter(
+      (file) => onDevice.has(file.checksum) || isUnused(file),
+    ),
     erased: listed.filter((file) => isKnown(file) && isUnused(file)),
     strays: listed.filter(
       (file) => !isKnown(file) && (store.isOwn(file) || isUnused(file)),
@@ -92,14 +96,18 @@ const plan = async ({ store, database, assets }: Cycle) => {
 /** One round of moving images and files. True when it had any to move, so another should follow. */
 export const moveAssets = async (cycle: Cycle) => {
   const { store, clock } = cycle;
-  const { uploads, downloads, erased, strays } = await plan(cycle);
+  const { uploads, downloads, unwanted, erased, strays } = await plan(cycle);
+  unwanted.forEach(store.skipped.pardon);
   const torn = store.list().filter(store.skipped.isTorn);
   await removeStrays(cycle, [...new Set([...strays, ...torn])]);
 
   const transfers = [
     ...erased.map((file) => () => remove(cycle, file)),
     ...downloads.map((file) => () => download(cycle, file)),
-    ...uploads.map((clip) => () => upload(cycle, clip.assetRef)),
+    // Smallest first, so that one that does not fit holds up no other.
+    ...uploads
+      .sort((a, b) => a.byteSize - b.byteSize)
+      .map((clip) => () => upload(cycle, clip.assetRef)),
   ];
   const endsAt = clock.now() + ROUND_MS;
   for (const transfer of transfers) {

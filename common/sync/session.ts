@@ -34,7 +34,7 @@ export const createSession = (
   const openFolder = interruptible(place.open, signal);
   const skipped = createSkipList(clock);
   const readNotes = createNoteReader();
-  let mayJoin = hasConsent;
+  let hasEntered = false;
 
   const report = (news: Partial<SyncStatus>) => {
     if (!signal.aborted) onStatus(news);
@@ -65,12 +65,17 @@ export const createSession = (
       crypto,
     });
     const cycle = { ...context, store };
-    const question = await enterStore(cycle, mayJoin);
+    const question = await enterStore(cycle, hasConsent && !hasEntered);
     if (question) return { phase: question };
-    mayJoin = false;
+    if (!hasEntered) report({ phase: "starting" });
+    hasEntered = true;
 
-    await exchange(cycle);
-    if (mayTransfer) transfers.start(cycle);
+    try {
+      await exchange(cycle);
+    } finally {
+      // Also after a failure: removing a deleted file is what makes room in a full cloud.
+      if (mayTransfer) transfers.start(cycle);
+    }
     return {
       phase: transfers.trouble() ?? "ready",
       lastSyncedAt: clock.now(),

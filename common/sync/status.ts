@@ -1,7 +1,7 @@
 import type { CloudPlace, CloudTrouble } from "./cloudPlace";
 
 export type SyncPhase =
-  /** The first look at the store has not ended yet. */
+  /** The first cycle has not ended yet. */
   | "starting"
   | "ready"
   | "off"

@@ -74,7 +74,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
   const restart = ({ hasConsent = false } = {}) =>
     inTurn(async () => {
       await endSession();
-      if (status.getState().phase !== "localOnly")
+      if (hasConsent || status.getState().phase === "off")
         status.setState({ phase: "starting" });
       beginSession(hasConsent);
       void session?.runNow();

@@ -75,12 +75,10 @@ export const openCloudStore = async (
   const listed = (await folder.list()).flatMap(
     (name) => parseFileName(name) ?? [],
   );
-  const files = new Map(listed.map((file) => [file.name, file]));
+  const files = new Map(listed.sort(byAge).map((file) => [file.name, file]));
   const isOwn = (file: CloudFile) => file.writer === writer;
   const list = (kind?: FileKind) =>
-    [...files.values()]
-      .filter((file) => !kind || file.kind === kind)
-      .sort(byAge);
+    [...files.values()].filter((file) => !kind || file.kind === kind);
 
   const read: CloudStore["read"] = async (file, decode) => {
     const bytes = await folder.read(file.name).catch(nullUnlessCloudError);

@@ -69,6 +69,16 @@ test("an upload that fills the cloud fails alone, and its remains are replaced l
   expect(cloud.names("asset")).toHaveLength(1);
 });
 
+test("deleting a file makes room in a cloud that is too full for its tombstone", async () => {
+  const { cloud, phone } = await openWithUnsentFile();
+  await syncAll(phone);
+  cloud.controls.setState({ state: "full" });
+  await phone.erase((await phone.rows())[0].id);
+  await syncAll(phone);
+
+  expect(cloud.names("asset")).toEqual([]);
+});
+
 test("an asset with the wrong bytes is never stored, and a lost one is uploaded again", async () => {
   const { cloud, phone, tablet } = await openWithUnsentFile();
   await syncAll(phone);

@@ -85,6 +85,21 @@ test.each([
   },
 );
 
+test("thousands of clips stamped with one future millisecond cannot block later saves", async () => {
+  const pair = await openPair();
+  const createdAt = pair.phone.clock.now() + 60_000;
+  const crowd = Array.from({ length: 2_100 }, (_, index) => ({
+    ...text,
+    id: `${index}`,
+    text: `${index}`,
+    createdAt,
+  }));
+  await plant(pair.cloud, fileOf(...crowd));
+  await pair.phone.sync.runOnce();
+
+  await expectStillWorking(pair);
+});
+
 test("no file, however mangled, stops sync or harms another clip", async () => {
   const oddValue = fc.oneof(
     fc.jsonValue({ maxDepth: 1 }),

@@ -2,7 +2,7 @@ export const sync = {
   title: "Sync",
   switch: "Sync my clips",
   off: "Clips stay on this device.",
-  starting: "Checking…",
+  starting: "Syncing…",
   lastSynced: "Last synced {{age}}",
   neverSynced: "Not synced yet",
   localOnly: {
