@@ -55,6 +55,10 @@ const assemble = async (ports: AppPorts, stops: (() => unknown)[]) => {
     saveFile: library.saveFile,
   });
 
+  const haptic = () => {
+    if (settings.getState().haptics) ports.haptic();
+  };
+
   /** The background task's round: from the keyboard to the cloud, and back. */
   const catchUp = async () => {
     await handoff.refresh();
@@ -77,6 +81,7 @@ const assemble = async (ports: AppPorts, stops: (() => unknown)[]) => {
     thumbnail,
     handoff,
     capture,
+    haptic,
     catchUp,
   };
 };

@@ -4,14 +4,14 @@ import { useToasts } from "../services/toasts";
 
 /** Every write to the clipboard goes through this, so that the keyboard never saves our own copy. */
 export const useCopy = () => {
-  const { capture, ports } = useServices();
+  const { capture, haptic } = useServices();
   const { show, attempt } = useToasts();
 
   return (write: () => Promise<void>) =>
     attempt(async () => {
       await write();
       await capture.ignoreCurrent();
-      ports.haptic();
+      haptic();
       show(t("app.clip.copied"));
     }, t("app.clip.copyFailed"));
 };

@@ -10,5 +10,11 @@ interface GlyphProps {
 
 /** An icon that only decorates, so screen readers pass over it. */
 export const Glyph = ({ name, color, size = 22 }: GlyphProps) => (
-  <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />
+  <MaterialCommunityIcons
+    aria-hidden
+    name={name}
+    color={color}
+    size={size}
+    style={{ lineHeight: size }}
+  />
 );

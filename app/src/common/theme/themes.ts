@@ -64,6 +64,7 @@ const paperTheme = (
     inverseSurface: palette.text,
     inverseOnSurface: palette.background,
     inversePrimary: inverse.onTint,
+    backdrop: `rgba(0, 0, 0, ${base.dark ? 0.7 : 0.4})`,
     elevation: {
       level0: "transparent",
       level1: palette.surface,

@@ -51,7 +51,7 @@ export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
           {t("clipDetail.open")}
         </PillButton>
       )}
-      <FindChips clipId={clip.id} />
+      <FindChips clip={clip} />
     </>
   );
 };

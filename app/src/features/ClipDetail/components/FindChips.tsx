@@ -3,6 +3,7 @@ import type { GlyphName } from "@jackdaw/app/src/common/components/Glyph";
 import { Pill } from "@jackdaw/app/src/common/components/Pill";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useServices } from "@jackdaw/app/src/common/services/context";
+import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { chipOf } from "@jackdaw/common/finds/chip";
 import type { Find, FindType } from "@jackdaw/common/finds/find";
 import { t } from "@jackdaw/common/translations/translate";
@@ -38,9 +39,9 @@ const FindChip = ({ find }: { find: Find }) => {
   );
 };
 
-export const FindChips = ({ clipId }: { clipId: string }) => {
+export const FindChips = ({ clip }: { clip: ClipSummary }) => {
   const styles = useStylesClipDetail();
-  const finds = useFinds(clipId);
+  const finds = useFinds(clip);
   if (finds.length === 0) return null;
 
   return (

@@ -7,7 +7,7 @@ import { t } from "@jackdaw/common/translations/translate";
 
 /** The ways to save a clip. Each tells the user how it went. */
 export const useSaving = (onSaved: () => void) => {
-  const { capture, library, ports } = useServices();
+  const { capture, library, haptic, ports } = useServices();
   const { show, attempt } = useToasts();
   const isPro = useIsPro();
   const navigation = useAppNavigation();
@@ -18,7 +18,7 @@ export const useSaving = (onSaved: () => void) => {
       return;
     }
     if (outcome === "saved") {
-      ports.haptic();
+      haptic();
       onSaved();
     }
 
