@@ -4,6 +4,7 @@ import { keysOf } from "@jackdaw/keyboard/src/engine/language/keys";
 import { offensiveTest } from "./offensive";
 import type { WordSources } from "./sources";
 import type { SphinxModel } from "./sphinxModel";
+import { chooseUnlisted } from "./unlisted";
 
 /** The part of a word's probability that comes from Wikipedia. The rest comes from conversation. */
 const WRITTEN_SHARE = 0.35;
@@ -15,10 +16,6 @@ const MIN_PROBABILITY = 4e-9;
 const MIN_OWN_LIST_PROBABILITY = 4e-6;
 /** Of the plain word's probability, where both spellings are listed: `résumé` and `resume`. */
 const ACCENTED_SHARE = 0.1;
-
-/** Wikipedia's own words of this rank and length are mostly names. Longer ones are often misspelt. */
-const MAX_NAME_RANK = 110_000;
-const NAME_LENGTH = /^.{4,7}$/;
 
 /** Nats. An unlisted word that seems commoner than this is a common mistake. */
 const MIN_UNLISTED_COST = 15;
@@ -102,14 +99,12 @@ export const chooseEntries = (
         };
   };
 
-  // A word with the keys of a listed one is that word without its apostrophe or accent.
-  const listedKeys = new Set([...spellings.keys()].map(keysOf));
-  const likelyNames = sources.wikipedia
-    .slice(0, MAX_NAME_RANK)
-    .filter((word) => NAME_LENGTH.test(word));
-  const unlisted = [...spoken.keys(), ...likelyNames].filter(
-    (word) => /^[a-z]{3,}$/.test(word) && !listedKeys.has(word),
-  );
+  const unlisted = chooseUnlisted({
+    listed: [...spellings.keys()],
+    spoken: [...spoken.keys()],
+    wikipedia: sources.wikipedia,
+    probabilityOf,
+  });
   const words = new Set([
     ...spellings.keys(),
     ...unlisted,

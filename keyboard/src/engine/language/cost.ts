@@ -18,9 +18,6 @@ export const cheapest = <Item extends Costed>(
   count: number,
 ) => [...items].sort(byCost).slice(0, count);
 
-export const lowestCost = (items: readonly Costed[]) =>
-  items.reduce((lowest, { cost }) => Math.min(lowest, cost), Infinity);
-
 /** Grows like the error up to about the knee, and then ever more slowly: fingers do blunder. */
 export const eased = (error: number, knee: number) =>
   knee * Math.log1p(error / knee);

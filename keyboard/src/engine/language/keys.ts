@@ -40,7 +40,8 @@ export const nearestKey = (touch: Position) =>
     keysApart(key, touch) < keysApart(nearest, touch) ? key : nearest,
   ).id;
 
-export const isBelowLetters = ({ y }: Position) => y >= 1;
+/** In key heights below the letter rows. Negative for a touch on them. */
+export const depthInSpaceBar = ({ y }: Position) => (y - 1) / KEY_HEIGHT;
 
 /** The letter keys that spell a word: `dont` for `Don't`, `cafe` for `café`. */
 export const keysOf = (word: string) => fold(word).replace(/[^a-z]/g, "");

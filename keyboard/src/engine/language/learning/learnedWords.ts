@@ -14,7 +14,7 @@ export type LearnedWord = z.infer<typeof learnedWordSchema>;
 /** Words kept from each source. */
 export const MAX_WORDS = 1500;
 /** A word typed once may be a slip that went unnoticed. */
-export const USES_TO_LEARN = 2;
+const USES_TO_LEARN = 2;
 
 export const isLearned = ({ count, source }: LearnedWord) =>
   source === "contacts" || count >= USES_TO_LEARN;

@@ -19,6 +19,13 @@ const entryOf = (dictionary: Lexicon, { word, count }: LearnedWord): Entry => {
 };
 
 /** Packs the user's words like the dictionary's, so that the same searches find them. */
-export const lexiconOf = (dictionary: Lexicon, words: readonly LearnedWord[]) =>
-  buildLexicon(words.filter(isLearned).map((word) => entryOf(dictionary, word)))
-    .lexicon;
+export const packOwnWords = (
+  dictionary: Lexicon,
+  words: readonly LearnedWord[],
+) => {
+  const learned = words.filter(isLearned);
+  const { lexicon } = buildLexicon(
+    learned.map((word) => entryOf(dictionary, word)),
+  );
+  return { lexicon, spellings: new Set(learned.map(({ word }) => word)) };
+};

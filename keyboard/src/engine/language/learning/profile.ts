@@ -3,16 +3,10 @@ import { costAt, isOffered, type Lexicon } from "../dictionary/lexicon";
 import { keysOf } from "../keys";
 import type { LanguageHost, LanguageSession, TypedWord } from "../language";
 import { isOffensive } from "../offensive";
-import { styleLike } from "../spelling";
 import { pressesOf } from "../taps/taps";
 import { createContacts } from "./contacts";
-import {
-  isLearned,
-  type LearnedWord,
-  USES_TO_LEARN,
-  withUse,
-} from "./learnedWords";
-import { lexiconOf, NEW_WORD_COST } from "./ownLexicon";
+import { isLearned, type LearnedWord, withUse } from "./learnedWords";
+import { NEW_WORD_COST, packOwnWords } from "./ownLexicon";
 import { createLearningStore } from "./store";
 import { aimOf, withTouch } from "./touchModel";
 
@@ -29,12 +23,12 @@ const rememberLast = <Input, Output>(compute: (input: Input) => Output) => {
 export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
   const store = createLearningStore(host);
   const contacts = createContacts(host);
-  const pack = (words: readonly LearnedWord[]) => lexiconOf(dictionary, words);
-  const typedLexicon = rememberLast(pack);
-  const contactLexicon = rememberLast(pack);
+  const pack = (words: readonly LearnedWord[]) =>
+    packOwnWords(dictionary, words);
+  /** Packing is slow, so a higher count shows only once another word is learned. */
+  let typed = pack([]);
+  const packContacts = rememberLast(pack);
   const aim = rememberLast(aimOf);
-  /** Packing is slow, so new counts wait here for a new word or a new session. */
-  let packedWords = store.current().words;
 
   return {
     load: async ({
@@ -42,35 +36,28 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
       learnContacts,
     }: LanguageSession["settings"]) => {
       if (!learnContacts) contacts.forget();
+      const { words } = store.current();
       await store.load(learningResetAt);
-      packedWords = store.current().words;
+      if (store.current().words !== words) typed = pack(store.current().words);
       if (learnContacts) await contacts.refresh();
     },
     save: store.save,
 
-    lexicons: () => [
-      typedLexicon(packedWords),
-      contactLexicon(contacts.words()),
-    ],
+    lexicons: () => [typed.lexicon, packContacts(contacts.words()).lexicon],
     aim: () => aim(store.current().touches),
 
     /** Whether the user has shown that they mean this very spelling. */
     vouchesFor: (text: string) =>
-      store
-        .current()
-        .words.some(
-          (entry) =>
-            entry.word.length === text.length &&
-            isLearned(entry) &&
-            styleLike(text, entry.word) === text,
-        ),
+      typed.spellings.has(text) || typed.spellings.has(text.toLowerCase()),
 
     countUse: (word: string) => {
       store.update(({ words }) => ({
         words: withUse(words, word, host.clock.now()),
       }));
       const { words } = store.current();
-      if (words.at(-1)?.count === USES_TO_LEARN) packedWords = words;
+      const used = words.at(-1);
+      if (used && isLearned(used) && !typed.spellings.has(used.word))
+        typed = pack(words);
     },
 
     /** Common words are not counted: they need no help, and the file should say little. */
@@ -82,9 +69,9 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
       return word.length > 1 && !isCommon && !isOffensive(dictionary, word);
     },
 
-    noteTouches: (typed: TypedWord, kept: string) => {
+    noteTouches: (word: TypedWord, kept: string) => {
       const keys = keysOf(kept);
-      const presses = pressesOf(typed);
+      const presses = pressesOf(word);
       if (presses.length !== keys.length) return;
       presses.forEach(({ touch }, index) => {
         if (!touch) return;
@@ -95,3 +82,5 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
     },
   };
 };
+
+export type Profile = ReturnType<typeof createProfile>;

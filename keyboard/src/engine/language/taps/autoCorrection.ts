@@ -13,8 +13,10 @@ import type { Reading } from "../readings";
 const KNOWN_WORD_LEAD = 2.2;
 /** That of one in no spelling list, which may be a common misspelling. */
 const UNLISTED_WORD_LEAD = 1;
+/** Given back to a reading that only adds an apostrophe or an accent. */
+const SAME_KEYS_CREDIT = 1.3;
 /** A word that costs less than this is in everyday use, and gives way only to a near miss. */
-const EVERYDAY_COST = 14;
+const EVERYDAY_COST = 13;
 const NEAR_MISS = 5;
 /** The worst fit that is accepted for each letter. A short text is close to too many words. */
 const MISFIT_PER_LETTER = 3;
@@ -79,10 +81,12 @@ export const chooseCorrection = (
     return undefined;
 
   const entries = entriesFor(vocabulary, text);
-  const isEveryday = entries.some(
-    ({ lexicon, word }) =>
-      isOffered(lexicon, word) && costAt(lexicon, word) < EVERYDAY_COST,
-  );
+  const isEveryday =
+    text.length === 1 ||
+    entries.some(
+      ({ lexicon, word }) =>
+        isOffered(lexicon, word) && costAt(lexicon, word) < EVERYDAY_COST,
+    );
   const asUnknown = costAsUnknown(vocabulary, text);
   const costToBeat =
     Math.min(
@@ -99,6 +103,7 @@ export const chooseCorrection = (
   return readings.find((reading) => {
     const isSameWord = plainForm(reading.text) === plainForm(text);
     if (isSameWord) return reading.cost < asUnknown;
-    return reading.cost < costToBeat && isCloseEnough(reading);
+    const credit = keysOf(reading.text) === keysOf(text) ? SAME_KEYS_CREDIT : 0;
+    return reading.cost - credit < costToBeat && isCloseEnough(reading);
   });
 };

@@ -8,7 +8,7 @@ const NEIGHBOUR_KEY = 6.5;
 const ANY_LETTER = 9;
 // A letter left out.
 export const MISSING_DOUBLE = 3;
-const MISSING_VOWEL = 4.5;
+const MISSING_QUIET_LETTER = 4.5;
 const MISSING_CONSONANT = 5;
 // A letter too many.
 const EXTRA_DOUBLE = 4.5;
@@ -18,8 +18,12 @@ const EXTRA_CONSONANT = 8;
 
 /** Two letters in the wrong order. */
 export const SWAPPED = 5;
+/** A space that hit one of the keys above the bar, and one that was left out. */
+export const LETTER_FOR_SPACE = 7;
+export const MISSING_SPACE = 7;
 
 const VOWELS = "aeiouy";
+const QUIET_LETTERS = `${VOWELS}h`;
 const SOUND_GROUPS = [
   "ckq",
   "csz",
@@ -57,7 +61,7 @@ export const REPLACEMENT_COSTS = KEYS.map((typed) =>
 
 /** By the missing letter, where it is not the second of a double. */
 export const OMISSION_COSTS = Array.from(ALPHABET, (missing) =>
-  VOWELS.includes(missing) ? MISSING_VOWEL : MISSING_CONSONANT,
+  QUIET_LETTERS.includes(missing) ? MISSING_QUIET_LETTER : MISSING_CONSONANT,
 );
 
 /** The cost of taking the letter at this index as one that the word does not have. */

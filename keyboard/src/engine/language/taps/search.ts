@@ -14,37 +14,36 @@ import { MISSING_DOUBLE, OMISSION_COSTS, SWAPPED } from "./mistakes";
 import type { Tap } from "./taps";
 
 // All in nats. The search looks for words under a limit, which it raises until it finds some.
-const FIRST_LIMIT = 18;
-const LIMIT_STEP = 6;
-const LAST_LIMIT = 36;
+const FIRST_LIMIT = 22;
+const LIMIT_STEP = 5;
+const LAST_LIMIT = 32;
 /** How far behind the best word another may be and still be found. Context can make up this much. */
-const MARGIN = 5;
+const WORD_MARGIN = 4;
+/** The same, behind a word that the taps only begin. */
+const PREFIX_MARGIN = 10;
 /** Mistakes may not pile up early in a word, where they would open most of the trie. */
 const MISFIT_AT_START = 9;
-const MISFIT_PER_TAP = 1.6;
+const MISFIT_PER_TAP = 1.3;
 /** Nodes visited in one lexicon. It bounds the time for any input. */
-const MAX_VISITS = 8000;
+const MAX_VISITS = 4000;
 
 const searchLexicon = (
   lexicon: Lexicon,
   taps: readonly Tap[],
-  lastLimit: number,
+  ceiling: number,
 ) => {
   const { symbols, costs, firstChildren } = lexicon;
   const words = new Map<number, number>();
   const prefixes = new Map<number, number>();
   let limit = 0;
-  let bestCost = Infinity;
+  let lastLimit = ceiling;
   let visitsLeft = MAX_VISITS;
 
   const record = (found: typeof words, node: number, misfit: number) => {
     if (misfit < (found.get(node) ?? Infinity)) found.set(node, misfit);
-  };
-
-  const finish = (word: number, misfit: number) => {
-    record(words, word, misfit);
-    bestCost = Math.min(bestCost, misfit + costAt(lexicon, word));
-    limit = Math.min(limit, bestCost + MARGIN);
+    const margin = found === words ? WORD_MARGIN : PREFIX_MARGIN;
+    lastLimit = Math.min(lastLimit, misfit + costAt(lexicon, node) + margin);
+    limit = Math.min(limit, lastLimit);
   };
 
   /** Goes on from a node whose letters explain the taps before `index`. */
@@ -62,7 +61,7 @@ const searchLexicon = (
       if (slack < 0) break;
       const letter = symbols[child] ?? 0;
       if (letter >= LETTER_COUNT) {
-        if (!tap && isOffered(lexicon, child)) finish(child, misfit);
+        if (!tap && isOffered(lexicon, child)) record(words, child, misfit);
         continue;
       }
       const room = slack < allowance ? slack : allowance;
@@ -85,10 +84,10 @@ const searchLexicon = (
       visit(node, index + 1, skipped);
   };
 
-  for (let tried = FIRST_LIMIT; ; tried += LIMIT_STEP) {
-    limit = Math.min(tried, bestCost + MARGIN, lastLimit);
+  for (let tried = FIRST_LIMIT; limit < lastLimit; tried += LIMIT_STEP) {
+    limit = Math.min(tried, lastLimit);
     visit(ROOT, 0, 0);
-    if (tried >= Math.min(bestCost + MARGIN, lastLimit)) break;
+    if (visitsLeft <= 0) break;
   }
   return { words, prefixes, limit };
 };
@@ -109,7 +108,8 @@ export const searchTaps = (
     found.prefixes.forEach((misfit, node) =>
       prefixes.push({ lexicon, node, misfit }),
     );
-    limit = found.limit;
+    // Only the dictionary is searched deeply: the first limit allows an own word two mistakes.
+    limit = Math.min(found.limit, FIRST_LIMIT);
   }
   return { words, prefixes };
 };

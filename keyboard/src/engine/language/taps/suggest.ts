@@ -8,7 +8,7 @@ import { chooseCorrection } from "./autoCorrection";
 import { completionsOfBest } from "./completions";
 import { type Reading, readingsOf } from "../readings";
 import { searchTaps } from "./search";
-import { splitsOf } from "./space";
+import { splitsOf } from "./splits";
 import { pressesOf, tapsOf } from "./taps";
 
 const SUGGESTION_COUNT = 3;
@@ -19,6 +19,8 @@ const MISSING_APOSTROPHE = 0.3;
 const EXTRA_APOSTROPHE = 7;
 /** Nats that a completion gives away to a word which the taps already spell to its end. */
 const UNFINISHED = 1;
+/** Nats behind the best reading, beyond which an empty slot is better. */
+const MAX_LAG = 9;
 
 const hasApostrophe = (text: string) => /['’]/.test(text);
 
@@ -31,6 +33,11 @@ const withApostropheCost = (typed: string, reading: Reading): Reading => {
     misfit: reading.misfit + added,
     cost: reading.cost + added,
   };
+};
+
+const worthShowing = (readings: Reading[]) => {
+  const bestCost = Math.min(...readings.map(({ cost }) => cost));
+  return readings.filter(({ cost }) => cost < bestCost + MAX_LAG).sort(byCost);
 };
 
 const firstDistinct = (words: string[]) =>
@@ -70,7 +77,7 @@ export const suggest = (
     .map((reading) => withApostropheCost(typed.text, reading));
 
   const styled = ({ text }: Reading) => styleLike(typed.text, text);
-  const offers = [...finished, ...unfinished].sort(byCost).map(styled);
+  const offers = worthShowing([...finished, ...unfinished]).map(styled);
   const chosen =
     mayCorrect && chooseCorrection(vocabulary, context, typed.text, finished);
   const correction = chosen ? styled(chosen) : typed.text;

@@ -1,7 +1,11 @@
-import { keysOf, lettersOf, type Position } from "../keys";
+import { depthInSpaceBar, keysOf, lettersOf, type Position } from "../keys";
 import type { TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
-import { extraLetterCost, REPLACEMENT_COSTS } from "./mistakes";
+import {
+  extraLetterCost,
+  LETTER_FOR_SPACE,
+  REPLACEMENT_COSTS,
+} from "./mistakes";
 
 interface Press {
   letter: number;
@@ -14,10 +18,18 @@ export interface Tap extends Press {
   costs: readonly number[];
   /** If no letter was meant. */
   extraCost: number;
+  /** If the space bar was meant. */
+  spaceCost: number;
 }
 
 /** Nats. However a user aims, no other key is likelier than the one touched by more than this. */
 const MAX_ADVANTAGE = 1.5;
+const LETTERS_ABOVE_SPACE = lettersOf("cvbnm");
+/** How deep into the space bar people tap, and the standard deviation of that, in key heights. */
+const SPACE_DEPTH = 0.28;
+const SPACE_SPREAD = 0.17;
+/** The cost of a tap at that depth, on the scale of the touch model's costs for letters. */
+const SPACE_BASE = -1;
 
 /** A wrong letter is a slip of the finger or of the mind, whichever explains it better. */
 const withSlips = (mistakes: number[], slips: number[], typed: number) => {
@@ -26,6 +38,16 @@ const withSlips = (mistakes: number[], slips: number[], typed: number) => {
     const slip = (slips[letter] ?? Infinity) - asTyped;
     return slip < mistake ? Math.max(slip, -MAX_ADVANTAGE) : mistake;
   });
+};
+
+const spaceCostOf = ({ letter, touch }: Press, costAsLetter: number) => {
+  if (!LETTERS_ABOVE_SPACE.includes(letter)) return Infinity;
+  if (!touch) return LETTER_FOR_SPACE;
+  const deviations = (depthInSpaceBar(touch) - SPACE_DEPTH) / SPACE_SPREAD;
+  return Math.min(
+    LETTER_FOR_SPACE,
+    SPACE_BASE + deviations ** 2 / 2 - costAsLetter,
+  );
 };
 
 /** The letter keys of a word, and where each was touched. Apostrophes are left out. */
@@ -42,11 +64,13 @@ export const tapsOf = (presses: readonly Press[], aim: Aim): Tap[] => {
 
   return presses.map(({ letter, touch }, index) => {
     const mistakes = REPLACEMENT_COSTS[letter] ?? [];
+    const slips = touch && aim(touch);
     return {
       letter,
       touch,
-      costs: touch ? withSlips(mistakes, aim(touch), letter) : mistakes,
+      costs: slips ? withSlips(mistakes, slips, letter) : mistakes,
       extraCost: extraLetterCost(letters, index),
+      spaceCost: spaceCostOf({ letter, touch }, slips?.[letter] ?? 0),
     };
   });
 };
