@@ -21,7 +21,9 @@ export const PlaceRow = ({ kind }: Pick<CloudPlace, "kind">) => {
   const { sync } = useServices();
   const { attempt, show } = useToasts();
   const { primary, mutedText } = usePalette();
-  const isChosen = useSyncStatus(({ place }) => place === kind);
+  const isChosen = useSyncStatus(
+    ({ place, phase }) => place === kind && phase !== "localOnly",
+  );
   const label = useSyncStatus((status) => (isChosen ? status.label : null));
 
   const choose = async () => {
