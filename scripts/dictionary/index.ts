@@ -1,5 +1,6 @@
-// Builds keyboard/assets/dictionary.bin. The same sources always give the same bytes.
+// Builds keyboard/assets/dictionary.bin and its notices. The same sources always give the same bytes.
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { buildLexicon } from "@jackdaw/keyboard/src/engine/language/dictionary/buildLexicon";
 import { dictionaryParts } from "@jackdaw/keyboard/src/engine/language/dictionary/format";
 import {
@@ -9,20 +10,20 @@ import {
 import { exitWith } from "../jsonLines";
 import { chooseEntries } from "./entries";
 import { letterCostsOf } from "./letterCosts";
+import { readNotices } from "./notices";
 import { packNgrams } from "./packNgrams";
 import { DICTIONARY_PATH } from "./shipped";
 import { readWordSources } from "./sources";
 import { readSphinxModel } from "./sphinxModel";
 
-const DEBIAN_MODEL_PATH = "/usr/share/pocketsphinx/model/en-us/en-us.lm.bin";
+const MODEL_PATH = "/usr/share/pocketsphinx/model/en-us/en-us.lm.bin";
+const NOTICES_PATH = join(DICTIONARY_PATH, "../notices.json");
 
-const build = async (modelPath: string) => {
-  if (!existsSync(modelPath))
-    exitWith(
-      `${modelPath} is missing. Install Debian's pocketsphinx-en-us, or give the path of its en-us.lm.bin.`,
-    );
+const build = async () => {
+  if (!existsSync(MODEL_PATH))
+    exitWith(`${MODEL_PATH} is missing: install pocketsphinx-en-us.`);
 
-  const model = readSphinxModel(readFileSync(modelPath));
+  const model = readSphinxModel(readFileSync(MODEL_PATH));
   const entries = chooseEntries(await readWordSources(), model);
   const { lexicon, numbers } = buildLexicon([...entries.values()]);
   if (lexicon.symbols.length > FIRST_PAIR_KEY)
@@ -42,7 +43,8 @@ const build = async (modelPath: string) => {
     }).map(({ buffer }) => Buffer.from(buffer)),
   );
   writeFileSync(DICTIONARY_PATH, file);
+  writeFileSync(NOTICES_PATH, `${JSON.stringify(readNotices(), null, 2)}\n`);
   console.log(`${entries.size} words in ${file.length} bytes`);
 };
 
-void build(process.argv[2] ?? DEBIAN_MODEL_PATH);
+void build();

@@ -1,16 +1,20 @@
 import { readFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import naughtyWords from "naughty-words/en.json";
 import { words as wikipedia } from "popular-english-words";
 import { isWord } from "@jackdaw/keyboard/src/engine/language/spelling";
 
+/** These packages' export maps hide their data files from `require.resolve`. */
+export const readPackageFile = (packageName: string, file: string) =>
+  readFileSync(join(__dirname, "../../node_modules", packageName, file));
+
 const spellingList = async (packageName: string, file: string) => {
   // It ships only as an ES module.
   const { decodeTrie } = await import("cspell-trie-lib");
-  const folder = dirname(require.resolve(`${packageName}/cspell-ext.json`));
+
   const trie = decodeTrie(
-    gunzipSync(readFileSync(join(folder, file))).toString(),
+    gunzipSync(readPackageFile(packageName, file)).toString(),
   );
   return [...trie.words()].filter(
     (word) => isWord(word) && !word.endsWith("'"),

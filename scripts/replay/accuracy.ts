@@ -22,7 +22,6 @@ export const accuracyBySource = (results: readonly Result[]) => {
     const rows = marked.filter((row) => row.source === source);
     const tappedRight = rows.filter(({ isTappedRight }) => isTappedRight);
     const figures = [
-      `${rows.length} rows`,
       `top-1 ${percent(rows, ({ rank }) => rank === 0)}`,
       `top-3 ${percent(rows, ({ rank }) => rank >= 0)}`,
     ];
@@ -30,6 +29,6 @@ export const accuracyBySource = (results: readonly Result[]) => {
       figures.push(
         `rightly tapped words changed ${percent(tappedRight, ({ rank }) => rank !== 0)}`,
       );
-    return `${source}: ${figures.join(", ")}`;
+    return `${source}: ${figures.join(", ")} (n = ${rows.length})`;
   });
 };

@@ -1,5 +1,10 @@
 import { findWord } from "../context";
-import { costAt, isOffered, type Lexicon } from "../dictionary/lexicon";
+import {
+  costAt,
+  isOffered,
+  type Lexicon,
+  NO_NODE,
+} from "../dictionary/lexicon";
 import { keysOf } from "../keys";
 import type { LanguageHost, LanguageSession, TypedWord } from "../language";
 import { isOffensive } from "../offensive";
@@ -28,6 +33,7 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
   /** Packing is slow, so a higher count shows only once another word is learned. */
   let typed = pack([]);
   const packContacts = rememberLast(pack);
+  const contactLexicon = () => packContacts(contacts.words()).lexicon;
   const aim = rememberLast(aimOf);
 
   return {
@@ -43,7 +49,7 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
     },
     save: store.save,
 
-    lexicons: () => [typed.lexicon, packContacts(contacts.words()).lexicon],
+    lexicons: () => [typed.lexicon, contactLexicon()],
     aim: () => aim(store.current().touches),
 
     /** Whether the user has shown that they mean this very spelling. */
@@ -60,13 +66,19 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
         typed = pack(words);
     },
 
-    /** Common words are not counted: they need no help, and the file should say little. */
+    /** Common words need no help, and a contact's name must go when contacts are switched off. */
     isWorthLearning: (word: string) => {
       const listed = findWord(dictionary, word);
       const isCommon =
         isOffered(dictionary, listed) &&
         costAt(dictionary, listed) < NEW_WORD_COST;
-      return word.length > 1 && !isCommon && !isOffensive(dictionary, word);
+      const isContact = findWord(contactLexicon(), word) !== NO_NODE;
+      return (
+        word.length > 1 &&
+        !isCommon &&
+        !isContact &&
+        !isOffensive(dictionary, word)
+      );
     },
 
     noteTouches: (word: TypedWord, kept: string) => {
