@@ -4,7 +4,7 @@ import { createQueue } from "../system/queue";
 import type { Subscribe } from "../system/signal";
 import type { Find, SystemDetector } from "./find";
 import { mergeFinds, scanText } from "./scan";
-import { nextUnscanned, storeFinds, type ScannedClip } from "./storage";
+import { scanSlice } from "./slices";
 
 /** The rest before each slice of background work, which itself takes about a frame. */
 const REST_MS = 300;
@@ -35,19 +35,10 @@ export const createFinds = ({
   let cancelSlice: (() => void) | null = null;
   let isStopped = false;
 
-  const scanSlice = async () => {
+  const scanNext = async () => {
     cancelSlice = null;
-    if (isStopped) return;
+    if (isStopped || !(await scanSlice(database))) return;
 
-    const scanned: ScannedClip[] = [];
-    for (const { text, copiedAt, ...clip } of await database.read(
-      nextUnscanned,
-    ))
-      scanned.push({ ...clip, finds: await scanText(text ?? "", copiedAt) });
-    if (scanned.length === 0) return;
-
-    // Not through `library.change`: no list, snapshot or cloud file needs to hear of this.
-    await database.write((db) => storeFinds(db, scanned));
     // Indexed now, or the next search would have to catch up with every slice.
     await library.tidy();
     scanSoon();
@@ -57,7 +48,7 @@ export const createFinds = ({
   const scanSoon = () => {
     if (isStopped || !isPro()) return;
     cancelSlice ??= clock.after(REST_MS, () => {
-      inTurn(scanSlice).catch(() => undefined);
+      inTurn(scanNext).catch(() => undefined);
     });
   };
 

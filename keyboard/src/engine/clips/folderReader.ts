@@ -36,8 +36,15 @@ export const eventsIn = (files: readonly InboxFile[]) =>
 export const namesWith = (prefix: string, { names }: FolderContents) =>
   names.filter((name) => name.startsWith(prefix));
 
-const areSame = (a: InboxFile[], b: InboxFile[]) =>
-  a.length === b.length && a.every((file) => b.includes(file));
+/** Null unless captures are all that is new. Other changes can bring back a clip that was left out. */
+const withNewCaptures = (last: FolderContents, recent: InboxFile[]) => {
+  const events = eventsIn(recent.filter((file) => !last.recent.includes(file)));
+  const isGrowth =
+    last.recent.every((file) => recent.includes(file)) &&
+    events.every(({ type }) => type === "capture");
+  if (!isGrowth) return null;
+  return events.length > 0 ? replay(last.current, events) : last.current;
+};
 
 const readSnapshot = async (folder: TextFolder) => {
   const json = await folder.read(snapshotFile.name);
@@ -62,9 +69,8 @@ export const createFolderReader = (folder: TextFolder) => {
       last?.edition === edition ? last : await readSnapshot(folder);
 
     const current =
-      last?.published === published && areSame(last.recent, recent)
-        ? last.current
-        : replay(published, eventsIn(recent));
+      (last?.published === published ? withNewCaptures(last, recent) : null) ??
+      replay(published, eventsIn(recent));
     last = { names, recent, published, current, isUnreadable, edition };
     return last;
   };

@@ -2,7 +2,7 @@ import { textContent } from "@jackdaw/common/clips/content";
 import { previewOf } from "@jackdaw/common/clips/preview";
 import { nextStamp } from "@jackdaw/common/clips/stamp";
 import { mayPin } from "@jackdaw/common/clips/tier";
-import type { CaptureEvent, InboxEvent } from "@jackdaw/common/handoff/events";
+import { LAST_STAMP, type CaptureEvent, type InboxEvent } from "@jackdaw/common/handoff/events";
 import { HOLD_MS, inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
 import {
   INLINE_TEXT_BYTES,
@@ -16,7 +16,6 @@ import {
 } from "./folderReader";
 import { addBatch, foldIfDue } from "./folding";
 import type { GuardedHost } from "./guardedHost";
-import { countPins } from "./replay";
 
 export type Queue = ReturnType<typeof createQueue>;
 
@@ -62,7 +61,7 @@ export const createJournal = (
 
   const about = (hash: string, { current }: FolderContents) => ({
     id: crypto.newId(),
-    at: nextStamp(clock.now(), current.latestStamp),
+    at: Math.min(nextStamp(clock.now(), current.latestStamp), LAST_STAMP),
     hash,
   });
 
@@ -99,8 +98,9 @@ export const createJournal = (
   const setPinned = ({ id: clipId, hash }: SharedClip, isPinned: boolean) =>
     change(async (contents) => {
       const { isPro, clips } = contents.current;
-      const others = clips.filter((clip) => clip.hash !== hash);
-      if (isPinned && !mayPin(isPro, countPins(others))) return "pinLimit";
+      const pins = clips.filter(({ pinnedAt }) => pinnedAt !== null);
+      if (pins.some((pin) => pin.hash === hash) === isPinned) return "done";
+      if (isPinned && !mayPin(isPro, pins.length)) return "pinLimit";
 
       await add({ type: "pin", ...about(hash, contents), clipId, isPinned });
       return "done";

@@ -50,9 +50,6 @@ const after = (
   return { ...clip, ...withPin(asClip(clip), pinnedAt, at), hash };
 };
 
-export const countPins = (clips: readonly SharedClip[]) =>
-  clips.filter(({ pinnedAt }) => pinnedAt !== null).length;
-
 /** The snapshot that the app would publish after taking these events, in the tray's order. */
 export const replay = (
   snapshot: Snapshot,
@@ -68,7 +65,8 @@ export const replay = (
   }
 
   const all = visibleClips(true, [...byHash.values()]);
-  const clips = all.slice(0, countPins(all) + NEWEST_CLIPS);
+  const pins = all.filter(({ pinnedAt }) => pinnedAt !== null);
+  const clips = all.slice(0, pins.length + NEWEST_CLIPS);
   const hasOlder = snapshot.hasOlder || clips.length < all.length;
   return { ...snapshot, clips, latestStamp, hasOlder };
 };

@@ -44,7 +44,7 @@ const EMPTY: ShelfState = {
 
 interface ShelfContext {
   host: GuardedHost;
-  traits: FieldTraits;
+  traits: Pick<FieldTraits, "isPassword" | "isIncognito">;
   autoCaptures: boolean;
   /** Shared with earlier shelves, whose last writes may still be under way. */
   inTurn: Queue;

@@ -1,8 +1,9 @@
 import { and, desc, sql } from "drizzle-orm";
 import { isAmong, upsertAll } from "../database/bulk";
-import type { Queries } from "../database/database";
+import type { Database, Queries } from "../database/database";
 import { clips } from "../history/tables";
 import type { Find } from "./find";
+import { scanText } from "./scan";
 import { clipFinds } from "./tables";
 
 const SLICE_CLIPS = 25;
@@ -12,7 +13,7 @@ const SLICE_BYTES = 8 * 1024;
 const isUnscanned = sql`NOT ${clips.isScannedForFinds}`;
 
 /** The newest clips that have not been scanned: a few short ones, or as far as one long one. */
-export const nextUnscanned = async (db: Queries) => {
+const nextUnscanned = async (db: Queries) => {
   const waiting = await db
     .select({ rank: clips.rank, byteSize: clips.byteSize })
     .from(clips)
@@ -31,14 +32,14 @@ export const nextUnscanned = async (db: Queries) => {
     .where(isAmong(clips.rank, ranks));
 };
 
-export interface ScannedClip {
+interface ScannedClip {
   id: string;
   hash: string | null;
   finds: Find[];
 }
 
 /** Leaves out any clip that was edited or erased while it was being scanned. */
-export const storeFinds = async (db: Queries, scanned: ScannedClip[]) => {
+const storeFinds = async (db: Queries, scanned: ScannedClip[]) => {
   const ids = scanned.map(({ id }) => id);
   const contents = scanned.map(({ id, hash }) => `${id}${hash ?? ""}`);
   const marked = await db
@@ -60,4 +61,16 @@ export const storeFinds = async (db: Queries, scanned: ScannedClip[]) => {
     );
   await db.delete(clipFinds).where(isAmong(clipFinds.clipId, unchanged));
   await upsertAll(db, clipFinds, clipFinds.id, rows);
+};
+
+/** Stores the finds of a few more clips. False when none was left to scan. */
+export const scanSlice = async (database: Database) => {
+  const scanned: ScannedClip[] = [];
+  for (const { text, copiedAt, ...clip } of await database.read(nextUnscanned))
+    scanned.push({ ...clip, finds: await scanText(text ?? "", copiedAt) });
+  if (scanned.length === 0) return false;
+
+  // Not through `library.change`: no list, snapshot or cloud file needs to hear of this.
+  await database.write((db) => storeFinds(db, scanned));
+  return true;
 };
