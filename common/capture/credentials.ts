@@ -10,7 +10,7 @@ const TOKEN_FORMATS = {
   gitLab: /glpat-[\w-]{20}/,
   google: /AIza[\w-]{35}|ya29\.[\w-]{40}|GOCSPX-[\w-]{28}/,
   huggingFace: /hf_[a-zA-Z\d]{34}/,
-  jwt: /eyJ[\w-]{10,500}\.eyJ[\w-]{10}/,
+  jwt: /eyJ\w{10,500}\.eyJ[\w-]{10}/,
   npm: /npm_[a-zA-Z\d]{36}/,
   openAiAndAnthropic:
     /sk-(?:(?:proj|svcacct|admin|ant)-[\w-]{30}|[a-zA-Z\d]{32})/,

@@ -1,7 +1,10 @@
 import * as z from "zod/mini";
 import { hashSchema, stampSchema } from "./format";
 
-const about = { id: z.string(), at: stampSchema, hash: hashSchema };
+/** In the year 2109. A later stamp can only be damage, and would leave the history none to follow it. */
+export const LAST_STAMP = 2 ** 42;
+
+const about = { id: z.string(), at: stampSchema.check(z.lte(LAST_STAMP)), hash: hashSchema };
 /** Finds the clip if its text, and so its hash, has been edited since. */
 const clipId = z.string();
 

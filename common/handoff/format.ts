@@ -3,10 +3,8 @@ import type { TextFolder } from "../system/folder";
 import { parseJson } from "../system/json";
 
 const VERSION = 1;
-/** In the year 2248. The history cannot order a later one. */
-const LAST_STAMP = 2 ** 43 - 1;
 
-export const stampSchema = z.int().check(z.gte(0), z.lte(LAST_STAMP));
+export const stampSchema = z.int().check(z.nonnegative());
 /** Hashes become parts of file names, so nothing else may pass for one. */
 export const hashSchema = z.string().check(z.regex(/^[\da-f]{64}$/));
 

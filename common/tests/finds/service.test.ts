@@ -1,0 +1,94 @@
+import { createFinds } from "@jackdaw/common/finds/finds";
+import { scanSlice } from "@jackdaw/common/finds/slices";
+import { clipFinds } from "@jackdaw/common/finds/tables";
+import { createSignal } from "@jackdaw/common/system/signal";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { settled } from "../support/handoff";
+import { numbered, openLibrary } from "../support/library";
+
+const start = async ({ isPro = true, detect } = {}) => {
+  const device = await openLibrary({ isPro });
+  const tierChanges = createSignal();
+  const clock = createManualClock();
+  const timers = jest.spyOn(clock, "after");
+  const finds = createFinds({
+    ...device,
+    clock,
+    detect,
+    onTierChange: tierChanges.subscribe,
+  });
+
+  const buy = () => {
+    device.tier.isPro = true;
+    tierChanges.emit();
+  };
+  /** Ends only once the service has stopped setting timers. */
+  const runUntilIdle = async () => {
+    while (timers.mock.calls.length > 0) {
+      timers.mockClear();
+      clock.advance(60_000);
+      await settled();
+      await device.library.tidy();
+    }
+  };
+  const stored = async () =>
+    (await device.database.read((db) => db.select().from(clipFinds))).map(
+      ({ value }) => value,
+    );
+  return { ...device, finds, buy, runUntilIdle, stored };
+};
+
+test("clips from before the purchase get finds, which search then covers", async () => {
+  const { saveAll, finds, buy, runUntilIdle, stored, previews } = await start({
+    isPro: false,
+  });
+  const [id] = await saveAll("code 482 913", ...numbered(60));
+  await runUntilIdle();
+  expect([await finds.of(id), await stored()]).toEqual([[], []]);
+
+  buy();
+  expect(await finds.of(id)).toMatchObject([{ value: "482913" }]);
+  await runUntilIdle();
+  expect(await previews({ search: "482913" })).toEqual(["code 482 913"]);
+});
+
+test("finds follow an edit, even one made during the scan", async () => {
+  const { saveAll, library, database, runUntilIdle, stored } = await start();
+  const [id] = await saveAll("PIN 7305");
+  const write = async (work) => {
+    await library.editText(id, "PIN 8416");
+    return database.write(work);
+  };
+  await scanSlice({ ...database, write });
+  expect(await stored()).toEqual([]);
+
+  await runUntilIdle();
+  expect(await stored()).toEqual(["8416"]);
+});
+
+test("tomorrow counts from the day of the latest copy", async () => {
+  const { saveAll, finds, clock } = await start();
+  clock.advance(new Date(2027, 1, 1, 12) - clock.now());
+  const [id] = await saveAll("Due tomorrow");
+  clock.advance(7 * 86_400_000);
+  expect(await finds.of(id)).toMatchObject([{ reading: "Tue 2 Feb 2027" }]);
+
+  await saveAll("Due tomorrow");
+  expect(await finds.of(id)).toMatchObject([{ reading: "Tue 9 Feb 2027" }]);
+});
+
+test("the system's detectors add what our rules miss, and may fail", async () => {
+  const detect = jest
+    .fn()
+    .mockResolvedValueOnce([
+      { type: "link", value: "http://example.com", start: 15, end: 26 },
+      { type: "address", value: "Damrak 1, AMS", start: 0, end: 13 },
+    ])
+    .mockRejectedValue(new Error("Unavailable"));
+  const { saveAll, finds } = await start({ detect });
+  const [id] = await saveAll("Damrak 1, AMS: example.com");
+  const values = async () => (await finds.of(id)).map(({ value }) => value);
+
+  expect(await values()).toEqual(["Damrak 1, AMS", "example.com"]);
+  expect(await values()).toEqual(["example.com"]);
+});

@@ -1,0 +1,125 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import fc from "fast-check";
+import { clipIn, longText, openPhone, trayOf } from "../support/handoff";
+
+const SAMPLE = join(__dirname, "../samples/handoff-1");
+const NAMES = readdirSync(SAMPLE);
+
+const openSample = async () => {
+  const phone = await openPhone();
+  for (const name of NAMES)
+    phone.folder.files.set(name, readFileSync(join(SAMPLE, name), "utf8"));
+  await phone.saveAll("blue door", "to be deleted");
+  phone.clock.advance(3_600_000);
+  return phone;
+};
+
+describe("the stored sample of version 1, which every release must open", () => {
+  test("in the keyboard", async () => {
+    const { gate, open } = (await openSample()).startKeyboard();
+    const shelf = await open();
+
+    expect(gate.getState().settings.swipe).toBe(false);
+    expect(await Promise.all(shelf.getState().clips.map(shelf.textOf))).toEqual(
+      [
+        "blue door",
+        longText("recipe"),
+        "\t שלום 👩‍💻\0\r\n",
+        null,
+        longText("letter"),
+        "https://example.com/tart",
+      ],
+    );
+    expect(await shelf.thumbnailOf(clipIn(shelf, "cat"))).toBe("data:,cat.png");
+  });
+
+  test("in the app", async () => {
+    const phone = await openSample();
+    const saveTypingCounts = jest.fn();
+    const app = await phone.startApp({ saveTypingCounts });
+    const { clips } = await phone.library.list();
+    const texts = clips.map(
+      async ({ id }) => (await phone.library.get(id)).text,
+    );
+
+    expect(await Promise.all(texts)).toEqual([
+      "blue door",
+      longText("recipe"),
+      "\t שלום 👩‍💻\0\r\n",
+      "an older capture",
+    ]);
+    expect(saveTypingCounts.mock.calls).toMatchObject([[[{ words: 60 }]]]);
+    expect(app.keyboard.getState().seenAt).toBe(Date.UTC(2027, 0, 6, 12, 2));
+    expect(await app.lastCapture.get()).toBe(2);
+  });
+});
+
+test.each([
+  ["missing", null, "ready"],
+  ["half-written", '{"version":1,"content":{"isP', "unreadable"],
+  ["later", '{"version":2,"content":{}}', "unreadable"],
+])(
+  "with a %s snapshot the keyboard still saves and shows its own clips",
+  async (_, json, status) => {
+    const phone = await openPhone();
+    if (json) phone.folder.files.set("snapshot.json", json);
+    const shelf = await phone.startKeyboard().open();
+    await phone.saveWith(shelf, "tea");
+
+    expect([shelf.getState().status, trayOf(shelf)]).toEqual([status, ["tea"]]);
+  },
+);
+
+test("the app clears away a damaged inbox file, and keeps one from a later release", async () => {
+  const phone = await openPhone();
+  phone.folder.files.set("inbox-recent-a.json", "{");
+  phone.folder.files.set("inbox-recent-b.json", '{"version":2}');
+  await phone.inApp();
+
+  expect(phone.inboxNames()).toEqual(["inbox-recent-b.json"]);
+});
+
+test("no damage to a file stops a new clip from reaching History and the tray", async () => {
+  const values = /(?<=:)(?:"[^"]*"|\d+|null|true|false)/g;
+  const hostile = fc.oneof(
+    fc.json({ maxDepth: 1 }),
+    fc.constantFrom(
+      '"../x"',
+      '""',
+      "-1",
+      "1e400",
+      "8796093022207",
+      "9007199254740991",
+    ),
+  );
+  const replaceValue =
+    ([pick, value]) =>
+    (json) => {
+      let left = pick % json.match(values).length;
+      return json.replace(values, (old) => (left-- === 0 ? value : old));
+    };
+  const damage = fc.oneof(
+    fc.nat().map((cut) => (json) => json.slice(0, cut % json.length)),
+    { weight: 4, arbitrary: fc.tuple(fc.nat(), hostile).map(replaceValue) },
+  );
+  const damages = fc.array(fc.tuple(fc.constantFrom(...NAMES), damage), {
+    minLength: 1,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(damages, async (chosen) => {
+      const phone = await openSample();
+      const { files } = phone.folder;
+      for (const [name, harm] of new Map(chosen))
+        files.set(name, harm(files.get(name)));
+
+      const keyboard = phone.startKeyboard();
+      await phone.saveWith(await keyboard.open(), "tea");
+      await phone.inApp();
+      expect(await phone.previews()).toContain("tea");
+      expect(trayOf(await keyboard.open())).toContain("tea");
+    }),
+    { numRuns: 600 },
+  );
+}, 200000);

@@ -1,0 +1,133 @@
+import { createCapture } from "@jackdaw/common/capture/capture";
+import { createHandoff } from "@jackdaw/common/handoff/handoff";
+import { defaultSettings } from "@jackdaw/common/settings/settings";
+import { createSignal } from "@jackdaw/common/system/signal";
+import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
+import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
+import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import { createGate } from "@jackdaw/keyboard/src/engine/clips/gate";
+import { createStore } from "zustand/vanilla";
+import { openLibrary } from "./library";
+
+/** The stand-ins answer in promises alone, so one turn of the event loop ends all their work. */
+export const settled = () => new Promise((resolve) => setImmediate(resolve));
+
+export const longText = (label) =>
+  `${label} ${"and so on ".repeat(150)}end of ${label}`;
+
+const startKeyboard = (ports) => {
+  const sessions = createFakeSessions();
+  const host = {
+    platform: "ios",
+    onSession: sessions.onSession,
+    pasteAsset: jest.fn(async () => "inserted"),
+    haptic: jest.fn(),
+    ...ports,
+  };
+  const gate = createGate(host);
+
+  const show = (session = {}) =>
+    sessions.show({
+      hasFullAccess: true,
+      isDeviceLocked: false,
+      traits: {},
+      ...session,
+    });
+  /** Returns the shelf, if the gate opens. */
+  const open = async (session) => {
+    show(session);
+    await settled();
+    return gate.getState().access.shelf;
+  };
+  const hide = () => {
+    sessions.show(null);
+    return settled();
+  };
+  return { host, gate, show, open, hide };
+};
+
+/** A phone whose app and keyboard can each be started, any number of times, on one folder. */
+export const openPhone = async ({ isPro = true, ...chosenSettings } = {}) => {
+  const device = await openLibrary({ isPro });
+  const { library, clock, crypto } = device;
+  const folder = createMemoryFolder();
+  const clipboard = createFakeClipboard();
+  jest.spyOn(clipboard, "readText");
+  const settings = createStore(() => ({
+    ...defaultSettings,
+    ...chosenSettings,
+  }));
+  const tierChanges = createSignal();
+  const activity = createStore(() => ({ isActive: true }));
+
+  const startApp = async (ports = {}) => {
+    const handoff = createHandoff({
+      ...device,
+      folder,
+      settings,
+      onTierChange: tierChanges.subscribe,
+      lifecycle: {
+        isActive: () => activity.getState().isActive,
+        onChange: activity.subscribe,
+      },
+      thumbnail: async ({ fileName }) => `data:,${fileName}`,
+      saveTypingCounts: async () => undefined,
+      ...ports,
+    });
+    await settled();
+    const { lastCapture } = handoff;
+    return {
+      ...handoff,
+      capture: createCapture({ ...library, clipboard, lastCapture }),
+    };
+  };
+
+  return {
+    ...device,
+    folder,
+    clipboard,
+    settings,
+    activity,
+    startApp,
+    /** The app is opened, does this, and is closed again. */
+    inApp: async (work) => {
+      const app = await startApp();
+      await work?.(app);
+      await settled();
+      app.stop();
+    },
+    startKeyboard: (ports = {}) =>
+      startKeyboard({ clock, crypto, clipboard, handoff: folder, ...ports }),
+    setPro: (value) => {
+      device.tier.isPro = value;
+      tierChanges.emit();
+    },
+    saveWith: async (shelf, ...texts) => {
+      for (const text of texts) {
+        clipboard.copy(text);
+        expect(await shelf.saveClipboard()).toBe("saved");
+      }
+    },
+    inboxNames: () =>
+      [...folder.files.keys()].filter((name) => name.startsWith("inbox-")),
+    allOnDisk: () => [...folder.files].flat().join("\n"),
+  };
+};
+
+export const trayOf = (shelf) =>
+  shelf.getState().clips.map(({ preview }) => preview);
+
+export const clipIn = (shelf, start) =>
+  shelf.getState().clips.find(({ preview }) => preview.startsWith(start));
+
+/** The same calls, each of which first runs `before`. */
+export const intercepted = (calls, before) =>
+  Object.fromEntries(
+    Object.entries(calls).map(([name, call]) => [
+      name,
+      async (...args) => {
+        await before(name, ...args);
+        return call(...args);
+      },
+    ]),
+  );

@@ -1,0 +1,102 @@
+import { longText, openPhone } from "@jackdaw/common/tests/support/handoff";
+import { fileOf } from "@jackdaw/common/tests/support/library";
+import fc from "fast-check";
+
+const start = async (...texts) => {
+  const phone = await openPhone();
+  await phone.inApp(() => phone.saveAll(...texts));
+  const shelf = await phone.startKeyboard().open();
+
+  const find = (query) =>
+    new Promise((resolve) => {
+      const unsubscribe = shelf.subscribe(({ found }) => {
+        if (!found.isComplete) return;
+        unsubscribe();
+        resolve(found.clips);
+      });
+      shelf.search(query);
+    });
+  const lines = async (query) => (await find(query)).map(shelf.excerpt);
+  return { ...phone, shelf, find, lines };
+};
+
+test.each([
+  ["lodz creme", "Crème brûlée in Łódź"],
+  ["STRASSE", "Straße"],
+  ["東京", "明日は東京で会議"],
+  ["a_b", "a_b"],
+])("%s finds %s", async (query, text) => {
+  const { lines } = await start(text, "axb");
+  expect(await lines(query)).toEqual([text]);
+});
+
+test("answers at once from short texts, then shows the matching part of a long one", async () => {
+  const { shelf, lines } = await start(
+    "zebra crossing",
+    `${"Straße ".repeat(3_000)}/zebra.xml`,
+  );
+  shelf.search("ebra");
+  expect(shelf.getState().found).toMatchObject({
+    clips: [{ text: "zebra crossing" }],
+    isComplete: false,
+  });
+
+  expect(await lines("ebra")).toEqual([
+    expect.stringMatching(/^….{0,20}\/zebra\.xml$/),
+    "zebra crossing",
+  ]);
+});
+
+test("searches more long text than it keeps in memory", async () => {
+  const filler = "word ".repeat(400_000);
+  const { find } = await start(`${filler}heron`, `${filler}herring`);
+
+  expect(await find("her")).toHaveLength(2);
+  expect(await find("hero")).toHaveLength(1);
+  expect(await find("herr word")).toHaveLength(1);
+});
+
+test("results follow the clips, and include file names", async () => {
+  const { shelf, inApp, library } = await start("lemon tart");
+  shelf.search("lemon");
+  await inApp(() => library.saveFile(fileOf("lemons.pdf", "application/pdf")));
+  await shelf.refresh();
+  expect(shelf.getState().found.clips.map(shelf.excerpt)).toEqual([
+    "lemons.pdf",
+    "lemon tart",
+  ]);
+
+  shelf.search(" ");
+  expect(shelf.getState().found).toBeNull();
+});
+
+test("finds what the app finds, key by key", async () => {
+  const letter = fc.constantFrom(..."abAé ß東😀%");
+  const words = fc
+    .string({ unit: letter, maxLength: 8 })
+    .filter((text) => text.trim());
+  const text = fc.oneof(
+    words,
+    words.map((end) => `${longText("x")} ${end}`),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(text),
+      fc.array(words, { maxLength: 3 }),
+      async (texts, queries) => {
+        const { find, library } = await start(...texts);
+        const idsOf = (clips) => clips.map(({ id }) => id);
+        for (const query of queries) {
+          let search = "";
+          for (const key of query.trim()) {
+            search += key;
+            const { clips } = await library.list({ search });
+            expect(idsOf(await find(search))).toEqual(idsOf(clips));
+          }
+        }
+      },
+    ),
+    { numRuns: 25 },
+  );
+});
