@@ -1,9 +1,22 @@
-import { expect, test } from "./support/test";
+import { test } from "./support/keyboard";
+import { expect } from "./support/test";
 
 const tabletOf = (page) => page.getByRole("region", { name: "Tablet" });
 const rowsOf = (app) =>
   app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
 const openTab = (app, name) => app.getByRole("tab", { name }).click();
+
+/** The text of every file in one of the page's folders. */
+const filesIn = (page, folder) =>
+  page.evaluate(async (name) => {
+    const resultOf = (request) =>
+      new Promise(
+        (resolve) => (request.onsuccess = () => resolve(request.result)),
+      );
+    const database = await resultOf(indexedDB.open(name));
+    const files = database.transaction("files").objectStore("files").getAll();
+    return new Blob(await resultOf(files)).text();
+  }, folder);
 
 const switchOnTablet = async (page, phone) => {
   await phone.setSwitch("Second device", true);
@@ -32,6 +45,31 @@ test("acceptance 7: a clip saved in airplane mode is pending, and reaches the se
   await phone.setSwitch("Airplane mode", false);
   await expect(rowsOf(tablet)).toHaveText([/blue door.*Phone/]);
   await expect(rowsOf(phone.app)).not.toContainText("Pending");
+});
+
+test("a pulled clip reaches the keyboard, and nothing typed reaches the cloud", async ({
+  page,
+  phone,
+  keyboard,
+}) => {
+  const tablet = await switchOnTablet(page, phone);
+  const message = await keyboard.openOn();
+  await keyboard.type("a quiz ");
+  await expect(message).toHaveValue(/quiz/);
+  await message.clear();
+
+  await phone.copy("blue door");
+  await phone.button("Paste", tablet).click();
+  await expect(rowsOf(phone.app)).toHaveText([/blue door.*Tablet/]);
+  await expect
+    .poll(() => filesIn(page, "Phone/handoff"))
+    .toContain("blue door");
+  await keyboard.openOn();
+  await expect(keyboard.root).toContainText("blue door");
+
+  const cloud = await filesIn(page, "cloud");
+  expect(cloud).toContain("blue door");
+  expect(cloud).not.toMatch(/quiz|words/i);
 });
 
 test("with no cloud signed in, clips stay local under a banner that leads to Settings", async ({

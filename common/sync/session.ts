@@ -1,12 +1,12 @@
 import { troubleOf, type CloudPlace } from "./cloudPlace";
-import { compactSome } from "./compaction";
 import type { Cycle, SyncContext } from "./context";
-import { pullAll, pushAll } from "./exchange";
+import { compactSome } from "./cycle/compaction";
+import { pullAll, pushAll } from "./cycle/exchange";
+import { enterStore, loadWriter } from "./cycle/membership";
+import { createNoteReader, publishNote } from "./cycle/notes";
+import { markFailed } from "./cycle/outbox";
+import { resendLost } from "./cycle/repair";
 import { interruptible } from "./interruptible";
-import { enterStore, loadWriter } from "./membership";
-import { createNoteReader, publishNote } from "./notes";
-import { markFailed } from "./outbox";
-import { resendLost } from "./repair";
 import { createSchedule } from "./schedule";
 import type { SyncStatus } from "./status";
 import { openCloudStore } from "./store/cloudStore";
@@ -44,8 +44,10 @@ export const createSession = (
     await readNotes(cycle);
     await pullAll(cycle);
     await resendLost(cycle);
-    do await pushAll(cycle);
-    while (await compactSome(cycle));
+    // New clips go out between the steps of a long compaction.
+    do {
+      await pushAll(cycle);
+    } while (await compactSome(cycle));
     await publishNote(cycle);
   };
 
@@ -99,8 +101,9 @@ export const createSession = (
 
   const runToEnd = async () => {
     await transfers.finish();
-    do await schedule.runNow();
-    while ((await transfers.finish()) && !signal.aborted);
+    do {
+      await schedule.runNow();
+    } while ((await transfers.finish()) && !signal.aborted);
   };
 
   const stop = async () => {

@@ -118,8 +118,10 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
       isInUse = isNowInUse;
       void session?.runNow();
     },
-    runOnce: async () =>
-      (await inTurn(() => Promise.resolve(session)))?.runToEnd(),
+    runOnce: async () => {
+      const afterAnyRestart = await inTurn(() => Promise.resolve(session));
+      await afterAnyRestart?.runToEnd();
+    },
     stop: () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return inTurn(endSession);

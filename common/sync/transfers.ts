@@ -1,11 +1,11 @@
 import { isNotNull } from "drizzle-orm";
 import { clips } from "../history/tables";
 import type { Clock } from "../system/clock";
-import { moveAssets } from "./assets";
 import { backoffMs } from "./backoff";
 import { troubleOf, type CloudTrouble } from "./cloudPlace";
 import type { Cycle } from "./context";
-import { markFailed } from "./outbox";
+import { moveAssets } from "./cycle/assets";
+import { markFailed } from "./cycle/outbox";
 
 /** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
 export const createTransfers = (clock: Clock, onNews: () => void) => {

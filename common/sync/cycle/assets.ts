@@ -1,10 +1,10 @@
+import type { Queries } from "@jackdaw/common/database/database";
+import { clips } from "@jackdaw/common/history/tables";
 import { eq, isNotNull, sql } from "drizzle-orm";
-import type { Queries } from "../database/database";
-import { clips } from "../history/tables";
-import type { Cycle } from "./context";
+import type { Cycle } from "../context";
+import { parseFileName, type CloudFile } from "../store/fileNames";
 import { forgetFiles, knownNames, recordFile } from "./ledger";
 import { removeStrays } from "./repair";
-import { parseFileName, type CloudFile } from "./store/fileNames";
 
 /** No transfer starts later than this into a round, so none rests on an old look at the store. */
 const ROUND_MS = 10_000;

@@ -1,9 +1,9 @@
-import type { Cycle } from "./context";
+import type { Cycle } from "../context";
+import type { Change } from "../merge";
+import type { Batch } from "../store/cloudStore";
 import { takeIn } from "./intake";
 import { knownNames } from "./ledger";
-import type { Change } from "./merge";
 import { nextToSend } from "./outbox";
-import type { Batch } from "./store/cloudStore";
 
 const apply = ({ library, clock }: Cycle, batch: Batch) =>
   library.change((_, db) => takeIn(db, batch, clock.now()));

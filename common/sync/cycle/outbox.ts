@@ -1,11 +1,11 @@
+import { isAmong } from "@jackdaw/common/database/bulk";
+import type { Queries } from "@jackdaw/common/database/database";
+import { selectClips } from "@jackdaw/common/history/rows";
+import { clips } from "@jackdaw/common/history/tables";
 import { and, eq, isNull, lte, or, sql, type SQL } from "drizzle-orm";
-import { isAmong } from "../database/bulk";
-import type { Queries } from "../database/database";
-import { selectClips } from "../history/rows";
-import { clips } from "../history/tables";
+import type { SessionContext } from "../context";
+import { toChange } from "../merge";
 import { BATCH_BYTES, firstBatch } from "./batching";
-import type { SessionContext } from "./context";
-import { toChange } from "./merge";
 
 /** About what a clip takes in a change file besides its text. */
 const ENTRY_BYTES = 200;

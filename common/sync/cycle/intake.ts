@@ -1,16 +1,16 @@
+import { erasedAt } from "@jackdaw/common/clips/changes";
+import type { Clip } from "@jackdaw/common/clips/clip";
+import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
+import type { Queries } from "@jackdaw/common/database/database";
+import { selectClips, writeClips } from "@jackdaw/common/history/rows";
+import { clips } from "@jackdaw/common/history/tables";
 import { and, eq, or } from "drizzle-orm";
-import { erasedAt } from "../clips/changes";
-import type { Clip } from "../clips/clip";
-import { isAmong, upsertAll } from "../database/bulk";
-import type { Queries } from "../database/database";
-import { selectClips, writeClips } from "../history/rows";
-import { clips } from "../history/tables";
+import { isSameVersion, type Change } from "../merge";
+import { reconcile } from "../reconcile";
+import type { Batch } from "../store/cloudStore";
+import { byAge, parseFileName } from "../store/fileNames";
+import { syncCopies, syncFiles, syncPurged } from "../tables";
 import { isCurrentCopy, recordFile } from "./ledger";
-import { isSameVersion, type Change } from "./merge";
-import { reconcile } from "./reconcile";
-import type { Batch } from "./store/cloudStore";
-import { byAge, parseFileName } from "./store/fileNames";
-import { syncCopies, syncFiles, syncPurged } from "./tables";
 
 type ClipsById = ReadonlyMap<string, Clip>;
 type Known = Awaited<ReturnType<typeof readKnown>>;

@@ -1,10 +1,10 @@
+import { parseJson } from "@jackdaw/common/system/json";
 import * as z from "zod/mini";
-import { parseJson } from "../system/json";
-import type { Cycle, SyncContext } from "./context";
+import type { Cycle, SyncContext } from "../context";
+import type { StoreQuestion } from "../status";
+import { encodeMarker } from "../store/format";
+import { syncFiles } from "../tables";
 import { forgetFiles, knownNames, recordFile } from "./ledger";
-import type { StoreQuestion } from "./status";
-import { encodeMarker } from "./store/format";
-import { syncFiles } from "./tables";
 
 const WRITER_FILE = "sync-writer.json";
 const WRITER_LENGTH = 12;

@@ -1,8 +1,8 @@
+import { isAmong } from "@jackdaw/common/database/bulk";
+import type { Queries } from "@jackdaw/common/database/database";
+import { clips } from "@jackdaw/common/history/tables";
 import { and, eq, inArray } from "drizzle-orm";
-import { isAmong } from "../database/bulk";
-import type { Queries } from "../database/database";
-import { clips } from "../history/tables";
-import { syncCopies, syncFiles } from "./tables";
+import { syncCopies, syncFiles } from "../tables";
 
 // The ledger is what this device knows of the cloud. Its one rule: a clip is either waiting to be
 // sent, or has a current copy in a known file.

@@ -1,5 +1,5 @@
-import type { Cycle } from "./context";
-import { decodeNote, encodeNote } from "./store/format";
+import type { Cycle } from "../context";
+import { decodeNote, encodeNote } from "../store/format";
 
 export const publishNote = async ({ store, notes, crypto }: Cycle) => {
   const note = notes.own();

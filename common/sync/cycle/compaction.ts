@@ -1,12 +1,12 @@
+import type { Queries } from "@jackdaw/common/database/database";
 import { subDays } from "date-fns/subDays";
 import { and, eq, exists, type SQL } from "drizzle-orm";
-import type { Queries } from "../database/database";
+import type { Cycle } from "../context";
+import type { CloudFile } from "../store/fileNames";
+import { syncCopies, syncFiles } from "../tables";
 import { firstBatch } from "./batching";
-import type { Cycle } from "./context";
 import { push } from "./exchange";
 import { clipsCurrentIn, forgetFiles, isCurrentCopy } from "./ledger";
-import type { CloudFile } from "./store/fileNames";
-import { syncCopies, syncFiles } from "./tables";
 
 /** After this long without a new file, an installation's files pass to whichever device sees them. */
 export const SILENT_DAYS = 30;

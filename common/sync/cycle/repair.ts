@@ -1,11 +1,11 @@
+import { upsertAll } from "@jackdaw/common/database/bulk";
 import { millisecondsInHour } from "date-fns/constants";
 import { subDays } from "date-fns/subDays";
-import { upsertAll } from "../database/bulk";
+import type { Cycle } from "../context";
+import type { CloudFile } from "../store/fileNames";
+import { syncFiles, syncStrays } from "../tables";
 import { SILENT_DAYS } from "./compaction";
-import type { Cycle } from "./context";
 import { forgetFiles } from "./ledger";
-import type { CloudFile } from "./store/fileNames";
-import { syncFiles, syncStrays } from "./tables";
 
 /** A file that goes missing has usually been replaced. This is the time its successor has to arrive. */
 const GRACE_MS = millisecondsInHour;
