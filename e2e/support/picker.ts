@@ -1,6 +1,6 @@
 import { buildPage } from "@jackdaw/desktop/build/page";
 import { openDesktop } from "@jackdaw/desktop/tests/support/desktop";
-import { test as base } from "./test";
+import { expect, test as base } from "./test";
 
 /** Gives Chromium the two ends of the channel that the system's web view provides. */
 const showIn = (page) => async (html, channel) => {
@@ -29,6 +29,7 @@ export const test = base.extend({
       });
       for (const content of copies) await desktop.copy(content);
       await desktop.platform.press();
+ await expect(page.getByRole("combobox")).toBeFocused();
       return {
         ...desktop,
         rows: page.getByRole("row").locator("p"),

@@ -71,3 +71,11 @@ test("without a display it says what it needs", () => {
   );
   expect(status).toBe(1);
 });
+
+test("the system's folder dialog opens from Settings, and leads back there", async () => {
+  const { press, expectFocusOn } = await openSession();
+  await press("ctrl+alt+v", "ctrl+comma", "shift+Tab", "space");
+  await expectFocusOn("Choose a folder");
+  await press("Escape");
+  await expectFocusOn(/^Jackdaw/);
+});

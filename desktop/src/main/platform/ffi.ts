@@ -3,9 +3,13 @@ import koffi, { type KoffiFunc } from "koffi";
 /** A C pointer. */
 export type Handle = bigint | null;
 
+/** Koffi unloads a library that is garbage collected, even while the system still runs its code. */
+const keptLoaded = new Set<unknown>();
+
 /** Loads a system library, and returns a way to declare its functions by their C prototypes. */
 export const library = (name: string) => {
   const loaded = koffi.load(name);
+  keptLoaded.add(loaded);
   return <Call extends (...args: never[]) => unknown>(prototype: string) =>
     loaded.func(prototype) as KoffiFunc<Call>;
 };
