@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { cpSync, mkdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import * as z from "zod/mini";
@@ -37,7 +37,7 @@ const compile = (
   };
 
   mkdirSync(distFolder(platform), { recursive: true });
-  execFileSync(
+  const { status } = spawnSync(
     process.execPath,
     [
       require.resolve("expo/bin/cli"),
@@ -54,6 +54,8 @@ const compile = (
       stdio: "inherit",
     },
   );
+  // Expo has already said what went wrong.
+  if (status !== 0) process.exit(1);
 
   const { sources } = sourceMapSchema.parse(
     JSON.parse(readFileSync(sourceMap, "utf8")),

@@ -11,6 +11,7 @@ test("a keyboard of React Native and our own code passes", () => {
       bundleOf(
         "/node_modules/react-native/index.js",
         "/node_modules/react/dev/x.js",
+        "/node_modules/expo/virtual/streams.js",
       ),
     ),
   ).toEqual([]);

@@ -4,6 +4,9 @@ import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { startEntry } from "./support/entry";
 import { installKeyboardSystem } from "./support/keyboardSystem";
 
+/** The first run compiles React Native. */
+jest.setTimeout(120_000);
+
 const SETTINGS = { ...defaultSettings, androidFullAccess: true };
 
 const startKeyboard = async (platform, facts) => {
