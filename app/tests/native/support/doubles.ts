@@ -6,7 +6,9 @@ const overBridge = (value) =>
 
 const recorded = (kind, behaviour) => {
   const call = (...args) => overBridge(behaviour?.(...args.map(overBridge)));
-  return jest.fn(kind === "async" ? async (...args) => call(...args) ?? null : call);
+  return jest.fn(
+    kind === "async" ? async (...args) => call(...args) ?? null : call,
+  );
 };
 
 /**
