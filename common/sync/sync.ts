@@ -8,7 +8,7 @@ import type { SyncContext } from "./context";
 import { createSession, type Session } from "./session";
 import type { SyncStatus } from "./status";
 
-export interface Sync {
+interface Sync {
   status: ReadonlyStore<SyncStatus>;
   /** Where this device can sync. */
   places: CloudPlace["kind"][];

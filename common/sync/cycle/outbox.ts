@@ -11,7 +11,7 @@ import { BATCH_BYTES, firstBatch } from "./batching";
 const ENTRY_BYTES = 200;
 
 // Spelled as in the partial index, which SQLite uses only for the same words.
-export const isUnsent = sql`${clips.syncState} <> 'synced'`;
+const isUnsent = sql`${clips.syncState} <> 'synced'`;
 
 /** The next file's worth of changes. A clip waits for its Undo, its hold and its asset's upload. */
 export const nextToSend = async (
