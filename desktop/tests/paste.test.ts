@@ -1,5 +1,5 @@
-import { existsSync, readFileSync } from "node:fs";
-import { basename, dirname } from "node:path";
+import { existsSync, readFileSync, rmSync } from "node:fs";
+import { basename, dirname, join } from "node:path";
 import { fileOf } from "@jackdaw/common/tests/support/library";
 import { createTarget } from "./support/fakePlatform";
 import { openHeadless } from "./support/headless";
@@ -73,6 +73,16 @@ test("a file is pasted under a safe name, and that copy is erased with its clip"
   await ask.clear({ keepPins: false });
   await stop();
   expect(existsSync(path)).toBe(false);
+});
+
+test("a file whose bytes have not arrived leaves the clipboard alone", async () => {
+  const copied = { files: [fileOf("lease.pdf", "application/pdf")] };
+  const { paths, platform, ask, id } = await openWith(copied, { isPro: true });
+  const [{ assetRef }] = (await ask.list({ search: "", limit: 1 })).rows;
+  rmSync(join(paths.assets, assetRef));
+
+  expect(await ask.paste(id)).toBe("notHereYet");
+  expect(platform.clipboard.content).toBe(copied);
 });
 
 test("without Pro a pinned image stays listed, but cannot be pasted", async () => {

@@ -29,7 +29,7 @@ export const test = base.extend({
       });
       for (const content of copies) await desktop.copy(content);
       await desktop.platform.press();
- await expect(page.getByRole("combobox")).toBeFocused();
+      await expect(page.getByRole("combobox")).toBeFocused();
       return {
         ...desktop,
         rows: page.getByRole("row").locator("p"),

@@ -36,6 +36,7 @@ export const desktop = {
     notPermitted:
       "Copied. The system does not let Jackdaw paste. On a Mac, allow it under Accessibility.",
     keyHeld: "Copied, but not pasted while a key was held down.",
+    notHereYet: "That file has not arrived yet. Try again once it has synced.",
     gone: "That clip has been deleted.",
     needsPro: "Images and files need Pro. Get it in Jackdaw on your phone.",
   },

@@ -60,7 +60,7 @@ interface Answers {
   list: Listing;
   /** A data URL, or null for a picture that cannot be drawn. */
   thumbnail: string | null;
-  paste: PasteObstacle | "pasted" | "gone" | "needsPro";
+  paste: PasteObstacle | "pasted" | "gone" | "needsPro" | "notHereYet";
   /** False when the free tier has no pin left. */
   pin: boolean;
   unpin: { isNowHidden: boolean };

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
 import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/shared/shortcut";
-import { firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { eventually, firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { connect } from "./support/copier";
 import { openDisplay, openSession, program } from "./support/session";
 
@@ -58,6 +58,25 @@ test("when another app has the shortcut, it says so and opens the picker", async
     "another app uses Ctrl+Alt+V",
   );
   await expectFocusOn(/^Jackdaw/);
+});
+
+test("stopped by Ctrl+Z it leaves the keyboard alone, and takes the shortcut again later", async () => {
+  const { jackdaw, press, openMousepad, isPickerShown } = await openSession();
+  const mousepad = await openMousepad();
+  jackdaw.process.kill("SIGTSTP");
+  await eventually(() =>
+    expect(readFileSync(`/proc/${jackdaw.process.pid}/status`, "utf8")).toMatch(
+      "stopped",
+    ),
+  );
+  await press("ctrl+alt+v", "a");
+  expect(await mousepad.saveOnceChanged()).toBe("a");
+
+  jackdaw.process.kill("SIGCONT");
+  await eventually(async () => {
+    await press("ctrl+alt+v");
+    expect(await isPickerShown()).toBe(true);
+  });
 });
 
 test("without a display it says what it needs", () => {

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { constants, copyFile, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Clip } from "@jackdaw/common/clips/clip";
@@ -7,15 +8,19 @@ import type { Paths } from "../paths";
 import type { Outgoing } from "../platform/platform";
 import { nodeFolder } from "../storage/nodeFolder";
 
-/** A file goes out as a copy under its own name, which the app that takes it may keep or change. */
+/**
+ * Null while sync has yet to bring the clip's bytes. A file goes out as a copy under its own name,
+ * which the app that takes it may keep or change.
+ */
 export const outgoingOf = async (
   paths: Paths,
   { text, assetRef, mimeType, fileName }: Clip,
-): Promise<Outgoing> => {
+): Promise<Outgoing | null> => {
   if (assetRef === null || mimeType === null)
     return { kind: "text", text: text ?? "" };
 
   const asset = join(paths.assets, assetRef);
+  if (!existsSync(asset)) return null;
   if (mimeType === "image/png" && fileName === null)
     return { kind: "picture", path: asset };
 

@@ -22,6 +22,7 @@ export const createRequests = (
       if (isLocked(history.isPro(), clip)) return "needsPro";
 
       const content = await outgoingOf(paths, clip);
+      if (!content) return "notHereYet";
       await watcher.put(content);
       return picker.paste(content);
     },

@@ -1,5 +1,4 @@
 import { readFile } from "node:fs/promises";
-import { fileURLToPath } from "node:url";
 import type * as Content from "@crosscopy/clipboard";
 import type { Clock } from "@jackdaw/common/system/clock";
 import { createSignal } from "@jackdaw/common/system/signal";
@@ -14,9 +13,6 @@ interface Board {
   types: () => Promise<string[]>;
   sourceApp: () => string;
 }
-
-const pathOf = (file: string) =>
-  file.startsWith("file://") ? fileURLToPath(file) : file;
 
 /** The clipboard of macOS or Windows, watched through the system's change counter. */
 export const openPolledClipboard = (
@@ -69,8 +65,7 @@ export const openPolledClipboard = (
     describe,
     readText: () => content.getText().catch(() => null),
     readFiles: async () => {
-      if (content.hasFiles())
-        return copiedFiles((await content.getFiles()).map(pathOf));
+      if (content.hasFiles()) return copiedFiles(await content.getFiles());
 
       const png = Buffer.from(await content.getImageBase64(), "base64");
       return [

@@ -13,13 +13,21 @@ export const createThumbnails = (assetsPath: string, shrinkScript: string) => {
   const assets = nodeFolder(assetsPath);
   const inTurn = createQueue();
 
+  /** A picture that failed once would only fail again. */
+  const undrawable = new Set<string>();
+
   const make = async (assetRef: string) => {
+    const path = join(assetsPath, assetRef);
+    if (undrawable.has(assetRef) || !existsSync(path)) return null;
+
+    undrawable.add(assetRef);
     const { stdout } = await promisify(execFile)(
       process.execPath,
-      [shrinkScript, join(assetsPath, assetRef)],
+      [shrinkScript, path],
       { encoding: "buffer", windowsHide: true },
     );
     await assets.write(thumbnailName(assetRef), stdout);
+    undrawable.delete(assetRef);
     return stdout;
   };
 

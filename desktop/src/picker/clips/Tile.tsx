@@ -9,7 +9,7 @@ import {
 } from "@mdi/js";
 import { useEffect, useState } from "react";
 import { Icon } from "../parts/Icon";
-import { main } from "../state/main";
+import { main, news } from "../state/main";
 import { attempt } from "../state/shell";
 
 const ICONS = {
@@ -21,7 +21,15 @@ const ICONS = {
 
 const Thumbnail = ({ assetRef }: { assetRef: string }) => {
   const [url, setUrl] = useState<string | null>(null);
-  useEffect(() => attempt(main.thumbnail(assetRef).then(setUrl)), [assetRef]);
+
+  // Sync may bring the picture later than its clip.
+  useEffect(() => {
+    if (url) return;
+    const load = () => attempt(main.thumbnail(assetRef).then(setUrl));
+    load();
+    return news.clipsChanged.subscribe(load);
+  }, [assetRef, url]);
+
   return url ? <img src={url} alt="" /> : <Icon path={ICONS.image} />;
 };
 

@@ -27,8 +27,11 @@ end run`;
 export const open = async (): Promise<Platform> => {
   const content = await import("@crosscopy/clipboard");
 
+  const window = await openWebviewWindow(HIDDEN_TURN_MS);
+
   return {
-    window: await openWebviewWindow(HIDDEN_TURN_MS),
+    // The event loop puts the app in the Dock on its first turn.
+    window: { ...window, load: (html) => window.load(html).finally(leaveDock) },
     clipboard: openPolledClipboard(systemClock, {
       content,
       changeCount: () => changeCountOf(pasteboard),
@@ -41,9 +44,6 @@ export const open = async (): Promise<Platform> => {
     registerShortcut: createHotKeys(),
     chooseFolder: (title) =>
       askProgram("osascript", ["-e", CHOOSE_FOLDER, title]),
-    showTray: (iconPath, menu) => {
-      showTray(iconPath, menu);
-      leaveDock();
-    },
+    showTray,
   };
 };

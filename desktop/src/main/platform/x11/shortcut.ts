@@ -35,6 +35,7 @@ export const grabShortcut = async (
   const ungrab = () => {
     if (grabbed === undefined) return;
     for (const mask of masks) client.UngrabKey(root, grabbed, mask);
+    grabbed = undefined;
   };
 
   /** Moves the grab to where the current layout has the key. A layout without it keeps the old place. */
@@ -64,7 +65,18 @@ export const grabShortcut = async (
       void onPress().finally(() => client.UngrabKeyboard(NOW));
   });
 
+  // Stopped by Ctrl+Z in its terminal, this process could never let a frozen keyboard go.
+  const suspend = async () => {
+    ungrab();
+    await client.sync();
+    process.kill(process.pid, "SIGSTOP");
+    await grab();
+  };
+  const onCtrlZ = () => void inTurn(suspend);
+  process.on("SIGTSTP", onCtrlZ);
+
   const release = () => {
+    process.off("SIGTSTP", onCtrlZ);
     unsubscribe();
     ungrab();
     // A press that is already on its way would otherwise leave the keyboard frozen.
