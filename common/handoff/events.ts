@@ -4,7 +4,11 @@ import { hashSchema, stampSchema } from "./format";
 /** In the year 2109. A later stamp can only be damage, and would leave the history none to follow it. */
 export const LAST_STAMP = 2 ** 42;
 
-const about = { id: z.string(), at: stampSchema.check(z.lte(LAST_STAMP)), hash: hashSchema };
+const about = {
+  id: z.string(),
+  at: stampSchema.check(z.lte(LAST_STAMP)),
+  hash: hashSchema,
+};
 /** Finds the clip if its text, and so its hash, has been edited since. */
 const clipId = z.string();
 

@@ -11,6 +11,17 @@ import {
 } from "./snapshot";
 import { takeSnapshot } from "./takeSnapshot";
 
+type PublisherContext = Pick<
+  HandoffContext,
+  | "folder"
+  | "library"
+  | "database"
+  | "crypto"
+  | "deviceName"
+  | "isPro"
+  | "thumbnail"
+>;
+
 /** Writes the snapshot and the files beside it, and removes those of clips that have left it. */
 export const createPublisher = ({
   folder,
@@ -20,7 +31,7 @@ export const createPublisher = ({
   deviceName,
   isPro,
   thumbnail,
-}: HandoffContext) => {
+}: PublisherContext) => {
   let undrawn: SharedClip[] = [];
 
   const publish = async () => {

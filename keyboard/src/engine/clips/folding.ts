@@ -7,7 +7,7 @@ import {
 } from "@jackdaw/common/handoff/inbox";
 import type { Snapshot } from "@jackdaw/common/handoff/snapshot";
 import { eventsIn, type FolderContents } from "./folderReader";
-import type { GuardedHost } from "./guardedHost";
+import type { InboxHost } from "./guardedHost";
 import { replay } from "./replay";
 
 /** Each recent file costs a read whenever the keyboard opens. */
@@ -17,7 +17,7 @@ const EVENTS_PER_OLDER_FILE = 250;
 
 /** Returns the name of the new file. */
 export const addBatch = async (
-  { handoff, crypto }: GuardedHost,
+  { handoff, crypto }: InboxHost,
   prefix: string,
   batch: Batch,
 ) => {
@@ -27,7 +27,7 @@ export const addBatch = async (
 };
 
 /** Takes a deleted clip's text out of the files that a fold does not rewrite. */
-const dropText = async (host: GuardedHost, hash: string) => {
+const dropText = async (host: InboxHost, hash: string) => {
   const { handoff } = host;
   for (const name of await handoff.list()) {
     if (name.startsWith(inboxPrefix.long(hash))) await handoff.remove(name);
@@ -61,7 +61,7 @@ const splitByAge = (events: InboxEvent[], published: Snapshot) => {
  * Each event is in its new file before its old one goes, so a kill leaves at worst a duplicate.
  */
 export const foldIfDue = async (
-  host: GuardedHost,
+  host: InboxHost,
   files: InboxFile[],
   { published }: FolderContents,
 ) => {

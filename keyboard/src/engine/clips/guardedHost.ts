@@ -6,7 +6,9 @@ export type GuardedHost = Pick<
   "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
 >;
 
-export interface Permit {
+export type InboxHost = Pick<GuardedHost, "clock" | "crypto" | "handoff">;
+
+interface Permit {
   isGranted: () => boolean;
   /** Resolves once the gate has decided, so that a call made while it checks is not refused. */
   decided?: () => Promise<unknown>;

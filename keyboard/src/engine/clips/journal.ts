@@ -2,7 +2,11 @@ import { textContent } from "@jackdaw/common/clips/content";
 import { previewOf } from "@jackdaw/common/clips/preview";
 import { nextStamp } from "@jackdaw/common/clips/stamp";
 import { mayPin } from "@jackdaw/common/clips/tier";
-import { LAST_STAMP, type CaptureEvent, type InboxEvent } from "@jackdaw/common/handoff/events";
+import {
+  LAST_STAMP,
+  type CaptureEvent,
+  type InboxEvent,
+} from "@jackdaw/common/handoff/events";
 import { HOLD_MS, inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
 import {
   INLINE_TEXT_BYTES,
@@ -15,13 +19,13 @@ import {
   type FolderContents,
 } from "./folderReader";
 import { addBatch, foldIfDue } from "./folding";
-import type { GuardedHost } from "./guardedHost";
+import type { InboxHost } from "./guardedHost";
 
 export type Queue = ReturnType<typeof createQueue>;
 
 /** Writes what the user does to the inbox. A call rejects, and shows nothing, if its write fails. */
 export const createJournal = (
-  host: GuardedHost,
+  host: InboxHost,
   inTurn: Queue,
   show: (contents: FolderContents) => void,
 ) => {
