@@ -5,6 +5,7 @@ export const settings = {
     learning: "Learning",
     privacy: "Privacy",
     credits: "Credits",
+    licenses: "Licenses",
   },
   pro: {
     title: "Jackdaw Pro",

@@ -8,7 +8,7 @@ import { IconTile } from "./IconTile";
 
 export interface RowProps extends Pick<
   AccessibilityProps,
-  "role" | "aria-checked"
+  "role" | "aria-checked" | "aria-expanded"
 > {
   title: string;
   description?: string;

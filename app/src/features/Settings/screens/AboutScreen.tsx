@@ -6,8 +6,10 @@ import { Section } from "@jackdaw/app/src/common/components/Section";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
+import notices from "@jackdaw/keyboard/assets/notices.json";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { LicenseRow } from "../components/LicenseRow";
 import { useStylesSettings } from "../styles/useStylesSettings";
 
 const PROMISES = [
@@ -56,6 +58,11 @@ export const AboutScreen = ({ navigation }: ScreenProps<"About">) => {
             title={t(`settings.credits.${name}.title`)}
             description={t(`settings.credits.${name}.description`)}
           />
+        ))}
+      </Section>
+      <Section title={t("settings.sections.licenses")}>
+        {notices.map((notice) => (
+          <LicenseRow key={notice.title} {...notice} />
         ))}
       </Section>
     </Screen>

@@ -8,5 +8,6 @@ export const useStylesSettings = makeStyles((palette) => ({
     paddingBottom: space(3),
     paddingHorizontal: space(4),
   },
+  license: { color: palette.mutedText, padding: space(4), paddingTop: 0 },
   identity: { alignItems: "center", gap: space(3) },
 }));
