@@ -24,27 +24,26 @@ const watch = () => {
   };
 };
 
-test("a slow first answer from before a change is never shown", async () => {
+test("changes during a read let it finish, and cost one more read", async () => {
   const { change, reads, shown } = watch();
-  change();
+  for (let count = 0; count < 100; count++) change();
   await settle();
 
-  reads[1]("after");
   reads[0]("before");
   await settle();
-  expect(shown()).toBe("after");
+  expect(shown()).toBe("before");
+
+  reads[1]("after");
+  await settle();
+  expect([shown(), reads.length]).toEqual(["after", 2]);
 });
 
-test("a burst of changes lets the running read finish, and costs one more", async () => {
+test("a change during that second read is not missed either", async () => {
   const { change, reads, shown } = watch();
-  change();
-  await settle();
-  for (let count = 0; count < 100; count++) change();
-
-  reads[1]("midway");
-  await settle();
-  expect(shown()).toBe("midway");
-  reads[2]("final");
-  await settle();
-  expect([shown(), reads.length]).toEqual(["final", 3]);
+  for (const [turn, answer] of ["first", "second", "third"].entries()) {
+    if (turn < 2) change();
+    reads[turn](answer);
+    await settle();
+  }
+  expect(shown()).toBe("third");
 });

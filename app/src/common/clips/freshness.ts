@@ -15,9 +15,12 @@ export const keepClipsFresh = (client: QueryClient, sources: Subscribe[]) => {
     if (isQueued) return;
     isQueued = true;
     void inTurn(async () => {
+      // A read that is under way may have missed the change, so it ends first and is then repeated.
+      await client.refetchQueries(
+        { queryKey, fetchStatus: "fetching" },
+        { cancelRefetch: false },
+      );
       isQueued = false;
-      // A first load that is under way may have read from before the change.
-      await client.cancelQueries({ queryKey });
       await client.invalidateQueries({ queryKey });
     });
   };

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { memo } from "react";
 
 export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -9,7 +10,7 @@ interface GlyphProps {
 }
 
 /** An icon that only decorates, so screen readers pass over it. */
-export const Glyph = ({ name, color, size = 22 }: GlyphProps) => (
+export const Glyph = memo(({ name, color, size = 22 }: GlyphProps) => (
   <MaterialCommunityIcons
     aria-hidden
     name={name}
@@ -17,4 +18,4 @@ export const Glyph = ({ name, color, size = 22 }: GlyphProps) => (
     size={size}
     style={{ lineHeight: size }}
   />
-);
+));

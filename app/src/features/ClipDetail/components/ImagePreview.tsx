@@ -10,7 +10,7 @@ import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 
 export const ImagePreview = ({ asset }: { asset: StoredAsset }) => {
   const styles = useStylesClipDetail();
-  const { data: uri, isError, refetch } = useImage(asset, "preview");
+  const { uri, isError, refetch } = useImage(asset, "preview");
 
   if (isError)
     return <ErrorState title={t("clipDetail.brokenImage")} onRetry={refetch} />;

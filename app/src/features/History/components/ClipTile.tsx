@@ -11,7 +11,7 @@ import { radius } from "@jackdaw/common/theme/metrics";
 import { Image, StyleSheet } from "react-native";
 
 const Thumbnail = ({ asset }: { asset: StoredAsset }) => {
-  const { data: uri } = useImage(asset, "thumbnail");
+  const { uri } = useImage(asset, "thumbnail");
   return uri ? (
     <Image source={{ uri }} style={styles.thumbnail} />
   ) : (

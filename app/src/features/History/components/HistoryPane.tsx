@@ -5,11 +5,12 @@ import {
 } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
-import type { ClipQuery } from "@jackdaw/common/history/query";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { useRef, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { createSearchStore } from "../services/searchStore";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
 import type { ListHandle } from "./ClipLists";
@@ -20,16 +21,12 @@ import { SearchField } from "./SearchField";
 
 export const HistoryPane = (selection: Selection) => {
   const styles = useStylesHistoryScreen();
-  /** Null until the user starts a search. */
-  const [query, setQuery] = useState<ClipQuery | null>(null);
+  const [search] = useState(createSearchStore);
+  const isSearching = useStore(search, ({ isOpen }) => isOpen);
   const list = useRef<ListHandle>(null);
 
-  const endSearch = () => {
-    Keyboard.dismiss();
-    setQuery(null);
-  };
   const showNewest = () => {
-    endSearch();
+    search.getState().end();
     list.current?.scrollToTop();
   };
   const { addFile } = useSaving(showNewest);
@@ -48,22 +45,17 @@ export const HistoryPane = (selection: Selection) => {
         }
       />
       <View style={styles.toolbar}>
-        <SearchField
-          value={query?.search ?? ""}
-          onChange={(search) => setQuery({ ...query, search })}
-          onFocus={() => setQuery(query ?? {})}
-          onClear={query ? endSearch : undefined}
-        />
+        <SearchField search={search} />
         <PasteButton onSaved={showNewest} />
       </View>
-      {query ? (
-        <FilterChips query={query} onChange={setQuery} />
+      {isSearching ? (
+        <FilterChips search={search} />
       ) : (
         <View style={styles.banner}>
           <SyncBanner />
         </View>
       )}
-      <Results list={list} query={query ?? {}} {...selection} />
+      <Results list={list} search={search} {...selection} />
     </ToastArea>
   );
 };

@@ -5,9 +5,10 @@ import {
 } from "@jackdaw/app/src/common/components/States";
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import type { ClipQuery } from "@jackdaw/common/history/query";
 import { t } from "@jackdaw/common/translations/translate";
-import { memo, useCallback, useEffect, useState, type RefObject } from "react";
+import { memo, useEffect, useState, type RefObject } from "react";
+import { useStore } from "zustand";
+import type { SearchStore } from "../services/searchStore";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
 import { useHistory } from "../services/useHistory";
 import { EndlessList, ShortList, type ListHandle } from "./ClipLists";
@@ -21,15 +22,13 @@ export interface Selection {
 }
 
 interface ResultsProps extends Selection {
-  query: ClipQuery;
+  search: SearchStore;
   list: RefObject<ListHandle | null>;
 }
 
-export const Results = ({ query, ...rest }: ResultsProps) => {
-  const { data: answer, isError, refetch, fetchNextPage } = useHistory(query);
-  const loadMore = useCallback(
-    () => void fetchNextPage({ cancelRefetch: false }),
-    [fetchNextPage],
+export const Results = ({ search, ...rest }: ResultsProps) => {
+  const { answer, isError, refetch, loadMore } = useHistory(
+    useStore(search, ({ query }) => query),
   );
 
   if (isError)
@@ -53,7 +52,7 @@ export const Results = ({ query, ...rest }: ResultsProps) => {
   );
 };
 
-interface ClipsProps extends Omit<ResultsProps, "query"> {
+interface ClipsProps extends Omit<ResultsProps, "search"> {
   answer: HistoryAnswer;
   onEndReached: () => void;
 }

@@ -6,50 +6,46 @@ import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "react-native-paper";
+import { useStore } from "zustand";
+import type { SearchStore } from "../services/searchStore";
 
 /** A whole pasted document would make a slow query, and its start finds the same clip. */
 const LONGEST_QUERY = 500;
 
-interface SearchFieldProps {
-  value: string;
-  onChange: (value: string) => void;
-  onFocus: () => void;
-  /** Draws the button that ends the search. */
-  onClear?: () => void;
-}
+const Input = ({ search }: { search: SearchStore }) => {
+  const { query, open, narrow } = useStore(search);
+  return (
+    <Field
+      label={t("clip.search")}
+      placeholder={t("clip.search")}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={LONGEST_QUERY}
+      value={query.search ?? ""}
+      onChangeText={(text) => narrow({ search: text })}
+      onFocus={open}
+      style={styles.input}
+    />
+  );
+};
 
-export const SearchField = ({
-  value,
-  onChange,
-  onFocus,
-  onClear,
-}: SearchFieldProps) => {
+export const SearchField = ({ search }: { search: SearchStore }) => {
+  const isOpen = useStore(search, (state) => state.isOpen);
   const { mutedText } = usePalette();
   return (
     <View style={styles.field}>
-      <Field
-        label={t("clip.search")}
-        placeholder={t("clip.search")}
-
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={LONGEST_QUERY}
-        value={value}
-        onChangeText={onChange}
-        onFocus={onFocus}
-        style={styles.input}
-      />
+      <Input search={search} />
       <View style={styles.magnifier}>
         <Glyph name="magnify" color={mutedText} />
       </View>
-      {onClear && (
+      {isOpen && (
         <IconButton
           icon="close"
           size={20}
           accessibilityLabel={t("history.clearSearch")}
-          onPress={onClear}
+          onPress={search.getState().end}
           style={styles.clear}
         />
       )}

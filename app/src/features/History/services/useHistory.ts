@@ -3,6 +3,7 @@ import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { ClipQuery, Cursor } from "@jackdaw/common/history/query";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useCallback, useEffect, useState } from "react";
 import { answerOf, type HistoryPage } from "./answer";
 
 /** A screenful, so that a search answers quickly. */
@@ -21,7 +22,14 @@ export const useHistory = (query: ClipQuery) => {
   const { library } = useServices();
   const isPro = useIsPro();
 
-  return useInfiniteQuery({
+  const {
+    data: answer,
+    isError,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
     queryKey: [CLIPS_KEY, "list", query, isPro],
     queryFn: async ({ pageParam: after }): Promise<HistoryPage> => {
       const [page, counts] = await Promise.all([
@@ -35,4 +43,16 @@ export const useHistory = (query: ClipQuery) => {
     placeholderData: keepPreviousData,
     select: answerOf,
   });
+
+  // A page cannot load while the list is being read again, so the wish for one is kept until it can.
+  const lastId = answer?.items.at(-1)?.clip.id;
+  const [reachedId, setReachedId] = useState<string>();
+  const isPageDue =
+    reachedId === lastId && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isPageDue) void fetchNextPage();
+  }, [isPageDue, lastId, fetchNextPage]);
+
+  const loadMore = useCallback(() => setReachedId(lastId), [lastId]);
+  return { answer, isError, refetch, loadMore };
 };

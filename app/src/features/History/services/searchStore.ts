@@ -1,0 +1,28 @@
+import type { ClipQuery } from "@jackdaw/common/history/query";
+import { Keyboard } from "react-native";
+import { createStore } from "zustand/vanilla";
+
+interface Search {
+  /** From the moment that the field is focused until the search is ended. */
+  isOpen: boolean;
+  query: ClipQuery;
+  open: () => void;
+  narrow: (change: ClipQuery) => void;
+  end: () => void;
+}
+
+export type SearchStore = ReturnType<typeof createSearchStore>;
+
+/** A store, so that a key redraws the field and the results and nothing around them. */
+export const createSearchStore = () =>
+  createStore<Search>((set) => ({
+    isOpen: false,
+    query: {},
+    open: () => set({ isOpen: true }),
+    narrow: (change) =>
+      set(({ query }) => ({ isOpen: true, query: { ...query, ...change } })),
+    end: () => {
+      Keyboard.dismiss();
+      set({ isOpen: false, query: {} });
+    },
+  }));
