@@ -5,11 +5,11 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { Glyph } from "../common/components/Glyph";
+import { Glyph, type GlyphProps } from "../common/components/Glyph";
 import { IsWideContext } from "../common/hooks/useIsWide";
 import { themes } from "../common/theme/themes";
 
-const PAPER_SETTINGS = { icon: Glyph };
+const PAPER_SETTINGS = { icon: (props: GlyphProps) => <Glyph {...props} /> };
 
 /** The ground that every screen stands on: theme, gestures, and the app's own width. */
 export const Shell = ({ children }: { children: ReactNode }) => {

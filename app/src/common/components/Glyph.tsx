@@ -3,7 +3,7 @@ import { memo } from "react";
 
 export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-interface GlyphProps {
+export interface GlyphProps {
   name: GlyphName;
   color?: string;
   size?: number;
