@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- apple-targets loads only CommonJS.
 const { palettes } = require("@jackdaw/common/theme/palette");
 
 const colorOf = (name) => ({
