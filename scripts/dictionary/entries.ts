@@ -90,13 +90,8 @@ export const chooseEntries = (
       : MIN_PROBABILITY;
     const cost = -Math.log(Math.max(floor, probabilityOf(word)));
     if (isOffensive(word)) return { spelling, cost, restriction: "offensive" };
-    return spellings.has(word)
-      ? { spelling, cost }
-      : {
-          spelling,
-          cost: Math.max(cost, MIN_UNLISTED_COST),
-          restriction: "unlisted",
-        };
+    if (spellings.has(word)) return { spelling, cost };
+return { spelling, cost: Math.max(cost, MIN_UNLISTED_COST), restriction: "unlisted" };
   };
 
   const unlisted = chooseUnlisted({

@@ -1,9 +1,9 @@
 import { type Lexicon, WordKind, wordsWithKeys } from "./dictionary/lexicon";
 import { keysOf } from "./keys";
 
-/** Offensive wherever in a word they stand, so that coinages which no list holds are caught too. */
+/** These catch coinages that no list holds, and spare names such as Ishita and Yamashita. */
 export const OFFENSIVE_ROOTS =
-  /fuck|shit|bitch|nigg[ae]|whore|masturbat|^cunt|^slut|^porn/i;
+  /fuck|(^|bat|bull|chicken|dip|dog|gob|horse|jack)shit(?!a)|bitch|nigg[ae]|whore|masturbat|^cunt|^slut|^porn/i;
 
 export const isOffensive = (dictionary: Lexicon, word: string) =>
   OFFENSIVE_ROOTS.test(word) ||

@@ -38,8 +38,11 @@ const ANYONE: Record<Statistic, number> = {
   varX: SPREAD_X ** 2,
   varY: SPREAD_Y ** 2,
 };
-/** Taps after which a key's own record counts as much as the wider one behind it. */
-const TRUSTED_SAMPLES = 30;
+/** Taps after which the hand's record, or one key's, counts as much as what was expected of it. */
+const HAND_SAMPLES = 30;
+const KEY_SAMPLES = 30;
+/** How far the user's own spread is believed. Even an exact typist slips as others do. */
+const OWN_SPREAD_SHARE = 0.5;
 /** Older taps fade once a key has this many, so the model follows a change of grip. */
 const MAX_SAMPLES = 200;
 /** Key sizes. A touch further from its key was a wrong letter, and says nothing about aim. */
@@ -75,15 +78,15 @@ export const withTouch = (
 };
 
 /** Moves from what was expected towards what these models saw, as far as their samples warrant. */
-const refine = (expected: typeof ANYONE, models: readonly TouchModel[]) => {
+const refine = (expected: typeof ANYONE, weight: number, models: readonly TouchModel[]) => {
   const total = models.reduce(
     (sum, { samples }) => sum + samples,
-    TRUSTED_SAMPLES,
+    weight,
   );
   const blend = (name: Statistic) =>
     models.reduce(
       (sum, model) => sum + model[name] * model.samples,
-      expected[name] * TRUSTED_SAMPLES,
+      expected[name] * weight,
     ) / total;
   return {
     meanX: blend("meanX"),
@@ -95,15 +98,14 @@ const refine = (expected: typeof ANYONE, models: readonly TouchModel[]) => {
 
 /** A Gaussian for each key. A key with few touches borrows the habits of the whole hand. */
 export const aimOf = (models: readonly TouchModel[]): Aim => {
-  const hand = refine(ANYONE, models);
+  const hand = refine(ANYONE, HAND_SAMPLES, models);
   const targets = KEYS.map(({ id, x, y }) => {
-    const own = refine(
-      hand,
+    const own = refine(hand, KEY_SAMPLES,
       models.filter(({ keyId }) => keyId === id),
     );
-    // Even a very exact typist slips as others do now and then.
-    const varX = (own.varX + ANYONE.varX) / 2;
-    const varY = (own.varY + ANYONE.varY) / 2;
+    const spread = (name: Statistic) => ANYONE[name] + OWN_SPREAD_SHARE * (own[name] - ANYONE[name]);
+const varX = spread("varX");
+const varY = spread("varY");
     return {
       x: x + own.meanX * KEY_WIDTH,
       y: y + own.meanY * KEY_HEIGHT,

@@ -6,8 +6,9 @@ import { costAt, isOffered, NO_NODE } from "../dictionary/lexicon";
 import { SENTENCE_START } from "../dictionary/ngrams";
 import { keysOf } from "../keys";
 import { isOffensive } from "../offensive";
-import { hasCapital, isAllCapitals, plainForm } from "../spelling";
 import type { Reading } from "../readings";
+import { hasCapital, isAllCapitals, plainForm } from "../spelling";
+
 
 /** The head start of a word that is in a lexicon. */
 const KNOWN_WORD_LEAD = 2.2;
@@ -29,9 +30,10 @@ const NAME_LEAD = 5;
 /** A possessive that no lexicon holds costs this more than its owner. */
 const POSSESSIVE = 3;
 
-/** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`, `nooo`. */
+/** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`. */
 const DELIBERATE =
-  /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$|(.)\1\1$|([aiouy])\2\2/;
+  /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
+const STRETCH = /(.)\1{2,}/g;
 const POSSESSIVE_ENDING = /['’]s$/i;
 
 const entriesFor = ({ lexicons }: Vocabulary, text: string) =>
@@ -66,6 +68,12 @@ const costAsPossessive = (
       costAsKnown(entriesFor(vocabulary, text.slice(0, -2)), context)
     : Infinity;
 
+/** A word drawn out for effect: `nooo`, `pleeease`. */
+const isStretched = ({ dictionary }: Vocabulary, text: string) => {
+  const plain = text.replace(STRETCH, "$1");
+  return plain !== text && isOffered(dictionary, findWord(dictionary, plain));
+};
+
 const looksLikeName = (text: string, context: Context) =>
   isAllCapitals(text) ||
   (hasCapital(text) && context.words.at(-1) !== SENTENCE_START);
@@ -77,7 +85,7 @@ export const chooseCorrection = (
   text: string,
   readings: readonly Reading[],
 ) => {
-  if (DELIBERATE.test(text) || isOffensive(vocabulary.dictionary, text))
+  if (DELIBERATE.test(text) || isStretched(vocabulary, text) || isOffensive(vocabulary.dictionary, text))
     return undefined;
 
   const entries = entriesFor(vocabulary, text);

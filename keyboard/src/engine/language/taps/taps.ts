@@ -1,4 +1,4 @@
-import { depthInSpaceBar, keysOf, lettersOf, type Position } from "../keys";
+import { depthInSpaceBar, KEYS, keysApart, keysOf, lettersOf, type Position } from "../keys";
 import type { TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
 import {
@@ -24,6 +24,8 @@ export interface Tap extends Press {
 
 /** Nats. However a user aims, no other key is likelier than the one touched by more than this. */
 const MAX_ADVANTAGE = 1.5;
+/** Key sizes. A touch this close to a centre hit the key that it was aimed at, whatever was learned. */
+const BULLSEYE = 0.1;
 const LETTERS_ABOVE_SPACE = lettersOf("cvbnm");
 /** How deep into the space bar people tap, and the standard deviation of that, in key heights. */
 const SPACE_DEPTH = 0.28;
@@ -64,7 +66,8 @@ export const tapsOf = (presses: readonly Press[], aim: Aim): Tap[] => {
 
   return presses.map(({ letter, touch }, index) => {
     const mistakes = REPLACEMENT_COSTS[letter] ?? [];
-    const slips = touch && aim(touch);
+    const isOffCentre = touch && keysApart(touch, KEYS[letter] ?? touch) > BULLSEYE;
+const slips = isOffCentre ? aim(touch) : null;
     return {
       letter,
       touch,
