@@ -47,9 +47,8 @@ test.each([
 
 test("the other window gets the focus only once Return is up", async () => {
   const { platform, ask, id, target } = await openWith("blue door");
-  const held = [true, true, false];
-  platform.isKeyHeld = () => held.shift();
-  target.focus = async () => held.length === 0;
+  platform.heldKeys = ["Shift", "Return"];
+  target.focus = async () => platform.heldKeys.length === 0;
   expect(await ask.paste(id)).toBe("pasted");
 });
 

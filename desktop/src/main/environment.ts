@@ -3,10 +3,12 @@ import { join, resolve } from "node:path";
 import publisher from "@jackdaw/common/publisher.json";
 import envPaths from "env-paths";
 
+const variables: NodeJS.Dict<string> = process.env;
+
 // npm runs a script in its workspace, and tells where the user was in INIT_CWD.
 const folderNamedBy = (variable: string) => {
-  const path = process.env[variable];
-  return path ? resolve(process.env.INIT_CWD ?? "", path) : null;
+  const path = variables[variable];
+  return path ? resolve(variables.INIT_CWD ?? "", path) : null;
 };
 
 const iCloudContainer = join(
@@ -15,6 +17,8 @@ const iCloudContainer = join(
   publisher.iCloudContainer.replaceAll(".", "~"),
   "Documents",
 );
+
+export const displayName = variables.DISPLAY ?? "";
 
 export const dataFolder =
   folderNamedBy("JACKDAW_DATA_DIR") ?? envPaths("jackdaw", { suffix: "" }).data;

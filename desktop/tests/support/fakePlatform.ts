@@ -66,6 +66,8 @@ export const createFakePlatform = (showPage, takenShortcuts = []) => {
     isShown: false,
     focused: createTarget(),
     folderToChoose: null,
+    /** One is let go each time that the program looks. */
+    heldKeys: [],
     press: (label = "Ctrl+Alt+V") => shortcuts.get(label)?.(),
     dismiss: dismissed.emit,
     window: {
@@ -79,7 +81,7 @@ export const createFakePlatform = (showPage, takenShortcuts = []) => {
     },
     focusPicker: async () => undefined,
     focusedWindow: () => platform.focused,
-    isKeyHeld: () => false,
+    isKeyHeld: () => platform.heldKeys.shift() !== undefined,
     registerShortcut: async (shortcut, onPress) => {
       const label = shortcutLabel(shortcut);
       if (shortcuts.has(label)) return null;

@@ -8,13 +8,15 @@ import type { Readable } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
+const { PATH = "" }: NodeJS.Dict<string> = process.env;
+
 const POLL_MS = 20;
 /** Generous, so that a busy machine makes a run slow and never wrong. */
 const PATIENCE_MS = 60_000;
 
 /** Takes programs with the Debian package of each, and names the packages that are missing. */
 export const requirePrograms = (packages: Record<string, string>) => {
-  const folders = (process.env.PATH ?? "").split(delimiter);
+  const folders = PATH.split(delimiter);
   const missing = Object.entries({
     Xvfb: "xvfb",
     openbox: "openbox",
@@ -64,7 +66,8 @@ export type VirtualDesktop = Awaited<ReturnType<typeof startVirtualDesktop>>;
 export const startVirtualDesktop = async () => {
   const home = mkdtempSync(join(tmpdir(), "jackdaw-"));
   const env = {
-    PATH: process.env.PATH,
+    PATH,
+    NODE_ENV: "production" as const,
     HOME: home,
     XDG_RUNTIME_DIR: home,
     DISPLAY: "",

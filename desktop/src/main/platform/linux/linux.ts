@@ -1,4 +1,5 @@
 import { t } from "@jackdaw/common/translations/translate";
+import { displayName } from "@jackdaw/desktop/src/main/environment";
 import type { Platform } from "../platform";
 import { openWebviewWindow } from "../webviewWindow";
 import { activate } from "../x11/appWindows";
@@ -15,11 +16,9 @@ import { makeFloating, setProgramName } from "./gtkWindow";
 const HIDDEN_TURN_MS = 100;
 
 export const open = async (): Promise<Platform> => {
-  const x = await connectToX(process.env.DISPLAY ?? "").catch(
-    (cause: unknown) => {
-      throw new Error(t("desktop.start.noDisplay"), { cause });
-    },
-  );
+  const x = await connectToX(displayName).catch((cause: unknown) => {
+    throw new Error(t("desktop.start.noDisplay"), { cause });
+  });
 
   // Under Wayland too the picker is an X window, since only then can it take the focus.
   process.env.GDK_BACKEND = "x11";

@@ -2,27 +2,19 @@ import type { Handle } from "../ffi";
 import { waitUntil } from "../waitUntil";
 import { classNamed, method } from "./objc";
 
-const sharedWorkspace = method<Handle>("void *", "sharedWorkspace");
-const sharedApplication = method<Handle>("void *", "sharedApplication");
-const frontmostOf = method<Handle>("void *", "frontmostApplication");
-const appWithId = method<Handle, [number]>(
+const sharedWorkspace = method("void *", "sharedWorkspace");
+const sharedApplication = method("void *", "sharedApplication");
+const frontmostOf = method("void *", "frontmostApplication");
+const appWithId = method(
   "void *",
   "runningApplicationWithProcessIdentifier:",
   "int",
 );
-const processIdOf = method<number>("int", "processIdentifier");
-const bundleIdOf = method<Handle>("void *", "bundleIdentifier");
-const utf8Of = method<string | null>("str", "UTF8String");
-const activate = method<boolean, [number]>(
-  "bool",
-  "activateWithOptions:",
-  "ulong",
-);
-const setActivationPolicy = method<boolean, [number]>(
-  "bool",
-  "setActivationPolicy:",
-  "long",
-);
+const processIdOf = method("int", "processIdentifier");
+const bundleIdOf = method("void *", "bundleIdentifier");
+const utf8Of = method("str", "UTF8String");
+const activate = method("bool", "activateWithOptions:", "long");
+const setActivationPolicy = method("bool", "setActivationPolicy:", "long");
 
 const IGNORING_OTHER_APPS = 2;
 const ACCESSORY = 1;

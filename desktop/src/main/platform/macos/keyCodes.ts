@@ -26,7 +26,7 @@ const translate = carbon<
 >(
   "int UCKeyTranslate(void *, uint16, uint16, uint32, uint32, uint32, void *, ulong, void *, void *)",
 );
-const bytesOf = method<Handle>("void *", "bytes");
+const bytesOf = method("void *", "bytes");
 
 export const COMMAND = 0x100;
 const DISPLAY = 3;

@@ -10,11 +10,11 @@ import { classNamed, method } from "./objc";
 import { frontmostTarget, isKeyHeld } from "./pasteTarget";
 import { showTray } from "./statusItem";
 
-const pasteboard = method<Handle>(
+const pasteboard = method(
   "void *",
   "generalPasteboard",
 )(classNamed("NSPasteboard"));
-const changeCountOf = method<number>("long", "changeCount");
+const changeCountOf = method("long", "changeCount");
 
 /** The hot key arrives through the window's event loop. */
 const HIDDEN_TURN_MS = 20;

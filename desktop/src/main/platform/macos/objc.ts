@@ -16,25 +16,41 @@ export const release = framework("CoreFoundation")<(object: Handle) => void>(
   "void CFRelease(void *)",
 );
 
+interface ResultTypes {
+  "void *": Handle;
+  void: undefined;
+  bool: boolean;
+  int: number;
+  long: number;
+  str: string | null;
+}
+
+interface ParameterTypes extends ResultTypes {
+  double: number;
+  NSSize: { width: number; height: number };
+}
+
+type Values<Names extends (keyof ParameterTypes)[]> = {
+  [Place in keyof Names]: ParameterTypes[Names[Place]];
+};
+
 /** A method, as a function of its receiver. Each needs `objc_msgSend` under its own exact types. */
-export const method = <Result, Args extends unknown[] = []>(
-  result: string,
+export const method = <
+  Result extends keyof ResultTypes,
+  Names extends (keyof ParameterTypes)[],
+>(
+  result: Result,
   name: string,
-  ...parameters: string[]
+  ...parameters: Names
 ) => {
-  const send = runtime<
-    (receiver: Handle, name: Handle, ...args: Args) => Result
-  >(
+  const send = runtime<(...args: unknown[]) => ResultTypes[Result]>(
     `${result} objc_msgSend(${["void *", "void *", ...parameters].join(", ")})`,
   );
   const sent = selector(name);
-  return (receiver: Handle, ...args: Args) => send(receiver, sent, ...args);
+  return (receiver: Handle, ...args: Values<Names>) =>
+    send(receiver, sent, ...args);
 };
 
-const fromUtf8 = method<Handle, [string]>(
-  "void *",
-  "stringWithUTF8String:",
-  "str",
-);
+const fromUtf8 = method("void *", "stringWithUTF8String:", "str");
 export const nsString = (text: string) =>
   fromUtf8(classNamed("NSString"), text);

@@ -15,24 +15,11 @@ const registerClass = runtime<(made: Handle) => void>(
   "void objc_registerClassPair(void *)",
 );
 
-const getter = (name: string) => method<Handle>("void *", name);
-const setter = (name: string) =>
-  method<undefined, [Handle]>("void", name, "void *");
-const itemOfLength = method<Handle, [number]>(
-  "void *",
-  "statusItemWithLength:",
-  "double",
-);
-const initFromFile = method<Handle, [Handle]>(
-  "void *",
-  "initWithContentsOfFile:",
-  "void *",
-);
-const setSize = method<undefined, [{ width: number; height: number }]>(
-  "void",
-  "setSize:",
-  "NSSize",
-);
+const getter = (name: string) => method("void *", name);
+const setter = (name: string) => method("void", name, "void *");
+const itemOfLength = method("void *", "statusItemWithLength:", "double");
+const initFromFile = method("void *", "initWithContentsOfFile:", "void *");
+const setSize = method("void", "setSize:", "NSSize");
 
 const SQUARE_LENGTH = -2;
 const ICON_POINTS = 18;
