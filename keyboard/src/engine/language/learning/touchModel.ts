@@ -40,9 +40,7 @@ const ANYONE: Record<Statistic, number> = {
 };
 /** Taps after which the hand's record, or one key's, counts as much as what was expected of it. */
 const HAND_SAMPLES = 30;
-const KEY_SAMPLES = 30;
-/** How far the user's own spread is believed. Even an exact typist slips as others do. */
-const OWN_SPREAD_SHARE = 0.5;
+const KEY_SAMPLES = 10;
 /** Older taps fade once a key has this many, so the model follows a change of grip. */
 const MAX_SAMPLES = 200;
 /** Key sizes. A touch further from its key was a wrong letter, and says nothing about aim. */
@@ -103,9 +101,9 @@ export const aimOf = (models: readonly TouchModel[]): Aim => {
     const own = refine(hand, KEY_SAMPLES,
       models.filter(({ keyId }) => keyId === id),
     );
-    const spread = (name: Statistic) => ANYONE[name] + OWN_SPREAD_SHARE * (own[name] - ANYONE[name]);
-const varX = spread("varX");
-const varY = spread("varY");
+    // Even a very exact typist slips as far as others do, now and then.
+const varX = Math.max(own.varX, ANYONE.varX);
+const varY = Math.max(own.varY, ANYONE.varY);
     return {
       x: x + own.meanX * KEY_WIDTH,
       y: y + own.meanY * KEY_HEIGHT,

@@ -5,14 +5,12 @@ import type { Position } from "../keys";
 import type { Step } from "./search";
 import { distance, TARGETS, type Trace } from "./trace";
 
-/** How much the search's own account still counts. */
-const ROUGH_WEIGHT = 0.8;
 /** For the square of the furthest that the path strays from the line between two keys. */
 const STRAY = 0.8;
 /** For the square of the change in the miss from one key to the next. A steady offset is cheap. */
-const DRIFT = 0.25;
+const DRIFT = 0.4;
 /** For travel that brings the finger no further in the direction of the next key. */
-const WASTED_TRAVEL = 0.85;
+const WASTED_TRAVEL = 1.1;
 /** For the squared logarithm of the ideal path's length over the real one's. */
 const LENGTH_MISMATCH = 2;
 const SQUARE_KNEE = 1;
@@ -81,7 +79,7 @@ export const closeMisfit = (trace: Trace, last: Step) => {
   const realLength = (trace.samples.length - 1) * trace.spacing;
   const mismatch = Math.log1p(total("length")) - Math.log1p(realLength);
   return (
-    ROUGH_WEIGHT * last.misfit +
+    last.misfit +
     total("cost") +
     WASTED_TRAVEL * eased(total("wasted"), TRAVEL_KNEE) +
     LENGTH_MISMATCH * mismatch ** 2

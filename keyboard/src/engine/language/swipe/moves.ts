@@ -10,18 +10,18 @@ export interface Move {
 }
 
 /** For each squared key width between a key and the path: at its start, on the way, at its end. */
-const START_MISS = 8;
-const MISS = 3.75;
-const END_MISS = 3;
+const START_MISS = 7.5;
+const MISS = 3;
+const END_MISS = 2.8;
 const MISS_KNEE = 2;
 /** Key widths. A letter whose key is further from the path than this was skipped. */
 const REACH = 2;
-const SKIPPED_LETTER = 8;
+const SKIPPED_LETTER = 5;
 /** Off the cost of a letter, for each unit of slowness and each radian of turn where it is taken. */
-const SLOWNESS_CREDIT = 0.6;
+const SLOWNESS_CREDIT = 0.8;
 const TURN_CREDIT = 0.4;
 /** For each key width by which the path between two letters is longer than a straight line. */
-const DETOUR = 4.4;
+const DETOUR = 3.4;
 /** Key widths. */
 const DETOUR_KNEE = 2;
 const MAX_DETOUR = 9;

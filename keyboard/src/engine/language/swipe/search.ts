@@ -22,9 +22,9 @@ export interface Step extends Match {
 }
 
 /** Steps that go on from one sample. */
-const BEAM_SIZE = 30;
+const BEAM_SIZE = 50;
 /** Nats by which a step may trail the best one that has come at least as far. */
-const BEAM_WIDTH = 16;
+const BEAM_WIDTH = 13;
 /** Nats for a doubled letter, which the path does not show. */
 const DOUBLE_LETTER = 0.5;
 

@@ -11,11 +11,11 @@ import { hasCapital, isAllCapitals, plainForm } from "../spelling";
 
 
 /** The head start of a word that is in a lexicon. */
-const KNOWN_WORD_LEAD = 2.2;
+const KNOWN_WORD_LEAD = 1.5;
 /** That of one in no spelling list, which may be a common misspelling. */
 const UNLISTED_WORD_LEAD = 1;
 /** Given back to a reading that only adds an apostrophe or an accent. */
-const SAME_KEYS_CREDIT = 1.3;
+const SAME_KEYS_CREDIT = 0.6;
 /** A word that costs less than this is in everyday use, and gives way only to a near miss. */
 const EVERYDAY_COST = 13;
 const NEAR_MISS = 5;

@@ -23,7 +23,7 @@ export interface Tap extends Press {
 }
 
 /** Nats. However a user aims, no other key is likelier than the one touched by more than this. */
-const MAX_ADVANTAGE = 1.5;
+const MAX_ADVANTAGE = 3;
 /** Key sizes. A touch this close to a centre hit the key that it was aimed at, whatever was learned. */
 const BULLSEYE = 0.1;
 const LETTERS_ABOVE_SPACE = lettersOf("cvbnm");
