@@ -127,6 +127,14 @@ test.describe("on a phone's touch screen", () => {
     await keyboard.key("f").tap();
     await keyboard.key("g").dblclick();
     await expect(field).toHaveValue("abcdeffgg");
+
+    // Nor does its tap reach what is drawn in its place.
+    await keyboard.button("Emoji").tap();
+    await keyboard.button("Search emoji").tap();
+    await keyboard.button("Done").tap();
+    await expect(
+      keyboard.root.getByRole("tab", { selected: true }),
+    ).toHaveAccessibleName("Smileys");
   });
 
   test("two fast thumbs, each landing before the other lifts, lose no letter", async ({

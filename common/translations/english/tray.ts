@@ -30,7 +30,7 @@ export const tray = {
   },
   older: {
     pro: "Older clips are in the Jackdaw app",
-    free: "The latest {{clips}} clips show here. Older ones are kept",
+    free: "The latest {{count}} clips show here. Older ones are kept",
     search: "Search older clips in the Jackdaw app",
   },
   movedToOlder: "Unpinned, and now among your older clips",
@@ -40,7 +40,7 @@ export const tray = {
     failed: "Could not paste this clip. Try it from the Jackdaw app",
   },
   problem: {
-    pinLimit: "You can pin up to {{pins}} clips. Unpin one first",
+    pinLimit: "You can pin up to {{count}} clips. Unpin one first",
     failed: "Could not change this clip. Check your free storage",
   },
 } as const;

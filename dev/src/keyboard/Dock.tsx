@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Device } from "../device/device";
 import type { Target } from "./domField";
 import { createDomHost } from "./domHost";
+import { createPhoneTouch } from "./phoneTouch";
 import "./dock.css";
 
 interface Props {
@@ -16,6 +17,7 @@ export const Dock = ({ device, target }: Props) => {
   const dock = useRef<HTMLDivElement>(null);
   const isEnabled = useStore(device.system, (state) => state.isKeyboardEnabled);
   const [isSwitchedAway, setSwitchedAway] = useState(false);
+  const [phoneTouch] = useState(createPhoneTouch);
   const { host, serve } = useMemo(
     () => createDomHost(device, () => setSwitchedAway(true)),
     [device],
@@ -26,13 +28,7 @@ export const Dock = ({ device, target }: Props) => {
   );
 
   return (
-    // A keyboard never takes the focus from the field that it types in.
-    <div
-      ref={dock}
-      className="dock"
-      onMouseDown={(event) => event.preventDefault()}
-      onContextMenu={(event) => event.preventDefault()}
-    >
+    <div ref={dock} className="dock" {...phoneTouch}>
       {!isEnabled && <p>The Jackdaw keyboard is not enabled on this device.</p>}
       {isEnabled && isSwitchedAway && (
         <button className="dock-return" onClick={() => setSwitchedAway(false)}>

@@ -2,6 +2,7 @@
   display: flex;
   flex: 1;
   flex-direction: column;
+  min-width: 0;
   min-height: 0;
   font-size: 15px;
 }

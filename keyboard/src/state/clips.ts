@@ -12,7 +12,7 @@ type Result = "done" | "pinLimit" | "failed";
 const noticeOf = (result: Result): Notice | null => {
   if (result === "done") return null;
   return result === "pinLimit"
-    ? { text: t("tray.problem.pinLimit", { pins: FREE_PINS }) }
+    ? { text: t("tray.problem.pinLimit", { count: FREE_PINS }) }
     : { text: t("tray.problem.failed") };
 };
 

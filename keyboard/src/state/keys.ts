@@ -65,7 +65,7 @@ export const createKeys = ({
       case "character":
         return type(key.text, isLetterKey(key) ? touch : null);
       case "space":
-        type(" ");
+        type(" ", view.getState().page === "letters" ? touch : null);
         return view.setState({ page: "letters" });
       case "return":
         enter();

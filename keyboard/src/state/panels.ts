@@ -9,7 +9,7 @@ export const createPanels = (view: View, editing: Editing) => {
     view.setState({ query });
     editing.updateShift();
     const state = view.getState();
-    if (state.panel === "clips") shelfOf(state)?.search(query ?? "");
+    shelfOf(state)?.search(state.panel === "clips" ? (query ?? "") : "");
   };
 
   return {
@@ -19,8 +19,8 @@ export const createPanels = (view: View, editing: Editing) => {
       setQuery("");
     },
     show: (panel: Panel) => {
-      setQuery(null);
       view.setState({ panel, page: "letters", openHash: null, notice: null });
+      setQuery(null);
       if (panel === "clips") void shelfOf(view.getState())?.refresh();
     },
   };

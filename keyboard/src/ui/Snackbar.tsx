@@ -1,6 +1,6 @@
 import { MIN_TARGET } from "@jackdaw/common/theme/metrics";
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
 import { BAR_HEIGHT, BOTTOM_MARGIN } from "../engine/layout/heights";
 import { showsKeys } from "../state/view";
 import { useModel, useView } from "./context";
@@ -8,18 +8,23 @@ import { NoticeBar } from "./parts/NoticeBar";
 import { GUTTER } from "./theme";
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", right: 2 * GUTTER, maxWidth: 560 },
+  place: {
+    position: "absolute",
+    right: 2 * GUTTER,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
   overStrip: {
     top: (BAR_HEIGHT - MIN_TARGET) / 2,
     left: MIN_TARGET + GUTTER,
   },
   underPanel: { bottom: BOTTOM_MARGIN, left: 2 * GUTTER },
-  passive: { pointerEvents: "none" },
+  notice: { width: "100%", maxWidth: 560 },
 });
 
-/** The latest notice. It never covers a key. */
+/** The latest notice. It never covers a key, and a tap puts it away. */
 export const Snackbar = () => {
-  const { host } = useModel();
+  const { host, view } = useModel();
   const notice = useView((state) => state.notice);
   const isOverStrip = useView(showsKeys);
 
@@ -32,13 +37,18 @@ export const Snackbar = () => {
   return (
     <View
       aria-live="polite"
-      style={[
-        styles.place,
-        isOverStrip ? styles.overStrip : styles.underPanel,
-        !notice?.action && styles.passive,
-      ]}
+      style={[styles.place, isOverStrip ? styles.overStrip : styles.underPanel]}
     >
-      {notice && <NoticeBar {...notice} tone="loud" />}
+      {notice && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.notice}
+          onPress={() => view.setState({ notice: null })}
+        >
+          <NoticeBar {...notice} tone="loud" />
+        </Pressable>
+      )}
     </View>
   );
 };

@@ -19,6 +19,8 @@ const useStyles = themed((colors) => ({
     flexDirection: "row",
     padding: GUTTER,
     borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.keyboard,
     backgroundColor: colors.key,
     boxShadow: "0 2px 10px rgba(2, 6, 23, 0.35)",
   },

@@ -14,6 +14,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.tint,
   },
+  action: { minWidth: space(36) },
   text: { maxWidth: 480, textAlign: "center" },
 }));
 
@@ -47,7 +48,11 @@ export const Message = ({ icon, title, body }: Props) => {
       <Label variant="note" color="mutedText" style={styles.text}>
         {body}
       </Label>
-      <Pill tone="primary" onPress={() => panels.show("keys")}>
+      <Pill
+        tone="primary"
+        style={styles.action}
+        onPress={() => panels.show("keys")}
+      >
         {t("keyboard.keepTyping")}
       </Pill>
     </View>

@@ -78,7 +78,7 @@ const Tiles = ({ shelf }: Props) => {
       <Remark>
         {isPro
           ? t("tray.older.pro")
-          : t("tray.older.free", { clips: FREE_CLIPS })}
+          : t("tray.older.free", { count: FREE_CLIPS })}
       </Remark>
     </View>
   );

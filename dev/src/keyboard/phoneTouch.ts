@@ -1,0 +1,25 @@
+import type { DOMAttributes, SyntheticEvent } from "react";
+
+const prevent = (event: SyntheticEvent) => event.preventDefault();
+
+/** Handlers that make an element take presses as a phone's keyboard window does. */
+export const createPhoneTouch = (): DOMAttributes<HTMLElement> => {
+  let pressed: Element | null = null;
+  const buttonOf = ({ target }: SyntheticEvent) =>
+    target instanceof Element ? target.closest("button") : null;
+
+  return {
+    // A keyboard never takes the focus from the field that it types in.
+    onMouseDown: prevent,
+    onContextMenu: prevent,
+
+    // After a touch, a browser clicks whatever has since been drawn under the finger.
+    onPointerDownCapture: (event) => {
+      pressed = buttonOf(event);
+    },
+    onClickCapture: (event) => {
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer && buttonOf(event) !== pressed) event.stopPropagation();
+    },
+  };
+};
