@@ -4,6 +4,7 @@ import type {
   TextContext,
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
+import { lastGrapheme } from "@jackdaw/keyboard/src/engine/text/graphemes";
 import type { Manners, TextState } from "./fieldManners";
 
 /** Another app's text, wherever it is kept. */
@@ -15,6 +16,8 @@ export interface TextDocument {
 }
 
 const REPORT_DELAY_MS = 30;
+/** UTF-16 units to look back for the start of a character. */
+const GRAPHEME_REACH = 256;
 
 /** Stands between a keyboard and a document as a phone does: it obeys blindly, and reports late. */
 export const createFakeField = (
@@ -53,12 +56,11 @@ export const createFakeField = (
       edit(manners.reportsInsertions, ({ start, end }) =>
         document.splice(Math.max(0, start - expected.length), end, inserted),
       ),
-    // A code point at a time, as the laziest apps do.
     deleteBackward: () =>
       edit(true, ({ text, start, end }) => {
-        const tail = text.slice(Math.max(0, start - 2), start);
-        const last = start === end ? Array.from(tail).pop() : "";
-        document.splice(start - (last?.length ?? 0), end, "");
+        const tail = text.slice(0, start).slice(-GRAPHEME_REACH);
+        const last = start === end ? lastGrapheme(tail) : "";
+        document.splice(start - last.length, end, "");
       }),
     moveCursor: (offset) =>
       edit(true, ({ text, start, end }) => {

@@ -103,9 +103,12 @@ test("late and cut reports give the same text at any speed as prompt and whole o
       fc.constantFrom("ios", "android"),
       fc.integer({ min: 0, max: 40 }),
       async (keys, platform, gapMs) => {
-        const traits = { capitalization: "sentences" };
-        const calm = await openKeyboard({ platform: "android", traits });
-        const hurried = await openKeyboard({ platform, traits });
+        const field = {
+          text: "Well now, so ",
+          traits: { capitalization: "sentences" },
+        };
+        const calm = await openKeyboard({ platform: "android", ...field });
+        const hurried = await openKeyboard({ platform, ...field });
         calm.type(keys.join(""));
         hurried.type(keys.join(""), gapMs);
         expect(hurried.text()).toBe(calm.text());
@@ -131,4 +134,40 @@ test("without Backspace, the text that was there survives whatever is typed", ()
       },
     ),
     { numRuns: 60 },
+  ));
+
+test("whatever the keyboard asks to remove is really there", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.tuple(
+          fc.constantFrom("⌫", "⌫⌫⌫⌫⌫⌫", "teh ", "a", -60, 40, "pick"),
+          fc.constantFrom(0, 20, 35, 200, 600),
+        ),
+        { minLength: 4 },
+      ),
+      fc.constantFrom("ios", "android"),
+      async (steps, platform) => {
+        const keyboard = await openKeyboard({
+          platform,
+          text: "One fine 👍🏽 day. We met.\nSo. It w|ent well. Yes",
+        });
+        const { host, type, drag, at, clock, suggestions, pick } = keyboard;
+        const { replace } = host.field;
+        host.field.replace = (expected, inserted) => {
+          expect(keyboard.beforeCursor().endsWith(expected)).toBe(true);
+          replace(expected, inserted);
+        };
+
+        for (const [step, gapMs] of steps) {
+          if (typeof step === "number") drag(at(" "), at(" ", step));
+          else if (step !== "pick") type(step, gapMs);
+          else {
+            clock.advance(100 + gapMs);
+            suggestions().slice(-1).forEach(pick);
+          }
+        }
+      },
+    ),
+    { numRuns: 200 },
   ));

@@ -91,6 +91,19 @@ describe("the space bar", () => {
     expect(text()).toBe("a ");
   });
 
+  test.each([
+    ["the", "b", 26, "the "],
+    ["agai", "n", 30, "again"],
+  ])(
+    "after %j, a tap near its edge under %s (%d pt) gives %j",
+    async (word, key, down, meant) => {
+      const { type, drag, at, text } = await openKeyboard();
+      type(word);
+      drag(at(key, 0, down));
+      expect(text()).toBe(meant);
+    },
+  );
+
   test("after 16 pt moves a character each 8 pt, with a firmer tick at a word's edge", async () => {
     const { drag, at, text, beforeCursor, host } = await openKeyboard({
       text: "green tea",

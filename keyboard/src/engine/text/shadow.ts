@@ -3,59 +3,33 @@ import type {
   TextContext,
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
+import { createBelief } from "./belief";
 import { firstGrapheme, lastGrapheme } from "./graphemes";
-import {
-  agrees,
-  fromReport,
-  isBlank,
-  trimmed,
-  widened,
-  type Surroundings,
-} from "./surroundings";
+import { isBlank } from "./surroundings";
 import { hasLetterOrDigit, lastToken } from "./words";
 
-/** The system's report of one of our own edits comes within this time. */
-const ECHO_MS = 500;
+const withoutEnd = (text: string, end: string) =>
+  text.slice(0, text.length - end.length);
+
+const isWordEdge = (before: string, after: string) =>
+  hasLetterOrDigit(lastGrapheme(before)) !==
+  hasLetterOrDigit(firstGrapheme(after));
 
 export type Shadow = ReturnType<typeof createShadow>;
 
-/**
- * Edits the field, and keeps our own copy of the text around its cursor, because the system's
- * reports come late, cut short or not at all.
- */
+/** Edits the field together with our own copy of the text around its cursor. */
 export const createShadow = (
   field: TextField,
   clock: Clock,
   initial: TextContext,
 ) => {
-  let around = fromReport(initial);
-  /** Earlier beliefs that a late report may still describe, oldest first. */
-  let past: { around: Surroundings; until: number }[] = [];
-  let editedAt = clock.now();
-  let isReportBehind = false;
-
-  const isEchoDue = () => clock.now() - editedAt <= ECHO_MS;
-  const recentPast = () =>
-    past.filter(({ until }) => clock.now() - until <= ECHO_MS);
-
-  const current = () => {
-    // The reports never caught up: the app may have refused or undone our edit.
-    if (isReportBehind && !isEchoDue()) {
-      isReportBehind = false;
-      around = { ...around, certain: 0 };
-    }
-    return around;
-  };
-
-  const believe = (change: Partial<Surroundings>) => {
-    const previous = current();
-    editedAt = clock.now();
-    past = [...recentPast(), { around: previous, until: editedAt }];
-    around = trimmed({ ...previous, selected: "", ...change });
-  };
+  const { read, hear, know, guess, forgetPast, isUnsettled } = createBelief(
+    clock,
+    initial,
+  );
 
   const surelyEndsWith = (text: string) => {
-    const { before, selected, certain } = current();
+    const { before, selected, certain } = read();
     return (
       text === "" ||
       (selected === "" && text.length <= certain && before.endsWith(text))
@@ -65,9 +39,9 @@ export const createShadow = (
   /** Does nothing, and returns false, unless `expected` is surely what stands before the cursor. */
   const replace = (expected: string, inserted: string) => {
     if (!surelyEndsWith(expected)) return false;
-    const { before, certain } = around;
-    believe({
-      before: before.slice(0, before.length - expected.length) + inserted,
+    const { before, certain } = read();
+    know({
+      before: withoutEnd(before, expected) + inserted,
       certain: certain - expected.length + inserted.length,
     });
     field.replace(expected, inserted);
@@ -75,88 +49,60 @@ export const createShadow = (
   };
 
   const backspace = () => {
-    const { before, selected, isAnchored } = current();
+    const { before, selected, isAnchored } = read();
     const last = selected ? "" : lastGrapheme(before);
-    if (last && replace(last, "")) return;
+    if (last && !isUnsettled() && replace(last, "")) return;
 
-    believe({
-      before: before.slice(0, before.length - last.length),
-      isAnchored: isAnchored && (isBlank(around) || last + selected !== ""),
-      // With a selection, iOS may take the space before it too.
-      certain: 0,
+    const staysInSight = last + selected !== "" || isBlank(read());
+    guess({
+      before: withoutEnd(before, last),
+      isAnchored: isAnchored && staysInSight,
     });
     field.deleteBackward();
   };
 
-  /** Moves over one character. Tells what the cursor came to, or null at what seems to be the end. */
-  const step = (direction: -1 | 1): "letter" | "wordEdge" | null => {
-    const { before, selected, after, isAnchored } = current();
-    const isBack = direction < 0;
-    const crossed = isBack ? lastGrapheme(before) : firstGrapheme(after ?? "");
-
-    if (selected || !crossed) {
-      // The text may go on past what was reported, so move blindly and wait to be told.
-      const isUnknown = isBack ? !isAnchored : after === null;
-      believe(
-        isUnknown
-          ? { before: "", after: null, isAnchored: false, certain: 0 }
-          : { certain: 0 },
-      );
-      field.moveCursor(direction);
-      return isUnknown || selected ? "letter" : null;
-    }
-
-    const left = isBack ? before.slice(0, -crossed.length) : before + crossed;
-    const right = isBack
-      ? crossed + (after ?? "")
-      : (after ?? "").slice(crossed.length);
-    believe({ before: left, after: right, certain: 0 });
-    field.moveCursor(direction * crossed.length);
-    return hasLetterOrDigit(lastGrapheme(left)) ===
-      hasLetterOrDigit(firstGrapheme(right))
-      ? "letter"
-      : "wordEdge";
+  /** The text may go on past what was reported, so the cursor moves even at what seems its end. */
+  const stepBlindly = (direction: -1 | 1) => {
+    const { selected, after, isAnchored } = read();
+    const isUnknown = direction < 0 ? !isAnchored : after === null;
+    guess(isUnknown ? { before: "", after: null, isAnchored: false } : {});
+    field.moveCursor(direction);
+    return isUnknown || selected ? "letter" : null;
   };
 
-  /** Takes in a report from the system. If someone else changed the field, says so before believing it. */
-  const hear = (report: TextContext, onOutsideChange: () => void) => {
-    const isNews = !agrees(current(), report);
-    // An unprompted report with no news can be a stale one, after a tap elsewhere in the text.
-    const isSuspect = !isNews && !isEchoDue();
-    const recent = recentPast();
-    const described = recent.findIndex((belief) =>
-      agrees(belief.around, report),
-    );
-    past = described < 0 ? [] : recent.slice(described);
-    isReportBehind = isNews && described >= 0;
-    if (isReportBehind) return;
+  /** Moves over one character. Tells what the cursor came to, or null at the end of the text. */
+  const step = (direction: -1 | 1) => {
+    const { before, selected } = read();
+    const after = read().after ?? "";
+    const isBack = direction < 0;
+    const crossed = isBack ? lastGrapheme(before) : firstGrapheme(after);
+    if (selected || !crossed) return stepBlindly(direction);
 
-    if (!isNews && !isSuspect) {
-      around = widened(around, report);
-      return;
-    }
-    onOutsideChange();
-    around = { ...fromReport(report), ...(isSuspect && { certain: 0 }) };
+    const moved = isBack
+      ? { before: withoutEnd(before, crossed), after: crossed + after }
+      : { before: before + crossed, after: after.slice(crossed.length) };
+    guess(moved);
+    field.moveCursor(direction * crossed.length);
+    return isWordEdge(moved.before, moved.after) ? "wordEdge" : "letter";
   };
 
   return {
+    read,
+    hear,
+    surelyEndsWith,
     replace,
     backspace,
     step,
-    hear,
-    surelyEndsWith,
     insert: (text: string) => void replace("", text),
     submit: () => {
-      // The app now does what it likes with the text, and no report of that is an echo.
-      past = [];
+      forgetPast();
       field.submit();
     },
-    read: current,
-    isEmpty: () => around.isAnchored && isBlank(around),
+    isEmpty: () => read().isAnchored && isBlank(read()),
     /** The token that ends at the cursor, or null when its start cannot be seen. */
-    token: () =>
-      around.isAnchored || /\s/.test(around.before)
-        ? lastToken(around.before)
-        : null,
+    token: () => {
+      const { before, isAnchored } = read();
+      return isAnchored || /\s/.test(before) ? lastToken(before) : null;
+    },
   };
 };

@@ -44,12 +44,14 @@ export const fromReport = (report: TextContext): Surroundings => {
 export const isBlank = ({ before, selected, after }: Surroundings) =>
   !before && !selected && !after;
 
-const endsAlike = ({ before, isAnchored }: Surroundings, reported: string) => {
-  if (before === "") return reported === "" || !isAnchored;
-  // iOS reports nothing from before the current sentence or line.
-  if (reported === "") return /\s$/.test(before);
-  return before.endsWith(reported) || reported.endsWith(before);
-};
+/** iOS reports nothing from before the current sentence or line. */
+const isCutFrom = (whole: string, part: string) =>
+  whole.endsWith(part) &&
+  /(^|[.!?\n]\s*)$/.test(whole.slice(0, whole.length - part.length));
+
+const endsAlike = ({ before, isAnchored }: Surroundings, reported: string) =>
+  isCutFrom(before, reported) ||
+  (isAnchored ? isCutFrom(reported, before) : reported.endsWith(before));
 
 const startsAlike = (known: string, reported: string) =>
   known === "" || reported === ""
@@ -78,5 +80,6 @@ export const widened = (
   const knowsAsMuch =
     (report.before !== null || !report.hasText) &&
     reported.before.length >= around.before.length;
-  return { ...(knowsAsMuch ? reported : around), after };
+  const certain = Math.max(around.certain, reported.certain);
+  return { ...(knowsAsMuch ? reported : around), after, certain };
 };

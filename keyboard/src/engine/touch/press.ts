@@ -83,7 +83,7 @@ const pressSpace = (
     context.become(slide);
     slide.move?.(to);
   },
-  lift: () => context.intents.tap(key, null),
+  lift: () => context.intents.tap(key, toLetterGrid(context.board, start)),
 });
 
 const pressBackspace = (

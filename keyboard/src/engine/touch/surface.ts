@@ -55,8 +55,8 @@ export const createSurface = ({
       onLook(gesture.look());
     };
     const isHurried = clock.now() - lastTapAt < BURST_MS;
-    onLand();
     become(press({ board, clock, intents, become }, at, isHurried));
+    onLand();
   };
 
   const move = (finger: number, to: Point) => {

@@ -1,4 +1,6 @@
+import { nearestKey } from "../language/keys";
 import type { Point } from "../language/language";
+import { isAllCapitals } from "../language/spelling";
 import { hasLetterOrDigit } from "../text/words";
 import {
   correctableWord,
@@ -36,14 +38,21 @@ const spaceBecomes = ({ last, rules, shadow }: Desk, text: string) => {
     : null;
 };
 
-const isMissedSpace = (desk: Desk, touch: Point | null) => {
+/** Along the top edge of the space bar, the word so far tells a space from a letter. */
+const meantText = (desk: Desk, hit: string, touch: Point | null) => {
   const word = touch && correctableWord(desk);
-  return word ? desk.language.isAimedAtSpace(word, touch) : false;
+  if (!word) return hit;
+  if (desk.language.isAimedAtSpace(word, touch)) return " ";
+  if (hit !== " ") return hit;
+  return isAllCapitals(word.text)
+    ? nearestKey(touch).toUpperCase()
+    : nearestKey(touch);
 };
 
-/** `touch` is given for a tapped letter only. */
-export const typeText = (desk: Desk, text: string, touch: Point | null) => {
+/** `touch` is given only for a tap on a letter or the space bar. */
+export const typeText = (desk: Desk, hit: string, touch: Point | null) => {
   const { shadow, draft } = desk;
+  const text = meantText(desk, hit, touch);
 
   const respaced = spaceBecomes(desk, text);
   if (respaced && shadow.replace(" ", respaced)) {
@@ -51,7 +60,6 @@ export const typeText = (desk: Desk, text: string, touch: Point | null) => {
     return;
   }
   if (WORD_ENDING.test(text)) return endWord(desk, text);
-  if (isMissedSpace(desk, touch)) return endWord(desk, " ");
 
   spareAddress(desk, text);
   const followsSwipe = desk.last?.kind === "swipe";

@@ -1,7 +1,7 @@
 import type { Point } from "../language/language";
 import { shiftWord, type Shift } from "../text/casing";
 import { lastToken } from "../text/words";
-import { correctableWord } from "./correction";
+import { correctableWord, correctWord } from "./correction";
 import { finishWord, type Desk } from "./desk";
 
 const SLOTS = 3;
@@ -69,6 +69,7 @@ export const typeSwipe = (desk: Desk, path: Point[], shift: Shift) => {
   );
   if (!word) return false;
 
+  correctWord(desk, "");
   finishWord(desk);
   desk.shadow.insert(gap + word);
   desk.last = { kind: "swipe", word, alternatives };
