@@ -91,7 +91,11 @@ export const chooseEntries = (
     const cost = -Math.log(Math.max(floor, probabilityOf(word)));
     if (isOffensive(word)) return { spelling, cost, restriction: "offensive" };
     if (spellings.has(word)) return { spelling, cost };
-return { spelling, cost: Math.max(cost, MIN_UNLISTED_COST), restriction: "unlisted" };
+    return {
+      spelling,
+      cost: Math.max(cost, MIN_UNLISTED_COST),
+      restriction: "unlisted",
+    };
   };
 
   const unlisted = chooseUnlisted({

@@ -65,7 +65,8 @@ describe("contacts", () => {
     openLanguage({
       settings: { learnContacts: true },
       contactNames: async () => [
-        "Ottoline VRABECZ", "Ishita",
+        "Ottoline VRABECZ",
+        "Ishita",
         "Dr. Green (work) 🦷",
         "Zoë N’Diayé",
       ],
@@ -77,7 +78,7 @@ describe("contacts", () => {
     expect(language.correct("ndiaye")).toBe("N’Diayé");
     expect(language.swipe("ottoline")).toContain("Ottoline");
     expect(language.correct("ishita")).toBe("Ishita");
-expect(language.correct("green")).toBeNull();
+    expect(language.correct("green")).toBeNull();
   });
 
   test("their names go with the switch, and reach no file even when used", async () => {

@@ -28,8 +28,8 @@ type Statistic = "meanX" | "meanY" | "varX" | "varY";
 export type Aim = (touch: Position) => number[];
 
 /** How far people's taps stray: standard deviations, in key sizes. */
-const SPREAD_X = 0.27;
-const SPREAD_Y = 0.21;
+const SPREAD_X = 0.3;
+const SPREAD_Y = 0.2;
 /** People touch this many key heights below the centre. */
 const SAG = 0.04;
 const ANYONE: Record<Statistic, number> = {
@@ -76,11 +76,12 @@ export const withTouch = (
 };
 
 /** Moves from what was expected towards what these models saw, as far as their samples warrant. */
-const refine = (expected: typeof ANYONE, weight: number, models: readonly TouchModel[]) => {
-  const total = models.reduce(
-    (sum, { samples }) => sum + samples,
-    weight,
-  );
+const refine = (
+  expected: typeof ANYONE,
+  weight: number,
+  models: readonly TouchModel[],
+) => {
+  const total = models.reduce((sum, { samples }) => sum + samples, weight);
   const blend = (name: Statistic) =>
     models.reduce(
       (sum, model) => sum + model[name] * model.samples,
@@ -98,12 +99,14 @@ const refine = (expected: typeof ANYONE, weight: number, models: readonly TouchM
 export const aimOf = (models: readonly TouchModel[]): Aim => {
   const hand = refine(ANYONE, HAND_SAMPLES, models);
   const targets = KEYS.map(({ id, x, y }) => {
-    const own = refine(hand, KEY_SAMPLES,
+    const own = refine(
+      hand,
+      KEY_SAMPLES,
       models.filter(({ keyId }) => keyId === id),
     );
     // Even a very exact typist slips as far as others do, now and then.
-const varX = Math.max(own.varX, ANYONE.varX);
-const varY = Math.max(own.varY, ANYONE.varY);
+    const varX = Math.max(own.varX, ANYONE.varX);
+    const varY = Math.max(own.varY, ANYONE.varY);
     return {
       x: x + own.meanX * KEY_WIDTH,
       y: y + own.meanY * KEY_HEIGHT,

@@ -16,7 +16,7 @@ export interface Trace {
 }
 
 /** A row's height in key widths, as on a phone held upright. */
-const ROW_HEIGHT = 1.4;
+const ROW_HEIGHT = 1.55;
 /** People swipe this many key widths below where they aim. */
 const SWIPE_SAG = 0.1;
 const SPACING = 0.25;

@@ -9,7 +9,6 @@ import { isOffensive } from "../offensive";
 import type { Reading } from "../readings";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
 
-
 /** The head start of a word that is in a lexicon. */
 const KNOWN_WORD_LEAD = 1.5;
 /** That of one in no spelling list, which may be a common misspelling. */
@@ -20,10 +19,10 @@ const SAME_KEYS_CREDIT = 0.6;
 const EVERYDAY_COST = 13;
 const NEAR_MISS = 5;
 /** The worst fit that is accepted for each letter. A short text is close to too many words. */
-const MISFIT_PER_LETTER = 3;
+const MISFIT_PER_LETTER = 3.5;
 /** A word that is in no lexicon costs these, and this share of the letter model's cost. */
-const UNKNOWN_WORD = 5.5;
-const UNKNOWN_LETTER = 0.6;
+const UNKNOWN_WORD = 4.7;
+const UNKNOWN_LETTER = 0.7;
 const LETTER_MODEL_WEIGHT = 0.7;
 /** The head start of a word given a capital on purpose: likely a name or an abbreviation. */
 const NAME_LEAD = 5;
@@ -31,8 +30,7 @@ const NAME_LEAD = 5;
 const POSSESSIVE = 3;
 
 /** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`. */
-const DELIBERATE =
-  /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
+const DELIBERATE = /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
 const STRETCH = /(.)\1{2,}/g;
 const POSSESSIVE_ENDING = /['’]s$/i;
 
@@ -85,7 +83,11 @@ export const chooseCorrection = (
   text: string,
   readings: readonly Reading[],
 ) => {
-  if (DELIBERATE.test(text) || isStretched(vocabulary, text) || isOffensive(vocabulary.dictionary, text))
+  if (
+    DELIBERATE.test(text) ||
+    isStretched(vocabulary, text) ||
+    isOffensive(vocabulary.dictionary, text)
+  )
     return undefined;
 
   const entries = entriesFor(vocabulary, text);

@@ -3,7 +3,7 @@ import { ALPHABET, KEYS, keysApart } from "../keys";
 
 // One letter for another.
 const VOWEL_FOR_VOWEL = 5.5;
-const SOUND_ALIKE = 6;
+const SOUND_ALIKE = 6.5;
 const NEIGHBOUR_KEY = 6.5;
 const ANY_LETTER = 9;
 // A letter left out.
@@ -13,8 +13,7 @@ const MISSING_CONSONANT = 5;
 // A letter too many.
 const EXTRA_DOUBLE = 4.5;
 const EXTRA_NEIGHBOUR = 7.3;
-const EXTRA_VOWEL = 7.5;
-const EXTRA_CONSONANT = 8;
+const EXTRA_LETTER = 8;
 
 /** Two letters in the wrong order. */
 export const SWAPPED = 5;
@@ -71,7 +70,8 @@ export const extraLetterCost = (letters: readonly number[], index: number) => {
   );
   if (!key) return Infinity;
   if (key === before) return EXTRA_DOUBLE;
-  if ([before, after].some((other) => other && areNeighbours(key, other)))
-    return EXTRA_NEIGHBOUR;
-  return VOWELS.includes(key.id) ? EXTRA_VOWEL : EXTRA_CONSONANT;
+  const isGraze = [before, after].some(
+    (other) => other && areNeighbours(key, other),
+  );
+  return isGraze ? EXTRA_NEIGHBOUR : EXTRA_LETTER;
 };

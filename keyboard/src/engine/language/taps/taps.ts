@@ -1,4 +1,11 @@
-import { depthInSpaceBar, KEYS, keysApart, keysOf, lettersOf, type Position } from "../keys";
+import {
+  depthInSpaceBar,
+  KEYS,
+  keysApart,
+  keysOf,
+  lettersOf,
+  type Position,
+} from "../keys";
 import type { TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
 import {
@@ -66,8 +73,9 @@ export const tapsOf = (presses: readonly Press[], aim: Aim): Tap[] => {
 
   return presses.map(({ letter, touch }, index) => {
     const mistakes = REPLACEMENT_COSTS[letter] ?? [];
-    const isOffCentre = touch && keysApart(touch, KEYS[letter] ?? touch) > BULLSEYE;
-const slips = isOffCentre ? aim(touch) : null;
+    const isOffCentre =
+      touch && keysApart(touch, KEYS[letter] ?? touch) > BULLSEYE;
+    const slips = isOffCentre ? aim(touch) : null;
     return {
       letter,
       touch,
