@@ -16,7 +16,7 @@ const KNOWN_STYLES = [
   // A passphrase with the digit that sites demand: Unsaid-Gecko4-Hurling-Atrium
   /^(?=.*\d)[A-Z][a-z]{2,8}\d?([-.])(?:[A-Z][a-z]{2,8}\d?(?:\1|$)){3,}$/,
   // A word dressed up to pass a site's rules: Summer2027!
-  /^[A-Z][a-zA-Z@$013]{3,}(?:\d{1,4}[!@#$&*]{1,2}|[!$&*]\d{1,4})$/,
+  /^[A-Z][a-zA-Z@$013]{3,}(?:\d{1,4}[!@#$&*]{1,2}|[!@$&*]\d{1,4})$/,
 ];
 
 /** What can look random, but has a plain meaning. */
@@ -35,8 +35,9 @@ const ORDINARY_FORMS = [
   /^(?:(?:[A-Z\d]+|[A-Z][a-z]+\d*|\d*[a-z][a-z\d]*)(?:[_:#./-]|$))+$/,
   // Formula or call
   /^(?:=[A-Z$(]|[a-zA-Z]\w?=|[\w.]+\()[\w$:;,.!"<>=()^*/+-]+$/,
+  // Algebra, a reaction or a cell's address
   /^[\w()^*/+.-]*(?:\^2[+=/)-]|->)[\w()^*/+.=-]+$|\$[A-Z]\$\d/,
-  // Code and markup
+  // Code, markup or a date format
   /\]\([#.]|\.md\b|&[lg]t\b|yyyy|YYYY|\(['"[]|<\/|\/>|="|\\u/,
   // Chemical formula
   /^(?:\(?(?:[CHNOPSKF]|Na|Cl|Ca|Mg|Fe|Al|Si|Cu|Zn|Br)\d{0,3}(?:\)\d)?)+$/,

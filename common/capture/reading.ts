@@ -34,9 +34,8 @@ export const readCopy = async (
   if (!description.hasText) return description.hasFiles ? "needsApp" : "empty";
 
   const text = await clipboard.readText();
-  if (await hasChangedSince(clipboard, description))
-    return "changedWhileReading";
-  return text === null
-    ? "refused"
+  if (text === null) return "refused";
+  return (await hasChangedSince(clipboard, description))
+    ? "changedWhileReading"
     : { text, changeCount: description.changeCount };
 };

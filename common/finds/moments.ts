@@ -13,8 +13,14 @@ export interface Moment extends Span {
 }
 
 /** Far cheaper than the parser, which most texts therefore never reach. */
-const HINT =
-  /\b(?:to(?:day|night|morrow)|yesterday|noon|midnight|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|at \d\d?|in \w+ (?:days|weeks?))\b|\d(?::\d\d| ?[ap]\.?m\b|[/.-]\d\d?[/.-]\d\d)|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:\w*\W{1,2}\d|(?<=\d.{4,9}))/i;
+const HINTS = [
+  /\b(?:today|tonight|tomorrow|yesterday|in \w+ (?:days|weeks?))\b/i,
+  /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b/i,
+  /\b(?:noon|midnight|at \d\d?)\b|\d:\d\d|\d ?[ap]\.?m\b/i,
+  /\d[/.-]\d\d?[/.-]\d\d/,
+  // A month with a number just after it or just before
+  /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:\w*\W{1,2}\d|(?<=\d.{4,9}))/i,
+];
 
 const RELATIVE_DAY = /today|tonight|tomorrow|yesterday|^in \w+ (?:day|week)/i;
 /** What the parser takes for a moment, but a reader would not. */
@@ -51,8 +57,13 @@ const timeOf = ({ start, text }: ParsedResult) => {
     : format(start.date(), "h:mm aaa").replace(":00", "");
 };
 
+const parse = (text: string, copiedAt: number) =>
+  HINTS.some((hint) => hint.test(text))
+    ? casual.parse(text, new Date(copiedAt))
+    : [];
+
 export const findMoments = (text: string, copiedAt: number): Moment[] =>
-  (HINT.test(text) ? casual.parse(text, new Date(copiedAt)) : [])
+  parse(text, copiedAt)
     .filter(
       (result) => !LOOKALIKES.some((pattern) => pattern.test(result.text)),
     )
@@ -60,6 +71,7 @@ export const findMoments = (text: string, copiedAt: number): Moment[] =>
     .filter(({ index }) => text[index - 1] !== ":")
     .map((result) => {
       const [day, time] = [dayOf(result), timeOf(result)];
+      // "Today" alone is said in passing far more often than as a date.
       const isPassing = !time && /today|tonight|yesterday/i.test(result.text);
       return {
         start: result.index,

@@ -89,7 +89,7 @@ export const createHandoff = (context: HandoffContext) => {
     library.onChange(republish),
     context.onTierChange(republish),
     settings.subscribe(() => void refresh()),
-    // Opening the app mends whatever has been damaged in the folder.
+    // Opening the app replaces a damaged snapshot or settings file.
     lifecycle.onChange(() => {
       sentSettings = null;
       republish();

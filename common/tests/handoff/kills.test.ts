@@ -78,13 +78,16 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     const shelf = await keyboard.open();
     await phone.saveWith(shelf, "tea", longText("jam"));
     await shelf.setPinned(clipIn(shelf, "bun"), true);
+    await shelf.setPinned(clipIn(shelf, "tea"), true);
+    await shelf.setPinned(clipIn(shelf, "tea"), false);
     await shelf.remove(clipIn(shelf, "egg"));
     const expected = trayOf(shelf);
     await keyboard.hide();
 
     const { change } = intercepted(phone.library, mayDie);
+    const list = async () => (await phone.folder.list()).reverse();
     const doomed = await phone.startApp({
-      folder: intercepted(phone.folder, mayDie),
+      folder: intercepted({ ...phone.folder, list }, mayDie),
       library: { ...phone.library, change },
     });
     doomed.stop();

@@ -37,14 +37,15 @@ const after = (
   { deviceName, takenThrough }: Snapshot,
 ): SharedClip | undefined => {
   const { at, hash } = event;
-  if (event.type === "capture") {
-    // The app may have taken this capture, and its clip been deleted or edited there.
-    const isNews = at > Math.max(takenThrough, clip?.createdAt ?? 0);
-    return isNews ? captured(clip, event, deviceName) : clip;
-  }
-  if (!clip) return undefined;
-  if (event.type === "delete") return at > clip.updatedAt ? undefined : clip;
-  if (at <= clip.pinUpdatedAt) return clip;
+  if (event.type === "delete")
+    return clip && at <= clip.updatedAt ? clip : undefined;
+  // The app has taken this one, and may have changed its clip since. Only a delete is held back.
+  if (at <= takenThrough) return clip;
+  if (event.type === "capture")
+    return at > (clip?.createdAt ?? 0)
+      ? captured(clip, event, deviceName)
+      : clip;
+  if (!clip || at <= clip.pinUpdatedAt) return clip;
 
   const pinnedAt = event.isPinned ? at : null;
   return { ...clip, ...withPin(asClip(clip), pinnedAt, at), hash };
