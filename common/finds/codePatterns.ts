@@ -58,7 +58,7 @@ export const YEAR = /^(?:19|20)\d\d(?:\D\d{4})?$/;
 
 const OTHER_THING = anyOf(`
   card account acct ending(?:_in|_with)? order ref(?:erence)? invoice ticket room
-  port line issue rfc iso call text to rs inr usd eur
+  port line issue rfc iso call text (?:text|reply|sen[dt]|pay|paid).{0,30}_to rs inr usd eur
 `);
 
 /** Before some other number: `order `, `zip code is `, `#`, `windows-`. */

@@ -35,8 +35,10 @@ const distanceToMention = (text: string, find: Find) => {
     OTHER_LABEL.test(near.before);
   if (/\D/.test(find.value) || isOtherNumber) return Infinity;
 
-  // Short numbers are everywhere, so for them the word has to be close.
-  if (find.value.length < 6)
+  const hasOwnLine =
+    /(?:^|\n)$/.test(near.before) && /^(?:\r?\n|$)/.test(near.after);
+  // Sentences are full of short numbers, so for those the word has to be close.
+  if (find.value.length < 6 && !hasOwnLine)
     return gapToMention(sentenceAround(text, find, REACH / 2));
   return Math.min(
     gapToMention(sentenceAround(text, find, REACH)),
