@@ -1,3 +1,4 @@
+import { palettes } from "@jackdaw/common/theme/palette";
 import { t } from "@jackdaw/common/translations/translate";
 import { useEffect, useMemo } from "react";
 import { View } from "react-native";
@@ -7,12 +8,12 @@ import { keyboardHeight } from "../engine/layout/heights";
 import { createKeyboard } from "../state/createKeyboard";
 import { ModelContext, useModel, useView } from "./context";
 import { Panels } from "./Panels";
-import { useColors } from "./theme";
+import { SchemeContext } from "./theme";
 
 /** While hidden it draws nothing, since the same view may next appear on a lock screen. */
 const Frame = () => {
   const { view } = useModel();
-  const colors = useColors();
+  const scheme = useView(({ session }) => (session?.isDark ? "dark" : "light"));
   const height = useView(({ session }) => session && keyboardHeight(session));
   if (height === null) return null;
 
@@ -23,9 +24,11 @@ const Frame = () => {
       onLayout={({ nativeEvent }) =>
         view.setState({ width: nativeEvent.layout.width })
       }
-      style={{ height, backgroundColor: colors.keyboard }}
+      style={{ height, backgroundColor: palettes[scheme].keyboard }}
     >
-      <Panels />
+      <SchemeContext value={scheme}>
+        <Panels />
+      </SchemeContext>
     </View>
   );
 };

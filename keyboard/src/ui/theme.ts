@@ -1,14 +1,13 @@
 import { palettes, type Palette } from "@jackdaw/common/theme/palette";
+import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-import { useView } from "./context";
 
 /** Half the space between two keys, tiles or chips, in points. */
 export const GUTTER = 3;
 
-const useScheme = () =>
-  useView(({ session }) => (session?.isDark ? "dark" : "light"));
+export const SchemeContext = createContext<keyof typeof palettes>("light");
 
-export const useColors = () => palettes[useScheme()];
+export const useColors = () => palettes[use(SchemeContext)];
 
 /** Makes a hook for styles that follow the theme. Both sheets are built once. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -18,7 +17,7 @@ export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
     light: StyleSheet.create(build(palettes.light)),
     dark: StyleSheet.create(build(palettes.dark)),
   };
-  const useStyles = () => sheets[useScheme()];
+  const useStyles = () => sheets[use(SchemeContext)];
   return useStyles;
 };
 

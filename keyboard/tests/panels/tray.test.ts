@@ -112,10 +112,8 @@ test("a copy that looks like a password is pasted, but saved only on request", a
 });
 
 test("a refused paste prompt is named", async () => {
-  const { host, reopen, copy, clips, state, text } = await withClips([]);
-  host.clipboard.readText = async () => null;
-  copy("a line");
-  await reopen();
+  const { copy, clips, state, text } = await withClips([]);
+  copy("a line", { isRefused: true });
   await clips.pasteCopied();
   expect([text(), state().notice.text]).toEqual([
     "",

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
 import { createFakeField } from "@jackdaw/dev/src/fakes/fakeField";
 import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
 import { fieldManners } from "@jackdaw/dev/src/fakes/fieldManners";
@@ -32,7 +33,7 @@ export const createFakePhone = ({
 } = {}) => {
   const clock = createManualClock();
   const sessions = createFakeSessions();
-  const clipboard = { text: "", changeCount: 0, types: [] };
+  const clipboard = createFakeClipboard();
   const sent: string[] = [];
   let state = parse(text);
 
@@ -67,15 +68,7 @@ export const createFakePhone = ({
     loadDictionary: async () => dictionary,
     loadEmoji: async () => emoji,
     contactNames: async () => [],
-    clipboard: {
-      describe: async () => ({
-        changeCount: clipboard.changeCount,
-        types: clipboard.types,
-        hasText: clipboard.text !== "",
-        hasFiles: false,
-      }),
-      readText: async () => clipboard.text,
-    },
+    clipboard,
     pasteAsset: async () => "copied",
     haptic: jest.fn(),
     setHeight: jest.fn(),
@@ -95,12 +88,7 @@ export const createFakePhone = ({
       state = parse(marked);
       notice();
     },
-    copy: (copied: string, types = []) =>
-      Object.assign(clipboard, {
-        text: copied,
-        types,
-        changeCount: clipboard.changeCount + 1,
-      }),
+    copy: clipboard.copy,
     show: ({ traits = {}, ...facts } = {}) =>
       sessions.show({
         hasFullAccess: true,

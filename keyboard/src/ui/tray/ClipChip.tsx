@@ -1,21 +1,23 @@
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { ReactNode } from "react";
-import { Pill } from "../parts/Pill";
+import { StyleSheet } from "react-native";
+import { Pill, type PillProps } from "../parts/Pill";
 import { nameOf, useClipPress } from "./useClipPress";
+
+const styles = StyleSheet.create({ brief: { maxWidth: 144 } });
 
 interface Props {
   clip: SharedClip;
-  /** In points. */
-  maxWidth?: number;
+  style?: PillProps["style"];
   /** Drawn in place of the clip's first words. */
   children?: ReactNode;
 }
 
-export const ClipChip = ({ clip, maxWidth = 144, children }: Props) => (
+export const ClipChip = ({ clip, style = styles.brief, children }: Props) => (
   <Pill
     {...useClipPress(clip)}
     icon={clip.kind === "image" || clip.kind === "file" ? clip.kind : undefined}
-    style={{ maxWidth }}
+    style={style}
   >
     {children ?? nameOf(clip)}
   </Pill>

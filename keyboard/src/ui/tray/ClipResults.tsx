@@ -1,22 +1,26 @@
-import { highlight } from "@jackdaw/common/search/excerpt";
+import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
-import { leadWithMatch } from "@jackdaw/keyboard/src/engine/text/passages";
+import { glimpseOfMatch } from "@jackdaw/keyboard/src/engine/text/passages";
+import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useView } from "../context";
 import { Label } from "../parts/Label";
 import { Loading } from "../parts/Message";
 import { Remark } from "../parts/Remark";
 import { layout } from "../theme";
 import { ClipChip } from "./ClipChip";
-import { nameOf } from "./useClipPress";
 
-const CHIP_WIDTH = 220;
+const CHIP_WIDTH = 208;
 
-const styles = StyleSheet.create({ content: { alignItems: "center" } });
+const styles = StyleSheet.create({
+  content: { alignItems: "center" },
+  chip: { width: CHIP_WIDTH },
+});
 
 const Match = ({ line, words }: { line: string; words: readonly string[] }) =>
-  leadWithMatch(highlight(line, words)).map(({ text, isMatch }, index) =>
+  glimpseOfMatch(line, words).map(({ text, isMatch }, index) =>
     isMatch ? (
       <Label key={index} variant="strong" color="onTint">
         {text}
@@ -29,9 +33,14 @@ const Match = ({ line, words }: { line: string; words: readonly string[] }) =>
 /** Every clip until something is typed, and then those that match. */
 export const ClipResults = ({ shelf }: { shelf: Shelf }) => {
   const { clips, found, hasOlder } = useStore(shelf);
+  const query = useView((state) => state.query);
+  const list = useRef<FlatList<SharedClip>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   const shown = found?.clips ?? clips;
   const older = hasOlder ? <Remark>{t("tray.older.search")}</Remark> : null;
-
   if (shown.length === 0)
     return found?.isComplete === false ? (
       <Loading />
@@ -44,22 +53,25 @@ export const ClipResults = ({ shelf }: { shelf: Shelf }) => {
 
   return (
     <FlatList
+      ref={list}
       horizontal
       role="group"
       aria-label={t("tray.results")}
       data={shown}
-      keyExtractor={({ hash }) => hash}
+      // By place, so that each key rewrites the chips and does not rebuild them.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item: clip }) => (
-        <ClipChip clip={clip} maxWidth={CHIP_WIDTH}>
-          {found ? (
-            <Match line={shelf.excerpt(clip)} words={found.words} />
-          ) : (
-            nameOf(clip)
-          )}
+        <ClipChip clip={clip} style={styles.chip}>
+          {found && <Match line={shelf.excerpt(clip)} words={found.words} />}
         </ClipChip>
       )}
+      getItemLayout={(_, index) => ({
+        index,
+        length: CHIP_WIDTH,
+        offset: index * CHIP_WIDTH,
+      })}
       ListFooterComponent={older}
-      initialNumToRender={3}
+      initialNumToRender={2}
       windowSize={3}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
