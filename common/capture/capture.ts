@@ -30,7 +30,7 @@ export interface CaptureResult {
   copy?: Copy;
 }
 
-export interface CaptureContext extends TextCaptureContext {
+interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
   lastCapture: LastCapture;
   saveFile: (file: IncomingFile) => Promise<FileOutcome>;

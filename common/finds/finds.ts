@@ -20,8 +20,6 @@ interface FindsContext extends Pick<
   detect?: SystemDetector;
 }
 
-export type Finds = ReturnType<typeof createFinds>;
-
 /** Clip Finds, for Pro. It works through the history by itself, so that search covers them. */
 export const createFinds = ({
   library,

@@ -10,8 +10,6 @@ import { createPublisher } from "./publisher";
 /** The keyboard can be in use while the app is in front, and has no way to call it. */
 const WATCH_MS = 1_000;
 
-export type Handoff = ReturnType<typeof createHandoff>;
-
 /** The app's side of the folder that it shares with the keyboard. See docs/handoff.md. */
 export const createHandoff = (context: HandoffContext) => {
   const { folder, library, clock, settings, lifecycle } = context;
