@@ -1,5 +1,6 @@
 import { isTextKind } from "@jackdaw/common/clips/clip";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { pause } from "@jackdaw/common/search/entry";
 import { excerpt } from "@jackdaw/common/search/excerpt";
 import { fold } from "@jackdaw/common/search/fold";
 import { hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
@@ -74,6 +75,8 @@ export const createTraySearch = (
   const readLongTexts = async () => {
     if (isReading) return;
     isReading = true;
+    // The first answer is drawn before any file is parsed.
+    await pause();
     for (let clip = nextUnread(); clip; clip = nextUnread())
       take(clip, await prepareLongText((await readText(clip)) ?? ""));
     isReading = false;
