@@ -9,7 +9,7 @@ interface Words {
 
 /** Wikipedia's own words of this rank and length are mostly names. Longer ones are often misspelt. */
 const MAX_NAME_RANK = 110_000;
-const NAME_SHAPE = /^[a-z]{4,7}$/;
+const NAME_SHAPE = /^[a-z]{3,7}$/;
 const SPOKEN_SHAPE = /^[a-z]{3,}$/;
 /** A word this long that sounds like one this many times commoner is taken for its misspelling. */
 const MIN_MISSPELT_LENGTH = 6;

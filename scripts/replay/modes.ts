@@ -5,7 +5,7 @@ import type {
   Point,
 } from "@jackdaw/keyboard/src/engine/language/language";
 import { readJsonLines } from "../jsonLines";
-import { finishWord, tapWord } from "./tapping";
+import { tapWord } from "./tapping";
 
 /** One row of a file, ready to be played into the engine. */
 export interface Trial {
@@ -57,7 +57,13 @@ export const MODES: Record<string, (path: string) => Trial[]> = {
     readJsonLines(path, textRow).map(({ typed, context, meant, ...row }) => ({
       ...row,
       answer: meant,
-      play: (language) =>
-        finishWord(language, { text: typed, touches: [], context }),
+      play: (language) => {
+        const { words, correction } = language.suggest({
+          text: typed,
+          touches: [],
+          context,
+        });
+        return [correction ?? typed, ...words];
+      },
     })),
 };

@@ -1,3 +1,6 @@
+import { defaultSettings } from "@jackdaw/common/settings/settings";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
 import {
   KEY_HEIGHT,
   nearestKey,
@@ -5,61 +8,85 @@ import {
 import type {
   Language,
   Point,
-  TypedWord,
 } from "@jackdaw/keyboard/src/engine/language/language";
 import { keyAt, placeKeys } from "@jackdaw/keyboard/src/engine/layout/board";
 import { layoutFor } from "@jackdaw/keyboard/src/engine/layout/layouts";
+import { createTypist } from "@jackdaw/keyboard/src/engine/typing/typist";
 
 /** In points. */
 const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 216;
 
-const phone = placeKeys(
-  layoutFor({
-    page: "letters",
-    kind: "text",
-    isTablet: false,
-    needsGlobeKey: false,
-  }),
+const PHONE = {
+  hasFullAccess: false,
+  isDeviceLocked: false,
+  needsGlobeKey: false,
+  isDark: false,
+  isTablet: false,
+  isLandscape: false,
+};
+
+const board = placeKeys(
+  layoutFor({ ...PHONE, page: "letters", kind: "text" }),
   PHONE_WIDTH,
   PHONE_HEIGHT,
 );
 
-const hitsBackspace = ({ x, y, time }: Point) =>
-  keyAt(phone, {
-    x: x * phone.width,
-    y: (y / KEY_HEIGHT) * phone.rowHeight,
+const actionAt = ({ x, y, time }: Point) =>
+  keyAt(board, {
+    x: x * board.width,
+    y: (y / KEY_HEIGHT) * board.rowHeight,
     time,
-  }).action === "backspace";
+  }).action;
 
-/** What a space would leave in the field, and then the strip's words. */
-export const finishWord = (
-  language: Language,
-  word: TypedWord,
-): [string, ...string[]] => {
-  const { words, correction } = language.suggest(word);
-  return [correction ?? word.text, ...words];
+const ignore = () => undefined;
+
+const openField = (language: Language, before: string) => {
+  let text = before;
+  const replace = (expected: string, inserted: string) => {
+    text = text.slice(0, text.length - expected.length) + inserted;
+  };
+  const typist = createTypist({
+    language,
+    settings: () => defaultSettings,
+    counter: { key: ignore, word: ignore, correction: ignore },
+    session: {
+      ...PHONE,
+      traits: PROSE,
+      context: { before, selected: "", after: "", hasText: before !== "" },
+    },
+    host: {
+      platform: "android",
+      clock: createManualClock(),
+      field: {
+        replace,
+        deleteBackward: () => replace(text.slice(-1), ""),
+        moveCursor: ignore,
+        submit: ignore,
+        onContext: () => ignore,
+      },
+    },
+  });
+  return { typist, lastWord: () => text.trimEnd().split(/\s/).pop() ?? "" };
 };
 
-/** As on the keyboard, a tap on Backspace deletes, and one taken for a space cuts the word short. */
+/** Types the taps and a space. Gives the last word in the field, and then those that were on offer. */
 export const tapWord = (
   language: Language,
   points: Point[],
   context: string,
 ) => {
-  const touches: Point[] = [];
-  const soFar = () => ({
-    text: touches.map(nearestKey).join(""),
-    touches,
-    context,
-  });
+  const { typist, lastWord } = openField(
+    language,
+    context.replace(/\S$/, "$& "),
+  );
   for (const point of points) {
-    if (hitsBackspace(point)) touches.pop();
-    else if (touches.length > 0 && language.isAimedAtSpace(soFar(), point))
-      break;
-    else touches.push(point);
+    const action = actionAt(point);
+    if (action === "backspace") typist.backspace();
+    else typist.type(action === "space" ? " " : nearestKey(point), point);
   }
-  const words = finishWord(language, soFar());
-  language.learn(soFar(), { kept: words[0], isInsisted: false });
-  return words;
+  const offer = typist.offer("off");
+  const offered = offer.kind === "words" ? offer.suggestions : [];
+  typist.type(" ", null);
+  return [lastWord(), ...offered.map(({ word }) => word)];
 };

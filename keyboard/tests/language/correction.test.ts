@@ -63,7 +63,17 @@ test.each([
       "bill",
     ],
   ],
-  ["names", ["ask Thuy", "ask Zorbly", "ask Deepa", "ask Priya's", "McAvoy"]],
+  [
+    "names",
+    [
+      "ask Thuy",
+      "ask Zorbly",
+      "ask deepa",
+      "I know trey",
+      "ask Priya's",
+      "McAvoy",
+    ],
+  ],
   [
     "slang",
     ["gonna", "lol", "tbh", "bruh", "thank u", "ok", "nooo", "yesss", "goin'"],

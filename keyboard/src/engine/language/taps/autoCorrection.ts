@@ -10,16 +10,18 @@ import type { Reading } from "../readings";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
 
 /** The head start of a word that is in a lexicon. */
-const KNOWN_WORD_LEAD = 1.5;
+const KNOWN_WORD_LEAD = 2;
 /** That of one in no spelling list, which may be a common misspelling. */
 const UNLISTED_WORD_LEAD = 1;
 /** Given back to a reading that only adds an apostrophe or an accent. */
-const SAME_KEYS_CREDIT = 0.6;
+const SAME_KEYS_CREDIT = 1.1;
 /** A word that costs less than this is in everyday use, and gives way only to a near miss. */
 const EVERYDAY_COST = 13;
 const NEAR_MISS = 5;
+/** A rarer word also gives way to one ordinary mistake. */
+const ONE_MISTAKE = 7;
 /** The worst fit that is accepted for each letter. A short text is close to too many words. */
-const MISFIT_PER_LETTER = 3.5;
+const MISFIT_PER_LETTER = 2.8;
 /** A word that is in no lexicon costs these, and this share of the letter model's cost. */
 const UNKNOWN_WORD = 4.7;
 const UNKNOWN_LETTER = 0.7;
@@ -39,10 +41,9 @@ const entriesFor = ({ lexicons }: Vocabulary, text: string) =>
     .map((lexicon) => ({ lexicon, word: findWord(lexicon, text) }))
     .filter(({ word }) => word !== NO_NODE);
 
-const costAsKnown = (
-  entries: ReturnType<typeof entriesFor>,
-  context: Context,
-) =>
+type Entries = ReturnType<typeof entriesFor>;
+
+const costAsKnown = (entries: Entries, context: Context) =>
   Math.min(
     ...entries.map(
       ({ lexicon, word }) =>
@@ -76,44 +77,48 @@ const looksLikeName = (text: string, context: Context) =>
   isAllCapitals(text) ||
   (hasCapital(text) && context.words.at(-1) !== SENTENCE_START);
 
-/** The reading that should replace the text, from readings that come cheapest first. */
-export const chooseCorrection = (
-  vocabulary: Vocabulary,
-  context: Context,
-  text: string,
-  readings: readonly Reading[],
-) => {
-  if (
-    DELIBERATE.test(text) ||
-    isStretched(vocabulary, text) ||
-    isOffensive(vocabulary.dictionary, text)
-  )
-    return undefined;
-
-  const entries = entriesFor(vocabulary, text);
+/** The better known the text, the closer to its taps a correction must be. */
+const isCloseEnough = (text: string, entries: Entries, reading: Reading) => {
+  const { misfit } = reading;
+  if (misfit > MISFIT_PER_LETTER * text.length) return false;
   const isEveryday =
     text.length === 1 ||
     entries.some(
       ({ lexicon, word }) =>
         isOffered(lexicon, word) && costAt(lexicon, word) < EVERYDAY_COST,
     );
+  if (!isEveryday) return entries.length === 0 || misfit <= ONE_MISTAKE;
+  return (
+    misfit < NEAR_MISS && keysOf(reading.text).length === keysOf(text).length
+  );
+};
+
+/** Whether the likeliest reading should take the place of the text. */
+export const shouldReplace = (
+  vocabulary: Vocabulary,
+  context: Context,
+  text: string,
+  reading: Reading,
+) => {
+  if (
+    DELIBERATE.test(text) ||
+    isStretched(vocabulary, text) ||
+    isOffensive(vocabulary.dictionary, text)
+  )
+    return false;
+
   const asUnknown = costAsUnknown(vocabulary, text);
+  const differsInCaseOnly = plainForm(reading.text) === plainForm(text);
+  if (differsInCaseOnly) return reading.cost < asUnknown;
+
+  const entries = entriesFor(vocabulary, text);
   const costToBeat =
     Math.min(
       asUnknown,
       costAsKnown(entries, context),
       costAsPossessive(vocabulary, context, text),
-    ) - (looksLikeName(text, context) ? NAME_LEAD : 0);
-
-  const isCloseEnough = ({ misfit, text: other }: Reading) =>
-    misfit <= MISFIT_PER_LETTER * text.length &&
-    (!isEveryday ||
-      (misfit < NEAR_MISS && keysOf(other).length === keysOf(text).length));
-
-  return readings.find((reading) => {
-    const isSameWord = plainForm(reading.text) === plainForm(text);
-    if (isSameWord) return reading.cost < asUnknown;
-    const credit = keysOf(reading.text) === keysOf(text) ? SAME_KEYS_CREDIT : 0;
-    return reading.cost - credit < costToBeat && isCloseEnough(reading);
-  });
+    ) -
+    (looksLikeName(text, context) ? NAME_LEAD : 0) +
+    (keysOf(reading.text) === keysOf(text) ? SAME_KEYS_CREDIT : 0);
+  return reading.cost < costToBeat && isCloseEnough(text, entries, reading);
 };

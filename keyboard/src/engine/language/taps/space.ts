@@ -11,9 +11,9 @@ import { pressesOf, tapsOf } from "./taps";
 
 /** In key heights above and below the bar's upper edge: the band in which a tap is in doubt. */
 const DOUBT_ABOVE = 0.2;
-const DOUBT_BELOW = 0.15;
+const DOUBT_BELOW = 0.2;
 /** Nats by which a letter that was hit must be beaten, and the bar likewise. */
-const LETTER_LEAD = 1.5;
+const LETTER_LEAD = 2.5;
 const SPACE_LEAD = 0.5;
 
 /** Weighs the word ending here against the likeliest one that would go on with this tap. */

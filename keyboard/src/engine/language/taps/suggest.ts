@@ -4,7 +4,7 @@ import { ROOT } from "../dictionary/lexicon";
 import type { Suggestions, TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
 import { styleLike } from "../spelling";
-import { chooseCorrection } from "./autoCorrection";
+import { shouldReplace } from "./autoCorrection";
 import { completionsOfBest } from "./completions";
 import { type Reading, readingsOf } from "../readings";
 import { searchTaps } from "./search";
@@ -78,9 +78,11 @@ export const suggest = (
 
   const styled = ({ text }: Reading) => styleLike(typed.text, text);
   const offers = worthShowing([...finished, ...unfinished]).map(styled);
-  const chosen =
-    mayCorrect && chooseCorrection(vocabulary, context, typed.text, finished);
-  const correction = chosen ? styled(chosen) : typed.text;
+  const [best] = finished;
+  const correction =
+    mayCorrect && best && shouldReplace(vocabulary, context, typed.text, best)
+      ? styled(best)
+      : typed.text;
   return correction === typed.text
     ? { words: firstDistinct(offers), correction: null }
     : { words: firstDistinct([correction, ...offers]), correction };
