@@ -69,6 +69,7 @@ const assemble = async (ports: AppPorts, stops: (() => unknown)[]) => {
 
   return {
     ports,
+    startedAt: ports.clock.now(),
     settings,
     flags,
     entitlement,

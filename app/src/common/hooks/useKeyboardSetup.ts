@@ -7,10 +7,15 @@ import { useToasts } from "../services/toasts";
 
 /** How far the keyboard is set up. It is asked again whenever the user comes back to the app. */
 export const useKeyboardSetup = () => {
-  const { ports, settings } = useServices();
+  const { ports, settings, handoff, startedAt } = useServices();
   const { keyboardSetup, lifecycle, platform } = ports;
   const { attempt } = useToasts();
   const isGateOpen = useStore(settings).androidFullAccess || platform === "ios";
+  // iOS ends the app whenever Full Access is switched, so a keyboard that had it since then still has.
+  const wasSeenWithAccess = useStore(
+    handoff.keyboard,
+    ({ seenAt }) => (seenAt ?? 0) > startedAt,
+  );
   const { data, isFetched, refetch } = useQuery({
     queryKey: ["keyboardStatus"],
     queryFn: keyboardSetup.status,
@@ -29,7 +34,10 @@ export const useKeyboardSetup = () => {
     isKnown: isFetched,
     isEnabled: data?.isEnabled ?? false,
     /** Null when iOS will not say. */
-    hasAccess: data && isGateOpen ? data.hasAccess : false,
+    hasAccess:
+      data && isGateOpen
+        ? (data.hasAccess ?? (wasSeenWithAccess || null))
+        : false,
     enable: () =>
       attempt(
         () => keyboardSetup.openSettings("enable"),

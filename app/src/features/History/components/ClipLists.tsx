@@ -54,6 +54,9 @@ export const ShortList = ({ ref, answer, renderItem }: ListProps) => {
   );
 };
 
+/** Points of list drawn beyond the screen. A search draws less, since each key redraws all of it. */
+const DRAW_AHEAD = { browsing: 250, searching: 40 };
+
 /** About two screenfuls. */
 const TOP_ROWS = 20;
 
@@ -80,6 +83,9 @@ export const EndlessList = ({
       role="list"
       aria-label={t("history.list")}
       data={answer.items}
+      drawDistance={
+        DRAW_AHEAD[answer.words.length > 0 ? "searching" : "browsing"]
+      }
       keyExtractor={keyOf}
       renderItem={renderItem}
       onEndReached={onEndReached}

@@ -8,7 +8,7 @@ import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import type { HistoryItem } from "../services/answer";
 import { useStylesClipRow } from "../styles/useStylesClipRow";
 import { ClipTile } from "./ClipTile";
@@ -45,61 +45,60 @@ export const ClipRow = memo(
     const spoken = [togglePin, remove];
 
     return (
-      <View>
+      <>
         {/* A list may hold nothing but its items, so this is not marked as a heading. */}
         {heading !== null && <SectionTitle role="none">{heading}</SectionTitle>}
-        <View
-          role="listitem"
+        <SwipeRow
+          actions={{ right: togglePin, left: remove }}
           style={[
             styles.item,
             heading !== null && styles.first,
             closesCard && styles.last,
           ]}
+          contentStyle={[styles.row, isSelected && styles.selected]}
         >
-          <SwipeRow actions={{ right: togglePin, left: remove }}>
-            {(unlessDragged) => (
-              <View style={[styles.row, isSelected && styles.selected]}>
-                <Pressable
-                  role="button"
-                  accessibilityHint={t(
-                    locked ? "history.unlockHint" : "history.copyHint",
-                  )}
-                  accessibilityActions={spoken.map(({ label }) => ({
-                    name: label,
-                    label,
-                  }))}
-                  onAccessibilityAction={({ nativeEvent }) =>
-                    spoken
-                      .find(({ label }) => label === nativeEvent.actionName)
-                      ?.run()
-                  }
-                  onPress={unlessDragged(press)}
-                  onLongPress={() => onHold(clip)}
-                  style={({ pressed }) => [
-                    styles.body,
-                    pressed && styles.pressed,
-                  ]}
-                >
-                  <ClipTile clip={clip} isLocked={locked} />
-                  <ClipWords clip={clip} words={words} now={now} />
-                </Pressable>
-                <Pressable
-                  role="button"
-                  aria-label={t("history.details")}
-                  accessibilityHint={titleOf(clip)}
-                  onPress={unlessDragged(() => onOpen(clip.id))}
-                  style={({ pressed }) => [
-                    styles.chevron,
-                    pressed && styles.pressed,
-                  ]}
-                >
-                  <Glyph name="chevron-right" color={mutedText} />
-                </Pressable>
-              </View>
-            )}
-          </SwipeRow>
-        </View>
-      </View>
+          {(unlessDragged) => (
+            <>
+              <Pressable
+                role="button"
+                accessibilityHint={t(
+                  locked ? "history.unlockHint" : "history.copyHint",
+                )}
+                accessibilityActions={spoken.map(({ label }) => ({
+                  name: label,
+                  label,
+                }))}
+                onAccessibilityAction={({ nativeEvent }) =>
+                  spoken
+                    .find(({ label }) => label === nativeEvent.actionName)
+                    ?.run()
+                }
+                onPress={unlessDragged(press)}
+                onLongPress={() => onHold(clip)}
+                style={({ pressed }) => [
+                  styles.body,
+                  pressed && styles.pressed,
+                ]}
+              >
+                <ClipTile clip={clip} isLocked={locked} />
+                <ClipWords clip={clip} words={words} now={now} />
+              </Pressable>
+              <Pressable
+                role="button"
+                aria-label={t("history.details")}
+                accessibilityHint={titleOf(clip)}
+                onPress={unlessDragged(() => onOpen(clip.id))}
+                style={({ pressed }) => [
+                  styles.chevron,
+                  pressed && styles.pressed,
+                ]}
+              >
+                <Glyph name="chevron-right" color={mutedText} />
+              </Pressable>
+            </>
+          )}
+        </SwipeRow>
+      </>
     );
   },
 );

@@ -13,7 +13,7 @@ import type { SearchStore } from "../services/searchStore";
 const LONGEST_QUERY = 500;
 
 const Input = ({ search }: { search: SearchStore }) => {
-  const { query, open, narrow } = useStore(search);
+  const { isOpen, query, open, narrow } = useStore(search);
   return (
     <Field
       label={t("clip.search")}
@@ -26,7 +26,7 @@ const Input = ({ search }: { search: SearchStore }) => {
       value={query.search ?? ""}
       onChangeText={(text) => narrow({ search: text })}
       onFocus={open}
-      style={styles.input}
+      style={[styles.input, isOpen && styles.beforeClear]}
     />
   );
 };
@@ -58,8 +58,9 @@ const styles = StyleSheet.create({
   input: {
     borderRadius: radius.pill,
     minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: MIN_TARGET,
+    paddingStart: MIN_TARGET,
   },
+  beforeClear: { paddingEnd: MIN_TARGET },
   magnifier: { pointerEvents: "none", position: "absolute", start: space(3.5) },
   clear: {
     end: 2,

@@ -3,7 +3,7 @@ import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { space } from "@jackdaw/common/theme/metrics";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Text } from "react-native-paper";
 import Animated from "react-native-reanimated";
@@ -39,23 +39,32 @@ const Backdrop = ({
 };
 
 interface SwipeRowProps {
+  style: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
   actions: Record<Direction, ClipAction>;
   /** The content wraps its press handlers in this, so that a swipe is never taken for a tap. */
   children: (unlessDragged: (press: () => void) => () => void) => ReactNode;
 }
 
 /** Dragging the row aside uncovers an action, and letting go there runs it. */
-export const SwipeRow = ({ actions, children }: SwipeRowProps) => {
+export const SwipeRow = ({
+  style,
+  contentStyle,
+  actions,
+  children,
+}: SwipeRowProps) => {
   const { gesture, slide, direction, unlessDragged } = useSwipe((swiped) =>
     actions[swiped].run(),
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View role="listitem" collapsable={false} style={style}>
         {direction && (
           <Backdrop action={actions[direction]} direction={direction} />
         )}
-        <Animated.View style={slide}>{children(unlessDragged)}</Animated.View>
+        <Animated.View style={[contentStyle, slide]}>
+          {children(unlessDragged)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
