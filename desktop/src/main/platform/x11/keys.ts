@@ -10,6 +10,9 @@ const NAMED_KEYSYMS: Record<string, number> = {
 };
 const BEFORE_F1 = 0xffbd;
 
+/** Key codes up to the Super keys. Media and laptop keys lie beyond, and some never report a release. */
+const MAIN_KEY_BYTES = 17;
+
 const keysymOf = (key: string) => {
   if (key.length === 1) return key.toLowerCase().charCodeAt(0);
   return NAMED_KEYSYMS[key] ?? BEFORE_F1 + Number(key.slice(1));
@@ -39,5 +42,5 @@ export const pressTogether = async (x: XConnection, keycodes: number[]) => {
 
 export const isKeyHeld = async (x: XConnection) => {
   const held = await ask<Buffer>((reply) => x.client.QueryKeymap(reply));
-  return held.some((keys) => keys !== 0);
+  return held.subarray(0, MAIN_KEY_BYTES).some((keys) => keys !== 0);
 };

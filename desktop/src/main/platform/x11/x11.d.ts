@@ -22,7 +22,6 @@ declare module "x11" {
         time: number;
       }
     | ({ name: "SelectionRequest" } & SelectionRequest)
-    | { name: "SelectionClear"; selection: number; time: number }
     | ({ name: "SelectionNotify" } & SelectionRequest)
     // XFixes gives its change of owner the same name.
     | { name: "SelectionNotify"; subtype: number; owner: number };
