@@ -13,6 +13,7 @@ const DRIFT = 0.4;
 const WASTED_TRAVEL = 1.1;
 /** For the squared logarithm of the ideal path's length over the real one's. */
 const LENGTH_MISMATCH = 2;
+/** Where errors begin to be eased: in squared key widths, and in key widths. */
 const SQUARE_KNEE = 1;
 const TRAVEL_KNEE = 3;
 

@@ -13,6 +13,7 @@ export interface Move {
 const START_MISS = 7.5;
 const MISS = 3;
 const END_MISS = 2.8;
+/** Squared key widths. */
 const MISS_KNEE = 2;
 /** Key widths. A letter whose key is further from the path than this was skipped. */
 const REACH = 2;

@@ -25,6 +25,8 @@ export interface Step extends Match {
 const BEAM_SIZE = 50;
 /** Nats by which a step may trail the best one that has come at least as far. */
 const BEAM_WIDTH = 13;
+/** Nats. A word that leaves more of the path unexplained is not worth keeping. */
+const MAX_ENDING = 20;
 /** Nats for a doubled letter, which the path does not show. */
 const DOUBLE_LETTER = 0.5;
 
@@ -62,7 +64,7 @@ export const searchSwipe = (lexicons: readonly Lexicon[], trace: Trace) => {
 
   const finish = (last: Step, node: number) => {
     const ending = moves.ending(last.letter, last.index);
-    if (ending > BEAM_WIDTH) return;
+    if (ending > MAX_ENDING) return;
     const misfit = last.misfit + ending;
     words.push({
       ...last,
@@ -84,7 +86,8 @@ export const searchSwipe = (lexicons: readonly Lexicon[], trace: Trace) => {
       if (letter >= LETTER_COUNT) {
         if (previous && isOffered(lexicon, node)) finish(previous, node);
       } else if (letter === previous?.letter) {
-        if (letter === previous.previous?.letter) continue;
+        const isTriple = letter === previous.previous?.letter;
+        if (isTriple) continue;
         const doubled = {
           ...previous,
           node,

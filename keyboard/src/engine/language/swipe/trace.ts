@@ -19,6 +19,7 @@ export interface Trace {
 const ROW_HEIGHT = 1.55;
 /** People swipe this many key widths below where they aim. */
 const SWIPE_SAG = 0.1;
+/** Between samples, unless that would cut the path into fewer or more steps than these. */
 const SPACING = 0.25;
 const MIN_STEPS = 12;
 const MAX_STEPS = 200;

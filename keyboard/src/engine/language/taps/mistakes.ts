@@ -1,4 +1,4 @@
-// What each kind of typing mistake costs, wherever on its key a finger landed.
+// What each kind of typing mistake costs in nats, wherever on its key a finger landed.
 import { ALPHABET, KEYS, keysApart } from "../keys";
 
 // One letter for another.
