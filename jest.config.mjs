@@ -1,4 +1,14 @@
-const shared = { modulePathIgnorePatterns: ["<rootDir>/(\\w+/)?dist/"] };
+const shared = {
+  modulePathIgnorePatterns: ["<rootDir>/(\\w+/)?dist/"],
+  // Jest misreads the nested wildcards in chrono-node's exports.
+  moduleNameMapper: {
+    "^chrono-node/en$":
+      "<rootDir>/node_modules/chrono-node/dist/cjs/locales/en",
+  },
+};
+
+// These packages ship only ES modules.
+const ES_MODULES = "uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh";
 
 export default {
   testTimeout: 30_000,
@@ -10,10 +20,7 @@ export default {
       transform: {
         "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
       },
-      // These packages ship only ES modules.
-      transformIgnorePatterns: [
-        "/node_modules/(?!(uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh)/)",
-      ],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
       setupFiles: ["<rootDir>/common/tests/support/seed.ts"],
     },
     {
@@ -22,6 +29,10 @@ export default {
       testMatch: ["<rootDir>/*/tests/**/*.test.tsx"],
       preset: "jest-expo",
       resolver: "react-native-worklets/jest/resolver",
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${ES_MODULES}|@?react-native.*|@?expo.*|@react-navigation|standard-navigation|@shopify)/)`,
+        "/node_modules/(@react-native/babel-preset|react-native-reanimated/plugin)/",
+      ],
     },
   ],
 };
