@@ -64,3 +64,12 @@ export const erasedAt = (at: number) =>
     deletedAt: at,
     syncState: "pending",
   }) satisfies Partial<Clip>;
+
+/**
+ * The tombstone of a clip that was merged into its twin. It is stamped just after that clip, so it
+ * yields to any edit of it that has not arrived yet.
+ */
+export const mergedAway = (clip: Clip): Clip => ({
+  ...clip,
+  ...erasedAt(clip.deletedAt ?? clip.updatedAt + 1),
+});

@@ -4,6 +4,7 @@ import {
   created,
   edited,
   erasedAt,
+  mergedAway,
   withPin,
 } from "../clips/changes";
 import type { Clip, ClipContent } from "../clips/clip";
@@ -87,7 +88,7 @@ export const createClipEditor = (
     const at = await stamp();
     const twin = await find(eq(clips.hash, content.hash));
     const liveTwin = twin?.deletedAt === null ? twin : clip;
-    if (twin) await write({ ...twin, ...erasedAt(at) });
+    if (twin) await write(mergedAway(twin));
     await write({
       ...withPin(
         edited(clip, content, at),
