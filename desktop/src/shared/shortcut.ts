@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 const MODIFIERS = ["Ctrl", "Alt", "Shift", "Meta"] as const;
-export type Modifier = (typeof MODIFIERS)[number];
+type Modifier = (typeof MODIFIERS)[number];
 
 export const shortcutSchema = z
   .object({

@@ -38,7 +38,7 @@ export const ClipList = () => {
       rows: rows.filter((row) => row.pinnedAt !== null),
     },
     {
-      title: t("desktop.list.recent"),
+      title: t("history.recent"),
       rows: rows.filter((row) => row.pinnedAt === null),
     },
   ].filter((group) => group.rows.length > 0);
@@ -48,7 +48,7 @@ export const ClipList = () => {
       id={LIST_ID}
       className="scroller"
       role="grid"
-      aria-label={t("desktop.list.name")}
+      aria-label={t("history.list")}
       onScroll={loadNearEnd}
     >
       {groups.map((group) => (

@@ -32,7 +32,7 @@ export const NoRows = () => {
 
   if (hasFailed)
     return (
-      <Message icon={mdiAlertCircleOutline} title={t("desktop.list.failed")}>
+      <Message icon={mdiAlertCircleOutline} title={t("history.failed")}>
         <button className="pill" onClick={refresh}>
           {t("desktop.list.retry")}
         </button>
@@ -52,7 +52,7 @@ export const NoRows = () => {
   if (listing.words.length > 0)
     return (
       <Message icon={mdiMagnify} title={t("clip.noMatch")}>
-        {t("desktop.list.noMatchHint")}
+        {t("history.noMatchHint")}
       </Message>
     );
   return (
