@@ -1,0 +1,53 @@
+import { startEntry } from "./support/entry";
+import { installPhoneSystem } from "./support/phoneSystem";
+
+/** The first run compiles the whole app. */
+jest.setTimeout(240_000);
+
+const startApp = async (platform) => {
+  const system = installPhoneSystem(platform);
+  const screen = await startEntry("@jackdaw/app/src/index");
+  if (platform === "android") await screen.press("Turn on");
+
+  const copyAndPaste = async (text, types = []) => {
+    Object.assign(system.clipboard, {
+      text,
+      types,
+      changeCount: system.clipboard.changeCount + 1,
+    });
+    if (platform === "android") return screen.press("Paste");
+    const control = await screen.find((props) => props.onPasted);
+    return screen.act(async () => control.props.onPasted());
+  };
+
+  return { ...system, ...screen, copyAndPaste };
+};
+
+test.each(["ios", "android"])(
+  "on %s the app's release entry hands a pasted clip to the keyboard, and never reads a marked one",
+  async (platform) => {
+    const app = await startApp(platform);
+    const readText =
+      platform === "ios"
+        ? app.JackdawDevice.readPastedText
+        : app.expoClipboard.getStringAsync;
+
+    await app.copyAndPaste("correct horse", ["org.nspasteboard.ConcealedType"]);
+    await app.findText("Not saved: protected content");
+    expect(readText).not.toHaveBeenCalled();
+
+    await app.copyAndPaste("blue door, second floor");
+    await app.until(() =>
+      app.folders.handoff
+        .get("snapshot.json")
+        ?.includes("blue door, second floor"),
+    );
+
+    expect(app.name).toBe("main");
+    expect(readText).toHaveBeenCalledTimes(1);
+    expect(app.JackdawBilling.currentPurchase).toHaveBeenCalled();
+    expect(jest.requireActual("expo-task-manager").isTaskDefined("sync")).toBe(
+      true,
+    );
+  },
+);
