@@ -1,4 +1,4 @@
-import { erasedAt, withPin } from "../clips/changes";
+import { erasedAt, mergedAway, withPin } from "../clips/changes";
 import type { Clip } from "../clips/clip";
 import {
   compareText,
@@ -38,10 +38,7 @@ const inheritPin = (heir: Clip, twin: Change) =>
       )
     : heir;
 
-/**
- * Two clips with the same content become one, alike on every device. The older one's tombstone is
- * stamped just after that clip, so it yields to any edit that has not arrived yet.
- */
+/** Two clips with the same content become one, alike on every device. */
 const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
   const isNewer = (a.updatedAt - b.updatedAt || compareText(a.id, b.id)) > 0;
   const [newer, older] = isNewer ? [a, b] : [b, a];
@@ -50,7 +47,7 @@ const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
     older.createdAt > heir.createdAt
       ? { ...heir, createdAt: older.createdAt, syncState: "pending" }
       : heir,
-    { ...older, ...erasedAt(older.deletedAt ?? older.updatedAt + 1) },
+    mergedAway(older),
   ];
 };
 
