@@ -1,7 +1,7 @@
 // Every model here speaks in costs. A cost is the negative natural logarithm of a probability, in
 // nats: costs add where probabilities multiply, and 2.3 more is ten times less likely.
 
-export interface Costed {
+interface Costed {
   cost: number;
 }
 

@@ -21,7 +21,7 @@ export const touchModelSchema = z.object({
   samples: z.int().check(z.gte(0)),
 });
 
-export type TouchModel = z.infer<typeof touchModelSchema>;
+type TouchModel = z.infer<typeof touchModelSchema>;
 type Statistic = "meanX" | "meanY" | "varX" | "varY";
 
 /** Gives the cost of a touch if it was aimed at each letter. */

@@ -26,7 +26,7 @@ const BEAM_SIZE = 50;
 /** Nats by which a step may trail the best one that has come at least as far. */
 const BEAM_WIDTH = 13;
 /** Nats. A word that leaves more of the path unexplained is not worth keeping. */
-const MAX_ENDING = 20;
+const MAX_ENDING = 13;
 /** Nats for a doubled letter, which the path does not show. */
 const DOUBLE_LETTER = 0.5;
 

@@ -44,7 +44,7 @@ export const distance = (a: Position, b: Position) => {
 };
 
 /** In radians, from 0 for going straight on to π for going back. */
-export const turnAt = (from: Position, at: Position, to: Position) => {
+const turnAt = (from: Position, at: Position, to: Position) => {
   const [ax, ay, bx, by] = [
     at.x - from.x,
     at.y - from.y,
