@@ -3,6 +3,16 @@ import initSqlite, { type PreparedStatement } from "@sqlite.org/sqlite-wasm";
 import { expose, proxy } from "comlink";
 import { holdLock } from "./webLock";
 
+const PRAGMAS = [
+  // The browser has no shared memory, and without it only a sole owner may keep a log.
+  "locking_mode = EXCLUSIVE",
+  // In a private window each read and write is a trip to another process, so they are made few:
+  // large pages, a log of 128 of them and a cache of 2,048.
+  "page_size = 65536",
+  "wal_autocheckpoint = 128",
+  "cache_size = 2048",
+];
+
 // Each device has a worker of its own, named for its pool of files.
 const { name } = self;
 
@@ -24,8 +34,12 @@ const utf8 = new TextDecoder("utf-8", { ignoreBOM: true });
 const open = async () => {
   const { capi, pool } = await started;
   const connection = new pool.OpfsSAHPoolDb("/clips.db");
-  // The browser has no shared memory, and without it only a sole owner may keep a log.
-  connection.exec("PRAGMA locking_mode = EXCLUSIVE");
+  try {
+    for (const pragma of PRAGMAS) connection.exec(`PRAGMA ${pragma}`);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
   const statements = new Map<string, PreparedStatement>();
 
   const readRow = (statement: PreparedStatement) =>

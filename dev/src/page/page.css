@@ -35,9 +35,13 @@
   background: var(--background);
 }
 
+.side-content {
+  flex-direction: var(--side-direction, column);
+}
+
 .side {
   display: flex;
-  width: 390px;
+  width: calc(390px + var(--panel-width, 0px));
   border-left: 1px solid var(--border);
 }
 
@@ -64,6 +68,15 @@
   color: var(--mutedText);
   font-size: 16px;
   line-height: 24px;
+}
+
+/* The open Device panel takes a column of its own, unless a second device needs that room. */
+@media (width >= 720px) {
+  .page:has(.panel-groups):not(:has(.device + .device)) {
+    --panel-width: 350px;
+    --panel-height: 100%;
+    --side-direction: row-reverse;
+  }
 }
 
 @media (width < 720px) {
@@ -98,7 +111,7 @@
     position: fixed;
     top: 36%;
     right: 0;
-    z-index: 1;
+    z-index: 2;
     display: block;
     width: 16px;
     height: 64px;
@@ -109,6 +122,11 @@
     color: var(--onPrimary);
     font-size: 20px;
     cursor: pointer;
+  }
+
+  /* Clear of the keyboard, also on a phone that lies on its side. */
+  .handle[aria-expanded="true"] {
+    top: clamp(48px, 100% - 380px, 36%);
   }
 
   .handle::before {

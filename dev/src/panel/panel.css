@@ -2,9 +2,11 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  /* Leaves room below for a field and the keyboard. */
-  max-height: max(220px, 100% - 460px);
-  border-bottom: 1px solid var(--border);
+  z-index: 1;
+  width: var(--panel-width);
+  /* Above the other app, it leaves room for a field and the keyboard. */
+  max-height: var(--panel-height, max(220px, 100% - 460px));
+  outline: 1px solid var(--border);
 }
 
 .panel :is(button, select, input) {
@@ -93,7 +95,7 @@
 
 .panel-row :is(button, select) {
   height: 32px;
-  padding: 0 10px;
+  padding: 0 8px;
   border: 0;
   border-radius: 16px;
   background: var(--tint);
