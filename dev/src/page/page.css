@@ -39,6 +39,10 @@
   flex-direction: var(--side-direction, column);
 }
 
+.side-content > * {
+  min-width: 0;
+}
+
 .side {
   display: flex;
   width: calc(390px + var(--panel-width, 0px));
