@@ -104,6 +104,9 @@ test("Upgrade explains each answer of the store, and only an approval unlocks", 
     await expect(proHeading(phone.app)).toBeHidden();
   }
 
+  await phone.press("Decline");
+  await expect(phone.app.getByRole("alert")).toBeHidden();
+  await phone.button("Buy").click();
   await phone.press("Approve");
   await expect(proHeading(phone.app)).toBeVisible();
   await expect(phone.app.getByRole("alert")).toBeHidden();

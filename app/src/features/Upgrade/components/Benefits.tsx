@@ -13,9 +13,9 @@ const BENEFITS = [
 ] as const;
 
 const LIMITS = {
-  clipLimit: FREE_CLIPS,
-  pinLimit: FREE_PINS,
-  megabytes: MAX_FILE_BYTES / MEBIBYTE,
+  clipLimit: String(FREE_CLIPS),
+  pinLimit: String(FREE_PINS),
+  megabytes: String(MAX_FILE_BYTES / MEBIBYTE),
 };
 
 export const Benefits = () => (

@@ -2,38 +2,39 @@ import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { PurchaseOutcome } from "@jackdaw/common/purchases/purchases";
 import type { upgrade } from "@jackdaw/common/translations/english/upgrade";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 type Action = "buy" | "restore";
 export type CheckoutNote = keyof typeof upgrade.notes;
 
-type Notes = Record<Action, Partial<Record<PurchaseOutcome, CheckoutNote>>>;
-
-// An approval or refund can arrive at any time, so what an outcome means depends on the tier now.
-const FREE_NOTES: Notes = {
+const NOTES: Record<Action, Partial<Record<PurchaseOutcome, CheckoutNote>>> = {
   buy: { pending: "pending", none: "cancelled", failed: "notBought" },
-  restore: { none: "nothingToRestore", failed: "notRestored" },
-};
-const PRO_NOTES: Notes = {
-  buy: {},
-  restore: { ...FREE_NOTES.restore, owned: "restored" },
+  restore: {
+    owned: "restored",
+    none: "nothingToRestore",
+    failed: "notRestored",
+  },
 };
 
 export const useCheckout = () => {
-  const { purchases, entitlement } = useServices();
+  const { ports, purchases, entitlement } = useServices();
   const { pro, isPending } = useStore(entitlement);
-  const attempt = useMutation({
-    mutationFn: (action: Action) => purchases[action](),
+  const { status, variables, data, mutate, reset } = useMutation({
+    mutationFn: async (action: Action) =>
+      NOTES[action][await purchases[action]()],
   });
 
-  const notes = pro ? PRO_NOTES : FREE_NOTES;
-  const answer = attempt.isSuccess && notes[attempt.variables][attempt.data];
-  const standing = isPending && !pro ? "pending" : null;
+  // News from the store, such as an approval or a refund, outdates its last answer.
+  useEffect(
+    () => (status === "success" ? ports.billing.onChange(reset) : undefined),
+    [ports, reset, status],
+  );
 
   return {
     isPro: pro,
-    note: answer || standing,
-    running: attempt.isPending ? attempt.variables : null,
-    run: attempt.mutate,
+    note: data ?? (isPending && !pro ? "pending" : null),
+    running: status === "pending" ? variables : null,
+    run: mutate,
   } as const;
 };
