@@ -75,12 +75,13 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     const phone = await openPhone();
     await phone.inApp(() => phone.saveAll(longText("egg"), "bun"));
     const keyboard = phone.startKeyboard();
+    const earlier = await keyboard.open();
+    await earlier.remove(clipIn(earlier, "egg"));
     const shelf = await keyboard.open();
     await phone.saveWith(shelf, "tea", longText("jam"));
     await shelf.setPinned(clipIn(shelf, "bun"), true);
     await shelf.setPinned(clipIn(shelf, "tea"), true);
     await shelf.setPinned(clipIn(shelf, "tea"), false);
-    await shelf.remove(clipIn(shelf, "egg"));
     const expected = trayOf(shelf);
     await keyboard.hide();
 
