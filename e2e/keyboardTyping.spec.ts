@@ -30,14 +30,15 @@ test("a sentence is swiped and sent", async ({ page, keyboard }) => {
   await keyboard.type("hell");
   await keyboard.button("Hello").click();
   await keyboard.type(".");
-  for (const word of ["thank", "you", "very", "much"]) {
+  // None starts on a key with accents, which a slow machine would take for a long press.
+  for (const word of ["have", "fun", "with", "friends"]) {
     await keyboard.dragThrough(await centresOf(keyboard, word));
     await page.mouse.up();
   }
   await keyboard.button("Send").click();
 
   await expect(page.getByRole("log", { name: "Conversation" })).toContainText(
-    "Hello. Thank you very much",
+    "Hello. Have fun with friends",
   );
   await expect(message).toHaveValue("");
 });

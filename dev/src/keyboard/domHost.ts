@@ -6,6 +6,7 @@ import { createFakeField, type TextDocument } from "../fakes/fakeField";
 import { createFakeSessions } from "../fakes/fakeSessions";
 import { fieldManners } from "../fakes/fieldManners";
 import { documentOf, isInDock, watchField, type Target } from "./domField";
+import { watchSettings } from "./settingsWatch";
 
 /** In CSS pixels, on its shorter side. */
 const TABLET_SIZE = 600;
@@ -91,12 +92,17 @@ export const createDomHost = (device: Device, switchKeyboard: () => void) => {
     const sizes = new ResizeObserver(openIfChanged);
     sizes.observe(dock);
     const unsubscribe = device.system.subscribe(openIfChanged);
+    // On a phone, a visit to the app's Settings would have closed the keyboard.
+    const stopWatching = watchSettings(device.ports.handoff, () => {
+      if (document.activeElement !== element) open();
+    });
     open();
 
     return () => {
       listening.abort();
       sizes.disconnect();
       unsubscribe();
+      stopWatching();
       sessions.show(null);
     };
   };

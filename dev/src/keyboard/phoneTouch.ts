@@ -13,6 +13,13 @@ export const createPhoneTouch = (): DOMAttributes<HTMLElement> => {
     onMouseDown: prevent,
     onContextMenu: prevent,
 
+    // A mouse cannot drag the rows of chips, so its wheel moves them.
+    onWheel: ({ nativeEvent, deltaY }) => {
+      for (const element of nativeEvent.composedPath())
+        if (element instanceof Element && element.role)
+          element.scrollBy(deltaY, 0);
+    },
+
     // After a touch, a browser clicks whatever has since been drawn under the finger.
     onPointerDownCapture: (event) => {
       pressed = buttonOf(event);

@@ -41,7 +41,10 @@ export const createEmojiPicker = (
     ]);
     const { panel, session } = view.getState();
     if (panel !== "emoji") return;
-    if (!catalog) return setState({ status: "failed" });
+    if (!catalog) {
+      setState({ status: "failed" });
+      return;
+    }
 
     const recent = (session?.isDeviceLocked ? [] : used).flatMap(
       (text) => catalog.find((emoji) => emoji.text === text) ?? [],

@@ -1,6 +1,6 @@
 import type { Gate, TypingHost } from "../engine/clips/gate";
 import type { Point } from "../engine/language/language";
-import { isLetterKey, type Key } from "../engine/layout/key";
+import { isLetterKey, type Command, type Key } from "../engine/layout/key";
 import { shiftKey, type Shift } from "../engine/text/casing";
 import { lastGrapheme } from "../engine/text/graphemes";
 import type { Intents } from "../engine/touch/gesture";
@@ -55,32 +55,27 @@ export const createKeys = ({
     else panels.setQuery(query.slice(0, -lastGrapheme(query).length));
   };
 
-  const enter = () => {
-    if (isSearching(view.getState())) panels.setQuery(null);
-    else editing.edit((typist) => typist.enter());
+  const commands: Record<Command, (touch: Point | null) => void> = {
+    space: (touch) => {
+      type(" ", view.getState().page === "letters" ? touch : null);
+      view.setState({ page: "letters" });
+    },
+    return: () => {
+      if (isSearching(view.getState())) panels.setQuery(null);
+      else editing.edit((typist) => typist.enter());
+      view.setState({ page: "letters" });
+    },
+    backspace,
+    shift: tapShift,
+    emoji: () => panels.show("emoji"),
+    globe: () => host.switchKeyboard(),
   };
 
   const tap = (key: Key, touch: Point | null) => {
-    switch (key.action) {
-      case "character":
-        return type(key.text, isLetterKey(key) ? touch : null);
-      case "space":
-        type(" ", view.getState().page === "letters" ? touch : null);
-        return view.setState({ page: "letters" });
-      case "return":
-        enter();
-        return view.setState({ page: "letters" });
-      case "backspace":
-        return backspace();
-      case "shift":
-        return tapShift();
-      case "page":
-        return view.setState({ page: key.page });
-      case "emoji":
-        return panels.show("emoji");
-      case "globe":
-        return host.switchKeyboard();
-    }
+    if (key.action === "character")
+      type(key.text, isLetterKey(key) ? touch : null);
+    else if (key.action === "page") view.setState({ page: key.page });
+    else commands[key.action](touch);
   };
 
   const intents = {

@@ -11,7 +11,7 @@ import { BrokenMessage } from "./parts/Message";
 import { Pill } from "./parts/Pill";
 import { SearchBar, SearchResults } from "./SearchBar";
 import { Snackbar } from "./Snackbar";
-import { Strip } from "./strip/Strip";
+import { Strip } from "./Strip";
 import { GUTTER } from "./theme";
 import { Tray } from "./tray/Tray";
 import { TrayBar } from "./tray/TrayBar";

@@ -1,30 +1,32 @@
 import { MIN_TARGET } from "@jackdaw/common/theme/metrics";
 import { useEffect } from "react";
-import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import { BAR_HEIGHT, BOTTOM_MARGIN } from "../engine/layout/heights";
 import { showsKeys } from "../state/view";
 import { useModel, useView } from "./context";
 import { NoticeBar } from "./parts/NoticeBar";
-import { GUTTER } from "./theme";
+import { GUTTER, themed } from "./theme";
 
-const styles = StyleSheet.create({
-  place: {
-    position: "absolute",
-    right: 2 * GUTTER,
+const useStyles = themed((colors) => ({
+  place: { position: "absolute", right: 0, paddingHorizontal: 2 * GUTTER },
+  overStrip: {
+    top: (BAR_HEIGHT - MIN_TARGET) / 2,
+    left: MIN_TARGET,
+    backgroundColor: colors.keyboard,
+  },
+  underPanel: {
+    bottom: BOTTOM_MARGIN,
+    left: 0,
     alignItems: "center",
     pointerEvents: "box-none",
   },
-  overStrip: {
-    top: (BAR_HEIGHT - MIN_TARGET) / 2,
-    left: MIN_TARGET + GUTTER,
-  },
-  underPanel: { bottom: BOTTOM_MARGIN, left: 2 * GUTTER },
   notice: { width: "100%", maxWidth: 560 },
-});
+}));
 
 /** The latest notice. It never covers a key, and a tap puts it away. */
 export const Snackbar = () => {
   const { host, view } = useModel();
+  const styles = useStyles();
   const notice = useView((state) => state.notice);
   const isOverStrip = useView(showsKeys);
 

@@ -15,14 +15,14 @@ test.each([
 });
 
 test.each([
-  ["ios", false, "One. Two. Three."],
-  ["android", true, "ONE. TWO. THREE."],
+  ["ios", false, "One. Two. 👍"],
+  ["android", true, "ONE. TWO. 👍"],
 ])(
   "on %s, a change to several sentences is offered: %s",
   async (platform, isOffered, result) => {
     const { state, changeCase, text } = await openKeyboard({
       platform,
-      text: "|One. Two. Three.|",
+      text: "|One. Two. 👍|",
     });
     expect(state().offer.kind === "case").toBe(isOffered);
     changeCase("uppercase");

@@ -12,7 +12,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
     ["teh,", "the,"],
     ["teh\n", "the\n"],
     ["(teh)", "(the)"],
-    ["dont ", "don't "],
+    ["i dont ", "I don't "],
     ["tehx⌫ ", "the "],
     ["teh,⌫", "teh,"],
     ["teh,⌫ teh ", "teh, teh "],

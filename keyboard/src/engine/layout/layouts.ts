@@ -9,7 +9,7 @@ import {
   type Row,
 } from "./key";
 
-export interface LayoutChoice {
+interface LayoutChoice {
   page: Page;
   kind: FieldTraits["kind"];
   isTablet: boolean;
@@ -46,8 +46,9 @@ const modifier = (page: Page) =>
 const switches = ({ page, needsGlobeKey }: LayoutChoice) => [
   turnTo(page === "letters" ? "numbers" : "letters", 1.25),
   ...(needsGlobeKey ? [command("globe", 1.25)] : []),
-  command("emoji", 1.25),
 ];
+
+const EMOJI = command("emoji", 1.25);
 
 const phone = (choice: LayoutChoice): Row[] => {
   const [top, middle, bottom] = PHONE_PAGES[choice.page];
@@ -68,10 +69,10 @@ const phone = (choice: LayoutChoice): Row[] => {
     choice.page === "letters"
       ? spaceRow(
           10,
-          [...switches(choice), ...(mark ? [minor(mark)] : [])],
+          [...switches(choice), EMOJI, ...(mark ? [minor(mark)] : [])],
           [minor("."), command("return", 1.5)],
         )
-      : spaceRow(10, switches(choice), [command("return", 1.5)]),
+      : spaceRow(10, [...switches(choice), EMOJI], [command("return", 1.5)]),
   ];
 };
 
@@ -90,7 +91,7 @@ const tablet = (choice: LayoutChoice): Row[] => {
     spaceRow(
       11.5,
       switches(choice),
-      mark ? [minor(mark), minor(".com", 1.5)] : [],
+      mark ? [minor(mark), minor(".com", 1.5), EMOJI] : [EMOJI],
     ),
   ];
 };

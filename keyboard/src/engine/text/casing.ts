@@ -6,9 +6,9 @@ export type Shift = "off" | "once" | "locked";
 export const caseStyles = ["capitalized", "lowercase", "uppercase"] as const;
 export type CaseStyle = (typeof caseStyles)[number];
 
-/** In UTF-16 units. iOS has not been seen to shorten one sentence of this length. */
+/** In UTF-16 units. Well under the context that iOS is reported to hand over. */
 const SAFE_IOS_SELECTION = 200;
-const INNER_BREAK = /[.!?…。！？\n\r\u2028\u2029][^]*[\p{L}\p{N}]/u;
+const ONE_SENTENCE = /^[^.!?…。！？\n\r\u2028\u2029]*[.!?…]?$/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 
 export const recase = (text: string, style: CaseStyle) => {
@@ -24,7 +24,7 @@ export const mayRecase = (
 ) =>
   selected.toLowerCase() !== selected.toUpperCase() &&
   (platform === "android" ||
-    (selected.length <= SAFE_IOS_SELECTION && !INNER_BREAK.test(selected)));
+    (selected.length <= SAFE_IOS_SELECTION && ONE_SENTENCE.test(selected)));
 
 export const shiftWord = (word: string, shift: Shift) => {
   if (shift === "off") return word;

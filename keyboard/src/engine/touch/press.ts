@@ -9,6 +9,7 @@ import { repeatWhileHeld } from "./repeat";
 const LONG_PRESS_MS = 400;
 
 // Points of travel.
+const STILL = 12;
 const SLIDE_START = 16;
 const FLICK_START = 18;
 /** A thumb drifts this far without meaning to leave its key, and further in a burst of typing. */
@@ -46,7 +47,8 @@ const pressCharacter = (
   return {
     look: () => pressed(key, flicked !== undefined),
     stopTimer: clock.after(LONG_PRESS_MS, () => {
-      const menu = flicked ? null : accentMenuFor(board, key);
+      const isStill = path.every((point) => travel(start, point) < STILL);
+      const menu = isStill && accentMenuFor(board, key);
       if (menu)
         become(chooseAccent(context, menu, key.frame.x + key.frame.width / 2));
     }),

@@ -14,6 +14,16 @@ const WORD_ENDING = /^[\s.,!?;:)\]…]$/;
 const PUNCTUATION = /^[.,!?;:)\]…]$/;
 const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%] $/u;
 
+const continueWord = (desk: Desk, text: string, touch: Point | null) => {
+  const { shadow, draft } = desk;
+  spareAddress(desk, text);
+  const followsSwipe = desk.last?.kind === "swipe";
+  if (followsSwipe) finishWord(desk);
+  shadow.insert(followsSwipe && hasLetterOrDigit(text) ? ` ${text}` : text);
+  draft.add(text, touch);
+  desk.last = null;
+};
+
 const endWord = (desk: Desk, ending: string) => {
   if (correctWord(desk, ending)) return;
   finishWord(desk);
@@ -51,22 +61,15 @@ const meantText = (desk: Desk, hit: string, touch: Point | null) => {
 
 /** `touch` is given only for a tap on a letter or the space bar. */
 export const typeText = (desk: Desk, hit: string, touch: Point | null) => {
-  const { shadow, draft } = desk;
   const text = meantText(desk, hit, touch);
 
   const respaced = spaceBecomes(desk, text);
-  if (respaced && shadow.replace(" ", respaced)) {
+  if (respaced && desk.shadow.replace(" ", respaced)) {
     if (text === " ") desk.last = { kind: "space" };
     return;
   }
-  if (WORD_ENDING.test(text)) return endWord(desk, text);
-
-  spareAddress(desk, text);
-  const followsSwipe = desk.last?.kind === "swipe";
-  if (followsSwipe) finishWord(desk);
-  shadow.insert(followsSwipe && hasLetterOrDigit(text) ? ` ${text}` : text);
-  draft.add(text, touch);
-  desk.last = null;
+  if (WORD_ENDING.test(text)) endWord(desk, text);
+  else continueWord(desk, text, touch);
 };
 
 export const backspace = (desk: Desk) => {

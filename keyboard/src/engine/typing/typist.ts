@@ -2,7 +2,7 @@ import type { TextContext } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
 import type { Settings } from "@jackdaw/common/settings/settings";
-import type { Language, Point } from "../language/language";
+import type { Point } from "../language/language";
 import { mayRecase, recase, type CaseStyle, type Shift } from "../text/casing";
 import { createShadow } from "../text/shadow";
 import { startsWithCapital } from "../text/words";

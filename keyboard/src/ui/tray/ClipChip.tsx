@@ -1,19 +1,16 @@
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { Pill, type PillProps } from "../parts/Pill";
 import { nameOf, useClipPress } from "./useClipPress";
 
-const styles = StyleSheet.create({ brief: { maxWidth: 144 } });
-
 interface Props {
   clip: SharedClip;
-  style?: PillProps["style"];
+  style: PillProps["style"];
   /** Drawn in place of the clip's first words. */
   children?: ReactNode;
 }
 
-export const ClipChip = ({ clip, style = styles.brief, children }: Props) => (
+export const ClipChip = ({ clip, style, children }: Props) => (
   <Pill
     {...useClipPress(clip)}
     icon={clip.kind === "image" || clip.kind === "file" ? clip.kind : undefined}

@@ -1,16 +1,20 @@
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
-import { caseStyles } from "@jackdaw/keyboard/src/engine/text/casing";
-import type { Suggestion } from "@jackdaw/keyboard/src/engine/typing/suggestions";
-import { shelfOf } from "@jackdaw/keyboard/src/state/view";
+import type { Shelf } from "../engine/clips/shelf";
+import { caseStyles } from "../engine/text/casing";
+import type { Suggestion } from "../engine/typing/suggestions";
+import { shelfOf } from "../state/view";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useModel, useView } from "../context";
-import { Carousel } from "../parts/Carousel";
-import { Pill } from "../parts/Pill";
-import { Remark } from "../parts/Remark";
-import { layout } from "../theme";
-import { ClipChip } from "../tray/ClipChip";
+import { useModel, useView } from "./context";
+import { Carousel } from "./parts/Carousel";
+import { Pill } from "./parts/Pill";
+import { Remark } from "./parts/Remark";
+import { layout } from "./theme";
+import { ClipChip } from "./tray/ClipChip";
+
+/** A clip takes at most this share of the strip, and this many points. */
+const CHIP_SHARE = 0.34;
+const WIDEST_CHIP = 240;
 
 const styles = StyleSheet.create({
   // Even thirds, unless one word needs more.
@@ -76,6 +80,9 @@ const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
   const { clips } = useModel();
   const kind = useView(({ offer }) => offer.kind);
   const hasTyped = useView((state) => state.hasTyped);
+  const maxWidth = useView(({ width }) =>
+    Math.min(width * CHIP_SHARE, WIDEST_CHIP),
+  );
   const isReady = useStore(shelf, ({ status }) => status === "ready");
   const newest = useStore(shelf, (state) => state.newest);
   const offersPaste =
@@ -97,7 +104,7 @@ const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
         </Pill>
       )}
       {newest.map((clip) => (
-        <ClipChip key={clip.hash} clip={clip} />
+        <ClipChip key={clip.hash} clip={clip} style={{ maxWidth }} />
       ))}
     </Carousel>
   );
