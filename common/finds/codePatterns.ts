@@ -8,16 +8,19 @@ const OTHER_KIND = anyOf(`
 `);
 const LATIN_WORD = anyOf(raw`
   (?<!\b${OTHER_KIND}[_-])codes? passcodes? otp pins? 2fa mfa verification
-  (?:one[_-]time|temporary)_password (?:security|login|verification)_(?:number|token|key)
-  \w+(?:ungs|heits|gangs|melde|mal)code c[oó]digo codice kode?
+  (?:one[_-]time|temporary)_password your_(?:password|token)(?=_is|:) auth(?=:)
+  (?:security|login|verification|confirmation|access)_(?:number|token|key)
+  \w+(?:ungs|heits|gangs|melde|mal|login|inlog|atie|ings)code einmalpasswort (?:ihre|deine)_m?tan
+  c[oó]digo codice kod(?:e|u|unuz)? \w+skod \w*koodi(?:si)? mã_xác
 `);
-const NON_LATIN_WORD = anyOf(
-  "код קוד رمز 验证码 校验码 动态码 驗證碼 コード 認証番号 인증_?번호",
-);
+const NON_LATIN_WORD = anyOf(`
+  код пароль κωδικός קוד رمز कोड รหัส 验证码 校验码 确认码 动态密?码 驗證碼 コード 認証番号 인증_?번호
+`);
 const CODE_WORD = raw`(?:\b${LATIN_WORD}\b|${NON_LATIN_WORD})`;
 
 const PURPOSE = anyOf(`
   verify authori[sz]e authenticat(?:e|ion) log_?in sign[_-]in (?:not|don['’]t|never)_share
+  to_(?:confirm|reset|activate|access)_your
 `);
 /** With `@example.com #123456`, a message ties its code to one site. */
 const SITE_BINDING = raw`@[\w.-]{3,60} (?=#)`;

@@ -24,6 +24,8 @@ test.each([
   ["Your code is 482913. It expires in 10 minutes.", "code: 482913"],
   ["您的验证码是 551902", "code: 551902"],
   ["Ваш код: 5519", "code: 5519"],
+  ["Enter 4829 to confirm your phone number", "code: 4829"],
+  ["Uw verificatiecode is 482913", "code: 482913"],
   [
     "Ship to:\n350 Alder Avenue, Apt 4B\nNew York, NY 10118\nThanks",
     "address: 350 Alder Avenue, Apt 4B, New York, NY 10118",
