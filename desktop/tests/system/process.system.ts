@@ -93,7 +93,7 @@ test("without a display it says what it needs", () => {
 
 test("the system's folder dialog opens from Settings, and leads back there", async () => {
   const { press, expectFocusOn } = await openSession();
-  await press("ctrl+alt+v", "ctrl+comma", "shift+Tab", "space");
+  await press("ctrl+alt+v", "ctrl+comma", ...Array(6).fill("Tab"), "space");
   await expectFocusOn("Choose a folder");
   await press("Escape");
   await expectFocusOn(/^Jackdaw/);

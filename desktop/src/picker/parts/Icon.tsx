@@ -8,15 +8,11 @@ interface IconButtonProps {
   icon: string;
   label: string;
   onClick: () => void;
+  autoFocus?: boolean;
 }
 
-export const IconButton = ({ icon, label, onClick }: IconButtonProps) => (
-  <button
-    className="icon-button"
-    aria-label={label}
-    title={label}
-    onClick={onClick}
-  >
+export const IconButton = ({ icon, label, ...button }: IconButtonProps) => (
+  <button className="icon-button" aria-label={label} title={label} {...button}>
     <Icon path={icon} />
   </button>
 );

@@ -25,6 +25,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
           icon={mdiArrowLeft}
           label={t("desktop.hint.back")}
           onClick={goBack}
+          autoFocus
         />
         <h1>{t("desktop.settings.title")}</h1>
         <button className="pill" onClick={() => attempt(main.quit())}>

@@ -39,7 +39,7 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
   };
 
   const record = (event: KeyboardEvent) => {
-    if (!isRecording || event.key === "Tab") return;
+    if (!isRecording || event.code === "Tab") return;
     event.preventDefault();
     event.stopPropagation();
     if (event.key === "Escape") stop();

@@ -1,4 +1,3 @@
-import type { Handle } from "../ffi";
 import { waitUntil } from "../waitUntil";
 import { classNamed, method } from "./objc";
 

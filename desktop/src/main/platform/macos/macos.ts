@@ -1,6 +1,5 @@
 import { systemClock } from "@jackdaw/common/system/clock";
 import { askProgram } from "../askProgram";
-import type { Handle } from "../ffi";
 import type { Platform } from "../platform";
 import { openPolledClipboard } from "../polledClipboard";
 import { openWebviewWindow } from "../webviewWindow";
