@@ -10,7 +10,7 @@ const LATIN_WORD = anyOf(raw`
   (?<!\b${OTHER_KIND}[_-])codes? passcodes? otp pins? 2fa mfa verification
   (?:one[_-]time|temporary)_password your_(?:password|token)(?=_is|:) auth(?=:)
   (?:security|login|verification|confirmation|access)_(?:number|token|key)
-  \w+(?:ungs|heits|gangs|melde|mal|login|inlog|atie|ings)code einmalpasswort (?:ihre|deine)_m?tan
+  \w*(?:ungs|heits|gangs|melde|mal|login|inlog|atie|ings)code einmalpasswort (?:ihre|deine)_m?tan
   c[oó]digo codice kod(?:e|u|unuz)? \w+skod \w*koodi(?:si)? mã_xác
 `);
 const NON_LATIN_WORD = anyOf(`
