@@ -36,7 +36,7 @@ export const syncPurged = sqliteTable("sync_purged", {
   deletedAt: integer("deleted_at").notNull(),
 });
 
-/** Cloud files that seem to be of no use, and since when. */
+/** Cloud assets that no clip refers to, and since when. */
 export const syncStrays = sqliteTable("sync_strays", {
   name: text("name").primaryKey(),
   since: integer("since").notNull(),

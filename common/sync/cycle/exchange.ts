@@ -10,7 +10,14 @@ const apply = ({ library, clock }: Cycle, batch: Batch) =>
 
 export const pullAll = async (cycle: Cycle) => {
   const { database, store } = cycle;
-  let token: ReadonlySet<string> | null = await database.read(knownNames);
+  const known = await database.read(knownNames);
+  // A compaction that was cut short may have failed to read a file that is already taken in.
+  store
+    .list("changes")
+    .filter(({ name }) => known.has(name))
+    .forEach(store.skipped.pardon);
+
+  let token: ReadonlySet<string> | null = known;
   while (token) {
     const { batches, nextToken } = await store.pull(token);
     for (const batch of batches) {

@@ -42,10 +42,7 @@ export const resendLost = async ({
     await library.change((_, db) => forgetFiles(db, namesOf(lost)));
 };
 
-/**
- * Removes files that are torn or that no clip refers to. One of ours was cut short and goes at once.
- * Another device's may only be ahead of the rest, so it has to stay that way for a long time.
- */
+/** An asset that no clip refers to may only be ahead of its clip, so it is given a long time. */
 export const removeStrays = async (
   { store, database, clock }: Cycle,
   strays: readonly CloudFile[],
@@ -64,7 +61,6 @@ export const removeStrays = async (
 
   const giveUpBefore = subDays(now, SILENT_DAYS).getTime();
   for (const file of strays) {
-    if (store.isOwn(file) || since(file) <= giveUpBefore)
-      await store.delete(file.name);
+    if (since(file) <= giveUpBefore) await store.delete(file.name);
   }
 };

@@ -95,6 +95,19 @@ test("an asset with the wrong bytes is never stored, and a lost one is uploaded 
   expect(tablet.assets.files).toEqual(phone.assets.files);
 });
 
+test("another device's file that reads as torn here is never removed, and nor is its asset", async () => {
+  const { cloud, phone, tablet } = await openWithUnsentFile();
+  await syncAll(phone);
+  cloud.files.set(cloud.names("changes")[0], new Uint8Array(1));
+  const before = new Map(cloud.files);
+
+  for (const days of [0, 45, 45]) {
+    await tablet.wait(days * DAY_MS);
+    await syncAll(tablet);
+  }
+  expect(cloud.files).toEqual(before);
+});
+
 test("an asset that is ahead of its clip is kept for 30 days", async () => {
   const { cloud, phone, tablet } = await openWithUnsentFile();
   await syncAll(phone);
