@@ -16,6 +16,22 @@ test("a clip survives a reload unchanged", async ({ page, phone }) => {
   await expect.poll(phone.readClipboard).toBe(text);
 });
 
+test("a password keeps its marker through a reload and a text selection", async ({
+  page,
+  phone,
+}) => {
+  await phone.copyPassword();
+  await page.reload();
+  const message = page.getByLabel("Message", { exact: true });
+  await message.fill("blue door");
+  await message.press("ControlOrMeta+a");
+
+  await phone.button("Paste").click();
+  await expect(
+    phone.app.getByText("Not saved: protected content"),
+  ).toBeVisible();
+});
+
 test("a second tab says why it waits, then takes over with every clip", async ({
   context,
   page,

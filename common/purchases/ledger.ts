@@ -25,7 +25,7 @@ export const ledgerSchema = z
 const noteSchema = z.object({ version: z.literal(1), ledger: ledgerSchema });
 
 type Entry = z.infer<typeof entrySchema>;
-export type Ledger = Entry[];
+type Ledger = Entry[];
 
 export const entryOf = (ledger: Ledger, id: string | null) =>
   ledger.find((entry) => entry.id === id);

@@ -9,6 +9,13 @@ import { webCrypto } from "./webCrypto";
 export const TEXT = "text/plain";
 export const IMAGE = "image/png";
 
+const LAST_EVENT = "clipboardChangeId";
+
+interface ClipboardChangeEvent extends Event {
+  types: readonly string[];
+  changeId: bigint;
+}
+
 interface Copy {
   changeCount: number;
   types: readonly string[];
@@ -62,7 +69,11 @@ const lookIfAllowed = () => look().catch(() => undefined);
 /** Listens for as long as the page lives. */
 export const watchClipboard = () =>
   navigator.clipboard.addEventListener("clipboardchange", (event) => {
-    const { types } = event as Event & Pick<Copy, "types">;
+    const { types, changeId } = event as ClipboardChangeEvent;
+    // After a reload on Linux, merely selecting text announces the last copy again.
+    if (String(changeId) === localStorage.getItem(LAST_EVENT)) return;
+    localStorage.setItem(LAST_EVENT, String(changeId));
+
     void inTurn(() => {
       if (!isEventOwed) count({ types });
       isEventOwed = false;

@@ -11,7 +11,7 @@ import { signAppleProof, signGoogleProof } from "./testProofs";
 const SIGNERS = { apple: signAppleProof, google: signGoogleProof };
 
 /** The user's account at the store, which outlives any install. */
-export interface StoreAccount {
+interface StoreAccount {
   /** How the store behaves. "cancel" and "pending" concern only buying. */
   answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
   status: Ownership["status"];
