@@ -55,6 +55,7 @@ export const desktop = {
     pause: "Pause capture",
     pauseHint: "Nothing you copy is saved while this is on.",
     syncing: "Your clips and pins are the same on all your devices.",
+    waiting: "Your changes wait on this device.",
     folder: "Sync folder",
     folderHint: "Any folder that your cloud drive keeps in step.",
     chooseFolder: "Choose…",

@@ -1,6 +1,7 @@
 import { t } from "@jackdaw/common/translations/translate";
 import { useLayoutEffect, type UIEvent } from "react";
 import { loadMore, useList } from "../state/list";
+import { useShell } from "../state/shell";
 import { ClipRow } from "./ClipRow";
 import { NoRows } from "./NoRows";
 
@@ -20,14 +21,17 @@ const loadNearEnd = ({ currentTarget: list }: UIEvent) => {
 export const ClipList = () => {
   const listing = useList((list) => list.listing);
   const highlightedId = useList((list) => list.highlightedId);
+  const search = useList(({ query }) => query.search);
+  const pane = useShell((shell) => shell.pane);
   const place = listing?.rows.findIndex(({ id }) => id === highlightedId);
 
+  // A new search or visit also undoes any scrolling by hand.
   useLayoutEffect(() => {
     if (highlightedId)
       document
         .getElementById(highlightedId)
         ?.scrollIntoView({ block: "nearest" });
-  }, [highlightedId, place]);
+  }, [highlightedId, place, search, pane]);
 
   if (!listing?.rows.length) return <NoRows />;
 

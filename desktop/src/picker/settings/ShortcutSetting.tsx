@@ -11,12 +11,12 @@ import { main } from "../state/main";
 import { attempt } from "../state/shell";
 import { Setting } from "./Setting";
 
-const shortcutOf = (event: KeyboardEvent) => {
+const shortcutOf = (event: KeyboardEvent, isSuperHeld: boolean) => {
   const held = {
     Ctrl: event.ctrlKey,
     Alt: event.altKey,
     Shift: event.shiftKey,
-    Meta: event.metaKey,
+    Meta: event.metaKey || isSuperHeld,
   };
   const modifiers = Object.entries(held).flatMap(([name, isHeld]) =>
     isHeld ? [name] : [],
@@ -27,6 +27,8 @@ const shortcutOf = (event: KeyboardEvent) => {
 export const ShortcutSetting = ({ status }: { status: Status }) => {
   const [isRecording, setRecording] = useState(false);
   const [refused, setRefused] = useState<Shortcut | null>(null);
+  // WebKitGTK tells of the Super key only as a key of its own, never as a modifier.
+  const [isSuperHeld, setSuperHeld] = useState(false);
   const taken = refused ?? (status.isShortcutTaken ? status.shortcut : null);
   const current = shortcutLabel(status.shortcut);
   const hint = t(
@@ -36,6 +38,7 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
   const stop = () => {
     setRecording(false);
     setRefused(null);
+    setSuperHeld(false);
   };
 
   const record = (event: KeyboardEvent) => {
@@ -43,8 +46,9 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
     event.preventDefault();
     event.stopPropagation();
     if (event.key === "Escape") stop();
+    if (event.key === "Super") setSuperHeld(true);
 
-    const shortcut = shortcutOf(event);
+    const shortcut = shortcutOf(event, isSuperHeld);
     if (shortcut)
       attempt(
         main
@@ -77,6 +81,9 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
           setRecording(true);
         }}
         onKeyDown={record}
+        onKeyUp={({ key }) => {
+          if (key === "Super") setSuperHeld(false);
+        }}
         onBlur={stop}
       >
         {isRecording ? t("desktop.settings.pressShortcut") : current}

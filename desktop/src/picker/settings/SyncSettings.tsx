@@ -6,7 +6,7 @@ import { attempt } from "../state/shell";
 import { Setting, SwitchSetting } from "./Setting";
 
 const describeSync = ({ phase, skippedFiles }: Status["sync"]) => {
-  if (isPaused(phase)) return t("sync.paused");
+  if (isPaused(phase)) return t("desktop.settings.waiting");
   if (phase === "localOnly") return t("sync.localOnly.folder");
   if (phase !== "ready") return t(`sync.${phase}`);
   return skippedFiles > 0

@@ -1,6 +1,6 @@
 .settings {
   & header {
-    gap: 4px;
+    gap: 8px;
     padding-inline: 8px 16px;
   }
   & h1 {

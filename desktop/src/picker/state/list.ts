@@ -1,5 +1,6 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { wordsOf } from "@jackdaw/common/search/match";
+import { createQueue } from "@jackdaw/common/system/queue";
 import type { Listing } from "@jackdaw/desktop/src/shared/messages";
 import { create } from "zustand";
 import { main } from "./main";
@@ -89,20 +90,26 @@ export const loadMore = () => {
   refresh();
 };
 
-// A key acts on the list for everything typed before it, so these two wait for that list.
+const inTurn = createQueue();
 
-export const highlightedRow = async () => {
-  await loading;
-  const list = useList.getState();
-  return list.listing?.rows[highlightedIndex(list)];
-};
+/** A key acts on the list as everything typed before it has left it. */
+const onceSettled = <Result>(act: (list: List) => Result | Promise<Result>) =>
+  inTurn(async () => {
+    await loading;
+    return act(useList.getState());
+  });
 
-export const moveHighlight = async (steps: number) => {
-  await loading;
-  useList.setState((list) => ({
-    highlightedId: rowNear(
-      list.listing?.rows ?? [],
-      highlightedIndex(list) + steps,
-    )?.id,
-  }));
-};
+export const highlightedRow = () =>
+  onceSettled((list) => list.listing?.rows[highlightedIndex(list)]);
+
+export const moveHighlight = (steps: number) =>
+  onceSettled(async (before) => {
+    if (highlightedIndex(before) + steps >= before.query.limit) loadMore();
+    await loading;
+    useList.setState((list) => ({
+      highlightedId: rowNear(
+        list.listing?.rows ?? [],
+        highlightedIndex(list) + steps,
+      )?.id,
+    }));
+  });
