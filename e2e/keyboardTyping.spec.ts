@@ -97,17 +97,21 @@ test("each kind of field gets its own keys, and Next moves on", async ({
   }
 });
 
-test("it docks under the app's own field, and leaves with the focus", async ({
+test("it follows a setting, and docks under the app's own field while that has the focus", async ({
   phone,
   keyboard,
 }) => {
   await phone.button("Skip").click();
   await phone.app.getByRole("tab", { name: "Settings" }).click();
+  await expect(keyboard.button("Q")).toBeVisible();
+  await phone.app.getByRole("switch", { name: "Auto-capitalize" }).click();
+  await expect(keyboard.button("q")).toBeVisible();
+
   const field = phone.app.getByRole("textbox", { name: "Try the keyboard" });
   await field.click();
   await expect(phone.app.locator(keyboard.root)).toBeVisible();
   await keyboard.type("hi");
-  await expect(field).toHaveValue("Hi");
+  await expect(field).toHaveValue("hi");
 
   await phone.app.getByRole("tab", { name: "History" }).click();
   await expect(phone.button("Paste")).toBeVisible();

@@ -1,19 +1,23 @@
 import { settingsFile } from "@jackdaw/common/handoff/notes";
+import {
+  defaultSettings,
+  type Settings,
+} from "@jackdaw/common/settings/settings";
 import type { TextFolder } from "@jackdaw/common/system/folder";
+import { shallow } from "zustand/shallow";
 
 const WATCH_MS = 300;
 
 /** Calls back when the app has changed the keyboard's settings. Returns how to stop. */
 export const watchSettings = (handoff: TextFolder, onChange: () => void) => {
-  let known: string | null = null;
-  const compare = (json: string | null) => {
-    if (known !== null && json !== known) onChange();
-    known = json;
+  let known: Settings | null = null;
+  const look = async () => {
+    const settings = (await settingsFile.read(handoff)) ?? defaultSettings;
+    if (known && !shallow(settings, known)) onChange();
+    known = settings;
   };
-  const timer = setInterval(
-    () => void handoff.read(settingsFile.name).then(compare),
-    WATCH_MS,
-  );
+  void look();
+  const timer = setInterval(() => void look(), WATCH_MS);
 
   return () => {
     clearInterval(timer);
