@@ -1,5 +1,5 @@
-import { ErrorBoundary } from "react-error-boundary";
 import { t } from "@jackdaw/common/translations/translate";
+import { ErrorBoundary } from "react-error-boundary";
 import { ErrorState } from "../common/components/States";
 import type { AppPorts } from "../common/ports";
 import { Navigator } from "./Navigator";

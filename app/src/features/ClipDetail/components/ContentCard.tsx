@@ -3,6 +3,7 @@ import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { Card } from "@jackdaw/app/src/common/components/Card";
 import { EmptyState } from "@jackdaw/app/src/common/components/States";
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
+import { t } from "@jackdaw/common/translations/translate";
 import { Text } from "react-native-paper";
 import { factsOf } from "../services/facts";
 import { isLong } from "../services/passages";
@@ -10,7 +11,6 @@ import type { WholeClip } from "../services/useClip";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 import { ImagePreview } from "./ImagePreview";
 import { LongText } from "./LongText";
-import { t } from "@jackdaw/common/translations/translate";
 
 const Content = ({ clip }: { clip: WholeClip }) => {
   const styles = useStylesClipDetail();

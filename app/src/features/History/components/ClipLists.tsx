@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type Ref,
 } from "react";
-import { ScrollView, View, type ScrollViewProps } from "react-native";
+import { Platform, ScrollView, View, type ScrollViewProps } from "react-native";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
 
 export interface ListHandle {
@@ -26,6 +26,8 @@ interface ListProps {
 const scrolling = {
   contentContainerStyle: { padding: space(4), paddingTop: space(2) },
   keyboardShouldPersistTaps: "handled",
+  // A browser takes any scroll for a drag, even the one that follows a key.
+  keyboardDismissMode: Platform.OS === "web" ? "none" : "on-drag",
 } satisfies ScrollViewProps;
 
 /** The free tier's few clips, and the banner that counts the rest. */

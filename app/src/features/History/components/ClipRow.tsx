@@ -5,6 +5,7 @@ import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import { memo } from "react";
@@ -14,7 +15,6 @@ import { useStylesClipRow } from "../styles/useStylesClipRow";
 import { ClipTile } from "./ClipTile";
 import { ClipWords } from "./ClipWords";
 import { SwipeRow } from "./SwipeRow";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
 
 interface ClipRowProps extends HistoryItem {
   words: readonly string[];

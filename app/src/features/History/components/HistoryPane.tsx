@@ -14,9 +14,10 @@ import { createSearchStore } from "../services/searchStore";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
 import type { ListHandle } from "./ClipLists";
+import type { Selection } from "./Clips";
 import { FilterChips } from "./FilterChips";
 import { PasteButton } from "./PasteButton";
-import { Results, type Selection } from "./Results";
+import { Results } from "./Results";
 import { SearchField } from "./SearchField";
 
 export const HistoryPane = (selection: Selection) => {

@@ -3,23 +3,13 @@ import {
   ErrorState,
   LoadingState,
 } from "@jackdaw/app/src/common/components/States";
-import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { t } from "@jackdaw/common/translations/translate";
-import { memo, useEffect, useState, type RefObject } from "react";
+import type { RefObject } from "react";
 import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
-import type { HistoryAnswer, HistoryItem } from "../services/answer";
 import { useHistory } from "../services/useHistory";
-import { EndlessList, ShortList, type ListHandle } from "./ClipLists";
-import { ClipMenu } from "./ClipMenu";
-import { ClipRow } from "./ClipRow";
-
-export interface Selection {
-  /** The clip that shows beside the list. */
-  selectedId: string | null;
-  onOpen: (id: string) => void;
-}
+import type { ListHandle } from "./ClipLists";
+import { Clips, type Selection } from "./Clips";
 
 interface ResultsProps extends Selection {
   search: SearchStore;
@@ -51,43 +41,3 @@ export const Results = ({ search, ...rest }: ResultsProps) => {
     />
   );
 };
-
-interface ClipsProps extends Omit<ResultsProps, "search"> {
-  answer: HistoryAnswer;
-  onEndReached: () => void;
-}
-
-const Clips = memo(
-  ({ answer, list, selectedId, onOpen, onEndReached }: ClipsProps) => {
-    const now = useNow();
-    const [held, setHeld] = useState<ClipSummary | null>(null);
-    useEffect(() => list.current?.scrollToTop(), [list, answer.query]);
-
-    const renderItem = ({ item }: { item: HistoryItem }) => (
-      <ClipRow
-        {...item}
-        words={answer.words}
-        now={now}
-        isSelected={item.clip.id === selectedId}
-        onOpen={onOpen}
-        onHold={setHeld}
-      />
-    );
-
-    return (
-      <>
-        {answer.isPro ? (
-          <EndlessList
-            ref={list}
-            answer={answer}
-            renderItem={renderItem}
-            onEndReached={onEndReached}
-          />
-        ) : (
-          <ShortList ref={list} answer={answer} renderItem={renderItem} />
-        )}
-        {held && <ClipMenu clip={held} onClose={() => setHeld(null)} />}
-      </>
-    );
-  },
-);
