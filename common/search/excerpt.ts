@@ -3,7 +3,7 @@ import { oneLine } from "../clips/preview";
 import { fold } from "./fold";
 import { piecesOf } from "./pieces";
 
-export interface ExcerptPart {
+interface ExcerptPart {
   text: string;
   isMatch: boolean;
 }

@@ -3,7 +3,7 @@ export type Subscribe<Event = void> = (
   listener: (event: Event) => void,
 ) => () => void;
 
-export interface Signal<Event = void> {
+interface Signal<Event = void> {
   subscribe: Subscribe<Event>;
   emit: (event: Event) => void;
 }

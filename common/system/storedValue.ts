@@ -6,7 +6,7 @@ import { createQueue } from "./queue";
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, "setState">;
 
-export interface StoredValue<State> extends ReadonlyStore<State> {
+interface StoredValue<State> extends ReadonlyStore<State> {
   /** Shows the change only once it is stored, so a failed write changes nothing. */
   update: (change: Partial<State>) => Promise<void>;
 }
