@@ -29,6 +29,8 @@ export const test = base.extend({
       });
       for (const content of copies) await desktop.copy(content);
       await desktop.platform.press();
+      // Scripts run in order, so the page has now heard all that was sent.
+      await page.evaluate(() => undefined);
       await expect(page.getByRole("combobox")).toBeFocused();
       return {
         ...desktop,

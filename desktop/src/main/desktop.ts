@@ -1,20 +1,16 @@
-import { createAlarm } from "@jackdaw/common/system/alarm";
-import { systemClock } from "@jackdaw/common/system/clock";
 import type { Requests } from "../shared/messages";
 import { bindShortcut, type GlobalShortcut } from "./globalShortcut";
 import type { History } from "./history/history";
 import type { Paths } from "./paths";
 import { connectPage } from "./picker/page";
 import { createPicker, type Picker } from "./picker/picker";
+import { keepDrawn } from "./picker/redraws";
 import { createRequests } from "./picker/requests";
 import { followStatus } from "./picker/status";
 import type { Platform } from "./platform/platform";
 import { loadSettings, type Settings } from "./settings";
 import { filePreferences } from "./storage/filePreferences";
 import { watchClipboard, type Watcher } from "./watcher";
-
-/** How long changes gather before the list is drawn again. */
-const REDRAW_MS = { open: 15, hidden: 250 };
 
 export interface DesktopPorts extends Pick<Requests, "thumbnail" | "quit"> {
   paths: Paths;
@@ -45,15 +41,10 @@ export const startDesktop = async (ports: DesktopPorts) => {
 
   const parts = { history, settings, watcher, picker, shortcut };
   const page = connectPage(platform.window, createRequests(ports, parts));
-  const redraw = createAlarm(systemClock, page.clipsChanged);
   const releases = [
-    redraw.stop,
     watcher.stop,
     shortcut.release,
-    picker.onPaneChange(page.paneChanged),
-    history.onChange(() =>
-      redraw.ringWithin(picker.isOpen() ? REDRAW_MS.open : REDRAW_MS.hidden),
-    ),
+    ...keepDrawn(parts, page),
     ...followStatus(parts, page.statusChanged),
   ];
   await platform.window.load(ports.pageHtml);

@@ -39,10 +39,11 @@ test("they also paste into a terminal", async () => {
 });
 
 test("keys typed straight after the shortcut search, and none reaches the app behind", async () => {
-  const { save, press, openMousepad } = await openSession();
+  const { jackdaw, save, press, openMousepad } = await openSession();
   const mousepad = await openMousepad();
   for (const text of ["lemon tart", "lemon curd", "blue door"])
     await save(text);
+  await eventually(() => expect(jackdaw.isIndexed()).toBe(true));
 
   await press("--delay", "0", "ctrl+alt+v", ..."lemon", "Down", "Return");
   expect(await mousepad.saveOnceChanged()).toBe("lemon tart");

@@ -58,6 +58,15 @@ test("when another app has the shortcut, it says so and another can be chosen", 
   const { greeting, dataFolder } = await startJackdaw();
   expect(greeting).toMatch("another app uses Ctrl+Alt+V");
   await expectFocusOn(/^Jackdaw/);
+
+  await press("ctrl+comma", "Tab", "Tab", "space", "super+shift+j");
+  await eventually(() =>
+    statSync(join(dataFolder, "preferences/desktop.json")),
+  );
+  await press("Escape", "Escape", "Escape");
+  await eventually(async () => expect(await isPickerShown()).toBe(false));
+  await press("super+shift+j");
+  await expectFocusOn(/^Jackdaw/);
 });
 
 test("stopped by Ctrl+Z it leaves the keyboard alone, and takes the shortcut again later", async () => {

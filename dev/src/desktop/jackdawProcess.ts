@@ -35,6 +35,7 @@ export const startJackdaw = async (
     process: child,
     greeting,
     dataFolder,
+    isIndexed: () => !database.prepare("SELECT 1 FROM search_queue").get(),
     clips: () => newest.all(ALL),
     texts: (count = ALL) => newest.all(count).map(({ text }) => text ?? ""),
     stop: (signal?: NodeJS.Signals) => {

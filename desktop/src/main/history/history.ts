@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
 import { createSignal } from "@jackdaw/common/system/signal";
@@ -6,6 +7,9 @@ import type { Paths } from "../paths";
 import { openReader } from "./reader";
 import { callsOver, type Port } from "./threadCalls";
 import type { Writer, WriterEvents, WriterState } from "./writer";
+
+/** About as long as a hand takes from the shortcut to the first letter. */
+const INDEX_WAIT_MS = 250;
 
 export type History = Awaited<ReturnType<typeof connectHistory>>;
 
@@ -31,6 +35,21 @@ export const connectHistory = async (port: Port, paths: Paths) => {
     return writer.saveFile(file, await read());
   };
 
+  let indexed: Promise<unknown> = Promise.resolve();
+
+  /** Gets the latest copies into the index, unless the writer is too busy to do it in time. */
+  const expectSearch = () => {
+    indexed = Promise.any([
+      writer.tidy(),
+      sleep(INDEX_WAIT_MS, null, { ref: false }),
+    ]);
+  };
+
+  const list: typeof reader.list = async (query) => {
+    if (query.search) await indexed;
+    return reader.list(query);
+  };
+
   const close = async () => {
     await reader.close();
     await writer.close();
@@ -39,7 +58,9 @@ export const connectHistory = async (port: Port, paths: Paths) => {
   return {
     state,
     isPro,
-    reader,
+    expectSearch,
+    list,
+    get: reader.get,
     writer,
     saveFile,
     onChange: committed.subscribe,

@@ -38,6 +38,7 @@ export const serveWriter = async (port: Port, setup: HistorySetup) => {
     state,
     saveFile: (file: Omit<IncomingFile, "read">, bytes: Uint8Array) =>
       library.saveFile({ ...file, read: () => Promise.resolve(bytes) }),
+    tidy: library.tidy,
     pin: library.pin,
     unpin: library.unpin,
     restorePin: library.restorePin,

@@ -10,14 +10,14 @@ export const createRequests = (
   parts: DesktopParts,
 ): Requests => {
   const { history, picker, settings, shortcut, watcher } = parts;
-  const { reader, writer } = history;
+  const { writer } = history;
 
   return {
     status: () => Promise.resolve(statusOf(parts)),
-    list: reader.list,
+    list: history.list,
     thumbnail,
     paste: async (id) => {
-      const clip = await reader.get(id);
+      const clip = await history.get(id);
       if (!clip) return "gone";
       if (isLocked(history.isPro(), clip)) return "needsPro";
 

@@ -13,7 +13,7 @@ export const followMain = () => {
   news.statusChanged.subscribe(reload);
   news.clipsChanged.subscribe(reload);
   news.paneChanged.subscribe((pane) => {
-    if (isHidden() || pane === null) searchFor("");
+    if (pane === null) searchFor("");
     useShell.setState({ pane });
     showToast(null);
   });

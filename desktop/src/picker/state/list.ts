@@ -27,7 +27,8 @@ export const useList = create<List>(() => ({
 
 let loading: Promise<void> | null = null;
 let isStale = false;
-let startsAtTop = true;
+/** The rows on show are still those of an earlier search. */
+let isSearching = true;
 
 const highlightedIndex = ({ listing, highlightedId }: List) =>
   listing?.rows.findIndex(({ id }) => id === highlightedId) ?? 0;
@@ -37,7 +38,7 @@ const rowNear = (rows: ClipSummary[], index: number) =>
 
 /** The highlight stays on its clip, or passes to the one that takes its place. */
 const rowToHighlight = (rows: ClipSummary[], before: List) => {
-  if (startsAtTop) return rows[0];
+  if (isSearching) return rows[0];
   return (
     rows.find(({ id }) => id === before.highlightedId) ??
     rowNear(rows, highlightedIndex(before))
@@ -57,7 +58,7 @@ const load = async () => {
     hasFailed: false,
     highlightedId: rowToHighlight(listing.rows, before)?.id,
   }));
-  startsAtTop = false;
+  isSearching = false;
 };
 
 /** Asks once at a time, so that quick typing or a burst of copies builds up no backlog. */
@@ -77,14 +78,14 @@ export const refresh = () => {
 };
 
 export const searchFor = (search: string) => {
-  startsAtTop = true;
+  isSearching = true;
   useList.setState({ query: { search, limit: FIRST_ROWS } });
   refresh();
 };
 
 export const loadMore = () => {
   const { query, listing } = useList.getState();
-  if (startsAtTop || !listing?.hasMore || listing.rows.length < query.limit)
+  if (isSearching || !listing?.hasMore || listing.rows.length < query.limit)
     return;
   useList.setState({ query: { ...query, limit: query.limit * 2 } });
   refresh();
@@ -92,12 +93,15 @@ export const loadMore = () => {
 
 const inTurn = createQueue();
 
-/** A key acts on the list as everything typed before it has left it. */
-const onceSettled = <Result>(act: (list: List) => Result | Promise<Result>) =>
-  inTurn(async () => {
-    await loading;
-    return act(useList.getState());
+/** A key acts on the list for the search that was typed before it, and never on any other. */
+const onceSettled = <Result>(act: (list: List) => Result | Promise<Result>) => {
+  const { search } = useList.getState().query;
+  return inTurn(async () => {
+    if (isSearching) await loading;
+    const list = useList.getState();
+    return list.query.search === search ? act(list) : undefined;
   });
+};
 
 export const highlightedRow = () =>
   onceSettled((list) => list.listing?.rows[highlightedIndex(list)]);
