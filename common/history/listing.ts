@@ -58,20 +58,17 @@ export const createListing = (
       .orderBy(desc(clips.pinnedAt), desc(clips.rank))
       .limit(limit);
 
-  const isIndexedBelow = async (rank: number, limit: number) => {
-    // Drivers bind numbers as floats, and FTS5 seeks only to an integer.
-    const ranks = await db.values<[number]>(sql`
-      SELECT ${matchRank} FROM ${indexedMatches(words, kind)}
-      CROSS JOIN ${clips} ON ${clips.rank} = ${matchRank}
-      WHERE ${matchRank} < CAST(${rank} AS INTEGER) AND ${isUnpinned}
-      ORDER BY ${matchRank} DESC LIMIT ${limit}`);
-    return isAmong(clips.rank, ranks.flat());
-  };
+  // Drivers bind numbers as floats, and FTS5 seeks only to an integer.
+  const isIndexedBelow = (rank: number, limit: number) => sql`${clips.rank} IN (
+    SELECT ${matchRank} FROM ${indexedMatches(words, kind)}
+    CROSS JOIN ${clips} ON ${clips.rank} = ${matchRank}
+    WHERE ${matchRank} < CAST(${rank} AS INTEGER) AND ${isUnpinned}
+    ORDER BY ${matchRank} DESC LIMIT ${limit})`;
 
-  const unpinnedBelow = async (rank: number, limit: number) => {
+  const unpinnedBelow = (rank: number, limit: number) => {
     const condition =
       isPro && isSearch
-        ? await isIndexedBelow(rank, limit)
+        ? isIndexedBelow(rank, limit)
         : and(isPro ? isUnpinned : isFreeRecent, fits, lt(clips.rank, rank));
     return select(condition).orderBy(desc(clips.rank)).limit(limit);
   };
@@ -82,14 +79,10 @@ export const createListing = (
   }: PageRequest): Promise<ClipPage> => {
     const cursor = after ?? START;
     const isPastPins = cursor.pinnedAt === null;
-    const rows = isPastPins ? [] : await pinsAfter(cursor, limit);
-    if (!pinnedOnly)
-      rows.push(
-        ...(await unpinnedBelow(
-          (isPastPins ? cursor : START).rank,
-          limit - rows.length,
-        )),
-      );
+    const pins = isPastPins ? [] : await pinsAfter(cursor, limit);
+    const { rank } = isPastPins ? cursor : START;
+    const room = pinnedOnly ? 0 : limit - pins.length;
+    const rows = [...pins, ...(await unpinnedBelow(rank, room))];
 
     const last = rows[limit - 1];
     return {

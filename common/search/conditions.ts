@@ -2,10 +2,22 @@ import { sql } from "drizzle-orm";
 import type { ClipKind } from "../clips/clip";
 import { clips } from "../history/tables";
 import { gramQuery } from "./grams";
+import { piecesOf } from "./pieces";
 import { searchEntries } from "./tables";
 
-const entryHasEvery = (words: readonly string[]) =>
-  sql`NOT EXISTS (SELECT 1 FROM json_each(${JSON.stringify(words)}) WHERE instr(${searchEntries.words}, value) = 0)`;
+/** In UTF-16 units. Even when all of it is escaped, it stays within SQLite's limit on patterns. */
+const LONGEST_PATTERN = 10_000;
+
+// GLOB scans a long entry faster than instr does. In brackets, its wildcards are plain text.
+const patternsOf = (word: string) =>
+  Array.from(
+    piecesOf(word, LONGEST_PATTERN),
+    (piece) => `*${piece.replace(/[*?[]/g, "[$&]")}*`,
+  );
+
+const entryHasEvery = (words: readonly string[]) => sql`NOT EXISTS (
+  SELECT 1 FROM json_each(${JSON.stringify(words.flatMap(patternsOf))})
+  WHERE ${searchEntries.words} NOT GLOB value)`;
 
 /** Checks one clip. For the few clips that are pinned or free, that beats the index. */
 export const clipHasEvery = (words: readonly string[]) =>

@@ -6,6 +6,12 @@ import { clips } from "../history/tables";
 import { excerpt } from "./excerpt";
 import { fold } from "./fold";
 
+const readTexts = (db: Queries, ids: string[]) =>
+  db
+    .select({ id: clips.id, text: clips.text })
+    .from(clips)
+    .where(isAmong(clips.id, ids));
+
 /** Moves each preview to its clip's first match. A text is read only if its preview falls short. */
 export const showingMatches = async (
   db: Queries,
@@ -18,10 +24,7 @@ export const showingMatches = async (
       return !words.some((word) => opening.includes(word));
     })
     .map(({ id }) => id);
-  const deep = await db
-    .select({ id: clips.id, text: clips.text })
-    .from(clips)
-    .where(isAmong(clips.id, deepIds));
+  const deep = deepIds.length > 0 ? await readTexts(db, deepIds) : [];
   const texts = new Map(deep.map(({ id, text }) => [id, text]));
 
   return found.map((clip) => ({

@@ -79,21 +79,19 @@ test("file names and finds are searched, pins come first, and kind and pinned na
   ]);
 
   await library.change((_, db) =>
-    db
-      .insert(clipFinds)
-      .values({
-        clipId: pinned,
-        type: "code",
-        value: "482913",
-        start: 10,
-        end: 17,
-      }),
+    db.insert(clipFinds).values({
+      clipId: pinned,
+      type: "code",
+      value: "482913",
+      start: 10,
+      end: 17,
+    }),
   );
   expect(await previews({ search: "482913" })).toEqual(["plan code 482 913"]);
 });
 
 const AWKWARD = [
-  ..."abAB éÉßs\"'*%_-()^:\\\0\n\t東京가각😀ﬁİΣς\u0301\u200d\uffff\u3000",
+  ..."abAB éÉßs\"'*?[]%_-()^:\\\0\n\t東京가각😀ﬁİΣς\u0301\u200d\uffff\u3000",
   "\ud83d",
 ];
 const character = fc.oneof(
