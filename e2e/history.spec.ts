@@ -108,6 +108,9 @@ test("a long history pages on, draws few rows and keeps its place", async ({
   expect(place).toMatch(/days ago/);
   expect(await inView()).toBe(place);
   expect(await history.rows.count()).toBeLessThan(40);
+
+  await history.search.fill("e");
+  await expect(phone.app.getByText(/^\d{3} clips$/)).toBeInViewport();
 });
 
 test("ages stay fresh while the list is open", async ({ page, history }) => {

@@ -1,35 +1,28 @@
 import { answerOf } from "@jackdaw/app/src/features/History/services/answer";
 
-const pin = { pinnedAt: 1 };
-const recent = { pinnedAt: null };
+const pin = { id: "p", pinnedAt: 1 };
+const recent = { id: "r", pinnedAt: null };
 
-const answer = (query, counts, ...pages) =>
-  answerOf({ pages: pages.map((clips) => ({ clips, query, counts })) });
+const answer = (query, freeCounts, ...pages) =>
+  answerOf({ pages: pages.map((clips) => ({ clips, query, freeCounts })) });
 const cards = ({ items }) =>
-  items.map(({ heading, closesCard }) => [heading, closesCard]);
+  items
+    .map(
+      ({ clip, opensCard, closesCard }) =>
+        (opensCard ? "[" : "") + clip.id + (closesCard ? "]" : ""),
+    )
+    .join("");
 
 test("pins and the rest have a card each, wherever a page ends", () => {
-  expect(
-    cards(
-      answer({}, { visible: 4, hidden: 0 }, [pin], [pin, recent], [recent]),
-    ),
-  ).toEqual([
-    ["Pinned", false],
-    [null, true],
-    ["Recent", false],
-    [null, true],
-  ]);
+  expect(cards(answer({}, null, [pin], [pin, recent], [recent]))).toBe(
+    "[pp][rr]",
+  );
 });
 
 test.each([{ search: "tea" }, { kind: "link" }, { pinnedOnly: true }])(
-  "the results of %j share one card under their count",
+  "the results of %j share one card",
   (query) => {
-    expect(
-      cards(answer(query, { visible: 2, hidden: 0 }, [pin, recent])),
-    ).toEqual([
-      ["2 clips", false],
-      [null, true],
-    ]);
+    expect(cards(answer(query, null, [pin, recent]))).toBe("[pr]");
   },
 );
 

@@ -2,25 +2,15 @@ import { Notice } from "@jackdaw/app/src/common/components/Notice";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import {
-  Fragment,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-  type Ref,
-} from "react";
+import { FlashList } from "@shopify/flash-list";
+import { Fragment, type ReactElement } from "react";
 import { Platform, ScrollView, View, type ScrollViewProps } from "react-native";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
 
-export interface ListHandle {
-  scrollToTop: () => void;
-}
-
 interface ListProps {
-  ref: Ref<ListHandle>;
   answer: HistoryAnswer;
   renderItem: (info: { item: HistoryItem }) => ReactElement;
+  onScroll: () => void;
 }
 
 const scrolling = {
@@ -31,15 +21,11 @@ const scrolling = {
 } satisfies ScrollViewProps;
 
 /** The free tier's few clips, and the banner that counts the rest. */
-export const ShortList = ({ ref, answer, renderItem }: ListProps) => {
+export const ShortList = ({ answer, renderItem, onScroll }: ListProps) => {
   const navigation = useAppNavigation();
-  const list = useRef<ScrollView>(null);
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => list.current?.scrollTo({ y: 0, animated: false }),
-  }));
 
   return (
-    <ScrollView ref={list} {...scrolling}>
+    <ScrollView onScroll={onScroll} scrollEventThrottle={100} {...scrolling}>
       <View role="list" aria-label={t("history.list")}>
         {answer.items.map((item) => (
           <Fragment key={item.clip.id}>{renderItem({ item })}</Fragment>
@@ -69,30 +55,23 @@ const keyOf = ({ clip }: HistoryItem, index: number) =>
 
 /** The full history. Only the rows near the screen are drawn. */
 export const EndlessList = ({
-  ref,
   answer,
   renderItem,
+  onScroll,
   onEndReached,
-}: ListProps & { onEndReached: () => void }) => {
-  const list = useRef<FlashListRef<HistoryItem>>(null);
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => list.current?.scrollToTop(),
-  }));
-
-  return (
-    <FlashList
-      ref={list}
-      role="list"
-      aria-label={t("history.list")}
-      data={answer.items}
-      drawDistance={
-        DRAW_AHEAD[answer.words.length > 0 ? "searching" : "browsing"]
-      }
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      {...scrolling}
-    />
-  );
-};
+}: ListProps & { onEndReached: () => void }) => (
+  <FlashList
+    onScroll={onScroll}
+    role="list"
+    aria-label={t("history.list")}
+    data={answer.items}
+    drawDistance={
+      DRAW_AHEAD[answer.words.length > 0 ? "searching" : "browsing"]
+    }
+    keyExtractor={keyOf}
+    renderItem={renderItem}
+    onEndReached={onEndReached}
+    onEndReachedThreshold={1}
+    {...scrolling}
+  />
+);

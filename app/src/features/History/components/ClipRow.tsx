@@ -1,7 +1,6 @@
 import { titleOf } from "@jackdaw/app/src/common/clips/appearance";
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
-import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
@@ -28,7 +27,7 @@ interface ClipRowProps extends HistoryItem {
 export const ClipRow = memo(
   ({
     clip,
-    heading,
+    opensCard,
     closesCard,
     words,
     now,
@@ -45,60 +44,53 @@ export const ClipRow = memo(
     const spoken = [togglePin, remove];
 
     return (
-      <>
-        {/* A list may hold nothing but its items, so this is not marked as a heading. */}
-        {heading !== null && <SectionTitle role="none">{heading}</SectionTitle>}
-        <SwipeRow
-          actions={{ right: togglePin, left: remove }}
-          style={[
-            styles.item,
-            heading !== null && styles.first,
-            closesCard && styles.last,
-          ]}
-          contentStyle={[styles.row, isSelected && styles.selected]}
-        >
-          {(unlessDragged) => (
-            <>
-              <Pressable
-                role="button"
-                accessibilityHint={t(
-                  locked ? "history.unlockHint" : "history.copyHint",
-                )}
-                accessibilityActions={spoken.map(({ label }) => ({
-                  name: label,
-                  label,
-                }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                  spoken
-                    .find(({ label }) => label === nativeEvent.actionName)
-                    ?.run()
-                }
-                onPress={unlessDragged(press)}
-                onLongPress={() => onHold(clip)}
-                style={({ pressed }) => [
-                  styles.body,
-                  pressed && styles.pressed,
-                ]}
-              >
-                <ClipTile clip={clip} isLocked={locked} />
-                <ClipWords clip={clip} words={words} now={now} />
-              </Pressable>
-              <Pressable
-                role="button"
-                aria-label={t("history.details")}
-                accessibilityHint={titleOf(clip)}
-                onPress={unlessDragged(() => onOpen(clip.id))}
-                style={({ pressed }) => [
-                  styles.chevron,
-                  pressed && styles.pressed,
-                ]}
-              >
-                <Glyph name="chevron-right" color={mutedText} />
-              </Pressable>
-            </>
-          )}
-        </SwipeRow>
-      </>
+      <SwipeRow
+        actions={{ right: togglePin, left: remove }}
+        style={[
+          styles.item,
+          opensCard && styles.first,
+          closesCard && styles.last,
+        ]}
+        contentStyle={[styles.row, isSelected && styles.selected]}
+      >
+        {(unlessDragged) => (
+          <>
+            <Pressable
+              role="button"
+              accessibilityHint={t(
+                locked ? "history.unlockHint" : "history.copyHint",
+              )}
+              accessibilityActions={spoken.map(({ label }) => ({
+                name: label,
+                label,
+              }))}
+              onAccessibilityAction={({ nativeEvent }) =>
+                spoken
+                  .find(({ label }) => label === nativeEvent.actionName)
+                  ?.run()
+              }
+              onPress={unlessDragged(press)}
+              onLongPress={() => onHold(clip)}
+              style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+            >
+              <ClipTile clip={clip} isLocked={locked} />
+              <ClipWords clip={clip} words={words} now={now} />
+            </Pressable>
+            <Pressable
+              role="button"
+              aria-label={t("history.details")}
+              accessibilityHint={titleOf(clip)}
+              onPress={unlessDragged(() => onOpen(clip.id))}
+              style={({ pressed }) => [
+                styles.chevron,
+                pressed && styles.pressed,
+              ]}
+            >
+              <Glyph name="chevron-right" color={mutedText} />
+            </Pressable>
+          </>
+        )}
+      </SwipeRow>
     );
   },
 );

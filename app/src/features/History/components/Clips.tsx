@@ -1,8 +1,10 @@
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { memo, useEffect, useState, type RefObject } from "react";
+import { memo, useState, type Ref } from "react";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
-import { EndlessList, ShortList, type ListHandle } from "./ClipLists";
+import { useRestart, type ListHandle } from "../services/useRestart";
+import { CardTitle } from "./CardTitle";
+import { EndlessList, ShortList } from "./ClipLists";
 import { ClipMenu } from "./ClipMenu";
 import { ClipRow } from "./ClipRow";
 
@@ -13,7 +15,7 @@ export interface Selection {
 }
 
 interface ClipsProps extends Selection {
-  list: RefObject<ListHandle | null>;
+  list: Ref<ListHandle>;
   answer: HistoryAnswer;
   onEndReached: () => void;
 }
@@ -23,30 +25,30 @@ export const Clips = memo(
   ({ answer, list, selectedId, onOpen, onEndReached }: ClipsProps) => {
     const now = useNow();
     const [held, setHeld] = useState<ClipSummary | null>(null);
-    useEffect(() => list.current?.scrollToTop(), [list, answer.query]);
+    const { key, onScroll } = useRestart(list, answer.query);
 
     const renderItem = ({ item }: { item: HistoryItem }) => (
-      <ClipRow
-        {...item}
-        words={answer.words}
-        now={now}
-        isSelected={item.clip.id === selectedId}
-        onOpen={onOpen}
-        onHold={setHeld}
-      />
+      <>
+        {item.opensCard && <CardTitle answer={answer} firstClip={item.clip} />}
+        <ClipRow
+          {...item}
+          words={answer.words}
+          now={now}
+          isSelected={item.clip.id === selectedId}
+          onOpen={onOpen}
+          onHold={setHeld}
+        />
+      </>
     );
+
+    const shared = { answer, renderItem, onScroll };
 
     return (
       <>
         {answer.isPro ? (
-          <EndlessList
-            ref={list}
-            answer={answer}
-            renderItem={renderItem}
-            onEndReached={onEndReached}
-          />
+          <EndlessList key={key} {...shared} onEndReached={onEndReached} />
         ) : (
-          <ShortList ref={list} answer={answer} renderItem={renderItem} />
+          <ShortList key={key} {...shared} />
         )}
         {held && <ClipMenu clip={held} onClose={() => setHeld(null)} />}
       </>

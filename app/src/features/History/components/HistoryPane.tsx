@@ -11,9 +11,9 @@ import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { createSearchStore } from "../services/searchStore";
+import type { ListHandle } from "../services/useRestart";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
-import type { ListHandle } from "./ClipLists";
 import type { Selection } from "./Clips";
 import { FilterChips } from "./FilterChips";
 import { PasteButton } from "./PasteButton";
@@ -28,7 +28,7 @@ export const HistoryPane = (selection: Selection) => {
 
   const showNewest = () => {
     search.getState().end();
-    list.current?.scrollToTop();
+    list.current?.restart();
   };
   const { addFile } = useSaving(showNewest);
 

@@ -4,16 +4,16 @@ import {
   LoadingState,
 } from "@jackdaw/app/src/common/components/States";
 import { t } from "@jackdaw/common/translations/translate";
-import type { RefObject } from "react";
+import type { Ref } from "react";
 import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
 import { useHistory } from "../services/useHistory";
-import type { ListHandle } from "./ClipLists";
+import type { ListHandle } from "../services/useRestart";
 import { Clips, type Selection } from "./Clips";
 
 interface ResultsProps extends Selection {
   search: SearchStore;
-  list: RefObject<ListHandle | null>;
+  list: Ref<ListHandle>;
 }
 
 export const Results = ({ search, ...rest }: ResultsProps) => {

@@ -1,72 +1,53 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import {
-  MOST_COUNTED,
-  type ClipCounts,
-  type ClipPage,
-  type ClipQuery,
+import type {
+  ClipCounts,
+  ClipPage,
+  ClipQuery,
 } from "@jackdaw/common/history/query";
 import { wordsOf } from "@jackdaw/common/search/match";
-import { t } from "@jackdaw/common/translations/translate";
+import { describeHidden } from "@jackdaw/common/translations/counts";
 
 export interface HistoryPage extends ClipPage {
   query: ClipQuery;
-  counts: ClipCounts;
-  isPro: boolean;
+  /** Null with Pro, which hides nothing. */
+  freeCounts: ClipCounts | null;
 }
 
 /** A clip with its place in a card. */
 export interface HistoryItem {
   clip: ClipSummary;
-  /** Set on the clip that opens a card. */
-  heading: string | null;
+  opensCard: boolean;
   closesCard: boolean;
 }
 
 export type HistoryAnswer = NonNullable<ReturnType<typeof answerOf>>;
 
-const counted = (count: number, isSearch: boolean) => ({
-  count,
-  amount:
-    isSearch && count > MOST_COUNTED
-      ? `${MOST_COUNTED}+`
-      : count.toLocaleString("en"),
-});
-
-/** All that the list draws. It comes from one query, so rows, highlights and counts always agree. */
+/** All that the list draws. It comes from one query, so rows, highlights and banner always agree. */
 export const answerOf = ({ pages }: { pages: HistoryPage[] }) => {
-  const [first] = pages;
-  if (!first) return null;
+  const last = pages.at(-1);
+  if (!last) return null;
 
-  const { query, counts, isPro } = first;
+  const { query, freeCounts, next } = last;
   const words = wordsOf(query.search ?? "");
   const isSearch = words.length > 0;
   const isNarrowed = isSearch || Boolean(query.kind ?? query.pinnedOnly);
-
-  const results = t("history.results", counted(counts.visible, isSearch));
-  const pinsTitle = isNarrowed ? results : t("clip.pinned");
-  const restTitle = isNarrowed ? results : t("history.recent");
   const clips = pages.flatMap((page) => page.clips);
-  const titles = clips.map(({ pinnedAt }) =>
-    pinnedAt === null ? restTitle : pinsTitle,
-  );
+
+  const shareCard = (clip: ClipSummary, neighbour?: ClipSummary) =>
+    neighbour !== undefined &&
+    (isNarrowed || (clip.pinnedAt === null) === (neighbour.pinnedAt === null));
 
   return {
     query,
     words,
     isNarrowed,
-    isPro,
+    isPro: freeCounts === null,
+    hasMore: next !== null,
     items: clips.map((clip, index): HistoryItem => ({
       clip,
-      heading:
-        titles[index] === titles[index - 1] ? null : (titles[index] ?? null),
-      closesCard: titles[index] !== titles[index + 1],
+      opensCard: !shareCard(clip, clips[index - 1]),
+      closesCard: !shareCard(clip, clips[index + 1]),
     })),
-    lockedMessage:
-      counts.hidden > 0
-        ? t(
-            isSearch ? "history.hiddenMatches" : "history.hidden",
-            counted(counts.hidden, isSearch),
-          )
-        : null,
+    lockedMessage: freeCounts && describeHidden(freeCounts, isSearch),
   };
 };

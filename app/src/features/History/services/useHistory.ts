@@ -31,13 +31,11 @@ export const useHistory = (query: ClipQuery) => {
     refetch,
   } = useInfiniteQuery({
     queryKey: [CLIPS_KEY, "list", query, isPro],
-    queryFn: async ({ pageParam: after }): Promise<HistoryPage> => {
-      const [page, counts] = await Promise.all([
-        library.list(query, { after, limit: limitOf(isPro, after) }),
-        library.count(query),
-      ]);
-      return { ...page, counts, query, isPro };
-    },
+    queryFn: async ({ pageParam: after }): Promise<HistoryPage> => ({
+      ...(await library.list(query, { after, limit: limitOf(isPro, after) })),
+      query,
+      freeCounts: isPro ? null : await library.count(query),
+    }),
     initialPageParam: null as Cursor | null,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
