@@ -13,9 +13,11 @@ export const expoSharing: Sharing = {
   shareAsset: async (asset) => {
     // The other app sees the file's name, and may read it long after the sheet has closed.
     const folder = sharedCopies(asset.assetRef);
-    folder.create({ intermediates: true, overwrite: true });
-    const copy = new File(folder, exportName(asset));
-    await assetFile(asset.assetRef).copy(copy);
+    folder.create({ intermediates: true, idempotent: true });
+    // expo-file-system leaves square brackets in a name unescaped, and Android then refuses it.
+    const name = encodeURIComponent(exportName(asset));
+    const copy = new File(`${folder.uri}/${name}`);
+    await assetFile(asset.assetRef).copy(copy, { overwrite: true });
     await shareAsync(copy.uri, { mimeType: asset.mimeType });
   },
 };
