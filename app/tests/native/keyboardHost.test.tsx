@@ -67,6 +67,25 @@ test("a picture that an Android field takes leaves the clipboard alone", async (
   expect(native.copyAsset).not.toHaveBeenCalled();
 });
 
+test("iOS reveals its view only after a session that is still open has been drawn", () => {
+  const { host, native, emit, reportField } = openHost("ios");
+  jest.useFakeTimers();
+  native.requestField.mockReset();
+  const steps = [];
+  native.reveal.mockImplementation(() => steps.push("reveal"));
+  host.onSession((session) => steps.push(session ? "draw" : "clear"));
+
+  reportField();
+  emit("onHidden");
+  jest.runAllTimers();
+  reportField({ isDeviceLocked: true });
+  steps.push("task ends");
+  jest.runAllTimers();
+  jest.useRealTimers();
+
+  expect(steps).toEqual(["draw", "clear", "draw", "task ends", "reveal"]);
+});
+
 test("an iOS field that asks for a dark keyboard gets one in light mode", () => {
   const { host, reportField } = openHost("ios");
   const listener = jest.fn();

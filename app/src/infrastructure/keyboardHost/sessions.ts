@@ -24,6 +24,7 @@ const toFacts = (report: FieldReport): Omit<Session, "context"> => {
 /** The hosts report whenever something may have changed. Only a real change starts a session. */
 export const onSession: Subscribe<Session | null> = (listener) => {
   let lastFacts: string | null = null;
+  let revealing: ReturnType<typeof setTimeout> | undefined;
 
   const stopFields = listen("onField", (report) => {
     const facts = toFacts(report);
@@ -35,9 +36,14 @@ export const onSession: Subscribe<Session | null> = (listener) => {
         facts.isDark,
       );
     listener({ ...facts, context: toContext(report.text) });
+    clearTimeout(revealing);
+    // React Native sends the new session's frame to the screen only when this task ends.
+    if (report.platform === "ios")
+      revealing = setTimeout(() => keyboard.reveal(), 0);
   });
   const stopHiding = listen("onHidden", () => {
     lastFacts = null;
+    clearTimeout(revealing);
     listener(null);
   });
 
@@ -45,5 +51,6 @@ export const onSession: Subscribe<Session | null> = (listener) => {
   return () => {
     stopFields();
     stopHiding();
+    clearTimeout(revealing);
   };
 };
