@@ -27,7 +27,13 @@ const config: ExpoConfig = {
     appleTeamId: appleTeamId ?? undefined,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { JackdawAppGroup: appGroup, NSSupportsLiveActivities: true },
+    infoPlist: {
+      JackdawAppGroup: appGroup,
+      NSSupportsLiveActivities: true,
+      // Without it, Save Image in the share sheet crashes the app.
+      NSPhotoLibraryAddUsageDescription:
+        "Jackdaw adds an image to your photos when you choose Save Image.",
+    },
     entitlements: {
       "com.apple.security.application-groups": [appGroup],
       "com.apple.developer.icloud-container-identifiers": [iCloudContainer],
@@ -82,6 +88,7 @@ const config: ExpoConfig = {
     "./plugins/withExtensionPods.ts",
     ["./plugins/withKeyboardService.ts", appId],
     ["./plugins/withSaveShortcut.ts", appId],
+    "./plugins/withoutReplayedLinks.ts",
   ],
 };
 

@@ -1,6 +1,4 @@
 import * as Linking from "expo-linking";
-import { Platform } from "react-native";
-import { widgets } from "@jackdaw/app/native/modules/widgets";
 import type { Links } from "../common/ports/system";
 
 export const expoLinks: Links = {
@@ -12,8 +10,7 @@ export const expoLinks: Links = {
       Linking.clearInitialURL();
       if (url) listener(url);
     };
-    const isReplay = Platform.OS === "android" && widgets.isLaunchReplayed();
-    deliverOnce(isReplay ? null : Linking.getLinkingURL());
+    deliverOnce(Linking.getLinkingURL());
 
     const subscription = Linking.addEventListener("url", ({ url }) =>
       deliverOnce(url),

@@ -95,7 +95,7 @@ describe("iOS", () => {
     expect(podsOf(name).match(/use_\w+!|pod '\w+'/g)).toEqual(pods);
   });
 
-  test("the app may use the App Group, iCloud and Live Activities", () => {
+  test("the app may use the App Group, iCloud, Live Activities and Save Image", () => {
     const settings = settingsOf("Jackdaw");
 
     expect(plistAt(settings.CODE_SIGN_ENTITLEMENTS)).toMatchObject({
@@ -105,6 +105,7 @@ describe("iOS", () => {
     expect(plistAt(settings.INFOPLIST_FILE)).toMatchObject({
       JackdawAppGroup: appGroup,
       NSSupportsLiveActivities: true,
+      NSPhotoLibraryAddUsageDescription: expect.any(String),
       UIBackgroundModes: expect.arrayContaining(["processing"]),
     });
   });
@@ -164,6 +165,14 @@ describe("Android", () => {
       "android:data": "jackdaw://save",
       "android:targetPackage": appId,
     });
+  });
+
+  test("a restored activity drops its old link before any module sees it", () => {
+    const activity = `android/app/src/main/java/${appId.replaceAll(".", "/")}/MainActivity.kt`;
+
+    expect(app.read(activity)).toMatch(
+      /savedInstanceState != null\) intent\.data = null.+super\.onCreate/s,
+    );
   });
 
   test("the app asks only for the permissions that it uses", async () => {
