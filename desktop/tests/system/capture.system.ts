@@ -50,17 +50,20 @@ test("an unmarked copy made in a password manager's window is skipped", async ()
   expect(jackdaw.texts()).toEqual(["blue door"]);
 });
 
-test("a timed clear erases its token, and an app that quits does not", async () => {
+test("a timed clear erases its token, and an app that quits or copies anew does not", async () => {
   const { display, jackdaw, save } = await openSession();
   const { copyEach, clear } = await openCopier(display);
   await end(await save("nougat"));
+  await copyEach([{ UTF8_STRING: "fudge" }]);
+  await eventually(() => expect(jackdaw.texts(1)).toEqual(["fudge"]));
+  await clear();
   await copyEach([{ UTF8_STRING: "marzipan" }]);
   await eventually(() =>
-    expect(jackdaw.texts()).toEqual(["marzipan", "nougat"]),
+    expect(jackdaw.texts()).toEqual(["marzipan", "fudge", "nougat"]),
   );
 
   await clear();
-  await eventually(() => expect(jackdaw.texts()).toEqual(["nougat"]));
+  await eventually(() => expect(jackdaw.texts()).toEqual(["fudge", "nougat"]));
 });
 
 test("text over the limit is refused, never cut", async () => {

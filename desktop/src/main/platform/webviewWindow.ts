@@ -10,6 +10,8 @@ const HEIGHT = 520;
 const SHOWN_TURN_MS = 2;
 /** A global shortcut, such as a change of keyboard layout, takes the focus for a moment. */
 const FOCUS_GRACE_MS = 200;
+/** How long a window that has just been shown may wait for the focus. */
+const FIRST_FOCUS_MS = 5_000;
 
 /** A frameless window on the system's own web view. It starts hidden. */
 export const openWebviewWindow = async (hiddenTurnMs: number) => {
@@ -38,17 +40,15 @@ export const openWebviewWindow = async (hiddenTurnMs: number) => {
 
   let isShown = false;
   let isAwaited = false;
-  /** Null until the shown window first has focus. */
-  let focusedAt: number | null = null;
+  let dismissAt = 0;
 
   const turn = () => {
     const isWanted = loop.runIteration();
     if (!isShown) return;
 
     const now = performance.now();
-    if (window.isFocused()) focusedAt = now;
-    if (!isWanted || now - (focusedAt ?? now) > FOCUS_GRACE_MS)
-      dismissed.emit();
+    if (window.isFocused()) dismissAt = now + FOCUS_GRACE_MS;
+    if (!isWanted || now > dismissAt) dismissed.emit();
   };
   const pump = createPump(systemClock, turn, () =>
     isShown || isAwaited ? SHOWN_TURN_MS : hiddenTurnMs,
@@ -63,7 +63,7 @@ export const openWebviewWindow = async (hiddenTurnMs: number) => {
 
   const setShown = (shouldShow: boolean) => {
     isShown = shouldShow;
-    focusedAt = null;
+    dismissAt = performance.now() + FIRST_FOCUS_MS;
     window.setVisible(shouldShow);
     pump.hurry();
   };

@@ -110,10 +110,12 @@ export const openClipboard = async (
       const list = await read(FILE_LIST);
       return list ? copiedFiles(decodeFileList(list)) : [];
     },
-    // Some apps give the clipboard up just before they quit, so the former owner has to outlast it.
+    // Some apps give the clipboard up just before they quit, or before each new copy.
     wasCleared: async () => {
       const { owner, formerOwner } = latest;
-      return owner === NONE && !(await waitUntil(() => isGone(x, formerOwner)));
+      const hasOtherCause = () =>
+        latest.owner !== NONE || isGone(x, formerOwner);
+      return owner === NONE && !(await waitUntil(hasOtherCause));
     },
     write: async (content) => ours.offer(await offerOf(content)),
   };
