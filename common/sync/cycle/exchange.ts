@@ -5,8 +5,19 @@ import { takeIn } from "./intake";
 import { knownNames } from "./ledger";
 import { nextToSend } from "./outbox";
 
-const apply = ({ library, clock }: Cycle, batch: Batch) =>
-  library.change((_, db) => takeIn(db, batch, clock.now()));
+/** In one transaction, since a commit costs more the longer the history is. */
+const apply = ({ library, clock }: Cycle, batches: readonly Batch[]) =>
+  library.change(async (_, db) => {
+    for (const batch of batches) await takeIn(db, batch, clock.now());
+  });
+
+/** A batch that the database refuses must not hold up the others. */
+const applyEach = async (cycle: Cycle, batches: readonly Batch[]) => {
+  for (const batch of batches)
+    await apply(cycle, [batch]).catch(() =>
+      cycle.store.skipped.add(batch.file, "unusable"),
+    );
+};
 
 export const pullAll = async (cycle: Cycle) => {
   const { database, store } = cycle;
@@ -20,18 +31,14 @@ export const pullAll = async (cycle: Cycle) => {
   let token: ReadonlySet<string> | null = known;
   while (token) {
     const { batches, nextToken } = await store.pull(token);
-    for (const batch of batches) {
-      // A batch that the database refuses must not hold up the ones behind it.
-      await apply(cycle, batch).catch(() =>
-        store.skipped.add(batch.file, "unusable"),
-      );
-    }
+    if (batches.length > 0)
+      await apply(cycle, batches).catch(() => applyEach(cycle, batches));
     token = nextToken;
   }
 };
 
 export const push = async (cycle: Cycle, changes: readonly Change[]) =>
-  apply(cycle, await cycle.store.push(changes));
+  apply(cycle, [await cycle.store.push(changes)]);
 
 export const pushAll = async (cycle: Cycle) => {
   const { database, store, clock } = cycle;
