@@ -9,6 +9,8 @@ import type { Panels } from "./panels";
 import { isSearching, type View } from "./view";
 
 const DOUBLE_TAP_MS = 350;
+/** A letter nearly always follows these, so they turn the page back. */
+const BEFORE_LETTERS = [" ", "'"];
 
 interface KeysContext {
   host: Pick<TypingHost, "clock" | "switchKeyboard">;
@@ -47,6 +49,7 @@ export const createKeys = ({
     shiftTappedAt = -Infinity;
     if (query === null) editing.edit((typist) => typist.type(text, touch));
     else panels.setQuery(query + text);
+    if (BEFORE_LETTERS.includes(text)) view.setState({ page: "letters" });
   };
 
   const backspace = () => {
@@ -56,10 +59,8 @@ export const createKeys = ({
   };
 
   const commands: Record<Command, (touch: Point | null) => void> = {
-    space: (touch) => {
-      type(" ", view.getState().page === "letters" ? touch : null);
-      view.setState({ page: "letters" });
-    },
+    space: (touch) =>
+      type(" ", view.getState().page === "letters" ? touch : null),
     return: () => {
       if (isSearching(view.getState())) panels.setQuery(null);
       else editing.edit((typist) => typist.enter());

@@ -35,6 +35,18 @@ describe.each(["ios", "android"])("on %s", (platform) => {
     expect(await typed(keys, { platform })).toBe(keys);
   });
 
+  test.each([0, 20, 200])(
+    "messages sent in a row, %d ms a key, each get their capital and corrections",
+    async (gapMs) => {
+      const { type, sent } = await openKeyboard({
+        platform,
+        traits: { returnKey: "send", capitalization: "sentences" },
+      });
+      type("ok\nteh bus is late\ndont wait\n", gapMs);
+      expect(sent).toEqual(["Ok", "The bus is late", "Don't wait"]);
+    },
+  );
+
   test.each([
     [
       "sentences",
@@ -80,6 +92,16 @@ test("Send corrects the last word, and the next message starts afresh", async ()
   });
   type("see you tomorow\nb");
   expect([sent, text()]).toEqual([["See you tomorrow"], "B"]);
+});
+
+test.each([
+  ["it'", "letters"],
+  ["1 ", "letters"],
+  ["1:", "numbers"],
+])("after %j the keys show %s", async (keys, page) => {
+  const { type, state } = await openKeyboard();
+  type(keys);
+  expect(state().page).toBe(page);
 });
 
 test("the strip shows the coming correction, and the typed word refuses it", async () => {

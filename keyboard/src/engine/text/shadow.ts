@@ -1,11 +1,12 @@
 import type { Clock } from "@jackdaw/common/system/clock";
 import type {
+  FieldTraits,
   TextContext,
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
 import { createBelief } from "./belief";
 import { firstGrapheme, lastGrapheme } from "./graphemes";
-import { isBlank } from "./surroundings";
+import { BLANK, isBlank } from "./surroundings";
 import { hasLetterOrDigit, lastToken } from "./words";
 
 const withoutEnd = (text: string, end: string) =>
@@ -86,6 +87,13 @@ export const createShadow = (
     return isWordEdge(moved.before, moved.after) ? "wordEdge" : "letter";
   };
 
+  /** A sent message leaves its field empty, and the next may begin before the app has said so. */
+  const submit = (action: FieldTraits["returnKey"]) => {
+    if (action === "send") know(BLANK);
+    else forgetPast();
+    field.submit();
+  };
+
   return {
     read,
     hear,
@@ -94,10 +102,7 @@ export const createShadow = (
     backspace,
     step,
     insert: (text: string) => void replace("", text),
-    submit: () => {
-      forgetPast();
-      field.submit();
-    },
+    submit,
     isEmpty: () => read().isAnchored && isBlank(read()),
     /** The token that ends at the cursor, or null when its start cannot be seen. */
     token: () => {

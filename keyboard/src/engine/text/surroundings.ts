@@ -18,6 +18,14 @@ export interface Surroundings {
   certain: number;
 }
 
+export const BLANK: Surroundings = {
+  before: "",
+  selected: "",
+  after: "",
+  isAnchored: true,
+  certain: 0,
+};
+
 export const trimmed = (around: Surroundings): Surroundings =>
   around.before.length <= REMEMBERED
     ? around
@@ -29,9 +37,8 @@ export const trimmed = (around: Surroundings): Surroundings =>
       };
 
 export const fromReport = (report: TextContext): Surroundings => {
-  const { before, selected, after } = report.hasText
-    ? report
-    : { before: "", selected: "", after: "" };
+  const { before, selected, after, hasText } = report;
+  if (!hasText) return BLANK;
   return trimmed({
     before: before ?? "",
     selected,

@@ -1,3 +1,4 @@
+import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import { nearestKey } from "../language/keys";
 import type { Point } from "../language/language";
 import { isAllCapitals } from "../language/spelling";
@@ -82,9 +83,13 @@ export const backspace = (desk: Desk) => {
   shadow.backspace();
 };
 
-/** The last word is corrected as the strip promised, and then the app takes over. */
-export const submit = (desk: Desk) => {
+export const enter = (desk: Desk, action: FieldTraits["returnKey"]) => {
+  if (action === "newline") {
+    typeText(desk, "\n", null);
+    return;
+  }
+  // The last word is corrected as the strip promised, and then the app takes over.
   correctWord(desk, "");
   finishWord(desk);
-  desk.shadow.submit();
+  desk.shadow.submit(action);
 };

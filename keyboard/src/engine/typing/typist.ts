@@ -8,7 +8,7 @@ import { createShadow } from "../text/shadow";
 import { startsWithCapital } from "../text/words";
 import { finishWord, type Desk } from "./desk";
 import { createDraft } from "./draft";
-import { backspace, submit, typeText } from "./keystrokes";
+import { backspace, enter, typeText } from "./keystrokes";
 import { rulesFor } from "./rules";
 import {
   pickSuggestion,
@@ -97,11 +97,7 @@ export const createTypist = ({
     type: keystroke(typeText),
     backspace: keystroke(backspace),
     pick: keystroke(pickSuggestion),
-    enter: keystroke(() =>
-      session.traits.returnKey === "newline"
-        ? typeText(desk, "\n", null)
-        : submit(desk),
-    ),
+    enter: keystroke(() => enter(desk, session.traits.returnKey)),
     // A swipe brings its own space, which can begin a sentence.
     swipe: keystroke((_, path: Point[], shift: Shift) =>
       typeSwipe(
