@@ -1,7 +1,7 @@
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { TextContext } from "../contracts/field";
 import type { Typist } from "../engine/typing/typist";
-import { isSearching, type View } from "./view";
+import { isSearching, shelfOf, type View } from "./view";
 
 export type Editing = ReturnType<typeof createEditing>;
 
@@ -36,7 +36,8 @@ export const createEditing = (view: View, clock: Clock) => {
     edit: <Result>(change: (typist: Typist) => Result) => {
       if (!typist) return null;
       const result = change(typist);
-      view.setState({ hasTyped: true, notice: null });
+      view.setState({ notice: null });
+      shelfOf(view.getState())?.dismissPaste();
       updateShift();
       updateOfferSoon();
       return result;

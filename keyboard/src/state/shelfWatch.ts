@@ -3,9 +3,9 @@ import { isSearching, shelfOf, type View, type ViewState } from "./view";
 
 const WATCH_MS = 1_000;
 
-const mayShowClips = (state: ViewState) =>
+const showsClips = (state: ViewState) =>
   state.panel === "keys"
-    ? !state.hasTyped || state.offer.kind === "clips"
+    ? state.offer.kind === "clips"
     : state.panel === "clips" && !isSearching(state);
 
 /** A copy can be made, or the app used alongside, while the keyboard stays up. Neither can call us. */
@@ -15,7 +15,9 @@ export const watchShelf = (view: View, clock: Clock) => {
   const lookLater = () => {
     cancel = clock.after(WATCH_MS, () => {
       const state = view.getState();
-      if (mayShowClips(state)) void shelfOf(state)?.refresh();
+      const shelf = shelfOf(state);
+      // Reading the clips anew could hold up a key.
+      void (showsClips(state) ? shelf?.refresh() : shelf?.updateOffers());
       lookLater();
     });
   };

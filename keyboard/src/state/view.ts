@@ -30,7 +30,6 @@ export interface ViewState {
   shift: Shift;
   look: Look | null;
   offer: Offer;
-  hasTyped: boolean;
   /** The clip that a long press opened. */
   openHash: SharedClip["hash"] | null;
   notice: Notice | null;
@@ -44,7 +43,6 @@ export const FRESH = {
   shift: "off",
   look: null,
   offer: { kind: "words", suggestions: [] },
-  hasTyped: false,
   openHash: null,
   notice: null,
 } satisfies Partial<ViewState>;

@@ -1,10 +1,10 @@
 import { t } from "@jackdaw/common/translations/translate";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import type { Shelf } from "../engine/clips/shelf";
 import { caseStyles } from "../engine/text/casing";
 import type { Suggestion } from "../engine/typing/suggestions";
 import { shelfOf } from "../state/view";
-import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 import { useModel, useView } from "./context";
 import { Carousel } from "./parts/Carousel";
 import { Pill } from "./parts/Pill";
@@ -75,18 +75,16 @@ const TextOffer = () => {
   return offer.kind === "case" && <CaseBar />;
 };
 
-/** A new copy leads until the first key, whatever the field holds. Only a selection outranks it. */
+/** A new copy leads until the next key, whatever the field holds. Only a selection outranks it. */
 const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
   const { clips } = useModel();
   const kind = useView(({ offer }) => offer.kind);
-  const hasTyped = useView((state) => state.hasTyped);
   const maxWidth = useView(({ width }) =>
     Math.min(width * CHIP_SHARE, WIDEST_CHIP),
   );
   const isReady = useStore(shelf, ({ status }) => status === "ready");
   const newest = useStore(shelf, (state) => state.newest);
-  const offersPaste =
-    useStore(shelf, (state) => state.offersPaste) && !hasTyped;
+  const offersPaste = useStore(shelf, (state) => state.offersPaste);
   if (kind === "case" || (kind === "words" && !offersPaste))
     return <TextOffer />;
   if (isReady && !offersPaste && newest.length === 0)

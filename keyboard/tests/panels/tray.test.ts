@@ -121,11 +121,17 @@ test("a refused paste prompt is named", async () => {
   ]);
 });
 
-test("a copy made while the keyboard is up is offered", async () => {
-  const { copy, settle, shelf } = await openKeyboard();
-  copy("a line");
-  await settle(1_000);
-  expect(shelf().offersPaste).toBe(true);
+test("each copy made while the keyboard is up is offered until the next key", async () => {
+  const { copy, settle, shelf, type } = await openKeyboard();
+  for (const text of ["a line", "another"]) {
+    copy(text);
+    await settle(1_000);
+    expect(shelf().offersPaste).toBe(true);
+
+    type("a");
+    await settle(1_000);
+    expect(shelf().offersPaste).toBe(false);
+  }
 });
 
 test.each(["ab", "word ", "👍"])(

@@ -22,7 +22,7 @@ interface CopyingContext {
   host: GuardedHost;
   canSave: boolean;
   saveText: (text: string) => Promise<unknown>;
-  show: (offers: Offers) => void;
+  show: (offers: Partial<Offers>) => void;
 }
 
 /** Remembered, because each new read of the same clipboard would raise the paste prompt again. */
@@ -46,6 +46,10 @@ export const createCopying = ({
   const lastCapture = sharedLastCapture(handoff);
   const texts = createTextCapture({ lastCapture, saveText });
 
+  /** The clipboard as it was last seen, and whether the user has typed on since it appeared. */
+  let seenCount: number | undefined;
+  let isDismissed = false;
+
   const noteOn = async ({ changeCount }: Pick<Copy, "changeCount">) => {
     const note = await lastCaptureFile.read(handoff);
     return note?.changeCount === changeCount ? note : null;
@@ -62,8 +66,12 @@ export const createCopying = ({
     const description = await clipboard.describe();
     const note = await noteOn(description);
     const isReadable = description.hasText && !isProtected(description);
+    const isUnsaved = !note || note.skipped !== undefined;
+    if (seenCount !== undefined && seenCount !== description.changeCount)
+      isDismissed = false;
+    seenCount = description.changeCount;
     show({
-      offersPaste: isReadable && (!note || note.skipped !== undefined),
+      offersPaste: isReadable && isUnsaved && !isDismissed,
       offersSaveAnyway:
         isReadable && canSave && note?.skipped === "likelySecret",
     });
@@ -134,6 +142,11 @@ export const createCopying = ({
     begin: (autoCaptures: boolean) =>
       begin(autoCaptures).catch(() => undefined),
     updateOffers: () => updateOffers().catch(() => undefined),
+    /** Stops offering this copy. The next one is offered again. */
+    dismissPaste: () => {
+      if (!isDismissed) show({ offersPaste: false });
+      isDismissed = true;
+    },
     saveClipboard: () => save(texts.save),
     saveAnyway,
     pasteCopied,

@@ -107,7 +107,7 @@ export const openShelf = ({
   const load = () =>
     journal.refresh().catch(() => show({ status: "unreadable" }));
 
-  const { begin, updateOffers, pasteAsset, ...copying } = createCopying({
+  const { begin, pasteAsset, ...copying } = createCopying({
     host,
     canSave,
     saveText: journal.saveText,
@@ -130,7 +130,7 @@ export const openShelf = ({
     ...store,
     ...copying,
     canSave,
-    refresh: () => load().then(updateOffers),
+    refresh: () => load().then(copying.updateOffers),
     search,
     excerpt: traySearch.lineOf,
     textOf,
