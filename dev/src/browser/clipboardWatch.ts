@@ -1,13 +1,10 @@
 import { createQueue } from "@jackdaw/common/system/queue";
+import { IMAGE, look, TEXT, type Content } from "./clipboardContent";
 import { createKeptStore } from "./keptStore";
-import { webCrypto } from "./webCrypto";
 
 // A browser has no change count, so one is made from two signs of a copy. The `clipboardchange`
 // event needs no permission and notices the same text copied twice, but can come late. A look at the
 // content is never late, but is taken only where it raises no prompt. Whichever comes first counts.
-
-export const TEXT = "text/plain";
-export const IMAGE = "image/png";
 
 const LAST_EVENT = "clipboardChangeId";
 
@@ -47,24 +44,13 @@ const countEarly = (copy: Partial<Copy>) => {
   isEventOwed = true;
 };
 
-const look = async () => {
-  const name = "clipboard-read" as PermissionName;
-  if ((await navigator.permissions.query({ name })).state !== "granted") return;
-
-  const [item] = await navigator.clipboard.read();
-  const types = item?.types ?? [];
-  const type = [TEXT, IMAGE].find((known) => types.includes(known));
-  const content = item && type ? await item.getType(type) : new Blob();
-  const bytes = new Uint8Array(await content.arrayBuffer());
-  const fingerprint = await webCrypto.sha256(bytes);
-
+const countIfNew = (content: Content | null) => {
+  if (!content) return;
+  const { types, fingerprint } = content;
   const known = latest.getState().fingerprint;
   if (known === null) latest.setState({ types, fingerprint });
   else if (known !== fingerprint) countEarly({ types, fingerprint });
 };
-
-/** A window without focus may not look, and then the last that it saw stands. */
-const lookIfAllowed = () => look().catch(() => undefined);
 
 /** Listens for as long as the page lives. */
 export const watchClipboard = () =>
@@ -81,19 +67,34 @@ export const watchClipboard = () =>
     });
   });
 
+let lastWrite = Promise.resolve();
+let justSeen: (Copy & { text?: string }) | null = null;
+
+/**
+ * A phone's clipboard answers at once, and a browser's takes many milliseconds. So one look, begun
+ * without delay, answers all the calls of a save, and a copy made just after the tap cannot spoil it.
+ */
 export const latestCopy = async () => {
-  await inTurn(lookIfAllowed);
-  return latest.getState();
+  if (justSeen) return justSeen;
+
+  const looking = lastWrite.then(look, look);
+  return inTurn(async () => {
+    const content = await looking;
+    countIfNew(content);
+    justSeen = { ...latest.getState(), text: content?.text };
+    setTimeout(() => (justSeen = null));
+    return justSeen;
+  });
+};
+
+const write = async (content: string | Blob, isConcealed: boolean) => {
+  const isText = typeof content === "string";
+  if (isText) await navigator.clipboard.writeText(content);
+  else
+    await navigator.clipboard.write([new ClipboardItem({ [IMAGE]: content })]);
+  countEarly({ types: [isText ? TEXT : IMAGE], isConcealed });
+  countIfNew(await look());
 };
 
 export const writeCopy = (content: string | Blob, isConcealed = false) =>
-  inTurn(async () => {
-    const isText = typeof content === "string";
-    if (isText) await navigator.clipboard.writeText(content);
-    else
-      await navigator.clipboard.write([
-        new ClipboardItem({ [IMAGE]: content }),
-      ]);
-    countEarly({ types: [isText ? TEXT : IMAGE], isConcealed });
-    await lookIfAllowed();
-  });
+  (lastWrite = inTurn(() => write(content, isConcealed)));

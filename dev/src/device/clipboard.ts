@@ -1,6 +1,7 @@
 import type { AppClipboard } from "@jackdaw/app/src/common/ports/clipboard";
 import type { Folder } from "@jackdaw/common/system/folder";
-import { IMAGE, latestCopy, TEXT, writeCopy } from "../browser/clipboardWatch";
+import { IMAGE, TEXT } from "../browser/clipboardContent";
+import { latestCopy, writeCopy } from "../browser/clipboardWatch";
 import { drawImage, incomingFile, readAsset } from "../browser/files";
 import type { System } from "./system";
 
@@ -11,6 +12,9 @@ const SECRET_MARKERS = {
 
 const asPng = async (image: Blob) =>
   (await fetch((await drawImage(image)).toDataURL(IMAGE))).blob();
+
+const readText = async () =>
+  (await latestCopy()).text ?? navigator.clipboard.readText();
 
 const readImages = async () => {
   const [item] = await navigator.clipboard.read();
@@ -40,7 +44,7 @@ export const createClipboard = (
         hasFiles: types.includes(IMAGE),
       };
     },
-    readText: () => ifAllowed(() => navigator.clipboard.readText()),
+    readText: () => ifAllowed(readText),
     readFiles: async () => (await ifAllowed(readImages)) ?? [],
     writeText: writeCopy,
     // A browser takes pictures only as PNG, and of any other file only the name.
