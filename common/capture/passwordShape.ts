@@ -33,6 +33,8 @@ const ORDINARY_FORMS = [
   /^[a-z]{2,12}[_:-][a-zA-Z\d]+$/,
   // Parts that each keep to one case: Order#A1B2C3D4, GHSA-9wx4-h78v
   /^(?:(?:[A-Z\d]+|[A-Z][a-z]+\d*|\d*[a-z][a-z\d]*)(?:[_:#./-]|$))+$/,
+  // A name in code, known by a word that such names are built from: ec2VpcIdV2List
+  /^(?=\w+$).*(?:Array|Buffer|Client|Config|Data|Error|Event|File|From|List|Name|Object|Server|String|Type|User|Value)/,
   // Formula or call
   /^(?:=[A-Z$(]|[a-zA-Z]\w?=|[\w.]+\()[\w$:;,.!"<>=()^*/+-]+$/,
   // Algebra, a reaction or a cell's address

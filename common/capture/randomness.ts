@@ -33,10 +33,17 @@ const evidenceIn = (pair: string) =>
     ? UNUSUAL_PAIR_BITS
     : (EVIDENCE.find(([pattern]) => pattern.test(pair))?.[1] ?? 0);
 
+/** Terms of computing that read as noise. A generator seldom draws one by chance. */
+const JARGON =
+  /[Ii][Pp]v[46]|[IiLlAa]1[018][ny]|[Kk]8s|(?:SHA|Sha|sha|AES|Aes|aes|RSA|Rsa|rsa)\d{3,4}|(?:UTF|Utf|utf)(?:8|16)|[Xx](?:64|86|509)|HTTP[S23]?|HTML5?|JSON|UUID|USB|HDMI|SSL|TLS|XML|SQL|[GMk]Hz/g;
+/** Takes a term's place, as a word that any name might hold. */
+const PLAIN_WORD = "Term";
+
 /** Positive for what a generator would draw, negative for what a person would write. */
 export const randomnessOf = (token: string) => {
+  const plain = token.replace(JARGON, PLAIN_WORD);
   let bits = 0;
-  for (let at = 1; at < token.length; at += 1)
-    bits += evidenceIn(token.slice(at - 1, at + 1));
+  for (let at = 1; at < plain.length; at += 1)
+    bits += evidenceIn(plain.slice(at - 1, at + 1));
   return bits;
 };
