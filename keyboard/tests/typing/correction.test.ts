@@ -12,6 +12,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
     ["teh,", "the,"],
     ["teh\n", "the\n"],
     ["(teh)", "(the)"],
+    ['a "teh",', 'a "the",'],
     ["i dont ", "I don't "],
     ["tehx⌫ ", "the "],
     ["teh,⌫", "teh,"],

@@ -11,7 +11,8 @@ import {
 } from "./correction";
 import { finishWord, type Desk } from "./desk";
 
-const WORD_ENDING = /^[\s.,!?;:)\]…]$/;
+const WORD_ENDING = /^[\s.,!?;:)\]…"”]$/;
+/** Takes the place of an automatic space. A quote does not, since it may be an opening one. */
 const PUNCTUATION = /^[.,!?;:)\]…]$/;
 const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%] $/u;
 

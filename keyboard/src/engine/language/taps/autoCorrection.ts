@@ -5,6 +5,7 @@ import { costOfLetters } from "../dictionary/letterModel";
 import { costAt, isOffered, NO_NODE } from "../dictionary/lexicon";
 import { SENTENCE_START } from "../dictionary/ngrams";
 import { keysOf } from "../keys";
+import type { TypedWord } from "../language";
 import { isOffensive } from "../offensive";
 import type { Reading } from "../readings";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
@@ -26,13 +27,14 @@ const MISFIT_PER_LETTER = 2.8;
 const UNKNOWN_WORD = 4.7;
 const UNKNOWN_LETTER = 0.7;
 const LETTER_MODEL_WEIGHT = 0.7;
-/** The head start of a word given a capital on purpose: likely a name or an abbreviation. */
+/** The head start of what is likely a name or an abbreviation. */
 const NAME_LEAD = 5;
 /** A possessive that no lexicon holds costs this more than its owner. */
 const POSSESSIVE = 3;
 
 /** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`. */
 const DELIBERATE = /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
+const NAME = /^[A-Z][a-z]+$/;
 const STRETCH = /(.)\1{2,}/g;
 const POSSESSIVE_ENDING = /['’]s$/i;
 
@@ -73,9 +75,17 @@ const isStretched = ({ dictionary }: Vocabulary, text: string) => {
   return plain !== text && isOffered(dictionary, findWord(dictionary, plain));
 };
 
-const looksLikeName = (text: string, context: Context) =>
-  isAllCapitals(text) ||
-  (hasCapital(text) && context.words.at(-1) !== SENTENCE_START);
+const looksLikeName = (
+  { text, touches }: TypedWord,
+  context: Context,
+  reading: Reading,
+) => {
+  if (hasCapital(text))
+    return isAllCapitals(text) || context.words.at(-1) !== SENTENCE_START;
+  // Names resemble each other: `rylan` is no mistake for Dylan unless a finger slipped.
+  const isWellAimed = touches.some(Boolean) && reading.misfit > NEAR_MISS;
+  return isWellAimed && NAME.test(reading.text);
+};
 
 /** The better known the text, the closer to its taps a correction must be. */
 const isCloseEnough = (text: string, entries: Entries, reading: Reading) => {
@@ -97,9 +107,10 @@ const isCloseEnough = (text: string, entries: Entries, reading: Reading) => {
 export const shouldReplace = (
   vocabulary: Vocabulary,
   context: Context,
-  text: string,
+  typed: TypedWord,
   reading: Reading,
 ) => {
+  const { text } = typed;
   if (
     DELIBERATE.test(text) ||
     isStretched(vocabulary, text) ||
@@ -118,7 +129,7 @@ export const shouldReplace = (
       costAsKnown(entries, context),
       costAsPossessive(vocabulary, context, text),
     ) -
-    (looksLikeName(text, context) ? NAME_LEAD : 0) +
+    (looksLikeName(typed, context, reading) ? NAME_LEAD : 0) +
     (keysOf(reading.text) === keysOf(text) ? SAME_KEYS_CREDIT : 0);
   return reading.cost < costToBeat && isCloseEnough(text, entries, reading);
 };
