@@ -1,5 +1,6 @@
 import type { LibraryContext } from "../history/context";
 import type { ClipLibrary } from "../history/library";
+import { createAlarm } from "../system/alarm";
 import { createQueue } from "../system/queue";
 import type { Subscribe } from "../system/signal";
 import type { Find, SystemDetector } from "./find";
@@ -30,11 +31,9 @@ export const createFinds = ({
   detect,
 }: FindsContext) => {
   const inTurn = createQueue();
-  let cancelSlice: (() => void) | null = null;
   let isStopped = false;
 
   const scanNext = async () => {
-    cancelSlice = null;
     if (isStopped || !(await scanSlice(database))) return;
 
     // Indexed now, or the next search would have to catch up with every slice.
@@ -43,11 +42,11 @@ export const createFinds = ({
   };
 
   /** With nothing left to scan, no timer runs. A slice that fails is tried at the next change. */
+  const alarm = createAlarm(clock, () => {
+    inTurn(scanNext).catch(() => undefined);
+  });
   const scanSoon = () => {
-    if (isStopped || !isPro()) return;
-    cancelSlice ??= clock.after(REST_MS, () => {
-      inTurn(scanNext).catch(() => undefined);
-    });
+    if (isPro()) alarm.ringWithin(REST_MS);
   };
 
   /** Scanned afresh, since copying a clip again moves the day that `tomorrow` counts from. */
@@ -67,7 +66,7 @@ export const createFinds = ({
 
   const stop = () => {
     isStopped = true;
-    cancelSlice?.();
+    alarm.stop();
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 

@@ -1,9 +1,9 @@
-import { isTextKind } from "../clips/clip";
 import type { HandoffContext } from "./context";
 import {
   assetOf,
   editionFile,
   isAttachment,
+  isLongText,
   longTextFile,
   snapshotFile,
   thumbnailFile,
@@ -40,7 +40,7 @@ export const createPublisher = ({
     );
     const unclaimed = new Set((await folder.list()).filter(isAttachment));
     const unwritten = snapshot.clips
-      .filter(({ kind, text }) => isTextKind(kind) && text === null)
+      .filter(isLongText)
       .filter(({ hash }) => !unclaimed.delete(longTextFile(hash).name));
     undrawn = snapshot.clips
       .filter(({ kind }) => kind === "image" && snapshot.isPro)

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { clipKinds } from "../clips/clip";
+import { clipKinds, isTextKind } from "../clips/clip";
 import { defineFormat, hashSchema, stampSchema } from "./format";
 
 /** How many clips the keyboard holds, pins aside. */
@@ -30,6 +30,9 @@ export const sharedClipSchema = z.object({
 
 /** A live clip as the keyboard knows it. There its hash is its identity. */
 export type SharedClip = z.infer<typeof sharedClipSchema>;
+
+export const isLongText = ({ kind, text }: SharedClip) =>
+  isTextKind(kind) && text === null;
 
 const snapshotSchema = z.object({
   isPro: z.boolean(),

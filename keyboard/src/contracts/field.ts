@@ -11,6 +11,10 @@ export interface FieldTraits {
   returnKey: "newline" | "send" | "search" | "go" | "next" | "done";
 }
 
+/** Nothing is learned, counted or saved in such a field. */
+export const isPrivateField = ({ isPassword, isIncognito }: FieldTraits) =>
+  isPassword || isIncognito;
+
 /**
  * The text around the cursor, as far as the system tells. It can be missing (null), cut short at a
  * sentence or after a few hundred characters, or older than our latest edit.

@@ -1,3 +1,4 @@
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { TextContext } from "../contracts/field";
 import type { Typist } from "../engine/typing/typist";
@@ -8,18 +9,15 @@ export type Editing = ReturnType<typeof createEditing>;
 /** Runs edits through the session's typist, and keeps shift and the strip in step with them. */
 export const createEditing = (view: View, clock: Clock) => {
   let typist: Typist | null = null;
-  let cancelOffer: (() => void) | undefined;
 
   const updateOffer = () => {
-    cancelOffer?.();
+    alarm.cancel();
     if (typist) view.setState({ offer: typist.offer(view.getState().shift) });
   };
 
+  const alarm = createAlarm(clock, updateOffer);
   /** Suggestions wait for the next turn, so that a letter never waits for them. */
-  const updateOfferSoon = () => {
-    cancelOffer?.();
-    cancelOffer = clock.after(0, updateOffer);
-  };
+  const updateOfferSoon = () => alarm.ringWithin(0);
 
   const updateShift = () => {
     const state = view.getState();

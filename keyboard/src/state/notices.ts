@@ -1,4 +1,5 @@
 import { UNDO_MS } from "@jackdaw/common/clips/limits";
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { View } from "./view";
 
@@ -6,18 +7,15 @@ const PLAIN_NOTICE_MS = 4_000;
 
 /** Takes each notice down when its time is up. */
 export const expireNotices = (view: View, clock: Clock) => {
-  let cancel: (() => void) | undefined;
+  const alarm = createAlarm(clock, () => view.setState({ notice: null }));
   const unsubscribe = view.subscribe(({ notice }, previous) => {
     if (notice === previous.notice) return;
-    cancel?.();
-    if (!notice) return;
-    cancel = clock.after(notice.action ? UNDO_MS : PLAIN_NOTICE_MS, () =>
-      view.setState({ notice: null }),
-    );
+    alarm.cancel();
+    if (notice) alarm.ringWithin(notice.action ? UNDO_MS : PLAIN_NOTICE_MS);
   });
 
   return () => {
     unsubscribe();
-    cancel?.();
+    alarm.stop();
   };
 };

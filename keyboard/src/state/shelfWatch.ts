@@ -1,3 +1,4 @@
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import { isSearching, shelfOf, type View, type ViewState } from "./view";
 
@@ -10,26 +11,22 @@ const showsClips = (state: ViewState) =>
 
 /** A copy can be made, or the app used alongside, while the keyboard stays up. Neither can call us. */
 export const watchShelf = (view: View, clock: Clock) => {
-  let cancel: (() => void) | undefined;
-
-  const lookLater = () => {
-    cancel = clock.after(WATCH_MS, () => {
-      const state = view.getState();
-      const shelf = shelfOf(state);
-      // Reading the clips anew could hold up a key.
-      void (showsClips(state) ? shelf?.refresh() : shelf?.updateOffers());
-      lookLater();
-    });
-  };
+  const alarm = createAlarm(clock, () => {
+    const state = view.getState();
+    const shelf = shelfOf(state);
+    // Reading the clips anew could hold up a key.
+    void (showsClips(state) ? shelf?.refresh() : shelf?.updateOffers());
+    alarm.ringWithin(WATCH_MS);
+  });
 
   const unsubscribe = view.subscribe((state, previous) => {
     if (state.access === previous.access) return;
-    cancel?.();
-    if (shelfOf(state)) lookLater();
+    alarm.cancel();
+    if (shelfOf(state)) alarm.ringWithin(WATCH_MS);
   });
 
   return () => {
     unsubscribe();
-    cancel?.();
+    alarm.stop();
   };
 };

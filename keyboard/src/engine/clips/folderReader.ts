@@ -9,7 +9,7 @@ import {
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
 import type { TextFolder } from "@jackdaw/common/system/folder";
-import { replay } from "./replay";
+import { overlay } from "./overlay";
 
 const NO_SNAPSHOT: Snapshot = {
   isPro: false,
@@ -43,7 +43,7 @@ const withNewCaptures = (last: FolderContents, recent: InboxFile[]) => {
     last.recent.every((file) => recent.includes(file)) &&
     events.every(({ type }) => type === "capture");
   if (!isGrowth) return null;
-  return events.length > 0 ? replay(last.current, events) : last.current;
+  return events.length > 0 ? overlay(last.current, events) : last.current;
 };
 
 const readSnapshot = async (folder: TextFolder) => {
@@ -70,7 +70,7 @@ export const createFolderReader = (folder: TextFolder) => {
 
     const current =
       (last?.published === published ? withNewCaptures(last, recent) : null) ??
-      replay(published, eventsIn(recent));
+      overlay(published, eventsIn(recent));
     last = { names, recent, published, current, isUnreadable, edition };
     return last;
   };

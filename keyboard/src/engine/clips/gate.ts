@@ -9,6 +9,7 @@ import {
   type Settings,
 } from "@jackdaw/common/settings/settings";
 import { createQueue } from "@jackdaw/common/system/queue";
+import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
 import { createStore } from "zustand/vanilla";
@@ -70,7 +71,7 @@ export const createGate = (host: KeyboardHost) => {
     const clipboard = guardClipboard(host, { isGranted: isCurrent });
     const { shelf, close } = openShelf({
       host: { clock, crypto, handoff, ...clipboard },
-      traits: session.traits,
+      canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
       inTurn,
     });

@@ -6,7 +6,6 @@ import {
   type SharedClip,
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
-import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import { createStore } from "zustand/vanilla";
 import { createCopying, type Offers } from "./copying";
 import { namesWith, type FolderContents } from "./folderReader";
@@ -44,7 +43,7 @@ const EMPTY: ShelfState = {
 
 interface ShelfContext {
   host: GuardedHost;
-  traits: Pick<FieldTraits, "isPassword" | "isIncognito">;
+  canSave: boolean;
   autoCaptures: boolean;
   /** Shared with earlier shelves, whose last writes may still be under way. */
   inTurn: Queue;
@@ -74,12 +73,11 @@ const failed = () => "failed" as const;
 /** The clips, and all that can be done with them, for one opening of the gate. No call rejects. */
 export const openShelf = ({
   host,
-  traits,
+  canSave,
   autoCaptures,
   inTurn,
 }: ShelfContext) => {
   const { setState, ...store } = createStore<ShelfState>(() => EMPTY);
-  const canSave = !traits.isPassword && !traits.isIncognito;
   let isOpen = true;
   let query = "";
   let shown: Snapshot | undefined;
@@ -132,7 +130,7 @@ export const openShelf = ({
     canSave,
     refresh: () => load().then(copying.updateOffers),
     search,
-    excerpt: traySearch.lineOf,
+    excerpt: traySearch.excerptOf,
     textOf,
     thumbnailOf: ({ hash }: SharedClip) =>
       thumbnailFile(hash)

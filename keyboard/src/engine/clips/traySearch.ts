@@ -1,5 +1,4 @@
-import { isTextKind } from "@jackdaw/common/clips/clip";
-import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { pause } from "@jackdaw/common/search/entry";
 import { excerpt } from "@jackdaw/common/search/excerpt";
 import { fold } from "@jackdaw/common/search/fold";
@@ -23,9 +22,7 @@ interface Query {
   passages: Map<string, string | null>;
 }
 
-const isLong = ({ kind, text }: SharedClip) =>
-  isTextKind(kind) && text === null;
-const atHand = ({ text, fileName, preview }: SharedClip) =>
+const textAtHand = ({ text, fileName, preview }: SharedClip) =>
   text ?? fileName ?? preview;
 
 /** Answers at once from what is in memory, and again when the long texts have been read. */
@@ -40,14 +37,14 @@ export const createTraySearch = (
   let isReading = false;
 
   const foldOnce = (clip: SharedClip) => {
-    const text = folded.get(clip.hash) ?? fold(atHand(clip));
+    const text = folded.get(clip.hash) ?? fold(textAtHand(clip));
     folded.set(clip.hash, text);
     return text;
   };
 
   const nextUnread = () =>
     query?.clips.find(
-      (clip) => isLong(clip) && !query?.passages.has(clip.hash),
+      (clip) => isLongText(clip) && !query?.passages.has(clip.hash),
     );
 
   const answer = ({ clips, words, passages }: Query) =>
@@ -104,17 +101,17 @@ export const createTraySearch = (
     void readLongTexts();
   };
 
-  /** The line that a tile shows: the preview, or the part of the clip that matches. */
-  const lineOf = (clip: SharedClip) => {
+  /** The line that a result shows: the preview, or the part of the clip that matches. */
+  const excerptOf = (clip: SharedClip) => {
     if (!query) return clip.preview;
 
     const { words, passages } = query;
     const preview = fold(clip.preview);
     const source = words.some((word) => preview.includes(word))
       ? clip.preview
-      : (passages.get(clip.hash) ?? atHand(clip));
+      : (passages.get(clip.hash) ?? textAtHand(clip));
     return excerpt(source, words);
   };
 
-  return { search, lineOf };
+  return { search, excerptOf };
 };

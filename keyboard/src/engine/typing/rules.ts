@@ -1,4 +1,5 @@
 import type { Settings } from "@jackdaw/common/settings/settings";
+import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
 
 export type Rules = ReturnType<typeof rulesFor>;
@@ -9,7 +10,7 @@ export const rulesFor = (
   settings: Settings,
 ) => {
   const isProse = traits.kind === "text" && !traits.isPassword;
-  const isPrivate = traits.isPassword || traits.isIncognito;
+  const isPrivate = isPrivateField(traits);
   const isCorrectable = isProse && traits.allowsCorrection;
   const remembers = !isPrivate && !isDeviceLocked;
 

@@ -1,6 +1,7 @@
-import * as z from "zod/mini";
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import { parseJson } from "@jackdaw/common/system/json";
 import { createQueue } from "@jackdaw/common/system/queue";
+import * as z from "zod/mini";
 import { LETTER_COUNT } from "../keys";
 import type { LanguageHost } from "../language";
 import { learnedWordSchema, MAX_WORDS } from "./learnedWords";
@@ -36,7 +37,7 @@ export const createLearningStore = ({
   let learning = nothingLearned(0);
   /** Null until the file has been read, so that one which cannot be read is never overwritten. */
   let stored: { json: string | null; learning: Learning } | null = null;
-  let cancelSave: (() => void) | null = null;
+  const alarm = createAlarm(clock, () => void save());
 
   const write = async () => {
     if (!stored || learning === stored.learning) return;
@@ -63,8 +64,7 @@ export const createLearningStore = ({
     inTurn(task).catch(() => undefined);
 
   const save = () => {
-    cancelSave?.();
-    cancelSave = null;
+    alarm.cancel();
     return attempt(write);
   };
 
@@ -74,7 +74,7 @@ export const createLearningStore = ({
     save,
     update: (change: (learning: Learning) => Partial<Learning>) => {
       learning = { ...learning, ...change(learning) };
-      cancelSave ??= clock.after(SAVE_DELAY_MS, () => void save());
+      alarm.ringWithin(SAVE_DELAY_MS);
     },
   };
 };

@@ -31,7 +31,7 @@ const captured = (
 };
 
 /** As in the app, an event yields to whatever has happened to its clip since. */
-const after = (
+const clipAfter = (
   clip: SharedClip | undefined,
   event: InboxEvent,
   { deviceName, takenThrough }: Snapshot,
@@ -52,14 +52,14 @@ const after = (
 };
 
 /** The snapshot that the app would publish after taking these events, in the tray's order. */
-export const replay = (
+export const overlay = (
   snapshot: Snapshot,
   events: readonly InboxEvent[],
 ): Snapshot => {
   const byHash = new Map(snapshot.clips.map((clip) => [clip.hash, clip]));
   let latestStamp = Math.max(snapshot.latestStamp, snapshot.takenThrough);
   for (const event of netEvents(events)) {
-    const clip = after(byHash.get(event.hash), event, snapshot);
+    const clip = clipAfter(byHash.get(event.hash), event, snapshot);
     if (clip) byHash.set(event.hash, clip);
     else byHash.delete(event.hash);
     latestStamp = Math.max(latestStamp, event.at);
