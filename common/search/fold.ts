@@ -29,10 +29,12 @@ const ACCENTS =
   /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cs}]/gu;
 const CONTROLS = /\p{Cc}/gu;
-const BEYOND_ASCII = /[\u0080-\uffff]/;
+/** From a character beyond plain ASCII to the end of its line. The rest needs only lower case. */
+const BEYOND_ASCII = /[^ -~\t\r\n][^\t\r\n]*/g;
 
 const foldScripts = (text: string) =>
   text
+    .replace(CONTROLS, " ")
     .replace(INVISIBLE, "")
     .normalize("NFKD")
     .replace(ACCENTS, "")
@@ -45,7 +47,4 @@ const foldScripts = (text: string) =>
  * own, so folding the parts of a text gives the parts of its folded form.
  */
 export const fold = (text: string) =>
-  (BEYOND_ASCII.test(text) ? foldScripts(text) : text.toLowerCase()).replace(
-    CONTROLS,
-    " ",
-  );
+  text.replace(BEYOND_ASCII, foldScripts).toLowerCase();
