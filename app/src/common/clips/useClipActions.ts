@@ -1,5 +1,7 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { t } from "@jackdaw/common/translations/translate";
+import { useMemo } from "react";
+import useLatestCallback from "use-latest-callback";
 import type { GlyphName } from "../components/Glyph";
 import { useAppNavigation } from "../routes";
 import { useServices } from "../services/context";
@@ -14,7 +16,10 @@ export interface ClipAction {
   run: () => void;
 }
 
-/** What the list and the detail both do to a clip. Each action reports its own outcome. */
+/**
+ * What the list and the detail both do to a clip. Each action reports its own outcome, and keeps its
+ * identity when the clip changes.
+ */
 export const useClipActions = (clip: ClipSummary) => {
   const { library, ports } = useServices();
   const { show, attempt } = useToasts();
@@ -58,25 +63,28 @@ export const useClipActions = (clip: ClipSummary) => {
   };
 
   const { pinnedAt } = clip;
-  return {
-    copy: {
-      label: t("app.clip.copy"),
-      icon: "content-copy",
-      run: () => copy(writeToClipboard),
-    },
-    togglePin:
-      pinnedAt === null
-        ? { label: t("clip.pin"), icon: "pin-outline", run: () => attempt(pin) }
-        : {
-            label: t("clip.unpin"),
-            icon: "pin-off-outline",
-            run: () => attempt(() => unpin(pinnedAt)),
-          },
-    remove: {
-      label: t("clip.delete"),
-      icon: "trash-can-outline",
-      isDestructive: true,
-      run: () => attempt(remove),
-    },
-  } satisfies Record<string, ClipAction>;
+  const isPinned = pinnedAt !== null;
+  const runCopy = useLatestCallback(() => copy(writeToClipboard));
+  const runRemove = useLatestCallback(() => attempt(remove));
+  const runTogglePin = useLatestCallback(() =>
+    attempt(isPinned ? () => unpin(pinnedAt) : pin),
+  );
+
+  return useMemo<Record<"copy" | "togglePin" | "remove", ClipAction>>(
+    () => ({
+      copy: { label: t("app.clip.copy"), icon: "content-copy", run: runCopy },
+      togglePin: {
+        label: t(isPinned ? "clip.unpin" : "clip.pin"),
+        icon: isPinned ? "pin-off-outline" : "pin-outline",
+        run: runTogglePin,
+      },
+      remove: {
+        label: t("clip.delete"),
+        icon: "trash-can-outline",
+        isDestructive: true,
+        run: runRemove,
+      },
+    }),
+    [isPinned, runCopy, runTogglePin, runRemove],
+  );
 };

@@ -1,8 +1,5 @@
 import { titleOf } from "@jackdaw/app/src/common/clips/appearance";
-import {
-  useClipActions,
-  type ClipAction,
-} from "@jackdaw/app/src/common/clips/useClipActions";
+import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { AppDialog } from "@jackdaw/app/src/common/components/AppDialog";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { Section } from "@jackdaw/app/src/common/components/Section";
@@ -25,7 +22,7 @@ export const ClipMenu = ({
       onDismiss={onClose}
     >
       <Section>
-        {[togglePin, remove].map(({ label, run, ...look }: ClipAction) => (
+        {[togglePin, remove].map(({ label, run, ...look }) => (
           <Row
             key={label}
             title={label}

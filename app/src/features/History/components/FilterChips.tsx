@@ -29,7 +29,6 @@ export const FilterChips = ({ search }: { search: SearchStore }) => {
       {clipKinds.map((kind) => (
         <Pill
           key={kind}
-
           label={t(`history.kinds.${kind}`)}
           isOn={kind === chosen}
           onPress={() => narrow({ kind: kind === chosen ? undefined : kind })}

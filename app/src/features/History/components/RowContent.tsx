@@ -1,5 +1,6 @@
 import { titleOf } from "@jackdaw/app/src/common/clips/appearance";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
+import { createRequiredContext } from "@jackdaw/app/src/common/hooks/createRequiredContext";
 import {
   makeStyles,
   usePalette,
@@ -10,19 +11,26 @@ import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { highlight } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
 import { Text, View } from "react-native";
+import { ClipTile } from "./ClipTile";
 
 const SEPARATOR = " · ";
 const NO_BREAK_SPACE = "\u00a0";
 
-interface ClipWordsProps {
+interface ShownClip {
   clip: ClipSummary;
+  isLocked: boolean;
   /** The words that are searched for. */
   words: readonly string[];
   now: number;
 }
 
-/** A row's preview, over where and when the clip was copied. */
-export const ClipWords = ({ clip, words, now }: ClipWordsProps) => {
+const [ShownClipContext, useShownClip] =
+  createRequiredContext<ShownClip>("ShownClip");
+export { ShownClipContext };
+
+/** A row's tile and preview, and where and when the clip was copied. */
+export const RowContent = () => {
+  const { clip, isLocked, words, now } = useShownClip();
   const styles = useStyles();
   const { mutedText } = usePalette();
   const isPending = useIsSyncing() && clip.syncState !== "synced";
@@ -32,30 +40,33 @@ export const ClipWords = ({ clip, words, now }: ClipWordsProps) => {
     facts.unshift(t("clip.pinned"));
 
   return (
-    <View style={styles.words}>
-      <Text numberOfLines={2} style={styles.preview}>
-        {highlight(titleOf(clip), words).map(({ text, isMatch }, index) =>
-          isMatch ? (
-            <Text key={index} testID="match" style={styles.match}>
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
-      </Text>
-      <Text style={styles.facts}>
-        {facts.join(SEPARATOR)}
-        {isPending && (
-          <>
-            {SEPARATOR}
-            <Glyph name="cloud-upload-outline" color={mutedText} size={14} />
-            {NO_BREAK_SPACE}
-            {t("history.pending")}
-          </>
-        )}
-      </Text>
-    </View>
+    <>
+      <ClipTile clip={clip} isLocked={isLocked} />
+      <View style={styles.words}>
+        <Text numberOfLines={2} style={styles.preview}>
+          {highlight(titleOf(clip), words).map(({ text, isMatch }, index) =>
+            isMatch ? (
+              <Text key={index} testID="match" style={styles.match}>
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
+        </Text>
+        <Text style={styles.facts}>
+          {facts.join(SEPARATOR)}
+          {isPending && (
+            <>
+              {SEPARATOR}
+              <Glyph name="cloud-upload-outline" color={mutedText} size={14} />
+              {NO_BREAK_SPACE}
+              {t("history.pending")}
+            </>
+          )}
+        </Text>
+      </View>
+    </>
   );
 };
 
