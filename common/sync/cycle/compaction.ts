@@ -13,7 +13,7 @@ export const SILENT_DAYS = 30;
 /** Files are joined only with others of their size class, so a clip is rewritten just twice. */
 const SIZE_CLASSES = [
   { from: 0, to: 6 * 1024 },
-  { from: 6 * 1024, to: 128 * 1024 },
+  { from: 6 * 1024, to: 48 * 1024 },
 ];
 const FILES_PER_CLASS = 32;
 
