@@ -1,4 +1,4 @@
-import { openDatabase } from "@jackdaw/common/database/database";
+import { openDatabase, type Database } from "@jackdaw/common/database/database";
 import { createClipLibrary } from "@jackdaw/common/history/library";
 import { createKeptStore } from "../browser/keptStore";
 import type { Device } from "../device/device";
@@ -28,9 +28,22 @@ export const relaunch = (errand: Errand = { kind: "none" }) => {
 
 const addSamples = async ({ ports }: Device, count: number) => {
   const database = await openDatabase(ports.databaseFile);
-  const library = createClipLibrary({ ...ports, database, isPro: () => true });
-  await addHistory(library, ports, sampleTexts(count));
-  library.stop();
+  const add = async (texts: string[], through: Database) => {
+    const context = { ...ports, database: through, isPro: () => true };
+    const library = createClipLibrary(context);
+    await addHistory(library, ports, texts).finally(library.stop);
+  };
+
+  // Erasing cannot finish inside a transaction, so any that is due goes first.
+  await add([], database);
+  // One commit for all: in a private window, each one is slow.
+  await database.write((db) =>
+    add(sampleTexts(count), {
+      ...database,
+      read: (work) => work(db),
+      write: (work) => work(db),
+    }),
+  );
   await database.close();
 };
 
