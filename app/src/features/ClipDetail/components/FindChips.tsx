@@ -7,6 +7,7 @@ import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { chipOf } from "@jackdaw/common/finds/chip";
 import type { Find, FindType } from "@jackdaw/common/finds/find";
 import { t } from "@jackdaw/common/translations/translate";
+import { memo } from "react";
 import { View } from "react-native";
 import { useFinds } from "../services/useFinds";
 import { useOpenLink } from "../services/useOpenLink";
@@ -20,7 +21,7 @@ const ICONS: Record<FindType, GlyphName> = {
   plan: "calendar-check-outline",
 };
 
-const FindChip = ({ find }: { find: Find }) => {
+const FindChip = memo(({ find }: { find: Find }) => {
   const { clipboard } = useServices().ports;
   const copy = useCopy();
   const openLink = useOpenLink();
@@ -37,7 +38,7 @@ const FindChip = ({ find }: { find: Find }) => {
       }
     />
   );
-};
+});
 
 export const FindChips = ({ clip }: { clip: ClipSummary }) => {
   const styles = useStylesClipDetail();
