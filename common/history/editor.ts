@@ -72,10 +72,12 @@ export const createClipEditor = (
 
   /** False when the free tier has no pin left. */
   const pin = async (id: string) => {
-    if ((await findLive(id))?.pinnedAt !== null) return true;
+    const clip = await findLive(id);
+    if (clip?.pinnedAt !== null) return true;
     if (!mayPin(isPro(), await db.$count(clips, isPinned))) return false;
 
-    await setPin(id, await stamp());
+    const at = await stamp();
+    await write(withPin(clip, at, at));
     return true;
   };
 

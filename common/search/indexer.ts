@@ -9,10 +9,10 @@ import { nextBatch, restartIfMostlyStale } from "./backlog";
 import { gramText, pause, wordList, type SearchEntry } from "./entry";
 import { searchEntries, searchQueue } from "./tables";
 
-// Most finds are a part of their text, and so add nothing to its entry.
+// A find adds to an entry only if it is shorter than it was written, as 482913 is than 482 913.
 const unwrittenFinds = sql<string | null>`(
   SELECT group_concat(value, ' ') FROM ${clipFinds}
-  WHERE clip_id = ${clips}.id AND instr(${clips}.text ->> '$', value) = 0)`;
+  WHERE clip_id = ${clips}.id AND length(value) < "end" - start)`;
 
 const readSources = (db: Queries, ranks: number[]) =>
   db
