@@ -19,7 +19,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ClipDetail: { id: string };
   EditClip: { id: string; text: string };
-  Upgrade: undefined;
+  /** `limit` names what the free tier has just refused. */
+  Upgrade: { limit: "pins" | "files" } | undefined;
   About: undefined;
 };
 

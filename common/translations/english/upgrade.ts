@@ -2,6 +2,10 @@ export const upgrade = {
   title: "Upgrade",
   product: "Jackdaw Pro",
   pitch: "Every clip you save, on every device you own.",
+  limits: {
+    pins: "You have used your {{pinLimit}} free pins. Pro has no limit.",
+    files: "Images and files come with Pro.",
+  },
   active: "Pro is active",
   thanks: "Thank you. One purchase covers all your devices.",
   benefits: {

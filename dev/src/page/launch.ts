@@ -3,6 +3,7 @@ import { watchClipboard } from "../browser/clipboardWatch";
 import { holdLock } from "../browser/webLock";
 import { createDevice, type Device } from "../device/device";
 import { runErrand } from "./errands";
+import { followHardwareKeys } from "./hardwareKeys";
 
 export interface NoticeText {
   title: string;
@@ -26,6 +27,7 @@ export const launch = () => {
     );
     progress.setState({ notice: undefined });
     watchClipboard();
+    followHardwareKeys();
     const device = createDevice("Phone");
     await runErrand(device, (count) =>
       say(

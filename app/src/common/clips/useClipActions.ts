@@ -42,7 +42,7 @@ export const useClipActions = (clip: ClipSummary) => {
 
   const pin = async () => {
     if (await library.pin(clip.id)) show(t("app.clip.pinned"));
-    else navigation.navigate("Upgrade");
+    else navigation.navigate("Upgrade", { limit: "pins" });
   };
 
   const unpin = async (pinnedAt: number) => {

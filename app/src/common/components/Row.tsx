@@ -53,6 +53,7 @@ export const Row = ({
       aria-label={title}
       accessibilityHint={description}
       onPress={onPress}
+      style={styles.target}
       {...access}
     >
       {content}
@@ -61,6 +62,7 @@ export const Row = ({
 };
 
 const useStyles = makeStyles((palette) => ({
+  target: { outlineOffset: -2 },
   row: {
     alignItems: "center",
     flexDirection: "row",

@@ -22,7 +22,7 @@ export const Footer = ({ children }: { children: ReactNode }) => (
   <View style={[styles.column, styles.footer]}>{children}</View>
 );
 
-interface ScreenProps extends ScreenHeaderProps {
+export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;

@@ -1,4 +1,4 @@
-import { Screen } from "@jackdaw/app/src/common/components/Screen";
+import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
 import { t } from "@jackdaw/common/translations/translate";
 import { useIsFocused } from "@react-navigation/native";
@@ -18,12 +18,11 @@ export const ClipDetailScreen = ({
   }, [mustClose, navigation]);
 
   return (
-    <Screen
+    <SubScreen
       title={t("clipDetail.title")}
-      onBack={() => navigation.goBack()}
       footer={query.data && <ClipActions clip={query.data} />}
     >
       <ClipBody query={query} />
-    </Screen>
+    </SubScreen>
   );
 };

@@ -1,17 +1,14 @@
 import { AppDialog } from "@jackdaw/app/src/common/components/AppDialog";
 import { Field } from "@jackdaw/app/src/common/components/Field";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
-import { Screen } from "@jackdaw/app/src/common/components/Screen";
+import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
 import { t } from "@jackdaw/common/translations/translate";
 import { Text } from "react-native-paper";
 import { useDraft } from "../services/useDraft";
 import { useStylesEditClip } from "../styles/useStylesEditClip";
 
-export const EditClipScreen = ({
-  route,
-  navigation,
-}: ScreenProps<"EditClip">) => {
+export const EditClipScreen = ({ route }: ScreenProps<"EditClip">) => {
   const styles = useStylesEditClip();
   const { text, problem, change, save, question } = useDraft(
     route.params.id,
@@ -19,9 +16,8 @@ export const EditClipScreen = ({
   );
 
   return (
-    <Screen
+    <SubScreen
       title={t("clipDetail.edit")}
-      onBack={() => navigation.goBack()}
       footer={
         <>
           {problem && (
@@ -55,6 +51,6 @@ export const EditClipScreen = ({
           onDismiss={question.stay}
         />
       )}
-    </Screen>
+    </SubScreen>
   );
 };

@@ -12,7 +12,7 @@ import { useEffect, useState } from "react";
 /** An edit under way. Every way out of the screen asks first while it holds unsaved text. */
 export const useDraft = (id: string, original: string) => {
   const { library } = useServices();
-  const { show, dismiss } = useToasts();
+  const { show } = useToasts();
   const navigation = useAppNavigation();
   const [text, setText] = useState(original);
   const [outcome, setOutcome] = useState<
@@ -21,8 +21,6 @@ export const useDraft = (id: string, original: string) => {
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const isSaved = outcome === "saved";
 
-  // An earlier "Clip saved" would read as news of this edit.
-  useEffect(dismiss, [dismiss]);
   usePreventRemove(text !== original && !isSaved, ({ data }) =>
     setExit(data.action),
   );

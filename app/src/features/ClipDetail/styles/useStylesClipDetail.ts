@@ -1,5 +1,5 @@
 import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
-import { space } from "@jackdaw/common/theme/metrics";
+import { radius, space } from "@jackdaw/common/theme/metrics";
 
 export const useStylesClipDetail = makeStyles((palette) => ({
   tallCard: { flexGrow: 1 },
@@ -11,7 +11,9 @@ export const useStylesClipDetail = makeStyles((palette) => ({
   tile: { flexGrow: 1, minWidth: "22%" },
   tileTarget: {
     alignItems: "center",
+    borderRadius: radius.card,
     gap: space(1),
+    outlineOffset: -2,
     paddingHorizontal: space(1),
     paddingVertical: space(3),
   },

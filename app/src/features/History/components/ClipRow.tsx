@@ -28,7 +28,7 @@ export const ClipRow = memo(
     const locked = isLocked(useIsPro(), clip);
     const { copy, togglePin, remove } = useClipActions(clip);
     const press = useLatestCallback(() =>
-      locked ? navigation.navigate("Upgrade") : copy.run(),
+      locked ? navigation.navigate("Upgrade", { limit: "files" }) : copy.run(),
     );
     const hold = useLatestCallback(() => onHold(clip));
     const open = useLatestCallback(() => onOpen(clip.id));

@@ -14,7 +14,7 @@ export const useSaving = (onSaved: () => void) => {
 
   const report = ({ outcome, copy }: CaptureResult) => {
     if (outcome === "needsPro") {
-      navigation.navigate("Upgrade");
+      navigation.navigate("Upgrade", { limit: "files" });
       return;
     }
     if (outcome === "saved") {
@@ -43,6 +43,6 @@ export const useSaving = (onSaved: () => void) => {
     addFile: () =>
       isPro
         ? attempt(addFile, t("capture.outcome.failed"))
-        : navigation.navigate("Upgrade"),
+        : report({ outcome: "needsPro" }),
   };
 };

@@ -1,7 +1,7 @@
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { TALLEST_BAR, useInsightsStyles } from "../styles/useInsightsStyles";
+import { TALLEST_BAR, useStylesInsights } from "../styles/useStylesInsights";
 
 interface Bar {
   value: number;
@@ -25,14 +25,14 @@ const BarLabel = ({ children }: { children?: string }) => (
   <Text
     variant="labelSmall"
     maxFontSizeMultiplier={MAX_LABEL_SCALE}
-    style={useInsightsStyles().barLabel}
+    style={useStylesInsights().barLabel}
   >
     {children}
   </Text>
 );
 
 export const BarChart = ({ title, caption, bars }: BarChartProps) => {
-  const styles = useInsightsStyles();
+  const styles = useStylesInsights();
   const largest = Math.max(1, ...bars.map(({ value }) => value));
 
   return (

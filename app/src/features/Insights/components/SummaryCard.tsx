@@ -7,7 +7,7 @@ import { parseISO } from "date-fns/parseISO";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useWeeklySummary } from "../services/queries";
-import { useInsightsStyles } from "../styles/useInsightsStyles";
+import { useStylesInsights } from "../styles/useStylesInsights";
 
 const wordsOf = (summary: WeeklySummary | "noClips") => {
   if (summary === "noClips")
@@ -27,7 +27,7 @@ const wordsOf = (summary: WeeklySummary | "noClips") => {
 };
 
 export const SummaryCard = () => {
-  const styles = useInsightsStyles();
+  const styles = useStylesInsights();
   const { data: summary } = useWeeklySummary();
   if (!summary) return null;
 

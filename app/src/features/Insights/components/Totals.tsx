@@ -4,10 +4,10 @@ import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { formatCount, formatShare } from "../services/format";
-import { useInsightsStyles } from "../styles/useInsightsStyles";
+import { useStylesInsights } from "../styles/useStylesInsights";
 
 const Figure = ({ value, unit }: { value: string; unit: string }) => {
-  const styles = useInsightsStyles();
+  const styles = useStylesInsights();
   return (
     <View
       accessible
@@ -32,7 +32,7 @@ interface TotalsProps {
 
 export const Totals = ({ title, totals }: TotalsProps) => (
   <Section title={title}>
-    <View role="list" aria-label={title} style={useInsightsStyles().figures}>
+    <View role="list" aria-label={title} style={useStylesInsights().figures}>
       <Figure
         value={formatCount(totals.words)}
         unit={t("insights.words", { count: totals.words })}

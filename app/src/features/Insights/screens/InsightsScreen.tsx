@@ -14,7 +14,7 @@ import { RhythmChart } from "../components/RhythmChart";
 import { SummaryCard } from "../components/SummaryCard";
 import { Totals } from "../components/Totals";
 import { useTypingReport } from "../services/queries";
-import { useInsightsStyles } from "../styles/useInsightsStyles";
+import { useStylesInsights } from "../styles/useStylesInsights";
 
 const Report = (report: TypingReport) => (
   <>
@@ -35,7 +35,7 @@ const Report = (report: TypingReport) => (
       </Section>
     )}
     {useIsPro() && <SummaryCard />}
-    <Text variant="bodySmall" style={useInsightsStyles().privacy}>
+    <Text variant="bodySmall" style={useStylesInsights().privacy}>
       {t("insights.privacy")}
     </Text>
   </>

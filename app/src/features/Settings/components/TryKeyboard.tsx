@@ -41,7 +41,6 @@ export const TryKeyboard = () => {
           multiline
           label={t("settings.try.label")}
           placeholder={t("settings.try.placeholder")}
-
           style={styles.tryField}
         />
       </View>

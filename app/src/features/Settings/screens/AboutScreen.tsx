@@ -1,9 +1,8 @@
 import manifest from "@jackdaw/app/package.json";
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import { Row } from "@jackdaw/app/src/common/components/Row";
-import { Screen } from "@jackdaw/app/src/common/components/Screen";
+import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import { Section } from "@jackdaw/app/src/common/components/Section";
-import type { ScreenProps } from "@jackdaw/app/src/common/routes";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import notices from "@jackdaw/keyboard/assets/notices.json";
@@ -28,13 +27,10 @@ const CREDITS = [
   "icons",
 ] as const;
 
-export const AboutScreen = ({ navigation }: ScreenProps<"About">) => {
+export const AboutScreen = () => {
   const styles = useStylesSettings();
   return (
-    <Screen
-      title={t("settings.about.title")}
-      onBack={() => navigation.goBack()}
-    >
+    <SubScreen title={t("settings.about.title")}>
       <View style={styles.identity}>
         <Mark size={space(18)} />
         <Text variant="titleMedium">
@@ -65,6 +61,6 @@ export const AboutScreen = ({ navigation }: ScreenProps<"About">) => {
           <LicenseRow key={notice.title} {...notice} />
         ))}
       </Section>
-    </Screen>
+    </SubScreen>
   );
 };

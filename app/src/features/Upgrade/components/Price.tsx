@@ -3,10 +3,10 @@ import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useProduct } from "../services/useProduct";
-import { useUpgradeStyles } from "../styles/useUpgradeStyles";
+import { useStylesUpgrade } from "../styles/useStylesUpgrade";
 
 export const Price = () => {
-  const styles = useUpgradeStyles();
+  const styles = useStylesUpgrade();
   const { data: product, isFetching, refetch } = useProduct();
 
   if (!product && !isFetching)

@@ -7,7 +7,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import type { CheckoutNote } from "../services/useCheckout";
-import { useUpgradeStyles } from "../styles/useUpgradeStyles";
+import { useStylesUpgrade } from "../styles/useStylesUpgrade";
 
 const ICONS: Record<CheckoutNote, GlyphName> = {
   pending: "clock-outline",
@@ -19,7 +19,7 @@ const ICONS: Record<CheckoutNote, GlyphName> = {
 };
 
 export const StoreNote = ({ note }: { note: CheckoutNote }) => {
-  const styles = useUpgradeStyles();
+  const styles = useStylesUpgrade();
   return (
     <View role="alert" style={styles.note}>
       <Glyph name={ICONS[note]} color={usePalette().onTint} />

@@ -1,7 +1,8 @@
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
-import { Screen } from "@jackdaw/app/src/common/components/Screen";
-import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
+import type { ScreenProps } from "@jackdaw/app/src/common/routes";
+import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
@@ -10,13 +11,17 @@ import { Benefits } from "../components/Benefits";
 import { Price } from "../components/Price";
 import { StoreNote } from "../components/StoreNote";
 import { useCheckout } from "../services/useCheckout";
-import { useUpgradeStyles } from "../styles/useUpgradeStyles";
+import { useStylesUpgrade } from "../styles/useStylesUpgrade";
 
-export const UpgradeScreen = () => {
-  const styles = useUpgradeStyles();
-  const navigation = useAppNavigation();
+export const UpgradeScreen = ({
+  route,
+  navigation,
+}: ScreenProps<"Upgrade">) => {
+  const styles = useStylesUpgrade();
   const { isPro, note, running, run } = useCheckout();
-  const leave = () => navigation.goBack();
+  const pitch = route.params
+    ? t(`upgrade.limits.${route.params.limit}`, { pinLimit: String(FREE_PINS) })
+    : t("upgrade.pitch");
 
   const storeButton = (action: "buy" | "restore") => (
     <PillButton
@@ -34,7 +39,9 @@ export const UpgradeScreen = () => {
       {note && <StoreNote note={note} />}
       {!isPro && <Price />}
       {isPro ? (
-        <PillButton onPress={leave}>{t("upgrade.done")}</PillButton>
+        <PillButton onPress={() => navigation.goBack()}>
+          {t("upgrade.done")}
+        </PillButton>
       ) : (
         storeButton("buy")
       )}
@@ -43,17 +50,17 @@ export const UpgradeScreen = () => {
   );
 
   return (
-    <Screen title={t("upgrade.title")} onBack={leave} footer={footer}>
+    <SubScreen title={t("upgrade.title")} footer={footer}>
       <View aria-live="polite" style={styles.hero}>
         <Mark size={space(16)} />
         <Text role="heading" aria-level={2} variant="headlineMedium">
           {t(isPro ? "upgrade.active" : "upgrade.product")}
         </Text>
         <Text variant="bodyLarge" style={styles.pitch}>
-          {t(isPro ? "upgrade.thanks" : "upgrade.pitch")}
+          {isPro ? t("upgrade.thanks") : pitch}
         </Text>
       </View>
       <Benefits />
-    </Screen>
+    </SubScreen>
   );
 };

@@ -3,7 +3,7 @@ import { space } from "@jackdaw/common/theme/metrics";
 
 export const TALLEST_BAR = space(22);
 
-export const useInsightsStyles = makeStyles((palette) => ({
+export const useStylesInsights = makeStyles((palette) => ({
   figures: {
     flexDirection: "row",
     gap: space(3),

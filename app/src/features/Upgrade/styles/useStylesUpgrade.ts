@@ -2,7 +2,7 @@ import { BUTTON_HEIGHT } from "@jackdaw/app/src/common/components/PillButton";
 import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 
-export const useUpgradeStyles = makeStyles((palette) => ({
+export const useStylesUpgrade = makeStyles((palette) => ({
   hero: { alignItems: "center", gap: space(2) },
   pitch: { color: palette.mutedText, maxWidth: space(64), textAlign: "center" },
   checkout: { gap: space(1) },
