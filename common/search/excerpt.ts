@@ -8,12 +8,16 @@ interface ExcerptPart {
   isMatch: boolean;
 }
 
-/** A match that starts within this many characters still shows on a small phone's row. */
+/** A match that starts within this many Latin letters still shows on a small phone's row. */
 const VISIBLE_START = 36;
 /** Characters kept before a match that lies deeper. */
 const LEAD = 20;
 /** A long text is folded a piece at a time, and only as far as its first match. */
 const PIECE_LENGTH = 4096;
+
+/** From the CJK scripts on, a character is about as wide as two Latin letters. */
+const widthOf = (text: string) =>
+  text.replace(/[\u2e80-\ud7ff\uf900-\uff60]/g, "xx").length;
 
 const firstMatch = (folded: string, words: readonly string[]) =>
   Math.min(
@@ -48,7 +52,8 @@ const locate = (text: string, words: readonly string[]) => {
 /** One line of the text that shows its first match. */
 export const excerpt = (text: string, words: readonly string[]) => {
   const at = locate(text, words);
-  if (at <= VISIBLE_START) return oneLine(text);
+  if (at <= VISIBLE_START && widthOf(text.slice(0, at)) <= VISIBLE_START)
+    return oneLine(text);
 
   const wholeWordsBefore = text.slice(at - LEAD, at).replace(/^\S*\s/, "");
   return `…${oneLine(text.slice(at - wholeWordsBefore.length))}`;
