@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, test } from "./support/history";
+import { expect, openTab, test } from "./support/history";
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`axe finds nothing serious on any screen of the app, ${colorScheme}`, async ({
@@ -7,7 +7,6 @@ for (const colorScheme of ["light", "dark"] as const) {
     phone,
   }) => {
     const { app, button } = phone;
-    const tab = (name) => app.getByRole("tab", { name }).click();
     const audit = async (landmark) => {
       await landmark.waitFor();
       const { violations } = await new AxeBuilder({ page })
@@ -44,9 +43,9 @@ for (const colorScheme of ["light", "dark"] as const) {
     await button("Back").click();
     await button("Back").click();
 
-    await tab("Insights");
+    await openTab(app, "Insights");
     await audit(app.getByRole("heading", { name: "Insights" }));
-    await tab("Settings");
+    await openTab(app, "Settings");
     await audit(button("Clear history"));
     await button("Clear history").click();
     await audit(app.getByRole("dialog"));

@@ -1,18 +1,16 @@
 import { driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
 import { drivePhone } from "@jackdaw/dev/scripts/phone";
+import { openTab, rowsOf } from "./support/history";
 import { expect, test } from "./support/test";
-
-const rowsOf = ({ app }) =>
-  app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
 
 test("a clip survives a reload unchanged", async ({ page, phone }) => {
   const text = "\ufeff\t blue door\r\n\0 👩‍💻 \n";
   await phone.paste(text);
-  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+  await expect(rowsOf(phone.app)).toHaveText([/blue door/]);
 
   await phone.copy("something else");
   await page.reload();
-  await rowsOf(phone).getByText("blue door").click();
+  await rowsOf(phone.app).getByText("blue door").click();
   await expect.poll(phone.readClipboard).toBe(text);
 });
 
@@ -45,12 +43,12 @@ test("a second tab says why it waits, then takes over with every clip", async ({
 
   await page.bringToFront();
   await phone.paste("blue door");
-  await expect(rowsOf(phone)).toHaveText([/blue door/]);
+  await expect(rowsOf(phone.app)).toHaveText([/blue door/]);
   await page.close();
-  await expect(rowsOf(drivePhone(secondTab))).toHaveText([/blue door/]);
+  await expect(rowsOf(drivePhone(secondTab).app)).toHaveText([/blue door/]);
 });
 
-test("saving, typing and buying make no request beyond the page's origin", async ({
+test("with sync off, saving, typing and buying make no request beyond the page's origin", async ({
   context,
   page,
   baseURL,
@@ -63,8 +61,14 @@ test("saving, typing and buying make no request beyond the page's origin", async
   const keyboard = driveKeyboard(page);
 
   await page.goto("/");
+  await phone.button("Skip").click();
+  await openTab(phone.app, "Settings");
+  await phone.app.getByRole("switch", { name: "Sync my clips" }).click();
+  await expect(phone.app.getByRole("radio")).toHaveCount(0);
+  await openTab(phone.app, "History");
+
   await phone.paste("https://example.com/lemon-tart");
-  await expect(rowsOf(phone)).toHaveText([/lemon-tart/]);
+  await expect(rowsOf(phone.app)).toHaveText([/lemon-tart/]);
   await phone.buyPro();
   await phone.button("Details").click();
   const message = await keyboard.openOn("Message");

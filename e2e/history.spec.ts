@@ -1,4 +1,5 @@
 import { expect, test } from "./support/history";
+import { stopTime } from "./support/time";
 
 const PIN = 150;
 const DELETE = -150;
@@ -32,6 +33,8 @@ test("acceptance 3: a fourth pin opens Upgrade and the clip stays unpinned", asy
 
   await history.swipe(history.row("damson"), PIN);
   await expect(phone.button("Buy")).toBeVisible();
+  await expect(phone.app.getByText("used your 3 free pins")).toBeVisible();
+  await expect(history.toast).toHaveCount(0);
   await phone.button("Back").click();
   await expect(phone.app.getByRole("list")).toHaveText(
     /Pinned.*cedar.*birch.*alder.*Recent.*damson/,
@@ -39,6 +42,7 @@ test("acceptance 3: a fourth pin opens Upgrade and the clip stays unpinned", asy
 });
 
 test("Undo gives a deleted clip its pin and place back, and no swipe copies", async ({
+  page,
   phone,
   history,
 }) => {
@@ -47,6 +51,7 @@ test("Undo gives a deleted clip its pin and place back, and no swipe copies", as
   await history.swipe(history.row("alder"), PIN);
   await expect(history.rows).toHaveText([/alder/, /cedar/, /birch/]);
 
+  await stopTime(page);
   await history.swipe(history.row("alder"), DELETE);
   await expect(history.rows).toHaveText([/cedar/, /birch/]);
   await phone.button("Undo").click();
@@ -113,10 +118,14 @@ test("a long history pages on, draws few rows and keeps its place", async ({
   await expect(phone.app.getByText(/^\d{3} clips$/)).toBeInViewport();
 });
 
-test("ages stay fresh while the list is open", async ({ page, history }) => {
+test("ages stay fresh while the list is open, and a toast leaves by itself", async ({
+  page,
+  history,
+}) => {
   await page.clock.install();
   await history.save("green tea");
   await expect(history.rows).toHaveText([/just now/]);
   await page.clock.fastForward("02:10:00");
   await expect(history.rows).toHaveText([/2 hours ago/]);
+  await expect(history.toast).toHaveCount(0);
 });

@@ -1,10 +1,10 @@
 import { centreOf, driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
+import { openTab } from "./support/history";
 import { expect, test } from "./support/test";
 
 const WEDNESDAY = Date.UTC(2027, 0, 6, 12);
 
-const openInsights = ({ app }) =>
-  app.getByRole("tab", { name: "Insights" }).click();
+const openInsights = ({ app }) => openTab(app, "Insights");
 const itemIn = ({ app }, list: string, name: string) =>
   app
     .getByRole("list", { name: list })

@@ -1,4 +1,5 @@
 import { driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
+import { filesIn } from "./support/folders";
 import { expect, test } from "./support/history";
 
 const DEFAULTS = {
@@ -69,6 +70,58 @@ test("auto-capture saves a new copy, but never the app's own", async ({
   await expect(keyboard.tile("cedar")).toBeVisible();
   await history.openTab("History");
   await expect(history.rows).toHaveText([/cedar/, /birch/, /alder/]);
+});
+
+test("Reset learned words makes the keyboard forget them", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const keyboard = driveKeyboard(page);
+  const field = phone.app.getByLabel("Try the keyboard");
+  const typeAfresh = async (text) => {
+    await field.fill("a ");
+    await keyboard.type(text);
+  };
+  await history.openTab("Settings");
+  for (let time = 0; time < 2; time++) {
+    await typeAfresh("teh");
+    await keyboard.button("“teh”").click();
+  }
+  await typeAfresh("teh ");
+  await expect(field).toHaveValue("a teh ");
+
+  await phone.button("Reset learned words").click();
+  await phone.button("Reset").click();
+  await expect
+    .poll(() => filesIn(page, "Phone/handoff"))
+    .toMatch(/"learningResetAt":[1-9]/);
+  await typeAfresh("teh");
+  await keyboard.button("“teh”").waitFor();
+  await keyboard.type(" ");
+  await expect(field).toHaveValue("a the ");
+});
+
+test("keys alone work a switch, leave a dialog or a screen, and keep their place", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const haptics = phone.app.getByRole("switch", { name: "Haptics" });
+  await history.openTab("Settings");
+  await haptics.press("Space");
+  await expect(haptics).not.toBeChecked();
+
+  await phone.button("Reset learned words").press("Enter");
+  await expect(phone.button("Cancel")).toBeFocused();
+  await page.keyboard.press("Escape");
+  await expect(phone.app.getByRole("dialog")).toHaveCount(0);
+
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Enter");
+  await phone.app.getByRole("heading", { name: "Credits" }).waitFor();
+  await page.keyboard.press("Escape");
+  await expect(haptics).toBeVisible();
 });
 
 test("Clear history reaches hidden clips, and keeps pins unless asked", async ({

@@ -1,22 +1,9 @@
+import { filesIn } from "./support/folders";
+import { openTab, rowsOf } from "./support/history";
 import { test } from "./support/keyboard";
 import { expect } from "./support/test";
 
 const tabletOf = (page) => page.getByRole("region", { name: "Tablet" });
-const rowsOf = (app) =>
-  app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
-const openTab = (app, name) => app.getByRole("tab", { name }).click();
-
-/** The text of every file in one of the page's folders. */
-const filesIn = (page, folder) =>
-  page.evaluate(async (name) => {
-    const resultOf = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await resultOf(indexedDB.open(name));
-    const files = database.transaction("files").objectStore("files").getAll();
-    return new Blob(await resultOf(files)).text();
-  }, folder);
 
 const switchOnTablet = async (page, phone) => {
   await phone.setSwitch("Second device", true);

@@ -5,4 +5,6 @@ export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 
 /** How long Undo is offered after a delete. */
 export const UNDO_MS = 6_000;
+/** How long a message that offers nothing stays: enough to read a sentence. */
+export const READING_MS = 3_500;
 export const TOMBSTONE_DAYS = 30;

@@ -2,11 +2,13 @@ import { expect, test as base } from "./test";
 
 export { expect };
 
+export const rowsOf = (app) =>
+  app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
+export const openTab = (app, name) => app.getByRole("tab", { name }).click();
+
 const driveHistory = (page, phone) => {
   const { app, button } = phone;
-  const rows = app
-    .getByRole("list", { name: "Clip history" })
-    .getByRole("listitem");
+  const rows = rowsOf(app);
   const row = (text) => rows.filter({ hasText: text });
   const toast = app.getByRole("alert");
 
@@ -16,7 +18,7 @@ const driveHistory = (page, phone) => {
     toast,
     search: app.getByRole("textbox", { name: "Search clips" }),
     open: (target) => button("Details", target).click(),
-    openTab: (name) => app.getByRole("tab", { name }).click(),
+    openTab: (name) => openTab(app, name),
     /** Saves new texts in order, so the last ends on top. */
     save: async (...texts) => {
       for (const text of texts) {

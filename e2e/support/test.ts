@@ -1,5 +1,6 @@
 import { drivePhone } from "@jackdaw/dev/scripts/phone";
 import { test as base, expect } from "@playwright/test";
+import { holdToasts } from "./time";
 
 export { expect };
 
@@ -11,6 +12,7 @@ export const test = base.extend<{ phone: ReturnType<typeof drivePhone> }>({
     context.on("console", (message) => {
       if (message.type() === "error") errors.push(message.text());
     });
+    await holdToasts(context);
     await use(context);
     expect(errors).toEqual([]);
   },

@@ -6,9 +6,9 @@ import { Screen, type ScreenProps } from "./Screen";
 /** A screen that opens over another, and leads back to it. */
 export const SubScreen = (props: Omit<ScreenProps, "onBack">) => {
   const navigation = useAppNavigation();
-  const { dismiss } = useToasts();
+  const { dismissNews } = useToasts();
   // An earlier "Clip pinned" would read as news of whatever opened this screen.
-  useEffect(dismiss, [dismiss]);
+  useEffect(dismissNews, [dismissNews]);
 
   return <Screen {...props} onBack={() => navigation.goBack()} />;
 };

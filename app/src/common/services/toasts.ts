@@ -1,12 +1,9 @@
-import { UNDO_MS } from "@jackdaw/common/clips/limits";
+import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
 import type { Clock } from "@jackdaw/common/system/clock";
 import { t } from "@jackdaw/common/translations/translate";
 import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { createRequiredContext } from "../hooks/createRequiredContext";
-
-/** Long enough to read a sentence. A toast with an action stays as long as Undo does. */
-const READING_MS = 4_000;
 
 interface Toast {
   message: string;
@@ -25,6 +22,11 @@ export const createToasts = (clock: Clock) => {
     current.setState(null, true);
   };
 
+  /** An offer such as Undo is left standing. */
+  const dismissNews = () => {
+    if (!current.getState()?.action) dismiss();
+  };
+
   const show = (message: string, action?: Toast["action"]) => {
     cancelTimer?.();
     cancelTimer = clock.after(action ? UNDO_MS : READING_MS, dismiss);
@@ -40,7 +42,7 @@ export const createToasts = (clock: Clock) => {
     work().catch(() => show(failure));
   };
 
-  return { current, show, dismiss, attempt };
+  return { current, show, dismiss, dismissNews, attempt };
 };
 
 export const [ToastsContext, useToasts] =
