@@ -5,9 +5,6 @@ import { encodeNote } from "@jackdaw/common/sync/store/format";
 import { signGoogleProof } from "@jackdaw/dev/src/fakes/testProofs";
 import { expect, test } from "./support/test";
 
-// Tall enough for the list to draw all 26 sample clips.
-test.use({ viewport: { width: 1100, height: 2600 } });
-
 const lockedBanner = (phone) => phone.button("1 older clip saved – unlock all");
 const proHeading = (app) => app.getByRole("heading", { name: "Pro is active" });
 

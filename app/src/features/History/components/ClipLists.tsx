@@ -20,7 +20,7 @@ const scrolling = {
   keyboardDismissMode: Platform.OS === "web" ? "none" : "on-drag",
 } satisfies ScrollViewProps;
 
-/** The free tier's few clips, and the banner that counts the rest. */
+/** Every row of a short list, and the banner that counts what the free tier hides. */
 export const ShortList = ({ answer, renderItem, onScroll }: ListProps) => {
   const navigation = useAppNavigation();
 
@@ -53,7 +53,7 @@ const TOP_ROWS = 20;
 const keyOf = ({ clip }: HistoryItem, index: number) =>
   index < TOP_ROWS ? String(index) : clip.id;
 
-/** The full history. Only the rows near the screen are drawn. */
+/** A long history. Only the rows near the screen are drawn. */
 export const EndlessList = ({
   answer,
   renderItem,

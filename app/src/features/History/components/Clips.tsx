@@ -45,10 +45,10 @@ export const Clips = memo(
 
     return (
       <>
-        {answer.isPro ? (
-          <EndlessList key={key} {...shared} onEndReached={onEndReached} />
-        ) : (
+        {answer.isShort ? (
           <ShortList key={key} {...shared} />
+        ) : (
+          <EndlessList key={key} {...shared} onEndReached={onEndReached} />
         )}
         {held && <ClipMenu clip={held} onClose={() => setHeld(null)} />}
       </>

@@ -1,17 +1,7 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import type {
-  ClipCounts,
-  ClipPage,
-  ClipQuery,
-} from "@jackdaw/common/history/query";
 import { wordsOf } from "@jackdaw/common/search/match";
 import { describeHidden } from "@jackdaw/common/translations/counts";
-
-export interface HistoryPage extends ClipPage {
-  query: ClipQuery;
-  /** Null with Pro, which hides nothing. */
-  freeCounts: ClipCounts | null;
-}
+import type { HistoryPage } from "./page";
 
 /** A clip with its place in a card. */
 export interface HistoryItem {
@@ -27,7 +17,7 @@ export const answerOf = ({ pages }: { pages: HistoryPage[] }) => {
   const last = pages.at(-1);
   if (!last) return null;
 
-  const { query, freeCounts, next } = last;
+  const { query, isShort, freeCounts, next } = last;
   const words = wordsOf(query.search ?? "");
   const isSearch = words.length > 0;
   const isNarrowed = isSearch || Boolean(query.kind ?? query.pinnedOnly);
@@ -41,7 +31,7 @@ export const answerOf = ({ pages }: { pages: HistoryPage[] }) => {
     query,
     words,
     isNarrowed,
-    isPro: freeCounts === null,
+    isShort,
     hasMore: next !== null,
     items: clips.map((clip, index): HistoryItem => ({
       clip,

@@ -4,18 +4,8 @@ import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { ClipQuery, Cursor } from "@jackdaw/common/history/query";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
-import { answerOf, type HistoryPage } from "./answer";
-
-/** A screenful, so that a search answers quickly. */
-const FIRST_PAGE = 30;
-/** Large, since every page that was scrolled past is read again after a change. */
-const LATER_PAGE = 200;
-
-const limitOf = (isPro: boolean, after: Cursor | null) => {
-  // The free tier's list is short, and comes whole.
-  if (!isPro) return Number.MAX_SAFE_INTEGER;
-  return after ? LATER_PAGE : FIRST_PAGE;
-};
+import { answerOf } from "./answer";
+import { readPage } from "./page";
 
 /** The last answer stays on screen until the next is whole, and only the newest query is ever answered. */
 export const useHistory = (query: ClipQuery) => {
@@ -31,11 +21,7 @@ export const useHistory = (query: ClipQuery) => {
     refetch,
   } = useInfiniteQuery({
     queryKey: [CLIPS_KEY, "list", query, isPro],
-    queryFn: async ({ pageParam: after }): Promise<HistoryPage> => ({
-      ...(await library.list(query, { after, limit: limitOf(isPro, after) })),
-      query,
-      freeCounts: isPro ? null : await library.count(query),
-    }),
+    queryFn: ({ pageParam }) => readPage(library, isPro, query, pageParam),
     initialPageParam: null as Cursor | null,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
