@@ -80,7 +80,7 @@ test("Objective-C exports the very selectors that the Swift keyboard module has"
     ({ name, parameters }) => name + parameters.map(labelOf).join(""),
   );
   const macros = readFileSync(
-    join(NATIVE_FOLDER, "targets/keyboard/KeyboardModuleExports.m"),
+    join(NATIVE_FOLDER, "targets/keyboard/HostModuleExports.m"),
     "utf8",
   );
   const exported = [...macros.matchAll(/_METHOD\((.+?)\)\n/gs)].map(
