@@ -1,5 +1,6 @@
 import { test } from "./support/keyboard";
 import { expect } from "./support/test";
+import { stopTime } from "./support/time";
 
 const ADDRESS = "14 Alder Row,\n\tPortland ";
 
@@ -50,6 +51,7 @@ test("acceptance 5: without Full Access it types, and the tray says how to turn 
 });
 
 test("clips are saved, pinned, deleted and restored in the tray, and History follows", async ({
+  page,
   phone,
   keyboard,
 }) => {
@@ -72,6 +74,7 @@ test("clips are saved, pinned, deleted and restored in the tray, and History fol
   await keyboard.button("Pin").click();
   await expect(keyboard.tiles).toHaveText([/first/, /third/, /second/]);
 
+  await stopTime(page);
   for (const name of ["second", "third"]) {
     await keyboard.hold(keyboard.tile(name));
     await keyboard.button("Delete").click();

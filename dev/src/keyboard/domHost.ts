@@ -90,7 +90,8 @@ export const createDomHost = (device: Device, switchKeyboard: () => void) => {
     );
     darkScheme.addEventListener("change", openIfChanged, { signal });
     const sizes = new ResizeObserver(openIfChanged);
-    sizes.observe(dock);
+    // Not the dock itself, whose height changes as the keyboard opens.
+    sizes.observe(dock.parentElement ?? document.body);
     const unsubscribe = device.system.subscribe(openIfChanged);
     // On a phone, a visit to the app's Settings would have closed the keyboard.
     const stopWatching = watchSettings(device.ports.handoff, () => {

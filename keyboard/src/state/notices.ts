@@ -1,9 +1,7 @@
-import { UNDO_MS } from "@jackdaw/common/clips/limits";
+import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { View } from "./view";
-
-const PLAIN_NOTICE_MS = 4_000;
 
 /** Takes each notice down when its time is up. */
 export const expireNotices = (view: View, clock: Clock) => {
@@ -11,7 +9,7 @@ export const expireNotices = (view: View, clock: Clock) => {
   const unsubscribe = view.subscribe(({ notice }, previous) => {
     if (notice === previous.notice) return;
     alarm.cancel();
-    if (notice) alarm.ringWithin(notice.action ? UNDO_MS : PLAIN_NOTICE_MS);
+    if (notice) alarm.ringWithin(notice.action ? UNDO_MS : READING_MS);
   });
 
   return () => {
