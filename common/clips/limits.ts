@@ -7,4 +7,6 @@ export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 export const UNDO_MS = 6_000;
 /** How long a message that offers nothing stays: enough to read a sentence. */
 export const READING_MS = 3_500;
+/** How long a delete can be taken back. The margin covers a tap on Undo as its message fades. */
+export const HOLD_MS = UNDO_MS + 1_000;
 export const TOMBSTONE_DAYS = 30;

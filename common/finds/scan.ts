@@ -1,4 +1,4 @@
-import { pause } from "../search/entry";
+import { pause } from "../system/pause";
 import { findAddresses } from "./addresses";
 import { findCodes } from "./codes";
 import { findDates } from "./dates";

@@ -1,11 +1,8 @@
 import * as z from "zod/mini";
-import { UNDO_MS } from "../clips/limits";
+import { HOLD_MS } from "../clips/limits";
 import type { TextFolder } from "../system/folder";
 import { eventSchema } from "./events";
 import { defineFormat, isFromLaterRelease } from "./format";
-
-/** How long the app leaves a delete alone. The margin covers a tap on Undo as its message fades. */
-export const HOLD_MS = UNDO_MS + 1_000;
 
 /** The starts of file names. The rest is unique, and a file never changes once it is written. */
 export const inboxPrefix = {

@@ -33,25 +33,34 @@ const claim = async (db: Queries, events: InboxEvent[]) => {
   return fresh;
 };
 
+/** A clip has at most one net event of each type, and takes them in this order. */
 const apply = async (
-  event: InboxEvent,
+  events: InboxEvent[],
   editor: ClipEditor,
   db: Queries,
   { crypto }: HandoffContext,
 ) => {
-  if (event.type === "capture") {
-    if (event.text !== null && !textProblem(event.text))
-      await editor.save(await textContent(event.text, crypto), event);
-    return;
-  }
+  const deletes = events.filter((event) => event.type === "delete");
+  const captures = events.filter((event) => event.type === "capture");
+  const pins = events.filter((event) => event.type === "pin");
+  const idOf = async ({ hash, clipId }: { hash: string; clipId: string }) => {
+    const [clip] = await db
+      .select({ id: clips.id })
+      .from(clips)
+      .where(eq(clips.hash, hash));
+    return clip?.id ?? clipId;
+  };
 
-  const [clip] = await db
-    .select({ id: clips.id })
-    .from(clips)
-    .where(eq(clips.hash, event.hash));
-  const id = clip?.id ?? event.clipId;
-  if (event.type === "delete") await editor.erase(id, event.at);
-  else await editor.setPin(id, event.isPinned ? event.at : null, event.at);
+  for (const event of deletes) await editor.erase(await idOf(event), event.at);
+
+  const copies = [];
+  for (const { id, at, text } of captures)
+    if (text !== null && !textProblem(text))
+      copies.push({ id, at, content: await textContent(text, crypto) });
+  await editor.saveAll(copies);
+
+  for (const { isPinned, at, ...event } of pins)
+    await editor.setPin(await idOf(event), isPinned ? at : null, at);
 };
 
 /** Commits the keyboard's events, each exactly once. Returns the files that are now spent. */
@@ -70,10 +79,9 @@ export const takeInbox = async (context: HandoffContext) => {
   const groups = groupByClip(events);
   while (groups.length > 0) {
     const batch = groups.splice(0, CLIPS_PER_COMMIT).flat();
-    await library.change(async (editor, db) => {
-      for (const event of netEvents(await claim(db, batch)))
-        await apply(event, editor, db, context);
-    });
+    await library.change(async (editor, db) =>
+      apply(netEvents(await claim(db, batch)), editor, db, context),
+    );
   }
 
   if (events.length > 0) {

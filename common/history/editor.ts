@@ -10,6 +10,7 @@ import {
 import type { Clip, ClipContent } from "../clips/clip";
 import { nextStamp } from "../clips/stamp";
 import { mayPin } from "../clips/tier";
+import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/database";
 import type { LibraryContext } from "./context";
 import { readCounters } from "./counters";
@@ -23,6 +24,13 @@ import {
 import { clips } from "./tables";
 
 type HashedContent = ClipContent & { hash: string };
+
+interface StampedCopy {
+  content: HashedContent;
+  /** For its clip, if that is new. */
+  id: string;
+  at: number;
+}
 
 export type ClipEditor = ReturnType<typeof createClipEditor>;
 
@@ -41,21 +49,27 @@ export const createClipEditor = (
     (await selectClips(db, and(...conditions)))[0];
   const findLive = (id: string) => find(eq(clips.id, id), isLive);
 
-  const save = async (
-    content: HashedContent,
-    earlier?: { id: string; at: number },
-  ) => {
-    const at = earlier?.at ?? (await stamp());
-    const twin = await find(eq(clips.hash, content.hash));
-    if (!twin) {
-      const id = earlier?.id ?? crypto.newId();
-      await write(created(id, content, deviceName, at));
-      return { id, isNew: true };
+  /** Stores many copies in one write. Returns the clips that already had their contents. */
+  const saveAll = async (copies: readonly StampedCopy[]) => {
+    const hashes = copies.map(({ content }) => content.hash);
+    const twins = await selectClips(db, isAmong(clips.hash, hashes));
+    const byHash = new Map(twins.map((clip) => [clip.hash, clip]));
+    for (const { content, id, at } of copies) {
+      const twin = byHash.get(content.hash);
+      if (!twin) byHash.set(content.hash, created(id, content, deviceName, at));
+      else if (at > (twin.deletedAt ?? twin.createdAt))
+        byHash.set(content.hash, copiedAgain(twin, deviceName, at));
     }
+    await write(
+      ...[...byHash.values()].filter((clip) => !twins.includes(clip)),
+    );
+    return twins;
+  };
 
-    if (at > (twin.deletedAt ?? twin.createdAt))
-      await write(copiedAgain(twin, deviceName, at));
-    return { id: twin.id, isNew: false };
+  const save = async (content: HashedContent) => {
+    const id = crypto.newId();
+    const [twin] = await saveAll([{ content, id, at: await stamp() }]);
+    return { id: twin?.id ?? id, isNew: !twin };
   };
 
   /** Sets the pin exactly, whatever the tier allows. Undo uses it to give a pin its place back. */
@@ -144,6 +158,7 @@ export const createClipEditor = (
 
   return {
     save,
+    saveAll,
     pin,
     setPin,
     edit,

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { sql, type SQL } from "drizzle-orm";
 import type { Clip } from "../clips/clip";
-import { TOMBSTONE_DAYS, UNDO_MS } from "../clips/limits";
+import { HOLD_MS, TOMBSTONE_DAYS } from "../clips/limits";
 import { previewOf } from "../clips/preview";
 import type { Queries } from "../database/database";
 import { upsertAll } from "../database/bulk";
@@ -9,8 +9,6 @@ import { clips } from "./tables";
 
 /** Room for clips that share one millisecond. Ranks stay safe integers until the year 2248. */
 const RANKS_PER_MS = 1024;
-/** Covers a tap on Undo as its message fades. */
-const UNDO_GRACE_MS = 1_000;
 
 // Spelled as in the partial indexes, which SQLite uses only for the same words.
 export const isLive = sql`${clips.deletedAt} IS NULL`;
@@ -76,7 +74,7 @@ const expiryOf = ({ deletedAt, hash }: Clip, now: number) => {
   if (deletedAt === null) return null;
   return hash === null
     ? tombstoneExpiry(Math.min(deletedAt, now))
-    : now + UNDO_MS + UNDO_GRACE_MS;
+    : now + HOLD_MS;
 };
 
 export const tombstoneExpiry = (deletedAt: number) =>

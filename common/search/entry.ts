@@ -1,3 +1,4 @@
+import { pause } from "../system/pause";
 import { fold } from "./fold";
 import { kindGram, spaced } from "./grams";
 import { piecesOf } from "./pieces";
@@ -10,9 +11,6 @@ const PIECE_LENGTH = 65_536;
 
 /** Megabytes with no spaces, such as base64, would keep the database busy for seconds. */
 const LONGEST_INDEXED_WHOLE = 262_144;
-
-/** Lets waiting touches, timers and frames through. */
-export const pause = () => new Promise((resolve) => setTimeout(resolve));
 
 const forEachPiece = async (text: string, visit: (piece: string) => void) => {
   for (const piece of piecesOf(text, PIECE_LENGTH)) {

@@ -4,9 +4,10 @@ import type { Database, Queries } from "../database/database";
 import { clipFinds } from "../finds/tables";
 import { isLive } from "../history/rows";
 import { clips } from "../history/tables";
+import { pause } from "../system/pause";
 import { createQueue } from "../system/queue";
 import { nextBatch, restartIfMostlyStale } from "./backlog";
-import { gramText, pause, wordList, type SearchEntry } from "./entry";
+import { gramText, wordList, type SearchEntry } from "./entry";
 import { searchEntries, searchQueue } from "./tables";
 
 // A find adds to an entry only if it is shorter than it was written, as 482913 is than 482 913.

@@ -1,4 +1,4 @@
-import { HOLD_MS } from "@jackdaw/common/handoff/inbox";
+import { HOLD_MS } from "@jackdaw/common/clips/limits";
 import {
   clipIn,
   intercepted,

@@ -1,4 +1,5 @@
 import { textContent } from "@jackdaw/common/clips/content";
+import { HOLD_MS } from "@jackdaw/common/clips/limits";
 import { previewOf } from "@jackdaw/common/clips/preview";
 import { nextStamp } from "@jackdaw/common/clips/stamp";
 import { mayPin } from "@jackdaw/common/clips/tier";
@@ -7,7 +8,7 @@ import {
   type CaptureEvent,
   type InboxEvent,
 } from "@jackdaw/common/handoff/events";
-import { HOLD_MS, inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
+import { inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
 import {
   INLINE_TEXT_BYTES,
   type SharedClip,

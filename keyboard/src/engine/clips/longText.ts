@@ -1,4 +1,4 @@
-import { pause } from "@jackdaw/common/search/entry";
+import { pause } from "@jackdaw/common/system/pause";
 import { fold } from "@jackdaw/common/search/fold";
 import { piecesOf } from "@jackdaw/common/search/pieces";
 

@@ -1,5 +1,5 @@
 import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
-import { pause } from "@jackdaw/common/search/entry";
+import { pause } from "@jackdaw/common/system/pause";
 import { excerpt } from "@jackdaw/common/search/excerpt";
 import { fold } from "@jackdaw/common/search/fold";
 import { hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
