@@ -34,7 +34,7 @@ test("on Android the gate takes the app's switch and being the current keyboard"
   await button("Turn on").click();
   await expect(button("Paste")).toBeVisible();
 
-  await phone.setSwitch("Full Access", false);
+  await phone.setSwitch("Current keyboard", false);
   await expect(button("Turn on")).toBeVisible();
 
   await button("Skip").click();

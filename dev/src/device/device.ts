@@ -24,10 +24,12 @@ import { createWidgets } from "./widgets";
 
 const createKeyboardSetup = (system: System): KeyboardSetup => ({
   status: () => {
-    const { isKeyboardEnabled: isEnabled, hasFullAccess } = system.getState();
+    const { isKeyboardEnabled: isEnabled, ...state } = system.getState();
+    const mayReadClipboard =
+      state.platform === "ios" ? state.hasFullAccess : state.isKeyboardCurrent;
     return Promise.resolve({
       isEnabled,
-      hasAccess: isEnabled && hasFullAccess,
+      hasAccess: isEnabled && mayReadClipboard,
     });
   },
   openSettings: () => Promise.resolve().then(showDevicePanel),

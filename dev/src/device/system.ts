@@ -6,7 +6,9 @@ import type { ModelState } from "../fakes/fakeSummarizer";
 export interface SystemState {
   platform: "ios" | "android";
   isKeyboardEnabled: boolean;
-  /** Android has no such permission: there it says that Jackdaw is the current keyboard. */
+  /** False once the user has switched to another keyboard. */
+  isKeyboardCurrent: boolean;
+  /** iOS only. Android's gate is a switch in the app. */
   hasFullAccess: boolean;
   isLocked: boolean;
   isAirplaneMode: boolean;
@@ -22,6 +24,7 @@ export const createSystem = (deviceName: string): System =>
   createKeptStore<SystemState>(`${deviceName}/system`, {
     platform: "ios",
     isKeyboardEnabled: true,
+    isKeyboardCurrent: true,
     hasFullAccess: true,
     isLocked: false,
     isAirplaneMode: false,

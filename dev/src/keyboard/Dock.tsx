@@ -15,13 +15,10 @@ interface Props {
 /** The real keyboard, under a field of the page. */
 export const Dock = ({ device, target }: Props) => {
   const dock = useRef<HTMLDivElement>(null);
-  const isEnabled = useStore(device.system, (state) => state.isKeyboardEnabled);
-  const [isSwitchedAway, setSwitchedAway] = useState(false);
+  const { isKeyboardEnabled: isEnabled, isKeyboardCurrent: isCurrent } =
+    useStore(device.system);
   const [phoneTouch] = useState(createPhoneTouch);
-  const { host, serve } = useMemo(
-    () => createDomHost(device, () => setSwitchedAway(true)),
-    [device],
-  );
+  const { host, serve } = useMemo(() => createDomHost(device), [device]);
   useEffect(
     () => (dock.current ? serve(target, dock.current) : undefined),
     [serve, target],
@@ -30,12 +27,15 @@ export const Dock = ({ device, target }: Props) => {
   return (
     <div ref={dock} className="dock" {...phoneTouch}>
       {!isEnabled && <p>The Jackdaw keyboard is not enabled on this device.</p>}
-      {isEnabled && isSwitchedAway && (
-        <button className="dock-return" onClick={() => setSwitchedAway(false)}>
+      {isEnabled && !isCurrent && (
+        <button
+          className="dock-return"
+          onClick={() => device.system.setState({ isKeyboardCurrent: true })}
+        >
           Switch back to Jackdaw
         </button>
       )}
-      {isEnabled && !isSwitchedAway && <Keyboard host={host} />}
+      {isEnabled && isCurrent && <Keyboard host={host} />}
     </div>
   );
 };

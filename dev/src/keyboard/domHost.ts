@@ -36,7 +36,7 @@ const circumstancesOf = (
 };
 
 /** A keyboard host whose other apps are the fields on this page. */
-export const createDomHost = (device: Device, switchKeyboard: () => void) => {
+export const createDomHost = (device: Device) => {
   const { platform, clock } = device.ports;
   const sessions = createFakeSessions();
   let current: TextDocument | undefined;
@@ -54,7 +54,7 @@ export const createDomHost = (device: Device, switchKeyboard: () => void) => {
     ...device.keyboard,
     platform,
     field,
-    switchKeyboard,
+    switchKeyboard: () => device.system.setState({ isKeyboardCurrent: false }),
     onSession: sessions.onSession,
     // A page has no motor, sizes the dock by its content, and needs no control over the globe.
     haptic: () => undefined,

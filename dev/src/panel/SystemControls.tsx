@@ -3,17 +3,24 @@ import type { Device } from "../device/device";
 import { relaunch } from "../page/errands";
 import { Choice, Group, SystemToggle } from "./controls";
 
-const SWITCHES = [
-  ["isKeyboardEnabled", "Keyboard enabled"],
-  ["hasFullAccess", "Full Access"],
-  ["isLocked", "Locked screen"],
-  ["isAirplaneMode", "Airplane mode"],
-  ["allowsContacts", "Allow contacts"],
-] as const;
+/** What lets a keyboard read the clipboard. */
+const ACCESS = {
+  ios: ["hasFullAccess", "Full Access"],
+  android: ["isKeyboardCurrent", "Current keyboard"],
+} as const;
+
+const switchesOn = (platform: keyof typeof ACCESS) =>
+  [
+    ["isKeyboardEnabled", "Keyboard enabled"],
+    ACCESS[platform],
+    ["isLocked", "Locked screen"],
+    ["isAirplaneMode", "Airplane mode"],
+    ["allowsContacts", "Allow contacts"],
+  ] as const;
 
 export const SystemControls = ({ device }: { device: Device }) => (
   <Group title="System">
-    {SWITCHES.map(([name, label]) => (
+    {switchesOn(device.ports.platform).map(([name, label]) => (
       <SystemToggle
         key={name}
         label={label}
