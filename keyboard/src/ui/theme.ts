@@ -7,7 +7,7 @@ export const GUTTER = 3;
 
 export const SchemeContext = createContext<keyof typeof palettes>("light");
 
-export const useColors = () => palettes[use(SchemeContext)];
+export const usePalette = () => palettes[use(SchemeContext)];
 
 /** Makes a hook for styles that follow the theme. Both sheets are built once. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,6 +1,6 @@
 import type { Point } from "@jackdaw/keyboard/src/engine/language/language";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme";
+import { usePalette } from "../theme";
 
 /** Points of width under the finger. The trail tapers to nothing behind it. */
 const HEAD_WIDTH = 8;
@@ -23,7 +23,7 @@ const strokeBetween = (from: Point, to: Point, width: number) => {
 };
 
 export const Trail = ({ points }: { points: readonly Point[] }) => {
-  const { primary } = useColors();
+  const { primary } = usePalette();
   return (
     <View needsOffscreenAlphaCompositing style={styles.trail}>
       {points.map((point, index) => (

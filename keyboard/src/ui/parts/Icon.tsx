@@ -1,6 +1,6 @@
 import type { Palette } from "@jackdaw/common/theme/palette";
 import { Image } from "react-native";
-import { useColors } from "../theme";
+import { usePalette } from "../theme";
 import icons from "./icons.json";
 
 export type IconName = keyof typeof icons;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export const Icon = ({ name, size = 22, color = "text" }: Props) => {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <Image
       aria-hidden

@@ -1,6 +1,6 @@
 import type { Palette } from "@jackdaw/common/theme/palette";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { useColors } from "../theme";
+import { usePalette } from "../theme";
 
 const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 16 },
@@ -25,7 +25,7 @@ export const Label = ({
   style,
   ...rest
 }: Props) => {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <Text
       {...rest}

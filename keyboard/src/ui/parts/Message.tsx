@@ -2,7 +2,7 @@ import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { ActivityIndicator, View } from "react-native";
 import { useModel, useView } from "../context";
-import { layout, themed, useColors } from "../theme";
+import { layout, themed, usePalette } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { Pill } from "./Pill";
@@ -70,7 +70,7 @@ export const BrokenMessage = () => (
 export const Loading = () => (
   <ActivityIndicator
     aria-label={t("keyboard.loading")}
-    color={useColors().primary}
+    color={usePalette().primary}
     style={layout.fill}
   />
 );

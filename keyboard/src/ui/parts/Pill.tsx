@@ -9,7 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { GUTTER, layout, useColors } from "../theme";
+import { GUTTER, layout, usePalette } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 
@@ -54,7 +54,7 @@ export const Pill = ({
   children,
   ...rest
 }: PillProps) => {
-  const colors = useColors();
+  const colors = usePalette();
   const { ground, ink } = TONES[tone];
   const hasText = children !== undefined;
 
