@@ -13,7 +13,10 @@ const wayBackIn = (device: Element) =>
     ...device.querySelectorAll<HTMLElement>(`[aria-label="${name}"]`),
   ]).find(isShown);
 
-/** Space presses, Esc goes back, and Tab resumes where a closed screen was opened. */
+/**
+ * Space presses and Esc goes back. Tab passes over what a dialog covers, and resumes where a closed
+ * screen was opened.
+ */
 export const followHardwareKeys = () => {
   let device: Element | null = null;
   let visited: HTMLElement[] = [];
@@ -22,6 +25,10 @@ export const followHardwareKeys = () => {
     if (!(target instanceof HTMLElement)) return;
     device = target.closest(".device");
     visited = [target, ...visited.filter((other) => device?.contains(other))];
+
+    const dialog = device?.querySelector("[role=dialog]");
+    if (dialog && !dialog.contains(target))
+      dialog.querySelector("button")?.focus();
   });
 
   addEventListener("keydown", (event) => {

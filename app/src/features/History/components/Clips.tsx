@@ -1,8 +1,8 @@
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { memo, useState, type Ref } from "react";
+import { memo, useState } from "react";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
-import { useRestart, type ListHandle } from "../services/useRestart";
+import { useRestart } from "../services/useRestart";
 import { CardTitle } from "./CardTitle";
 import { EndlessList, ShortList } from "./ClipLists";
 import { ClipMenu } from "./ClipMenu";
@@ -15,17 +15,17 @@ export interface Selection {
 }
 
 interface ClipsProps extends Selection {
-  list: Ref<ListHandle>;
   answer: HistoryAnswer;
+  round: number;
   onEndReached: () => void;
 }
 
 /** Draws one answer. A new query starts from the top. */
 export const Clips = memo(
-  ({ answer, list, selectedId, onOpen, onEndReached }: ClipsProps) => {
+  ({ answer, round, selectedId, onOpen, onEndReached }: ClipsProps) => {
     const now = useNow();
     const [held, setHeld] = useState<ClipSummary | null>(null);
-    const { key, onScroll } = useRestart(list, answer.query);
+    const { key, onScroll } = useRestart(answer.query, round);
 
     const renderItem = ({ item }: { item: HistoryItem }) => (
       <>

@@ -7,29 +7,19 @@ import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { createSearchStore } from "../services/searchStore";
-import type { ListHandle } from "../services/useRestart";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
-import type { Selection } from "./Clips";
 import { FilterChips } from "./FilterChips";
 import { PasteButton } from "./PasteButton";
-import { Results } from "./Results";
+import { Results, type ResultsProps } from "./Results";
 import { SearchField } from "./SearchField";
 
-export const HistoryPane = (selection: Selection) => {
+export const HistoryPane = ({ search, ...selection }: ResultsProps) => {
   const styles = useStylesHistoryScreen();
-  const [search] = useState(createSearchStore);
   const isSearching = useStore(search, ({ isOpen }) => isOpen);
-  const list = useRef<ListHandle>(null);
-
-  const showNewest = () => {
-    search.getState().end();
-    list.current?.restart();
-  };
+  const showNewest = search.getState().end;
   const { addFile } = useSaving(showNewest);
 
   return (
@@ -56,7 +46,7 @@ export const HistoryPane = (selection: Selection) => {
           <SyncBanner />
         </View>
       )}
-      <Results list={list} search={search} {...selection} />
+      <Results search={search} {...selection} />
     </ToastArea>
   );
 };

@@ -6,7 +6,7 @@ import {
 } from "@jackdaw/app/src/common/routes";
 import { ClipPane } from "@jackdaw/app/src/features/ClipDetail";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import { HistoryPane } from "../components/HistoryPane";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
@@ -23,12 +23,18 @@ export const HistoryScreen = ({
     [navigation],
   );
 
+  const [search] = useState(createSearchStore);
+  const savedAt = route.params?.savedAt;
+  useEffect(() => {
+    if (savedAt !== undefined) search.getState().end();
+  }, [search, savedAt]);
+
   return (
     <SafeFrame>
       <View style={styles.panes}>
         <View style={styles.list}>
           <HistoryPane
-            key={route.params?.savedAt}
+            search={search}
             selectedId={isWide ? selectedId : null}
             onOpen={isWide ? setSelectedId : openScreen}
           />

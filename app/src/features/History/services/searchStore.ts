@@ -6,6 +6,8 @@ interface Search {
   /** From the moment that the field is focused until the search is ended. */
   isOpen: boolean;
   query: ClipQuery;
+  /** Rises with each `end`, which also takes the list back to its top. */
+  round: number;
   open: () => void;
   narrow: (change: ClipQuery) => void;
   end: () => void;
@@ -18,11 +20,12 @@ export const createSearchStore = () =>
   createStore<Search>((set) => ({
     isOpen: false,
     query: {},
+    round: 0,
     open: () => set({ isOpen: true }),
     narrow: (change) =>
       set(({ query }) => ({ isOpen: true, query: { ...query, ...change } })),
     end: () => {
       Keyboard.dismiss();
-      set({ isOpen: false, query: {} });
+      set(({ round }) => ({ isOpen: false, query: {}, round: round + 1 }));
     },
   }));

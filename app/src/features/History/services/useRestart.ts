@@ -1,31 +1,18 @@
 import type { ClipQuery } from "@jackdaw/common/history/query";
-import {
-  useCallback,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type Ref,
-} from "react";
-
-export interface ListHandle {
-  restart: () => void;
-}
+import { useLayoutEffect, useRef, useState } from "react";
 
 /**
- * Takes a list back to its top for each new query, and when asked. It is mounted afresh under a new
- * key, since FlashList's hold on the scroll position would undo part of a jump.
+ * Takes a list back to its top for each new query or round. It is mounted afresh under a new key,
+ * since FlashList's hold on the scroll position would undo part of a jump.
  */
-export const useRestart = (handle: Ref<ListHandle>, query: ClipQuery) => {
+export const useRestart = (query: ClipQuery, round: number) => {
   const [key, setKey] = useState(0);
   const hasScrolled = useRef(false);
 
-  const restart = useCallback(() => {
+  useLayoutEffect(() => {
     if (hasScrolled.current) setKey((last) => last + 1);
     hasScrolled.current = false;
-  }, []);
-  useImperativeHandle(handle, () => ({ restart }), [restart]);
-  useLayoutEffect(restart, [restart, query]);
+  }, [query, round]);
 
   const onScroll = () => {
     hasScrolled.current = true;
