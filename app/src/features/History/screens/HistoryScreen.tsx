@@ -9,6 +9,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import { HistoryPane } from "../components/HistoryPane";
+import { createSearchStore } from "../services/searchStore";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
 
 export const HistoryScreen = ({
