@@ -49,6 +49,12 @@ export const createFinds = ({
     if (isPro()) alarm.ringWithin(REST_MS);
   };
 
+  /** Starts the rest again, so that no slice comes between a key and its results. */
+  const postpone = () => {
+    alarm.cancel();
+    scanSoon();
+  };
+
   /** Scanned afresh, since copying a clip again moves the day that `tomorrow` counts from. */
   const of = async (clipId: string): Promise<Find[]> => {
     const clip = isPro() ? await library.get(clipId) : null;
@@ -70,5 +76,5 @@ export const createFinds = ({
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 
-  return { of, stop };
+  return { of, postpone, stop };
 };

@@ -35,7 +35,7 @@ const start = async ({ isPro = true, detect } = {}) => {
     (await device.database.read((db) => db.select().from(clipFinds))).map(
       ({ value }) => value,
     );
-  return { ...device, finds, buy, runUntilIdle, stored };
+  return { ...device, finds, scanClock: clock, buy, runUntilIdle, stored };
 };
 
 test("clips from before the purchase get finds, which search then covers", async () => {
@@ -50,6 +50,20 @@ test("clips from before the purchase get finds, which search then covers", async
   expect(await finds.of(id)).toMatchObject([{ value: "482913" }]);
   await runUntilIdle();
   expect(await previews({ search: "482913" })).toEqual(["code 482 913"]);
+});
+
+test("the scan waits while a search is being typed", async () => {
+  const { saveAll, finds, scanClock, runUntilIdle, stored } = await start();
+  await saveAll("PIN 7305");
+  for (let key = 0; key < 5; key++) {
+    finds.postpone();
+    scanClock.advance(200);
+    await settled();
+  }
+  expect(await stored()).toEqual([]);
+
+  await runUntilIdle();
+  expect(await stored()).toEqual(["7305"]);
 });
 
 test("finds follow an edit, even one made during the scan", async () => {

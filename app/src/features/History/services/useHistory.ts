@@ -9,8 +9,9 @@ import { readPage } from "./page";
 
 /** The last answer stays on screen until the next is whole, and only the newest query is ever answered. */
 export const useHistory = (query: ClipQuery) => {
-  const { library } = useServices();
+  const { library, finds } = useServices();
   const isPro = useIsPro();
+  useEffect(() => finds.postpone(), [finds, query]);
 
   const {
     data: answer,
