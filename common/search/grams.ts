@@ -9,11 +9,12 @@ export const spaced = (text: string) => ` ${Array.from(text).join(" ")} `;
 
 export const kindGram = (kind: ClipKind) => `\t${kind.slice(0, 2)}`;
 
-/** The index only proposes candidates, so a long query need not look up all of its trigrams. */
-const MOST_GRAMS = 24;
+/** The index only proposes candidates, so a long query looks up just its first words and letters. */
+const MOST_WORDS = 12;
+const MOST_LETTERS = 14;
 
 const gramsOf = (word: string) => {
-  const letters = Array.from(word).slice(0, MOST_GRAMS);
+  const letters = Array.from(word).slice(0, MOST_LETTERS);
   if (letters.length === 1) return [spaced(word)];
   if (letters.length === 2) return [spaced(word).trim()];
   return letters
@@ -27,7 +28,7 @@ export const gramQuery = (
   kind: ClipKind | undefined,
 ) =>
   [
-    ...new Set(words.slice(0, MOST_GRAMS).flatMap(gramsOf)),
+    ...new Set(words.slice(0, MOST_WORDS).flatMap(gramsOf)),
     ...(kind ? [kindGram(kind)] : []),
   ]
     .map((gram) => `"${gram.replaceAll('"', '""')}"`)
