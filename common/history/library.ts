@@ -8,6 +8,7 @@ import {
 } from "../clips/content";
 import { MAX_FILE_BYTES } from "../clips/limits";
 import type { Queries } from "../database/database";
+import { hasBacklog } from "../search/backlog";
 import { createSearchIndex } from "../search/indexer";
 import { createSignal } from "../system/signal";
 import type { LibraryContext } from "./context";
@@ -44,8 +45,12 @@ export const createClipLibrary = (context: LibraryContext) => {
     query: ClipQuery,
     answer: (listing: ReturnType<typeof createListing>) => Promise<Answer>,
   ) => {
-    if (query.search) await index.catchUp();
-    return database.read((db) => answer(createListing(db, isPro(), query)));
+    const read = (db: Queries) => answer(createListing(db, isPro(), query));
+    // Each turn can wait behind a long write, so a search takes only one unless the index is behind.
+    const answered = await database.read(async (db) =>
+      query.search && (await hasBacklog(db)) ? null : read(db),
+    );
+    return answered ?? index.catchUp().then(() => database.read(read));
   };
 
   const get = async (id: string): Promise<(Clip & ClipSummary) | null> => {

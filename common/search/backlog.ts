@@ -15,6 +15,9 @@ const work = sql<number>`
   ifnull(octet_length(${clips.text}), 0) +
   ifnull(octet_length(${searchEntries.words}), 0) * ${REMOVAL_COST}`;
 
+export const hasBacklog = async (db: Queries) =>
+  (await db.$count(searchQueue)) > 0;
+
 /** The oldest queued ranks, as many as make one short turn on the database. */
 export const nextBatch = async (db: Queries) => {
   const queued = await db

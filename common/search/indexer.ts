@@ -6,7 +6,7 @@ import { isLive } from "../history/rows";
 import { clips } from "../history/tables";
 import { pause } from "../system/pause";
 import { createQueue } from "../system/queue";
-import { nextBatch, restartIfMostlyStale } from "./backlog";
+import { hasBacklog, nextBatch, restartIfMostlyStale } from "./backlog";
 import { gramText, wordList, type SearchEntry } from "./entry";
 import { searchEntries, searchQueue } from "./tables";
 
@@ -89,7 +89,7 @@ export const createSearchIndex = (database: Database) => {
   /** Resolves once every change made so far is in the index. */
   const catchUp = () =>
     inTurn(async () => {
-      if ((await database.read((db) => db.$count(searchQueue))) === 0) return;
+      if (!(await database.read(hasBacklog))) return;
 
       await database.write(restartIfMostlyStale);
       for (let round = 0; ; round += 1) {
