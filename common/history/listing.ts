@@ -1,7 +1,6 @@
 import { and, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 import { clipKinds, isTextKind } from "../clips/clip";
 import { FREE_CLIPS } from "../clips/tier";
-import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/database";
 import { clipHasEvery, indexedMatches, matchRank } from "../search/conditions";
 import { wordsOf } from "../search/match";
