@@ -63,6 +63,8 @@ test("a damaged database is set aside, and the user is told until they have read
   phone,
   history,
 }) => {
+  // Otherwise the cloud would give the clip back.
+  await phone.choose("Cloud state", "Signed out");
   await history.save("green tea");
   // SQLite calls this "malformed", as it does a damaged page. It passes on the new, empty database.
   await swap(
