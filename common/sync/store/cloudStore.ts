@@ -14,8 +14,8 @@ import {
 import { decodeChanges, encodeChanges } from "./format";
 import type { SkipList } from "./skipList";
 
-/** How many files one pull downloads side by side. */
-const FILES_PER_PULL = 4;
+/** Downloaded side by side and committed together. In a long history, each commit rewrites most of an index. */
+const FILES_PER_PULL = 16;
 
 /** The changes in one file. Its id is that file's name. */
 export interface Batch {
