@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { claimInstance } from "../src/main/instance";
-import { shortcutSchema } from "../src/shared/shortcut";
+import { shortcutSchema } from "../src/contracts/shortcut";
 import { openHeadless } from "./support/headless";
 
 const shortcutOf = (label) => ({

@@ -1,4 +1,4 @@
-import type { Requests } from "../shared/messages";
+import type { Requests } from "../contracts/messages";
 import { bindShortcut, type GlobalShortcut } from "./globalShortcut";
 import type { History } from "./history/history";
 import type { Paths } from "./paths";

@@ -1,6 +1,6 @@
 import { createQueue } from "@jackdaw/common/system/queue";
 import { createStore } from "zustand/vanilla";
-import { shortcutLabel, type Shortcut } from "../shared/shortcut";
+import { shortcutLabel, type Shortcut } from "../contracts/shortcut";
 import type { Platform } from "./platform/platform";
 import type { Settings } from "./settings";
 

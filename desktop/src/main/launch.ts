@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Worker } from "node:worker_threads";
 import { t } from "@jackdaw/common/translations/translate";
-import { shortcutLabel } from "../shared/shortcut";
+import { shortcutLabel } from "../contracts/shortcut";
 import { startDesktop } from "./desktop";
 import { dataFolder, syncFolders } from "./environment";
 import { connectHistory } from "./history/history";

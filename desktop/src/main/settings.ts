@@ -1,7 +1,7 @@
 import type { Preferences } from "@jackdaw/common/system/preferences";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import * as z from "zod/mini";
-import { DEFAULT_SHORTCUT, shortcutSchema } from "../shared/shortcut";
+import { DEFAULT_SHORTCUT, shortcutSchema } from "../contracts/shortcut";
 
 const schema = z.object({
   version: z._default(z.literal(1), 1),

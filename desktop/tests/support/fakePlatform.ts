@@ -1,5 +1,5 @@
 import { createSignal } from "@jackdaw/common/system/signal";
-import { shortcutLabel } from "@jackdaw/desktop/src/shared/shortcut";
+import { shortcutLabel } from "@jackdaw/desktop/src/contracts/shortcut";
 
 const createClipboard = () => {
   const changed = createSignal();

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, readlinkSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
-import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/shared/shortcut";
+import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/contracts/shortcut";
 import { eventually, firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { connect } from "./support/copier";
 import { openDisplay, openSession, program } from "./support/session";

@@ -2,7 +2,7 @@ import { openDatabase } from "@jackdaw/common/database/database";
 import { createListing } from "@jackdaw/common/history/listing";
 import { isLive, selectClips } from "@jackdaw/common/history/rows";
 import { clips } from "@jackdaw/common/history/tables";
-import type { Requests } from "@jackdaw/desktop/src/shared/messages";
+import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
 import { and, eq } from "drizzle-orm";
 import { betterSqliteFile } from "../storage/betterSqlite";
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import { createSignal } from "@jackdaw/common/system/signal";
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { openServices, type HistorySetup } from "./services";
 import { callsOver, type Port } from "./threadCalls";
 

@@ -3,7 +3,7 @@ import {
   type PageEvents,
   type RequestName,
   type Requests,
-} from "@jackdaw/desktop/src/shared/messages";
+} from "@jackdaw/desktop/src/contracts/messages";
 import { createBirpc } from "birpc";
 import type { PickerWindow } from "../platform/platform";
 import { reasonOf } from "../reasonOf";

@@ -1,6 +1,6 @@
 import { createQueue } from "@jackdaw/common/system/queue";
 import { createSignal } from "@jackdaw/common/system/signal";
-import type { Pane } from "@jackdaw/desktop/src/shared/messages";
+import type { Pane } from "@jackdaw/desktop/src/contracts/messages";
 import type { Outgoing, PasteTarget, Platform } from "../platform/platform";
 import { waitUntil } from "../platform/waitUntil";
 

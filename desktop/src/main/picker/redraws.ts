@@ -1,6 +1,6 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import { systemClock } from "@jackdaw/common/system/clock";
-import type { PageEvents, Pane } from "@jackdaw/desktop/src/shared/messages";
+import type { PageEvents, Pane } from "@jackdaw/desktop/src/contracts/messages";
 import type { DesktopParts } from "../desktop";
 
 /** How long changes gather before the list is drawn again. */

@@ -1,6 +1,6 @@
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Requests } from "@jackdaw/desktop/src/shared/messages";
+import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
 import type { DesktopParts, DesktopPorts } from "../desktop";
 import { outgoingOf } from "../history/pastedFiles";
 import { statusOf } from "./status";

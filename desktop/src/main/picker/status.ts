@@ -1,4 +1,4 @@
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import type { DesktopParts } from "../desktop";
 
 export const statusOf = ({

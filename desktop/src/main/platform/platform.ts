@@ -1,7 +1,7 @@
 import type { ClipboardReader } from "@jackdaw/common/capture/clipboard";
 import type { Subscribe } from "@jackdaw/common/system/signal";
 
-import type { Shortcut } from "@jackdaw/desktop/src/shared/shortcut";
+import type { Shortcut } from "@jackdaw/desktop/src/contracts/shortcut";
 
 /** A clip on its way to the clipboard. A picture is a PNG that never had a file name. */
 export type Outgoing =

@@ -1,7 +1,7 @@
 import { isPaused } from "@jackdaw/common/sync/status";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
-import { shortcutLabel } from "@jackdaw/desktop/src/shared/shortcut";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
+import { shortcutLabel } from "@jackdaw/desktop/src/contracts/shortcut";
 import {
   mdiAlertCircleOutline,
   mdiClipboardOffOutline,

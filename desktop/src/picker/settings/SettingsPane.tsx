@@ -1,5 +1,5 @@
 import { t } from "@jackdaw/common/translations/translate";
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { mdiArrowLeft } from "@mdi/js";
 import { useKeys } from "../keys";
 import { Hints } from "../parts/Hints";

@@ -1,10 +1,10 @@
 import { t } from "@jackdaw/common/translations/translate";
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import {
   shortcutLabel,
   shortcutSchema,
   type Shortcut,
-} from "@jackdaw/desktop/src/shared/shortcut";
+} from "@jackdaw/desktop/src/contracts/shortcut";
 import { useState, type KeyboardEvent } from "react";
 import { keyName } from "../keys";
 import { main } from "../state/main";

@@ -1,6 +1,6 @@
 import { isPaused, isQuestion } from "@jackdaw/common/sync/status";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { main } from "../state/main";
 import { attempt } from "../state/shell";
 import { Setting, SwitchSetting } from "./Setting";

@@ -1,4 +1,4 @@
-import type { Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { refresh, searchFor } from "./list";
 import { main, news } from "./main";
 import { attempt, showToast, useShell } from "./shell";

@@ -1,7 +1,7 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { wordsOf } from "@jackdaw/common/search/match";
 import { createQueue } from "@jackdaw/common/system/queue";
-import type { Listing } from "@jackdaw/desktop/src/shared/messages";
+import type { Listing } from "@jackdaw/desktop/src/contracts/messages";
 import { create } from "zustand";
 import { main } from "./main";
 

@@ -4,7 +4,7 @@ import type {
   Pane,
   Requests,
   Status,
-} from "@jackdaw/desktop/src/shared/messages";
+} from "@jackdaw/desktop/src/contracts/messages";
 import { createBirpc } from "birpc";
 
 /** The two ends of the web view's channel. */

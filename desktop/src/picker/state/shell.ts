@@ -1,6 +1,6 @@
 import { UNDO_MS } from "@jackdaw/common/clips/limits";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Pane, Status } from "@jackdaw/desktop/src/shared/messages";
+import type { Pane, Status } from "@jackdaw/desktop/src/contracts/messages";
 import { create } from "zustand";
 
 interface Shell {

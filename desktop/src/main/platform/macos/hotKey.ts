@@ -1,4 +1,4 @@
-import { modifierMask } from "@jackdaw/desktop/src/shared/shortcut";
+import { modifierMask } from "@jackdaw/desktop/src/contracts/shortcut";
 import koffi from "koffi";
 import { callback, type Handle } from "../ffi";
 import type { Platform } from "../platform";

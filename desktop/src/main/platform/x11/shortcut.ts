@@ -2,7 +2,7 @@ import { createQueue } from "@jackdaw/common/system/queue";
 import {
   modifierMask,
   type Shortcut,
-} from "@jackdaw/desktop/src/shared/shortcut";
+} from "@jackdaw/desktop/src/contracts/shortcut";
 import { ask, type XConnection } from "./connection";
 import { keycodesOf } from "./keys";
 
