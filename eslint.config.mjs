@@ -25,12 +25,39 @@ const reactAndExpo = {
 const node = { regex: "^node:", message: "This code runs on phones." };
 const heavyweights = {
   regex:
-    "^(@?expo|react-native-|@react-navigation|@tanstack|@shopify|drizzle-orm|@jackdaw/common/database)",
+    "^(@?expo|react-native-|@react-navigation|@tanstack|@shopify|drizzle-orm|@jackdaw/common/(database|history))",
   message: "The keyboard has no memory to spare for this.",
 };
 const otherFeatures = (feature) => ({
   regex: `^@jackdaw/app/src/features/(?!${feature}/)\\w+/`,
   message: "Use what the other feature's index exports.",
+});
+
+/** The folders of `common`. Each may import only those before it. */
+const SUBJECTS = [
+  "system",
+  "theme",
+  "translations",
+  "settings",
+  "clips",
+  "search",
+  "capture",
+  "database",
+  "history",
+  "finds",
+  "insights",
+  "handoff",
+  "sync",
+  "purchases",
+  "core",
+];
+const laterSubjects = (subject) => ({
+  regex: `^(@jackdaw/common|\\.\\.)/(${SUBJECTS.slice(SUBJECTS.indexOf(subject) + 1).join("|")})(/|$)`,
+  message: `The folders of common depend one way: ${SUBJECTS.toReversed().join(" → ")}.`,
+});
+const historyInsides = (start) => ({
+  regex: `^${start}/history/`,
+  message: "Use what the history's index exports.",
 });
 
 const forbid = (files, ...patterns) => ({
@@ -44,7 +71,13 @@ const forbid = (files, ...patterns) => ({
   },
 });
 
-const outsideApp = [workspaces("desktop", "dev"), node];
+const outsideCommon = [
+  workspaces("app", "keyboard", "desktop", "dev"),
+  reactAndExpo,
+  node,
+];
+const insideHistory = historyInsides("@jackdaw/common");
+const outsideApp = [workspaces("desktop", "dev"), node, insideHistory];
 const outsideKeyboard = [
   workspaces("app", "desktop", "dev"),
   node,
@@ -101,11 +134,18 @@ export default defineConfig(
     plugins: { react },
     rules: { "react/jsx-no-literals": "error" },
   },
-  forbid(
-    "common/**/*.ts",
-    workspaces("app", "keyboard", "desktop", "dev"),
-    reactAndExpo,
-    node,
+  forbid("common/**/*.ts", {
+    regex: ".",
+    message: "Give this folder its place in SUBJECTS.",
+  }),
+  SUBJECTS.map((subject) =>
+    forbid(
+      `common/${subject}/**/*.ts`,
+      ...outsideCommon,
+      laterSubjects(subject),
+      insideHistory,
+      historyInsides("\\.\\."),
+    ),
   ),
   forbid("keyboard/src/**", ...outsideKeyboard),
   forbid(
@@ -121,8 +161,8 @@ export default defineConfig(
       otherFeatures(feature),
     ),
   ),
-  forbid("desktop/src/**", workspaces("app", "keyboard", "dev")),
-  forbid("dev/src/**"),
+  forbid("desktop/src/**", workspaces("app", "keyboard", "dev"), insideHistory),
+  forbid("dev/src/**", insideHistory),
   {
     files: [...tests, "**/*.{js,mjs}"],
     extends: [typescript.configs.disableTypeChecked],

@@ -5,7 +5,9 @@ const obeyFaults = () => {
   const { postMessage } = MessagePort.prototype;
   MessagePort.prototype.postMessage = function (message, transfer) {
     const sql = message?.argumentList?.[0];
-    if (sql) sql.value = sessionStorage.getItem(sql.value) ?? sql.value;
+    const substitute = sql && sessionStorage.getItem(sql.value);
+    if (substitute?.endsWith("-- once")) sessionStorage.removeItem(sql.value);
+    if (substitute) sql.value = substitute;
     postMessage.call(this, message, transfer);
   };
 };
@@ -58,7 +60,7 @@ test("a database that is newer or will not open is reported and kept", async ({
   await expect(history.rows).toHaveText([/green tea/]);
 });
 
-test("a damaged database is set aside, and the user is told until they have read it", async ({
+test("a damaged database is repaired, and the user is told until they have read it", async ({
   page,
   phone,
   history,
@@ -66,20 +68,19 @@ test("a damaged database is set aside, and the user is told until they have read
   // Otherwise the cloud would give the clip back.
   await phone.choose("Cloud state", "Signed out");
   await history.save("green tea");
-  // SQLite calls this "malformed", as it does a damaged page. It passes on the new, empty database.
+  // SQLite's error quotes the name, and so reads as a damaged page's does.
   await swap(
     page,
-    "SELECT id FROM clips ORDER BY rank DESC LIMIT 1",
-    "SELECT json(preview) FROM clips",
+    "PRAGMA user_version",
+    "SELECT [disk image is malformed] -- once",
   );
-  const notice = phone.app.getByRole("dialog", {
-    name: "Your history could not be read",
-  });
   await page.reload();
-  await expect(notice).toBeVisible();
+  const notice = phone.app.getByRole("dialog", {
+    name: "Your history was repaired",
+  });
+  await expect(notice).toContainText("1 clip came back");
 
   await page.reload();
   await phone.button("OK", notice).click();
-  await history.save("a new start");
-  await expect(history.rows).toHaveText([/a new start/]);
+  await expect(history.rows).toHaveText([/green tea/]);
 });

@@ -1,8 +1,9 @@
 import { borrowServices } from "@jackdaw/app/src/app/borrowServices";
 import { createSignal } from "@jackdaw/common/system/signal";
-import { betterSqliteFile } from "@jackdaw/desktop/src/main/storage/betterSqlite";
+import { memoryFaultLog } from "@jackdaw/common/tests/support/library";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
 
 /** A phone that logs each opening and closing of its database. */
@@ -11,7 +12,7 @@ const createPhone = () => {
   const onChange = createSignal().subscribe;
   const stored = createMemoryFolder();
   const open = async () => {
-    const { query, close } = await betterSqliteFile(":memory:").open();
+    const { query, close } = await memoryDatabaseFolder.open();
     log.push("open");
     return { query, close: () => close().then(() => log.push("close")) };
   };
@@ -22,7 +23,8 @@ const createPhone = () => {
     lifecycle: { isActive: () => false, onChange },
     network: { isOnline: () => true, onChange },
     billing: { onChange },
-    databaseFile: { open },
+    databaseFolder: { ...memoryDatabaseFolder, open },
+    faults: memoryFaultLog(),
     preferences: { getItem: stored.read, setItem: stored.write },
     assets: createMemoryFolder(),
     handoff: createMemoryFolder(),

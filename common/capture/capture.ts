@@ -42,7 +42,7 @@ export type Capture = ReturnType<typeof createCapture>;
 
 /** The way from a clipboard into the history. The keyboard takes the same steps for text alone. */
 export const createCapture = (context: CaptureContext) => {
-  const { clipboard, lastCapture, saveFile } = context;
+  const { clipboard, faults, lastCapture, saveFile } = context;
   const texts = createTextCapture(context);
 
   const takeFiles = async (
@@ -76,6 +76,7 @@ export const createCapture = (context: CaptureContext) => {
       if (typeof copy === "string") return { outcome: copy };
       return { outcome: await texts.save(copy), copy };
     } catch {
+      faults.record("clipboard.read");
       return { outcome: "failed" };
     }
   };

@@ -1,4 +1,5 @@
 import { textProblem, type TextProblem } from "../clips/content";
+import type { Faults } from "../system/faultLog";
 import type { Copy } from "./reading";
 import { looksSecret } from "./secretShape";
 
@@ -11,6 +12,7 @@ export interface LastCapture {
 export interface TextCaptureContext {
   lastCapture: Pick<LastCapture, "set">;
   saveText: (text: string) => Promise<unknown>;
+  faults: Faults;
 }
 
 export type TextOutcome =
@@ -24,15 +26,13 @@ export type TextOutcome =
 export const createTextCapture = ({
   lastCapture,
   saveText,
+  faults,
 }: TextCaptureContext) => {
   const store = async ({ text, changeCount }: Copy) => {
-    try {
-      await saveText(text);
-    } catch {
-      return "failed";
-    }
+    const saving = saveText(text).then(() => true);
+    if (!(await faults.watch("clip.save", saving))) return "failed";
     // The clip is safe. Without this note, it is at worst moved to the top once more.
-    await lastCapture.set(changeCount).catch(() => undefined);
+    await faults.watch("clipboard.note", lastCapture.set(changeCount));
     return "saved";
   };
 

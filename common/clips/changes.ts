@@ -42,6 +42,10 @@ export const copiedAgain = (
   syncState: "pending",
 });
 
+/** The same bytes under a new name take that name and its type. A paste, which has none, keeps the old. */
+export const renamed = (clip: Clip, content: ClipContent): Clip =>
+  content.fileName === null ? clip : { ...clip, ...content };
+
 export const edited = (clip: Clip, content: ClipContent, at: number): Clip => ({
   ...clip,
   ...content,
@@ -73,3 +77,10 @@ export const mergedAway = (clip: Clip): Clip => ({
   ...clip,
   ...erasedAt(clip.deletedAt ?? clip.updatedAt + 1),
 });
+
+/**
+ * The time to put on a change: the device's clock, or just after the latest stamp it has seen.
+ * A change made after seeing another therefore wins, however wrong either clock is.
+ */
+export const nextStamp = (now: number, latestSeen: number) =>
+  Math.max(now, latestSeen + 1);

@@ -16,13 +16,16 @@ export interface IncomingFile {
 
 export type TextProblem = "empty" | "textTooLarge";
 
+// A NUL is how some password managers clear the clipboard. The last two are the blank Braille cell
+// and the mark that stands for a picture in formatted text.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufffc]/u;
+
 const utf8Length = (text: string) => new TextEncoder().encode(text).length;
 
 export const textKind = (text: string) => (isLink(text) ? "link" : "text");
 
 export const textProblem = (text: string): TextProblem | null => {
-  // Some password managers clear the clipboard by copying a NUL.
-  if (!/[^\s\0]/.test(text)) return "empty";
+  if (!VISIBLE.test(text)) return "empty";
   return text.length > MAX_TEXT_BYTES || utf8Length(text) > MAX_TEXT_BYTES
     ? "textTooLarge"
     : null;

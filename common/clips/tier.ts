@@ -1,4 +1,5 @@
 import { isTextKind, type Clip } from "./clip";
+import { MAX_FILE_BYTES } from "./limits";
 
 export const FREE_CLIPS = 25;
 export const FREE_PINS = 3;
@@ -8,6 +9,12 @@ type Placed = Pick<Clip, "kind" | "createdAt" | "pinnedAt">;
 /** Pins kept from before a refund, or merged from another device, count too. */
 export const mayPin = (isPro: boolean, pinCount: number) =>
   isPro || pinCount < FREE_PINS;
+
+/** Why an image or file of this size cannot be saved. */
+export const fileProblem = (isPro: boolean, byteSize: number) => {
+  if (!isPro) return "needsPro";
+  return byteSize > MAX_FILE_BYTES ? "fileTooLarge" : null;
+};
 
 /** Without Pro, a pinned image or file shows as a row that can only be unpinned or deleted. */
 export const isLocked = (isPro: boolean, clip: Pick<Clip, "kind">) =>

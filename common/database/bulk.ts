@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
-import type { Queries } from "./database";
+import type { Queries } from "./connection";
 
 // Lists travel as one JSON parameter. The statement is then the same for any number of items, so it
 // is quick to build, crosses a bridge once and never meets SQLite's limit on parameters.

@@ -1,23 +1,26 @@
-import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
-import { createQueue } from "../system/queue";
-import type { DatabaseFile, SqlDriver, SqlValue } from "./driver";
-import { migrate } from "./migrate";
-import { inTransaction } from "./transaction";
+import { sql } from "drizzle-orm";
+import {
+  DamageError,
+  explain,
+  takeTurnsOn,
+  type Connection,
+  type Queries,
+  type Transaction,
+  type Turns,
+} from "./connection";
+import { setAside } from "./damagedFiles";
+import { DATABASE_NAME, type DatabaseFolder } from "./driver";
+import migrations from "./migrations/statements.json";
 
-export type Queries = SqliteRemoteDatabase;
-
-type Turn = <Result>(work: (db: Queries) => Promise<Result>) => Promise<Result>;
-
-/** Work takes turns on the one connection, so a turn must never wait for another turn. */
-export interface Database {
-  /** A turn outside any transaction. */
-  read: Turn;
-  /** A turn that commits whole or not at all. */
-  write: Turn;
-  close: () => Promise<void>;
-  /** An unreadable database was set aside at this launch, and the user must be told. */
-  wasSetAside: boolean;
+export interface Database extends Connection {
+  /** For work whose later turns rest on what its earlier ones read. It starts over after damage. */
+  inSeveralTurns: <Result>(
+    work: (turns: Turns) => Promise<Result>,
+  ) => Promise<Result>;
 }
+
+/** The database was written by a later release, and is left untouched. */
+export class NewerDatabaseError extends Error {}
 
 const PRAGMAS = [
   "journal_mode = WAL",
@@ -29,41 +32,94 @@ const PRAGMAS = [
   "temp_store = MEMORY",
 ];
 
-const isUnreadable = (error: unknown) =>
-  /not a database|malformed/i.test(String(error));
+export const pragma = async (db: Queries, statement: string) => {
+  const [row] = await db.values(sql.raw(`PRAGMA ${statement}`));
+  return Number(row?.[0]);
+};
 
-const connect = async (file: DatabaseFile) => {
-  const driver = await file.open();
+const migrate = async (db: Queries) => {
+  const version = await pragma(db, "user_version");
+  if (version > migrations.length)
+    throw new NewerDatabaseError(`Database version ${version}`);
+  if (version === migrations.length) return;
+
+  for (const statement of migrations.slice(version).flat())
+    await db.run(sql.raw(statement));
+  await pragma(db, `user_version = ${migrations.length}`);
+};
+
+type Salvage = (db: Transaction) => Promise<void>;
+
+const connect = async (folder: DatabaseFolder, salvage: Salvage) => {
+  const driver = await folder.open(DATABASE_NAME).catch(explain);
+  const connection = takeTurnsOn(driver);
   try {
-    for (const pragma of PRAGMAS) await driver.query(`PRAGMA ${pragma}`, []);
-    await migrate(driver);
-    await driver.query("SELECT id FROM clips ORDER BY rank DESC LIMIT 1", []);
-    return driver;
+    for (const setting of PRAGMAS)
+      await connection.read((db) => pragma(db, setting));
+    await connection.write((db) => migrate(db).then(() => salvage(db)));
+    return connection;
   } catch (error) {
-    await driver.close();
+    await connection.close();
     throw error;
   }
 };
 
-const takingTurns = (driver: SqlDriver, wasSetAside: boolean): Database => {
-  const inTurn = createQueue();
-  const db = drizzle(async (sql, params: SqlValue[]) => ({
-    rows: await driver.query(sql, params),
-  }));
-  return {
-    read: (work) => inTurn(() => work(db)),
-    write: (work) => inTurn(() => inTransaction(driver, () => work(db))),
-    close: () => inTurn(driver.close),
-    wasSetAside,
-  };
-};
+/**
+ * Whenever work meets damage, the file is set aside and the work runs again on a new one.
+ * `salvage` runs at every opening, before anything else, so it also follows a kill.
+ */
+export const openDatabase = async (
+  folder: DatabaseFolder,
+  salvage: Salvage,
+): Promise<Database> => {
+  let current: Promise<Connection> | null = null;
 
-export const openDatabase = async (file: DatabaseFile): Promise<Database> => {
-  try {
-    return takingTurns(await connect(file), false);
-  } catch (error) {
-    if (!isUnreadable(error)) throw error;
-    await file.setAside();
-    return takingTurns(await connect(file), true);
-  }
+  // One that failed to open has closed itself.
+  const close = async () =>
+    current?.then(
+      (opened) => opened.close(),
+      () => undefined,
+    );
+
+  /** After a failure the next work tries again, by when a full disk may have room. */
+  const reconnect = (after?: Promise<void>) =>
+    (current = Promise.resolve(after)
+      .then(() => connect(folder, salvage))
+      .catch((error: unknown) => {
+        if (!(error instanceof DamageError)) current = null;
+        throw error;
+      }));
+  const connection = () => current ?? reconnect();
+
+  const turnsOn = (used: Promise<Connection>): Turns => {
+    const repairIfDamaged = async (error: unknown): Promise<never> => {
+      if (error instanceof DamageError && used === current)
+        await reconnect(close().then(() => setAside(folder)));
+      throw error;
+    };
+    return {
+      read: (work) =>
+        used.then(({ read }) => read(work)).catch(repairIfDamaged),
+      write: (work) =>
+        used.then(({ write }) => write(work)).catch(repairIfDamaged),
+    };
+  };
+
+  const inSeveralTurns: Database["inSeveralTurns"] = async (work) => {
+    const used = connection();
+    try {
+      return await work(turnsOn(used));
+    } catch (error) {
+      if (used === current) throw error;
+      return work(turnsOn(connection()));
+    }
+  };
+
+  await inSeveralTurns(({ read }) => read(() => Promise.resolve()));
+  return {
+    inSeveralTurns,
+    read: (work) => inSeveralTurns(({ read }) => read(work)),
+    write: (work) => inSeveralTurns(({ write }) => write(work)),
+    close,
+  };
 };

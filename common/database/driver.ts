@@ -7,14 +7,18 @@ export interface SqlDriver {
   close: () => Promise<void>;
 }
 
-export interface DatabaseFile {
-  open: () => Promise<SqlDriver>;
-  /** Renames the closed database and its log, so that the next open starts afresh and nothing is lost. */
-  setAside: () => Promise<void>;
+/** The folder that holds the database, its log, and any damaged ones that were set aside. */
+export interface DatabaseFolder {
+  open: (name: string) => Promise<SqlDriver>;
+  list: () => Promise<string[]>;
+  /** Gives fewer bytes at the end of the file. */
+  readPart: (
+    name: string,
+    start: number,
+    length: number,
+  ) => Promise<Uint8Array>;
+  rename: (from: string, to: string) => Promise<void>;
+  remove: (name: string) => Promise<void>;
 }
 
-/** The renames that set a database aside. Its log goes first, or a new database could inherit it. */
-export const asideNames = (name: string, now: number) =>
-  ["-wal", "-shm", ""].map(
-    (suffix) => [name + suffix, `${name}.unreadable-${now}${suffix}`] as const,
-  );
+export const DATABASE_NAME = "clips.db";

@@ -1,3 +1,4 @@
+import type { Find } from "../clips/find";
 import {
   COUNTRY,
   DIRECTION,
@@ -7,7 +8,6 @@ import {
   STREET_TYPE,
   UNIT_TYPE,
 } from "./addressWords";
-import type { Find } from "./find";
 import { anyOf, spanOf } from "./patterns";
 
 const { raw } = String;

@@ -1,7 +1,7 @@
+import type { Find } from "../clips/find";
 import { openableUrl } from "../clips/link";
 import { previewOf } from "../clips/preview";
 import { t } from "../translations/translate";
-import type { Find } from "./find";
 
 const EMAIL = /^[^\s:/@]+@[^\s:/@]+$/;
 

@@ -1,3 +1,4 @@
+import type { Find } from "../clips/find";
 import {
   CANDIDATE,
   EXPLANATION,
@@ -6,7 +7,6 @@ import {
   OTHER_LABEL,
   YEAR,
 } from "./codePatterns";
-import type { Find } from "./find";
 import { around, sentenceAround, spanOf } from "./patterns";
 
 /** How far from a number, in characters, a word can still speak of it. */

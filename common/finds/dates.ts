@@ -1,4 +1,4 @@
-import type { Find } from "./find";
+import type { Find } from "../clips/find";
 import { findMoments, type Moment } from "./moments";
 import { anyOf, sentenceAround } from "./patterns";
 

@@ -1,25 +1,37 @@
-import type { LibraryContext } from "../history/context";
-import type { ClipLibrary } from "../history/library";
+import type { Find, SystemDetector } from "../clips/find";
+import type { Database } from "../database/database";
+import {
+  nextUnscanned,
+  storeFinds,
+  type History,
+  type LibraryContext,
+} from "../history";
 import { createAlarm } from "../system/alarm";
-import { createQueue } from "../system/queue";
 import type { Subscribe } from "../system/signal";
-import type { Find, SystemDetector } from "./find";
+import { createQueue } from "../system/tasks";
 import { mergeFinds, scanText } from "./scan";
-import { scanSlice } from "./slices";
 
 /** The rest before each slice of background work, which itself takes about a frame. */
 const REST_MS = 300;
 /** Characters. The system's detectors block, and Android's refuses a long text. */
 const SYSTEM_REACH = 10_000;
 
-interface FindsContext extends Pick<
-  LibraryContext,
-  "database" | "clock" | "isPro"
-> {
-  library: ClipLibrary;
+interface FindsContext
+  extends History, Pick<LibraryContext, "clock" | "faults" | "isPro"> {
   onTierChange: Subscribe;
-  detect?: SystemDetector;
+  detectFinds?: SystemDetector;
 }
+
+/** Stores the finds of a few more clips. False when none was left to scan. */
+export const scanSlice = async (database: Database) => {
+  const scanned: Parameters<typeof storeFinds>[1] = [];
+  for (const { text, copiedAt, ...clip } of await database.read(nextUnscanned))
+    scanned.push({ ...clip, finds: await scanText(text ?? "", copiedAt) });
+  if (scanned.length === 0) return false;
+
+  await database.write((db) => storeFinds(db, scanned));
+  return true;
+};
 
 /** Clip Finds, for Pro. It works through the history by itself, so that search covers them. */
 export const createFinds = ({
@@ -28,7 +40,8 @@ export const createFinds = ({
   clock,
   isPro,
   onTierChange,
-  detect,
+  faults,
+  detectFinds,
 }: FindsContext) => {
   const inTurn = createQueue();
   let isStopped = false;
@@ -43,7 +56,7 @@ export const createFinds = ({
 
   /** With nothing left to scan, no timer runs. A slice that fails is tried at the next change. */
   const alarm = createAlarm(clock, () => {
-    inTurn(scanNext).catch(() => undefined);
+    void faults.watch("finds.scan", inTurn(scanNext));
   });
   const scanSoon = () => {
     if (isPro()) alarm.ringWithin(REST_MS);
@@ -62,7 +75,11 @@ export const createFinds = ({
 
     const [ours, systems = []] = await Promise.all([
       scanText(clip.text, clip.copiedAt),
-      detect?.(clip.text.slice(0, SYSTEM_REACH)).catch(() => []),
+      detectFinds &&
+        faults.watch(
+          "finds.detector",
+          detectFinds(clip.text.slice(0, SYSTEM_REACH)),
+        ),
     ]);
     return mergeFinds(ours, systems);
   };

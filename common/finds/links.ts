@@ -1,5 +1,5 @@
 import { LinkifyIt } from "linkify-it";
-import type { Find } from "./find";
+import type { Find } from "../clips/find";
 
 const linkify = new LinkifyIt({
   fuzzyLink: true,

@@ -1,8 +1,8 @@
-import { pause } from "../system/pause";
+import type { Find } from "../clips/find";
+import { pause } from "../system/tasks";
 import { findAddresses } from "./addresses";
 import { findCodes } from "./codes";
 import { findDates } from "./dates";
-import type { Find } from "./find";
 import { findLinks } from "./links";
 
 /** More chips of one type than anyone would look through. */

@@ -1,16 +1,15 @@
 import type { StoredAsset } from "../clips/assets";
-import type { LibraryContext } from "../history/context";
-import type { ClipLibrary } from "../history/library";
+import type { History, LibraryContext } from "../history";
 import type { TypingStat } from "../insights/typingStat";
 import type { Settings } from "../settings/settings";
-import type { TextFolder } from "../system/folder";
+import type { TextFolder } from "../system/ports";
 import type { Subscribe } from "../system/signal";
 import type { ReadonlyStore } from "../system/storedValue";
 
-export interface HandoffContext extends Omit<LibraryContext, "assets"> {
+export interface HandoffContext
+  extends History, Omit<LibraryContext, "assets" | "databaseFolder"> {
   /** Shared with the keyboard. */
   folder: TextFolder;
-  library: ClipLibrary;
   settings: ReadonlyStore<Settings>;
   onTierChange: Subscribe;
   lifecycle: { isActive: () => boolean; onChange: Subscribe };

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
-import type { TextFolder } from "../system/folder";
 import { parseJson } from "../system/json";
+import type { TextFolder } from "../system/ports";
 
 const VERSION = 1;
 

@@ -1,20 +1,19 @@
 import { createStore } from "zustand/vanilla";
 import type { Settings } from "../settings/settings";
-import { createQueue } from "../system/queue";
+import { createRerun } from "../system/tasks";
 import type { HandoffContext } from "./context";
-import { takeInbox } from "./intake";
 import { sharedLastCapture } from "./lastCapture";
-import { heartbeatFile, settingsFile, typingCountsFile } from "./notes";
 import { createPublisher } from "./publisher";
+import { heartbeatFile, settingsFile, typingCountsFile } from "./statusFiles";
+import { takeInbox } from "./takeInbox";
 
 /** The keyboard can be in use while the app is in front, and has no way to call it. */
 const WATCH_MS = 1_000;
 
 /** The app's side of the folder that it shares with the keyboard. See docs/handoff.md. */
 export const createHandoff = (context: HandoffContext) => {
-  const { folder, library, clock, settings, lifecycle } = context;
+  const { folder, library, clock, faults, settings, lifecycle } = context;
   const publisher = createPublisher(context);
-  const inTurn = createQueue();
   const { setState: setKeyboard, ...keyboard } = createStore<{
     /** When the keyboard last opened with Full Access. */
     seenAt: number | null;
@@ -23,7 +22,6 @@ export const createHandoff = (context: HandoffContext) => {
   let isSnapshotStale = true;
   let sentSettings: Settings | null = null;
   let takenCounts: string | null = null;
-  let nextRound: Promise<void> | null = null;
   let cancelWatch: (() => void) | undefined;
   let isStopped = false;
 
@@ -33,7 +31,7 @@ export const createHandoff = (context: HandoffContext) => {
     sentSettings = current;
   };
 
-  const takeNotes = async () => {
+  const takeStatus = async () => {
     const heartbeat = await heartbeatFile.read(folder);
     if (heartbeat && heartbeat.seenAt !== keyboard.getState().seenAt)
       setKeyboard(heartbeat);
@@ -57,10 +55,10 @@ export const createHandoff = (context: HandoffContext) => {
 
   const exchangeClips = async () => {
     // An inbox that cannot be taken must not keep a deleted clip in the tray.
-    const spent = await takeInbox(context).catch(() => []);
+    const spent = await faults.watch("inbox.take", takeInbox(context));
     await publishIfStale();
-    for (const name of spent) await folder.remove(name);
-    await publisher.drawThumbnails(() => isStopped || nextRound !== null);
+    for (const name of spent ?? []) await folder.remove(name);
+    await publisher.drawThumbnails(() => isStopped || rounds.isAskedAgain());
   };
 
   const watch = () => {
@@ -69,14 +67,17 @@ export const createHandoff = (context: HandoffContext) => {
       cancelWatch = clock.after(WATCH_MS, () => void refresh());
   };
 
+  const rounds = createRerun(async () => {
+    if (isStopped) return;
+    await Promise.all([
+      faults.watch("handoff.settings", sendSettings()),
+      faults.watch("handoff.status", takeStatus()),
+      faults.watch("handoff.snapshot", exchangeClips()),
+    ]);
+    watch();
+  });
   /** Never rejects: a step that fails leaves its work for the next round. */
-  const refresh = () =>
-    (nextRound ??= inTurn(async () => {
-      nextRound = null;
-      if (isStopped) return;
-      await Promise.allSettled([sendSettings(), takeNotes(), exchangeClips()]);
-      watch();
-    }));
+  const refresh = rounds.run;
 
   const republish = () => {
     isSnapshotStale = true;
@@ -85,6 +86,7 @@ export const createHandoff = (context: HandoffContext) => {
 
   const subscriptions = [
     library.onChange(republish),
+    library.onAsset(republish),
     context.onTierChange(republish),
     settings.subscribe(() => void refresh()),
     // Opening the app replaces a damaged snapshot or settings file.

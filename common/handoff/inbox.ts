@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { HOLD_MS } from "../clips/limits";
-import type { TextFolder } from "../system/folder";
+import type { TextFolder } from "../system/ports";
 import { eventSchema } from "./events";
 import { defineFormat, isFromLaterRelease } from "./format";
 

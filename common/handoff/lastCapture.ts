@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import type { LastCapture } from "../capture/textCapture";
-import type { TextFolder } from "../system/folder";
+import type { TextFolder } from "../system/ports";
 import { defineFormat } from "./format";
 
 const lastCaptureSchema = z.object({

@@ -1,26 +1,40 @@
+import { max } from "drizzle-orm";
+import { FREE_CLIPS } from "../clips/tier";
+import type { Queries } from "../database/connection";
+import { pinsAndNewest } from "../history";
 import type { HandoffContext } from "./context";
 import {
   assetOf,
   editionFile,
+  INLINE_TEXT_BYTES,
   isAttachment,
   isLongText,
   longTextFile,
+  NEWEST_CLIPS,
   snapshotFile,
   thumbnailFile,
   type SharedClip,
+  type Snapshot,
 } from "./snapshot";
-import { takeSnapshot } from "./takeSnapshot";
+import { inboxReceipts } from "./tables";
 
-type PublisherContext = Pick<
-  HandoffContext,
-  | "folder"
-  | "library"
-  | "database"
-  | "crypto"
-  | "deviceName"
-  | "isPro"
-  | "thumbnail"
->;
+/** More than the free tier shows, so that a delete in the keyboard reveals the next clip. */
+const FREE_WITH_RESERVE = 4 * FREE_CLIPS;
+
+const takeSnapshot = async (
+  db: Queries,
+  { isPro, deviceName }: Pick<Snapshot, "isPro" | "deviceName">,
+): Promise<Snapshot> => {
+  const [receipts] = await db
+    .select({ latest: max(inboxReceipts.at) })
+    .from(inboxReceipts);
+  const newest = await pinsAndNewest(db, {
+    limit: isPro ? NEWEST_CLIPS : FREE_WITH_RESERVE,
+    withAssets: isPro,
+    maxTextBytes: INLINE_TEXT_BYTES,
+  });
+  return { isPro, deviceName, takenThrough: receipts?.latest ?? 0, ...newest };
+};
 
 /** Writes the snapshot and the files beside it, and removes those of clips that have left it. */
 export const createPublisher = ({
@@ -31,7 +45,11 @@ export const createPublisher = ({
   deviceName,
   isPro,
   thumbnail,
-}: PublisherContext) => {
+  faults,
+}: Omit<
+  HandoffContext,
+  "settings" | "onTierChange" | "lifecycle" | "saveTypingCounts"
+>) => {
   let undrawn: SharedClip[] = [];
 
   const publish = async () => {
@@ -64,11 +82,9 @@ export const createPublisher = ({
       const asset = image && assetOf(image);
       if (!asset) return;
 
-      await thumbnail(asset).then(
-        (address) => thumbnailFile(image.hash).write(folder, address),
-        // Its bytes may still be on their way from the cloud. The next snapshot tries again.
-        () => undefined,
-      );
+      // Its bytes may still be on their way from the cloud. The next snapshot tries again.
+      const address = await faults.watch("thumbnail.draw", thumbnail(asset));
+      if (address) await thumbnailFile(image.hash).write(folder, address);
     }
   };
 

@@ -1,22 +1,24 @@
-import { and, eq, isNotNull, not, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, not, or, sql, type SQL } from "drizzle-orm";
 import {
   copiedAgain,
   created,
   edited,
   erasedAt,
   mergedAway,
+  renamed,
+  nextStamp,
   withPin,
 } from "../clips/changes";
 import type { Clip, ClipContent } from "../clips/clip";
-import { nextStamp } from "../clips/stamp";
 import { mayPin } from "../clips/tier";
 import { isAmong } from "../database/bulk";
-import type { Queries } from "../database/database";
-import type { LibraryContext } from "./context";
-import { readCounters } from "./counters";
+import type { Transaction } from "../database/connection";
+import type { LibraryContext, LibraryEvents } from "./context";
+import { isHiddenWithoutPro } from "./listing";
 import {
   isLive,
   isPinned,
+  readCounters,
   selectClips,
   tombstoneExpiry,
   writeClips,
@@ -39,15 +41,21 @@ export type ClipEditor = ReturnType<typeof createClipEditor>;
  * keyboard, brings its own stamp and yields to whatever has happened since.
  */
 export const createClipEditor = (
-  db: Queries,
+  db: Transaction,
   { clock, crypto, deviceName, isPro }: LibraryContext,
+  events: LibraryEvents,
 ) => {
   const stamp = async () =>
     nextStamp(clock.now(), await readCounters(db, "latestStamp"));
-  const write = (...changed: Clip[]) => writeClips(db, changed, clock.now());
+  const writeAll = async (changed: Clip[]) => {
+    await writeClips(db, changed, clock.now());
+    if (changed.length > 0) db.afterCommit(events.clips.emit);
+  };
+  const write = (clip: Clip) => writeAll([clip]);
   const find = async (...conditions: SQL[]): Promise<Clip | undefined> =>
     (await selectClips(db, and(...conditions)))[0];
   const findLive = (id: string) => find(eq(clips.id, id), isLive);
+  const withHash = (hash: string) => find(eq(clips.hash, hash));
 
   /** Stores many copies in one write. Returns the clips that already had their contents. */
   const saveAll = async (copies: readonly StampedCopy[]) => {
@@ -58,10 +66,13 @@ export const createClipEditor = (
       const twin = byHash.get(content.hash);
       if (!twin) byHash.set(content.hash, created(id, content, deviceName, at));
       else if (at > (twin.deletedAt ?? twin.createdAt))
-        byHash.set(content.hash, copiedAgain(twin, deviceName, at));
+        byHash.set(
+          content.hash,
+          copiedAgain(renamed(twin, content), deviceName, at),
+        );
     }
-    await write(
-      ...[...byHash.values()].filter((clip) => !twins.includes(clip)),
+    await writeAll(
+      [...byHash.values()].filter((clip) => !twins.includes(clip)),
     );
     return twins;
   };
@@ -70,6 +81,26 @@ export const createClipEditor = (
     const id = crypto.newId();
     const [twin] = await saveAll([{ content, id, at: await stamp() }]);
     return { id: twin?.id ?? id, isNew: !twin };
+  };
+
+  /** Adds whole clips, but for those whose id or content is here already. Returns how many now show. */
+  const addMissing = async (incoming: readonly Clip[]) => {
+    const keysOf = ({ id, hash }: Clip) => (hash === null ? [id] : [id, hash]);
+    const keys = incoming.flatMap(keysOf);
+    const stored = await selectClips(
+      db,
+      or(isAmong(clips.id, keys), isAmong(clips.hash, keys)),
+    );
+    const taken = new Set(stored.flatMap(keysOf));
+    const missing: Clip[] = [];
+    for (const clip of incoming) {
+      if (keysOf(clip).some((key) => taken.has(key))) continue;
+      keysOf(clip).forEach((key) => taken.add(key));
+      missing.push(clip);
+    }
+
+    await writeAll(missing);
+    return missing.filter(({ deletedAt }) => deletedAt === null).length;
   };
 
   /** Sets the pin exactly, whatever the tier allows. Undo uses it to give a pin its place back. */
@@ -95,6 +126,11 @@ export const createClipEditor = (
     return true;
   };
 
+  const unpin = async (id: string) => {
+    await setPin(id, null);
+    return { isNowHidden: !isPro() && (await isHiddenWithoutPro(db, id)) };
+  };
+
   /** A clip that already has the new text is merged into this one. False when the clip is gone. */
   const edit = async (id: string, content: HashedContent) => {
     const clip = await findLive(id);
@@ -102,7 +138,7 @@ export const createClipEditor = (
     if (clip.hash === content.hash) return true;
 
     const at = await stamp();
-    const twin = await find(eq(clips.hash, content.hash));
+    const twin = await withHash(content.hash);
     const liveTwin = twin?.deletedAt === null ? twin : clip;
     if (twin) await write(mergedAway(twin));
     await write({
@@ -150,6 +186,7 @@ export const createClipEditor = (
           keepPins ? not(sql`(${isPinned})`) : undefined,
         ),
       );
+    db.afterCommit(events.clips.emit);
   };
 
   const holdFromSync = async (id: string, heldUntil: number) => {
@@ -157,9 +194,12 @@ export const createClipEditor = (
   };
 
   return {
+    withHash,
     save,
     saveAll,
+    addMissing,
     pin,
+    unpin,
     setPin,
     edit,
     remove,

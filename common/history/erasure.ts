@@ -1,23 +1,19 @@
-import {
-  and,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  lte,
-  min,
-  notExists,
-  or,
-  sql,
-} from "drizzle-orm";
-import { assetRefOf } from "../clips/assets";
-import { erasedAt } from "../clips/changes";
-import { nextStamp } from "../clips/stamp";
-import type { Queries } from "../database/database";
-import { syncCopies, syncFiles, syncPurged } from "../sync/tables";
-import type { Folder } from "../system/folder";
+import { millisecondsInHour } from "date-fns/constants";
+import { and, gt, isNotNull, isNull, lte, min, sql } from "drizzle-orm";
+import { erasedAt, nextStamp } from "../clips/changes";
+import type { Clip } from "../clips/clip";
+import { isAmong } from "../database/bulk";
+import type { Queries } from "../database/connection";
 import { selectClips, writeClips } from "./rows";
-import { clips, counters } from "./tables";
+import { clips } from "./tables";
+
+type Tombstone = Pick<Clip, "id" | "updatedAt" | "syncState">;
+
+/** Of the tombstones whose time is up, the ids of those that may go. It runs in the purge's transaction. */
+export type ChooseTombstones = (
+  db: Queries,
+  due: Tombstone[],
+) => Promise<string[]>;
 
 // The plus keeps SQLite on the small index of expiry times, and off the index of hashes.
 const hash = sql`+${clips.hash}`;
@@ -36,22 +32,25 @@ export const eraseLapsed = async (db: Queries, now: number) => {
   return tombstones.length;
 };
 
-/** A tombstone outlives its time while it is unsent and the cloud still holds the clip. */
-export const purgeTombstones = async (db: Queries, now: number) => {
-  const cloudCopies = db
-    .select()
-    .from(syncCopies)
-    .where(eq(syncCopies.clipId, clips.id));
-  const isDue = and(
-    lte(clips.expiresAt, now),
-    isNull(hash),
-    or(eq(clips.syncState, "synced"), notExists(cloudCopies)),
-  );
+/** One that may not go yet is offered again in an hour. */
+export const purgeTombstones = async (
+  db: Queries,
+  now: number,
+  choose: ChooseTombstones,
+) => {
+  const isDue = and(lte(clips.expiresAt, now), isNull(hash));
+  const { id, updatedAt, syncState } = clips;
+  const due = await db
+    .select({ id, updatedAt, syncState })
+    .from(clips)
+    .where(isDue);
+  if (due.length === 0) return;
 
-  await db.run(sql`
-    INSERT OR REPLACE INTO ${syncPurged} SELECT ${clips.id}, ${clips.updatedAt} FROM ${clips}
-    WHERE ${isDue} AND EXISTS (SELECT 1 FROM ${syncFiles})`);
-  await db.delete(clips).where(isDue);
+  await db.delete(clips).where(isAmong(clips.id, await choose(db, due)));
+  await db
+    .update(clips)
+    .set({ expiresAt: now + millisecondsInHour })
+    .where(isDue);
 };
 
 export const nextExpiry = async (db: Queries, now: number) => {
@@ -60,22 +59,4 @@ export const nextExpiry = async (db: Queries, now: number) => {
     .from(clips)
     .where(gt(clips.expiresAt, now));
   return row?.at ?? Infinity;
-};
-
-/** Removes what this many erasures left on disk: their assets, and their pages in SQLite's log. */
-export const scrub = async (db: Queries, assets: Folder, erasures: number) => {
-  const rows = await db
-    .select({ assetRef: clips.assetRef })
-    .from(clips)
-    .where(isNotNull(clips.assetRef));
-  const inUse = new Set(rows.map(({ assetRef }) => assetRef));
-  for (const name of await assets.list()) {
-    if (!inUse.has(assetRefOf(name))) await assets.remove(name);
-  }
-
-  await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
-  await db
-    .update(counters)
-    .set({ value: sql`value - ${erasures}` })
-    .where(eq(counters.name, "erasures"));
 };

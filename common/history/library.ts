@@ -1,80 +1,70 @@
-import { and, eq } from "drizzle-orm";
-import type { Clip, ClipSummary } from "../clips/clip";
 import {
   fileContent,
   textContent,
   textProblem,
   type IncomingFile,
 } from "../clips/content";
-import { MAX_FILE_BYTES } from "../clips/limits";
-import type { Queries } from "../database/database";
-import { hasBacklog } from "../search/backlog";
-import { createSearchIndex } from "../search/indexer";
-import { createSignal } from "../system/signal";
-import type { LibraryContext } from "./context";
+import { fileProblem } from "../clips/tier";
+import type { Transaction } from "../database/connection";
+import { openDatabase, type Database } from "../database/database";
+import {
+  createLibraryEvents,
+  type LibraryContext,
+  type LibraryEvents,
+} from "./context";
 import { createClipEditor, type ClipEditor } from "./editor";
-import { createListing, isHiddenWithoutPro } from "./listing";
-import type { ClipQuery, PageRequest } from "./query";
-import { isLive, summaryColumns } from "./rows";
-import { clips } from "./tables";
+import type { ChooseTombstones } from "./erasure";
+import { createClipReader } from "./reader";
+import { salvage, salvageNoticeOf } from "./salvage";
+import { createSearchIndex } from "./searchIndex/indexer";
+import { createSyncing } from "./syncing";
 import { createUpkeep } from "./upkeep";
 
 export type ClipLibrary = ReturnType<typeof createClipLibrary>;
 
-/** One device's clip history. A call that writes rejects, and changes nothing, if the write fails. */
-export const createClipLibrary = (context: LibraryContext) => {
-  const { database, assets, crypto, isPro } = context;
-  const changed = createSignal();
+/** The library, and the database in which other subjects keep tables of their own. */
+export interface History {
+  library: ClipLibrary;
+  database: Database;
+}
+
+const createClipLibrary = (
+  context: LibraryContext,
+  database: Database,
+  events: LibraryEvents,
+  chooseTombstones: ChooseTombstones,
+) => {
+  const { assets, crypto, isPro } = context;
   const index = createSearchIndex(database);
-  const upkeep = createUpkeep(context, index, changed.emit);
-  upkeep.runSoon();
+  const upkeep = createUpkeep({
+    ...context,
+    database,
+    index,
+    events,
+    chooseTombstones,
+  });
 
-  /** Every change to clips goes through here, so that listeners and upkeep hear of it. */
-  const change = async <Result>(
-    work: (editor: ClipEditor, db: Queries) => Promise<Result>,
-  ) => {
-    const result = await database.write((db) =>
-      work(createClipEditor(db, context), db),
-    );
-    upkeep.runSoon();
-    changed.emit();
-    return result;
-  };
+  const editorIn = (db: Transaction) => createClipEditor(db, context, events);
+  const change = <Result>(work: (editor: ClipEditor) => Promise<Result>) =>
+    database.write((db) => work(editorIn(db)));
 
-  const ask = async <Answer>(
-    query: ClipQuery,
-    answer: (listing: ReturnType<typeof createListing>) => Promise<Answer>,
-  ) => {
-    const read = (db: Queries) => answer(createListing(db, isPro(), query));
-    // Each turn can wait behind a long write, so a search takes only one unless the index is behind.
-    const answered = await database.read(async (db) =>
-      query.search && (await hasBacklog(db)) ? null : read(db),
-    );
-    return answered ?? index.catchUp().then(() => database.read(read));
-  };
-
-  const get = async (id: string): Promise<(Clip & ClipSummary) | null> => {
-    const [clip] = await database.read((db) =>
-      db
-        .select({ ...summaryColumns, text: clips.text })
-        .from(clips)
-        .where(and(eq(clips.id, id), isLive)),
-    );
-    return clip ?? null;
-  };
-
-  /** Stores text that the capture rules have let through. */
-  const saveText = async (text: string) => {
+  /** Stores text that the capture rules have let through. Sync leaves it alone until `heldUntil`. */
+  const saveText = async (text: string, hold?: { heldUntil: number }) => {
     const content = await textContent(text, crypto);
-    return change((editor) => editor.save(content));
+    return change(async (editor) => {
+      const saved = await editor.save(content);
+      if (hold) await editor.holdFromSync(saved.id, hold.heldUntil);
+      return saved;
+    });
   };
 
   const saveFile = async (file: IncomingFile) => {
-    if (!isPro()) return "needsPro";
-    if (file.byteSize > MAX_FILE_BYTES) return "fileTooLarge";
+    const announcedProblem = fileProblem(isPro(), file.byteSize);
+    if (announcedProblem) return announcedProblem;
     const bytes = await file.read();
     // Some providers announce no size, or a wrong one.
-    if (bytes.length > MAX_FILE_BYTES) return "fileTooLarge";
+    const problem = fileProblem(isPro(), bytes.length);
+    if (problem) return problem;
 
     const content = await fileContent(file, bytes, crypto);
     await change(async (editor) => {
@@ -94,32 +84,47 @@ export const createClipLibrary = (context: LibraryContext) => {
       : "gone";
   };
 
-  const unpin = (id: string) =>
-    change(async (editor, db) => {
-      await editor.setPin(id, null);
-      return { isNowHidden: !isPro() && (await isHiddenWithoutPro(db, id)) };
-    });
-
   return {
-    list: (query: ClipQuery = {}, request: PageRequest = {}) =>
-      ask(query, ({ page }) => page(request)),
-    count: (query: ClipQuery = {}) => ask(query, ({ count }) => count()),
-    get,
+    ...createClipReader(database, index, isPro),
     saveText,
     saveFile,
     editText,
     pin: (id: string) => change((editor) => editor.pin(id)),
-    unpin,
+    unpin: (id: string) => change((editor) => editor.unpin(id)),
     restorePin: (id: string, pinnedAt: number) =>
       change((editor) => editor.setPin(id, pinnedAt)),
     remove: (id: string) => change((editor) => editor.remove(id)),
     restore: (id: string) => change((editor) => editor.restore(id)),
+    erase: (id: string) => change((editor) => editor.erase(id)),
     clear: (options: { keepPins: boolean }) =>
       change((editor) => editor.clear(options)),
-    change,
-    onChange: changed.subscribe,
-    /** Does now what would otherwise follow shortly, as before the app is suspended. */
-    tidy: upkeep.run,
-    stop: upkeep.stop,
+    /** For changes that must commit together with rows in the caller's own tables. */
+    editorIn,
+    syncing: createSyncing(context, events),
+
+    onChange: events.clips.subscribe,
+    onSyncState: events.syncState.subscribe,
+    onAsset: events.asset.subscribe,
+
+    salvageNotice: salvageNoticeOf(database, context, events),
+    ...upkeep,
   };
+};
+
+/** One device's clip history. A call that writes rejects, and changes nothing, if the write fails. */
+export const openHistory = async (
+  context: LibraryContext,
+  chooseTombstones: ChooseTombstones,
+): Promise<History> => {
+  const events = createLibraryEvents();
+  const database = await openDatabase(context.databaseFolder, (db) =>
+    salvage(db, context, events),
+  );
+  const library = createClipLibrary(
+    context,
+    database,
+    events,
+    chooseTombstones,
+  );
+  return { library, database };
 };

@@ -1,11 +1,5 @@
-import { and, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
-import { clipKinds, isTextKind } from "../clips/clip";
-import { FREE_CLIPS } from "../clips/tier";
-import type { Queries } from "../database/database";
-import { clipHasEvery, indexedMatches, matchRank } from "../search/conditions";
-import { wordsOf } from "../search/match";
-import { showingMatches } from "../search/previews";
-import { readCounters } from "./counters";
+import { and, desc, eq, lt, sql, type SQL } from "drizzle-orm";
+import { clipKinds } from "../clips/clip";
 import {
   MOST_COUNTED,
   type ClipCounts,
@@ -13,8 +7,23 @@ import {
   type ClipQuery,
   type Cursor,
   type PageRequest,
-} from "./query";
-import { isPinned, isUnpinned, summaryColumns } from "./rows";
+} from "../clips/query";
+import { FREE_CLIPS } from "../clips/tier";
+import type { Queries } from "../database/connection";
+import { wordsOf } from "../search/match";
+import {
+  isPinned,
+  isText,
+  isUnpinned,
+  readCounters,
+  summaryColumns,
+} from "./rows";
+import {
+  clipHasEvery,
+  indexedMatches,
+  matchRank,
+} from "./searchIndex/conditions";
+import { showingMatches } from "./searchIndex/previews";
 import { clips } from "./tables";
 
 const PAGE_SIZE = 50;
@@ -23,10 +32,9 @@ const START: Cursor = {
   rank: Number.MAX_SAFE_INTEGER,
 };
 
-// The plus keeps SQLite reading in rank order, where the index of kinds would need a sort.
 const isFreeRecent = sql`${clips.rank} IN (
   SELECT rank FROM ${clips}
-  WHERE ${isUnpinned} AND ${inArray(sql`+${clips.kind}`, clipKinds.filter(isTextKind))}
+  WHERE ${isUnpinned} AND ${isText}
   ORDER BY rank DESC LIMIT ${FREE_CLIPS})`;
 
 /** The clips that one query finds for one tier, a page at a time. */

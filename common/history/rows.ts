@@ -1,19 +1,25 @@
 import { addDays } from "date-fns/addDays";
-import { sql, type SQL } from "drizzle-orm";
-import type { Clip } from "../clips/clip";
+import { inArray, sql, sum, type SQL } from "drizzle-orm";
+import { clipKinds, isTextKind, type Clip } from "../clips/clip";
 import { HOLD_MS, TOMBSTONE_DAYS } from "../clips/limits";
 import { previewOf } from "../clips/preview";
-import type { Queries } from "../database/database";
 import { upsertAll } from "../database/bulk";
-import { clips } from "./tables";
+import type { Queries } from "../database/connection";
+import { clips, counters } from "./tables";
 
 /** Room for clips that share one millisecond. Ranks stay safe integers until the year 2248. */
 const RANKS_PER_MS = 1024;
+export const LAST_RANKED_TIME = Number.MAX_SAFE_INTEGER / RANKS_PER_MS - 1;
 
 // Spelled as in the partial indexes, which SQLite uses only for the same words.
 export const isLive = sql`${clips.deletedAt} IS NULL`;
 export const isPinned = sql`${isLive} AND ${clips.pinnedAt} IS NOT NULL`;
 export const isUnpinned = sql`${isLive} AND ${clips.pinnedAt} IS NULL`;
+// The plus keeps SQLite reading in rank order, where the index of kinds would need a sort.
+export const isText = inArray(
+  sql`+${clips.kind}`,
+  clipKinds.filter(isTextKind),
+);
 
 const sharedColumns = {
   id: clips.id,
@@ -98,4 +104,15 @@ export const writeClips = async (
   await upsertAll(db, clips, clips.id, rows, {
     copiedAt: sql`iif(created_at = excluded.created_at, copied_at, excluded.copied_at)`,
   });
+};
+
+export type CounterName = typeof counters.$inferSelect.name;
+
+/** The sum of these counters. */
+export const readCounters = async (db: Queries, ...names: CounterName[]) => {
+  const [row] = await db
+    .select({ total: sum(counters.value) })
+    .from(counters)
+    .where(inArray(counters.name, names));
+  return Number(row?.total);
 };

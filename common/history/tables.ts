@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { clipKinds, syncStates } from "../clips/clip";
+import { findTypes } from "../clips/find";
 
 export const clips = sqliteTable(
   "clips",
@@ -63,9 +64,45 @@ export const clips = sqliteTable(
 
 /** Running figures that would take a scan to work out. Triggers keep them. */
 export const counters = sqliteTable("counters", {
-  /** A kind counts its live clips. `erasures` counts dropped content that may linger on disk. */
+  /** A kind counts its live clips. An erasure is dropped content that may linger on disk. */
   name: text("name", {
-    enum: [...clipKinds, "latestStamp", "erasures"],
+    enum: [...clipKinds, "latestStamp", "erasures", "erasuresSinceVacuum"],
   }).primaryKey(),
   value: integer("value").notNull(),
+});
+
+/** Triggers remove a clip's finds when its content changes, and index the ones that are added. */
+export const clipFinds = sqliteTable(
+  "clip_finds",
+  {
+    id: integer("id").primaryKey(),
+    clipId: text("clip_id").notNull(),
+    type: text("type", { enum: findTypes }).notNull(),
+    value: text("value").notNull(),
+    start: integer("start").notNull(),
+    end: integer("end").notNull(),
+  },
+  (table) => [index("clip_finds_by_clip").on(table.clipId)],
+);
+
+/** What is indexed for each live clip. `search_grams`, the FTS5 table, is made from these rows. */
+export const searchEntries = sqliteTable("search_entries", {
+  rank: integer("rank").primaryKey(),
+  kind: text("kind", { enum: clipKinds }).notNull(),
+  /** The distinct folded words of its text, file name and finds, one on each line. */
+  words: text("words").notNull(),
+});
+
+/** Ranks whose entry is out of date. Triggers fill it, so that no writer can forget the index. */
+export const searchQueue = sqliteTable("search_queue", {
+  position: integer("position").primaryKey(),
+  rank: integer("rank").notNull(),
+});
+
+/** The set-aside databases whose readable clips have been taken over. */
+export const salvages = sqliteTable("salvages", {
+  name: text("name").primaryKey(),
+  clipCount: integer("clip_count").notNull(),
+  /** The user may not be there when damage is met. */
+  isTold: integer("is_told", { mode: "boolean" }).notNull().default(false),
 });

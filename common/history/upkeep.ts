@@ -1,44 +1,82 @@
-import type { SearchIndex } from "../search/indexer";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import type { Database } from "../database/database";
 import { createAlarm } from "../system/alarm";
-import { createQueue } from "../system/queue";
-import type { LibraryContext } from "./context";
-import { readCounters } from "./counters";
-import { eraseLapsed, nextExpiry, purgeTombstones, scrub } from "./erasure";
+import { createRerun } from "../system/tasks";
+import type { LibraryContext, LibraryEvents } from "./context";
+import {
+  eraseLapsed,
+  nextExpiry,
+  purgeTombstones,
+  type ChooseTombstones,
+} from "./erasure";
+import { readCounters } from "./rows";
+import { isVacuumQuick, scrub, vacuumIfDue } from "./scrubbing";
+import type { SearchIndex } from "./searchIndex/indexer";
 
 /** Lets the screen that made a change redraw first. */
 const SETTLE_MS = 250;
 const RETRY_MS = 30_000;
+/** A large vacuum holds up every search, so it waits until nothing has changed for this long. */
+const QUIET_MS = 2 * millisecondsInMinute;
 /** Timers stand still while a device sleeps, so none is trusted for longer than this. */
-const LONGEST_WAIT_MS = 3_600_000;
+const LONGEST_WAIT_MS = millisecondsInHour;
+
+interface UpkeepContext extends LibraryContext {
+  database: Database;
+  index: SearchIndex;
+  events: LibraryEvents;
+  chooseTombstones: ChooseTombstones;
+}
 
 /** The work that follows changes: indexing, erasing once Undo lapses, and purging tombstones. */
-export const createUpkeep = (
-  { database, assets, clock }: LibraryContext,
-  index: SearchIndex,
-  onErased: () => void,
-) => {
-  const inTurn = createQueue();
-  const alarm = createAlarm(clock, () => {
-    run().catch(() => alarm.ringWithin(RETRY_MS));
-  });
+export const createUpkeep = (context: UpkeepContext) => {
+  const { database, index, events, clock, faults, chooseTombstones } = context;
 
-  const run = (): Promise<void> =>
-    inTurn(async () => {
-      const now = clock.now();
-      if (await database.write((db) => eraseLapsed(db, now))) onErased();
-      await database.write((db) => purgeTombstones(db, now));
+  const vacuum = () => database.read(vacuumIfDue);
+  const quietAlarm = createAlarm(
+    clock,
+    () => void faults.watch("database.vacuum", vacuum()),
+  );
 
-      // Counted before indexing, so that the scrub covers only words that have left the index.
-      const erasures = await database.read((db) =>
-        readCounters(db, "erasures"),
-      );
-      await index.catchUp();
-      if (erasures > 0)
-        await database.read((db) => scrub(db, assets, erasures));
-
-      const expiresAt = await database.read((db) => nextExpiry(db, now));
-      alarm.ringWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));
+  const tidying = createRerun(async () => {
+    const now = clock.now();
+    await database.write(async (db) => {
+      if (await eraseLapsed(db, now)) db.afterCommit(events.clips.emit);
+      await purgeTombstones(db, now, chooseTombstones);
     });
 
-  return { run, runSoon: () => alarm.ringWithin(SETTLE_MS), stop: alarm.stop };
+    // Counted before indexing, so that the scrub covers only words that have left the index.
+    const erasures = await database.read((db) => readCounters(db, "erasures"));
+    await index.catchUp();
+    if (erasures > 0) {
+      await database.read((db) => scrub(db, context, erasures));
+      if (await database.read(isVacuumQuick)) await vacuum();
+    }
+    quietAlarm.cancel();
+    quietAlarm.ringWithin(QUIET_MS);
+
+    const expiresAt = await database.read((db) => nextExpiry(db, now));
+    alarm.ringWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));
+  });
+
+  const alarm = createAlarm(clock, () => {
+    tidying.run().catch(() => {
+      faults.record("database.upkeep");
+      alarm.ringWithin(RETRY_MS);
+    });
+  });
+  const tidySoon = () => alarm.ringWithin(SETTLE_MS);
+  events.clips.subscribe(tidySoon);
+  tidySoon();
+
+  return {
+    /** Does now what would otherwise follow shortly, as before the app is suspended. */
+    tidy: tidying.run,
+    /** Does now what would otherwise wait for a quiet time. */
+    vacuum,
+    stop: () => {
+      alarm.stop();
+      quietAlarm.stop();
+    },
+  };
 };

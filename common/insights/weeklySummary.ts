@@ -1,15 +1,22 @@
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { subWeeks } from "date-fns/subWeeks";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
-import { isAmong } from "../database/bulk";
-import type { Queries } from "../database/database";
-import type { LibraryContext } from "../history/context";
-import { isLive } from "../history/rows";
-import { clips } from "../history/tables";
-import { createQueue } from "../system/queue";
-import type { Summarizer } from "./summarizer";
+import type { Queries } from "../database/connection";
+import {
+  areAllLive,
+  textsBefore,
+  type History,
+  type LibraryContext,
+} from "../history";
+import { createQueue } from "../system/tasks";
 import { summarySources, weeklySummaries } from "./tables";
 import { dayOf } from "./week";
+
+/** The system's on-device model. */
+export interface Summarizer {
+  isAvailable: () => Promise<boolean>;
+  /** Rejects when the model fails. */
+  summarize: (texts: string[]) => Promise<string>;
+}
 
 const MAX_SOURCES = 60;
 /** The model's window is 4,096 tokens with its answer, and a token is three bytes or more. */
@@ -18,24 +25,15 @@ const MAX_SOURCE_BYTES = 8_000;
 export type WeeklySummary = typeof weeklySummaries.$inferSelect;
 
 export interface SummaryContext extends Pick<
-  LibraryContext,
-  "database" | "clock" | "isPro"
+  LibraryContext & History,
+  "database" | "clock" | "faults" | "isPro"
 > {
   summarizer: Summarizer;
 }
 
 /** The openings of the newest text clips of a span of time, as many as the model can read. */
 const readSources = async (db: Queries, from: Date, to: Date) => {
-  const newest = await db
-    .select({
-      hash: sql<string>`${clips.hash}`,
-      preview: clips.preview,
-      copiedAt: clips.copiedAt,
-    })
-    .from(clips)
-    .where(and(isLive, eq(clips.kind, "text"), lt(clips.copiedAt, +to)))
-    .orderBy(desc(clips.rank))
-    .limit(MAX_SOURCES);
+  const newest = await textsBefore(db, +to, MAX_SOURCES);
 
   // The span's start is tested here, since in a quiet week SQLite would read all history for it.
   let bytes = 0;
@@ -43,12 +41,6 @@ const readSources = async (db: Queries, from: Date, to: Date) => {
     bytes += new TextEncoder().encode(preview).length;
     return copiedAt >= +from && bytes <= MAX_SOURCE_BYTES;
   });
-};
-
-const areAllLive = async (db: Queries, sources: { hash: string }[]) => {
-  const hashes = sources.map(({ hash }) => hash);
-  const live = await db.$count(clips, and(isAmong(clips.hash, hashes), isLive));
-  return live === hashes.length;
 };
 
 /** A summary is out of date as soon as a source is deleted, before Undo has lapsed. */
@@ -61,7 +53,7 @@ const readCurrent = async (db: Queries, weekStart: string) => {
 
 /** Gives last week's summary, and makes it first if need be, so a missed Monday is made up. */
 export const createWeeklySummary = (context: SummaryContext) => {
-  const { database, clock, summarizer, isPro } = context;
+  const { database, clock, faults, summarizer, isPro } = context;
   const inTurn = createQueue();
 
   const readOrMake = async (): Promise<WeeklySummary | "noClips" | null> => {
@@ -90,5 +82,6 @@ export const createWeeklySummary = (context: SummaryContext) => {
     });
   };
 
-  return () => inTurn(readOrMake).catch(() => null);
+  return async () =>
+    (await faults.watch("summary.make", inTurn(readOrMake))) ?? null;
 };

@@ -1,9 +1,9 @@
 import * as z from "zod/mini";
 import type { DeviceNotes } from "../sync/context";
 import type { Clock } from "../system/clock";
-import type { Preferences } from "../system/preferences";
-import { createQueue } from "../system/queue";
+import type { Preferences } from "../system/ports";
 import { loadStoredValue } from "../system/storedValue";
+import { createQueue } from "../system/tasks";
 import type { Ownership, Purchase, PurchaseTrust } from "./billing";
 import {
   entryOf,

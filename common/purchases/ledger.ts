@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { nextStamp } from "../clips/stamp";
+import { nextStamp } from "../clips/changes";
 import { parseJson } from "../system/json";
 import type { PurchaseTrust } from "./billing";
 import { proofSchema, verifyProof } from "./proof";

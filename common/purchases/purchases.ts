@@ -1,3 +1,4 @@
+import type { Faults } from "../system/faultLog";
 import type { Billing, Ownership } from "./billing";
 import type { Entitlement } from "./entitlement";
 
@@ -5,7 +6,11 @@ import type { Entitlement } from "./entitlement";
 export type PurchaseOutcome = Ownership["status"] | "failed";
 
 /** Keeps the entitlement in step with the device's store. Without a clear answer nothing changes. */
-export const createPurchases = (billing: Billing, entitlement: Entitlement) => {
+export const createPurchases = (
+  billing: Billing,
+  entitlement: Entitlement,
+  faults: Faults,
+) => {
   let latestCheck = 0;
 
   const refresh = async () => {
@@ -14,14 +19,17 @@ export const createPurchases = (billing: Billing, entitlement: Entitlement) => {
     // A slow answer must not undo a purchase or refund that was heard of meanwhile.
     if (check === latestCheck) await entitlement.record(ownership);
   };
-  const refreshQuietly = () => refresh().catch(() => undefined);
+  const refreshQuietly = () => faults.watch("purchases.store", refresh());
 
   const accept = async (ownership: Ownership) => {
     latestCheck += 1;
     await entitlement.record(ownership);
     return ownership.status;
   };
-  const failed = (): PurchaseOutcome => "failed";
+  const failed = (): PurchaseOutcome => {
+    faults.record("purchases.store");
+    return "failed";
+  };
 
   return {
     buy: () =>

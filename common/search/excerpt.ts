@@ -1,6 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { oneLine } from "../clips/preview";
-import { fold } from "./fold";
+import { fold } from "./match";
 import { piecesOf } from "./pieces";
 
 interface ExcerptPart {

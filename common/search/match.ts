@@ -1,4 +1,53 @@
-import { fold } from "./fold";
+/** Letters that Unicode does not decompose, but that people type without their stroke or ligature. */
+const PLAIN_FORMS: Record<string, string> = {
+  ł: "l",
+  ø: "o",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ŧ: "t",
+  æ: "ae",
+  œ: "oe",
+  þ: "th",
+  ß: "ss",
+  ς: "σ",
+  // Phones type these in place of the straight ones.
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  "‐": "-",
+};
+const HAS_PLAIN_FORM = new RegExp(
+  `[${Object.keys(PLAIN_FORMS).join("")}]`,
+  "g",
+);
+
+// Latin, Greek and Cyrillic accents, then Hebrew and Arabic vowel points. Other marks, such as
+// Devanagari vowels and kana voicing, make a different letter and so stay.
+const ACCENTS =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cs}]/gu;
+const CONTROLS = /\p{Cc}/gu;
+/** From a character beyond plain ASCII to the end of its line. The rest needs only lower case. */
+const BEYOND_ASCII = /[^ -~\t\r\n][^\t\r\n]*/g;
+
+const foldScripts = (text: string) =>
+  text
+    .replace(CONTROLS, " ")
+    .replace(INVISIBLE, "")
+    .normalize("NFKD")
+    .replace(ACCENTS, "")
+    .toUpperCase()
+    .toLowerCase()
+    .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
+
+/**
+ * Text as search compares it: without case, accents or width forms. Each character folds on its
+ * own, so folding the parts of a text gives the parts of its folded form.
+ */
+export const fold = (text: string) =>
+  text.replace(BEYOND_ASCII, foldScripts).toLowerCase();
 
 /** The distinct folded words of a query, or of a text. Punctuation is part of a word. */
 export const wordsOf = (text: string): string[] => [

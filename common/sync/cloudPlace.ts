@@ -1,4 +1,4 @@
-import type { Folder } from "../system/folder";
+import type { Folder } from "../system/ports";
 
 /** Somewhere in the user's own cloud that this device can sync through. */
 export interface CloudPlace {

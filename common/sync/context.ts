@@ -1,8 +1,6 @@
-import type { LibraryContext } from "../history/context";
-import type { ClipLibrary } from "../history/library";
-import type { TextFolder } from "../system/folder";
-import type { Network } from "../system/network";
-import type { Preferences } from "../system/preferences";
+import type { Turns } from "../database/connection";
+import type { History, LibraryContext } from "../history";
+import type { Network, Preferences, TextFolder } from "../system/ports";
 import type { CloudPlace } from "./cloudPlace";
 import type { CloudStore } from "./store/cloudStore";
 
@@ -14,26 +12,29 @@ export interface DeviceNotes {
   receive: (others: string[]) => Promise<void>;
 }
 
-export interface SyncContext extends Pick<
+export interface SyncPorts extends Pick<
   LibraryContext,
-  "database" | "assets" | "clock" | "crypto"
+  "assets" | "clock" | "crypto" | "faults"
 > {
-  library: ClipLibrary;
   network: Network;
   preferences: Preferences;
   /** Left out of backups, so that a restored copy never passes for this device. */
   deviceOnly: TextFolder;
   /** The first is the default. */
   cloudPlaces: CloudPlace[];
+}
+
+export interface SyncContext extends SyncPorts, History {
   notes: DeviceNotes;
 }
 
-export interface SessionContext extends SyncContext {
+export interface ConnectionContext extends Omit<SyncContext, "database"> {
+  database: Turns;
   /** Fires when sync is stopped, switched off or started afresh. */
   signal: AbortSignal;
 }
 
 /** What each step of a cycle works with. */
-export interface Cycle extends SessionContext {
+export interface Cycle extends ConnectionContext {
   store: CloudStore;
 }

@@ -39,7 +39,7 @@ const inheritPin = (heir: Clip, twin: Change) =>
     : heir;
 
 /** Two clips with the same content become one, alike on every device. */
-const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
+const mergeTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
   const isNewer = (a.updatedAt - b.updatedAt || compareText(a.id, b.id)) > 0;
   const [newer, older] = isNewer ? [a, b] : [b, a];
   const heir = inheritPin(newer, older);
@@ -51,8 +51,8 @@ const foldTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
   ];
 };
 
-/** One device may fold a clip into its twin while another pins it. This finds the pinned version. */
-const pinnedUnheard = (a: Change, b: Change) => {
+/** One device may merge a clip into its twin while another pins it. This finds the pinned version. */
+const pinnedAfterTombstone = (a: Change, b: Change) => {
   const [tombstone, live] = a.hash === null ? [a, b] : [b, a];
   return tombstone.hash === null && live.pinUpdatedAt > tombstone.pinUpdatedAt
     ? live
@@ -75,13 +75,16 @@ export const reconcile = (
   for (const clip of [...byId.values()]) {
     if (clip.hash === null) continue;
     const twin = byHash.get(clip.hash);
-    const folded: [Clip, ...Clip[]] = twin ? foldTwins(clip, twin) : [clip];
-    byHash.set(clip.hash, folded[0]);
-    for (const result of folded) byId.set(result.id, result);
+    const merged: [Clip, ...Clip[]] = twin ? mergeTwins(clip, twin) : [clip];
+    byHash.set(clip.hash, merged[0]);
+    for (const result of merged) byId.set(result.id, result);
   }
 
   for (const change of changes) {
-    const dropped = pinnedUnheard(local.get(change.id) ?? change, change);
+    const dropped = pinnedAfterTombstone(
+      local.get(change.id) ?? change,
+      change,
+    );
     const heir = dropped && byHash.get(dropped.hash);
     if (heir) byId.set(heir.id, inheritPin(heir, dropped));
   }

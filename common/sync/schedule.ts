@@ -1,6 +1,6 @@
 import { createAlarm } from "../system/alarm";
 import type { Clock } from "../system/clock";
-import { createQueue } from "../system/queue";
+import { createRerun } from "../system/tasks";
 import { backoffMs } from "./backoff";
 
 export const POLL_MS = 4_000;
@@ -13,26 +13,21 @@ export const createSchedule = (
   cycle: () => Promise<boolean>,
   isInUse: () => boolean,
 ) => {
-  const inTurn = createQueue();
-  const alarm = createAlarm(clock, () => void runNow());
-  let waiting: Promise<void> | null = null;
+  const alarm = createAlarm(clock, () => void cycles.run());
   let failures = 0;
   let isBackingOff = false;
 
-  /** All who ask while a cycle is running share the next one. */
-  const runNow = () =>
-    (waiting ??= inTurn(async () => {
-      waiting = null;
-      alarm.cancel();
-      isBackingOff = false;
-      failures = (await cycle()) ? 0 : failures + 1;
-      isBackingOff = failures > 0;
+  const cycles = createRerun(async () => {
+    alarm.cancel();
+    isBackingOff = false;
+    failures = (await cycle()) ? 0 : failures + 1;
+    isBackingOff = failures > 0;
 
-      if (isBackingOff) {
-        alarm.cancel();
-        alarm.ringWithin(backoffMs(failures));
-      } else if (isInUse()) alarm.ringWithin(POLL_MS);
-    }));
+    if (isBackingOff) {
+      alarm.cancel();
+      alarm.ringWithin(backoffMs(failures));
+    } else if (isInUse()) alarm.ringWithin(POLL_MS);
+  });
 
   const runSoon = () => {
     if (!isBackingOff) alarm.ringWithin(SETTLE_MS);
@@ -40,8 +35,8 @@ export const createSchedule = (
 
   const stop = () => {
     alarm.stop();
-    return inTurn(() => Promise.resolve());
+    return cycles.finished();
   };
 
-  return { runNow, runSoon, stop };
+  return { runNow: cycles.run, runSoon, stop };
 };

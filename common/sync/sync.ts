@@ -1,11 +1,11 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
-import { createQueue } from "../system/queue";
 import { loadStoredValue, type ReadonlyStore } from "../system/storedValue";
+import { createQueue } from "../system/tasks";
 import type { CloudPlace } from "./cloudPlace";
+import { createConnection, type Connection } from "./connection";
 import type { SyncContext } from "./context";
-import { createSession, type Session } from "./session";
 import type { SyncStatus } from "./status";
 
 interface Sync {
@@ -32,7 +32,7 @@ const savedSchema = z.object({
 });
 
 export const createSync = async (context: SyncContext): Promise<Sync> => {
-  const { cloudPlaces, library, network, preferences } = context;
+  const { cloudPlaces, faults, library, network, preferences } = context;
   const saved = await loadStoredValue(preferences, "sync", savedSchema);
   const placeOf = (kind: string | null) =>
     cloudPlaces.find((place) => place.kind === kind);
@@ -44,16 +44,16 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     skippedFiles: 0,
   }));
   const inTurn = createQueue();
-  let session: Session | null = null;
+  let connection: Connection | null = null;
   let isInUse = false;
   let wasOnline = network.isOnline();
 
-  const endSession = async () => {
-    await session?.stop();
-    session = null;
+  const disconnect = async () => {
+    await connection?.stop();
+    connection = null;
   };
 
-  const beginSession = (hasConsent: boolean) => {
+  const connect = (hasConsent: boolean) => {
     const { isOn, place: kind } = saved.getState();
     const place = placeOf(kind) ?? cloudPlaces[0];
     status.setState({ place: place?.kind ?? null, skippedFiles: 0 });
@@ -62,7 +62,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
       return;
     }
 
-    session = createSession(context, {
+    connection = createConnection(context, {
       place,
       hasConsent,
       isInUse: () => isInUse,
@@ -73,11 +73,11 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
   /** Drops any call that hangs and any backoff, and tries at once. */
   const restart = ({ hasConsent = false } = {}) =>
     inTurn(async () => {
-      await endSession();
+      await disconnect();
       if (hasConsent || status.getState().phase === "off")
         status.setState({ phase: "starting" });
-      beginSession(hasConsent);
-      void session?.runNow();
+      connect(hasConsent);
+      void connection?.runNow();
     });
 
   const choosePlace = async (kind: CloudPlace["kind"]) => {
@@ -91,7 +91,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
   };
 
   const subscriptions = [
-    library.onChange(() => session?.runSoon()),
+    library.onChange(() => connection?.runSoon()),
     network.onChange(() => {
       if (network.isOnline() !== wasOnline) void restart();
       wasOnline = network.isOnline();
@@ -100,10 +100,10 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
       const gap = (lastSyncedAt ?? 0) - (saved.getState().lastSyncedAt ?? 0);
       // It is only shown, and only to the minute.
       if (Math.abs(gap) >= millisecondsInMinute)
-        saved.update({ lastSyncedAt }).catch(() => undefined);
+        void faults.watch("preferences.write", saved.update({ lastSyncedAt }));
     }),
   ];
-  beginSession(false);
+  connect(false);
 
   return {
     status,
@@ -116,15 +116,15 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     acceptStore: () => restart({ hasConsent: true }),
     setInUse: (isNowInUse) => {
       isInUse = isNowInUse;
-      void session?.runNow();
+      void connection?.runNow();
     },
     runOnce: async () => {
-      const afterAnyRestart = await inTurn(() => Promise.resolve(session));
+      const afterAnyRestart = await inTurn(() => Promise.resolve(connection));
       await afterAnyRestart?.runToEnd();
     },
     stop: () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      return inTurn(endSession);
+      return inTurn(disconnect);
     },
   };
 };

@@ -1,11 +1,9 @@
-import { isNotNull } from "drizzle-orm";
-import { clips } from "../history/tables";
 import type { Clock } from "../system/clock";
 import { backoffMs } from "./backoff";
 import { troubleOf, type CloudTrouble } from "./cloudPlace";
 import type { Cycle } from "./context";
 import { moveAssets } from "./cycle/assets";
-import { markFailed } from "./cycle/outbox";
+import { noteFailure } from "./cycle/outbox";
 
 /** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
 export const createTransfers = (clock: Clock, onNews: () => void) => {
@@ -19,12 +17,13 @@ export const createTransfers = (clock: Clock, onNews: () => void) => {
     try {
       const isNews = (await moveAssets(cycle)) || setback !== null;
       setback = null;
+      cycle.faults.resolve("sync.transfer");
       return isNews;
     } catch (error) {
       const count = (setback?.count ?? 0) + 1;
       const until = clock.now() + backoffMs(count);
       setback = { trouble: troubleOf(error), count, until };
-      await markFailed(cycle, isNotNull(clips.assetRef));
+      await noteFailure(cycle, "sync.transfer");
       return true;
     }
   };

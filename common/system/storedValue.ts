@@ -1,8 +1,8 @@
 import type { ZodMiniType } from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { parseJson } from "./json";
-import type { Preferences } from "./preferences";
-import { createQueue } from "./queue";
+import type { Preferences } from "./ports";
+import { createQueue } from "./tasks";
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, "setState">;
 

@@ -54,7 +54,10 @@ test("an unreadable database is set aside and reported", async () => {
     "not a database, whatever its name says",
   );
   const { ask } = await openHeadless({ folder });
-  expect((await ask.status()).wasDatabaseSetAside).toBe(true);
+  expect((await ask.status()).salvagedClips).toBe(0);
+
+  await ask.dismissSalvageNotice();
+  expect((await ask.status()).salvagedClips).toBe(null);
 });
 
 test("a folder has one instance, which hears of a second start", async () => {

@@ -9,7 +9,7 @@ const SECOND = 1000;
 const open = async () => {
   const cloud = createCloud();
   const device = await openDevice(cloud);
-  return { cloud, ...device, ...createTimedClear(device.library, device) };
+  return { cloud, ...device, ...createTimedClear(device) };
 };
 
 test("a token waits out its minute before it syncs, while links and phrases go at once", async () => {

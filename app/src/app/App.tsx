@@ -3,7 +3,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { ErrorState } from "../common/components/States";
 import type { AppPorts } from "../common/ports";
 import { Navigator } from "./Navigator";
-import { SetAsideDialog } from "./SetAsideDialog";
+import { SalvageDialog } from "./SalvageDialog";
 import { Shell } from "./Shell";
 import { Startup } from "./Startup";
 
@@ -20,7 +20,7 @@ export const App = ({ ports }: { ports: AppPorts }) => (
         )}
       >
         <Navigator />
-        <SetAsideDialog />
+        <SalvageDialog />
       </ErrorBoundary>
     </Startup>
   </Shell>

@@ -66,10 +66,10 @@ export const Providers = ({ services, children }: ProvidersProps) => {
 
   useEffect(
     () =>
-      keepClipsFresh(queryClient, [
-        services.library.onChange,
-        services.onTierChange,
-      ]),
+      keepClipsFresh(queryClient, {
+        ...services.library,
+        onTierChange: services.onTierChange,
+      }),
     [queryClient, services],
   );
   useEffect(() => followLifecycle(services), [services]);

@@ -1,4 +1,4 @@
-import { NewerDatabaseError } from "@jackdaw/common/database/migrate";
+import { NewerDatabaseError } from "@jackdaw/common/database/database";
 import { t } from "@jackdaw/common/translations/translate";
 import type { ReactNode } from "react";
 import {

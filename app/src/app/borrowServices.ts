@@ -1,4 +1,4 @@
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import type { AppPorts } from "../common/ports";
 import { createServices, type Services } from "./createServices";
 

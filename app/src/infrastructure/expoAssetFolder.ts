@@ -1,6 +1,6 @@
-import { Directory, File, Paths } from "expo-file-system";
 import { device } from "@jackdaw/app/native/modules/device";
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
+import { Directory, File, Paths } from "expo-file-system";
 
 export const assetFile = (name: string) => new File(device.assetFolder(), name);
 

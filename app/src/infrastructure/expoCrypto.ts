@@ -1,7 +1,7 @@
+import type { Crypto } from "@jackdaw/common/system/ports";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import { v4 as uuid } from "uuid";
-import type { Crypto } from "@jackdaw/common/system/crypto";
 
 const UUID_BYTES = 16;
 

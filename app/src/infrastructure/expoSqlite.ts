@@ -1,20 +1,17 @@
-import { File } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import {
   defaultDatabaseDirectory,
   openDatabaseAsync,
   type SQLiteStatement,
 } from "expo-sqlite";
-import {
-  asideNames,
-  type DatabaseFile,
-  type SqlDriver,
+import type {
+  DatabaseFolder,
+  SqlDriver,
 } from "@jackdaw/common/database/driver";
 
-const NAME = "clips.db";
-
-const open = async (): Promise<SqlDriver> => {
+const open = async (name: string): Promise<SqlDriver> => {
   // On closing, expo-sqlite would also finalize the statements that FTS5 keeps for itself.
-  const connection = await openDatabaseAsync(NAME, {
+  const connection = await openDatabaseAsync(name, {
     useNewConnection: true,
     finalizeUnusedStatementsBeforeClosing: false,
   });
@@ -41,13 +38,34 @@ const open = async (): Promise<SqlDriver> => {
   };
 };
 
-export const expoSqliteFile: DatabaseFile = {
+const directory = () =>
+  new Directory(`file://${String(defaultDatabaseDirectory)}`);
+const fileNamed = (name: string) => new File(directory(), name);
+
+const readPart = (name: string, start: number, length: number) => {
+  const handle = fileNamed(name).open(FileMode.ReadOnly);
+  try {
+    const available = Math.min(length, (handle.size ?? 0) - start);
+    if (available <= 0) return new Uint8Array();
+    handle.offset = start;
+    return handle.readBytes(available);
+  } finally {
+    handle.close();
+  }
+};
+
+export const expoSqliteFolder: DatabaseFolder = {
   open,
-  setAside: async () => {
-    const fileNamed = (name: string) =>
-      new File(`file://${String(defaultDatabaseDirectory)}`, name);
-    for (const [from, to] of asideNames(NAME, Date.now())) {
-      if (fileNamed(from).exists) await fileNamed(from).move(fileNamed(to));
-    }
+  list: () =>
+    Promise.resolve(
+      directory()
+        .list()
+        .map(({ name }) => name),
+    ),
+  readPart: (...part) => Promise.resolve(readPart(...part)),
+  rename: (from, to) => fileNamed(from).move(fileNamed(to)),
+  remove: (name) => {
+    fileNamed(name).delete();
+    return Promise.resolve();
   },
 };

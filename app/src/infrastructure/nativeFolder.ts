@@ -6,7 +6,7 @@ import {
   escapeText,
   unescapeText,
 } from "@jackdaw/app/native/modules/device/escapedText";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { TextFolder } from "@jackdaw/common/system/ports";
 
 export const nativeFolder = (
   native: CoreCalls,

@@ -1,6 +1,6 @@
-import NetInfo from "@react-native-community/netinfo";
-import type { Network } from "@jackdaw/common/system/network";
+import type { Network } from "@jackdaw/common/system/ports";
 import { createSignal } from "@jackdaw/common/system/signal";
+import NetInfo from "@react-native-community/netinfo";
 
 /** Listens for as long as the process lives. */
 export const createNetInfoNetwork = (): Network => {

@@ -4,6 +4,7 @@ import { Dimensions, Platform } from "react-native";
 import { device } from "@jackdaw/app/native/modules/device";
 import publisher from "@jackdaw/common/publisher.json";
 import { systemClock } from "@jackdaw/common/system/clock";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { AppPorts } from "../common/ports";
 import { appStateLifecycle } from "./appStateLifecycle";
 import { expoAssetFolder } from "./expoAssetFolder";
@@ -12,7 +13,7 @@ import { expoDocumentPicker } from "./expoDocumentPicker";
 import { expoImages } from "./expoImages";
 import { expoLinks } from "./expoLinks";
 import { expoSharing } from "./expoSharing";
-import { expoSqliteFile } from "./expoSqlite";
+import { expoSqliteFolder } from "./expoSqlite";
 import { nativeBilling } from "./nativeBilling";
 import { nativeClipboard } from "./nativeClipboard";
 import { nativeCloudPlaces } from "./nativeCloudPlaces";
@@ -30,6 +31,8 @@ const isTablet = () => {
   return Math.min(width, height) >= TABLET_SHORT_SIDE;
 };
 
+const deviceOnly = nativeFolder(device, "deviceOnly");
+
 /** The real adapters of an iPhone, iPad or Android device. */
 export const createPhonePorts = (): AppPorts => ({
   platform: Platform.OS === "ios" ? "ios" : "android",
@@ -39,11 +42,12 @@ export const createPhonePorts = (): AppPorts => ({
   lifecycle: appStateLifecycle,
   network: createNetInfoNetwork(),
 
-  databaseFile: expoSqliteFile,
+  databaseFolder: expoSqliteFolder,
   preferences: AsyncStorage,
   assets: expoAssetFolder,
   handoff: nativeFolder(device, "handoff"),
-  deviceOnly: nativeFolder(device, "deviceOnly"),
+  deviceOnly,
+  faults: createFaultLog(deviceOnly, systemClock),
 
   clipboard: nativeClipboard,
   keyboardSetup: nativeKeyboardSetup,

@@ -1,6 +1,6 @@
 import {
-  CLIPS_KEY,
   keepClipsFresh,
+  LISTS_KEY,
 } from "@jackdaw/app/src/common/clips/freshness";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
@@ -10,15 +10,21 @@ import { setImmediate as settle } from "node:timers/promises";
 const watch = () => {
   const client = new QueryClient();
   const changed = createSignal();
+  const synced = createSignal();
   const reads = [];
-  keepClipsFresh(client, [changed.subscribe]);
+  keepClipsFresh(client, {
+    onChange: changed.subscribe,
+    onTierChange: createSignal().subscribe,
+    onSyncState: synced.subscribe,
+  });
   const observer = new QueryObserver(client, {
-    queryKey: [CLIPS_KEY],
+    queryKey: LISTS_KEY,
     queryFn: () => new Promise((answer) => reads.push(answer)),
   });
   observer.subscribe(() => undefined);
   return {
     change: changed.emit,
+    sync: synced.emit,
     reads,
     shown: () => observer.getCurrentResult().data,
   };
@@ -46,4 +52,16 @@ test("a change during that second read is not missed either", async () => {
     await settle();
   }
   expect(shown()).toBe("third");
+});
+
+test("a clip that reaches the cloud redraws only a list that shows it", async () => {
+  const { sync, reads } = watch();
+  reads[0]({ pages: [{ clips: [{ id: "shown" }] }] });
+  sync(["far down"]);
+  await settle();
+  expect(reads).toHaveLength(1);
+
+  sync(["far down", "shown"]);
+  await settle();
+  expect(reads).toHaveLength(2);
 });

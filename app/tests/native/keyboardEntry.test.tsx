@@ -1,5 +1,5 @@
 import { nativeFolder } from "@jackdaw/app/src/infrastructure/nativeFolder";
-import { settingsFile } from "@jackdaw/common/handoff/notes";
+import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { startEntry } from "./support/entry";
 import { installKeyboardSystem } from "./support/keyboardSystem";

@@ -1,31 +1,22 @@
-import type { Queries } from "@jackdaw/common/database/database";
-import { clips } from "@jackdaw/common/history/tables";
-import { isNotNull, sql } from "drizzle-orm";
 import type { Cycle } from "../context";
-import { parseFileName, type CloudFile } from "../store/fileNames";
-import { knownNames } from "./ledger";
-
-/** Newest first. */
-const readAssetClips = async (db: Queries) => {
-  const rows = await db
-    .select({
-      rank: clips.rank,
-      assetRef: sql<string>`${clips.assetRef}`,
-      byteSize: clips.byteSize,
-      deletedAt: clips.deletedAt,
-      syncState: clips.syncState,
-    })
-    .from(clips)
-    .where(isNotNull(clips.assetRef));
-  return rows.sort((a, b) => b.rank - a.rank);
-};
+import {
+  isMarkedCopy,
+  parseFileName,
+  type CloudFile,
+} from "../store/fileNames";
+import { knownNames } from "./knownFiles";
 
 const checksumsOf = (files: readonly CloudFile[]) =>
   new Set(files.map(({ checksum }) => checksum));
 
 /** Compares the assets that clips refer to with those on this device and those in the cloud. */
-export const planAssets = async ({ store, database, assets }: Cycle) => {
-  const assetClips = await database.read(readAssetClips);
+export const planAssets = async ({
+  store,
+  database,
+  library,
+  assets,
+}: Cycle) => {
+  const assetClips = await database.read(library.syncing.withAssets);
   const known = await database.read(knownNames);
   const onDevice = new Set(await assets.list());
   const inUse = new Set(assetClips.map(({ assetRef }) => assetRef));
@@ -45,6 +36,11 @@ export const planAssets = async ({ store, database, assets }: Cycle) => {
     listed.filter(store.skipped.mayTry).map((file) => [file.checksum, file]),
   );
   const live = assetClips.filter(({ deletedAt }) => deletedAt === null);
+  const torn = changeFiles.filter(store.skipped.isTorn);
+  // A change file that is still unread may refer to any asset.
+  const strays = changeFiles.every(isKnown)
+    ? listed.filter((file) => !isKnown(file) && isUnused(file))
+    : [];
 
   return {
     uploads: live.filter(
@@ -59,12 +55,11 @@ export const planAssets = async ({ store, database, assets }: Cycle) => {
       (file) => onDevice.has(file.checksum) || isUnused(file),
     ),
     erased: listed.filter((file) => isKnown(file) && isUnused(file)),
-    unfinished: [...listed, ...changeFiles.filter(store.skipped.isTorn)].filter(
+    unfinished: [...listed, ...torn].filter(
       (file) => store.isOwn(file) && !isKnown(file),
     ),
-    // A change file that is still unread may refer to any asset.
-    strays: changeFiles.every(isKnown)
-      ? listed.filter((file) => !isKnown(file) && isUnused(file))
-      : [],
+    // Some sync tools keep their copies on one device, where the writer never sees them.
+    spareCopies: [...strays, ...torn].filter(isMarkedCopy),
+    strays,
   };
 };

@@ -1,9 +1,7 @@
-import { clips } from "@jackdaw/common/history/tables";
-import { eq } from "drizzle-orm";
 import type { Cycle } from "../context";
 import type { CloudFile } from "../store/fileNames";
 import { planAssets } from "./assetPlan";
-import { forgetFiles, recordFile } from "./ledger";
+import { forgetFiles, recordFile } from "./knownFiles";
 import { removeStrays } from "./repair";
 
 /** No transfer starts later than this into a round, so none rests on an old look at the store. */
@@ -17,33 +15,43 @@ const upload = async ({ store, database, assets }: Cycle, assetRef: string) => {
   await database.write((db) => recordFile(db, name, bytes.length));
 };
 
-const download = async ({ store, library, assets }: Cycle, file: CloudFile) => {
+const download = async (
+  { store, database, library }: Cycle,
+  file: CloudFile,
+) => {
   const bytes = await store.read(file, (content) => content);
   if (!bytes) return;
 
-  await library.change(async (_, db) => {
+  await database.write(async (db) => {
     await recordFile(db, file.name, bytes.length);
-    // Its clip may have been erased while it was on its way.
-    if ((await db.$count(clips, eq(clips.assetRef, file.checksum))) > 0)
-      await assets.write(file.checksum, bytes);
+    await library.syncing.storeAsset(db, file.checksum, bytes);
   });
 };
 
-const remove = async ({ store, database }: Cycle, { name }: CloudFile) => {
-  await store.delete(name);
-  await database.write((db) => forgetFiles(db, [name]));
+const remove = async (cycle: Cycle, { name }: CloudFile) => {
+  await cycle.store.delete(name);
+  await forgetFiles(cycle, [name]);
 };
 
 /** One round of moving images and files. True when it had any to move, so another should follow. */
 export const moveAssets = async (cycle: Cycle) => {
   const { store, clock } = cycle;
-  const { uploads, downloads, unwanted, erased, unfinished, strays } =
-    await planAssets(cycle);
-  unwanted.forEach(store.skipped.pardon);
+  const {
+    uploads,
+    downloads,
+    unwanted,
+    erased,
+    unfinished,
+    spareCopies,
+    strays,
+  } = await planAssets(cycle);
+  unwanted.forEach(store.skipped.remove);
   await removeStrays(cycle, strays);
 
   const transfers = [
-    ...[...erased, ...unfinished].map((file) => () => remove(cycle, file)),
+    ...[...erased, ...unfinished, ...spareCopies].map(
+      (file) => () => remove(cycle, file),
+    ),
     ...downloads.map((file) => () => download(cycle, file)),
     // Smallest first, so that one that does not fit holds up no other.
     ...uploads

@@ -1,12 +1,12 @@
-import type { Queries } from "@jackdaw/common/database/database";
+import type { Queries } from "@jackdaw/common/database/connection";
 import { subDays } from "date-fns/subDays";
 import { and, eq, exists, type SQL } from "drizzle-orm";
 import type { Cycle } from "../context";
-import type { CloudFile } from "../store/fileNames";
+import { isMarkedCopy, type CloudFile } from "../store/fileNames";
 import { syncCopies, syncFiles } from "../tables";
-import { firstBatch } from "./batching";
 import { push } from "./exchange";
-import { clipsCurrentIn, forgetFiles, isCurrentCopy } from "./ledger";
+import { clipsCurrentIn, forgetFiles, isCurrentCopy } from "./knownFiles";
+import { firstBatch } from "./outbox";
 
 /** After this long without a new file, an installation's files pass to whichever device sees them. */
 export const SILENT_DAYS = 30;
@@ -40,7 +40,7 @@ const readUsage = async (db: Queries) => {
   return new Map(rows.map((row) => [row.name, row]));
 };
 
-/** The change files that this device should replace: its own and those of silent installations. */
+/** The change files that this device should replace: its own, marked copies and those of silent installations. */
 const findDue = async ({ store, database, clock }: Cycle) => {
   const silentBefore = subDays(clock.now(), SILENT_DAYS).getTime();
   const activeWriters = new Set(
@@ -52,7 +52,10 @@ const findDue = async ({ store, database, clock }: Cycle) => {
   const usage = await database.read(readUsage);
   const ours = store.list("changes").flatMap((file) => {
     const known = usage.get(file.name);
-    const isOurs = store.isOwn(file) || !activeWriters.has(file.writer);
+    const isOurs =
+      store.isOwn(file) ||
+      isMarkedCopy(file) ||
+      !activeWriters.has(file.writer);
     return known && isOurs ? { ...file, ...known } : [];
   });
 
@@ -76,7 +79,7 @@ const readCurrentCopies = async (
   const current = await database.read((db) => clipsCurrentIn(db, [file.name]));
   if (current.length === 0) return [];
 
-  const ids = new Set(current.map(({ id }) => id));
+  const ids = new Set(current);
   const batch = await store.readBatch(file);
   return batch && batch.changes.filter(({ id }) => ids.has(id));
 };
@@ -99,6 +102,6 @@ export const compactSome = async (cycle: Cycle) => {
   const names = files.map(({ name }) => name);
   for (const name of names.filter((_, index) => kept[index]))
     await cycle.store.delete(name);
-  await cycle.library.change((_, db) => forgetFiles(db, names));
+  await forgetFiles(cycle, names);
   return true;
 };

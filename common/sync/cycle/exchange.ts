@@ -1,22 +1,23 @@
 import type { Cycle } from "../context";
 import type { Change } from "../merge";
 import type { Batch } from "../store/cloudStore";
-import { takeIn } from "./intake";
-import { knownNames } from "./ledger";
+import { applyBatch } from "./applyBatch";
+import { knownNames } from "./knownFiles";
 import { nextToSend } from "./outbox";
 
 /** In one transaction, since a commit costs more the longer the history is. */
-const apply = ({ library, clock }: Cycle, batches: readonly Batch[]) =>
-  library.change(async (_, db) => {
-    for (const batch of batches) await takeIn(db, batch, clock.now());
+const apply = ({ database, library }: Cycle, batches: readonly Batch[]) =>
+  database.write(async (db) => {
+    for (const batch of batches) await applyBatch(db, library, batch);
   });
 
 /** A batch that the database refuses must not hold up the others. */
 const applyEach = async (cycle: Cycle, batches: readonly Batch[]) => {
   for (const batch of batches)
-    await apply(cycle, [batch]).catch(() =>
-      cycle.store.skipped.add(batch.file, "unusable"),
-    );
+    await apply(cycle, [batch]).catch(() => {
+      cycle.faults.record("sync.apply");
+      cycle.store.skipped.add(batch.file, "unusable");
+    });
 };
 
 export const pullAll = async (cycle: Cycle) => {
@@ -26,7 +27,7 @@ export const pullAll = async (cycle: Cycle) => {
   store
     .list("changes")
     .filter(({ name }) => known.has(name))
-    .forEach(store.skipped.pardon);
+    .forEach(store.skipped.remove);
 
   let token: ReadonlySet<string> | null = known;
   while (token) {
@@ -41,7 +42,7 @@ export const push = async (cycle: Cycle, changes: readonly Change[]) =>
   apply(cycle, [await cycle.store.push(changes)]);
 
 export const pushAll = async (cycle: Cycle) => {
-  const { database, store, clock } = cycle;
+  const { database, library, store } = cycle;
   const known = await database.read(knownNames);
   const uploadedAssets = store
     .list("asset")
@@ -50,7 +51,7 @@ export const pushAll = async (cycle: Cycle) => {
 
   for (;;) {
     const changes = await database.read((db) =>
-      nextToSend(db, uploadedAssets, clock.now()),
+      nextToSend(db, library, uploadedAssets),
     );
     if (changes.length === 0) return;
     await push(cycle, changes);

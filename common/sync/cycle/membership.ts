@@ -1,10 +1,10 @@
 import { parseJson } from "@jackdaw/common/system/json";
 import * as z from "zod/mini";
-import type { Cycle, SyncContext } from "../context";
+import type { ConnectionContext, Cycle } from "../context";
 import type { StoreQuestion } from "../status";
 import { encodeMarker } from "../store/format";
 import { syncFiles } from "../tables";
-import { forgetFiles, knownNames, recordFile } from "./ledger";
+import { forgetFiles, knownNames, recordFile } from "./knownFiles";
 
 const WRITER_FILE = "sync-writer.json";
 const WRITER_LENGTH = 12;
@@ -19,7 +19,7 @@ export const loadWriter = async ({
   database,
   deviceOnly,
   crypto,
-}: SyncContext) => {
+}: ConnectionContext) => {
   const stored = parseJson(writerSchema, await deviceOnly.read(WRITER_FILE));
   const hasSynced = (await database.read((db) => db.$count(syncFiles))) > 0;
   if (stored && hasSynced) return stored.writer;
@@ -34,9 +34,10 @@ export const loadWriter = async ({
  * only with the user's consent. Without that, it returns the question to ask.
  */
 export const enterStore = async (
-  { store, database, library }: Cycle,
+  cycle: Cycle,
   hasConsent: boolean,
 ): Promise<StoreQuestion | null> => {
+  const { store, database } = cycle;
   const known = await database.read(knownNames);
   const markers = store.list("store");
   if (markers.some(({ name }) => known.has(name))) return null;
@@ -45,9 +46,7 @@ export const enterStore = async (
 
   const marker = markers[0] ?? (await store.write("store", encodeMarker()));
   const absent = [...known].filter((name) => !store.has(name));
-  await library.change(async (_, db) => {
-    await forgetFiles(db, absent);
-    await recordFile(db, marker.name, 0);
-  });
+  await forgetFiles(cycle, absent);
+  await database.write((db) => recordFile(db, marker.name, 0));
   return null;
 };

@@ -5,7 +5,7 @@ import type { Cycle } from "../context";
 import type { CloudFile } from "../store/fileNames";
 import { syncFiles, syncStrays } from "../tables";
 import { SILENT_DAYS } from "./compaction";
-import { forgetFiles } from "./ledger";
+import { forgetFiles } from "./knownFiles";
 
 /** A file that goes missing has usually been replaced. This is the time its successor has to arrive. */
 const GRACE_MS = millisecondsInHour;
@@ -14,12 +14,8 @@ const namesOf = (files: readonly { name: string }[]) =>
   files.map(({ name }) => name);
 
 /** A missing file never means a delete. Whatever is still without a copy after a while is sent again. */
-export const resendLost = async ({
-  store,
-  database,
-  library,
-  clock,
-}: Cycle) => {
+export const resendLost = async (cycle: Cycle) => {
+  const { store, database, clock } = cycle;
   const now = clock.now();
   const known = await database.read((db) => db.select().from(syncFiles));
 
@@ -38,8 +34,7 @@ export const resendLost = async ({
     ({ name, missingSince }) =>
       !store.has(name) && now - (missingSince ?? now) >= GRACE_MS,
   );
-  if (lost.length > 0)
-    await library.change((_, db) => forgetFiles(db, namesOf(lost)));
+  if (lost.length > 0) await forgetFiles(cycle, namesOf(lost));
 };
 
 /** An asset that no clip refers to may only be ahead of its clip, so it is given a long time. */

@@ -1,7 +1,7 @@
-import { nextStamp } from "@jackdaw/common/clips/stamp";
+import { nextStamp } from "@jackdaw/common/clips/changes";
 import type { Clock } from "@jackdaw/common/system/clock";
-import type { Crypto } from "@jackdaw/common/system/crypto";
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Faults } from "@jackdaw/common/system/faultLog";
+import type { Crypto, Folder } from "@jackdaw/common/system/ports";
 import { CloudError } from "../cloudPlace";
 import type { Change } from "../merge";
 import {
@@ -60,17 +60,12 @@ interface StoreContext {
   skipped: SkipList;
   clock: Clock;
   crypto: Crypto;
+  faults: Faults;
 }
-
-/** Trouble with one file, such as one that is still downloading, must not hold up the rest. */
-const nullUnlessCloudError = (error: unknown) => {
-  if (error instanceof CloudError) throw error;
-  return null;
-};
 
 export const openCloudStore = async (
   folder: Folder,
-  { writer, skipped, clock, crypto }: StoreContext,
+  { writer, skipped, clock, crypto, faults }: StoreContext,
 ): Promise<CloudStore> => {
   const listed = (await folder.list()).flatMap(
     (name) => parseFileName(name) ?? [],
@@ -80,13 +75,20 @@ export const openCloudStore = async (
   const list = (kind?: FileKind) =>
     [...files.values()].filter((file) => !kind || file.kind === kind);
 
+  /** Trouble with one file, such as one that is still downloading, must not hold up the rest. */
+  const nullUnlessCloudError = (error: unknown) => {
+    if (error instanceof CloudError) throw error;
+    faults.record("sync.read");
+    return null;
+  };
+
   const read: CloudStore["read"] = async (file, decode) => {
     const bytes = await folder.read(file.name).catch(nullUnlessCloudError);
     const isWhole = bytes && (await crypto.sha256(bytes)) === file.checksum;
     const content = isWhole ? await decode(bytes) : null;
     if (content === null)
       skipped.add(file, bytes && !isWhole ? "torn" : "unusable");
-    else skipped.pardon(file);
+    else skipped.remove(file);
     return content;
   };
 

@@ -15,9 +15,9 @@ export interface CloudFile {
   checksum: string;
 }
 
-// File sync tools put marks such as " (1)" or " (conflicted copy)" before the extension.
+// File sync tools mark their copies anywhere: "Copy of …", "… (1).json" or "….json.conflict1".
 const NAME =
-  /^jackdaw-(store|changes|asset|note)-([\da-f]{12})-(\d{1,15})-([\da-f]{64})[^/\\\p{Cc}]{0,100}\.(?:json|bin)$/u;
+  /^[^/\\\p{Cc}]{0,100}jackdaw-(store|changes|asset|note)-([\da-f]{12})-(\d{1,15})-([\da-f]{64})[^/\\\p{Cc}]*$/u;
 
 /** Null for a file that is not ours, such as the user's own in a chosen folder. */
 export const parseFileName = (name: string): CloudFile | null => {
@@ -40,6 +40,9 @@ export const nameFile = (file: Omit<CloudFile, "name">): CloudFile => {
     name: `jackdaw-${kind}-${writer}-${writtenAt}-${checksum}.${extension}`,
   };
 };
+
+export const isMarkedCopy = (file: CloudFile) =>
+  file.name !== nameFile(file).name;
 
 /** Oldest first, alike on every device. A file counts as newer than its marked copies. */
 export const byAge = (a: CloudFile, b: CloudFile) =>

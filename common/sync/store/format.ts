@@ -1,8 +1,8 @@
 import { erasedAt } from "@jackdaw/common/clips/changes";
 import { assetContent, textContent } from "@jackdaw/common/clips/content";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
-import type { Crypto } from "@jackdaw/common/system/crypto";
 import { parseJson } from "@jackdaw/common/system/json";
+import type { Crypto } from "@jackdaw/common/system/ports";
 import { addYears } from "date-fns/addYears";
 import * as z from "zod/mini";
 import { toChange, type Change } from "../merge";

@@ -20,7 +20,7 @@ export const createSkipList = (clock: Clock) => {
 
   return {
     add,
-    pardon: ({ name }: CloudFile) => flaws.delete(name),
+    remove: ({ name }: CloudFile) => flaws.delete(name),
     has: ({ name }: CloudFile) => flaws.has(name),
     isTorn: ({ name }: CloudFile) => flaws.get(name) === "torn",
     mayTry: ({ name }: CloudFile) =>

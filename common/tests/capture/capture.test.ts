@@ -2,7 +2,7 @@ import { createCapture } from "@jackdaw/common/capture/capture";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
 import { t } from "@jackdaw/common/translations/translate";
 import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
-import { fileOf, openLibrary } from "../support/library";
+import { fileOf, memoryFaultLog, openLibrary } from "../support/library";
 
 const start = async (options) => {
   const device = await openLibrary(options);
@@ -17,6 +17,7 @@ const start = async (options) => {
   };
   const saveText = jest.fn(library.saveText);
   const capture = createCapture({
+    faults: memoryFaultLog(),
     ...library,
     saveText,
     clipboard,

@@ -11,7 +11,7 @@ import { scratchFolder } from "../support/scratch";
 const openSample = () => {
   const folder = scratchFolder();
   cpSync(join(__dirname, "../samples/database-5"), folder, { recursive: true });
-  return openLibrary({ path: join(folder, "clips.db") });
+  return openLibrary({ folder });
 };
 
 test("database version 5 gives back every clip, pin and tombstone", async () => {

@@ -1,12 +1,11 @@
-import { createFinds } from "@jackdaw/common/finds/finds";
-import { scanSlice } from "@jackdaw/common/finds/slices";
-import { clipFinds } from "@jackdaw/common/finds/tables";
+import { createFinds, scanSlice } from "@jackdaw/common/finds/finds";
+import { clipFinds } from "@jackdaw/common/history/tables";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { settled } from "../support/handoff";
 import { numbered, openLibrary } from "../support/library";
 
-const start = async ({ isPro = true, detect } = {}) => {
+const start = async ({ isPro = true, detectFinds } = {}) => {
   const device = await openLibrary({ isPro });
   const tierChanges = createSignal();
   const clock = createManualClock();
@@ -14,7 +13,7 @@ const start = async ({ isPro = true, detect } = {}) => {
   const finds = createFinds({
     ...device,
     clock,
-    detect,
+    detectFinds,
     onTierChange: tierChanges.subscribe,
   });
 
@@ -92,14 +91,14 @@ test("tomorrow counts from the day of the latest copy", async () => {
 });
 
 test("the system's detectors add what our rules miss, and may fail", async () => {
-  const detect = jest
+  const detectFinds = jest
     .fn()
     .mockResolvedValueOnce([
       { type: "link", value: "http://example.com", start: 15, end: 26 },
       { type: "address", value: "Damrak 1, AMS", start: 0, end: 13 },
     ])
     .mockRejectedValue(new Error("Unavailable"));
-  const { saveAll, finds } = await start({ detect });
+  const { saveAll, finds } = await start({ detectFinds });
   const [id] = await saveAll("Damrak 1, AMS: example.com");
   const values = async () => (await finds.of(id)).map(({ value }) => value);
 

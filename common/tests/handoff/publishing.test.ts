@@ -1,5 +1,5 @@
-import { settingsFile } from "@jackdaw/common/handoff/notes";
 import { snapshotFile } from "@jackdaw/common/handoff/snapshot";
+import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { addHistory } from "@jackdaw/dev/src/samples/history";
 import {
   clipIn,
@@ -18,7 +18,7 @@ const passSecond = ({ clock }) => {
 
 test("the snapshot holds the pins and the newest 500, and follows the tier", async () => {
   const phone = await openPhone({ isPro: false });
-  await addHistory(phone.library, phone, numbered(600));
+  await addHistory(phone, numbered(600));
   await phone.startApp();
   const keyboard = phone.startKeyboard();
   expect(trayOf(await keyboard.open())).toEqual(numbered(25));

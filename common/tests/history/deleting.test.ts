@@ -73,7 +73,7 @@ test.each([
   "after %s, no trace is left in the database, its log or its index",
   async (_, drop) => {
     const folder = scratchFolder();
-    const device = await openLibrary({ path: join(folder, "clips.db") });
+    const device = await openLibrary({ folder });
     const [id] = await device.saveAll(
       `meet Qzxjv ${"at noon ".repeat(2000)} жщю`,
       ...numbered(80),

@@ -154,3 +154,29 @@ describe("files", () => {
     ]);
   });
 });
+
+test("the same bytes under a new name take that name, and a paste of them keeps it", async () => {
+  const { library, previews } = await openLibrary();
+  const bytes = new Uint8Array([1, 2, 3]);
+  for (const name of ["Lease.pdf", "Signed contract.pdf", null])
+    await library.saveFile(fileOf(name, "application/pdf", bytes));
+
+  expect(await previews()).toEqual(["Signed contract.pdf"]);
+  expect(await previews({ search: "signed" })).toHaveLength(1);
+  expect(await previews({ search: "lease" })).toEqual([]);
+});
+
+test.each([
+  "\u200b",
+  "\ufeff \u2060\n",
+  "\u200e\u00ad",
+  "\u3164",
+  "\u2800",
+  "\ufffc",
+  "\x1b",
+])("%j shows nothing, and counts as empty", async (text) => {
+  const { library, saveAll } = await openLibrary();
+  const [id] = await saveAll("room 12");
+  expect(await library.editText(id, text)).toBe("empty");
+  expect(await library.editText(id, `${text}a`)).toBe("saved");
+});

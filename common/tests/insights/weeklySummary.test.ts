@@ -73,8 +73,7 @@ test("a busy week still fits the model's window", async () => {
 describe("a clip's text leaves the summary and the disk with it", () => {
   const openOnDisk = async () => {
     const folder = scratchFolder();
-    const path = join(folder, "clips.db");
-    const phone = await weekAfter(["zebra", "tart"], { path });
+    const phone = await weekAfter(["zebra", "tart"], { folder });
     const isOnDisk = async () => {
       phone.clock.advance(10_000);
       await phone.library.tidy();

@@ -4,6 +4,7 @@ import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
+import { memoryFaultLog } from "../support/library";
 
 export const openDesktop = async (purchaseTrust = testTrust) => {
   const { read, write } = createMemoryFolder();
@@ -30,7 +31,7 @@ export const openPhone = async ({ trust = testTrust, ...options } = {}) => {
   return {
     ...device,
     ...store,
-    ...createPurchases(store.billing, device.entitlement),
+    ...createPurchases(store.billing, device.entitlement, memoryFaultLog()),
     answer: (answer) => store.account.setState({ answer }),
   };
 };

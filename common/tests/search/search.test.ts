@@ -1,7 +1,6 @@
-import { clipFinds } from "@jackdaw/common/finds/tables";
+import { clipFinds } from "@jackdaw/common/history/tables";
 import { highlight } from "@jackdaw/common/search/excerpt";
-import { fold } from "@jackdaw/common/search/fold";
-import { hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
+import { fold, hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
 import fc from "fast-check";
 import { fileOf, openLibrary } from "../support/library";
 
@@ -67,7 +66,7 @@ test("wide characters push a match out of a row sooner, so the preview moves soo
 });
 
 test("file names and finds are searched, pins come first, and kind and pinned narrow", async () => {
-  const { library, saveAll, previews } = await openLibrary();
+  const { library, database, saveAll, previews } = await openLibrary();
   const [pinned] = await saveAll(
     "plan code 482 913",
     "https://example.com/plan",
@@ -88,7 +87,7 @@ test("file names and finds are searched, pins come first, and kind and pinned na
     "plan code 482 913",
   ]);
 
-  await library.change((_, db) =>
+  await database.write((db) =>
     db.insert(clipFinds).values({
       clipId: pinned,
       type: "code",

@@ -22,6 +22,7 @@ const startKeyboard = (ports) => {
     onSession: sessions.onSession,
     pasteAsset: jest.fn(async () => "inserted"),
     haptic: jest.fn(),
+    learning: createMemoryFolder(),
     ...ports,
   };
   const gate = createGate(host);
@@ -47,8 +48,11 @@ const startKeyboard = (ports) => {
 };
 
 /** A phone whose app and keyboard can each be started, any number of times, on one folder. */
-export const openPhone = async ({ isPro = true, ...chosenSettings } = {}) => {
-  const device = await openLibrary({ isPro });
+export const openPhone = async (
+  { isPro = true, ...chosenSettings } = {},
+  storage = {},
+) => {
+  const device = await openLibrary({ isPro, ...storage });
   const { library, clock, crypto } = device;
   const folder = createMemoryFolder();
   const clipboard = createFakeClipboard();
@@ -78,7 +82,12 @@ export const openPhone = async ({ isPro = true, ...chosenSettings } = {}) => {
     const { lastCapture } = handoff;
     return {
       ...handoff,
-      capture: createCapture({ ...library, clipboard, lastCapture }),
+      capture: createCapture({
+        ...library,
+        faults: device.faults,
+        clipboard,
+        lastCapture,
+      }),
     };
   };
 

@@ -1,29 +1,36 @@
-import { openDatabase } from "@jackdaw/common/database/database";
-import { createClipLibrary } from "@jackdaw/common/history/library";
-import { betterSqliteFile } from "@jackdaw/desktop/src/main/storage/betterSqlite";
+import { openHistory } from "@jackdaw/common/history";
+import { chooseTombstones } from "@jackdaw/common/sync/cycle/knownFiles";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
+import { betterSqliteFolder } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+
+export const memoryFaultLog = (clock = createManualClock()) =>
+  createFaultLog(createMemoryFolder(), clock);
 
 /** A real library on real SQLite, under a clock that the test moves. */
 export const openLibrary = async ({
   isPro = true,
-  path = ":memory:",
+  folder,
+  databaseFolder = folder ? betterSqliteFolder(folder) : memoryDatabaseFolder,
+  assets = createMemoryFolder(),
   clock = createManualClock(),
   deviceName = "Phone",
 } = {}) => {
   const tier = { isPro };
-  const assets = createMemoryFolder();
-  const database = await openDatabase(betterSqliteFile(path));
-  const context = {
-    database,
+  const ports = {
+    databaseFolder,
+    faults: memoryFaultLog(clock),
     assets,
     clock,
     crypto: nodeCrypto,
     deviceName,
     isPro: () => tier.isPro,
   };
-  const library = createClipLibrary(context);
+  const context = { ...ports, ...(await openHistory(ports, chooseTombstones)) };
+  const { library } = context;
 
   const saveAll = async (...texts) => {
     const ids = [];
@@ -35,7 +42,7 @@ export const openLibrary = async ({
       ({ preview }) => preview,
     );
 
-  return { ...context, context, library, tier, saveAll, previews };
+  return { ...context, context, tier, saveAll, previews };
 };
 
 export const fileOf = (

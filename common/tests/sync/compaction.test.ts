@@ -1,4 +1,4 @@
-import { BATCH_BYTES } from "@jackdaw/common/sync/cycle/batching";
+import { BATCH_BYTES } from "@jackdaw/common/sync/cycle/outbox";
 import { numbered } from "@jackdaw/common/tests/support/library";
 import { DAY_MS, openDevice, openPair, syncAll } from "./support/devices";
 

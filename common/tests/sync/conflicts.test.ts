@@ -1,6 +1,7 @@
 import { UNDO_MS } from "@jackdaw/common/clips/limits";
 import {
   DAY_MS,
+  HOUR_MS,
   openPair,
   syncAll,
   waitAll,
@@ -207,7 +208,7 @@ describe("a device that returns after 45 days", () => {
       await tablet.erase(ids[0]);
       await waitAll(45 * DAY_MS, phone, tablet);
     });
-    await waitAll(1_000, phone, tablet);
+    await waitAll(HOUR_MS, phone, tablet);
 
     expect(await phone.rows()).toEqual([]);
     expect(await tablet.rows()).toEqual([]);

@@ -34,6 +34,20 @@ test("an idle cycle lists once, and reads, writes and signals nothing", async ()
   for (const spy of [...others, onChange]) expect(spy).not.toHaveBeenCalled();
 });
 
+test("sending a clip tells of its sync state, and of no change to the clips", async () => {
+  const { phone, tablet } = await openPair();
+  const ids = await phone.saveAll("blue door");
+  const [onChange, onSyncState, onArrival] = [jest.fn(), jest.fn(), jest.fn()];
+  phone.library.onChange(onChange);
+  phone.library.onSyncState(onSyncState);
+  tablet.library.onChange(onArrival);
+
+  await syncAll(phone, tablet);
+  expect(onChange).not.toHaveBeenCalled();
+  expect(onSyncState.mock.calls).toEqual([[ids]]);
+  expect(onArrival).toHaveBeenCalledTimes(1);
+});
+
 test("offline, a clip stays pending, and reconnecting sends it at once", async () => {
   const { phone } = await openPair();
   await phone.network.set(false);
@@ -130,10 +144,9 @@ test("switched off, even in the middle of a call, sync leaves the store alone ac
 
 test("a held clip waits out its hold, and others pass it", async () => {
   const { phone, tablet } = await openPair();
-  const [id] = await phone.saveAll("hunter2", "blue door");
-  await phone.library.change((editor) =>
-    editor.holdFromSync(id, phone.clock.now() + 60_000),
-  );
+  const heldUntil = phone.clock.now() + 60_000;
+  await phone.library.saveText("hunter2", { heldUntil });
+  await phone.saveAll("blue door");
   await syncAll(phone, tablet);
   expect(await tablet.previews()).toEqual(["blue door"]);
 

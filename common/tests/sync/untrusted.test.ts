@@ -157,7 +157,9 @@ test("a name that could lead out of the folder is never taken for ours", () => {
   fc.assert(
     fc.property(piece, piece, piece, (before, mark, after) => {
       const name = `${before}jackdaw-note-0123456789ab-1-${"a".repeat(64)}${mark}.json${after}`;
-      const isPlain = !before && !after && ["..", " (1)", ""].includes(mark);
+      const isPlain = [before, mark, after].every((part) =>
+        ["..", " (1)", ""].includes(part),
+      );
       expect(parseFileName(name) !== null).toBe(isPlain);
     }),
     { numRuns: 500 },

@@ -21,11 +21,6 @@ export const app = {
     message:
       "They were saved by a newer version, and are kept just as they are.",
   },
-  setAside: {
-    title: "Your history could not be read",
-    message:
-      "Its file is damaged, so Jackdaw has put it aside and started a new history. The old file is still on this device.",
-  },
   clip: {
     copy: "Copy",
     copied: "Copied",

@@ -42,8 +42,6 @@ export const desktop = {
     paused: "Capture is paused",
     resume: "Resume",
     details: "Details",
-    setAside:
-      "Your history could not be read. It is set aside in the data folder, and a new one has begun.",
   },
   settings: {
     title: "Settings",

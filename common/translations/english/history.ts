@@ -19,4 +19,13 @@ export const history = {
   emptyHint: "What you save shows up here and in the keyboard.",
   noMatchHint: "Try fewer words, or just a part of one.",
   failed: "Your clips could not be loaded",
+  salvaged: {
+    title: "Your history was repaired",
+    message_zero:
+      "Its file was damaged, and no clip in it could be read. Clips that had synced will return from your cloud.",
+    message_one:
+      "Its file was damaged, and 1 clip came back from it. Any others that had synced will return from your cloud.",
+    message_other:
+      "Its file was damaged, and {{amount}} clips came back from it. Any others that had synced will return from your cloud.",
+  },
 } as const;

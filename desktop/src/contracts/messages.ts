@@ -1,8 +1,9 @@
 // Everything that the picker's page and the main process say to each other.
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import type { ClipCounts } from "@jackdaw/common/history/query";
+import type { ClipCounts } from "@jackdaw/common/clips/query";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
+import type { Fault } from "@jackdaw/common/system/faultLog";
 import * as z from "zod/mini";
 import { shortcutSchema, type Shortcut } from "./shortcut";
 
@@ -22,7 +23,9 @@ export interface Status {
   isSyncFolderFixed: boolean;
   /** Why the copy that is on the clipboard now was not saved. */
   skipped: CaptureOutcome | null;
-  wasDatabaseSetAside: boolean;
+  /** How many clips came back from a damaged history, until the user has read of it. */
+  salvagedClips: number | null;
+  faults: Fault[];
 }
 
 export type Pane = "clips" | "settings";
@@ -45,6 +48,7 @@ export const requestSchemas = {
   remove: clipId,
   restore: clipId,
   clear: z.object({ keepPins: z.boolean() }),
+  dismissSalvageNotice: nothing,
   saveAnyway: nothing,
   setPaused: z.boolean(),
   setShortcut: shortcutSchema,

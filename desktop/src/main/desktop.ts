@@ -1,30 +1,17 @@
-import type { Requests } from "../contracts/messages";
-import { bindShortcut, type GlobalShortcut } from "./globalShortcut";
+import { bindShortcut } from "./globalShortcut";
 import type { History } from "./history/history";
-import type { Paths } from "./paths";
 import { connectPage } from "./picker/page";
-import { createPicker, type Picker } from "./picker/picker";
+import { createPicker } from "./picker/picker";
 import { keepDrawn } from "./picker/redraws";
-import { createRequests } from "./picker/requests";
+import { createRequests, type RequestPorts } from "./picker/requests";
 import { followStatus } from "./picker/status";
-import type { Platform } from "./platform/platform";
-import { loadSettings, type Settings } from "./settings";
-import { filePreferences } from "./storage/filePreferences";
-import { watchClipboard, type Watcher } from "./watcher";
+import { loadSettings } from "./settings";
+import { filePreferences } from "./storage/nodeFolder";
+import { watchClipboard } from "./watcher";
 
-export interface DesktopPorts extends Pick<Requests, "thumbnail" | "quit"> {
-  paths: Paths;
-  platform: Platform;
+interface DesktopPorts extends RequestPorts {
   history: History;
   pageHtml: string;
-}
-
-export interface DesktopParts {
-  history: History;
-  settings: Settings;
-  watcher: Watcher;
-  picker: Picker;
-  shortcut: GlobalShortcut;
 }
 
 /** The one place that joins capture, history, shortcut and picker. */
@@ -40,7 +27,11 @@ export const startDesktop = async (ports: DesktopPorts) => {
   const shortcut = await bindShortcut(platform, settings, picker.open);
 
   const parts = { history, settings, watcher, picker, shortcut };
-  const page = connectPage(platform.window, createRequests(ports, parts));
+  const page = connectPage(
+    platform.window,
+    createRequests(ports, parts),
+    history.faults,
+  );
   const releases = [
     watcher.stop,
     shortcut.release,
@@ -51,7 +42,7 @@ export const startDesktop = async (ports: DesktopPorts) => {
 
   const stop = () => {
     for (const release of releases) release();
-    return history.close();
+    return history.core.close();
   };
   return { ...parts, stop };
 };

@@ -1,4 +1,4 @@
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import { createStore } from "zustand/vanilla";
 import { shortcutLabel, type Shortcut } from "../contracts/shortcut";
 import type { Platform } from "./platform/platform";

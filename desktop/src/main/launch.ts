@@ -5,13 +5,12 @@ import { t } from "@jackdaw/common/translations/translate";
 import { shortcutLabel } from "../contracts/shortcut";
 import { startDesktop } from "./desktop";
 import { dataFolder, syncFolders } from "./environment";
+import type { HistorySetup } from "./history/desktopCore";
 import { connectHistory } from "./history/history";
-import type { HistorySetup } from "./history/services";
 import { claimInstance } from "./instance";
 import { prepareDataFolder } from "./paths";
 import { statusOf } from "./picker/status";
 import { openPlatform } from "./platform/openPlatform";
-import { reasonOf } from "./reasonOf";
 import { createThumbnails } from "./thumbnails/thumbnails";
 
 const OWNER_ONLY_MASK = 0o077;
@@ -20,7 +19,8 @@ const OWNER_ONLY_MASK = 0o077;
 const built = (name: string) => join(import.meta.dirname, name);
 
 const fail = (error: unknown) => {
-  console.error(t("desktop.start.failed", { reason: reasonOf(error) }));
+  const reason = error instanceof Error ? error.message : String(error);
+  console.error(t("desktop.start.failed", { reason }));
   process.exit(1);
 };
 
@@ -33,7 +33,7 @@ const run = async (purchases: HistorySetup["purchases"]) => {
   const setup: HistorySetup = { paths, syncFolders, purchases };
   const thread = new Worker(built("thread.mjs"), { workerData: setup });
   const [history, platform] = await Promise.all([
-    connectHistory(thread.on("error", fail), paths),
+    connectHistory(thread.on("error", fail)),
     openPlatform(),
   ]);
 
@@ -64,7 +64,7 @@ const run = async (purchases: HistorySetup["purchases"]) => {
   ]);
 
   const status = statusOf(desktop);
-  if (status.isShortcutTaken || status.wasDatabaseSetAside) await open();
+  if (status.isShortcutTaken || status.salvagedClips !== null) await open();
   const shortcut = shortcutLabel(status.shortcut);
   return status.isShortcutTaken
     ? t("desktop.start.withoutShortcut", { shortcut })

@@ -12,7 +12,7 @@ export const prepareDataFolder = (root: string) => {
   };
 
   return {
-    database: join(root, "clips.db"),
+    root,
     assets: folder("assets"),
     /** Copies of pasted files, under their own names. */
     pasted: folder("pasted"),

@@ -1,4 +1,4 @@
-import type { Preferences } from "@jackdaw/common/system/preferences";
+import type { Preferences } from "@jackdaw/common/system/ports";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import * as z from "zod/mini";
 import { DEFAULT_SHORTCUT, shortcutSchema } from "../contracts/shortcut";

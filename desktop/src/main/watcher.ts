@@ -5,7 +5,6 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { History } from "./history/history";
 import type { Outgoing, SystemClipboard } from "./platform/platform";
-import { reasonOf } from "./reasonOf";
 
 const NOTHING_TO_TELL = new Set<CaptureResult["outcome"]>([
   "saved",
@@ -20,15 +19,16 @@ export type Watcher = ReturnType<typeof watchClipboard>;
 /** Captures every copy. Each is read at once, and never waits for the save of the one before. */
 export const watchClipboard = (
   clipboard: SystemClipboard,
-  { writer, saveFile }: History,
+  { core, faults, saveFile }: History,
   isPaused: () => boolean,
 ) => {
   const capture = createCapture({
     clipboard,
     // Only changes are reported, so there is no unchanged clipboard to tell apart.
     lastCapture: { get: () => null, set: () => Promise.resolve() },
-    saveText: writer.saveText,
+    saveText: core.saveText,
     saveFile,
+    faults,
   });
 
   /** Why what is on the clipboard now was not saved. */
@@ -58,16 +58,13 @@ export const watchClipboard = (
       result?.outcome === "empty" && result.copy !== undefined;
     const replaced = (await before)?.copy;
     if (replaced && (wasCleared || isBlankText))
-      await writer.eraseCleared(replaced.text);
+      await core.eraseCleared(replaced.text);
   };
 
   return {
     skipped,
     stop: clipboard.onChange(
-      () =>
-        void captureChange().catch((error: unknown) =>
-          console.error(reasonOf(error)),
-        ),
+      () => void faults.watch("clipboard.watch", captureChange()),
     ),
     saveAnyway: async () => {
       const { outcome, copy } = skipped.getState() ?? {};

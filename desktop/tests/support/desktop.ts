@@ -1,7 +1,7 @@
 import { MessageChannel } from "node:worker_threads";
 import { startDesktop } from "@jackdaw/desktop/src/main/desktop";
+import { serveCore } from "@jackdaw/desktop/src/main/history/coreCalls";
 import { connectHistory } from "@jackdaw/desktop/src/main/history/history";
-import { serveWriter } from "@jackdaw/desktop/src/main/history/writer";
 import { prepareDataFolder } from "@jackdaw/desktop/src/main/paths";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
@@ -17,24 +17,24 @@ export const openDesktop = async (
   const { port1, port2 } = new MessageChannel();
   const { billing } = createFakeStore({ store: "google" });
   const ownership = await (isPro ? billing.buy() : billing.getEntitlement());
-  await serveWriter(port1, {
+  await serveCore(port1, {
     paths,
     syncFolders: { fixed: null, usual: null },
     purchases: { trust: testTrust, ownership },
   });
 
   const platform = createFakePlatform(showPage, takenShortcuts);
-  const history = await connectHistory(port2, paths);
+  const history = await connectHistory(port2);
   const desktop = await startDesktop({ paths, platform, history, ...ports });
 
-  /** Resolves once the change has been dealt with: the writer takes its calls in turn. */
+  /** Resolves once the change has been dealt with: the core takes its calls in turn. */
   const copy = async (content) => {
     platform.clipboard.change(
       typeof content === "string" ? { text: content } : content,
     );
     for (let round = 0; round < 2; round += 1) {
       await new Promise(setImmediate);
-      await history.writer.restore("no such clip");
+      await history.core.restore("no such clip");
     }
   };
 

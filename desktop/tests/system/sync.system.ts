@@ -8,9 +8,11 @@ import {
   cloudAt,
   openDevice,
 } from "@jackdaw/common/tests/sync/support/devices";
-import { filePreferences } from "@jackdaw/desktop/src/main/storage/filePreferences";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
-import { nodeFolder } from "@jackdaw/desktop/src/main/storage/nodeFolder";
+import {
+  filePreferences,
+  nodeFolder,
+} from "@jackdaw/desktop/src/main/storage/nodeFolder";
 import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";

@@ -1,4 +1,4 @@
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import { IMAGE, look, TEXT, type Content } from "./clipboardContent";
 import { createKeptStore } from "./keptStore";
 

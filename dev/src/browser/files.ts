@@ -5,7 +5,7 @@ import type {
 } from "@jackdaw/app/src/common/ports/files";
 import type { StoredAsset } from "@jackdaw/common/clips/assets";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
 
 export const incomingFile = (blob: Blob): IncomingFile => ({
   fileName: blob instanceof File ? blob.name : null,

@@ -1,4 +1,4 @@
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
 import { clear, createStore, del, get, keys, set } from "idb-keyval";
 
 export const indexedDbFolder = <Content = Uint8Array>(path: string) => {

@@ -31,9 +31,9 @@ const started = start();
 /** The library's own decoder drops a byte order mark from the start of a text. */
 const utf8 = new TextDecoder("utf-8", { ignoreBOM: true });
 
-const open = async () => {
+const open = async (fileName: string) => {
   const { capi, pool } = await started;
-  const connection = new pool.OpfsSAHPoolDb("/clips.db");
+  const connection = new pool.OpfsSAHPoolDb(`/${fileName}`);
   try {
     for (const pragma of PRAGMAS) connection.exec(`PRAGMA ${pragma}`);
   } catch (error) {
@@ -65,23 +65,44 @@ const open = async () => {
   return proxy({ query, close: () => connection.close() });
 };
 
-/** The pool cannot rename, so the files move out of it, to the top of the page's file system. */
-const setAside = async () => {
-  const { pool } = await started;
-  const root = await navigator.storage.getDirectory();
-  const asideName = `${name}.unreadable-${Date.now()}`;
-  const aside = await root.getDirectoryHandle(asideName, { create: true });
+/** The pool cannot rename, so a file that is set aside moves out of it, to this folder. */
+const asideFolder = navigator.storage
+  .getDirectory()
+  .then((root) => root.getDirectoryHandle(`${name}.aside`, { create: true }));
 
-  for (const path of pool.getFileNames()) {
-    const file = await aside.getFileHandle(path.slice(1), { create: true });
-    const bytes = new Blob([pool.exportFile(path).slice()]);
-    await bytes.stream().pipeTo(await file.createWritable());
-    pool.unlink(path);
-  }
+const listAside = async () => {
+  const names: string[] = [];
+  for await (const fileName of (await asideFolder).keys()) names.push(fileName);
+  return names;
 };
 
-const erase = async () => (await started).pool.wipeFiles();
+const list = async () => [
+  ...(await started).pool.getFileNames().map((path) => path.slice(1)),
+  ...(await listAside()),
+];
 
-const sqliteWorker = { open, setAside, erase };
+const rename = async (from: string, to: string) => {
+  const { pool } = await started;
+  const file = await (await asideFolder).getFileHandle(to, { create: true });
+  const bytes = new Blob([pool.exportFile(`/${from}`).slice()]);
+  await bytes.stream().pipeTo(await file.createWritable());
+  pool.unlink(`/${from}`);
+};
+
+const readPart = async (fileName: string, start: number, length: number) => {
+  const handle = await (await asideFolder).getFileHandle(fileName);
+  const part = (await handle.getFile()).slice(start, start + length);
+  return new Uint8Array(await part.arrayBuffer());
+};
+
+const remove = async (fileName: string) =>
+  (await asideFolder).removeEntry(fileName);
+
+const erase = async () => {
+  await (await started).pool.wipeFiles();
+  await Promise.all((await listAside()).map(remove));
+};
+
+const sqliteWorker = { open, list, rename, readPart, remove, erase };
 export type SqliteWorker = typeof sqliteWorker;
 expose(sqliteWorker);

@@ -1,4 +1,4 @@
-import type { Crypto } from "@jackdaw/common/system/crypto";
+import type { Crypto } from "@jackdaw/common/system/ports";
 import { hex } from "@scure/base";
 
 export const webCrypto: Crypto = {

@@ -1,6 +1,5 @@
-import { openCloudStore } from "@jackdaw/common/sync/store/cloudStore";
+import { nameFile } from "@jackdaw/common/sync/store/fileNames";
 import { encodeMarker } from "@jackdaw/common/sync/store/format";
-import { createSkipList } from "@jackdaw/common/sync/store/skipList";
 import { systemClock as clock } from "@jackdaw/common/system/clock";
 import { indexedDbFolder } from "../browser/indexedDbFolder";
 import { createKeptStore } from "../browser/keptStore";
@@ -19,11 +18,12 @@ export const cloud = createFakeCloud({
 /** Leaves a store that somebody else's device has started. */
 export const switchAccount = async () => {
   await cloud.wipe();
-  const store = await openCloudStore(files, {
+  const marker = encodeMarker();
+  const { name } = nameFile({
+    kind: "store",
     writer: "0123456789ab",
-    skipped: createSkipList(clock),
-    clock,
-    crypto: webCrypto,
+    writtenAt: clock.now(),
+    checksum: await webCrypto.sha256(marker),
   });
-  await store.write("store", encodeMarker());
+  await files.write(name, marker);
 };

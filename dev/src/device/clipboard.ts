@@ -1,5 +1,5 @@
 import type { AppClipboard } from "@jackdaw/app/src/common/ports/clipboard";
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
 import { IMAGE, TEXT } from "../browser/clipboardContent";
 import { latestCopy, writeCopy } from "../browser/clipboardWatch";
 import { drawImage, incomingFile, readAsset } from "../browser/files";

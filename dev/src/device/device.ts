@@ -1,6 +1,7 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
 import { systemClock } from "@jackdaw/common/system/clock";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import {
   canvasImages,
   downloadSharing,
@@ -62,11 +63,12 @@ export const createDevice = (name: string) => {
     crypto: webCrypto,
     lifecycle,
     network,
-    databaseFile: storage.databaseFile,
+    databaseFolder: storage.databaseFolder,
     preferences: { getItem: preferences.read, setItem: preferences.write },
     assets,
     handoff: storage.handoff,
     deviceOnly: storage.deviceOnly,
+    faults: createFaultLog(storage.deviceOnly, systemClock),
     clipboard: createClipboard(system, assets),
     keyboardSetup: createKeyboardSetup(system),
     documents: fileInputPicker,

@@ -1,5 +1,5 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { TextFolder } from "@jackdaw/common/system/ports";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { System } from "./system";
 

@@ -1,4 +1,4 @@
-import type { Network } from "@jackdaw/common/system/network";
+import type { Network } from "@jackdaw/common/system/ports";
 import type { System } from "./system";
 
 export const createNetwork = (system: System): Network => ({

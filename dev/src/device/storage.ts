@@ -1,9 +1,9 @@
 import { indexedDbFolder } from "../browser/indexedDbFolder";
-import { wasmSqliteFile } from "../browser/wasmSqlite";
+import { wasmSqliteFolder } from "../browser/wasmSqlite";
 
 /** All that an install keeps on a device, and that a reinstall erases. */
 export const createStorage = (deviceName: string) => ({
-  databaseFile: wasmSqliteFile(deviceName),
+  databaseFolder: wasmSqliteFolder(deviceName),
   assets: indexedDbFolder(`${deviceName}/assets`),
   preferences: indexedDbFolder<string>(`${deviceName}/preferences`),
   handoff: indexedDbFolder<string>(`${deviceName}/handoff`),

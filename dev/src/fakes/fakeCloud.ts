@@ -4,8 +4,7 @@ import {
   type CloudTrouble,
 } from "@jackdaw/common/sync/cloudPlace";
 import type { Clock } from "@jackdaw/common/system/clock";
-import type { Folder } from "@jackdaw/common/system/folder";
-import type { Network } from "@jackdaw/common/system/network";
+import type { Folder, Network } from "@jackdaw/common/system/ports";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 type CloudState =

@@ -1,4 +1,4 @@
-import type { Summarizer } from "@jackdaw/common/insights/summarizer";
+import type { Summarizer } from "@jackdaw/common/insights/weeklySummary";
 
 export type ModelState = "working" | "failing" | "missing";
 

@@ -1,4 +1,4 @@
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
 
 export const createMemoryFolder = <Content = Uint8Array>() => {
   const files = new Map<string, Content>();

@@ -1,9 +1,9 @@
-import { settingsFile } from "@jackdaw/common/handoff/notes";
+import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import {
   defaultSettings,
   type Settings,
 } from "@jackdaw/common/settings/settings";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { TextFolder } from "@jackdaw/common/system/ports";
 import { shallow } from "zustand/shallow";
 
 const WATCH_MS = 300;

@@ -1,5 +1,5 @@
-import { openDatabase, type Database } from "@jackdaw/common/database/database";
-import { createClipLibrary } from "@jackdaw/common/history/library";
+import { openHistory } from "@jackdaw/common/history";
+import { chooseTombstones } from "@jackdaw/common/sync/cycle/knownFiles";
 import { createKeptStore } from "../browser/keptStore";
 import type { Device } from "../device/device";
 import { sampleTexts } from "../samples/clips";
@@ -27,24 +27,13 @@ export const relaunch = (errand: Errand = { kind: "none" }) => {
 };
 
 const addSamples = async ({ ports }: Device, count: number) => {
-  const database = await openDatabase(ports.databaseFile);
-  const add = async (texts: string[], through: Database) => {
-    const context = { ...ports, database: through, isPro: () => true };
-    const library = createClipLibrary(context);
-    await addHistory(library, ports, texts).finally(library.stop);
-  };
-
-  // Erasing cannot finish inside a transaction, so any that is due goes first.
-  await add([], database);
-  // One commit for all: in a private window, each one is slow.
-  await database.write((db) =>
-    add(sampleTexts(count), {
-      ...database,
-      read: (work) => work(db),
-      write: (work) => work(db),
-    }),
+  const history = await openHistory(
+    { ...ports, isPro: () => true },
+    chooseTombstones,
   );
-  await database.close();
+  history.library.stop();
+  await addHistory({ ...ports, ...history }, sampleTexts(count));
+  await history.database.close();
 };
 
 export const runErrand = async (

@@ -1,4 +1,4 @@
-import { typingCountsFile } from "@jackdaw/common/handoff/notes";
+import { typingCountsFile } from "@jackdaw/common/handoff/statusFiles";
 import type { Device } from "../device/device";
 import { relaunch } from "../page/errands";
 import { sampleTyping } from "../samples/typing";

@@ -1,8 +1,7 @@
 import type { ClipboardReader } from "@jackdaw/common/capture/clipboard";
 import type { StoredAsset } from "@jackdaw/common/clips/assets";
 import type { Clock } from "@jackdaw/common/system/clock";
-import type { Crypto } from "@jackdaw/common/system/crypto";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { Crypto, TextFolder } from "@jackdaw/common/system/ports";
 import type { Subscribe } from "@jackdaw/common/system/signal";
 import type { TextField } from "./field";
 import type { Session } from "./session";

@@ -1,5 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { settingsFile } from "@jackdaw/common/handoff/notes";
+import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
 import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";

@@ -1,4 +1,4 @@
-import { typingCountsFile } from "@jackdaw/common/handoff/notes";
+import { typingCountsFile } from "@jackdaw/common/handoff/statusFiles";
 import { openKeyboard } from "../support/keyboard";
 
 const handedOver = async ({ hide, settle, host }) => {

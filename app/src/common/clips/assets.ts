@@ -1,6 +1,6 @@
 import { thumbnailName, type StoredAsset } from "@jackdaw/common/clips/assets";
 import type { ClipContent } from "@jackdaw/common/clips/clip";
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import type { AppPorts } from "../ports";
 
 const THUMBNAIL_PIXELS = 200;

@@ -21,7 +21,7 @@ export const useImage = (asset: StoredAsset, size: "thumbnail" | "preview") => {
   });
   // Sync may bring an image's bytes after its clip.
   useEffect(
-    () => (isError ? library.onChange(() => void refetch()) : undefined),
+    () => (isError ? library.onAsset(() => void refetch()) : undefined),
     [isError, library, refetch],
   );
 

@@ -1,8 +1,8 @@
-import { betterSqliteFile } from "@jackdaw/desktop/src/main/storage/betterSqlite";
+import { connectBetterSqlite } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 
 class NativeDatabase {
   async initAsync() {
-    this.driver = await betterSqliteFile(":memory:").open();
+    this.driver = await connectBetterSqlite(":memory:");
   }
   async prepareAsync(statement, sql) {
     statement.sql = sql;

@@ -4,7 +4,10 @@ import { openCloudStore } from "@jackdaw/common/sync/store/cloudStore";
 import { createSkipList } from "@jackdaw/common/sync/store/skipList";
 import { createSync } from "@jackdaw/common/sync/sync";
 import { createSignal } from "@jackdaw/common/system/signal";
-import { openLibrary } from "@jackdaw/common/tests/support/library";
+import {
+  memoryFaultLog,
+  openLibrary,
+} from "@jackdaw/common/tests/support/library";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createFakeCloud } from "@jackdaw/dev/src/fakes/fakeCloud";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
@@ -59,12 +62,7 @@ export const cloudAt = (folder) => ({
   }),
 });
 
-/** A real library that syncs through `cloud`, under a clock of its own. */
-export const openDevice = async (
-  cloud,
-  { otherPlaces = [], ...options } = {},
-) => {
-  const base = await openLibrary(options);
+export const withSync = async (cloud, base, otherPlaces = []) => {
   const { library, database, clock } = base;
   const network = createNetwork();
   const preferences = createMemoryFolder();
@@ -108,6 +106,10 @@ export const openDevice = async (
   return device;
 };
 
+/** A real library that syncs through `cloud`, under a clock of its own. */
+export const openDevice = async (cloud, { otherPlaces, ...options } = {}) =>
+  withSync(cloud, await openLibrary(options), otherPlaces);
+
 /** Each device in turn, twice, so that each has also heard the others' answers. */
 export const syncAll = async (...devices) => {
   for (const device of [...devices, ...devices]) await device.sync.runOnce();
@@ -143,4 +145,5 @@ export const openStore = (folder, clock = createManualClock()) =>
     skipped: createSkipList(clock),
     clock,
     crypto: nodeCrypto,
+    faults: memoryFaultLog(clock),
   });

@@ -3,7 +3,7 @@ import { constants, copyFile, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Clip } from "@jackdaw/common/clips/clip";
 import { exportName } from "@jackdaw/common/clips/exportName";
-import type { Folder } from "@jackdaw/common/system/folder";
+import type { Folder } from "@jackdaw/common/system/ports";
 import type { Paths } from "../paths";
 import type { Outgoing } from "../platform/platform";
 import { nodeFolder } from "../storage/nodeFolder";

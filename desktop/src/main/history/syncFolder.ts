@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { CloudError, type CloudPlace } from "@jackdaw/common/sync/cloudPlace";
-import type { Preferences } from "@jackdaw/common/system/preferences";
+import type { Preferences } from "@jackdaw/common/system/ports";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import * as z from "zod/mini";
 import { nodeFolder } from "../storage/nodeFolder";

@@ -1,6 +1,6 @@
-// The writer's thread. SQLite blocks whichever thread calls it, and here that delays no copy or key.
+// The core's thread. SQLite blocks whichever thread calls it, and here that delays no copy or key.
 import { parentPort, workerData } from "node:worker_threads";
-import type { HistorySetup } from "./services";
-import { serveWriter } from "./writer";
+import { serveCore } from "./coreCalls";
+import type { HistorySetup } from "./desktopCore";
 
-if (parentPort) await serveWriter(parentPort, workerData as HistorySetup);
+if (parentPort) await serveCore(parentPort, workerData as HistorySetup);

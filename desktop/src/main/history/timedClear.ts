@@ -1,7 +1,5 @@
-import { textContent } from "@jackdaw/common/clips/content";
 import { isLink } from "@jackdaw/common/clips/link";
-import type { LibraryContext } from "@jackdaw/common/history/context";
-import type { ClipLibrary } from "@jackdaw/common/history/library";
+import type { History, LibraryContext } from "@jackdaw/common/history";
 
 /** A minute, and the time it takes to be sure of a clear that came at its very end. */
 const SUSPICION_MS = 63_000;
@@ -10,10 +8,11 @@ const couldBePassword = (text: string) =>
   !/\s/.test(text.trim()) && !isLink(text);
 
 /** Catches the unmarked passwords that give themselves away by being cleared from the clipboard. */
-export const createTimedClear = (
-  library: ClipLibrary,
-  { clock, crypto }: Pick<LibraryContext, "clock" | "crypto">,
-) => {
+export const createTimedClear = ({
+  library,
+  clock,
+  crypto,
+}: History & LibraryContext) => {
   /** The new clips that a clear would still erase, by hash. */
   const suspects = new Map<string, { id: string; until: number }>();
 
@@ -25,17 +24,14 @@ export const createTimedClear = (
   const saveText = async (text: string) => {
     if (!couldBePassword(text)) return library.saveText(text);
 
-    const content = await textContent(text, crypto);
-    return library.change(async (editor) => {
-      const saved = await editor.save(content);
-      const until = clock.now() + SUSPICION_MS;
-      await editor.holdFromSync(saved.id, until);
+    const hash = await crypto.sha256(text);
+    const until = clock.now() + SUSPICION_MS;
+    const saved = await library.saveText(text, { heldUntil: until });
 
-      forgetLapsed();
-      if (saved.isNew || suspects.has(content.hash))
-        suspects.set(content.hash, { id: saved.id, until });
-      return saved;
-    });
+    forgetLapsed();
+    if (saved.isNew || suspects.has(hash))
+      suspects.set(hash, { id: saved.id, until });
+    return saved;
   };
 
   const eraseCleared = async (text: string) => {
@@ -43,7 +39,7 @@ export const createTimedClear = (
     const suspect = suspects.get(await crypto.sha256(text));
     const clip = suspect && (await library.get(suspect.id));
     if (clip?.text === text && clip.pinUpdatedAt === 0)
-      await library.change((editor) => editor.erase(clip.id));
+      await library.erase(clip.id);
   };
 
   return { saveText, eraseCleared };

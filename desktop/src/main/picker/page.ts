@@ -1,3 +1,4 @@
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import {
   requestSchemas,
   type PageEvents,
@@ -6,12 +7,12 @@ import {
 } from "@jackdaw/desktop/src/contracts/messages";
 import { createBirpc } from "birpc";
 import type { PickerWindow } from "../platform/platform";
-import { reasonOf } from "../reasonOf";
 
 /** Answers the page's requests, each checked against its schema. Returns the page's listeners. */
 export const connectPage = (
   window: PickerWindow,
   requests: Requests,
+  faults: Faults,
 ): PageEvents =>
   createBirpc<PageEvents, Requests>(requests, {
     post: window.send,
@@ -21,5 +22,5 @@ export const connectPage = (
     eventNames: ["paneChanged", "clipsChanged", "statusChanged"],
     resolver: (name, handle) => (input) =>
       handle(requestSchemas[name as RequestName].parse(input)),
-    onFunctionError: (error, name) => console.error(name, reasonOf(error)),
+    onFunctionError: () => faults.record("picker.request"),
   });

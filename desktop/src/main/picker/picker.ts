@@ -1,5 +1,5 @@
-import { createQueue } from "@jackdaw/common/system/queue";
 import { createSignal } from "@jackdaw/common/system/signal";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import type { Pane } from "@jackdaw/desktop/src/contracts/messages";
 import type { Outgoing, PasteTarget, Platform } from "../platform/platform";
 import { waitUntil } from "../platform/waitUntil";

@@ -1,14 +1,15 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { PageEvents, Pane } from "@jackdaw/desktop/src/contracts/messages";
-import type { DesktopParts } from "../desktop";
+import type { History } from "../history/history";
+import type { Picker } from "./picker";
 
 /** How long changes gather before the list is drawn again. */
 const REDRAW_MS = { open: 40, hidden: 250 };
 
 /** Keeps the list drawn while hidden too, so that opening waits for nothing. Returns how to stop. */
 export const keepDrawn = (
-  { history, picker }: DesktopParts,
+  { history, picker }: { history: History; picker: Picker },
   page: PageEvents,
 ) => {
   let isBehind = false;
@@ -26,11 +27,8 @@ export const keepDrawn = (
   const onPaneChange = (pane: Pane | null) => {
     if (isBehind) redraw();
     page.paneChanged(pane);
-    if (pane === null) return;
-
-    history.expectSearch();
     // The clips have aged since they were drawn.
-    alarm.ringWithin(REDRAW_MS.open);
+    if (pane !== null) alarm.ringWithin(REDRAW_MS.open);
   };
 
   return [

@@ -1,23 +1,30 @@
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
-import type { DesktopParts, DesktopPorts } from "../desktop";
 import { outgoingOf } from "../history/pastedFiles";
-import { statusOf } from "./status";
+import type { Paths } from "../paths";
+import type { Platform } from "../platform/platform";
+import type { Picker } from "./picker";
+import { statusOf, type StatusSources } from "./status";
+
+export interface RequestPorts extends Pick<Requests, "thumbnail" | "quit"> {
+  paths: Paths;
+  platform: Platform;
+}
 
 export const createRequests = (
-  { paths, platform, thumbnail, quit }: DesktopPorts,
-  parts: DesktopParts,
+  { paths, platform, thumbnail, quit }: RequestPorts,
+  parts: StatusSources & { picker: Picker },
 ): Requests => {
   const { history, picker, settings, shortcut, watcher } = parts;
-  const { writer } = history;
+  const { core } = history;
 
   return {
     status: () => Promise.resolve(statusOf(parts)),
-    list: history.list,
+    list: core.list,
     thumbnail,
     paste: async (id) => {
-      const clip = await history.get(id);
+      const clip = await core.get(id);
       if (!clip) return "gone";
       if (isLocked(history.isPro(), clip)) return "needsPro";
 
@@ -26,16 +33,17 @@ export const createRequests = (
       await watcher.put(content);
       return picker.paste(content);
     },
-    pin: writer.pin,
-    unpin: writer.unpin,
-    restorePin: ({ id, pinnedAt }) => writer.restorePin(id, pinnedAt),
-    remove: writer.remove,
-    restore: writer.restore,
-    clear: writer.clear,
+    pin: core.pin,
+    unpin: core.unpin,
+    restorePin: ({ id, pinnedAt }) => core.restorePin(id, pinnedAt),
+    remove: core.remove,
+    restore: core.restore,
+    clear: core.clear,
+    dismissSalvageNotice: core.dismissSalvageNotice,
     saveAnyway: watcher.saveAnyway,
     setPaused: (isPaused) => settings.update({ isPaused }),
     setShortcut: shortcut.change,
-    setSyncOn: writer.setSyncOn,
+    setSyncOn: core.setSyncOn,
     chooseSyncFolder: async () => {
       // The picker stays on top of other windows, and would cover the dialog.
       await picker.close();
@@ -43,9 +51,9 @@ export const createRequests = (
         t("desktop.settings.folderDialog"),
       );
       await picker.open("settings");
-      if (path !== null) await writer.setSyncFolder(path);
+      if (path !== null) await core.setSyncFolder(path);
     },
-    acceptSyncStore: writer.acceptSyncStore,
+    acceptSyncStore: core.acceptSyncStore,
     close: picker.close,
     quit,
   };

@@ -1,12 +1,23 @@
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
-import type { DesktopParts } from "../desktop";
+import type { GlobalShortcut } from "../globalShortcut";
+import type { History } from "../history/history";
+import type { Settings } from "../settings";
+import type { Watcher } from "../watcher";
+
+/** The parts of the program that the picker shows the state of. */
+export interface StatusSources {
+  history: History;
+  settings: Settings;
+  watcher: Watcher;
+  shortcut: GlobalShortcut;
+}
 
 export const statusOf = ({
   history,
   settings,
   shortcut,
   watcher,
-}: DesktopParts): Status => ({
+}: StatusSources): Status => ({
   ...history.state.getState(),
   ...settings.getState(),
   isShortcutTaken: shortcut.isTaken.getState(),
@@ -15,7 +26,7 @@ export const statusOf = ({
 
 /** Returns the functions that stop following. */
 export const followStatus = (
-  parts: DesktopParts,
+  parts: StatusSources,
   listener: (status: Status) => void,
 ) =>
   [

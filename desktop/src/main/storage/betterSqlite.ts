@@ -1,9 +1,8 @@
-import { existsSync } from "node:fs";
-import { rename } from "node:fs/promises";
-import {
-  asideNames,
-  type DatabaseFile,
-  type SqlDriver,
+import { open, readdir, rename, rm } from "node:fs/promises";
+import { join } from "node:path";
+import type {
+  DatabaseFolder,
+  SqlDriver,
 } from "@jackdaw/common/database/driver";
 import Sqlite, { type Statement } from "better-sqlite3";
 
@@ -28,10 +27,19 @@ const connect = (path: string): SqlDriver => {
   };
 };
 
-export const betterSqliteFile = (path: string): DatabaseFile => ({
-  open: () => settle(() => connect(path)),
-  setAside: async () => {
-    for (const [from, to] of asideNames(path, Date.now()))
-      if (existsSync(from)) await rename(from, to);
+export const connectBetterSqlite = (path: string) =>
+  settle(() => connect(path));
+
+export const betterSqliteFolder = (path: string): DatabaseFolder => ({
+  open: (name) => connectBetterSqlite(join(path, name)),
+  list: () => readdir(path),
+  readPart: async (name, position, length) => {
+    const file = await open(join(path, name));
+    const { buffer, bytesRead } = await file
+      .read({ buffer: new Uint8Array(length), position })
+      .finally(() => file.close());
+    return buffer.subarray(0, bytesRead);
   },
+  rename: (from, to) => rename(join(path, from), join(path, to)),
+  remove: (name) => rm(join(path, name)),
 });

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import type { Crypto } from "@jackdaw/common/system/crypto";
+import type { Crypto } from "@jackdaw/common/system/ports";
 import { v4 as uuid } from "uuid";
 
 export const nodeCrypto: Crypto = {

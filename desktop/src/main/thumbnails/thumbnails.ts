@@ -3,7 +3,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { thumbnailName } from "@jackdaw/common/clips/assets";
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import { nodeFolder } from "../storage/nodeFolder";
 
 /**

@@ -1,4 +1,4 @@
-import { describeHidden } from "@jackdaw/common/translations/counts";
+import { describeHidden } from "@jackdaw/common/clips/query";
 import { t } from "@jackdaw/common/translations/translate";
 import { mdiLockOutline } from "@mdi/js";
 import { Banner } from "../parts/Banner";

@@ -1,3 +1,4 @@
+import { counted } from "@jackdaw/common/clips/query";
 import { isPaused } from "@jackdaw/common/sync/status";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
@@ -19,6 +20,15 @@ const toSettings = (label: string) => ({
 });
 
 const mostPressing = (status: Status): BannerProps | null => {
+  if (status.salvagedClips !== null)
+    return {
+      icon: mdiAlertCircleOutline,
+      text: `${t("history.salvaged.title")}. ${t("history.salvaged.message", counted(status.salvagedClips, false))}`,
+      action: {
+        label: t("app.ok"),
+        run: () => attempt(main.dismissSalvageNotice()),
+      },
+    };
   if (status.isPaused)
     return {
       icon: mdiPause,
@@ -57,16 +67,5 @@ const mostPressing = (status: Status): BannerProps | null => {
 export const Notice = () => {
   const status = useShell((shell) => shell.status);
   const notice = status && mostPressing(status);
-
-  return (
-    <>
-      {status?.wasDatabaseSetAside && (
-        <Banner
-          icon={mdiAlertCircleOutline}
-          text={t("desktop.notice.setAside")}
-        />
-      )}
-      {notice && <Banner {...notice} />}
-    </>
-  );
+  return notice && <Banner {...notice} />;
 };

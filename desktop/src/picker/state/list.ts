@@ -1,6 +1,6 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { wordsOf } from "@jackdaw/common/search/match";
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue, createRerun } from "@jackdaw/common/system/tasks";
 import type { Listing } from "@jackdaw/desktop/src/contracts/messages";
 import { create } from "zustand";
 import { main } from "./main";
@@ -25,8 +25,6 @@ export const useList = create<List>(() => ({
   highlightedId: undefined,
 }));
 
-let loading: Promise<void> | null = null;
-let isStale = false;
 /** The rows on show are still those of an earlier search. */
 let isSearching = true;
 
@@ -62,20 +60,11 @@ const load = async () => {
 };
 
 /** Asks once at a time, so that quick typing or a burst of copies builds up no backlog. */
-const loadUntilFresh = async () => {
-  while (isStale) {
-    isStale = false;
-    await load().catch(() =>
-      useList.setState({ listing: null, hasFailed: true }),
-    );
-  }
-  loading = null;
-};
+const loading = createRerun(() =>
+  load().catch(() => useList.setState({ listing: null, hasFailed: true })),
+);
 
-export const refresh = () => {
-  isStale = true;
-  loading ??= loadUntilFresh();
-};
+export const refresh = () => void loading.run();
 
 export const searchFor = (search: string) => {
   isSearching = true;
@@ -97,7 +86,7 @@ const inTurn = createQueue();
 const onceSettled = <Result>(act: (list: List) => Result | Promise<Result>) => {
   const { search } = useList.getState().query;
   return inTurn(async () => {
-    if (isSearching) await loading;
+    if (isSearching) await loading.finished();
     const list = useList.getState();
     return list.query.search === search ? act(list) : undefined;
   });
@@ -109,7 +98,7 @@ export const highlightedRow = () =>
 export const moveHighlight = (steps: number) =>
   onceSettled(async (before) => {
     if (highlightedIndex(before) + steps >= before.query.limit) loadMore();
-    await loading;
+    await loading.finished();
     useList.setState((list) => ({
       highlightedId: rowNear(
         list.listing?.rows ?? [],

@@ -42,9 +42,9 @@ export const createCopying = ({
   saveText,
   show,
 }: CopyingContext) => {
-  const { handoff, clipboard } = host;
+  const { handoff, clipboard, faults } = host;
   const lastCapture = sharedLastCapture(handoff);
-  const texts = createTextCapture({ lastCapture, saveText });
+  const texts = createTextCapture({ lastCapture, saveText, faults });
 
   /** The clipboard as it was last seen, and whether the user has typed on since it appeared. */
   let seenCount: number | undefined;
@@ -113,7 +113,7 @@ export const createCopying = ({
     await updateOffers();
   };
 
-  /** Reads again, so that no secret waits in memory. A newer copy gets no such pardon. */
+  /** Reads again, so that no secret waits in memory. A newer copy is tested as any other. */
   const saveAnyway = () =>
     save(async (copy) =>
       (await noteOn(copy))?.skipped === "likelySecret"

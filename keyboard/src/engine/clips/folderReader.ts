@@ -8,7 +8,7 @@ import {
   snapshotFile,
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { TextFolder } from "@jackdaw/common/system/ports";
 import { overlay } from "./overlay";
 
 const NO_SNAPSHOT: Snapshot = {

@@ -2,13 +2,14 @@ import {
   heartbeatFile,
   settingsFile,
   typingCountsFile,
-} from "@jackdaw/common/handoff/notes";
+} from "@jackdaw/common/handoff/statusFiles";
 import type { TypingStat } from "@jackdaw/common/insights/typingStat";
 import {
   defaultSettings,
   type Settings,
 } from "@jackdaw/common/settings/settings";
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
@@ -43,6 +44,7 @@ export const createGate = (host: KeyboardHost) => {
     access: Access;
   }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
   const inTurn = createQueue();
+  const faults = createFaultLog(host.learning, clock);
 
   let opening = 0;
   let decision = Promise.resolve();
@@ -70,7 +72,7 @@ export const createGate = (host: KeyboardHost) => {
     mayUseFolder = true;
     const clipboard = guardClipboard(host, { isGranted: isCurrent });
     const { shelf, close } = openShelf({
-      host: { clock, crypto, handoff, ...clipboard },
+      host: { clock, crypto, faults, handoff, ...clipboard },
       canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
       inTurn,

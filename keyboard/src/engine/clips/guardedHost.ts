@@ -1,10 +1,11 @@
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
 /** What the shelf may use. Each call on the folder or clipboard is checked against the gate. */
 export type GuardedHost = Pick<
   KeyboardHost,
   "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
->;
+> & { faults: Faults };
 
 export type InboxHost = Pick<GuardedHost, "clock" | "crypto" | "handoff">;
 

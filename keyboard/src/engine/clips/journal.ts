@@ -1,7 +1,7 @@
+import { nextStamp } from "@jackdaw/common/clips/changes";
 import { textContent } from "@jackdaw/common/clips/content";
 import { HOLD_MS } from "@jackdaw/common/clips/limits";
 import { previewOf } from "@jackdaw/common/clips/preview";
-import { nextStamp } from "@jackdaw/common/clips/stamp";
 import { mayPin } from "@jackdaw/common/clips/tier";
 import {
   LAST_STAMP,
@@ -13,7 +13,7 @@ import {
   INLINE_TEXT_BYTES,
   type SharedClip,
 } from "@jackdaw/common/handoff/snapshot";
-import type { createQueue } from "@jackdaw/common/system/queue";
+import type { createQueue } from "@jackdaw/common/system/tasks";
 import {
   createFolderReader,
   namesWith,

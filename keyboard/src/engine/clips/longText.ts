@@ -1,6 +1,6 @@
-import { pause } from "@jackdaw/common/system/pause";
-import { fold } from "@jackdaw/common/search/fold";
+import { fold } from "@jackdaw/common/search/match";
 import { piecesOf } from "@jackdaw/common/search/pieces";
+import { pause } from "@jackdaw/common/system/tasks";
 
 /** A match is traced back to the text by pieces of this many characters. */
 const PIECE_LENGTH = 512;

@@ -1,8 +1,7 @@
 import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
-import { pause } from "@jackdaw/common/system/pause";
 import { excerpt } from "@jackdaw/common/search/excerpt";
-import { fold } from "@jackdaw/common/search/fold";
-import { hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
+import { fold, hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
+import { pause } from "@jackdaw/common/system/tasks";
 import { prepareLongText, type LongText } from "./longText";
 
 /** Characters of long texts kept during a search. Any beyond are read again for each query. */

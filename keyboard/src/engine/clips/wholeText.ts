@@ -3,7 +3,7 @@ import {
   longTextFile,
   type SharedClip,
 } from "@jackdaw/common/handoff/snapshot";
-import type { TextFolder } from "@jackdaw/common/system/folder";
+import type { TextFolder } from "@jackdaw/common/system/ports";
 import { eventsIn } from "./folderReader";
 
 /** Null for an image or file, and for a long text whose file is gone or damaged. */

@@ -1,6 +1,6 @@
-import type { TextFolder } from "@jackdaw/common/system/folder";
 import { parseJson } from "@jackdaw/common/system/json";
-import { createQueue } from "@jackdaw/common/system/queue";
+import type { TextFolder } from "@jackdaw/common/system/ports";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import * as z from "zod/mini";
 
 const FILE = "recent-emoji.json";

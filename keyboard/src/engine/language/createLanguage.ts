@@ -1,6 +1,6 @@
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import type { Vocabulary } from "./context";
-import { type Dictionary, openDictionary } from "./dictionary/format";
+import { openDictionary, type Dictionary } from "./dictionary/format";
 import { depthInSpaceBar } from "./keys";
 import type {
   Language,

@@ -1,4 +1,4 @@
-import { fold } from "@jackdaw/common/search/fold";
+import { fold } from "@jackdaw/common/search/match";
 import type { Point } from "./language";
 
 export type Position = Pick<Point, "x" | "y">;

@@ -5,9 +5,9 @@ import {
   type TypingStat,
 } from "@jackdaw/common/insights/typingStat";
 import type { Clock } from "@jackdaw/common/system/clock";
-import type { TextFolder } from "@jackdaw/common/system/folder";
 import { parseJson } from "@jackdaw/common/system/json";
-import { createQueue } from "@jackdaw/common/system/queue";
+import type { TextFolder } from "@jackdaw/common/system/ports";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import { formatISO } from "date-fns/formatISO";
 import * as z from "zod/mini";
 

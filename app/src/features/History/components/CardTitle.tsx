@@ -1,6 +1,6 @@
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { counted } from "@jackdaw/common/translations/counts";
+import { counted } from "@jackdaw/common/clips/query";
 import { t } from "@jackdaw/common/translations/translate";
 import type { HistoryAnswer } from "../services/answer";
 import { useResultCount } from "../services/useResultCount";

@@ -1,6 +1,6 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
+import { describeHidden } from "@jackdaw/common/clips/query";
 import { wordsOf } from "@jackdaw/common/search/match";
-import { describeHidden } from "@jackdaw/common/translations/counts";
 import type { HistoryPage } from "./page";
 
 /** A clip with its place in a card. */

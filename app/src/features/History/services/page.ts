@@ -1,5 +1,5 @@
-import type { ClipLibrary } from "@jackdaw/common/history/library";
-import type { ClipQuery, Cursor } from "@jackdaw/common/history/query";
+import type { ClipQuery, Cursor } from "@jackdaw/common/clips/query";
+import type { ClipLibrary } from "@jackdaw/common/history";
 
 // In clips.
 /** A history this short is drawn whole, as the free tier's is, so buying Pro only adds rows to it. */

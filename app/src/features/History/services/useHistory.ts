@@ -1,7 +1,7 @@
-import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
+import { LISTS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useServices } from "@jackdaw/app/src/common/services/context";
-import type { ClipQuery, Cursor } from "@jackdaw/common/history/query";
+import type { ClipQuery, Cursor } from "@jackdaw/common/clips/query";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import { answerOf } from "./answer";
@@ -21,7 +21,7 @@ export const useHistory = (query: ClipQuery) => {
     fetchNextPage,
     refetch,
   } = useInfiniteQuery({
-    queryKey: [CLIPS_KEY, "list", query, isPro],
+    queryKey: [...LISTS_KEY, query, isPro],
     queryFn: ({ pageParam }) => readPage(library, isPro, query, pageParam),
     initialPageParam: null as Cursor | null,
     getNextPageParam: ({ next }) => next,

@@ -1,4 +1,4 @@
-import type { ClipQuery } from "@jackdaw/common/history/query";
+import type { ClipQuery } from "@jackdaw/common/clips/query";
 import { useLayoutEffect, useRef, useState } from "react";
 
 /**

@@ -1,6 +1,6 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import { parseJson } from "@jackdaw/common/system/json";
-import { createQueue } from "@jackdaw/common/system/queue";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import * as z from "zod/mini";
 import { LETTER_COUNT } from "../keys";
 import type { LanguageHost } from "../language";

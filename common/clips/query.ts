@@ -1,0 +1,53 @@
+import { t } from "../translations/translate";
+import type { ClipKind, ClipSummary } from "./clip";
+
+/** With nothing set, it asks for the whole history. */
+export interface ClipQuery {
+  search?: string;
+  kind?: ClipKind;
+  pinnedOnly?: boolean;
+}
+
+/** The place of a page's last row. It stays good while clips come and go. */
+export interface Cursor {
+  pinnedAt: number | null;
+  rank: number;
+}
+
+export interface PageRequest {
+  after?: Cursor | null;
+  limit?: number;
+}
+
+export interface ClipPage {
+  /** Pins first, then newest first. In a search, each preview shows the matching part. */
+  clips: ClipSummary[];
+  next: Cursor | null;
+}
+
+/** A search stops counting just past this, and any greater count reads "999+". */
+export const MOST_COUNTED = 999;
+
+export interface ClipCounts {
+  visible: number;
+  /** Stored, but shown only with Pro. */
+  hidden: number;
+}
+
+/** The values for a string that tells a number of clips. */
+export const counted = (count: number, isSearch: boolean) => ({
+  count,
+  amount:
+    isSearch && count > MOST_COUNTED
+      ? `${MOST_COUNTED}+`
+      : count.toLocaleString("en"),
+});
+
+/** The free tier's note on what it keeps but does not show, if there is any such clip. */
+export const describeHidden = ({ hidden }: ClipCounts, isSearch: boolean) =>
+  hidden > 0
+    ? t(
+        isSearch ? "history.hiddenMatches" : "history.hidden",
+        counted(hidden, isSearch),
+      )
+    : null;

@@ -1,0 +1,121 @@
+import * as z from "zod/mini";
+import { createStore } from "zustand/vanilla";
+import type { Clock } from "./clock";
+import { parseJson } from "./json";
+import type { TextFolder } from "./ports";
+import { createRerun } from "./tasks";
+
+/** The step that failed. Nothing else of an error is kept, since its message may quote a clip. */
+export type FaultCode =
+  | "clipboard.read"
+  | "clipboard.note"
+  | "clipboard.watch"
+  | "clip.save"
+  | "database.damaged"
+  | "database.upkeep"
+  | "database.vacuum"
+  | "finds.scan"
+  | "finds.detector"
+  | "handoff.settings"
+  | "handoff.status"
+  | "handoff.snapshot"
+  | "inbox.take"
+  | "picker.request"
+  | "preferences.write"
+  | "purchases.store"
+  | "summary.make"
+  | "sync.cycle"
+  | "sync.read"
+  | "sync.apply"
+  | "sync.transfer"
+  | "sync.mark"
+  | "thumbnail.draw";
+
+const FILE_NAME = "faults.json";
+
+const faultSchema = z.object({
+  code: z.string(),
+  /** When it last happened. */
+  at: z.number(),
+  count: z.number(),
+  /** The step has not worked since. */
+  isOngoing: z.boolean(),
+});
+
+export type Fault = z.infer<typeof faultSchema>;
+
+const fileSchema = z.object({
+  version: z.literal(1),
+  content: z.array(faultSchema),
+});
+
+export const readFaults = async (folder: Pick<TextFolder, "read">) =>
+  parseJson(fileSchema, await folder.read(FILE_NAME))?.content ?? [];
+
+export const writeFaults = (folder: TextFolder, content: Fault[]) =>
+  folder.write(FILE_NAME, JSON.stringify({ version: 1, content }));
+
+interface FaultSink {
+  record: (code: FaultCode) => void;
+  /** The step has worked. */
+  resolve: (code: FaultCode) => void;
+}
+
+/** Where code reports the errors that it carries on after. */
+export type Faults = ReturnType<typeof reportingTo>;
+
+export const reportingTo = ({ record, resolve }: FaultSink) => ({
+  record,
+  resolve,
+  /** The work's result, or undefined once its failure is recorded. */
+  watch: async <Result>(code: FaultCode, work: Promise<Result>) => {
+    try {
+      const result = await work;
+      resolve(code);
+      return result;
+    } catch {
+      record(code);
+      return undefined;
+    }
+  },
+});
+
+export type FaultLog = ReturnType<typeof createFaultLog>;
+
+/** One entry for each code, latest first. On a full disk it lives on in memory. */
+export const createFaultLog = (folder: TextFolder, clock: Clock) => {
+  const { setState, ...store } = createStore<Fault[]>(() => []);
+  const loaded = readFaults(folder).then(
+    (stored) => setState(stored, true),
+    () => undefined,
+  );
+  const saving = createRerun(() =>
+    writeFaults(folder, store.getState()).catch(() => undefined),
+  );
+
+  const revise = (code: FaultCode, next: (known?: Fault) => Fault | null) =>
+    void loaded.then(() => {
+      const faults = store.getState();
+      const known = faults.find((fault) => fault.code === code);
+      const revised = next(known);
+      if (!revised) return;
+
+      setState([revised, ...faults.filter((fault) => fault !== known)], true);
+      void saving.run();
+    });
+
+  const record = (code: FaultCode) =>
+    revise(code, (known) => ({
+      code,
+      at: clock.now(),
+      count: (known?.count ?? 0) + 1,
+      isOngoing: true,
+    }));
+
+  const resolve = (code: FaultCode) =>
+    revise(code, (known) =>
+      known?.isOngoing ? { ...known, isOngoing: false } : null,
+    );
+
+  return { ...store, ...reportingTo({ record, resolve }) };
+};

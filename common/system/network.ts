@@ -1,6 +1,0 @@
-import type { Subscribe } from "./signal";
-
-export interface Network {
-  isOnline: () => boolean;
-  onChange: Subscribe;
-}

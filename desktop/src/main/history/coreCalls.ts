@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from "node:util";
+import type { IncomingFile } from "@jackdaw/common/clips/content";
+import type { Requests, Status } from "@jackdaw/desktop/src/contracts/messages";
+import { openDesktopCore, type HistorySetup } from "./desktopCore";
+import { callsOver, type Port } from "./threadCalls";
+import { createTimedClear } from "./timedClear";
+
+export type CoreState = Pick<
+  Status,
+  "isPro" | "sync" | "isSyncFolderFixed" | "salvagedClips" | "faults"
+>;
+
+export interface CoreEvents {
+  clipsChanged: () => void;
+  stateChanged: (state: CoreState) => void;
+}
+
+export type CoreCalls = Awaited<ReturnType<typeof serveCore>>;
+
+/** Opens the core, and offers it to the thread at the port's other end. */
+export const serveCore = async (port: Port, setup: HistorySetup) => {
+  const core = await openDesktopCore(setup);
+  const { entitlement, faults, library, sync, syncFolder } = core;
+
+  const state = (): CoreState => {
+    const { phase, label, skippedFiles } = sync.status.getState();
+    return {
+      isPro: core.isPro(),
+      sync: { phase, label, skippedFiles },
+      isSyncFolderFixed: setup.syncFolders.fixed !== null,
+      salvagedClips: library.salvageNotice.getState(),
+      faults: faults.getState(),
+    };
+  };
+
+  const list: Requests["list"] = async ({ search, limit }) => {
+    const { clips, next } = await library.list({ search }, { limit });
+    const counts = await library.count({ search });
+    return { rows: clips, hasMore: next !== null, counts };
+  };
+
+  const calls = {
+    ...createTimedClear(core),
+    state,
+    list,
+    get: library.get,
+    saveFile: (file: Omit<IncomingFile, "read">, bytes: Uint8Array) =>
+      library.saveFile({ ...file, read: () => Promise.resolve(bytes) }),
+    pin: library.pin,
+    unpin: library.unpin,
+    restorePin: library.restorePin,
+    remove: library.remove,
+    restore: library.restore,
+    clear: library.clear,
+    dismissSalvageNotice: library.salvageNotice.dismiss,
+    recordFault: faults.record,
+    resolveFault: faults.resolve,
+    setSyncOn: sync.setOn,
+    setSyncFolder: (path: string) =>
+      syncFolder.choose(path).then(() => sync.choosePlace("folder")),
+    acceptSyncStore: sync.acceptStore,
+    close: () => library.tidy().then(library.vacuum).finally(core.close),
+  };
+  const events: CoreEvents = callsOver<CoreEvents, object>(port, calls);
+  library.onChange(events.clipsChanged);
+
+  let told = state();
+  const tellIfChanged = () => {
+    if (isDeepStrictEqual(told, state())) return;
+    told = state();
+    events.stateChanged(told);
+  };
+  for (const store of [entitlement, sync.status, library.salvageNotice, faults])
+    store.subscribe(tellIfChanged);
+
+  return calls;
+};
