@@ -94,3 +94,10 @@ test.each([
     expect(file.read).not.toHaveBeenCalled();
   },
 );
+
+test("a search finds a copy that was made just before it", async () => {
+  const { ask, copy } = await openHeadless();
+  await copy("the blue door");
+  const { rows } = await ask.list({ search: "blue", limit: 9 });
+  expect(rows).toMatchObject([{ preview: "the blue door" }]);
+});

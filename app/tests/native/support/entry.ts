@@ -1,4 +1,6 @@
 const POLL_MS = 5;
+/** Counted and not timed, so that a busy machine fails no test. */
+const MOST_POLLS = 3_000;
 
 const mounted = [];
 
@@ -26,10 +28,12 @@ export const startEntry = async (entry) => {
   const screen = await act(async () => create(createElement(component())));
   mounted.push(() => act(async () => screen.unmount()));
 
-  /** Lets the entry work until the probe finds something. Jest's time limit ends a vain wait. */
+  /** Lets the entry work until the probe finds something. */
   const until = async (probe) => {
-    while (!probe())
+    for (let polls = 0; !probe(); polls += 1) {
+      if (polls === MOST_POLLS) throw new Error(`Never found: ${probe}`);
       await act(() => new Promise((resume) => setTimeout(resume, POLL_MS)));
+    }
     return probe();
   };
   const find = (matches) =>

@@ -31,5 +31,11 @@ export const ExpoSQLite = {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: "/databases",
-  ensureDatabasePathExistsAsync: async () => undefined,
+  ensureDatabasePathExistsAsync: async () => {
+    const { Directory } = jest.requireActual("expo-file-system");
+    new Directory("file:///databases").create({
+      idempotent: true,
+      intermediates: true,
+    });
+  },
 };
