@@ -30,7 +30,7 @@ test("on Android the gate takes the app's switch and being the current keyboard"
   phone,
 }) => {
   const { app, button } = phone;
-  await phone.setManners("Android");
+  await phone.setPlatform("Android");
   await button("Turn on").click();
   await expect(button("Paste")).toBeVisible();
 

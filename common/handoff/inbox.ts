@@ -55,7 +55,7 @@ export const readInbox = async (
     return json === null ? "gone" : "read";
   };
 
-  // A file that goes before it is read has been folded into a new one, or taken by the app.
+  // A file that goes before it is read has been compacted into a new one, or taken by the app.
   for (;;) {
     const names = await folder.list();
     const wanted = names.filter((name) => name.startsWith(prefix));

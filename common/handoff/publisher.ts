@@ -5,7 +5,7 @@ import { pinsAndNewest } from "../history";
 import type { HandoffContext } from "./context";
 import {
   assetOf,
-  editionFile,
+  snapshotIdFile,
   INLINE_TEXT_BYTES,
   isAttachment,
   isLongText,
@@ -72,7 +72,7 @@ export const createPublisher = ({
         await longTextFile(hash).write(folder, clip.text);
     }
     await snapshotFile.write(folder, snapshot);
-    await editionFile.write(folder, crypto.newId());
+    await snapshotIdFile.write(folder, crypto.newId());
   };
 
   /** Slow, so it follows the snapshot and gives way to the next one. */

@@ -51,7 +51,7 @@ export const snapshotFile = defineFormat(snapshotSchema).named("snapshot.json");
 const plainText = defineFormat(z.string());
 
 /** Changes just after each snapshot, so that an open keyboard can watch for one cheaply. */
-export const editionFile = plainText.named("edition.json");
+export const snapshotIdFile = plainText.named("edition.json");
 
 export const longTextFile = (hash: string) =>
   plainText.named(`text-${hash}.json`);

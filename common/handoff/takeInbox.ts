@@ -11,7 +11,7 @@ import { inboxReceipts } from "./tables";
 
 /** Few enough that History, which waits its turn at the database, stays responsive. */
 const CLIPS_PER_COMMIT = 100;
-/** A receipt outlives its file, since the keyboard may be folding that into a new one. */
+/** A receipt outlives its file, since the keyboard may be compacting that into a new one. */
 const RECEIPT_LIFE_MS = 30 * millisecondsInDay;
 
 const isStub = (event: InboxEvent) =>

@@ -15,15 +15,16 @@ export const drivePhone = (page: Page) => {
     return wasOpen;
   };
 
-  /** Unfolds the Device panel for an action, and then leaves the page as it was. */
+  /** Expands the Device panel for an action, and then leaves the page as it was. */
   const inPanel = async (action: () => Promise<unknown>) => {
     const wasSideOpen = await setSideOpen(true);
-    const fold = button("Device", panel);
-    const wasFolded = (await fold.getAttribute("aria-expanded")) === "false";
-    if (wasFolded) await fold.click();
+    const toggle = button("Device", panel);
+    const wasCollapsed =
+      (await toggle.getAttribute("aria-expanded")) === "false";
+    if (wasCollapsed) await toggle.click();
     await action();
     await setSideOpen(true);
-    if (wasFolded) await fold.click();
+    if (wasCollapsed) await toggle.click();
     await setSideOpen(wasSideOpen);
   };
 
@@ -66,7 +67,7 @@ export const drivePhone = (page: Page) => {
       ),
     choose: (name: string, label: string) => inPanel(() => select(name, label)),
     press: (name: string) => inPanel(() => button(name, panel).click()),
-    setManners: (label: "iOS" | "Android") =>
+    setPlatform: (label: "iOS" | "Android") =>
       relaunchBy(() => select("Manners", label)),
     loadSamples: (count: 26 | 1_000 | 100_000) =>
       relaunchBy(() =>

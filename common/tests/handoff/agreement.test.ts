@@ -45,25 +45,25 @@ const outline = (clips) =>
   ]);
 
 /** Does the step in the keyboard, and straight on a library that never sees a keyboard. */
-const perform = async ({ action, text }, shelf, phone, { library, clock }) => {
+const perform = async ({ action, text }, tray, phone, { library, clock }) => {
   if (action === "wait")
     return [phone.clock, clock].forEach(({ advance }) => advance(4_000));
   if (action === "save")
-    return Promise.all([phone.saveWith(shelf, text), library.saveText(text)]);
+    return Promise.all([phone.saveWith(tray, text), library.saveText(text)]);
 
-  const clip = clipIn(shelf, text.slice(0, 10));
+  const clip = clipIn(tray, text.slice(0, 10));
   if (!clip) return undefined;
   const { id } = (await library.list()).clips.find(
     ({ hash }) => hash === clip.hash,
   );
   if (action === "delete")
-    return Promise.all([shelf.remove(clip), library.remove(id)]);
+    return Promise.all([tray.remove(clip), library.remove(id)]);
   if (action === "unpin")
-    return Promise.all([shelf.setPinned(clip, false), library.unpin(id)]);
+    return Promise.all([tray.setPinned(clip, false), library.unpin(id)]);
   if (action === "pin")
-    return Promise.all([shelf.setPinned(clip, true), library.pin(id)]);
-  await shelf.remove(clip);
-  return shelf.undoRemove(clip);
+    return Promise.all([tray.setPinned(clip, true), library.pin(id)]);
+  await tray.remove(clip);
+  return tray.undoRemove(clip);
 };
 
 test("keyboard and app agree with a plain library, however their file calls interleave", async () => {
@@ -89,13 +89,13 @@ test("keyboard and app agree with a plain library, however their file calls inte
       phone.activity.setState({ isActive: false });
       const app = await phone.startApp({ folder });
       const keyboard = phone.startKeyboard({ handoff: folder });
-      let shelf = await keyboard.open();
+      let tray = await keyboard.open();
 
       for (const { meanwhile, ...what } of steps) {
-        if (meanwhile === "keyboardReopens") shelf = await keyboard.open();
+        if (meanwhile === "keyboardReopens") tray = await keyboard.open();
         if (meanwhile === "appRuns") void app.refresh();
-        await perform(what, shelf, phone, plain);
-        expect(outline(shelf.getState().clips)).toEqual(await expected());
+        await perform(what, tray, phone, plain);
+        expect(outline(tray.getState().clips)).toEqual(await expected());
       }
 
       await keyboard.hide();

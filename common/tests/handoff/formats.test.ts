@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import fc from "fast-check";
-import { clipIn, longText, openPhone, trayOf } from "../support/handoff";
+import { clipIn, longText, openPhone, previewsIn } from "../support/handoff";
 
 const SAMPLE = join(__dirname, "../samples/handoff-1");
 const NAMES = readdirSync(SAMPLE);
@@ -18,20 +18,18 @@ const openSample = async () => {
 describe("the stored sample of version 1, which every release must open", () => {
   test("in the keyboard", async () => {
     const { gate, open } = (await openSample()).startKeyboard();
-    const shelf = await open();
+    const tray = await open();
 
     expect(gate.getState().settings.swipe).toBe(false);
-    expect(await Promise.all(shelf.getState().clips.map(shelf.textOf))).toEqual(
-      [
-        "blue door",
-        longText("recipe"),
-        "\t שלום 👩‍💻\0\r\n",
-        null,
-        longText("letter"),
-        "https://example.com/tart",
-      ],
-    );
-    expect(await shelf.thumbnailOf(clipIn(shelf, "cat"))).toBe("data:,cat.png");
+    expect(await Promise.all(tray.getState().clips.map(tray.textOf))).toEqual([
+      "blue door",
+      longText("recipe"),
+      "\t שלום 👩‍💻\0\r\n",
+      null,
+      longText("letter"),
+      "https://example.com/tart",
+    ]);
+    expect(await tray.thumbnailOf(clipIn(tray, "cat"))).toBe("data:,cat.png");
   });
 
   test("in the app", async () => {
@@ -64,10 +62,13 @@ test.each([
   async (_, json, status) => {
     const phone = await openPhone();
     if (json) phone.folder.files.set("snapshot.json", json);
-    const shelf = await phone.startKeyboard().open();
-    await phone.saveWith(shelf, "tea");
+    const tray = await phone.startKeyboard().open();
+    await phone.saveWith(tray, "tea");
 
-    expect([shelf.getState().status, trayOf(shelf)]).toEqual([status, ["tea"]]);
+    expect([tray.getState().status, previewsIn(tray)]).toEqual([
+      status,
+      ["tea"],
+    ]);
   },
 );
 
@@ -118,7 +119,7 @@ test("no damage to a file stops a new clip from reaching History and the tray", 
       await phone.saveWith(await keyboard.open(), "tea");
       await phone.inApp();
       expect(await phone.previews()).toContain("tea");
-      expect(trayOf(await keyboard.open())).toContain("tea");
+      expect(previewsIn(await keyboard.open())).toContain("tea");
     }),
     { numRuns: 60 },
   );

@@ -5,7 +5,7 @@ import {
   longText,
   openPhone,
   settled,
-  trayOf,
+  previewsIn,
 } from "../support/handoff";
 import { numbered } from "../support/library";
 
@@ -29,17 +29,17 @@ const firstWords = (previews) =>
 test("a killed keyboard keeps all that it acknowledged, and at most the one step more", async () => {
   const save =
     (text) =>
-    (shelf, { clipboard }) => {
+    (tray, { clipboard }) => {
       clipboard.copy(text);
-      return shelf.saveClipboard();
+      return tray.saveClipboard();
     };
   const script = [
     [save("tea"), ["tea"]],
     [save(longText("jam")), ["jam", "tea"]],
-    [(shelf) => shelf.setPinned(clipIn(shelf, "tea"), true), ["tea", "jam"]],
+    [(tray) => tray.setPinned(clipIn(tray, "tea"), true), ["tea", "jam"]],
     [save(longText("egg")), ["tea", "egg", "jam"]],
     [save(longText("jam")), ["tea", "jam", "egg"]],
-    [(shelf) => shelf.remove(clipIn(shelf, "jam")), ["tea", "egg"]],
+    [(tray) => tray.remove(clipIn(tray, "jam")), ["tea", "egg"]],
   ];
   const histories = [[], ...script.map(([, history]) => history)];
 
@@ -49,15 +49,15 @@ test("a killed keyboard keeps all that it acknowledged, and at most the one step
     const doomed = phone.startKeyboard({
       handoff: intercepted(phone.folder, mayDie),
     });
-    const shelf = await doomed.open();
+    const tray = await doomed.open();
     let done = 0;
-    while (script[done] && (await script[done][0](shelf, phone)) !== "failed")
+    while (script[done] && (await script[done][0](tray, phone)) !== "failed")
       done += 1;
     await doomed.hide();
 
     const allowed = histories.slice(done, done + 2);
     expect(allowed).toContainEqual(
-      firstWords(trayOf(await phone.startKeyboard().open())),
+      firstWords(previewsIn(await phone.startKeyboard().open())),
     );
     if (done === script.length) expect(phone.allOnDisk()).not.toContain("jam");
 
@@ -77,12 +77,12 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     const keyboard = phone.startKeyboard();
     const earlier = await keyboard.open();
     await earlier.remove(clipIn(earlier, "egg"));
-    const shelf = await keyboard.open();
-    await phone.saveWith(shelf, "tea", longText("jam"));
-    await shelf.setPinned(clipIn(shelf, "bun"), true);
-    await shelf.setPinned(clipIn(shelf, "tea"), true);
-    await shelf.setPinned(clipIn(shelf, "tea"), false);
-    const expected = trayOf(shelf);
+    const tray = await keyboard.open();
+    await phone.saveWith(tray, "tea", longText("jam"));
+    await tray.setPinned(clipIn(tray, "bun"), true);
+    await tray.setPinned(clipIn(tray, "tea"), true);
+    await tray.setPinned(clipIn(tray, "tea"), false);
+    const expected = previewsIn(tray);
     await keyboard.hide();
 
     const { change } = intercepted(phone.library, mayDie);
@@ -94,7 +94,7 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     doomed.stop();
 
     const reopened = await keyboard.open();
-    expect(trayOf(reopened)).toEqual(expected);
+    expect(previewsIn(reopened)).toEqual(expected);
     expect(await reopened.textOf(clipIn(reopened, "jam"))).toBe(
       longText("jam"),
     );
@@ -121,7 +121,7 @@ test("an event that comes back, even months later, undoes no later delete or edi
   await phone.library.tidy();
 
   inbox.forEach(([name, json]) => phone.folder.files.set(name, json));
-  expect(trayOf(await keyboard.open())).toEqual(["room 14"]);
+  expect(previewsIn(await keyboard.open())).toEqual(["room 14"]);
   await phone.inApp();
   expect(await phone.previews()).toEqual(["room 14"]);
 });
@@ -131,8 +131,8 @@ test("a delete reaches the app once Undo has lapsed, even if the keyboard died f
   await phone.saveAll("tea");
   await phone.startApp();
   const clock = { now: phone.clock.now, after: () => () => undefined };
-  const shelf = await phone.startKeyboard({ clock }).open();
-  await shelf.remove(clipIn(shelf, "tea"));
+  const tray = await phone.startKeyboard({ clock }).open();
+  await tray.remove(clipIn(tray, "tea"));
 
   phone.clock.advance(HOLD_MS);
   await settled();

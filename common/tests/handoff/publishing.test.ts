@@ -7,7 +7,7 @@ import {
   longText,
   openPhone,
   settled,
-  trayOf,
+  previewsIn,
 } from "../support/handoff";
 import { fileOf, numbered } from "../support/library";
 
@@ -21,11 +21,11 @@ test("the snapshot holds the pins and the newest 500, and follows the tier", asy
   await addHistory(phone, numbered(600));
   await phone.startApp();
   const keyboard = phone.startKeyboard();
-  expect(trayOf(await keyboard.open())).toEqual(numbered(25));
+  expect(previewsIn(await keyboard.open())).toEqual(numbered(25));
 
   phone.setPro(true);
   await settled();
-  expect(trayOf(await keyboard.open())).toEqual(numbered(500));
+  expect(previewsIn(await keyboard.open())).toEqual(numbered(500));
 
   const [oldest] = (await phone.library.list({ search: "600" })).clips;
   await phone.library.pin(oldest.id);
@@ -86,7 +86,7 @@ test("the app hears from the keyboard while in front, and on coming back", async
 
   const seenAt = phone.clock.now();
   const keyboard = phone.startKeyboard();
-  const shelf = await keyboard.open();
+  const tray = await keyboard.open();
   const days = [
     {
       day: "2027-01-06",
@@ -98,7 +98,7 @@ test("the app hears from the keyboard while in front, and on coming back", async
     },
   ];
   await keyboard.gate.shareTypingCounts(days);
-  await phone.saveWith(shelf, "tea");
+  await phone.saveWith(tray, "tea");
   await passSecond(phone);
   await passSecond(phone);
   expect(await phone.previews()).toEqual(["tea"]);
@@ -107,7 +107,7 @@ test("the app hears from the keyboard while in front, and on coming back", async
 
   phone.activity.setState({ isActive: false });
   await settled();
-  await phone.saveWith(shelf, "jam");
+  await phone.saveWith(tray, "jam");
   await passSecond(phone);
   expect(await phone.previews()).toEqual(["tea"]);
 
@@ -120,8 +120,8 @@ test("a pin from the keyboard survives an edit that reached the app first", asyn
   const phone = await openPhone();
   const [id] = await phone.saveAll("room 12", "tea");
   await phone.inApp();
-  const shelf = await phone.startKeyboard().open();
-  await shelf.setPinned(clipIn(shelf, "room"), true);
+  const tray = await phone.startKeyboard().open();
+  await tray.setPinned(clipIn(tray, "room"), true);
   await phone.library.editText(id, "room 14");
 
   await phone.inApp();

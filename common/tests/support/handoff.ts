@@ -34,11 +34,11 @@ const startKeyboard = (ports) => {
       traits: {},
       ...session,
     });
-  /** Returns the shelf, if the gate opens. */
+  /** Returns the tray, if the gate opens. */
   const open = async (session) => {
     show(session);
     await settled();
-    return gate.getState().access.shelf;
+    return gate.getState().access.tray;
   };
   const hide = () => {
     sessions.show(null);
@@ -111,10 +111,10 @@ export const openPhone = async (
       device.tier.isPro = value;
       tierChanges.emit();
     },
-    saveWith: async (shelf, ...texts) => {
+    saveWith: async (tray, ...texts) => {
       for (const text of texts) {
         clipboard.copy(text);
-        expect(await shelf.saveClipboard()).toBe("saved");
+        expect(await tray.saveClipboard()).toBe("saved");
       }
     },
     inboxNames: () =>
@@ -123,11 +123,11 @@ export const openPhone = async (
   };
 };
 
-export const trayOf = (shelf) =>
-  shelf.getState().clips.map(({ preview }) => preview);
+export const previewsIn = (tray) =>
+  tray.getState().clips.map(({ preview }) => preview);
 
-export const clipIn = (shelf, start) =>
-  shelf.getState().clips.find(({ preview }) => preview.startsWith(start));
+export const clipIn = (tray, start) =>
+  tray.getState().clips.find(({ preview }) => preview.startsWith(start));
 
 /** The same calls, each of which first runs `before`. */
 export const intercepted = (calls, before) =>

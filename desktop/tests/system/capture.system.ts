@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { numbered } from "@jackdaw/common/tests/support/library";
 import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { openCopier } from "./support/copier";
-import { openSession } from "./support/session";
+import { openWithJackdaw } from "./support/display";
 
 const MARKER = { "x-kde-passwordManagerHint": "secret" };
 
@@ -14,7 +14,7 @@ const everythingIn = (folder) =>
     .join();
 
 test("a marked secret copied 10 ms after a plain text is never stored", async () => {
-  const { display, jackdaw, save } = await openSession();
+  const { display, jackdaw, save } = await openWithJackdaw();
   const { copyEach } = await openCopier(display);
   const copies = numbered(60).flatMap((text) => [
     { UTF8_STRING: text },
@@ -37,7 +37,7 @@ test("an unmarked copy made in a password manager's window is skipped", async ()
     readClipboard,
     expectFocusOn,
     openMousepad,
-  } = await openSession();
+  } = await openWithJackdaw();
   start("xterm", ["-class", "Bitwarden", "-T", "vault", "-e", "cat"]);
   await expectFocusOn("vault");
   copy("correct horse");
@@ -51,7 +51,7 @@ test("an unmarked copy made in a password manager's window is skipped", async ()
 });
 
 test("a timed clear erases its token, and an app that quits or copies anew does not", async () => {
-  const { display, jackdaw, save } = await openSession();
+  const { display, jackdaw, save } = await openWithJackdaw();
   const { copyEach, clear } = await openCopier(display);
   await end(await save("nougat"));
   await copyEach([{ UTF8_STRING: "fudge" }]);
@@ -67,7 +67,7 @@ test("a timed clear erases its token, and an app that quits or copies anew does 
 });
 
 test("text over the limit is refused, never cut", async () => {
-  const { display, jackdaw, save, readClipboard } = await openSession();
+  const { display, jackdaw, save, readClipboard } = await openWithJackdaw();
   const { copyEach } = await openCopier(display);
   const text = "ab ".repeat(2_000_000);
   await copyEach([{ UTF8_STRING: text }]);
@@ -78,7 +78,7 @@ test("text over the limit is refused, never cut", async () => {
 });
 
 test("kill -9 in a burst loses no stored clip", async () => {
-  const { display, jackdaw, startJackdaw, copy } = await openSession();
+  const { display, jackdaw, startJackdaw, copy } = await openWithJackdaw();
   const { copyEach } = await openCopier(display);
   const burst = copyEach(
     numbered(300).map((text) => ({ UTF8_STRING: text })),

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
-import { openSession } from "./support/session";
+import { openWithJackdaw } from "./support/display";
 
 const AWKWARD = "\t <b>Crème</b> brûlée  \nשלום 👩‍💻 $(date) \\n\n";
 
@@ -16,7 +16,7 @@ test.each([
 ])(
   "the shortcut and Return put %s into Mousepad unchanged",
   async (_, text) => {
-    const { jackdaw, save, press, openMousepad } = await openSession();
+    const { jackdaw, save, press, openMousepad } = await openWithJackdaw();
     const mousepad = await openMousepad();
     await end(await save(text));
 
@@ -27,7 +27,7 @@ test.each([
 );
 
 test("they also paste into a terminal", async () => {
-  const { home, start, save, press, expectFocusOn } = await openSession();
+  const { home, start, save, press, expectFocusOn } = await openWithJackdaw();
   start("xterm", ["-T", "shell", "-e", "cat > typed.txt"]);
   await expectFocusOn("shell");
   await end(await save(AWKWARD));
@@ -39,7 +39,7 @@ test("they also paste into a terminal", async () => {
 });
 
 test("keys typed straight after the shortcut search, and none reaches the app behind", async () => {
-  const { jackdaw, save, press, openMousepad } = await openSession();
+  const { jackdaw, save, press, openMousepad } = await openWithJackdaw();
   const mousepad = await openMousepad();
   for (const text of ["lemon tart", "lemon curd", "blue door"])
     await save(text);
@@ -50,7 +50,7 @@ test("keys typed straight after the shortcut search, and none reaches the app be
 });
 
 test("with no window to paste into, the clip is copied and the picker stays", async () => {
-  const { save, press, readClipboard, isPickerShown } = await openSession();
+  const { save, press, readClipboard, isPickerShown } = await openWithJackdaw();
   await save("lemon tart");
   await save("blue door");
 
@@ -63,7 +63,7 @@ test("with no window to paste into, the clip is copied and the picker stays", as
 
 test("Esc hands the focus back, and losing the focus closes the picker too", async () => {
   const { run, press, openMousepad, expectFocusOn, isPickerShown } =
-    await openSession();
+    await openWithJackdaw();
   await openMousepad();
   const leaveBy = [
     () => press("Escape"),

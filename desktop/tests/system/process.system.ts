@@ -2,14 +2,14 @@ import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, readlinkSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
-import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
 import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/contracts/shortcut";
+import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
 import { eventually, firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { connect } from "./support/copier";
-import { openDisplay, openSession, program } from "./support/session";
+import { openDisplay, openWithJackdaw, program } from "./support/display";
 
 test("starting again opens the first instance's picker", async () => {
-  const { jackdaw, start, expectFocusOn } = await openSession();
+  const { jackdaw, start, expectFocusOn } = await openWithJackdaw();
   const second = start(process.execPath, [program], {
     JACKDAW_DATA_DIR: jackdaw.dataFolder,
   });
@@ -18,7 +18,7 @@ test("starting again opens the first instance's picker", async () => {
 });
 
 test("its data is for its owner alone, it has no network socket, and it ends cleanly", async () => {
-  const { jackdaw, save } = await openSession();
+  const { jackdaw, save } = await openWithJackdaw();
   await save("blue door");
 
   const paths = [".", ...readdirSync(jackdaw.dataFolder, { recursive: true })];
@@ -70,7 +70,8 @@ test("when another app has the shortcut, it says so and another can be chosen", 
 });
 
 test("stopped by Ctrl+Z it leaves the keyboard alone, and takes the shortcut again later", async () => {
-  const { jackdaw, press, openMousepad, isPickerShown } = await openSession();
+  const { jackdaw, press, openMousepad, isPickerShown } =
+    await openWithJackdaw();
   const mousepad = await openMousepad();
   jackdaw.process.kill("SIGTSTP");
   await eventually(() =>
@@ -101,7 +102,7 @@ test("without a display it says what it needs", () => {
 });
 
 test("the system's folder dialog opens from Settings, and leads back there", async () => {
-  const { press, expectFocusOn } = await openSession();
+  const { press, expectFocusOn } = await openWithJackdaw();
   await press("ctrl+alt+v", "ctrl+comma", ...Array(6).fill("Tab"), "space");
   await expectFocusOn("Choose a folder");
   await press("Escape");

@@ -17,7 +17,7 @@ import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
 import sharp from "sharp";
-import { openSession } from "./support/session";
+import { openWithJackdaw } from "./support/display";
 
 const PICTURE = readFileSync(
   require.resolve("@jackdaw/desktop/assets/tray.png"),
@@ -37,7 +37,10 @@ const buyOnPhone = async (syncFolder) => {
 
 test("two desktops share clips and pins through one folder", async () => {
   const folder = scratchFolder();
-  const [one, other] = [await openSession(folder), await openSession(folder)];
+  const [one, other] = [
+    await openWithJackdaw(folder),
+    await openWithJackdaw(folder),
+  ];
   await one.save("blue door");
   await eventually(() => expect(other.jackdaw.texts()).toEqual(["blue door"]));
 
@@ -54,7 +57,7 @@ test("two desktops share clips and pins through one folder", async () => {
 test("a phone's proof of purchase unlocks Pro, and with it images and files", async () => {
   const folder = scratchFolder();
   const { home, jackdaw, run, copy, press, readClipboard } =
-    await openSession(folder);
+    await openWithJackdaw(folder);
   const stored = (...path) => readFileSync(join(jackdaw.dataFolder, ...path));
   const isPro = () => JSON.parse(stored("preferences", "entitlement.json")).pro;
   expect(isPro()).toBe(false);

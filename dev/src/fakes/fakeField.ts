@@ -5,7 +5,7 @@ import type {
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
 import { lastGrapheme } from "@jackdaw/keyboard/src/engine/text/graphemes";
-import type { Manners, TextState } from "./fieldManners";
+import type { Reporting, TextState } from "./fieldReporting";
 
 /** Another app's text, wherever it is kept. */
 export interface TextDocument {
@@ -22,12 +22,12 @@ const GRAPHEME_REACH = 256;
 /** Stands between a keyboard and a document as a phone does: it obeys blindly, and reports late. */
 export const createFakeField = (
   document: TextDocument,
-  manners: Manners,
+  reporting: Reporting,
   clock: Clock,
 ) => {
   const reports = createSignal<TextContext>();
   let known = document.read();
-  const context = () => manners.describe((known = document.read()));
+  const context = () => reporting.describe((known = document.read()));
 
   const pending = new Set<() => void>();
   const dropPending = () => {
@@ -47,13 +47,13 @@ export const createFakeField = (
     change(known);
     const fresh = context();
     if (!isReported) return;
-    if (manners.startsStale) reportLater(stale);
+    if (reporting.startsStale) reportLater(stale);
     reportLater(fresh);
   };
 
   const field: TextField = {
     replace: (expected, inserted) =>
-      edit(manners.reportsInsertions, ({ start, end }) =>
+      edit(reporting.reportsInsertions, ({ start, end }) =>
         document.splice(Math.max(0, start - expected.length), end, inserted),
       ),
     deleteBackward: () =>
@@ -86,7 +86,7 @@ export const createFakeField = (
       const { text, start, end } = known;
       if (start === was.start && end === was.end && text === was.text) return;
       dropPending();
-      if (manners.startsStale) reports.emit(manners.describe(was));
+      if (reporting.startsStale) reports.emit(reporting.describe(was));
       reports.emit(report);
     },
   };

@@ -4,7 +4,7 @@ import { shallow } from "zustand/shallow";
 import type { Device } from "../device/device";
 import { createFakeField, type TextDocument } from "../fakes/fakeField";
 import { createFakeSessions } from "../fakes/fakeSessions";
-import { fieldManners } from "../fakes/fieldManners";
+import { fieldReporting } from "../fakes/fieldReporting";
 import { documentOf, isInDock, watchField, type Target } from "./domField";
 import { watchSettings } from "./settingsWatch";
 
@@ -46,7 +46,7 @@ export const createDomHost = (device: Device) => {
       splice: (...edit) => current?.splice(...edit),
       submit: () => current?.submit(),
     },
-    fieldManners[platform],
+    fieldReporting[platform],
     clock,
   );
 

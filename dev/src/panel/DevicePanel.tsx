@@ -16,7 +16,7 @@ export const DevicePanel = ({ device }: { device: Device }) => {
   return (
     <section className="panel" aria-label="Device">
       <button
-        className="panel-fold"
+        className="panel-toggle"
         aria-expanded={isOpen}
         onClick={() => layout.setState({ isPanelOpen: !isOpen })}
       >

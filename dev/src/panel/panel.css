@@ -19,7 +19,7 @@
   outline-offset: 2px;
 }
 
-.panel .panel-fold {
+.panel .panel-toggle {
   display: flex;
   flex: none;
   align-items: center;
@@ -33,7 +33,7 @@
   font-weight: 600;
 }
 
-.panel-fold::after {
+.panel-toggle::after {
   content: "";
   width: 7px;
   height: 7px;
@@ -42,7 +42,7 @@
   transform: translateY(-2px) rotate(45deg);
 }
 
-.panel-fold[aria-expanded="true"]::after {
+.panel-toggle[aria-expanded="true"]::after {
   transform: translateY(2px) rotate(225deg);
 }
 

@@ -2,10 +2,10 @@ import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "../engine/clips/shelf";
+import type { Tray } from "../engine/clips/tray";
 import type { Editing } from "./editing";
 import type { Panels } from "./panels";
-import { isSearching, shelfOf, type Notice, type View } from "./view";
+import { isSearching, trayOf, type Notice, type View } from "./view";
 
 type Result = "done" | "pinLimit" | "failed";
 
@@ -22,22 +22,22 @@ export const createClipActions = (
   editing: Editing,
   panels: Panels,
 ) => {
-  const isCurrent = (shelf: Shelf) => shelfOf(view.getState()) === shelf;
+  const isCurrent = (tray: Tray) => trayOf(view.getState()) === tray;
 
   /** Nothing that ends after its session may show in the next one. */
   const action =
     <Args extends unknown[]>(
-      run: (shelf: Shelf, ...args: Args) => Promise<Notice | null>,
+      run: (tray: Tray, ...args: Args) => Promise<Notice | null>,
     ) =>
     async (...args: Args) => {
-      const shelf = shelfOf(view.getState());
-      if (!shelf) return;
-      const notice = await run(shelf, ...args);
-      if (isCurrent(shelf)) view.setState({ notice });
+      const tray = trayOf(view.getState());
+      if (!tray) return;
+      const notice = await run(tray, ...args);
+      if (isCurrent(tray)) view.setState({ notice });
     };
 
-  const inserter = (shelf: Shelf) => (text: string) => {
-    if (isCurrent(shelf)) editing.edit((typist) => typist.paste(text));
+  const inserter = (tray: Tray) => (text: string) => {
+    if (isCurrent(tray)) editing.edit((typist) => typist.paste(text));
   };
 
   const captureNotice = (outcome: CaptureOutcome): Notice => ({
@@ -47,13 +47,13 @@ export const createClipActions = (
     }),
   });
 
-  const saveAnyway = action(async (shelf) =>
-    captureNotice(await shelf.saveAnyway()),
+  const saveAnyway = action(async (tray) =>
+    captureNotice(await tray.saveAnyway()),
   );
 
-  const undo = (revert: (shelf: Shelf) => Promise<Result>) => ({
+  const undo = (revert: (tray: Tray) => Promise<Result>) => ({
     label: t("clip.undo"),
-    run: action(async (shelf) => noticeOf(await revert(shelf))),
+    run: action(async (tray) => noticeOf(await revert(tray))),
   });
 
   const close = () => view.setState({ openHash: null });
@@ -66,17 +66,17 @@ export const createClipActions = (
     close,
     saveAnyway,
 
-    saveClipboard: action(async (shelf) =>
-      captureNotice(await shelf.saveClipboard()),
+    saveClipboard: action(async (tray) =>
+      captureNotice(await tray.saveClipboard()),
     ),
 
-    pasteCopied: action(async (shelf) => {
-      const outcome = await shelf.pasteCopied(inserter(shelf));
+    pasteCopied: action(async (tray) => {
+      const outcome = await tray.pasteCopied(inserter(tray));
       return outcome && captureNotice(outcome);
     }),
 
-    paste: action(async (shelf, clip: SharedClip) => {
-      const pasting = shelf.paste(clip, inserter(shelf));
+    paste: action(async (tray, clip: SharedClip) => {
+      const pasting = tray.paste(clip, inserter(tray));
       close();
       if (isSearching(view.getState())) panels.setQuery(null);
       const result = await pasting;
@@ -85,10 +85,10 @@ export const createClipActions = (
         : { text: t(`tray.pasted.${result}`) };
     }),
 
-    togglePin: action(async (shelf, clip: SharedClip) => {
+    togglePin: action(async (tray, clip: SharedClip) => {
       close();
-      const result = await shelf.setPinned(clip, clip.pinnedAt === null);
-      const isShown = shelf
+      const result = await tray.setPinned(clip, clip.pinnedAt === null);
+      const isShown = tray
         .getState()
         .clips.some(({ hash }) => hash === clip.hash);
       if (result !== "done" || isShown) return noticeOf(result);
@@ -98,10 +98,10 @@ export const createClipActions = (
       };
     }),
 
-    remove: action(async (shelf, clip: SharedClip) => {
+    remove: action(async (tray, clip: SharedClip) => {
       close();
       return (
-        noticeOf(await shelf.remove(clip)) ?? {
+        noticeOf(await tray.remove(clip)) ?? {
           text: t("clip.deleted"),
           action: undo((current) => current.undoRemove(clip)),
         }

@@ -1,3 +1,6 @@
+import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
+import { createAlarm } from "@jackdaw/common/system/alarm";
+import type { Clock } from "@jackdaw/common/system/clock";
 import type { KeyboardHost } from "../contracts/host";
 import { createGate, type Gate, type TypingHost } from "../engine/clips/gate";
 import type { Language } from "../engine/language/language";
@@ -10,11 +13,25 @@ import { createClipActions } from "./clips";
 import { createEditing } from "./editing";
 import { createEmojiPicker } from "./emoji";
 import { createKeys } from "./keys";
-import { expireNotices } from "./notices";
 import { createPanels } from "./panels";
 import { followSessions } from "./sessions";
-import { watchShelf } from "./shelfWatch";
-import { createView, showsKeys } from "./view";
+import { watchTray } from "./trayWatch";
+import { createView, showsKeys, type View } from "./view";
+
+/** Takes each notice down when its time is up. */
+export const expireNotices = (view: View, clock: Clock) => {
+  const alarm = createAlarm(clock, () => view.setState({ notice: null }));
+  const unsubscribe = view.subscribe(({ notice }, previous) => {
+    if (notice === previous.notice) return;
+    alarm.cancel();
+    if (notice) alarm.ringWithin(notice.action ? UNDO_MS : READING_MS);
+  });
+
+  return () => {
+    unsubscribe();
+    alarm.stop();
+  };
+};
 
 export type KeyboardModel = ReturnType<typeof createKeyboard>;
 
@@ -43,7 +60,7 @@ export const createKeyboard = (fullHost: KeyboardHost, language: Language) => {
     const stops = [
       keepBoardPlaced(view),
       expireNotices(view, clock),
-      watchShelf(view, clock),
+      watchTray(view, clock),
       emoji.loadOnDemand(),
       followSessions({
         host,

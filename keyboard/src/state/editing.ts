@@ -2,7 +2,7 @@ import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { TextContext } from "../contracts/field";
 import type { Typist } from "../engine/typing/typist";
-import { isSearching, shelfOf, type View } from "./view";
+import { isSearching, trayOf, type View } from "./view";
 
 export type Editing = ReturnType<typeof createEditing>;
 
@@ -35,7 +35,7 @@ export const createEditing = (view: View, clock: Clock) => {
       if (!typist) return null;
       const result = change(typist);
       view.setState({ notice: null });
-      shelfOf(view.getState())?.dismissPaste();
+      trayOf(view.getState())?.dismissPaste();
       updateShift();
       updateOfferSoon();
       return result;

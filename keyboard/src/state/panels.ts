@@ -1,5 +1,5 @@
 import type { Editing } from "./editing";
-import { shelfOf, type Panel, type View } from "./view";
+import { trayOf, type Panel, type View } from "./view";
 
 export type Panels = ReturnType<typeof createPanels>;
 
@@ -9,7 +9,7 @@ export const createPanels = (view: View, editing: Editing) => {
     view.setState({ query });
     editing.updateShift();
     const state = view.getState();
-    shelfOf(state)?.search(state.panel === "clips" ? (query ?? "") : "");
+    trayOf(state)?.search(state.panel === "clips" ? (query ?? "") : "");
   };
 
   return {
@@ -21,7 +21,7 @@ export const createPanels = (view: View, editing: Editing) => {
     show: (panel: Panel) => {
       view.setState({ panel, page: "letters", openHash: null, notice: null });
       setQuery(null);
-      if (panel === "clips") void shelfOf(view.getState())?.refresh();
+      if (panel === "clips") void trayOf(view.getState())?.refresh();
     },
   };
 };

@@ -58,8 +58,8 @@ export const createView = () =>
 
 export type View = ReturnType<typeof createView>;
 
-export const shelfOf = ({ access }: ViewState) =>
-  access.status === "open" ? access.shelf : null;
+export const trayOf = ({ access }: ViewState) =>
+  access.status === "open" ? access.tray : null;
 
 export const isSearching = ({ query }: ViewState) => query !== null;
 

@@ -13,8 +13,8 @@ import { SearchBar, SearchResults } from "./SearchBar";
 import { Snackbar } from "./Snackbar";
 import { Strip } from "./Strip";
 import { GUTTER } from "./theme";
-import { Tray } from "./tray/Tray";
 import { TrayBar } from "./tray/TrayBar";
+import { TrayPanel } from "./tray/TrayPanel";
 
 const BARS = { keys: Strip, clips: TrayBar, emoji: EmojiBar };
 
@@ -60,7 +60,7 @@ export const Panels = () => {
       {board && <Keys board={board} />}
       {!isHome && !isInSearch && (
         <Boundary key={panel} fallback={<BrokenMessage />}>
-          {panel === "clips" ? <Tray /> : <EmojiPanel />}
+          {panel === "clips" ? <TrayPanel /> : <EmojiPanel />}
         </Boundary>
       )}
       <Boundary>

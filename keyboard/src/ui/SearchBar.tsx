@@ -2,7 +2,7 @@ import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { hasResultsRow } from "../state/board";
-import { shelfOf } from "../state/view";
+import { trayOf } from "../state/view";
 import { useModel, useView } from "./context";
 import { EmojiResults } from "./emoji/EmojiResults";
 import { Icon } from "./parts/Icon";
@@ -31,9 +31,9 @@ const useStyles = themed((colors) => ({
 
 export const SearchResults = () => {
   const panel = useView((state) => state.panel);
-  const shelf = useView(shelfOf);
+  const tray = useView(trayOf);
   if (panel === "emoji") return <EmojiResults />;
-  return shelf && <ClipResults shelf={shelf} />;
+  return tray && <ClipResults tray={tray} />;
 };
 
 /** Only drawn like a text field: a real one would take the focus from the app's. */

@@ -1,10 +1,10 @@
 import { t } from "@jackdaw/common/translations/translate";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import type { Shelf } from "../engine/clips/shelf";
+import type { Tray } from "../engine/clips/tray";
 import { caseStyles } from "../engine/text/casing";
 import type { Suggestion } from "../engine/typing/suggestions";
-import { shelfOf } from "../state/view";
+import { trayOf } from "../state/view";
 import { useModel, useView } from "./context";
 import { Carousel } from "./parts/Carousel";
 import { Pill } from "./parts/Pill";
@@ -76,15 +76,15 @@ const TextOffer = () => {
 };
 
 /** A new copy leads until the next key, whatever the field holds. Only a selection outranks it. */
-const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
+const ClipsOrText = ({ tray }: { tray: Tray }) => {
   const { clips } = useModel();
   const kind = useView(({ offer }) => offer.kind);
   const maxWidth = useView(({ width }) =>
     Math.min(width * CHIP_SHARE, WIDEST_CHIP),
   );
-  const isReady = useStore(shelf, ({ status }) => status === "ready");
-  const newest = useStore(shelf, (state) => state.newest);
-  const offersPaste = useStore(shelf, (state) => state.offersPaste);
+  const isReady = useStore(tray, ({ status }) => status === "ready");
+  const newest = useStore(tray, (state) => state.newest);
+  const offersPaste = useStore(tray, (state) => state.offersPaste);
   if (kind === "case" || (kind === "words" && !offersPaste))
     return <TextOffer />;
   if (isReady && !offersPaste && newest.length === 0)
@@ -109,6 +109,6 @@ const ClipsOrText = ({ shelf }: { shelf: Shelf }) => {
 };
 
 export const Strip = () => {
-  const shelf = useView(shelfOf);
-  return shelf ? <ClipsOrText shelf={shelf} /> : <TextOffer />;
+  const tray = useView(trayOf);
+  return tray ? <ClipsOrText tray={tray} /> : <TextOffer />;
 };

@@ -2,7 +2,7 @@ import {
   clipIn,
   intercepted,
   openPhone,
-  trayOf,
+  previewsIn,
 } from "@jackdaw/common/tests/support/handoff";
 import { fileOf } from "@jackdaw/common/tests/support/library";
 
@@ -18,24 +18,24 @@ describe("Paste copied text", () => {
   test("reads only when tapped, then pastes and saves", async () => {
     const { clipboard, open, insert } = await start();
     clipboard.copy(" green\ttea\n");
-    const shelf = await open();
-    expect(shelf.getState().offersPaste).toBe(true);
+    const tray = await open();
+    expect(tray.getState().offersPaste).toBe(true);
     expect(clipboard.readText).not.toHaveBeenCalled();
 
-    expect(await shelf.pasteCopied(insert)).toBe("saved");
+    expect(await tray.pasteCopied(insert)).toBe("saved");
     expect(insert.mock.calls).toEqual([[" green\ttea\n"]]);
-    expect(trayOf(shelf)).toEqual(["green tea"]);
-    expect(shelf.getState().offersPaste).toBe(false);
+    expect(previewsIn(tray)).toEqual(["green tea"]);
+    expect(tray.getState().offersPaste).toBe(false);
   });
 
   test("is not offered for a marked secret, which is never read", async () => {
     const { clipboard, open } = await start({ autoCaptureOnOpen: true });
     clipboard.copy("hunter", { types: ["org.nspasteboard.ConcealedType"] });
-    const shelf = await open();
+    const tray = await open();
 
-    expect(await shelf.saveClipboard()).toBe("protected");
-    expect(await shelf.saveAnyway()).toBe("protected");
-    expect(shelf.getState()).toMatchObject({
+    expect(await tray.saveClipboard()).toBe("protected");
+    expect(await tray.saveAnyway()).toBe("protected");
+    expect(tray.getState()).toMatchObject({
       offersPaste: false,
       offersSaveAnyway: false,
     });
@@ -59,11 +59,11 @@ test.each(["isPassword", "isIncognito"])(
       autoCaptureOnOpen: true,
     });
     clipboard.copy("open sesame");
-    const shelf = await open({ traits: { [trait]: true } });
+    const tray = await open({ traits: { [trait]: true } });
 
-    expect(await shelf.saveClipboard()).toBe("privateField");
-    expect(await shelf.pasteCopied(insert)).toBeNull();
-    expect(await shelf.saveAnyway()).toBe("privateField");
+    expect(await tray.saveClipboard()).toBe("privateField");
+    expect(await tray.pasteCopied(insert)).toBeNull();
+    expect(await tray.saveAnyway()).toBe("privateField");
     await open();
 
     expect(insert).toHaveBeenCalledWith("open sesame");
@@ -85,35 +85,38 @@ describe("auto-capture", () => {
     ["secret", PASSWORD, {}, []],
     ["refused", "green tea", { isRefused: true }, []],
     ["blank", " \n", {}, []],
-  ])("reads a %s clipboard only once", async (_, text, circumstances, tray) => {
-    const { clipboard, open } = await startAutomatic();
-    clipboard.copy(text, circumstances);
-    await open();
+  ])(
+    "reads a %s clipboard only once",
+    async (_, text, circumstances, shown) => {
+      const { clipboard, open } = await startAutomatic();
+      clipboard.copy(text, circumstances);
+      await open();
 
-    expect(trayOf(await open())).toEqual(tray);
-    expect(clipboard.readText).toHaveBeenCalledTimes(1);
-  });
+      expect(previewsIn(await open())).toEqual(shown);
+      expect(clipboard.readText).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test("offers Save anyway while the skipped text is on the clipboard", async () => {
     const { clipboard, open } = await startAutomatic();
     clipboard.copy(PASSWORD);
     await open();
-    const shelf = await open();
-    expect(shelf.getState().offersSaveAnyway).toBe(true);
+    const tray = await open();
+    expect(tray.getState().offersSaveAnyway).toBe(true);
 
-    expect(await shelf.saveAnyway()).toBe("saved");
-    expect(trayOf(shelf)).toEqual([PASSWORD]);
-    expect(shelf.getState().offersSaveAnyway).toBe(false);
+    expect(await tray.saveAnyway()).toBe("saved");
+    expect(previewsIn(tray)).toEqual([PASSWORD]);
+    expect(tray.getState().offersSaveAnyway).toBe(false);
   });
 
   test("Save anyway does not pardon a newer secret", async () => {
     const { clipboard, open } = await startAutomatic();
     clipboard.copy(PASSWORD);
-    const shelf = await open();
+    const tray = await open();
     clipboard.copy("hupvEw-fodne1-qabjyg");
 
-    expect(await shelf.saveAnyway()).toBe("likelySecret");
-    expect(trayOf(shelf)).toEqual([]);
+    expect(await tray.saveAnyway()).toBe("likelySecret");
+    expect(previewsIn(tray)).toEqual([]);
   });
 
   test("leaves the app's own clipboard write alone", async () => {
@@ -124,18 +127,18 @@ describe("auto-capture", () => {
       await capture.ignoreCurrent();
     });
 
-    const shelf = await open();
-    expect(trayOf(shelf)).toEqual(["new", "old"]);
-    expect(shelf.getState().offersPaste).toBe(false);
+    const tray = await open();
+    expect(previewsIn(tray)).toEqual(["new", "old"]);
+    expect(tray.getState().offersPaste).toBe(false);
   });
 
   test("does not bring a deleted clip back, though a new copy does, unpinned", async () => {
     const { clipboard, open } = await startAutomatic();
     clipboard.copy("green tea");
-    const shelf = await open();
-    await shelf.setPinned(clipIn(shelf, "green"), true);
-    await shelf.remove(clipIn(shelf, "green"));
-    expect(trayOf(await open())).toEqual([]);
+    const tray = await open();
+    await tray.setPinned(clipIn(tray, "green"), true);
+    await tray.remove(clipIn(tray, "green"));
+    expect(previewsIn(await open())).toEqual([]);
 
     clipboard.copy("green tea");
     expect((await open()).getState().clips).toMatchObject([{ pinnedAt: null }]);
@@ -149,7 +152,7 @@ describe("auto-capture", () => {
     clipboard.reboot();
     await open();
     ["three", "four"].forEach((text) => clipboard.copy(text));
-    expect(trayOf(await open())).toEqual(["four", "two"]);
+    expect(previewsIn(await open())).toEqual(["four", "two"]);
   });
 
   test("tries again after a write that failed", async () => {
@@ -158,10 +161,10 @@ describe("auto-capture", () => {
       if (call === "write") throw new Error("The disk is full");
     });
     clipboard.copy("green tea");
-    const shelf = await startKeyboard({ handoff }).open();
-    expect(await shelf.saveClipboard()).toBe("failed");
-    expect(trayOf(shelf)).toEqual([]);
+    const tray = await startKeyboard({ handoff }).open();
+    expect(await tray.saveClipboard()).toBe("failed");
+    expect(previewsIn(tray)).toEqual([]);
 
-    expect(trayOf(await open())).toEqual(["green tea"]);
+    expect(previewsIn(await open())).toEqual(["green tea"]);
   });
 });

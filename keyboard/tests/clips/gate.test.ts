@@ -6,7 +6,7 @@ import {
   longText,
   openPhone,
   settled,
-  trayOf,
+  previewsIn,
 } from "@jackdaw/common/tests/support/handoff";
 
 const openRecorded = async (platform = "ios", settings = {}) => {
@@ -23,10 +23,10 @@ const openRecorded = async (platform = "ios", settings = {}) => {
     haptic: () => record("haptic"),
   });
   const use = async (session) => {
-    const shelf = await keyboard.open(session);
+    const tray = await keyboard.open(session);
     keyboard.gate.haptic("light");
     await keyboard.gate.shareTypingCounts([]);
-    return shelf;
+    return tray;
   };
   return { ...phone, ...keyboard, calls, use };
 };
@@ -34,7 +34,7 @@ const openRecorded = async (platform = "ios", settings = {}) => {
 test("an open gate reaches the clipboard, haptics and the folder", async () => {
   const { calls, use } = await openRecorded();
 
-  expect(trayOf(await use())).toContain("green tea");
+  expect(previewsIn(await use())).toContain("green tea");
   expect(calls).toEqual(
     expect.arrayContaining([
       "readText",
@@ -77,33 +77,33 @@ test("Android's switch opens the gate, but not if it cannot be read", async () =
   });
 });
 
-test("withdrawn access empties the shelf at once, and cuts it off from the host", async () => {
+test("withdrawn access empties the tray at once, and cuts it off from the host", async () => {
   const { calls, use, show, clock } = await openRecorded();
-  const shelf = await use();
-  const letter = clipIn(shelf, "letter");
-  await shelf.remove(clipIn(shelf, "blue door"));
-  shelf.search("tea");
+  const tray = await use();
+  const letter = clipIn(tray, "letter");
+  await tray.remove(clipIn(tray, "blue door"));
+  tray.search("tea");
   await settled();
   calls.length = 0;
 
   show({ hasFullAccess: false });
-  expect(shelf.getState()).toMatchObject({
+  expect(tray.getState()).toMatchObject({
     clips: [],
     newest: [],
     found: null,
   });
 
   const insert = jest.fn();
-  expect(await shelf.saveClipboard()).toBe("failed");
-  expect(await shelf.pasteCopied(insert)).toBe("failed");
-  expect(await shelf.paste(letter, insert)).toBe("failed");
-  expect(await shelf.setPinned(letter, true)).toBe("failed");
-  await shelf.refresh();
+  expect(await tray.saveClipboard()).toBe("failed");
+  expect(await tray.pasteCopied(insert)).toBe("failed");
+  expect(await tray.paste(letter, insert)).toBe("failed");
+  expect(await tray.setPinned(letter, true)).toBe("failed");
+  await tray.refresh();
   clock.advance(2 * UNDO_MS);
   await settled();
 
   expect(insert).not.toHaveBeenCalled();
-  expect(trayOf(shelf)).toEqual([]);
+  expect(previewsIn(tray)).toEqual([]);
   expect(calls).toEqual(["read settings.json"]);
 });
 
@@ -119,7 +119,7 @@ test("a slow answer for an earlier session does not open the gate", async () => 
 test("access granted later shows the clips", async () => {
   const { use } = await openRecorded();
   await use({ hasFullAccess: false });
-  expect(trayOf(await use())).toContain("blue door");
+  expect(previewsIn(await use())).toContain("blue door");
 });
 
 test("haptics follow their setting", async () => {

@@ -5,19 +5,19 @@ import fc from "fast-check";
 const start = async (...texts) => {
   const phone = await openPhone();
   await phone.inApp(() => phone.saveAll(...texts));
-  const shelf = await phone.startKeyboard().open();
+  const tray = await phone.startKeyboard().open();
 
   const find = (query) =>
     new Promise((resolve) => {
-      const unsubscribe = shelf.subscribe(({ found }) => {
+      const unsubscribe = tray.subscribe(({ found }) => {
         if (!found.isComplete) return;
         unsubscribe();
         resolve(found.clips);
       });
-      shelf.search(query);
+      tray.search(query);
     });
-  const lines = async (query) => (await find(query)).map(shelf.excerpt);
-  return { ...phone, shelf, find, lines };
+  const lines = async (query) => (await find(query)).map(tray.excerpt);
+  return { ...phone, tray, find, lines };
 };
 
 test.each([
@@ -31,12 +31,12 @@ test.each([
 });
 
 test("answers at once from short texts, then shows the matching part of a long one", async () => {
-  const { shelf, lines } = await start(
+  const { tray, lines } = await start(
     "zebra crossing",
     `${"Straße ".repeat(3_000)}/zebra.xml`,
   );
-  shelf.search("ebra");
-  expect(shelf.getState().found).toMatchObject({
+  tray.search("ebra");
+  expect(tray.getState().found).toMatchObject({
     clips: [{ text: "zebra crossing" }],
     isComplete: false,
   });
@@ -57,17 +57,17 @@ test("searches more long text than it keeps in memory", async () => {
 });
 
 test("results follow the clips, and include file names", async () => {
-  const { shelf, inApp, library } = await start("lemon tart");
-  shelf.search("lemon");
+  const { tray, inApp, library } = await start("lemon tart");
+  tray.search("lemon");
   await inApp(() => library.saveFile(fileOf("lemons.pdf", "application/pdf")));
-  await shelf.refresh();
-  expect(shelf.getState().found.clips.map(shelf.excerpt)).toEqual([
+  await tray.refresh();
+  expect(tray.getState().found.clips.map(tray.excerpt)).toEqual([
     "lemons.pdf",
     "lemon tart",
   ]);
 
-  shelf.search(" ");
-  expect(shelf.getState().found).toBeNull();
+  tray.search(" ");
+  expect(tray.getState().found).toBeNull();
 });
 
 test("finds what the app finds, key by key", async () => {

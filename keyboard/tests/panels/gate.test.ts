@@ -44,7 +44,7 @@ const useEverything = async ({ settings = {}, ...options }) => {
   await clips.saveAnyway();
   await clips.pasteCopied();
   await settle(5_000);
-  const shown = keyboard.shelf()?.clips.map(({ text }) => text);
+  const shown = keyboard.tray()?.clips.map(({ text }) => text);
   const { status } = keyboard.state().access;
   keyboard.hide();
   await settle(60_000);
@@ -94,10 +94,10 @@ test.each([
 );
 
 test("when access is withdrawn, nothing lingers even for a moment", async () => {
-  const { copy, clips, shelf, show, state } = await openKeyboard();
+  const { copy, clips, tray, show, state } = await openKeyboard();
   copy("a copied line");
   await clips.saveClipboard();
-  clips.open(shelf().clips[0]);
+  clips.open(tray().clips[0]);
   const saving = clips.saveClipboard();
 
   show({ hasFullAccess: false });
@@ -143,11 +143,11 @@ describe("keys still type", () => {
   test.each(['{"version":1,"content":{"cl', "\0\0\0", '{"version":2}'])(
     "with the snapshot %j",
     async (json) => {
-      const { host, reopen, type, text, shelf } = await openKeyboard();
+      const { host, reopen, type, text, tray } = await openKeyboard();
       await host.handoff.write(snapshotFile.name, json);
       await reopen();
       type("hello");
-      expect([text(), shelf().status]).toEqual(["hello", "unreadable"]);
+      expect([text(), tray().status]).toEqual(["hello", "unreadable"]);
     },
   );
 });

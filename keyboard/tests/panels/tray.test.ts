@@ -11,9 +11,9 @@ const withClips = async (texts: string[], options = {}) => {
   keyboard.panels.show("clips");
   return {
     ...keyboard,
-    previews: () => keyboard.shelf().clips.map(({ preview }) => preview),
+    previews: () => keyboard.tray().clips.map(({ preview }) => preview),
     clip: (start: string) =>
-      keyboard.shelf().clips.find(({ preview }) => preview.startsWith(start)),
+      keyboard.tray().clips.find(({ preview }) => preview.startsWith(start)),
   };
 };
 
@@ -22,8 +22,8 @@ test.each([
   ["other scripts and a NUL", "שלום 👩‍💻\0!"],
   ["2 MB", "ab".repeat(1_000_000)],
 ])("a clip with %s is pasted exactly", async (_, copied) => {
-  const { clips, shelf, text } = await withClips([copied]);
-  await clips.paste(shelf().clips[0]);
+  const { clips, tray, text } = await withClips([copied]);
+  await clips.paste(tray().clips[0]);
   expect(text() === copied).toBe(true);
 });
 
@@ -44,11 +44,11 @@ test("a search is typed on our keys, and nothing of it reaches the field", async
     text: "draft",
     traits: { kind: "number", returnKey: "send" },
   });
-  const { panels, type, drag, at, shelf, state } = keyboard;
+  const { panels, type, drag, at, tray, state } = keyboard;
   panels.beginSearch();
   type("⌫⌫brulee cremx⌫e");
   drag(at(" "), at(" ", -60));
-  expect(shelf().found.clips).toMatchObject([{ text: "Crème brûlée" }]);
+  expect(tray().found.clips).toMatchObject([{ text: "Crème brûlée" }]);
 
   keyboard.swipe("world");
   type("\n");
@@ -122,15 +122,15 @@ test("a refused paste prompt is named", async () => {
 });
 
 test("each copy made while the keyboard is up is offered until the next key", async () => {
-  const { copy, settle, shelf, type } = await openKeyboard();
+  const { copy, settle, tray, type } = await openKeyboard();
   for (const text of ["a line", "another"]) {
     copy(text);
     await settle(1_000);
-    expect(shelf().offersPaste).toBe(true);
+    expect(tray().offersPaste).toBe(true);
 
     type("a");
     await settle(1_000);
-    expect(shelf().offersPaste).toBe(false);
+    expect(tray().offersPaste).toBe(false);
   }
 });
 

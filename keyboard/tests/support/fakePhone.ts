@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
 import { createFakeField } from "@jackdaw/dev/src/fakes/fakeField";
 import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
-import { fieldManners } from "@jackdaw/dev/src/fakes/fieldManners";
+import { fieldReporting } from "@jackdaw/dev/src/fakes/fieldReporting";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
 import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
@@ -28,7 +28,7 @@ const parse = (marked: string) => {
 /** A phone in memory, with one other app in which a field has the focus. */
 export const createFakePhone = ({
   platform = "ios",
-  manners = fieldManners[platform],
+  reporting = fieldReporting[platform],
   text = "",
 } = {}) => {
   const clock = createManualClock();
@@ -53,7 +53,7 @@ export const createFakePhone = ({
         state = parse("");
       },
     },
-    manners,
+    reporting,
     clock,
   );
 

@@ -3,7 +3,7 @@ import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
 import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";
-import { shelfOf } from "@jackdaw/keyboard/src/state/view";
+import { trayOf } from "@jackdaw/keyboard/src/state/view";
 import { createFakePhone } from "./fakePhone";
 import { createHands } from "./hands";
 
@@ -16,11 +16,11 @@ export const openKeyboard = async ({
   alter = (host) => host,
   width = 390,
   platform,
-  manners,
+  reporting,
   text,
   ...session
 } = {}) => {
-  const phone = createFakePhone({ platform, manners, text });
+  const phone = createFakePhone({ platform, reporting, text });
   await settingsFile.write(phone.host.handoff, {
     ...defaultSettings,
     androidFullAccess: true,
@@ -57,6 +57,6 @@ export const openKeyboard = async ({
     state,
     suggestions,
     words: () => suggestions().map(({ word }) => word),
-    shelf: () => shelfOf(state())?.getState(),
+    tray: () => trayOf(state())?.getState(),
   };
 };

@@ -1,9 +1,9 @@
-import { fieldManners } from "@jackdaw/dev/src/fakes/fieldManners";
+import { fieldReporting } from "@jackdaw/dev/src/fakes/fieldReporting";
 import fc from "fast-check";
 import { openKeyboard } from "../support/keyboard";
 
 const silent = {
-  ...fieldManners.android,
+  ...fieldReporting.android,
   describe: ({ text }) => ({
     before: null,
     selected: "",
@@ -68,7 +68,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
 
 test("with no context, only a word whose start we typed is corrected", async () => {
   const { type, text } = await openKeyboard({
-    manners: silent,
+    reporting: silent,
     text: "example.com/",
   });
   type("teh teh ");
@@ -79,8 +79,8 @@ test("a tap elsewhere that is only ever reported stale costs no text", async () 
   let frozen = null;
   const { type, clock, setText, text, words } = await openKeyboard({
     text: "keep ",
-    manners: {
-      describe: (state) => fieldManners.ios.describe(frozen ?? state),
+    reporting: {
+      describe: (state) => fieldReporting.ios.describe(frozen ?? state),
     },
   });
   type("teh");
@@ -122,10 +122,10 @@ test("without Backspace, the text that was there survives whatever is typed", ()
     fc.asyncProperty(
       fc.constantFrom("te", "Hi. teh", "x/", "👍🏽", "one\n"),
       fc.array(fc.constantFrom("h", "teh", " ", " ", ".", "\n")),
-      fc.constantFrom(fieldManners.ios, fieldManners.android, silent),
-      async (before, keys, manners) => {
+      fc.constantFrom(fieldReporting.ios, fieldReporting.android, silent),
+      async (before, keys, reporting) => {
         const { type, text } = await openKeyboard({
-          manners,
+          reporting,
           text: `${before}| end`,
         });
         type(keys.join(""), 10);

@@ -4,7 +4,7 @@ import {
   type InboxFile,
 } from "@jackdaw/common/handoff/inbox";
 import {
-  editionFile,
+  snapshotIdFile,
   snapshotFile,
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
@@ -55,7 +55,7 @@ const readSnapshot = async (folder: TextFolder) => {
 
 /** Returns a function that reads the hand-off folder, but for what has not changed since. */
 export const createFolderReader = (folder: TextFolder) => {
-  let last: (FolderContents & { edition: string | null }) | undefined;
+  let last: (FolderContents & { snapshotId: string | null }) | undefined;
 
   return async (): Promise<FolderContents> => {
     // The reverse of the order in which the app writes, so that no event can slip between.
@@ -64,14 +64,14 @@ export const createFolderReader = (folder: TextFolder) => {
       inboxPrefix.recent,
       last?.recent,
     );
-    const edition = await editionFile.read(folder);
+    const snapshotId = await snapshotIdFile.read(folder);
     const { published, isUnreadable } =
-      last?.edition === edition ? last : await readSnapshot(folder);
+      last?.snapshotId === snapshotId ? last : await readSnapshot(folder);
 
     const current =
       (last?.published === published ? withNewCaptures(last, recent) : null) ??
       overlay(published, eventsIn(recent));
-    last = { names, recent, published, current, isUnreadable, edition };
+    last = { names, recent, published, current, isUnreadable, snapshotId };
     return last;
   };
 };

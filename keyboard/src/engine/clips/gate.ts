@@ -15,7 +15,7 @@ import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
 import { createStore } from "zustand/vanilla";
 import { guardClipboard, guardFolder } from "./guardedHost";
-import { openShelf, type Shelf } from "./shelf";
+import { openTray, type Tray } from "./tray";
 
 /** The host without what needs Full Access. Only the gate is handed the whole of it. */
 export type TypingHost = Omit<
@@ -25,9 +25,9 @@ export type TypingHost = Omit<
 
 type Obstacle = "noFullAccess" | "switchedOff" | "locked";
 
-/** Behind a closed gate there is no shelf to ask. `checking` also holds while hidden. */
+/** Behind a closed gate there is no tray to ask. `checking` also holds while hidden. */
 export type Access =
-  { status: "open"; shelf: Shelf } | { status: "checking" | Obstacle };
+  { status: "open"; tray: Tray } | { status: "checking" | Obstacle };
 
 export type Gate = ReturnType<typeof createGate>;
 
@@ -48,7 +48,7 @@ export const createGate = (host: KeyboardHost) => {
 
   let opening = 0;
   let decision = Promise.resolve();
-  let closeShelf: (() => void) | undefined;
+  let closeTray: (() => void) | undefined;
   // Outlasts its session, so that a write can finish as the keyboard hides.
   let mayUseFolder = false;
   const handoff = guardFolder(host, {
@@ -71,14 +71,14 @@ export const createGate = (host: KeyboardHost) => {
 
     mayUseFolder = true;
     const clipboard = guardClipboard(host, { isGranted: isCurrent });
-    const { shelf, close } = openShelf({
+    const { tray, close } = openTray({
       host: { clock, crypto, faults, handoff, ...clipboard },
       canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
       inTurn,
     });
-    closeShelf = close;
-    setState({ settings, access: { status: "open", shelf } });
+    closeTray = close;
+    setState({ settings, access: { status: "open", tray } });
     heartbeatFile.write(handoff, { seenAt: clock.now() }).catch(() => null);
   };
 
@@ -88,8 +88,8 @@ export const createGate = (host: KeyboardHost) => {
       mayUseFolder = false;
       decision = decide(session, () => opening === thisOpening);
     }
-    closeShelf?.();
-    closeShelf = undefined;
+    closeTray?.();
+    closeTray = undefined;
     setState({
       access: { status: (session && obstacleIn(session)) ?? "checking" },
     });

@@ -1,7 +1,7 @@
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
-/** What the shelf may use. Each call on the folder or clipboard is checked against the gate. */
+/** What the tray may use. Each call on the folder or clipboard is checked against the gate. */
 export type GuardedHost = Pick<
   KeyboardHost,
   "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"

@@ -1,11 +1,11 @@
 import type { Point, TypedWord } from "../language/language";
-import type { Shadow } from "../text/shadow";
+import type { FieldEditor } from "../text/fieldEditor";
 import { hasLetterOrDigit, isPlainWord } from "../text/words";
 
 export type Draft = ReturnType<typeof createDraft>;
 
 /** Tracks which of the characters before the cursor were typed just now, and where they were touched. */
-export const createDraft = (shadow: Shadow) => {
+export const createDraft = (editor: FieldEditor) => {
   /** One for each UTF-16 unit. */
   let touches: (Point | null)[] = [];
 
@@ -20,17 +20,17 @@ export const createDraft = (shadow: Shadow) => {
 
     /** Whether the user typed all of the token at the cursor. Only then is it corrected, learned or counted. */
     isOwn: () => {
-      const token = shadow.token() ?? "";
+      const token = editor.token() ?? "";
       return hasLetterOrDigit(token) && token.length <= touches.length;
     },
 
     /** The word that ends at the cursor: empty between words, and null where there is none to work on. */
     word: (): TypedWord | null => {
-      const text = shadow.token();
-      const { before, after } = shadow.read();
+      const text = editor.token();
+      const { before, after } = editor.read();
       if (text === null || (text !== "" && !isPlainWord(text))) return null;
       const isInsideWord = hasLetterOrDigit(after?.[0] ?? "");
-      if (isInsideWord || !shadow.surelyEndsWith(text)) return null;
+      if (isInsideWord || !editor.surelyEndsWith(text)) return null;
 
       return {
         text,

@@ -9,32 +9,36 @@ import {
   spareAddress,
   undoCorrection,
 } from "./correction";
-import { finishWord, type Desk } from "./desk";
+import { finishWord, type TypingState } from "./typingState";
 
 const WORD_ENDING = /^[\s.,!?;:)\]…"”]$/;
 /** Takes the place of an automatic space. A quote does not, since it may be an opening one. */
 const PUNCTUATION = /^[.,!?;:)\]…]$/;
 const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%] $/u;
 
-const continueWord = (desk: Desk, text: string, touch: Point | null) => {
-  const { shadow, draft } = desk;
-  spareAddress(desk, text);
-  const followsSwipe = desk.last?.kind === "swipe";
-  if (followsSwipe) finishWord(desk);
-  shadow.insert(followsSwipe && hasLetterOrDigit(text) ? ` ${text}` : text);
+const continueWord = (
+  typing: TypingState,
+  text: string,
+  touch: Point | null,
+) => {
+  const { editor, draft } = typing;
+  spareAddress(typing, text);
+  const followsSwipe = typing.last?.kind === "swipe";
+  if (followsSwipe) finishWord(typing);
+  editor.insert(followsSwipe && hasLetterOrDigit(text) ? ` ${text}` : text);
   draft.add(text, touch);
-  desk.last = null;
+  typing.last = null;
 };
 
-const endWord = (desk: Desk, ending: string) => {
-  if (correctWord(desk, ending)) return;
-  finishWord(desk);
-  desk.shadow.insert(ending);
-  if (ending === " ") desk.last = { kind: "space" };
+const endWord = (typing: TypingState, ending: string) => {
+  if (correctWord(typing, ending)) return;
+  finishWord(typing);
+  typing.editor.insert(ending);
+  if (ending === " ") typing.last = { kind: "space" };
 };
 
 /** What the space before the cursor turns into when `text` is typed after it, if it changes. */
-const spaceBecomes = ({ last, rules, shadow }: Desk, text: string) => {
+const spaceBecomes = ({ last, rules, editor }: TypingState, text: string) => {
   if (last?.kind === "automaticSpace") {
     if (text === " ") return " ";
     return PUNCTUATION.test(text) ? `${text} ` : null;
@@ -45,16 +49,16 @@ const spaceBecomes = ({ last, rules, shadow }: Desk, text: string) => {
       (last?.kind === "correction" && last.ending === " "));
   return isSecondSpace &&
     rules().addsPeriod &&
-    TAKES_PERIOD.test(shadow.read().before)
+    TAKES_PERIOD.test(editor.read().before)
     ? ". "
     : null;
 };
 
 /** Along the top edge of the space bar, the word so far tells a space from a letter. */
-const meantText = (desk: Desk, hit: string, touch: Point | null) => {
-  const word = touch && correctableWord(desk);
+const meantText = (typing: TypingState, hit: string, touch: Point | null) => {
+  const word = touch && correctableWord(typing);
   if (!word) return hit;
-  if (desk.language.isAimedAtSpace(word, touch)) return " ";
+  if (typing.language.isAimedAtSpace(word, touch)) return " ";
   if (hit !== " ") return hit;
   return isAllCapitals(word.text)
     ? nearestKey(touch).toUpperCase()
@@ -62,35 +66,42 @@ const meantText = (desk: Desk, hit: string, touch: Point | null) => {
 };
 
 /** `touch` is given only for a tap on a letter or the space bar. */
-export const typeText = (desk: Desk, hit: string, touch: Point | null) => {
-  const text = meantText(desk, hit, touch);
+export const typeText = (
+  typing: TypingState,
+  hit: string,
+  touch: Point | null,
+) => {
+  const text = meantText(typing, hit, touch);
 
-  const respaced = spaceBecomes(desk, text);
-  if (respaced && desk.shadow.replace(" ", respaced)) {
-    if (text === " ") desk.last = { kind: "space" };
+  const respaced = spaceBecomes(typing, text);
+  if (respaced && typing.editor.replace(" ", respaced)) {
+    if (text === " ") typing.last = { kind: "space" };
     return;
   }
-  if (WORD_ENDING.test(text)) endWord(desk, text);
-  else continueWord(desk, text, touch);
+  if (WORD_ENDING.test(text)) endWord(typing, text);
+  else continueWord(typing, text, touch);
 };
 
-export const backspace = (desk: Desk) => {
-  if (undoCorrection(desk)) return;
-  const { last, shadow, draft } = desk;
-  desk.last = null;
-  if (last?.kind === "swipe" && shadow.replace(last.word, "")) return;
+export const backspace = (typing: TypingState) => {
+  if (undoCorrection(typing)) return;
+  const { last, editor, draft } = typing;
+  typing.last = null;
+  if (last?.kind === "swipe" && editor.replace(last.word, "")) return;
 
   draft.removeLast();
-  shadow.backspace();
+  editor.backspace();
 };
 
-export const enter = (desk: Desk, action: FieldTraits["returnKey"]) => {
+export const enter = (
+  typing: TypingState,
+  action: FieldTraits["returnKey"],
+) => {
   if (action === "newline") {
-    typeText(desk, "\n", null);
+    typeText(typing, "\n", null);
     return;
   }
   // The last word is corrected as the strip promised, and then the app takes over.
-  correctWord(desk, "");
-  finishWord(desk);
-  desk.shadow.submit(action);
+  correctWord(typing, "");
+  finishWord(typing);
+  typing.editor.submit(action);
 };

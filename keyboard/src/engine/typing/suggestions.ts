@@ -2,7 +2,7 @@ import type { Point } from "../language/language";
 import { shiftWord, type Shift } from "../text/casing";
 import { lastToken } from "../text/words";
 import { correctableWord, correctWord } from "./correction";
-import { finishWord, type Desk } from "./desk";
+import { finishWord, type TypingState } from "./typingState";
 
 const SLOTS = 3;
 
@@ -15,17 +15,20 @@ export interface Suggestion {
 const other = (word: string): Suggestion => ({ word, role: "other" });
 
 /** From left to right. */
-export const suggestionsFor = (desk: Desk, shift: Shift): Suggestion[] => {
-  if (desk.last?.kind === "swipe")
-    return desk.last.alternatives.slice(0, SLOTS).map(other);
-  const word = desk.draft.word();
+export const suggestionsFor = (
+  typing: TypingState,
+  shift: Shift,
+): Suggestion[] => {
+  if (typing.last?.kind === "swipe")
+    return typing.last.alternatives.slice(0, SLOTS).map(other);
+  const word = typing.draft.word();
   if (!word) return [];
 
-  const { words, correction } = desk.language.suggest(word);
+  const { words, correction } = typing.language.suggest(word);
   if (word.text === "")
     return [...new Set(words.map((next) => shiftWord(next, shift)))].map(other);
 
-  const coming = correctableWord(desk) && correction;
+  const coming = correctableWord(typing) && correction;
   const leading: Suggestion[] = [];
   if (coming || (word.text.length > 1 && !words.includes(word.text)))
     leading.push({ word: word.text, role: "typed" });
@@ -37,41 +40,44 @@ export const suggestionsFor = (desk: Desk, shift: Shift): Suggestion[] => {
   return [...leading, ...rest.map(other)].slice(0, SLOTS);
 };
 
-export const pickSuggestion = (desk: Desk, { word, role }: Suggestion) => {
-  const { last, shadow, draft } = desk;
+export const pickSuggestion = (
+  typing: TypingState,
+  { word, role }: Suggestion,
+) => {
+  const { last, editor, draft } = typing;
   if (last?.kind === "swipe") {
     const alternatives = last.alternatives.map((each) =>
       each === word ? last.word : each,
     );
-    if (shadow.replace(last.word, word))
-      desk.last = { kind: "swipe", word, alternatives };
+    if (editor.replace(last.word, word))
+      typing.last = { kind: "swipe", word, alternatives };
     return;
   }
 
   const typed = draft.word();
   if (!typed) return;
-  if (typed.text === "") desk.counter.word("tapped");
-  finishWord(desk, { kept: word, isInsisted: role === "typed" });
+  if (typed.text === "") typing.counter.word("tapped");
+  finishWord(typing, { kept: word, isInsisted: role === "typed" });
 
-  const isFollowed = /^[ .,!?;:]/.test(shadow.read().after ?? "");
-  shadow.replace(typed.text, isFollowed ? word : `${word} `);
-  if (!isFollowed) desk.last = { kind: "automaticSpace" };
+  const isFollowed = /^[ .,!?;:]/.test(editor.read().after ?? "");
+  editor.replace(typed.text, isFollowed ? word : `${word} `);
+  if (!isFollowed) typing.last = { kind: "automaticSpace" };
 };
 
 /** Returns whether the path made a word. */
-export const typeSwipe = (desk: Desk, path: Point[], shift: Shift) => {
-  const { before } = desk.shadow.read();
+export const typeSwipe = (typing: TypingState, path: Point[], shift: Shift) => {
+  const { before } = typing.editor.read();
   const gap = /[^-/@#]$/.test(lastToken(before)) ? " " : "";
   const [word, ...alternatives] = new Set(
-    desk.language
+    typing.language
       .decodeSwipe(path, before + gap)
       .map((each) => shiftWord(each, shift)),
   );
   if (!word) return false;
 
-  correctWord(desk, "");
-  finishWord(desk);
-  desk.shadow.insert(gap + word);
-  desk.last = { kind: "swipe", word, alternatives };
+  correctWord(typing, "");
+  finishWord(typing);
+  typing.editor.insert(gap + word);
+  typing.last = { kind: "swipe", word, alternatives };
   return true;
 };

@@ -1,12 +1,11 @@
+import type { Settings } from "@jackdaw/common/settings/settings";
 import type { TextContext } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
-import type { Settings } from "@jackdaw/common/settings/settings";
 import type { Point } from "../language/language";
 import { mayRecase, recase, type CaseStyle, type Shift } from "../text/casing";
-import { createShadow } from "../text/shadow";
+import { createFieldEditor } from "../text/fieldEditor";
 import { startsWithCapital } from "../text/words";
-import { finishWord, type Desk } from "./desk";
 import { createDraft } from "./draft";
 import { backspace, enter, typeText } from "./keystrokes";
 import { rulesFor } from "./rules";
@@ -16,18 +15,19 @@ import {
   typeSwipe,
   type Suggestion,
 } from "./suggestions";
+import { finishWord, type TypingState } from "./typingState";
 
 /** What the strip has to offer at the cursor. */
 export type Offer =
   { kind: "clips" | "case" } | { kind: "words"; suggestions: Suggestion[] };
 
-interface TypistOptions extends Pick<Desk, "language" | "counter"> {
+interface TypistOptions extends Pick<TypingState, "language" | "counter"> {
   host: Pick<KeyboardHost, "field" | "clock" | "platform">;
   session: Session;
   settings: () => Settings;
 }
 
-const uncounted: Desk["counter"] = {
+const uncounted: TypingState["counter"] = {
   key: () => undefined,
   word: () => undefined,
   correction: () => undefined,
@@ -43,13 +43,13 @@ export const createTypist = ({
   language,
   counter,
 }: TypistOptions) => {
-  const shadow = createShadow(host.field, host.clock, session.context);
+  const editor = createFieldEditor(host.field, host.clock, session.context);
   const rules = () => rulesFor(session, settings());
-  const desk: Desk = {
-    shadow,
+  const typing: TypingState = {
+    editor,
     language,
     rules,
-    draft: createDraft(shadow),
+    draft: createDraft(editor),
     counter: rules().counts ? counter : uncounted,
     last: null,
     insisted: new Set(),
@@ -57,16 +57,16 @@ export const createTypist = ({
 
   const keystroke =
     <Args extends unknown[], Result>(
-      edit: (desk: Desk, ...args: Args) => Result,
+      edit: (typing: TypingState, ...args: Args) => Result,
     ) =>
     (...args: Args) => {
-      const result = edit(desk, ...args);
-      desk.counter.key();
+      const result = edit(typing, ...args);
+      typing.counter.key();
       return result;
     };
 
   const wantsCapital = (gap = "") => {
-    const { before, isAnchored } = shadow.read();
+    const { before, isAnchored } = editor.read();
     // Where the start is out of sight, assume the middle of a word.
     const seen = isAnchored ? before : `x${before}`;
     return startsWithCapital(rules().capitalization, seen + gap);
@@ -74,19 +74,19 @@ export const createTypist = ({
 
   /** Text that the user did not type, and so is never corrected, learned or counted. */
   const insert = (text: string) => {
-    finishWord(desk);
-    shadow.insert(text);
+    finishWord(typing);
+    editor.insert(text);
   };
 
   const offer = (shift: Shift): Offer => {
-    if (shadow.isEmpty()) return { kind: "clips" };
+    if (editor.isEmpty()) return { kind: "clips" };
     if (session.traits.isPassword) return { kind: "words", suggestions: [] };
 
-    const { selected } = shadow.read();
+    const { selected } = editor.read();
     if (mayRecase(host.platform, selected)) return { kind: "case" };
-    return selected || desk.last?.kind === "paste" || !rules().suggests
+    return selected || typing.last?.kind === "paste" || !rules().suggests
       ? { kind: "clips" }
-      : { kind: "words", suggestions: suggestionsFor(desk, shift) };
+      : { kind: "words", suggestions: suggestionsFor(typing, shift) };
   };
 
   return {
@@ -97,11 +97,11 @@ export const createTypist = ({
     type: keystroke(typeText),
     backspace: keystroke(backspace),
     pick: keystroke(pickSuggestion),
-    enter: keystroke(() => enter(desk, session.traits.returnKey)),
+    enter: keystroke(() => enter(typing, session.traits.returnKey)),
     // A swipe brings its own space, which can begin a sentence.
     swipe: keystroke((_, path: Point[], shift: Shift) =>
       typeSwipe(
-        desk,
+        typing,
         path,
         shift === "off" && !wantsCapital() && wantsCapital(" ")
           ? "once"
@@ -110,17 +110,18 @@ export const createTypist = ({
     ),
     paste: (text: string) => {
       insert(text);
-      desk.last = { kind: "paste" };
+      typing.last = { kind: "paste" };
     },
     changeCase: (style: CaseStyle) => {
-      const { selected } = shadow.read();
+      const { selected } = editor.read();
       if (mayRecase(host.platform, selected)) insert(recase(selected, style));
     },
     slide: (direction: -1 | 1) => {
-      finishWord(desk);
-      return shadow.step(direction);
+      finishWord(typing);
+      return editor.step(direction);
     },
-    hear: (report: TextContext) => shadow.hear(report, () => finishWord(desk)),
-    end: () => finishWord(desk),
+    hear: (report: TextContext) =>
+      editor.hear(report, () => finishWord(typing)),
+    end: () => finishWord(typing),
   };
 };

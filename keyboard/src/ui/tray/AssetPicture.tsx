@@ -1,7 +1,7 @@
 import { isLocked } from "@jackdaw/common/clips/tier";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius } from "@jackdaw/common/theme/metrics";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { Image, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "../parts/Icon";
@@ -17,12 +17,12 @@ const useStyles = themed((colors) => ({
 }));
 
 interface Props {
-  shelf: Shelf;
+  tray: Tray;
   clip: SharedClip;
 }
 
-const Thumbnail = ({ shelf, clip }: Props) => {
-  const uri = useLoaded(shelf.thumbnailOf, clip);
+const Thumbnail = ({ tray, clip }: Props) => {
+  const uri = useLoaded(tray.thumbnailOf, clip);
   return uri ? (
     <Image aria-hidden source={{ uri }} style={StyleSheet.absoluteFill} />
   ) : (
@@ -33,7 +33,7 @@ const Thumbnail = ({ shelf, clip }: Props) => {
 /** A square that stands for an image or a file. */
 export const AssetPicture = ({ size, ...props }: Props & { size: number }) => {
   const styles = useStyles();
-  const isHidden = useStore(props.shelf, ({ isPro }) =>
+  const isHidden = useStore(props.tray, ({ isPro }) =>
     isLocked(isPro, props.clip),
   );
 

@@ -2,7 +2,7 @@ import { isTextKind } from "@jackdaw/common/clips/clip";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { passagesOf } from "@jackdaw/keyboard/src/engine/text/passages";
 import { useMemo } from "react";
 import { FlatList, View } from "react-native";
@@ -29,20 +29,20 @@ const useStyles = themed((colors) => ({
 }));
 
 interface Props {
-  shelf: Shelf;
+  tray: Tray;
   clip: SharedClip;
 }
 
-export const useOpenClip = (shelf: Shelf) => {
+export const useOpenClip = (tray: Tray) => {
   const openHash = useView((state) => state.openHash);
-  return useStore(shelf, ({ clips }) =>
+  return useStore(tray, ({ clips }) =>
     clips.find(({ hash }) => hash === openHash),
   );
 };
 
-const WholeText = ({ shelf, clip }: Props) => {
+const WholeText = ({ tray, clip }: Props) => {
   const styles = useStyles();
-  const text = useLoaded(shelf.textOf, clip) ?? clip.text ?? clip.preview;
+  const text = useLoaded(tray.textOf, clip) ?? clip.text ?? clip.preview;
   const passages = useMemo(() => passagesOf(text), [text]);
 
   return (

@@ -1,6 +1,6 @@
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { glimpseOfMatch } from "@jackdaw/keyboard/src/engine/text/passages";
 import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -31,8 +31,8 @@ const Match = ({ line, words }: { line: string; words: readonly string[] }) =>
   );
 
 /** Every clip until something is typed, and then those that match. */
-export const ClipResults = ({ shelf }: { shelf: Shelf }) => {
-  const { clips, found, hasOlder } = useStore(shelf);
+export const ClipResults = ({ tray }: { tray: Tray }) => {
+  const { clips, found, hasOlder } = useStore(tray);
   const query = useView((state) => state.query);
   const list = useRef<FlatList<SharedClip>>(null);
   useEffect(() => {
@@ -62,7 +62,7 @@ export const ClipResults = ({ shelf }: { shelf: Shelf }) => {
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item: clip }) => (
         <ClipChip clip={clip} style={styles.chip}>
-          {found && <Match line={shelf.excerpt(clip)} words={found.words} />}
+          {found && <Match line={tray.excerpt(clip)} words={found.words} />}
         </ClipChip>
       )}
       getItemLayout={(_, index) => ({

@@ -3,7 +3,7 @@ import { isTextKind } from "@jackdaw/common/clips/clip";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { useModel } from "../context";
@@ -31,11 +31,11 @@ const useStyles = themed((colors) => ({
 }));
 
 interface Props {
-  shelf: Shelf;
+  tray: Tray;
   clip: SharedClip;
 }
 
-export const ClipTile = memo(({ shelf, clip }: Props) => {
+export const ClipTile = memo(({ tray, clip }: Props) => {
   const { host } = useModel();
   const styles = useStyles();
   const isPinned = clip.pinnedAt !== null;
@@ -50,7 +50,7 @@ export const ClipTile = memo(({ shelf, clip }: Props) => {
     >
       <View style={styles.content}>
         {!isTextKind(clip.kind) && (
-          <AssetPicture shelf={shelf} clip={clip} size={space(10)} />
+          <AssetPicture tray={tray} clip={clip} size={space(10)} />
         )}
         <Label numberOfLines={2} style={layout.fill}>
           {nameOf(clip)}

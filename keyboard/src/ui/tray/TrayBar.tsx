@@ -1,8 +1,8 @@
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
-import { shelfOf } from "@jackdaw/keyboard/src/state/view";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
+import { trayOf } from "@jackdaw/keyboard/src/state/view";
 import { StyleSheet, View } from "react-native";
 import { useModel, useView } from "../context";
 import { BackspaceButton } from "../parts/BackspaceButton";
@@ -46,9 +46,9 @@ const ClipActions = ({ clip }: { clip: SharedClip }) => {
   );
 };
 
-const OpenBar = ({ shelf }: { shelf: Shelf }) => {
+const OpenBar = ({ tray }: { tray: Tray }) => {
   const { clips, panels } = useModel();
-  const clip = useOpenClip(shelf);
+  const clip = useOpenClip(tray);
   if (clip) return <ClipActions clip={clip} />;
 
   return (
@@ -59,7 +59,7 @@ const OpenBar = ({ shelf }: { shelf: Shelf }) => {
         aria-label={t("clip.search")}
         onPress={panels.beginSearch}
       />
-      {shelf.canSave && (
+      {tray.canSave && (
         <Pill
           icon="plus"
           style={styles.yielding}
@@ -74,6 +74,6 @@ const OpenBar = ({ shelf }: { shelf: Shelf }) => {
 };
 
 export const TrayBar = () => {
-  const shelf = useView(shelfOf);
-  return shelf ? <OpenBar shelf={shelf} /> : <Title />;
+  const tray = useView(trayOf);
+  return tray ? <OpenBar tray={tray} /> : <Title />;
 };

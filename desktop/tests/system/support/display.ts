@@ -84,7 +84,7 @@ export const openDisplay = async () => {
 };
 
 /** The same, with Jackdaw running. */
-export const openSession = async (syncFolder) => {
+export const openWithJackdaw = async (syncFolder) => {
   const display = await openDisplay();
   const jackdaw = await display.startJackdaw(syncFolder);
 

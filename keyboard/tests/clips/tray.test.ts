@@ -4,7 +4,7 @@ import {
   longText,
   openPhone,
   settled,
-  trayOf,
+  previewsIn,
 } from "@jackdaw/common/tests/support/handoff";
 import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
 
@@ -12,12 +12,12 @@ const start = async (texts = [], options = {}) => {
   const phone = await openPhone(options);
   await phone.inApp(() => phone.saveAll(...texts));
   const keyboard = phone.startKeyboard();
-  return { ...phone, ...keyboard, shelf: await keyboard.open() };
+  return { ...phone, ...keyboard, tray: await keyboard.open() };
 };
 
-const pasted = async (shelf) => {
+const pasted = async (tray) => {
   const insert = jest.fn();
-  await shelf.paste(shelf.getState().clips[0], insert);
+  await tray.paste(tray.getState().clips[0], insert);
   return insert.mock.calls[0][0];
 };
 
@@ -28,23 +28,23 @@ test.each([
 ])(
   "pastes %s unchanged, before and after the app takes it",
   async (_, text) => {
-    const { shelf, saveWith, inApp, open, folder } = await start();
-    await saveWith(shelf, text);
-    expect((await pasted(shelf)) === text).toBe(true);
+    const { tray, saveWith, inApp, open, folder } = await start();
+    await saveWith(tray, text);
+    expect((await pasted(tray)) === text).toBe(true);
 
     await inApp();
-    expect((await pasted(shelf)) === text).toBe(true);
+    expect((await pasted(tray)) === text).toBe(true);
     expect((await pasted(await open())) === text).toBe(true);
     expect(folder.files.get("snapshot.json").length).toBeLessThan(1_000);
   },
 );
 
 test("the tray puts pins first, and the strip the newest", async () => {
-  const { shelf } = await start(["a", "b", "c"]);
-  await shelf.setPinned(clipIn(shelf, "a"), true);
+  const { tray } = await start(["a", "b", "c"]);
+  await tray.setPinned(clipIn(tray, "a"), true);
 
-  expect(trayOf(shelf)).toEqual(["a", "c", "b"]);
-  expect(shelf.getState().newest.map(({ text }) => text)).toEqual([
+  expect(previewsIn(tray)).toEqual(["a", "c", "b"]);
+  expect(tray.getState().newest.map(({ text }) => text)).toEqual([
     "c",
     "b",
     "a",
@@ -52,29 +52,29 @@ test("the tray puts pins first, and the strip the newest", async () => {
 });
 
 test("the free tier shows 25 clips and allows 3 pins; a delete reveals the next", async () => {
-  const { shelf } = await start(numbered(30), { isPro: false });
+  const { tray } = await start(numbered(30), { isPro: false });
   const pinNewest = () =>
-    shelf.setPinned(
-      shelf.getState().clips.find(({ pinnedAt }) => !pinnedAt),
+    tray.setPinned(
+      tray.getState().clips.find(({ pinnedAt }) => !pinnedAt),
       true,
     );
   for (const result of ["done", "done", "done", "pinLimit"])
     expect(await pinNewest()).toBe(result);
-  expect(trayOf(shelf)).toHaveLength(28);
-  expect(shelf.getState().hasOlder).toBe(true);
+  expect(previewsIn(tray)).toHaveLength(28);
+  expect(tray.getState().hasOlder).toBe(true);
 
-  await shelf.remove(clipIn(shelf, "clip 20"));
-  expect(trayOf(shelf).at(-1)).toBe("clip 2");
+  await tray.remove(clipIn(tray, "clip 20"));
+  expect(previewsIn(tray).at(-1)).toBe("clip 2");
 });
 
 test("an image has a thumbnail and goes through the host, until a refund locks it", async () => {
   const { inApp, library, open, host, setPro, allOnDisk } = await start();
   await inApp(() => library.saveFile(fileOf("cat.png", "image/png")));
-  const shelf = await open();
-  const cat = clipIn(shelf, "cat");
-  await shelf.setPinned(cat, true);
-  expect(await shelf.thumbnailOf(cat)).toBe("data:,cat.png");
-  expect(await shelf.paste(cat)).toBe("inserted");
+  const tray = await open();
+  const cat = clipIn(tray, "cat");
+  await tray.setPinned(cat, true);
+  expect(await tray.thumbnailOf(cat)).toBe("data:,cat.png");
+  expect(await tray.paste(cat)).toBe("inserted");
   expect(host.pasteAsset).toHaveBeenCalledWith({
     assetRef: cat.assetRef,
     mimeType: "image/png",
@@ -88,18 +88,18 @@ test("an image has a thumbnail and goes through the host, until a refund locks i
 
 describe("delete", () => {
   test("Undo restores id, pin and place, even with the app looking on", async () => {
-    const { shelf, startApp, clock, previews } = await start(["a", "b", "c"]);
+    const { tray, startApp, clock, previews } = await start(["a", "b", "c"]);
     const app = await startApp();
-    await shelf.setPinned(clipIn(shelf, "a"), true);
-    const before = shelf.getState().clips;
+    await tray.setPinned(clipIn(tray, "a"), true);
+    const before = tray.getState().clips;
 
-    await shelf.remove(before[0]);
-    expect(trayOf(shelf)).toEqual(["c", "b"]);
+    await tray.remove(before[0]);
+    expect(previewsIn(tray)).toEqual(["c", "b"]);
     clock.advance(UNDO_MS);
     await app.refresh();
 
-    expect(await shelf.undoRemove(before[0])).toBe("done");
-    expect(before).toMatchObject(shelf.getState().clips);
+    expect(await tray.undoRemove(before[0])).toBe("done");
+    expect(before).toMatchObject(tray.getState().clips);
     await app.refresh();
     expect(await previews()).toEqual(["a", "c", "b"]);
   });
@@ -107,22 +107,22 @@ describe("delete", () => {
   test.each(["marmalade", longText("marmalade")])(
     "takes the text out of the inbox once Undo lapses",
     async (text) => {
-      const { shelf, saveWith, clock, allOnDisk } = await start();
-      await saveWith(shelf, text, "toast");
-      const clip = clipIn(shelf, "marmalade");
-      await shelf.remove(clip);
+      const { tray, saveWith, clock, allOnDisk } = await start();
+      await saveWith(tray, text, "toast");
+      const clip = clipIn(tray, "marmalade");
+      await tray.remove(clip);
       clock.advance(2 * UNDO_MS);
       await settled();
 
       expect(allOnDisk()).not.toContain("marmalade");
-      expect(await shelf.undoRemove(clip)).toBe("failed");
-      expect(trayOf(shelf)).toEqual(["toast"]);
+      expect(await tray.undoRemove(clip)).toBe("failed");
+      expect(previewsIn(tray)).toEqual(["toast"]);
     },
   );
 
   test("is final as soon as the keyboard hides", async () => {
-    const { shelf, hide, inApp, previews } = await start(["a", "b"]);
-    await shelf.remove(clipIn(shelf, "a"));
+    const { tray, hide, inApp, previews } = await start(["a", "b"]);
+    await tray.remove(clipIn(tray, "a"));
     await hide();
     await inApp();
     expect(await previews()).toEqual(["b"]);
@@ -130,13 +130,13 @@ describe("delete", () => {
 });
 
 test("with the app closed the inbox stays small, forgets what is deleted and loses nothing", async () => {
-  const { shelf, saveWith, open, inApp, inboxNames, allOnDisk, previews } =
+  const { tray, saveWith, open, inApp, inboxNames, allOnDisk, previews } =
     await start();
-  await saveWith(shelf, "marmalade", ...numbered(800), "marmalade");
-  await shelf.remove(clipIn(shelf, "marmalade"));
+  await saveWith(tray, "marmalade", ...numbered(800), "marmalade");
+  await tray.remove(clipIn(tray, "marmalade"));
 
   const reopened = await open();
-  expect(trayOf(reopened)).toEqual(numbered(800).reverse().slice(0, 500));
+  expect(previewsIn(reopened)).toEqual(numbered(800).reverse().slice(0, 500));
   expect(reopened.getState().hasOlder).toBe(true);
   expect(inboxNames()).toHaveLength(2);
   expect(allOnDisk()).not.toContain("marmalade");

@@ -11,10 +11,10 @@ import {
 /** The system's report of one of our own edits comes within this time. */
 const ECHO_MS = 500;
 
-/** Weighs our own edits against the system's reports, which come late, cut short or not at all. */
-export const createBelief = (clock: Clock, initial: TextContext) => {
+/** Tracks the text around the cursor from our own edits and the system's reports, which come late, cut short or not at all. */
+export const createTextTracker = (clock: Clock, initial: TextContext) => {
   let around = fromReport(initial);
-  /** Earlier beliefs that a late report may still describe, oldest first. */
+  /** Earlier surroundings that a late report may still describe, oldest first. */
   let past: { around: Surroundings; until: number }[] = [];
   let isReportBehind = false;
   let lastEdit = { at: clock.now(), isGuess: false };
@@ -37,7 +37,7 @@ export const createBelief = (clock: Clock, initial: TextContext) => {
   };
 
   const revise = (change: Partial<Surroundings>, isGuess: boolean) => {
-    // A belief in nothing would fit every report, and so pass news off as an echo.
+    // Knowing nothing would fit every report, and so pass news off as an echo.
     const isVague = !read().isAnchored && around.before === "";
     if (!isVague) past = [...recentPast(), { around, until: clock.now() }];
     around = trimmed({ ...around, selected: "", ...change });

@@ -1,6 +1,6 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
-import { isSearching, shelfOf, type View, type ViewState } from "./view";
+import { isSearching, trayOf, type View, type ViewState } from "./view";
 
 const WATCH_MS = 1_000;
 
@@ -10,19 +10,19 @@ const showsClips = (state: ViewState) =>
     : state.panel === "clips" && !isSearching(state);
 
 /** A copy can be made, or the app used alongside, while the keyboard stays up. Neither can call us. */
-export const watchShelf = (view: View, clock: Clock) => {
+export const watchTray = (view: View, clock: Clock) => {
   const alarm = createAlarm(clock, () => {
     const state = view.getState();
-    const shelf = shelfOf(state);
+    const tray = trayOf(state);
     // Reading the clips anew could hold up a key.
-    void (showsClips(state) ? shelf?.refresh() : shelf?.updateOffers());
+    void (showsClips(state) ? tray?.refresh() : tray?.updateOffers());
     alarm.ringWithin(WATCH_MS);
   });
 
   const unsubscribe = view.subscribe((state, previous) => {
     if (state.access === previous.access) return;
     alarm.cancel();
-    if (shelfOf(state)) alarm.ringWithin(WATCH_MS);
+    if (trayOf(state)) alarm.ringWithin(WATCH_MS);
   });
 
   return () => {

@@ -14,18 +14,18 @@ import {
   type SharedClip,
 } from "@jackdaw/common/handoff/snapshot";
 import type { createQueue } from "@jackdaw/common/system/tasks";
+import { addBatch, compactIfDue } from "./compaction";
 import {
   createFolderReader,
   namesWith,
   type FolderContents,
 } from "./folderReader";
-import { addBatch, foldIfDue } from "./folding";
 import type { InboxHost } from "./guardedHost";
 
 export type Queue = ReturnType<typeof createQueue>;
 
 /** Writes what the user does to the inbox. A call rejects, and shows nothing, if its write fails. */
-export const createJournal = (
+export const createInboxWriter = (
   host: InboxHost,
   inTurn: Queue,
   show: (contents: FolderContents) => void,
@@ -40,17 +40,17 @@ export const createJournal = (
     undoable.delete(hash);
   };
 
-  const fold = (contents: FolderContents) => {
+  const compact = (contents: FolderContents) => {
     const spared = [...undoable.values()].map(({ name }) => name);
     const files = contents.recent.filter(({ name }) => !spared.includes(name));
-    return foldIfDue(host, files, contents);
+    return compactIfDue(host, files, contents);
   };
 
-  /** A fold that fails loses nothing, and the next one does its work. */
-  const foldSoon = (prepare?: () => void) => {
+  /** A compaction that fails loses nothing, and the next one does its work. */
+  const compactSoon = (prepare?: () => void) => {
     inTurn(async () => {
       prepare?.();
-      await fold(await read());
+      await compact(await read());
     }).catch(() => undefined);
   };
 
@@ -60,7 +60,7 @@ export const createJournal = (
     inTurn(async () => {
       const result = await work(await read());
       show(await read());
-      foldSoon();
+      compactSoon();
       return result;
     });
 
@@ -86,7 +86,7 @@ export const createJournal = (
       const { hash, kind, byteSize } = content;
       // Settling a delete drops its clip's text, so it has to come before the text returns.
       endUndo(hash);
-      await fold(contents);
+      await compact(contents);
 
       const event: CaptureEvent = {
         type: "capture",
@@ -119,7 +119,9 @@ export const createJournal = (
         { type: "delete", ...about(hash, contents), clipId },
         clock.now(),
       );
-      const cancel = clock.after(HOLD_MS, () => foldSoon(() => endUndo(hash)));
+      const cancel = clock.after(HOLD_MS, () =>
+        compactSoon(() => endUndo(hash)),
+      );
       undoable.set(hash, { name, cancel });
     });
 
@@ -139,7 +141,7 @@ export const createJournal = (
     remove,
     undoRemove,
     refresh: () => inTurn(async () => show(await read())),
-    /** Makes every delete final, and finishes any fold that a kill cut short. */
-    settle: () => foldSoon(() => [...undoable.keys()].forEach(endUndo)),
+    /** Makes every delete final, and finishes any compaction that a kill cut short. */
+    settle: () => compactSoon(() => [...undoable.keys()].forEach(endUndo)),
   };
 };

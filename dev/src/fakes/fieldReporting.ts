@@ -7,7 +7,7 @@ export interface TextState {
 }
 
 /** How little, and how late, a system tells its keyboard about a field. */
-export interface Manners {
+export interface Reporting {
   describe: (state: TextState) => TextContext;
   reportsInsertions: boolean;
   /** A change is first reported with the text as it was before. */
@@ -36,7 +36,7 @@ const oneSentence = (state: TextState): TextContext => {
   };
 };
 
-export const fieldManners = {
+export const fieldReporting = {
   ios: { describe: oneSentence, reportsInsertions: false, startsStale: true },
   android: { describe: nearby, reportsInsertions: true, startsStale: false },
-} satisfies Record<string, Manners>;
+} satisfies Record<string, Reporting>;

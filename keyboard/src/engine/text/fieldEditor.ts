@@ -4,9 +4,9 @@ import type {
   TextContext,
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
-import { createBelief } from "./belief";
 import { firstGrapheme, lastGrapheme } from "./graphemes";
 import { BLANK, isBlank } from "./surroundings";
+import { createTextTracker } from "./textTracker";
 import { hasLetterOrDigit, lastToken } from "./words";
 
 const withoutEnd = (text: string, end: string) =>
@@ -16,18 +16,16 @@ const isWordEdge = (before: string, after: string) =>
   hasLetterOrDigit(lastGrapheme(before)) !==
   hasLetterOrDigit(firstGrapheme(after));
 
-export type Shadow = ReturnType<typeof createShadow>;
+export type FieldEditor = ReturnType<typeof createFieldEditor>;
 
 /** Edits the field together with our own copy of the text around its cursor. */
-export const createShadow = (
+export const createFieldEditor = (
   field: TextField,
   clock: Clock,
   initial: TextContext,
 ) => {
-  const { read, hear, know, guess, forgetPast, isUnsettled } = createBelief(
-    clock,
-    initial,
-  );
+  const { read, hear, know, guess, forgetPast, isUnsettled } =
+    createTextTracker(clock, initial);
 
   const surelyEndsWith = (text: string) => {
     const { before, selected, certain } = read();

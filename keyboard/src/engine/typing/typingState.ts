@@ -1,6 +1,6 @@
 import type { Language, Outcome, TypedWord } from "../language/language";
 import { plainForm } from "../language/spelling";
-import type { Shadow } from "../text/shadow";
+import type { FieldEditor } from "../text/fieldEditor";
 import type { Counter } from "./counter";
 import type { Draft } from "./draft";
 import type { Rules } from "./rules";
@@ -16,8 +16,8 @@ export type LastEdit =
   | null;
 
 /** What the typing rules work with during one session. */
-export interface Desk {
-  shadow: Shadow;
+export interface TypingState {
+  editor: FieldEditor;
   draft: Draft;
   language: Language;
   counter: Pick<Counter, "key" | "word" | "correction">;
@@ -27,28 +27,32 @@ export interface Desk {
   insisted: Set<string>;
 }
 
-export const wasInsisted = ({ insisted }: Desk, { text }: TypedWord) =>
+export const wasInsisted = ({ insisted }: TypingState, { text }: TypedWord) =>
   insisted.has(plainForm(text));
 
-export const learn = (desk: Desk, word: TypedWord, outcome: Outcome) => {
-  if (outcome.isInsisted) desk.insisted.add(plainForm(word.text));
-  if (desk.rules().learns) desk.language.learn(word, outcome);
+export const learn = (
+  typing: TypingState,
+  word: TypedWord,
+  outcome: Outcome,
+) => {
+  if (outcome.isInsisted) typing.insisted.add(plainForm(word.text));
+  if (typing.rules().learns) typing.language.learn(word, outcome);
 };
 
 /** Counts and learns the word at the cursor, if the user made it, as the cursor moves on. */
-export const finishWord = (desk: Desk, outcome?: Outcome) => {
-  const { draft, last } = desk;
+export const finishWord = (typing: TypingState, outcome?: Outcome) => {
+  const { draft, last } = typing;
   const isSwiped = last?.kind === "swipe";
   if (isSwiped || draft.isOwn()) {
     const word = draft.word();
-    desk.counter.word(isSwiped ? "swiped" : "tapped");
+    typing.counter.word(isSwiped ? "swiped" : "tapped");
     if (word)
       learn(
-        desk,
+        typing,
         word,
-        outcome ?? { kept: word.text, isInsisted: wasInsisted(desk, word) },
+        outcome ?? { kept: word.text, isInsisted: wasInsisted(typing, word) },
       );
   }
   draft.clear();
-  desk.last = null;
+  typing.last = null;
 };

@@ -10,14 +10,14 @@ import { createStore } from "zustand/vanilla";
 import { createCopying, type Offers } from "./copying";
 import { namesWith, type FolderContents } from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
-import { createJournal, type Queue } from "./journal";
+import { createInboxWriter, type Queue } from "./inboxWriter";
 import { createTraySearch, type Found } from "./traySearch";
 import { wholeText } from "./wholeText";
 
 /** As many as the strip of a tablet can show. */
 const STRIP_CLIPS = 10;
 
-export interface ShelfState extends Offers {
+export interface TrayState extends Offers {
   /** `unreadable`: the app must be opened. What the keyboard saved itself may still show. */
   status: "loading" | "ready" | "unreadable";
   isPro: boolean;
@@ -30,7 +30,7 @@ export interface ShelfState extends Offers {
   found: Found | null;
 }
 
-const EMPTY: ShelfState = {
+const EMPTY: TrayState = {
   status: "loading",
   isPro: false,
   clips: [],
@@ -41,15 +41,15 @@ const EMPTY: ShelfState = {
   offersSaveAnyway: false,
 };
 
-interface ShelfContext {
+interface TrayContext {
   host: GuardedHost;
   canSave: boolean;
   autoCaptures: boolean;
-  /** Shared with earlier shelves, whose last writes may still be under way. */
+  /** Shared with earlier trays, whose last writes may still be under way. */
   inTurn: Queue;
 }
 
-export type Shelf = ReturnType<typeof openShelf>["shelf"];
+export type Tray = ReturnType<typeof openTray>["tray"];
 
 const viewOf = (contents: FolderContents) => {
   const { isPro, clips: held, hasOlder } = contents.current;
@@ -71,18 +71,18 @@ const viewOf = (contents: FolderContents) => {
 const failed = () => "failed" as const;
 
 /** The clips, and all that can be done with them, for one opening of the gate. No call rejects. */
-export const openShelf = ({
+export const openTray = ({
   host,
   canSave,
   autoCaptures,
   inTurn,
-}: ShelfContext) => {
-  const { setState, ...store } = createStore<ShelfState>(() => EMPTY);
+}: TrayContext) => {
+  const { setState, ...store } = createStore<TrayState>(() => EMPTY);
   let isOpen = true;
   let query = "";
   let shown: Snapshot | undefined;
 
-  const show = (change: Partial<ShelfState>) => {
+  const show = (change: Partial<TrayState>) => {
     if (isOpen) setState(change);
   };
   const textOf = (clip: SharedClip) =>
@@ -94,7 +94,7 @@ export const openShelf = ({
     traySearch.search(store.getState().clips, text);
   };
 
-  const journal = createJournal(host, inTurn, (contents) => {
+  const inbox = createInboxWriter(host, inTurn, (contents) => {
     const status = contents.isUnreadable ? "unreadable" : "ready";
     if (contents.current === shown && status === store.getState().status)
       return;
@@ -103,12 +103,12 @@ export const openShelf = ({
     if (query) search(query);
   });
   const load = () =>
-    journal.refresh().catch(() => show({ status: "unreadable" }));
+    inbox.refresh().catch(() => show({ status: "unreadable" }));
 
   const { begin, pasteAsset, ...copying } = createCopying({
     host,
     canSave,
-    saveText: journal.saveText,
+    saveText: inbox.saveText,
     show,
   });
 
@@ -124,7 +124,7 @@ export const openShelf = ({
     return "inserted";
   };
 
-  const shelf = {
+  const tray = {
     ...store,
     ...copying,
     canSave,
@@ -139,21 +139,21 @@ export const openShelf = ({
     paste: (clip: SharedClip, insert: (text: string) => void) =>
       paste(clip, insert).catch(failed),
     setPinned: (clip: SharedClip, isPinned: boolean) =>
-      journal.setPinned(clip, isPinned).catch(failed),
+      inbox.setPinned(clip, isPinned).catch(failed),
     remove: (clip: SharedClip) =>
-      journal.remove(clip).then(() => "done" as const, failed),
-    undoRemove: (clip: SharedClip) => journal.undoRemove(clip).catch(failed),
+      inbox.remove(clip).then(() => "done" as const, failed),
+    undoRemove: (clip: SharedClip) => inbox.undoRemove(clip).catch(failed),
   };
 
   const close = () => {
     search("");
     show(EMPTY);
     isOpen = false;
-    journal.settle();
+    inbox.settle();
   };
 
   void load();
-  journal.settle();
+  inbox.settle();
   void begin(autoCaptures);
-  return { shelf, close };
+  return { tray, close };
 };

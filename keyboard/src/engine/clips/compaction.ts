@@ -26,7 +26,7 @@ export const addBatch = async (
   return file.name;
 };
 
-/** Takes a deleted clip's text out of the files that a fold does not rewrite. */
+/** Takes a deleted clip's text out of the files that a compaction does not rewrite. */
 const dropText = async (host: InboxHost, hash: string) => {
   const { handoff } = host;
   for (const name of await handoff.list()) {
@@ -60,7 +60,7 @@ const splitByAge = (events: InboxEvent[], published: Snapshot) => {
  * Merges these recent files if they are many, or if one holds a delete that has become final.
  * Each event is in its new file before its old one goes, so a kill leaves at worst a duplicate.
  */
-export const foldIfDue = async (
+export const compactIfDue = async (
   host: InboxHost,
   files: InboxFile[],
   { published }: FolderContents,
@@ -74,7 +74,7 @@ export const foldIfDue = async (
   if (older.length > 0)
     await addBatch(host, inboxPrefix.older, { events: older });
   await addBatch(host, inboxPrefix.recent, { events: recent });
-  // The deletes go last: while one remains, the next opening folds again.
+  // The deletes go last: while one remains, the next opening compacts again.
   for (const { name } of [...others, ...deletes])
     await host.handoff.remove(name);
 };

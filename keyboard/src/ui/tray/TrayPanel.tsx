@@ -1,7 +1,7 @@
 import { FREE_CLIPS } from "@jackdaw/common/clips/tier";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Shelf } from "@jackdaw/keyboard/src/engine/clips/shelf";
+import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useModel, useView } from "../context";
@@ -19,13 +19,13 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  shelf: Shelf;
+  tray: Tray;
 }
 
 /** What stays true for as long as the tray is open. */
-const Banner = ({ shelf }: Props) => {
+const Banner = ({ tray }: Props) => {
   const { saveAnyway } = useModel().clips;
-  const { status, clips, offersSaveAnyway } = useStore(shelf);
+  const { status, clips, offersSaveAnyway } = useStore(tray);
   const isInSnackbar = useView(
     ({ notice }) => notice?.action?.run === saveAnyway,
   );
@@ -48,8 +48,8 @@ const Banner = ({ shelf }: Props) => {
   );
 };
 
-const NoClips = ({ shelf }: Props) => {
-  const status = useStore(shelf, (state) => state.status);
+const NoClips = ({ tray }: Props) => {
+  const status = useStore(tray, (state) => state.status);
   if (status === "loading") return <Loading />;
 
   return status === "unreadable" ? (
@@ -62,16 +62,16 @@ const NoClips = ({ shelf }: Props) => {
     <Message
       icon="clips"
       title={t("tray.empty.title")}
-      body={t(shelf.canSave ? "tray.empty.body" : "tray.empty.privateField")}
+      body={t(tray.canSave ? "tray.empty.body" : "tray.empty.privateField")}
     />
   );
 };
 
-const Tiles = ({ shelf }: Props) => {
-  const clips = useStore(shelf, (state) => state.clips);
-  const hasOlder = useStore(shelf, (state) => state.hasOlder);
-  const isPro = useStore(shelf, (state) => state.isPro);
-  if (clips.length === 0) return <NoClips shelf={shelf} />;
+const Tiles = ({ tray }: Props) => {
+  const clips = useStore(tray, (state) => state.clips);
+  const hasOlder = useStore(tray, (state) => state.hasOlder);
+  const isPro = useStore(tray, (state) => state.isPro);
+  if (clips.length === 0) return <NoClips tray={tray} />;
 
   const footer = (
     <View style={styles.footer}>
@@ -87,30 +87,30 @@ const Tiles = ({ shelf }: Props) => {
       name={t("tray.name")}
       items={clips}
       keyOf={({ hash }) => hash}
-      draw={(clip) => <ClipTile shelf={shelf} clip={clip} />}
+      draw={(clip) => <ClipTile tray={tray} clip={clip} />}
       cell={TILE}
       footer={hasOlder ? footer : undefined}
     />
   );
 };
 
-const OpenTray = ({ shelf }: Props) => {
-  const clip = useOpenClip(shelf);
+const OpenTray = ({ tray }: Props) => {
+  const clip = useOpenClip(tray);
   return (
     <>
-      {clip && <ClipDetail key={clip.hash} shelf={shelf} clip={clip} />}
+      {clip && <ClipDetail key={clip.hash} tray={tray} clip={clip} />}
       {/* Only hidden, so that the tiles keep their place. */}
       <View style={clip ? layout.hidden : layout.fill}>
-        <Banner shelf={shelf} />
-        <Tiles shelf={shelf} />
+        <Banner tray={tray} />
+        <Tiles tray={tray} />
       </View>
     </>
   );
 };
 
-export const Tray = () => {
+export const TrayPanel = () => {
   const access = useView((state) => state.access);
-  if (access.status === "open") return <OpenTray shelf={access.shelf} />;
+  if (access.status === "open") return <OpenTray tray={access.tray} />;
   if (access.status === "checking") return <Loading />;
 
   return (
