@@ -1,10 +1,12 @@
 import { borrowServices } from "@jackdaw/app/src/app/borrowServices";
 import { createSignal } from "@jackdaw/common/system/signal";
-import { memoryFaultLog } from "@jackdaw/common/tests/support/library";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 
 /** A phone that logs each opening and closing of its database. */
 const createPhone = () => {

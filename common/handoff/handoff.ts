@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { Settings } from "../settings/settings";
+import { readFaults, type Fault } from "../system/faultLog";
 import { createRerun } from "../system/tasks";
 import type { HandoffContext } from "./context";
 import { sharedLastCapture } from "./lastCapture";
@@ -17,7 +18,9 @@ export const createHandoff = (context: HandoffContext) => {
   const { setState: setKeyboard, ...keyboard } = createStore<{
     /** When the keyboard last opened with Full Access. */
     seenAt: number | null;
-  }>(() => ({ seenAt: null }));
+    /** Its fault log, as it stood then. */
+    faults: Fault[];
+  }>(() => ({ seenAt: null, faults: [] }));
 
   let isSnapshotStale = true;
   let sentSettings: Settings | null = null;
@@ -32,9 +35,13 @@ export const createHandoff = (context: HandoffContext) => {
   };
 
   const takeStatus = async () => {
-    const heartbeat = await heartbeatFile.read(folder);
-    if (heartbeat && heartbeat.seenAt !== keyboard.getState().seenAt)
-      setKeyboard(heartbeat);
+    const known = keyboard.getState();
+    const status = {
+      ...known,
+      ...(await heartbeatFile.read(folder)),
+      faults: await readFaults(folder),
+    };
+    if (JSON.stringify(status) !== JSON.stringify(known)) setKeyboard(status);
 
     const counts = await folder.read(typingCountsFile.name);
     const days = counts !== takenCounts && typingCountsFile.decode(counts);
@@ -57,7 +64,10 @@ export const createHandoff = (context: HandoffContext) => {
     // An inbox that cannot be taken must not keep a deleted clip in the tray.
     const spent = await faults.watch("inbox.take", takeInbox(context));
     await publishIfStale();
-    for (const name of spent ?? []) await folder.remove(name);
+    for (const { name, isDamaged } of spent ?? []) {
+      await folder.remove(name);
+      if (isDamaged) faults.record("inbox.damaged");
+    }
     await publisher.drawThumbnails(() => isStopped || rounds.isAskedAgain());
   };
 

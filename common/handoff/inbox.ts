@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { HOLD_MS } from "../clips/limits";
 import type { TextFolder } from "../system/ports";
-import { eventSchema } from "./events";
+import { eventSchema, type InboxEvent } from "./events";
 import { defineFormat, isFromLaterRelease } from "./format";
 
 /** The starts of file names. The rest is unique, and a file never changes once it is written. */
@@ -15,20 +15,33 @@ export const inboxPrefix = {
   long: (hash: string) => `inbox-long-${hash}-`,
 };
 
-const batchSchema = z.object({
-  // One damaged event does not cost the rest of its file.
-  events: z.pipe(
-    z.array(z.catch(z.nullable(eventSchema), null)),
-    z.transform((events) => events.filter((event) => event !== null)),
-  ),
+export interface Batch {
+  events: InboxEvent[];
   /** On a delete that Undo can still take back: when it was made, by the device's clock. */
-  heldAt: z.optional(z.number()),
-});
+  heldAt?: number;
+  /** Events were lost, from this file or from one that it replaced. The app tells the user. */
+  isDamaged?: boolean;
+}
 
-export type Batch = z.infer<typeof batchSchema>;
+const batchSchema = z.pipe(
+  z.object({
+    // One damaged event does not cost the rest of its file.
+    events: z.array(z.catch(z.nullable(eventSchema), null)),
+    heldAt: z.optional(z.number()),
+    isDamaged: z.optional(z.boolean()),
+  }),
+  z.transform(({ events, heldAt, isDamaged }): Batch => ({
+    events: events.filter((event) => event !== null),
+    heldAt,
+    isDamaged: events.includes(null) || isDamaged,
+  })),
+);
+
 export type InboxFile = Batch & { name: string };
 
 export const batchFormat = defineFormat(batchSchema);
+
+const UNREADABLE: Batch = { events: [], isDamaged: true };
 
 /** A clock that has been set back ends the hold too. */
 export const isHeld = ({ heldAt }: Batch, now: number) =>
@@ -51,7 +64,7 @@ export const readInbox = async (
     const batch = batchFormat.decode(json);
     const isOurs =
       batch !== null || (json !== null && !isFromLaterRelease(json));
-    seen.set(name, isOurs ? { events: [], ...batch, name } : null);
+    seen.set(name, isOurs ? { ...(batch ?? UNREADABLE), name } : null);
     return json === null ? "gone" : "read";
   };
 

@@ -88,5 +88,5 @@ export const takeInbox = async (context: HandoffContext) => {
         .where(lt(inboxReceipts.at, oldest - RECEIPT_LIFE_MS)),
     );
   }
-  return due.map(({ name }) => name);
+  return due;
 };

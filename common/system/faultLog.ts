@@ -19,17 +19,28 @@ export type FaultCode =
   | "handoff.settings"
   | "handoff.status"
   | "handoff.snapshot"
+  | "inbox.compact"
+  | "inbox.damaged"
   | "inbox.take"
+  | "inbox.write"
+  | "keyboard.contacts"
+  | "keyboard.counts"
+  | "keyboard.dictionary"
+  | "keyboard.emoji"
+  | "keyboard.learning"
   | "picker.request"
   | "preferences.write"
   | "purchases.store"
+  | "screen.draw"
   | "summary.make"
   | "sync.cycle"
   | "sync.read"
   | "sync.apply"
   | "sync.transfer"
   | "sync.mark"
-  | "thumbnail.draw";
+  | "thumbnail.draw"
+  | "tray.paste"
+  | "tray.read";
 
 const FILE_NAME = "faults.json";
 
@@ -55,6 +66,9 @@ export const readFaults = async (folder: Pick<TextFolder, "read">) =>
 export const writeFaults = (folder: TextFolder, content: Fault[]) =>
   folder.write(FILE_NAME, JSON.stringify({ version: 1, content }));
 
+/** Work that Jackdaw itself refused, as a closed gate does. It is no fault. */
+export class Refusal extends Error {}
+
 interface FaultSink {
   record: (code: FaultCode) => void;
   /** The step has worked. */
@@ -73,8 +87,8 @@ export const reportingTo = ({ record, resolve }: FaultSink) => ({
       const result = await work;
       resolve(code);
       return result;
-    } catch {
-      record(code);
+    } catch (error) {
+      if (!(error instanceof Refusal)) record(code);
       return undefined;
     }
   },

@@ -1,6 +1,9 @@
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
 import type {
   LanguageHost,
@@ -14,6 +17,7 @@ export const openLanguage = async (
 ) => {
   const language = createLanguage({
     clock: createManualClock(),
+    faults: memoryFaultLog(),
     learning: createMemoryFolder<string>(),
     contactNames: () => Promise.resolve([]),
     ...host,

@@ -2,7 +2,8 @@ import { createCapture } from "@jackdaw/common/capture/capture";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
 import { t } from "@jackdaw/common/translations/translate";
 import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
-import { fileOf, memoryFaultLog, openLibrary } from "../support/library";
+import { memoryFaultLog } from "@jackdaw/dev/src/fakes/memoryFolder";
+import { fileOf, openLibrary } from "../support/library";
 
 const start = async (options) => {
   const device = await openLibrary(options);

@@ -2,9 +2,12 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import fc from "fast-check";
 import { clipIn, longText, openPhone, previewsIn } from "../support/handoff";
+import { numbered } from "../support/library";
 
 const SAMPLE = join(__dirname, "../samples/handoff-1");
 const NAMES = readdirSync(SAMPLE);
+
+const ONE_LOSS = { code: "inbox.damaged", count: 1, isOngoing: true };
 
 const openSample = async () => {
   const phone = await openPhone();
@@ -50,6 +53,7 @@ describe("the stored sample of version 1, which every release must open", () => 
     expect(saveTypingCounts.mock.calls).toMatchObject([[[{ words: 60 }]]]);
     expect(app.keyboard.getState().seenAt).toBe(Date.UTC(2027, 0, 6, 12, 2));
     expect(await app.lastCapture.get()).toBe(2);
+    expect(phone.faults.getState()).toEqual([]);
   });
 });
 
@@ -72,14 +76,32 @@ test.each([
   },
 );
 
-test("the app clears away a damaged inbox file, and keeps one from a later release", async () => {
+test("the app reports and clears away a damaged inbox file, and keeps one from a later release", async () => {
   const phone = await openPhone();
   phone.folder.files.set("inbox-recent-a.json", "{");
   phone.folder.files.set("inbox-recent-b.json", '{"version":2}');
   await phone.inApp();
 
   expect(phone.inboxNames()).toEqual(["inbox-recent-b.json"]);
+  expect(phone.faults.getState()).toMatchObject([ONE_LOSS]);
 });
+
+test.each([
+  ["file", "{"],
+  ["event", '{"version":1,"content":{"events":[{"type":"capt"}]}}'],
+])(
+  "a damaged %s is reported even if the keyboard compacts it away",
+  async (_, json) => {
+    const phone = await openPhone();
+    phone.folder.files.set("inbox-recent-a.json", json);
+    await phone.saveWith(await phone.startKeyboard().open(), ...numbered(20));
+    expect(phone.inboxNames()).not.toContain("inbox-recent-a.json");
+    await phone.inApp();
+
+    expect(await phone.previews()).toHaveLength(20);
+    expect(phone.faults.getState()).toMatchObject([ONE_LOSS]);
+  },
+);
 
 test("no damage to a file stops a new clip from reaching History and the tray", async () => {
   const values = /(?<=:)(?:"[^"]*"|\d+|null|true|false)/g;

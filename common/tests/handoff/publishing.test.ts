@@ -102,7 +102,7 @@ test("the app hears from the keyboard while in front, and on coming back", async
   await passSecond(phone);
   await passSecond(phone);
   expect(await phone.previews()).toEqual(["tea"]);
-  expect(app.keyboard.getState()).toEqual({ seenAt });
+  expect(app.keyboard.getState()).toEqual({ seenAt, faults: [] });
   expect(saveTypingCounts.mock.calls).toEqual([[days]]);
 
   phone.activity.setState({ isActive: false });

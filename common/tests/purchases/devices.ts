@@ -2,9 +2,11 @@ import { loadEntitlement } from "@jackdaw/common/purchases/entitlement";
 import { createPurchases } from "@jackdaw/common/purchases/purchases";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
-import { memoryFaultLog } from "../support/library";
 
 export const openDesktop = async (purchaseTrust = testTrust) => {
   const { read, write } = createMemoryFolder();

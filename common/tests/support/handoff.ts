@@ -4,7 +4,10 @@ import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
 import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 import { createGate } from "@jackdaw/keyboard/src/engine/clips/gate";
 import { createStore } from "zustand/vanilla";
 import { openLibrary } from "./library";
@@ -22,10 +25,10 @@ const startKeyboard = (ports) => {
     onSession: sessions.onSession,
     pasteAsset: jest.fn(async () => "inserted"),
     haptic: jest.fn(),
-    learning: createMemoryFolder(),
     ...ports,
   };
-  const gate = createGate(host);
+  const faults = memoryFaultLog(host.clock);
+  const gate = createGate(host, faults);
 
   const show = (session = {}) =>
     sessions.show({
@@ -44,7 +47,7 @@ const startKeyboard = (ports) => {
     sessions.show(null);
     return settled();
   };
-  return { host, gate, show, open, hide };
+  return { host, gate, faults, show, open, hide };
 };
 
 /** A phone whose app and keyboard can each be started, any number of times, on one folder. */

@@ -1,14 +1,13 @@
 import { openHistory } from "@jackdaw/common/history";
 import { chooseTombstones } from "@jackdaw/common/sync/cycle/knownFiles";
-import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import { betterSqliteFolder } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
-
-export const memoryFaultLog = (clock = createManualClock()) =>
-  createFaultLog(createMemoryFolder(), clock);
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 
 /** A real library on real SQLite, under a clock that the test moves. */
 export const openLibrary = async ({

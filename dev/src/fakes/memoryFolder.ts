@@ -1,3 +1,5 @@
+import { systemClock, type Clock } from "@jackdaw/common/system/clock";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { Folder } from "@jackdaw/common/system/ports";
 
 export const createMemoryFolder = <Content = Uint8Array>() => {
@@ -10,3 +12,6 @@ export const createMemoryFolder = <Content = Uint8Array>() => {
   };
   return { ...folder, files };
 };
+
+export const memoryFaultLog = (clock: Clock = systemClock) =>
+  createFaultLog(createMemoryFolder(), clock);

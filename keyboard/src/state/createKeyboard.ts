@@ -1,9 +1,10 @@
 import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
+import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "../contracts/host";
 import { createGate, type Gate, type TypingHost } from "../engine/clips/gate";
-import type { Language } from "../engine/language/language";
+import { createLanguage } from "../engine/language/createLanguage";
 import type { CaseStyle } from "../engine/text/casing";
 import { createSurface } from "../engine/touch/surface";
 import { failSafe } from "../engine/typing/failSafe";
@@ -19,7 +20,7 @@ import { watchTray } from "./trayWatch";
 import { createView, showsKeys, type View } from "./view";
 
 /** Takes each notice down when its time is up. */
-export const expireNotices = (view: View, clock: Clock) => {
+const expireNotices = (view: View, clock: Clock) => {
   const alarm = createAlarm(clock, () => view.setState({ notice: null }));
   const unsubscribe = view.subscribe(({ notice }, previous) => {
     if (notice === previous.notice) return;
@@ -36,9 +37,11 @@ export const expireNotices = (view: View, clock: Clock) => {
 export type KeyboardModel = ReturnType<typeof createKeyboard>;
 
 /** The whole keyboard but its drawing. It does nothing until started. */
-export const createKeyboard = (fullHost: KeyboardHost, language: Language) => {
-  const host: TypingHost = fullHost;
-  const { clock } = host;
+export const createKeyboard = (fullHost: KeyboardHost) => {
+  const { clock } = fullHost;
+  const faults = createFaultLog(fullHost.learning, clock);
+  const host: TypingHost = { ...fullHost, faults };
+  const language = failSafe(createLanguage(host), faults);
   let gate: Gate | undefined;
   const haptic: Gate["haptic"] = (strength) => gate?.haptic(strength);
 
@@ -56,7 +59,7 @@ export const createKeyboard = (fullHost: KeyboardHost, language: Language) => {
   });
 
   const start = () => {
-    gate = createGate(fullHost);
+    gate = createGate(fullHost, faults);
     const stops = [
       keepBoardPlaced(view),
       expireNotices(view, clock),
@@ -67,7 +70,7 @@ export const createKeyboard = (fullHost: KeyboardHost, language: Language) => {
         gate,
         view,
         editing,
-        language: failSafe(language),
+        language,
         cancelTouch: surface.cancel,
       }),
     ];

@@ -27,16 +27,22 @@ const UNLOADED: EmojiState = {
 };
 
 export const createEmojiPicker = (
-  host: Pick<TypingHost, "learning" | "loadEmoji">,
+  host: Pick<TypingHost, "faults" | "learning" | "loadEmoji">,
   view: View,
   editing: Editing,
 ) => {
   const { setState, ...store } = createStore(() => UNLOADED);
-  const recents = createRecents(host.learning);
+  const recents = createRecents(host.learning, host.faults);
+
+  const loadCatalog = async () => {
+    const catalog = parseCatalog(await host.loadEmoji());
+    if (!catalog) throw new Error("The emoji list is damaged");
+    return catalog;
+  };
 
   const load = async () => {
     const [catalog, used] = await Promise.all([
-      host.loadEmoji().then(parseCatalog, () => null),
+      host.faults.watch("keyboard.emoji", loadCatalog()),
       recents.list(),
     ]);
     const { panel, session } = view.getState();

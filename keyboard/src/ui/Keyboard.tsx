@@ -3,7 +3,6 @@ import { t } from "@jackdaw/common/translations/translate";
 import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 import type { KeyboardHost } from "../contracts/host";
-import { createLanguage } from "../engine/language/createLanguage";
 import { keyboardHeight } from "../engine/layout/heights";
 import { createKeyboard } from "../state/createKeyboard";
 import { ModelContext, useModel, useView } from "./context";
@@ -34,10 +33,7 @@ const Frame = () => {
 };
 
 export const Keyboard = ({ host }: { host: KeyboardHost }) => {
-  const model = useMemo(
-    () => createKeyboard(host, createLanguage(host)),
-    [host],
-  );
+  const model = useMemo(() => createKeyboard(host), [host]);
   useEffect(() => model.start(), [model]);
 
   return (

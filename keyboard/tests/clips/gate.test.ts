@@ -78,7 +78,7 @@ test("Android's switch opens the gate, but not if it cannot be read", async () =
 });
 
 test("withdrawn access empties the tray at once, and cuts it off from the host", async () => {
-  const { calls, use, show, clock } = await openRecorded();
+  const { calls, use, show, clock, faults } = await openRecorded();
   const tray = await use();
   const letter = clipIn(tray, "letter");
   await tray.remove(clipIn(tray, "blue door"));
@@ -103,6 +103,7 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
   await settled();
 
   expect(insert).not.toHaveBeenCalled();
+  expect(faults.getState()).toEqual([]);
   expect(previewsIn(tray)).toEqual([]);
   expect(calls).toEqual(["read settings.json"]);
 });

@@ -101,7 +101,7 @@ test("a screen reader types, picks an accent and moves the cursor", async () => 
 });
 
 test("an error in the strip or the tray stops no key", async () => {
-  const { named, run, copy, text, count, texts } = await draw();
+  const { host, named, run, copy, text, count, texts } = await draw();
   const faults = [
     jest.spyOn(console, "error").mockImplementation(),
     jest.spyOn(clipPress, "nameOf").mockImplementation(() => {
@@ -117,6 +117,7 @@ test("an error in the strip or the tray stops no key", async () => {
     texts().find(({ props }) => props.children === "Save clipboard"),
   );
   expect(count("This could not be shown")).toBe(1);
+  expect(await host.learning.read("faults.json")).toContain("screen.draw");
 
   await pressAround(named("Keys"));
   for (const key of ["Backspace", "Backspace", "h", "i"])

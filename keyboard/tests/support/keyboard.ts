@@ -1,7 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
-import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
 import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";
 import { trayOf } from "@jackdaw/keyboard/src/state/view";
 import { createFakePhone } from "./fakePhone";
@@ -28,7 +27,7 @@ export const openKeyboard = async ({
   });
 
   const host = alter(phone.host);
-  const model = createKeyboard(host, createLanguage(host));
+  const model = createKeyboard(host);
   const stop = model.start();
   model.view.setState({ width });
 

@@ -2,7 +2,10 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 import { createFinger } from "@jackdaw/dev/src/samples/fingers";
 import { createLanguage } from "@jackdaw/keyboard/src/engine/language/createLanguage";
 import {
@@ -41,6 +44,7 @@ export const lastWord = (line: string, touches = {}) => {
 export const openLanguage = async ({ settings = {}, ...overrides } = {}) => {
   const host = {
     clock: createManualClock(),
+    faults: memoryFaultLog(),
     learning: createMemoryFolder<string>(),
     loadDictionary: async () => dictionaryFile,
     contactNames: async () => [],

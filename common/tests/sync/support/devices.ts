@@ -4,14 +4,14 @@ import { openCloudStore } from "@jackdaw/common/sync/store/cloudStore";
 import { createSkipList } from "@jackdaw/common/sync/store/skipList";
 import { createSync } from "@jackdaw/common/sync/sync";
 import { createSignal } from "@jackdaw/common/system/signal";
-import {
-  memoryFaultLog,
-  openLibrary,
-} from "@jackdaw/common/tests/support/library";
+import { openLibrary } from "@jackdaw/common/tests/support/library";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createFakeCloud } from "@jackdaw/dev/src/fakes/fakeCloud";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  createMemoryFolder,
+  memoryFaultLog,
+} from "@jackdaw/dev/src/fakes/memoryFolder";
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;

@@ -38,7 +38,7 @@ const dropText = async (host: InboxHost, hash: string) => {
     if (!batch) continue;
 
     const events = batch.events.filter((event) => event.hash !== hash);
-    await addBatch(host, inboxPrefix.older, { events });
+    await addBatch(host, inboxPrefix.older, { ...batch, events });
     await handoff.remove(name);
   }
 };
@@ -73,7 +73,8 @@ export const compactIfDue = async (
   const { older, recent } = splitByAge(netEvents(eventsIn(files)), published);
   if (older.length > 0)
     await addBatch(host, inboxPrefix.older, { events: older });
-  await addBatch(host, inboxPrefix.recent, { events: recent });
+  const isDamaged = files.some((file) => file.isDamaged);
+  await addBatch(host, inboxPrefix.recent, { events: recent, isDamaged });
   // The deletes go last: while one remains, the next opening compacts again.
   for (const { name } of [...others, ...deletes])
     await host.handoff.remove(name);

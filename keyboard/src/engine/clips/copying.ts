@@ -18,6 +18,8 @@ export interface Offers {
   offersSaveAnyway: boolean;
 }
 
+type CopyHandler = (copy: Copy) => Promise<CaptureOutcome>;
+
 interface CopyingContext {
   host: GuardedHost;
   canSave: boolean;
@@ -88,23 +90,20 @@ export const createCopying = ({
       await lastCaptureFile.write(handoff, { changeCount, skipped });
   };
 
-  const take = async (handle: (copy: Copy) => Promise<CaptureOutcome>) => {
-    try {
-      const description = await clipboard.describe();
-      const copy = await readCopy(clipboard, description);
-      const outcome = typeof copy === "string" ? copy : await handle(copy);
-      await noteSkip(description, outcome)
-        .then(updateOffers)
-        .catch(() => undefined);
-      return outcome;
-    } catch {
-      return "failed";
-    }
+  const read = async (handle: CopyHandler) => {
+    const description = await clipboard.describe();
+    const copy = await readCopy(clipboard, description);
+    const outcome = typeof copy === "string" ? copy : await handle(copy);
+    const noting = noteSkip(description, outcome).then(updateOffers);
+    await faults.watch("clipboard.note", noting);
+    return outcome;
   };
 
-  const save = async (
-    handle: (copy: Copy) => Promise<CaptureOutcome>,
-  ): Promise<CaptureOutcome> => (canSave ? take(handle) : "privateField");
+  const take = async (handle: CopyHandler) =>
+    (await faults.watch("clipboard.read", read(handle))) ?? "failed";
+
+  const save = async (handle: CopyHandler): Promise<CaptureOutcome> =>
+    canSave ? take(handle) : "privateField";
 
   const begin = async (autoCaptures: boolean) => {
     await forgetIfRestarted();
@@ -140,8 +139,8 @@ export const createCopying = ({
 
   return {
     begin: (autoCaptures: boolean) =>
-      begin(autoCaptures).catch(() => undefined),
-    updateOffers: () => updateOffers().catch(() => undefined),
+      faults.watch("clipboard.watch", begin(autoCaptures)),
+    updateOffers: () => faults.watch("clipboard.watch", updateOffers()),
     /** Stops offering this copy. The next one is offered again. */
     dismissPaste: () => {
       if (!isDismissed) show({ offersPaste: false });

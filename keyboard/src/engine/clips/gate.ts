@@ -8,8 +8,12 @@ import {
   defaultSettings,
   type Settings,
 } from "@jackdaw/common/settings/settings";
-import { createFaultLog } from "@jackdaw/common/system/faultLog";
-import { createQueue } from "@jackdaw/common/system/tasks";
+import {
+  writeFaults,
+  type FaultLog,
+  type Faults,
+} from "@jackdaw/common/system/faultLog";
+import { createQueue, createRerun } from "@jackdaw/common/system/tasks";
 import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
@@ -21,7 +25,7 @@ import { openTray, type Tray } from "./tray";
 export type TypingHost = Omit<
   KeyboardHost,
   "handoff" | "clipboard" | "pasteAsset" | "haptic"
->;
+> & { faults: Faults };
 
 type Obstacle = "noFullAccess" | "switchedOff" | "locked";
 
@@ -37,14 +41,13 @@ const obstacleIn = (session: Session): Obstacle | null => {
 };
 
 /** Decides, for each opening of the keyboard, whether it may do more than type. */
-export const createGate = (host: KeyboardHost) => {
+export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   const { clock, crypto } = host;
   const { setState, ...store } = createStore<{
     settings: Settings;
     access: Access;
   }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
   const inTurn = createQueue();
-  const faults = createFaultLog(host.learning, clock);
 
   let opening = 0;
   let decision = Promise.resolve();
@@ -56,10 +59,22 @@ export const createGate = (host: KeyboardHost) => {
     decided: () => decision,
   });
 
+  /** Recording its failure would only call it again. The next opening does that. */
+  const { run: shareFaults } = createRerun(async () => {
+    const log = faults.getState();
+    if (log.length > 0) await writeFaults(handoff, log).catch(() => undefined);
+  });
+
+  const readSettings = (session: Session) => {
+    const reading = settingsFile.read(host.handoff);
+    // Behind a closed gate, the system may refuse even this.
+    return obstacleIn(session)
+      ? reading.catch(() => null)
+      : faults.watch("handoff.settings", reading);
+  };
+
   const decide = async (session: Session, isCurrent: () => boolean) => {
-    const settings =
-      (await settingsFile.read(host.handoff).catch(() => null)) ??
-      defaultSettings;
+    const settings = (await readSettings(session)) ?? defaultSettings;
     if (!isCurrent()) return;
 
     const isOff = host.platform === "android" && !settings.androidFullAccess;
@@ -79,7 +94,9 @@ export const createGate = (host: KeyboardHost) => {
     });
     closeTray = close;
     setState({ settings, access: { status: "open", tray } });
-    heartbeatFile.write(handoff, { seenAt: clock.now() }).catch(() => null);
+    const heartbeat = heartbeatFile.write(handoff, { seenAt: clock.now() });
+    void faults.watch("handoff.status", heartbeat);
+    void shareFaults();
   };
 
   const follow = (session: Session | null) => {
@@ -94,7 +111,10 @@ export const createGate = (host: KeyboardHost) => {
       access: { status: (session && obstacleIn(session)) ?? "checking" },
     });
   };
-  const unsubscribe = host.onSession(follow);
+  const subscriptions = [
+    host.onSession(follow),
+    faults.subscribe(() => void shareFaults()),
+  ];
 
   return {
     ...store,
@@ -106,9 +126,9 @@ export const createGate = (host: KeyboardHost) => {
     },
     /** Totals that cannot be handed over now go with the next ones. */
     shareTypingCounts: (days: TypingStat[]) =>
-      typingCountsFile.write(handoff, days).catch(() => undefined),
+      faults.watch("handoff.status", typingCountsFile.write(handoff, days)),
     stop: () => {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       follow(null);
     },
   };

@@ -1,4 +1,4 @@
-import type { Faults } from "@jackdaw/common/system/faultLog";
+import { Refusal, type Faults } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
 /** What the tray may use. Each call on the folder or clipboard is checked against the gate. */
@@ -7,7 +7,10 @@ export type GuardedHost = Pick<
   "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
 > & { faults: Faults };
 
-export type InboxHost = Pick<GuardedHost, "clock" | "crypto" | "handoff">;
+export type InboxHost = Pick<
+  GuardedHost,
+  "clock" | "crypto" | "faults" | "handoff"
+>;
 
 interface Permit {
   isGranted: () => boolean;
@@ -22,7 +25,7 @@ const guard =
   ) =>
   async (...args: Args) => {
     if (!isGranted()) await decided?.();
-    if (!isGranted()) throw new Error("The gate is closed");
+    if (!isGranted()) throw new Refusal("The gate is closed");
     return call(...args);
   };
 

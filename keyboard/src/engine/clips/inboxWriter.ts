@@ -30,7 +30,7 @@ export const createInboxWriter = (
   inTurn: Queue,
   show: (contents: FolderContents) => void,
 ) => {
-  const { handoff, clock, crypto } = host;
+  const { handoff, clock, crypto, faults } = host;
   const read = createFolderReader(handoff);
   /** The deletes that Undo can still take back, by their clip's hash. */
   const undoable = new Map<string, { name: string; cancel: () => void }>();
@@ -48,13 +48,14 @@ export const createInboxWriter = (
 
   /** A compaction that fails loses nothing, and the next one does its work. */
   const compactSoon = (prepare?: () => void) => {
-    inTurn(async () => {
+    const compacting = inTurn(async () => {
       prepare?.();
       await compact(await read());
-    }).catch(() => undefined);
+    });
+    void faults.watch("inbox.compact", compacting);
   };
 
-  const change = <Result>(
+  const change = <const Result>(
     work: (contents: FolderContents) => Promise<Result>,
   ) =>
     inTurn(async () => {
@@ -113,7 +114,7 @@ export const createInboxWriter = (
 
   const remove = ({ id: clipId, hash }: SharedClip) =>
     change(async (contents) => {
-      if (undoable.has(hash)) return;
+      if (undoable.has(hash)) return "done";
 
       const name = await add(
         { type: "delete", ...about(hash, contents), clipId },
@@ -123,6 +124,7 @@ export const createInboxWriter = (
         compactSoon(() => endUndo(hash)),
       );
       undoable.set(hash, { name, cancel });
+      return "done";
     });
 
   const undoRemove = ({ hash }: SharedClip) =>

@@ -6,6 +6,7 @@ import {
   type SharedClip,
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
+import type { FaultCode } from "@jackdaw/common/system/faultLog";
 import { createStore } from "zustand/vanilla";
 import { createCopying, type Offers } from "./copying";
 import { namesWith, type FolderContents } from "./folderReader";
@@ -68,8 +69,6 @@ const viewOf = (contents: FolderContents) => {
   };
 };
 
-const failed = () => "failed" as const;
-
 /** The clips, and all that can be done with them, for one opening of the gate. No call rejects. */
 export const openTray = ({
   host,
@@ -78,6 +77,7 @@ export const openTray = ({
   inTurn,
 }: TrayContext) => {
   const { setState, ...store } = createStore<TrayState>(() => EMPTY);
+  const { handoff, faults } = host;
   let isOpen = true;
   let query = "";
   let shown: Snapshot | undefined;
@@ -85,8 +85,11 @@ export const openTray = ({
   const show = (change: Partial<TrayState>) => {
     if (isOpen) setState(change);
   };
-  const textOf = (clip: SharedClip) =>
-    wholeText(host.handoff, clip).catch(() => null);
+  const orFailed = async <Result>(code: FaultCode, work: Promise<Result>) =>
+    (await faults.watch(code, work)) ?? ("failed" as const);
+  const orNull = async (reading: Promise<string | null>) =>
+    (await faults.watch("tray.read", reading)) ?? null;
+  const textOf = (clip: SharedClip) => orNull(wholeText(handoff, clip));
 
   const traySearch = createTraySearch(textOf, (found) => show({ found }));
   const search = (text: string) => {
@@ -102,8 +105,11 @@ export const openTray = ({
     show({ status, ...viewOf(contents) });
     if (query) search(query);
   });
-  const load = () =>
-    inbox.refresh().catch(() => show({ status: "unreadable" }));
+  const load = async () => {
+    const loading = inbox.refresh().then(() => true);
+    if (!(await faults.watch("tray.read", loading)))
+      show({ status: "unreadable" });
+  };
 
   const { begin, pasteAsset, ...copying } = createCopying({
     host,
@@ -133,16 +139,14 @@ export const openTray = ({
     excerpt: traySearch.excerptOf,
     textOf,
     thumbnailOf: ({ hash }: SharedClip) =>
-      thumbnailFile(hash)
-        .read(host.handoff)
-        .catch(() => null),
+      orNull(thumbnailFile(hash).read(handoff)),
     paste: (clip: SharedClip, insert: (text: string) => void) =>
-      paste(clip, insert).catch(failed),
+      orFailed("tray.paste", paste(clip, insert)),
     setPinned: (clip: SharedClip, isPinned: boolean) =>
-      inbox.setPinned(clip, isPinned).catch(failed),
-    remove: (clip: SharedClip) =>
-      inbox.remove(clip).then(() => "done" as const, failed),
-    undoRemove: (clip: SharedClip) => inbox.undoRemove(clip).catch(failed),
+      orFailed("inbox.write", inbox.setPinned(clip, isPinned)),
+    remove: (clip: SharedClip) => orFailed("inbox.write", inbox.remove(clip)),
+    undoRemove: (clip: SharedClip) =>
+      orFailed("inbox.write", inbox.undoRemove(clip)),
   };
 
   const close = () => {

@@ -1,3 +1,4 @@
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { TextFolder } from "@jackdaw/common/system/ports";
 import { createQueue } from "@jackdaw/common/system/tasks";
@@ -11,18 +12,21 @@ const fileSchema = z.object({
 
 const KEPT = 32;
 
-/** The emoji last used, latest first. They are only a convenience, so a failing disk goes unmentioned. */
-export const createRecents = (folder: TextFolder) => {
+/** The emoji last used, latest first. */
+export const createRecents = (folder: TextFolder, faults: Faults) => {
   const inTurn = createQueue();
   const read = async () =>
     parseJson(fileSchema, await folder.read(FILE))?.emoji ?? [];
 
+  const attempt = <Result>(task: () => Promise<Result>) =>
+    faults.watch("keyboard.learning", inTurn(task));
+
   return {
-    list: () => inTurn(read).catch((): string[] => []),
+    list: async () => (await attempt(read)) ?? [],
     add: (used: string) =>
-      inTurn(async () => {
+      attempt(async () => {
         const emoji = [...new Set([used, ...(await read())])].slice(0, KEPT);
         await folder.write(FILE, JSON.stringify({ version: 1, emoji }));
-      }).catch(() => undefined),
+      }),
   };
 };

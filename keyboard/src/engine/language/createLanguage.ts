@@ -20,15 +20,13 @@ const anyonesAim = aimOf([]);
 
 export const createLanguage = (host: LanguageHost): Language => {
   const inTurn = createQueue();
-  let loaded: { dictionary: Dictionary; profile: Profile } | null = null;
+  let loaded: { dictionary: Dictionary; profile: Profile } | undefined;
   let session: LanguageSession | null = null;
 
   const load = async () => {
-    const file = await host.loadDictionary().catch(() => null);
-    const dictionary = file && openDictionary(file);
-    return (
-      dictionary && { dictionary, profile: createProfile(host, dictionary) }
-    );
+    const dictionary = openDictionary(await host.loadDictionary());
+    if (!dictionary) throw new Error("The dictionary is damaged");
+    return { dictionary, profile: createProfile(host, dictionary) };
   };
 
   /** Out of reach between sessions and on a locked device. */
@@ -57,7 +55,7 @@ export const createLanguage = (host: LanguageHost): Language => {
     open: (next) => {
       session = next;
       return inTurn(async () => {
-        loaded ??= await load();
+        loaded ??= await host.faults.watch("keyboard.dictionary", load());
         if (!next.isDeviceLocked) await loaded?.profile.load(next.settings);
       });
     },

@@ -1,4 +1,5 @@
 import type { Settings } from "@jackdaw/common/settings/settings";
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
 /** A touch on the letter rows: x runs 0 to 1 across the ten top keys, and y 0 to 1 down the three rows. */
@@ -36,7 +37,7 @@ export interface Outcome {
 export type LanguageHost = Pick<
   KeyboardHost,
   "clock" | "learning" | "loadDictionary" | "contactNames"
->;
+> & { faults: Faults };
 
 export interface LanguageSession {
   settings: Pick<Settings, "adaptive" | "learnContacts" | "learningResetAt">;

@@ -5,6 +5,7 @@ import {
   type TypingStat,
 } from "@jackdaw/common/insights/typingStat";
 import type { Clock } from "@jackdaw/common/system/clock";
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { TextFolder } from "@jackdaw/common/system/ports";
 import { createQueue } from "@jackdaw/common/system/tasks";
@@ -52,7 +53,11 @@ export type Counter = ReturnType<typeof createCounter>;
 
 /** Counts how the user types. None of its calls takes text, so it cannot record what. */
 export const createCounter = (
-  { clock, learning }: { clock: Clock; learning: TextFolder },
+  {
+    clock,
+    faults,
+    learning,
+  }: { clock: Clock; faults: Faults; learning: TextFolder },
   share: (days: TypingStat[]) => Promise<void>,
 ) => {
   const inTurn = createQueue();
@@ -68,8 +73,10 @@ export const createCounter = (
       const days = totalByDay([...(stored?.days ?? []), ...storing]);
       if (storing.length > 0)
         await learning.write(FILE, JSON.stringify({ version: 1, days }));
+      faults.resolve("keyboard.counts");
       return days;
     } catch {
+      faults.record("keyboard.counts");
       unstored = totalByDay([...storing, ...unstored]);
       return [];
     }

@@ -19,7 +19,11 @@ const wordsOf = (names: readonly string[], now: number): LearnedWord[] => {
 };
 
 /** The words of contacts' names. They stay in memory, and so no file outlives the permission. */
-export const createContacts = ({ clock, contactNames }: LanguageHost) => {
+export const createContacts = ({
+  clock,
+  contactNames,
+  faults,
+}: LanguageHost) => {
   let words: LearnedWord[] = [];
 
   return {
@@ -30,7 +34,8 @@ export const createContacts = ({ clock, contactNames }: LanguageHost) => {
     refresh: async () => {
       const readAt = words[0]?.lastUsed ?? -Infinity;
       if (Math.abs(clock.now() - readAt) < REFRESH_MS) return;
-      words = wordsOf(await contactNames().catch(() => []), clock.now());
+      const names = await faults.watch("keyboard.contacts", contactNames());
+      words = wordsOf(names ?? [], clock.now());
     },
   };
 };

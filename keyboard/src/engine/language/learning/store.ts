@@ -31,6 +31,7 @@ const nothingLearned = (resetAt: number): Learning => ({
 
 export const createLearningStore = ({
   clock,
+  faults,
   learning: folder,
 }: LanguageHost) => {
   const inTurn = createQueue();
@@ -61,7 +62,7 @@ export const createLearningStore = ({
 
   /** Typing goes on without the file, and the next load or save tries again. */
   const attempt = (task: () => Promise<void>) =>
-    inTurn(task).catch(() => undefined);
+    faults.watch("keyboard.learning", inTurn(task));
 
   const save = () => {
     alarm.cancel();
