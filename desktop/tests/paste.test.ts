@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
 import { basename, dirname, join } from "node:path";
 import { fileOf } from "@jackdaw/common/tests/support/library";
-import { createTarget } from "./support/fakePlatform";
+import { createTarget } from "@jackdaw/dev/src/fakes/fakePlatform";
 import { openHeadless } from "./support/headless";
 
 const openWith = async (content, options = {}) => {

@@ -1,6 +1,7 @@
 import { createPublicKey, verify, X509Certificate } from "node:crypto";
 import publisher from "@jackdaw/common/publisher.json";
 import { verifyProof } from "@jackdaw/common/purchases/proof";
+import impostors from "@jackdaw/dev/src/fakes/impostors.json";
 import testKeys from "@jackdaw/dev/src/fakes/testKeys.json";
 import {
   signAppleProof,
@@ -9,7 +10,6 @@ import {
 } from "@jackdaw/dev/src/fakes/testProofs";
 import { p256 } from "@noble/curves/nist.js";
 import fc from "fast-check";
-import impostors from "./impostors.json";
 
 const BOUGHT = Date.UTC(2027, 0, 6);
 const { root, intermediate, signer } = testKeys.apple;

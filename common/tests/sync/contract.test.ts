@@ -6,6 +6,7 @@ import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { nodeFolder } from "@jackdaw/desktop/src/main/storage/nodeFolder";
+import { startDriveMock } from "@jackdaw/dev/src/fakes/driveMock";
 import {
   cloudAt,
   createCloud,
@@ -13,7 +14,6 @@ import {
   openStore,
   syncAll,
 } from "./support/devices";
-import { startDriveMock } from "./support/driveMock";
 
 let drive;
 afterEach(() => drive?.close());

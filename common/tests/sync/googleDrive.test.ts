@@ -1,5 +1,5 @@
 import { googleDriveFolder } from "@jackdaw/app/src/infrastructure/googleDriveFolder";
-import { startDriveMock } from "./support/driveMock";
+import { startDriveMock } from "@jackdaw/dev/src/fakes/driveMock";
 
 let drive, folder, accessToken;
 

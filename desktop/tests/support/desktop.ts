@@ -3,9 +3,9 @@ import { startDesktop } from "@jackdaw/desktop/src/main/desktop";
 import { serveCore } from "@jackdaw/desktop/src/main/history/coreCalls";
 import { connectHistory } from "@jackdaw/desktop/src/main/history/history";
 import { prepareDataFolder } from "@jackdaw/desktop/src/main/paths";
+import { createFakePlatform } from "@jackdaw/dev/src/fakes/fakePlatform";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
-import { createFakePlatform } from "./fakePlatform";
 
 /** The whole program on one thread, with real storage and a stand-in for the window system. */
 export const openDesktop = async (

@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from "@jackdaw/common/system/clock";
+import { systemClock } from "@jackdaw/common/system/clock";
 import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { Folder } from "@jackdaw/common/system/ports";
 
@@ -13,5 +13,5 @@ export const createMemoryFolder = <Content = Uint8Array>() => {
   return { ...folder, files };
 };
 
-export const memoryFaultLog = (clock: Clock = systemClock) =>
+export const memoryFaultLog = (clock = systemClock) =>
   createFaultLog(createMemoryFolder(), clock);

@@ -7,6 +7,8 @@ import { OtherApp } from "../keyboard/OtherApp";
 import { DevicePanel } from "../panel/DevicePanel";
 import { layout } from "./layout";
 
+const isAppOpen = new URLSearchParams(location.search).get("app") !== "closed";
+
 const SidePane = ({ device }: { device: Device }) => {
   const isOpen = useStore(layout, ({ isSideOpen }) => isSideOpen);
 
@@ -30,7 +32,7 @@ export const Panes = ({ device }: { device: Device }) => (
   <div className="page">
     <main className="devices">
       <section className="device" aria-label={device.name}>
-        <App ports={device.ports} />
+        {isAppOpen && <App ports={device.ports} />}
         <AppDock device={device} />
       </section>
       <SecondDevice />

@@ -1,6 +1,7 @@
 import { fileOf } from "@jackdaw/common/tests/support/library";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { createUnreliableDrive } from "@jackdaw/dev/src/fakes/unreliableDrive";
 import { createDice } from "@jackdaw/dev/src/samples/dice";
 import {
   cloudAt,
@@ -11,7 +12,6 @@ import {
   syncAll,
   waitAll,
 } from "./devices";
-import { createUnreliableDrive } from "./unreliableDrive";
 
 const STEPS = 60;
 const START = Date.UTC(2027, 0, 6);

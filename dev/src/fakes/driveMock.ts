@@ -1,11 +1,24 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type IncomingMessage } from "node:http";
+import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
 
 /** Drive may answer with fewer files than were asked for. */
 const PAGE_SIZE = 3;
 
-const failure = (code, reason) => ({
+interface Answer {
+  status?: number;
+  headers?: Record<string, string>;
+  body?: unknown;
+  media?: Buffer;
+}
+
+interface Upload {
+  name: string;
+  parents?: string[];
+}
+
+const failure = (code: number, reason: string) => ({
   status: code,
   body: { error: { code, errors: [{ reason }] } },
 });
@@ -13,24 +26,25 @@ const failure = (code, reason) => ({
 /** The calls of Drive's v3 API that we use, as its documentation describes them, on loopback. */
 export const startDriveMock = async () => {
   const drive = {
-    files: [],
+    files: [] as { id: string; name: string; content: Buffer }[],
     validToken: "first",
-    refusal: null,
+    refusal: null as Parameters<typeof failure> | null,
     quota: Infinity,
   };
-  const sessions = [];
+  const uploads: Upload[] = [];
+  let lastId = 0;
 
-  const add = (name, content) => {
-    const id = `id-${sessions.push(null)}`;
+  const add = (name: string, content: Buffer) => {
+    const id = `id-${++lastId}`;
     drive.files.push({ id, name, content });
     return { kind: "drive#file", id, name };
   };
 
-  const list = (query) => {
+  const list = (query: URLSearchParams) => {
     const files = query.get("spaces") === "appDataFolder" ? drive.files : [];
     const start = Number(query.get("pageToken")?.replace("~!+", "") ?? 0);
     const end = start + PAGE_SIZE;
-    const asksForToken = query.get("fields").includes("nextPageToken");
+    const asksForToken = query.get("fields")?.includes("nextPageToken");
     return {
       files: files.slice(start, end).map(({ id, name, content }) => ({
         id,
@@ -41,23 +55,26 @@ export const startDriveMock = async () => {
     };
   };
 
-  const upload = (method, url, content) => {
+  const upload = (method: string | undefined, url: URL, content: Buffer) => {
     if (url.searchParams.get("uploadType") !== "resumable")
       return failure(400, "badRequest");
     if (method === "POST") {
-      const id = sessions.push(JSON.parse(content)) - 1;
-      return { headers: { Location: `${url}&upload_id=${id}` } };
+      const id = uploads.push(JSON.parse(content.toString()) as Upload) - 1;
+      return { headers: { Location: `${url.href}&upload_id=${id}` } };
     }
 
-    const { name, parents } = sessions[url.searchParams.get("upload_id")];
-    if (parents?.[0] !== "appDataFolder")
+    const begun = uploads[Number(url.searchParams.get("upload_id") ?? NaN)];
+    if (!begun) return failure(404, "notFound");
+    if (begun.parents?.[0] !== "appDataFolder")
       return failure(403, "insufficientFilePermissions");
     return content.length > drive.quota
       ? failure(403, "storageQuotaExceeded")
-      : { body: add(name, content) };
+      : { body: add(begun.name, content) };
   };
 
-  const answer = ({ method, headers }, url, content) => {
+  const answer = (request: IncomingMessage, content: Buffer): Answer => {
+    const { method, headers } = request;
+    const url = new URL(request.url ?? "", origin);
     if (headers.authorization !== `Bearer ${drive.validToken}`)
       return failure(401, "authError");
     if (drive.refusal) return failure(...drive.refusal);
@@ -79,21 +96,18 @@ export const startDriveMock = async () => {
       : { body: { id: file.id, name: file.name } };
   };
 
-  const server = createServer(async (request, response) => {
-    const url = new URL(request.url, `http://${request.headers.host}`);
-    const {
-      status = 200,
-      headers,
-      body,
-      media,
-    } = answer(request, url, await buffer(request));
-    response.writeHead(status, headers).end(media ?? JSON.stringify(body));
+  const server = createServer((request, response) => {
+    void buffer(request).then((content) => {
+      const { status = 200, headers, body, media } = answer(request, content);
+      response.writeHead(status, headers).end(media ?? JSON.stringify(body));
+    });
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return Object.assign(drive, {
     add,
-    origin: `http://127.0.0.1:${server.address().port}`,
+    origin,
     dropConnections: () =>
       server.prependListener("request", ({ socket }) => socket.end()),
     close: () => server.close().closeAllConnections(),

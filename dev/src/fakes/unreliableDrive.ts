@@ -1,20 +1,23 @@
 import { CloudError } from "@jackdaw/common/sync/cloudPlace";
+import type { Folder } from "@jackdaw/common/system/ports";
+import type { Dice } from "../samples/dice";
 
-const halfOf = (bytes) => bytes.slice(0, bytes.length >> 1);
+const halfOf = (bytes: Uint8Array) => bytes.slice(0, bytes.length >> 1);
 
 /** A drive that gives each device a copy of its own, where others' files come late, torn or twice. */
-export const createUnreliableDrive = (dice) => {
-  const truth = new Map();
+export const createUnreliableDrive = (dice: Dice) => {
+  const truth = new Map<string, Uint8Array>();
   let isCalm = false;
-  const happens = (odds) => !isCalm && dice.fraction() < odds;
-  const mayFail = (odds) => {
-    if (happens(odds)) throw new CloudError("unreachable");
-  };
+  const happens = (odds: number) => !isCalm && dice.fraction() < odds;
+  const mayFail = (odds: number) =>
+    happens(odds)
+      ? Promise.reject(new CloudError("unreachable"))
+      : Promise.resolve();
 
-  const addReplica = () => {
-    const copy = new Map();
+  const addReplica = (): Folder => {
+    const copy = new Map<string, Uint8Array>();
     const view = () => (isCalm ? truth : copy);
-    const put = (name, bytes) =>
+    const put = (name: string, bytes: Uint8Array) =>
       [truth, copy].forEach((files) => files.set(name, bytes));
 
     const catchUpPartly = () => {
@@ -28,25 +31,25 @@ export const createUnreliableDrive = (dice) => {
 
     return {
       list: async () => {
-        mayFail(0.05);
+        await mayFail(0.05);
         catchUpPartly();
         return [...view().keys()];
       },
       read: async (name) => {
-        mayFail(0.03);
+        await mayFail(0.03);
         return happens(0.05) ? null : (view().get(name) ?? null);
       },
       write: async (name, bytes) => {
         put(name, halfOf(bytes));
-        mayFail(0.04);
+        await mayFail(0.04);
         put(name, bytes);
         if (happens(0.05)) truth.set(name.replace(".", " (1)."), bytes);
-        mayFail(0.04);
+        await mayFail(0.04);
       },
       remove: async (name) => {
-        mayFail(0.04);
+        await mayFail(0.04);
         [truth, copy].forEach((files) => files.delete(name));
-        mayFail(0.04);
+        await mayFail(0.04);
       },
     };
   };
