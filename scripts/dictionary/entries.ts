@@ -1,10 +1,26 @@
 // Chooses the dictionary's words, their spelling and how likely each is. Maps are by lower case.
 import type { Entry } from "@jackdaw/keyboard/src/engine/language/dictionary/buildLexicon";
 import { keysOf } from "@jackdaw/keyboard/src/engine/language/keys";
-import { offensiveTest } from "./offensive";
+import { OFFENSIVE_ROOTS } from "@jackdaw/keyboard/src/engine/language/offensive";
 import type { WordSources } from "./sources";
 import type { SphinxModel } from "./sphinxModel";
 import { chooseUnlisted } from "./unlisted";
+
+const ENDINGS = ["s", "es", "'s", "ed", "er", "ers", "ing", "y"];
+
+const withEndings = (word: string) => {
+  const stems = [word, word.replace(/e$/, ""), word + word.slice(-1)];
+  return ENDINGS.flatMap((ending) =>
+    (/^[eiy]/.test(ending) ? stems : [word]).map((stem) => stem + ending),
+  );
+};
+
+const offensiveTest = ({ offensive, harmless }: WordSources) => {
+  const forms = new Set([...offensive, ...offensive.flatMap(withEndings)]);
+  const exceptions = new Set(harmless);
+  return (word: string) =>
+    !exceptions.has(word) && (forms.has(word) || OFFENSIVE_ROOTS.test(word));
+};
 
 /** The part of a word's probability that comes from Wikipedia. The rest comes from conversation. */
 const WRITTEN_SHARE = 0.35;

@@ -1,17 +1,27 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
+import { useStore } from "zustand";
 import { LoadingState } from "../common/components/States";
+import { useKeyboardSetup } from "../common/hooks/useKeyboardSetup";
 import type { StackRoutes } from "../common/routes";
+import { useServices } from "../common/services/context";
 import { useScheme } from "../common/theme/makeStyles";
 import { themes } from "../common/theme/themes";
 import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
 import { SaveLinkListener } from "../features/History";
-import { OnboardingScreen, useNeedsOnboarding } from "../features/Onboarding";
+import { OnboardingScreen } from "../features/Onboarding";
 import { AboutScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
 import { sceneLayout } from "./Scene";
 import { Tabs } from "./Tabs";
+
+/** At first launch, and at any launch while the keyboard is off. Null until the system has answered. */
+const useNeedsOnboarding = () => {
+  const { isKnown, isEnabled } = useKeyboardSetup();
+  const { isOnboarded } = useStore(useServices().flags);
+  return isKnown ? !isOnboarded || !isEnabled : null;
+};
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

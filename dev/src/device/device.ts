@@ -2,12 +2,15 @@ import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
 import { systemClock } from "@jackdaw/common/system/clock";
 import { createFaultLog } from "@jackdaw/common/system/faultLog";
+import type { Network } from "@jackdaw/common/system/ports";
 import {
   canvasImages,
   downloadSharing,
   fileInputPicker,
 } from "../browser/files";
+import { indexedDbFolder } from "../browser/indexedDbFolder";
 import { createKeptStore } from "../browser/keptStore";
+import { wasmSqliteFolder } from "../browser/wasmSqlite";
 import { webCrypto } from "../browser/webCrypto";
 import { cloud } from "../cloud/cloud";
 import { createFakeStore, newAccount } from "../fakes/fakeStore";
@@ -18,10 +21,26 @@ import { createClipboard } from "./clipboard";
 import { createKeyboardServices } from "./keyboardServices";
 import { createLifecycle } from "./lifecycle";
 import { createLinks } from "./links";
-import { createNetwork } from "./network";
-import { createStorage } from "./storage";
 import { createSystem, type System } from "./system";
 import { createWidgets } from "./widgets";
+
+/** All that an install keeps on a device, and that a reinstall erases. */
+const createStorage = (deviceName: string) => ({
+  databaseFolder: wasmSqliteFolder(deviceName),
+  assets: indexedDbFolder(`${deviceName}/assets`),
+  preferences: indexedDbFolder<string>(`${deviceName}/preferences`),
+  handoff: indexedDbFolder<string>(`${deviceName}/handoff`),
+  deviceOnly: indexedDbFolder<string>(`${deviceName}/deviceOnly`),
+  learning: indexedDbFolder<string>(`${deviceName}/learning`),
+});
+
+const createNetwork = (system: System): Network => ({
+  isOnline: () => !system.getState().isAirplaneMode,
+  onChange: (listener) =>
+    system.subscribe((now, before) => {
+      if (now.isAirplaneMode !== before.isAirplaneMode) listener();
+    }),
+});
 
 const createKeyboardSetup = (system: System): KeyboardSetup => ({
   status: () => {

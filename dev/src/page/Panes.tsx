@@ -1,11 +1,39 @@
 import { App } from "@jackdaw/app/src/app/App";
+import { useMemo } from "react";
 import { useStore } from "zustand";
-import { SecondDevice } from "../cloud/SecondDevice";
+import { useTablet } from "../cloud/tablet";
 import type { Device } from "../device/device";
-import { AppDock } from "../keyboard/AppDock";
+import { Dock } from "../keyboard/Dock";
+import { PROSE } from "../keyboard/domField";
 import { OtherApp } from "../keyboard/OtherApp";
+import { useTryField } from "../keyboard/useTryField";
 import { DevicePanel } from "../panel/DevicePanel";
 import { layout } from "./layout";
+
+/** Goes under the app, in the section that is named for its device. */
+const AppDock = ({ device }: { device: Device }) => {
+  const element = useTryField();
+  const target = useMemo(
+    () =>
+      element?.closest(".device")?.ariaLabel === device.name
+        ? { element, traits: PROSE }
+        : null,
+    [element, device],
+  );
+  return target && <Dock device={device} target={target} />;
+};
+
+const SecondDevice = () => {
+  const tablet = useTablet();
+  return (
+    tablet && (
+      <section className="device" aria-label={tablet.name}>
+        <p className="device-caption">Second device: {tablet.name}</p>
+        <App ports={tablet.ports} />
+      </section>
+    )
+  );
+};
 
 const isAppOpen = new URLSearchParams(location.search).get("app") !== "closed";
 

@@ -1,2 +1,1 @@
 export { OnboardingScreen } from "./screens/OnboardingScreen";
-export { useNeedsOnboarding } from "./services/useNeedsOnboarding";

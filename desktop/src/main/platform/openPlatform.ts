@@ -1,5 +1,14 @@
-import { requireWebKit } from "./linux/requirements";
+import { t } from "@jackdaw/common/translations/translate";
+import { library } from "./ffi";
 import type { Platform } from "./platform";
+
+const requireWebKit = () => {
+  try {
+    library("libwebkit2gtk-4.1.so.0");
+  } catch (cause) {
+    throw new Error(t("desktop.start.noWebKit"), { cause });
+  }
+};
 
 // Each of these binds its system's libraries as it loads, so only one may ever be imported.
 const importAdapter = () => {

@@ -1,12 +1,22 @@
+import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { PasteButton } from "@jackdaw/app/src/features/History";
 import { t } from "@jackdaw/common/translations/translate";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useHasClips } from "../services/useHasClips";
 import { Step } from "./Step";
+
+const useHasClips = () => {
+  const { library } = useServices();
+  const { data } = useQuery({
+    queryKey: [CLIPS_KEY, "count"],
+    queryFn: () => library.count(),
+  });
+  return data !== undefined && data.visible + data.hidden > 0;
+};
 
 export const Steps = ({ onFinish }: { onFinish: () => void }) => {
   const { platform } = useServices().ports;

@@ -1,17 +1,27 @@
+import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
+import { Row, type RowProps } from "@jackdaw/app/src/common/components/Row";
 import { Screen } from "@jackdaw/app/src/common/components/Screen";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
+import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { SyncSection } from "@jackdaw/app/src/features/Sync";
 import { t } from "@jackdaw/common/translations/translate";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
 import { ContactsSwitch } from "../components/ContactsSwitch";
-import { LinkRow } from "../components/LinkRow";
 import { LiveActivitySwitch } from "../components/LiveActivitySwitch";
 import { ResetLearningRow } from "../components/ResetLearningRow";
 import { SettingSwitch } from "../components/SettingSwitch";
 import { TryKeyboard } from "../components/TryKeyboard";
+
+/** A row that leads to another screen. */
+const LinkRow = (props: RowProps) => (
+  <Row
+    {...props}
+    trailing={<Glyph name="chevron-right" color={usePalette().mutedText} />}
+  />
+);
 
 export const SettingsScreen = () => {
   const { platform, widgets } = useServices().ports;

@@ -1,9 +1,23 @@
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
+import { useServices } from "@jackdaw/app/src/common/services/context";
 import { t } from "@jackdaw/common/translations/translate";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { useProduct } from "../services/useProduct";
 import { useStylesUpgrade } from "../styles/useStylesUpgrade";
+
+const useProduct = () => {
+  const { billing, network } = useServices().ports;
+  const product = useQuery({
+    queryKey: ["product"],
+    queryFn: () => billing.getProduct(),
+  });
+
+  const { refetch } = product;
+  useEffect(() => network.onChange(() => void refetch()), [network, refetch]);
+  return product;
+};
 
 export const Price = () => {
   const styles = useStylesUpgrade();
