@@ -1,4 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
+import { putFile } from "./support/folders";
 import { expect, openTab, test } from "./support/history";
 
 for (const colorScheme of ["light", "dark"] as const) {
@@ -50,6 +51,10 @@ for (const colorScheme of ["light", "dark"] as const) {
     await button("Clear history").click();
     await audit(app.getByRole("dialog"));
     await button("Cancel").click();
+    await putFile(page, "Phone/handoff", "inbox-recent-a.json", "{");
+    await button("A change made in the keyboard was lost").click();
+    await audit(button("Dismiss"));
+    await button("Back").click();
     await button("About").click();
     await audit(app.getByRole("heading", { name: "Credits" }));
   });

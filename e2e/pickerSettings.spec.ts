@@ -44,6 +44,36 @@ test("settings pause capture, clear the history and choose the sync folder", asy
   await expect(page.getByText("Capture is paused")).toBeHidden();
 });
 
+test("a failing capture is shown until it works again, and the fault log can be copied", async ({
+  page,
+  openPicker,
+}) => {
+  const { platform, copy, rows, button } = await openPicker();
+  const { clipboard } = platform;
+  const { readText } = clipboard;
+  const warning = page.getByText("could not be taken from the clipboard");
+  await button("Settings").click();
+  await expect(page.getByText("Nothing has gone wrong")).toBeVisible();
+
+  clipboard.readText = () => Promise.reject(new Error("green tea"));
+  await copy("green tea");
+  await copy("green tea");
+  await expect(warning).toBeVisible();
+  await expect(page.getByText("Failed 2 times, last just now")).toBeVisible();
+  await button("Copy").click();
+  await expect(page.getByRole("alert")).toHaveText("Fault log copied");
+  expect(clipboard.content.text).toMatch(
+    /^Jackdaw [\d.]+ fault log \(\w+\)\n\S+Z clipboard\.read ×2$/,
+  );
+
+  await button("Back").click();
+  await expect(warning).toBeVisible();
+  clipboard.readText = readText;
+  await copy("blue door");
+  await expect(rows).toHaveText(["blue door"]);
+  await expect(warning).toBeHidden();
+});
+
 test("both panes meet WCAG AA, in light and dark", async ({
   page,
   openPicker,

@@ -1,3 +1,5 @@
+import { driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
+import { putFile } from "./support/folders";
 import { expect, test } from "./support/history";
 
 /** Runs in the page, and swaps one statement on its way to the database while a fault is set. */
@@ -83,4 +85,65 @@ test("a damaged database is repaired, and the user is told until they have read 
   await page.reload();
   await phone.button("OK", notice).click();
   await expect(history.rows).toHaveText([/green tea/]);
+});
+
+test("History warns while the keyboard's clips cannot be taken in, and the log can be copied", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const { app, button } = phone;
+  const keyboard = driveKeyboard(page);
+  const banner = button("Clips from the keyboard are not arriving");
+  await page.route("**/emoji.json", (route) => route.fulfill({ body: "{" }));
+  const mend = await swap(page, "COMMIT", "SELECT disk_full()");
+  await phone.copy("green tea");
+  await phone.showOtherApp();
+  await keyboard.openOn();
+  await keyboard.button("Paste copied text").click();
+  await keyboard.button("Emoji").click();
+  await phone.showApp();
+
+  await banner.click();
+  await expect(app.getByText("They wait in the keyboard")).toBeVisible();
+  await expect(
+    app.getByText("Taking in clips from the keyboard"),
+  ).toBeVisible();
+  await expect(app.getByText("Loading the emoji")).toBeVisible();
+  await button("Copy").click();
+  await expect.poll(phone.readClipboard).toMatch(/^Jackdaw [\d.]+ fault log/);
+  const report = await phone.readClipboard();
+  expect(report).toMatch(/Z inbox\.take ×\d+$/m);
+  expect(report).toMatch(/Z keyboard\.emoji ×1 · In the keyboard$/m);
+  expect(report).not.toContain("tea");
+
+  await mend();
+  await button("Back").click();
+  await expect(history.rows).toHaveText([/green tea/]);
+  await expect(banner).toBeHidden();
+});
+
+test("a damaged inbox file is reported until the user dismisses it", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const { app, button } = phone;
+  const banner = button("A change made in the keyboard was lost");
+  await history.openTab("Settings");
+  await button("Fault log").click();
+  await expect(app.getByText("Nothing has gone wrong")).toBeVisible();
+  await button("Back").click();
+
+  await putFile(page, "Phone/handoff", "inbox-recent-a.json", "{");
+  await expect(banner).toBeVisible();
+  await history.openTab("History");
+  await banner.click();
+  await button("Dismiss").click();
+  await expect(
+    app.getByText("Reading a change made in the keyboard"),
+  ).toBeVisible();
+  await button("Back").click();
+  await expect(history.search).toBeVisible();
+  await expect(banner).toBeHidden();
 });

@@ -30,6 +30,8 @@ export interface CaptureResult {
   copy?: Copy;
 }
 
+const FAILED: CaptureResult = { outcome: "failed" };
+
 interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
   lastCapture: LastCapture;
@@ -61,25 +63,23 @@ export const createCapture = (context: CaptureContext) => {
     return outcomes.find((outcome) => outcome !== "saved") ?? "saved";
   };
 
-  const take = async (
+  const read = async (
     content: Content,
     changeCountToSkip?: LastCapture["get"],
   ): Promise<CaptureResult> => {
-    try {
-      const description = await clipboard.describe();
-      if (description.changeCount === (await changeCountToSkip?.()))
-        return { outcome: "unchanged" };
+    const description = await clipboard.describe();
+    if (description.changeCount === (await changeCountToSkip?.()))
+      return { outcome: "unchanged" };
 
-      const copy = await readCopy({ ...clipboard, ...content }, description);
-      if (copy === "needsApp")
-        return { outcome: await takeFiles(content, description) };
-      if (typeof copy === "string") return { outcome: copy };
-      return { outcome: await texts.save(copy), copy };
-    } catch {
-      faults.record("clipboard.read");
-      return { outcome: "failed" };
-    }
+    const copy = await readCopy({ ...clipboard, ...content }, description);
+    if (copy === "needsApp")
+      return { outcome: await takeFiles(content, description) };
+    if (typeof copy === "string") return { outcome: copy };
+    return { outcome: await texts.save(copy), copy };
   };
+
+  const take: typeof read = async (...source) =>
+    (await faults.watch("clipboard.read", read(...source))) ?? FAILED;
 
   return {
     /** A save that the user asked for. A system paste control hands its content in. */

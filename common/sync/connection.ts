@@ -107,6 +107,8 @@ export const createConnection = (
     stopper.abort();
     await schedule.stop();
     await transfers.finish();
+    // No more clips are expected from this place.
+    context.faults.resolve("sync.apply");
   };
 
   return { runNow: schedule.runNow, runSoon: schedule.runSoon, runToEnd, stop };

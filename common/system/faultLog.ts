@@ -7,6 +7,9 @@ import { createRerun } from "./tasks";
 
 /** The step that failed. Nothing else of an error is kept, since its message may quote a clip. */
 export type FaultCode =
+  | "app.action"
+  | "app.background"
+  | "app.start"
   | "clipboard.read"
   | "clipboard.note"
   | "clipboard.watch"
@@ -28,10 +31,13 @@ export type FaultCode =
   | "keyboard.dictionary"
   | "keyboard.emoji"
   | "keyboard.learning"
+  | "liveActivity.renew"
   | "picker.request"
   | "preferences.write"
+  | "purchases.acknowledge"
   | "purchases.store"
   | "screen.draw"
+  | "screen.load"
   | "summary.make"
   | "sync.cycle"
   | "sync.read"
@@ -49,11 +55,13 @@ const faultSchema = z.object({
   /** When it last happened. */
   at: z.number(),
   count: z.number(),
-  /** The step has not worked since. */
+  /** The step has not worked since, and the user has not dismissed its warning. */
   isOngoing: z.boolean(),
 });
 
 export type Fault = z.infer<typeof faultSchema>;
+
+export const latestFirst = (a: Fault, b: Fault) => b.at - a.at;
 
 const fileSchema = z.object({
   version: z.literal(1),
@@ -114,7 +122,8 @@ export const createFaultLog = (folder: TextFolder, clock: Clock) => {
       const revised = next(known);
       if (!revised) return;
 
-      setState([revised, ...faults.filter((fault) => fault !== known)], true);
+      const others = faults.filter((fault) => fault !== known);
+      setState([revised, ...others].sort(latestFirst), true);
       void saving.run();
     });
 

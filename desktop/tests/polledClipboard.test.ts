@@ -13,6 +13,7 @@ const open = () => {
   const content = {
     availableFormats: () => (board.isHeld ? [] : Object.keys(board.formats)),
     getBuffer: async (name) => board.formats[name],
+    getText: () => Promise.reject(new Error("The clipboard is held")),
     hasText: () => "text" in board.formats,
     hasFiles: () => "files" in board.formats,
     hasImage: () => false,
@@ -65,6 +66,10 @@ test("a clipboard whose formats cannot be listed is neither unmarked nor cleared
   Object.assign(board, { formats: { text: "a" }, isHeld: true });
   await expect(clipboard.describe()).rejects.toThrow();
   expect(await clipboard.wasCleared()).toBe(false);
+});
+
+test("a failed read is a fault, and does not pass for a refusal", async () => {
+  await expect(open().clipboard.readText()).rejects.toThrow();
 });
 
 test("copied files are files, even with their names on offer as text", async () => {

@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { useStore } from "zustand";
 import { launch, type NoticeText } from "./page/launch";
 import { Panes } from "./page/Panes";
+import "./page/page.css";
 
 const variables = (scheme: keyof typeof palettes) => {
   const colors = Object.entries(palettes[scheme]).map(
@@ -22,8 +23,6 @@ const Notice = ({ title, detail }: NoticeText) => (
     <p role="status">{detail}</p>
   </main>
 );
-
-import "./page/page.css";
 
 const progress = launch();
 

@@ -9,3 +9,16 @@ export const filesIn = (page, folder) =>
     const files = database.transaction("files").objectStore("files").getAll();
     return new Blob(await resultOf(files)).text();
   }, folder);
+
+export const putFile = (page, folder, name, text) =>
+  page.evaluate(
+    async (file) => {
+      const opening = indexedDB.open(file.folder);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      opening.result
+        .transaction("files", "readwrite")
+        .objectStore("files")
+        .put(file.text, file.name);
+    },
+    { folder, name, text },
+  );

@@ -29,6 +29,7 @@ export const App = ({ ports }: { ports: AppPorts }) => (
   <Shell>
     <Startup ports={ports}>
       <ErrorBoundary
+        onError={() => ports.faults.record("screen.draw")}
         fallbackRender={({ resetErrorBoundary }) => (
           <ErrorState
             title={t("app.crash.title")}

@@ -11,7 +11,7 @@ import { themes } from "../common/theme/themes";
 import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
 import { SaveLinkListener } from "../features/History";
 import { OnboardingScreen } from "../features/Onboarding";
-import { AboutScreen } from "../features/Settings";
+import { AboutScreen, FaultLogScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
 import { sceneLayout } from "./Scene";
 import { Tabs } from "./Tabs";
@@ -45,6 +45,7 @@ export const Navigator = () => {
         <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
         <Stack.Screen name="EditClip" component={EditClipScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="FaultLog" component={FaultLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <SaveLinkListener />

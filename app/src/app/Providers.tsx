@@ -1,21 +1,26 @@
-import { t } from "@jackdaw/common/translations/translate";
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import type { Faults } from "@jackdaw/common/system/faultLog";
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+} from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { keepClipsFresh } from "../common/clips/freshness";
 import { ServicesContext } from "../common/services/context";
-import {
-  createToasts,
-  ToastsContext,
-  type Toasts,
-} from "../common/services/toasts";
+import { createToasts, ToastsContext } from "../common/services/toasts";
 import type { Services } from "./createServices";
 
 /**
  * All data is on the device, so nothing waits for a network or goes stale by itself. An answer that
  * no screen shows is dropped, so that a deleted clip never comes back from the cache.
  */
-const createQueryClient = (toasts: Toasts) =>
+const createQueryClient = (faults: Faults) =>
   new QueryClient({
+    queryCache: new QueryCache({
+      onError: (_, { meta }) => {
+        if (!meta?.mayFail) faults.record("screen.load");
+      },
+    }),
     defaultOptions: {
       queries: {
         networkMode: "always",
@@ -23,10 +28,7 @@ const createQueryClient = (toasts: Toasts) =>
         staleTime: Infinity,
         gcTime: 0,
       },
-      mutations: {
-        networkMode: "always",
-        onError: () => toasts.show(t("app.failed")),
-      },
+      mutations: { networkMode: "always" },
     },
   });
 
@@ -43,13 +45,11 @@ const followLifecycle = ({
     sync.setInUse(isActive);
     if (!isActive) return;
 
-    void Promise.allSettled([
-      purchases.refresh().then(insights.weeklySummary),
-      // iOS ends a Live Activity after 8 hours.
-      flags.getState().hasLiveActivity
-        ? ports.widgets.setLiveActivity?.(true)
-        : undefined,
-    ]);
+    void purchases.refresh().then(insights.weeklySummary);
+    // iOS ends a Live Activity after 8 hours.
+    const renewing =
+      flags.getState().hasLiveActivity && ports.widgets.setLiveActivity?.(true);
+    if (renewing) void ports.faults.watch("liveActivity.renew", renewing);
   };
   update();
   return ports.lifecycle.onChange(update);
@@ -61,8 +61,10 @@ interface ProvidersProps {
 }
 
 export const Providers = ({ services, children }: ProvidersProps) => {
-  const [toasts] = useState(() => createToasts(services.ports.clock));
-  const [queryClient] = useState(() => createQueryClient(toasts));
+  const [toasts] = useState(() => createToasts(services.ports));
+  const [queryClient] = useState(() =>
+    createQueryClient(services.ports.faults),
+  );
 
   useEffect(
     () =>

@@ -18,8 +18,10 @@ export const useLaunch = (ports: AppPorts) => {
     const loan = borrowServices(ports);
     loan.services.then(
       (services) => settle({ services }),
-      (error: unknown) =>
-        settle({ error, retry: () => setAttempt(attempt + 1) }),
+      (error: unknown) => {
+        ports.faults.record("app.start");
+        settle({ error, retry: () => setAttempt(attempt + 1) });
+      },
     );
 
     return () => {

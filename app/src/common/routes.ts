@@ -21,6 +21,7 @@ export type StackRoutes = {
   EditClip: { id: string; text: string };
   /** `limit` names what the free tier has just refused. */
   Upgrade: { limit: "pins" | "files" } | undefined;
+  FaultLog: undefined;
   About: undefined;
 };
 

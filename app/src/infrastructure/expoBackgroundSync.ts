@@ -15,10 +15,14 @@ export const registerBackgroundSync = (ports: AppPorts) => {
       await (await services).catchUp();
       return BackgroundTaskResult.Success;
     } catch {
+      ports.faults.record("app.background");
       return BackgroundTaskResult.Failed;
     } finally {
       await release();
     }
   });
-  return registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+  return ports.faults.watch(
+    "app.background",
+    registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }),
+  );
 };

@@ -32,6 +32,7 @@ const isTablet = () => {
 };
 
 const deviceOnly = nativeFolder(device, "deviceOnly");
+const faults = createFaultLog(deviceOnly, systemClock);
 
 /** The real adapters of an iPhone, iPad or Android device. */
 export const createPhonePorts = (): AppPorts => ({
@@ -47,7 +48,7 @@ export const createPhonePorts = (): AppPorts => ({
   assets: expoAssetFolder,
   handoff: nativeFolder(device, "handoff"),
   deviceOnly,
-  faults: createFaultLog(deviceOnly, systemClock),
+  faults,
 
   clipboard: nativeClipboard,
   keyboardSetup: nativeKeyboardSetup,
@@ -59,7 +60,7 @@ export const createPhonePorts = (): AppPorts => ({
   haptic: () => void impactAsync(ImpactFeedbackStyle.Light),
 
   cloudPlaces: nativeCloudPlaces,
-  billing: nativeBilling,
+  billing: nativeBilling(faults),
   purchaseTrust: publisher,
   summarizer: nativeSummarizer,
   detectFinds: nativeDetector,

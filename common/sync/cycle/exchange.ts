@@ -16,7 +16,7 @@ const applyEach = async (cycle: Cycle, batches: readonly Batch[]) => {
   for (const batch of batches)
     await apply(cycle, [batch]).catch(() => {
       cycle.faults.record("sync.apply");
-      cycle.store.skipped.add(batch.file, "unusable");
+      cycle.store.skipped.add(batch.file, "unapplied");
     });
 };
 
@@ -36,6 +36,8 @@ export const pullAll = async (cycle: Cycle) => {
       await apply(cycle, batches).catch(() => applyEach(cycle, batches));
     token = nextToken;
   }
+  if (!store.list("changes").some(store.skipped.isUnapplied))
+    cycle.faults.resolve("sync.apply");
 };
 
 export const push = async (cycle: Cycle, changes: readonly Change[]) =>

@@ -2,8 +2,13 @@ import type { Clock } from "@jackdaw/common/system/clock";
 import { backoffMs } from "../backoff";
 import type { CloudFile } from "./fileNames";
 
-/** A torn file fails its checksum. An unusable one may only be late, or from a newer release. */
-type Flaw = "torn" | "unusable";
+type Flaw =
+  /** It fails its checksum. */
+  | "torn"
+  /** It may only be late, or from a newer release. */
+  | "unusable"
+  /** The database would not take its changes. */
+  | "unapplied";
 
 export type SkipList = ReturnType<typeof createSkipList>;
 
@@ -23,6 +28,7 @@ export const createSkipList = (clock: Clock) => {
     remove: ({ name }: CloudFile) => flaws.delete(name),
     has: ({ name }: CloudFile) => flaws.has(name),
     isTorn: ({ name }: CloudFile) => flaws.get(name) === "torn",
+    isUnapplied: ({ name }: CloudFile) => flaws.get(name) === "unapplied",
     mayTry: ({ name }: CloudFile) =>
       (retries.get(name)?.dueAt ?? 0) <= clock.now(),
   };

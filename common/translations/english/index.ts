@@ -3,6 +3,7 @@ import { capture } from "./capture";
 import { clip } from "./clip";
 import { clipDetail } from "./clipDetail";
 import { desktop } from "./desktop";
+import { faults } from "./faults";
 import { finds } from "./finds";
 import { history } from "./history";
 import { insights } from "./insights";
@@ -19,6 +20,7 @@ export const english = {
   clip,
   clipDetail,
   desktop,
+  faults,
   finds,
   history,
   insights,

@@ -55,6 +55,7 @@ export const requestSchemas = {
   setSyncOn: z.boolean(),
   chooseSyncFolder: nothing,
   acceptSyncStore: nothing,
+  copyFaultLog: nothing,
   close: nothing,
   quit: nothing,
 };

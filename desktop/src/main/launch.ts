@@ -42,7 +42,11 @@ const run = async (purchases: HistorySetup["purchases"]) => {
     instance.release();
     process.exit();
   };
-  const thumbnail = createThumbnails(paths.assets, built("shrink.mjs"));
+  const thumbnail = createThumbnails(
+    paths.assets,
+    built("shrink.mjs"),
+    history.faults,
+  );
   const pageHtml = await readFile(built("picker.html"), "utf8");
   const desktop = await startDesktop({
     paths,

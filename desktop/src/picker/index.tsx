@@ -1,6 +1,25 @@
 import { createRoot } from "react-dom/client";
-import { Picker } from "./Picker";
+import { ClipsPane } from "./clips/ClipsPane";
+import { Toast } from "./parts/Toast";
+import { SettingsPane } from "./settings/SettingsPane";
 import { followMain } from "./state/follow";
+import { useShell } from "./state/shell";
+
+const Picker = () => {
+  const pane = useShell((shell) => shell.pane);
+  const status = useShell((shell) => shell.status);
+
+  return (
+    <>
+      {pane === "settings" && status ? (
+        <SettingsPane status={status} />
+      ) : (
+        <ClipsPane />
+      )}
+      <Toast />
+    </>
+  );
+};
 
 // The web view's own menu, and a dropped file, could each take it away from this page.
 for (const name of ["contextmenu", "dragover", "drop"])

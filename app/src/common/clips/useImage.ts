@@ -18,6 +18,7 @@ export const useImage = (asset: StoredAsset, size: "thumbnail" | "preview") => {
       size === "thumbnail"
         ? thumbnail(asset)
         : ports.images.scaled(asset, PREVIEW_PIXELS),
+    meta: { mayFail: true },
   });
   // Sync may bring an image's bytes after its clip.
   useEffect(

@@ -1,9 +1,9 @@
 import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
-import type { Clock } from "@jackdaw/common/system/clock";
 import { t } from "@jackdaw/common/translations/translate";
 import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { createRequiredContext } from "../hooks/createRequiredContext";
+import type { AppPorts } from "../ports";
 
 interface Toast {
   message: string;
@@ -13,7 +13,7 @@ interface Toast {
 export type Toasts = ReturnType<typeof createToasts>;
 
 /** One short message at a time. A new one replaces the last. */
-export const createToasts = (clock: Clock) => {
+export const createToasts = ({ clock, faults }: AppPorts) => {
   const current = createStore<Toast | null>(() => null);
   let cancelTimer: (() => void) | undefined;
 
@@ -39,7 +39,10 @@ export const createToasts = (clock: Clock) => {
     work: () => Promise<unknown>,
     failure: string = t("app.failed"),
   ) => {
-    work().catch(() => show(failure));
+    work().catch(() => {
+      faults.record("app.action");
+      show(failure);
+    });
   };
 
   return { current, show, dismiss, dismissNews, attempt };

@@ -1,5 +1,7 @@
 import { isLocked } from "@jackdaw/common/clips/tier";
+import { faultReport } from "@jackdaw/common/settings/faultReport";
 import { t } from "@jackdaw/common/translations/translate";
+import manifest from "@jackdaw/desktop/package.json";
 import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
 import { outgoingOf } from "../history/pastedFiles";
 import type { Paths } from "../paths";
@@ -54,6 +56,11 @@ export const createRequests = (
       if (path !== null) await core.setSyncFolder(path);
     },
     acceptSyncStore: core.acceptSyncStore,
+    copyFaultLog: () => {
+      const release = { version: manifest.version, system: process.platform };
+      const text = faultReport(history.state.getState().faults, release);
+      return watcher.put({ kind: "text", text });
+    },
     close: picker.close,
     quit,
   };

@@ -63,7 +63,7 @@ export const openPolledClipboard = (
   return {
     onChange: changed.subscribe,
     describe,
-    readText: () => content.getText().catch(() => null),
+    readText: () => content.getText(),
     readFiles: async () => {
       if (content.hasFiles()) return copiedFiles(await content.getFiles());
 

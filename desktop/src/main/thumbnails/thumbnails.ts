@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { thumbnailName } from "@jackdaw/common/clips/assets";
+import type { Faults } from "@jackdaw/common/system/faultLog";
 import { createQueue } from "@jackdaw/common/system/tasks";
 import { nodeFolder } from "../storage/nodeFolder";
 
@@ -10,7 +11,11 @@ import { nodeFolder } from "../storage/nodeFolder";
  * Returns a way to get an asset's thumbnail as a data URL. Pictures are decoded in a short-lived
  * process, so a huge or broken one costs the app neither memory nor a crash.
  */
-export const createThumbnails = (assetsPath: string, shrinkScript: string) => {
+export const createThumbnails = (
+  assetsPath: string,
+  shrinkScript: string,
+  faults: Faults,
+) => {
   const assets = nodeFolder(assetsPath);
   const inTurn = createQueue();
 
@@ -35,9 +40,9 @@ export const createThumbnails = (assetsPath: string, shrinkScript: string) => {
   return async (assetRef: string) => {
     const png =
       (await assets.read(thumbnailName(assetRef))) ??
-      (await inTurn(() => make(assetRef)).catch(() => null));
-    return (
-      png && `data:image/png;base64,${Buffer.from(png).toString("base64")}`
-    );
+      (await inTurn(() => faults.watch("thumbnail.draw", make(assetRef))));
+    return png
+      ? `data:image/png;base64,${Buffer.from(png).toString("base64")}`
+      : null;
   };
 };

@@ -11,6 +11,7 @@ import {
   mdiPause,
 } from "@mdi/js";
 import { Banner, type BannerProps } from "../parts/Banner";
+import { faultBanner } from "../settings/FaultLog";
 import { main } from "../state/main";
 import { attempt, showPane, useShell } from "../state/shell";
 
@@ -47,6 +48,8 @@ const mostPressing = (status: Status): BannerProps | null => {
         run: () => attempt(main.saveAnyway()),
       },
     };
+  const warning = faultBanner(status.faults);
+  if (warning) return warning;
   if (status.isShortcutTaken)
     return {
       icon: mdiKeyboardOutline,

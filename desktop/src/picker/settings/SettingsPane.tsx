@@ -2,11 +2,13 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { mdiArrowLeft } from "@mdi/js";
 import { useKeys } from "../keys";
+import { Banner } from "../parts/Banner";
 import { Hints } from "../parts/Hints";
 import { IconButton } from "../parts/Icon";
 import { main } from "../state/main";
 import { attempt, showPane } from "../state/shell";
 import { ClearHistory } from "./ClearHistory";
+import { faultBanner, FaultLog } from "./FaultLog";
 import { Setting, SwitchSetting } from "./Setting";
 import { ShortcutSetting } from "./ShortcutSetting";
 import { SyncSettings } from "./SyncSettings";
@@ -17,6 +19,7 @@ const KEYS = { Escape: goBack };
 export const SettingsPane = ({ status }: { status: Status }) => {
   useKeys(KEYS);
   const tier = status.isPro ? "pro" : "free";
+  const warning = faultBanner(status.faults);
 
   return (
     <div className="pane settings">
@@ -32,6 +35,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
           {t("desktop.quit")}
         </button>
       </header>
+      {warning && <Banner {...warning} />}
       <div className="scroller">
         <div className="card">
           <ShortcutSetting status={status} />
@@ -50,6 +54,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
             detail={t(`desktop.settings.${tier}Hint`)}
           />
         </div>
+        <FaultLog log={status.faults} />
       </div>
       <Hints hints={{ Esc: t("desktop.hint.back") }} />
     </div>

@@ -10,7 +10,9 @@ const setStatus = (status: Status) => useShell.setState({ status });
 /** Keeps the page in step with the main process, also while hidden, so that it opens ready drawn. */
 export const followMain = () => {
   news.statusChanged.subscribe(setStatus);
-  news.statusChanged.subscribe(reload);
+  useShell.subscribe(({ status }, before) => {
+    if (status?.isPro !== before.status?.isPro) reload();
+  });
   news.clipsChanged.subscribe(reload);
   news.paneChanged.subscribe((pane) => {
     if (pane === null) searchFor("");

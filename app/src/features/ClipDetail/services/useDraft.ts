@@ -11,7 +11,7 @@ import { useEffect, useState } from "react";
 
 /** An edit under way. Every way out of the screen asks first while it holds unsaved text. */
 export const useDraft = (id: string, original: string) => {
-  const { library } = useServices();
+  const { library, ports } = useServices();
   const { show } = useToasts();
   const navigation = useAppNavigation();
   const [text, setText] = useState(original);
@@ -45,7 +45,10 @@ export const useDraft = (id: string, original: string) => {
       setText(changed);
       setOutcome(null);
     },
-    save: () => void store().then(setOutcome, () => setOutcome("failed")),
+    save: () =>
+      void ports.faults
+        .watch("app.action", store())
+        .then((result) => setOutcome(result ?? "failed")),
     question: exit && {
       discard: () => navigation.dispatch(exit),
       stay: () => setExit(null),

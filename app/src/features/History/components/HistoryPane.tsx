@@ -4,6 +4,7 @@ import {
   ScreenHeader,
 } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
+import { FaultBanner } from "@jackdaw/app/src/features/Settings";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
@@ -43,6 +44,7 @@ export const HistoryPane = ({ search, ...selection }: ResultsProps) => {
         <FilterChips search={search} />
       ) : (
         <View style={styles.banner}>
+          <FaultBanner />
           <SyncBanner />
         </View>
       )}

@@ -11,7 +11,7 @@ export const useStylesHistoryScreen = makeStyles((palette) => ({
   },
   list: { flex: 4 },
   detail: { borderColor: palette.border, borderStartWidth: 1, flex: 5 },
-  banner: { paddingHorizontal: space(4) },
+  banner: { gap: space(2), paddingHorizontal: space(4) },
   toolbar: {
     alignItems: "center",
     flexDirection: "row",

@@ -10,6 +10,7 @@ import { SyncSection } from "@jackdaw/app/src/features/Sync";
 import { t } from "@jackdaw/common/translations/translate";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
 import { ContactsSwitch } from "../components/ContactsSwitch";
+import { FaultBanner } from "../components/FaultWarning";
 import { LiveActivitySwitch } from "../components/LiveActivitySwitch";
 import { ResetLearningRow } from "../components/ResetLearningRow";
 import { SettingSwitch } from "../components/SettingSwitch";
@@ -30,6 +31,7 @@ export const SettingsScreen = () => {
 
   return (
     <Screen title={t("app.tabs.Settings")}>
+      <FaultBanner />
       <Section>
         <LinkRow
           icon="star-four-points-outline"
@@ -61,6 +63,12 @@ export const SettingsScreen = () => {
         <ResetLearningRow />
       </Section>
       <Section>
+        <LinkRow
+          icon="text-box-search-outline"
+          title={t("faults.title")}
+          description={t("faults.description")}
+          onPress={() => navigation.navigate("FaultLog")}
+        />
         <LinkRow
           icon="information-outline"
           title={t("settings.about.title")}

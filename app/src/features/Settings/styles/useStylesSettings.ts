@@ -9,5 +9,7 @@ export const useStylesSettings = makeStyles((palette) => ({
     paddingHorizontal: space(4),
   },
   license: { color: palette.mutedText, padding: space(4), paddingTop: 0 },
+  dismiss: { alignSelf: "flex-end", margin: space(1), marginTop: -space(2) },
+  footnote: { color: palette.mutedText, textAlign: "center" },
   identity: { alignItems: "center", gap: space(3) },
 }));

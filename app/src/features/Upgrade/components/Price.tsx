@@ -12,6 +12,7 @@ const useProduct = () => {
   const product = useQuery({
     queryKey: ["product"],
     queryFn: () => billing.getProduct(),
+    meta: { mayFail: true },
   });
 
   const { refetch } = product;
