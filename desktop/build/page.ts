@@ -1,20 +1,7 @@
 import { createHash } from "node:crypto";
-import { MIN_TARGET, radius } from "@jackdaw/common/theme/metrics";
-import { palettes } from "@jackdaw/common/theme/palette";
+import { themeCss } from "@jackdaw/common/theme/css";
 import { t } from "@jackdaw/common/translations/translate";
 import { build } from "esbuild";
-
-const variables = (values: Record<string, string | number>) =>
-  Object.entries(values)
-    .map(
-      ([name, value]) =>
-        `--${name}: ${value}${typeof value === "number" ? "px" : ""};`,
-    )
-    .join("");
-
-const theme = `
-  :root { ${variables({ ...palettes.light, ...radius, target: MIN_TARGET })} }
-  @media (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }`;
 
 const allowOnly = (source: string) =>
   `'sha256-${createHash("sha256").update(source).digest("base64")}'`;
@@ -35,7 +22,7 @@ export const buildPage = async () => {
   const output = (ending: string) =>
     outputFiles.find(({ path }) => path.endsWith(ending))?.text ?? "";
   const script = output(".js");
-  const style = theme + output(".css");
+  const style = themeCss + output(".css");
   const policy = `default-src 'none'; img-src data:; script-src ${allowOnly(script)}; style-src ${allowOnly(style)}`;
 
   return `<!doctype html>

@@ -1,20 +1,10 @@
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
-import { palettes } from "@jackdaw/common/theme/palette";
+import { themeCss } from "@jackdaw/common/theme/css";
 import { registerRootComponent } from "expo";
 import { useStore } from "zustand";
 import { launch, type NoticeText } from "./page/launch";
 import { Panes } from "./page/Panes";
 import "./page/page.css";
-
-const variables = (scheme: keyof typeof palettes) => {
-  const colors = Object.entries(palettes[scheme]).map(
-    ([name, color]) => `--${name}: ${color};`,
-  );
-  return `@media (prefers-color-scheme: ${scheme}) { :root { ${colors.join(" ")} } }`;
-};
-
-/** Hands the product's colours to the page's style sheets. */
-const Palette = () => <style>{variables("light") + variables("dark")}</style>;
 
 const Notice = ({ title, detail }: NoticeText) => (
   <main className="notice">
@@ -31,7 +21,7 @@ const DevPage = () => {
 
   return (
     <>
-      <Palette />
+      <style>{themeCss}</style>
       {device ? <Panes device={device} /> : notice && <Notice {...notice} />}
     </>
   );
