@@ -107,10 +107,16 @@ export type FaultLog = ReturnType<typeof createFaultLog>;
 /** One entry for each code, latest first. On a full disk it lives on in memory. */
 export const createFaultLog = (folder: TextFolder, clock: Clock) => {
   const { setState, ...store } = createStore<Fault[]>(() => []);
-  const loaded = readFaults(folder).then(
-    (stored) => setState(stored, true),
-    () => undefined,
-  );
+
+  /** Takes in what other processes have recorded. iOS can run a keyboard for each app. */
+  const load = async () => {
+    const stored = await readFaults(folder).catch(() => []);
+    const all = [...store.getState(), ...stored].sort(latestFirst);
+    const isLatest = (fault: Fault) =>
+      fault === all.find(({ code }) => code === fault.code);
+    setState(all.filter(isLatest), true);
+  };
+  const loaded = load();
   const saving = createRerun(() =>
     writeFaults(folder, store.getState()).catch(() => undefined),
   );
@@ -140,5 +146,5 @@ export const createFaultLog = (folder: TextFolder, clock: Clock) => {
       known?.isOngoing ? { ...known, isOngoing: false } : null,
     );
 
-  return { ...store, ...reportingTo({ record, resolve }) };
+  return { ...store, ...reportingTo({ record, resolve }), load };
 };

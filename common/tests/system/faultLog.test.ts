@@ -1,4 +1,4 @@
-import { createFaultLog } from "@jackdaw/common/system/faultLog";
+import { createFaultLog, readFaults } from "@jackdaw/common/system/faultLog";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
 import { settled } from "../support/handoff";
@@ -29,4 +29,23 @@ test("on a full disk the log still shows", async () => {
   faults.record("clip.save");
   await settled();
   expect(faults.getState()).toMatchObject([{ code: "clip.save", count: 1 }]);
+});
+
+test("two copies of the keyboard keep one log", async () => {
+  const [folder, clock] = [createMemoryFolder(), createManualClock()];
+  const [one, other] = [0, 1].map(() => createFaultLog(folder, clock));
+  for (const [copy, code] of [
+    [one, "tray.read"],
+    [other, "tray.read"],
+    [one, "clip.save"],
+  ]) {
+    await copy.load();
+    clock.advance(1_000);
+    copy.record(code);
+    await settled();
+  }
+  expect(await readFaults(folder)).toMatchObject([
+    { code: "clip.save", count: 1 },
+    { code: "tray.read", count: 2 },
+  ]);
 });

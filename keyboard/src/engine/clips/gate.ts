@@ -59,7 +59,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
     decided: () => decision,
   });
 
-  /** Recording its failure would only call it again. The next opening does that. */
+  /** Follows each change to the log, so its own failure cannot go there. */
   const { run: shareFaults } = createRerun(async () => {
     const log = faults.getState();
     if (log.length > 0) await writeFaults(handoff, log).catch(() => undefined);
@@ -96,7 +96,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
     setState({ settings, access: { status: "open", tray } });
     const heartbeat = heartbeatFile.write(handoff, { seenAt: clock.now() });
     void faults.watch("handoff.status", heartbeat);
-    void shareFaults();
+    void faults.load();
   };
 
   const follow = (session: Session | null) => {

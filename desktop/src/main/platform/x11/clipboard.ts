@@ -1,9 +1,11 @@
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
+import { Refusal } from "@jackdaw/common/system/faultLog";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { copiedFiles } from "../copiedFiles";
 import type { SystemClipboard } from "../platform";
 import { waitUntil } from "../waitUntil";
+import { focusedAppWindow, isGone, programOf } from "./appWindows";
 import { NONE, type XConnection } from "./connection";
 import {
   chooseFormat,
@@ -14,7 +16,6 @@ import {
 } from "./formats";
 import { createSelectionOwner } from "./selectionOwner";
 import { createSelectionReader } from "./selectionReader";
-import { focusedAppWindow, isGone, programOf } from "./appWindows";
 
 /** A new owner, a destroyed window and a closed client. */
 const EVERY_CHANGE_OF_OWNER = 0b111;
@@ -79,7 +80,8 @@ export const openClipboard = async (
     byteSize: 0,
     read: async () => {
       const bytes = await read(mimeType, MAX_FILE_BYTES);
-      if (!bytes || state !== latest) throw new Error("The picture is gone");
+      if (state !== latest) throw new Refusal("A newer copy has replaced it");
+      if (!bytes) throw new Error("The picture is gone");
       return bytes;
     },
   });
