@@ -39,6 +39,7 @@ const SUBJECTS = [
   "theme",
   "translations",
   "clips",
+  "actions",
   "settings",
   "search",
   "capture",

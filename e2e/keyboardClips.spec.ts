@@ -78,13 +78,18 @@ test("clips are saved, pinned, deleted and restored in the tray, and History fol
   for (const name of ["second", "third"]) {
     await keyboard.hold(keyboard.tile(name));
     await keyboard.button("Delete").click();
-    await expect(keyboard.root).toContainText("Clip deleted");
+    await expect(keyboard.root).toContainText("Deleted");
   }
   await expect(keyboard.tiles).toHaveText([/first/]);
+  await expect(phone.app.getByRole("listitem")).toHaveText([/first/]);
   await keyboard.button("Undo").click();
 
-  await expect(keyboard.tiles).toHaveText([/first/, /third/]);
-  await expect(phone.app.getByRole("listitem")).toHaveText([/first/, /third/]);
+  await expect(keyboard.tiles).toHaveText([/first/, /third/, /second/]);
+  await expect(phone.app.getByRole("listitem")).toHaveText([
+    /first/,
+    /third/,
+    /second/,
+  ]);
   await expect(message).toHaveValue("");
 });
 

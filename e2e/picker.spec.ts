@@ -103,6 +103,40 @@ test("pin, delete and Undo work by key and by mouse", async ({
   await expect(rows).toHaveCount(3);
 });
 
+test("a double click deletes one clip, and Undo outlasts other news and closing", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, highlighted, button, platform } = await openPicker(numbered(4));
+  await button("Delete").dblclick({ delay: 100 });
+  await expect(highlighted).toHaveText("clip 3");
+  await page.keyboard.press("Control+d");
+  await expect(highlighted).toHaveText("clip 2");
+  await page.keyboard.press("Control+p");
+  await expect(page.getByRole("alert")).toHaveText(
+    /Clip pinned.*Deleted 2 clips/,
+  );
+
+  await page.keyboard.press("Escape");
+  await expect.poll(() => platform.isShown).toBe(false);
+  await platform.press();
+  await button("Undo").click();
+  await expect(rows).toHaveText(["clip 2", "clip 4", "clip 3", "clip 1"]);
+});
+
+test("a click pastes the clip that it landed on, though another arrives", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, copy, pasted } = await openPicker(["lemon tart"]);
+  await rows.hover();
+  await page.mouse.down();
+  await copy("blue door");
+  await expect(rows).toHaveCount(2);
+  await page.mouse.up();
+  await expect.poll(pasted).toEqual(["lemon tart"]);
+});
+
 test("the free tier shows 25 clips and 3 pins, and tells of the rest", async ({
   page,
   openPicker,

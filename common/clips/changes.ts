@@ -2,6 +2,9 @@ import type { Clip, ClipContent } from "./clip";
 
 // Every way a clip changes, as pure functions. `at` is the change's stamp.
 
+/** How a pin or an Undo went. `gone`: its clip is no longer there. */
+export type Outcome = "done" | "pinLimit" | "gone";
+
 export const created = (
   id: string,
   content: ClipContent,

@@ -3,7 +3,7 @@ export const MEBIBYTE = 1024 * 1024;
 export const MAX_TEXT_BYTES = 5 * MEBIBYTE;
 export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 
-/** How long Undo is offered after a delete. */
+/** How long Undo is offered after the latest delete or unpin. */
 export const UNDO_MS = 6_000;
 /** How long a message that offers nothing stays: enough to read a sentence. */
 export const READING_MS = 3_500;

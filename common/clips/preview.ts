@@ -1,4 +1,6 @@
-import type { ClipContent } from "./clip";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { t } from "../translations/translate";
+import type { ClipContent, ClipSummary } from "./clip";
 
 /** In UTF-16 units: enough for two lines on a tablet. */
 export const PREVIEW_LENGTH = 200;
@@ -23,4 +25,19 @@ export const previewOf = ({
 }: Pick<ClipContent, "kind" | "text" | "fileName">) => {
   const line = oneLine(text ?? fileName ?? "");
   return kind === "link" ? line.replace(/^https?:\/\//i, "") : line;
+};
+
+type Titled = Pick<ClipSummary, "kind" | "preview">;
+
+/** A pasted image has no name, so it goes by its kind. */
+export const titleOf = ({ preview, kind }: Titled) =>
+  preview || t(`clip.kind.${kind}`);
+
+/** In characters: what a toast has room for on the narrowest phone. */
+const SHORT_TITLE = 24;
+
+export const shortTitleOf = (clip: Titled) => {
+  const title = titleOf(clip);
+  const start = [...splitGraphemes(title)].slice(0, SHORT_TITLE).join("");
+  return start === title ? title : `${start.trimEnd()}…`;
 };

@@ -10,6 +10,15 @@ type Placed = Pick<Clip, "kind" | "createdAt" | "pinnedAt">;
 export const mayPin = (isPro: boolean, pinCount: number) =>
   isPro || pinCount < FREE_PINS;
 
+/** Undo gives a pin back, even one kept from before a refund, unless a later pin took its room. */
+export const mayPinAgain = (
+  isPro: boolean,
+  pins: readonly Pick<Clip, "pinnedAt">[],
+  lostAt: number,
+) =>
+  mayPin(isPro, pins.length) ||
+  pins.every(({ pinnedAt }) => (pinnedAt ?? 0) < lostAt);
+
 /** Why an image or file of this size cannot be saved. */
 export const fileProblem = (isPro: boolean, byteSize: number) => {
   if (!isPro) return "needsPro";

@@ -4,11 +4,8 @@ import { hashSchema, stampSchema } from "./format";
 /** In the year 2109. A later stamp can only be damage, and would leave the history none to follow it. */
 export const LAST_STAMP = 2 ** 42;
 
-const about = {
-  id: z.string(),
-  at: stampSchema.check(z.lte(LAST_STAMP)),
-  hash: hashSchema,
-};
+const stamp = stampSchema.check(z.lte(LAST_STAMP));
+const about = { id: z.string(), at: stamp, hash: hashSchema };
 /** Finds the clip if its text, and so its hash, has been edited since. */
 const clipId = z.string();
 
@@ -22,15 +19,28 @@ const captureSchema = z.object({
   text: z.nullable(z.string()),
 });
 
+const pinSchema = z.object({
+  type: z.literal("pin"),
+  ...about,
+  clipId,
+  isPinned: z.boolean(),
+  /** From Undo: the place that the pin had. */
+  pinnedAt: z.optional(stamp),
+});
+
 export const eventSchema = z.discriminatedUnion("type", [
   captureSchema,
-  z.object({ type: z.literal("pin"), ...about, clipId, isPinned: z.boolean() }),
+  pinSchema,
   z.object({ type: z.literal("delete"), ...about, clipId }),
 ]);
 
 /** Something that the user did in the keyboard. */
 export type InboxEvent = z.infer<typeof eventSchema>;
 export type CaptureEvent = z.infer<typeof captureSchema>;
+export type PinEvent = z.infer<typeof pinSchema>;
+
+export const pinnedAtAfter = ({ isPinned, at, pinnedAt = at }: PinEvent) =>
+  isPinned ? pinnedAt : null;
 
 /** Each clip's events, oldest first. The clip that was touched last comes first. */
 export const groupByClip = (events: readonly InboxEvent[]) => {

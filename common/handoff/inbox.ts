@@ -17,7 +17,7 @@ export const inboxPrefix = {
 
 export interface Batch {
   events: InboxEvent[];
-  /** On a delete that Undo can still take back: when it was made, by the device's clock. */
+  /** On a delete that Undo can still take back: when Undo was last offered, by the device's clock. */
   heldAt?: number;
   /** Events were lost, from this file or from one that it replaced. The app tells the user. */
   isDamaged?: boolean;

@@ -3,10 +3,15 @@ import { lt } from "drizzle-orm";
 import { textContent, textProblem } from "../clips/content";
 import { isAmong, upsertAll } from "../database/bulk";
 import type { Queries } from "../database/connection";
-import type { ClipEditor } from "../history";
+import { hiddenForKeyboard, type ClipEditor } from "../history";
 import type { HandoffContext } from "./context";
-import { groupByClip, netEvents, type InboxEvent } from "./events";
-import { inboxPrefix, isHeld, readInbox } from "./inbox";
+import {
+  groupByClip,
+  netEvents,
+  pinnedAtAfter,
+  type InboxEvent,
+} from "./events";
+import { inboxPrefix, isHeld, readInbox, type InboxFile } from "./inbox";
 import { inboxReceipts } from "./tables";
 
 /** Few enough that History, which waits its turn at the database, stays responsive. */
@@ -52,8 +57,23 @@ const apply = async (
       copies.push({ id, at, content: await textContent(text, crypto) });
   await editor.saveAll(copies);
 
-  for (const { isPinned, at, ...event } of pins)
-    await editor.setPin(await idOf(event), isPinned ? at : null, at);
+  for (const event of pins)
+    await editor.setPin(await idOf(event), pinnedAtAfter(event), event.at);
+};
+
+const deletesIn = (files: InboxFile[]) =>
+  files.flatMap(({ events }) => events).filter(({ type }) => type === "delete");
+
+/** Undo takes a delete out of the inbox, so a hidden clip that has none there comes back. */
+const restoreUndone = async (
+  { library, database }: HandoffContext,
+  deletes: InboxEvent[],
+) => {
+  const undone = (await database.read(hiddenForKeyboard)).filter(
+    (clip) =>
+      !deletes.some(({ hash, at }) => hash === clip.hash && at === clip.at),
+  );
+  if (undone.length > 0) await library.restore(undone.map(({ id }) => id));
 };
 
 /** Commits the keyboard's events, each exactly once. Returns the files that are now spent. */
@@ -69,6 +89,7 @@ export const takeInbox = async (context: HandoffContext) => {
     .flatMap((file) => file.events)
     .filter((event) => !isStub(event));
 
+  await restoreUndone(context, deletesIn(files));
   const groups = groupByClip(events);
   while (groups.length > 0) {
     const batch = groups.splice(0, CLIPS_PER_COMMIT).flat();
@@ -76,6 +97,11 @@ export const takeInbox = async (context: HandoffContext) => {
       apply(netEvents(await claim(db, batch)), library.editorIn(db), context),
     );
   }
+  const held = files.filter((file) => !due.includes(file));
+  for (const { hash, at } of deletesIn(held))
+    await database.write((db) =>
+      library.editorIn(db).hideForKeyboard(hash, at),
+    );
 
   if (events.length > 0) {
     const oldest = events.reduce(

@@ -1,29 +1,23 @@
-import { and, eq, isNotNull, not, or, sql, type SQL } from "drizzle-orm";
+import { eq, or } from "drizzle-orm";
 import {
   copiedAgain,
   created,
   edited,
-  erasedAt,
   mergedAway,
   renamed,
-  nextStamp,
   withPin,
+  type Outcome,
 } from "../clips/changes";
 import type { Clip, ClipContent } from "../clips/clip";
-import { mayPin } from "../clips/tier";
+import { mayPin, mayPinAgain } from "../clips/tier";
 import { isAmong } from "../database/bulk";
 import type { Transaction } from "../database/connection";
 import type { LibraryContext, LibraryEvents } from "./context";
+import { createDeleting } from "./deleting";
 import { isHiddenWithoutPro } from "./listing";
-import {
-  isLive,
-  isPinned,
-  readCounters,
-  selectClips,
-  tombstoneExpiry,
-  writeClips,
-} from "./rows";
+import { isPinned, selectClips } from "./rows";
 import { clips } from "./tables";
+import { createClipWriter } from "./writer";
 
 type HashedContent = ClipContent & { hash: string };
 
@@ -42,20 +36,12 @@ export type ClipEditor = ReturnType<typeof createClipEditor>;
  */
 export const createClipEditor = (
   db: Transaction,
-  { clock, crypto, deviceName, isPro }: LibraryContext,
+  context: LibraryContext,
   events: LibraryEvents,
 ) => {
-  const stamp = async () =>
-    nextStamp(clock.now(), await readCounters(db, "latestStamp"));
-  const writeAll = async (changed: Clip[]) => {
-    await writeClips(db, changed, clock.now());
-    if (changed.length > 0) db.afterCommit(events.clips.emit);
-  };
-  const write = (clip: Clip) => writeAll([clip]);
-  const find = async (...conditions: SQL[]): Promise<Clip | undefined> =>
-    (await selectClips(db, and(...conditions)))[0];
-  const findLive = (id: string) => find(eq(clips.id, id), isLive);
-  const withHash = (hash: string) => find(eq(clips.hash, hash));
+  const { crypto, deviceName, isPro } = context;
+  const writer = createClipWriter(db, context, events);
+  const { stamp, findLive, withHash, pins, write, writeAll } = writer;
 
   /** Stores many copies in one write. Returns the clips that already had their contents. */
   const saveAll = async (copies: readonly StampedCopy[]) => {
@@ -103,7 +89,7 @@ export const createClipEditor = (
     return missing.filter(({ deletedAt }) => deletedAt === null).length;
   };
 
-  /** Sets the pin exactly, whatever the tier allows. Undo uses it to give a pin its place back. */
+  /** Sets the pin exactly, whatever the tier allows. */
   const setPin = async (
     id: string,
     pinnedAt: number | null,
@@ -115,15 +101,25 @@ export const createClipEditor = (
       await write(withPin(clip, pinnedAt, at));
   };
 
-  /** False when the free tier has no pin left. */
-  const pin = async (id: string) => {
+  const pin = async (id: string): Promise<Outcome> => {
     const clip = await findLive(id);
-    if (clip?.pinnedAt !== null) return true;
-    if (!mayPin(isPro(), await db.$count(clips, isPinned))) return false;
+    if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
+    if (!mayPin(isPro(), await db.$count(clips, isPinned))) return "pinLimit";
 
     const at = await stamp();
     await write(withPin(clip, at, at));
-    return true;
+    return "done";
+  };
+
+  /** Gives a pin its place back. */
+  const restorePin = async (id: string, pinnedAt: number): Promise<Outcome> => {
+    const clip = await findLive(id);
+    if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
+    if (!mayPinAgain(isPro(), await pins(), clip.pinUpdatedAt))
+      return "pinLimit";
+
+    await write(withPin(clip, pinnedAt, await stamp()));
+    return "done";
   };
 
   const unpin = async (id: string) => {
@@ -152,60 +148,21 @@ export const createClipEditor = (
     return true;
   };
 
-  /** Hides the clip at once. Its content stays until Undo lapses. */
-  const remove = async (id: string) => {
-    const clip = await findLive(id);
-    if (clip) await write({ ...clip, deletedAt: await stamp() });
-  };
-
-  /** False once Undo has lapsed. */
-  const restore = async (id: string) => {
-    const clip = await find(eq(clips.id, id), isNotNull(clips.hash));
-    if (clip) await write({ ...clip, deletedAt: null });
-    return clip !== undefined;
-  };
-
-  /** Deletes with no Undo. */
-  const erase = async (id: string, earlierAt?: number) => {
-    const at = earlierAt ?? (await stamp());
-    const clip = await find(eq(clips.id, id), isNotNull(clips.hash));
-    if (clip && at > clip.updatedAt) await write({ ...clip, ...erasedAt(at) });
-  };
-
-  const clear = async ({ keepPins }: { keepPins: boolean }) => {
-    await db
-      .update(clips)
-      .set({
-        ...erasedAt(await stamp()),
-        preview: "",
-        expiresAt: tombstoneExpiry(clock.now()),
-      })
-      .where(
-        and(
-          isNotNull(clips.hash),
-          keepPins ? not(sql`(${isPinned})`) : undefined,
-        ),
-      );
-    db.afterCommit(events.clips.emit);
-  };
-
   const holdFromSync = async (id: string, heldUntil: number) => {
     await db.update(clips).set({ heldUntil }).where(eq(clips.id, id));
   };
 
   return {
+    ...createDeleting(db, context, writer),
     withHash,
     save,
     saveAll,
     addMissing,
     pin,
     unpin,
+    restorePin,
     setPin,
     edit,
-    remove,
-    restore,
-    erase,
-    clear,
     holdFromSync,
   };
 };

@@ -1,10 +1,10 @@
 import { millisecondsInHour } from "date-fns/constants";
-import { and, gt, isNotNull, isNull, lte, min, sql } from "drizzle-orm";
+import { and, gt, lte, min, not } from "drizzle-orm";
 import { erasedAt, nextStamp } from "../clips/changes";
 import type { Clip } from "../clips/clip";
 import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
-import { selectClips, writeClips } from "./rows";
+import { isUnerased, selectClips, writeClips } from "./rows";
 import { clips } from "./tables";
 
 type Tombstone = Pick<Clip, "id" | "updatedAt" | "syncState">;
@@ -15,14 +15,11 @@ export type ChooseTombstones = (
   due: Tombstone[],
 ) => Promise<string[]>;
 
-// The plus keeps SQLite on the small index of expiry times, and off the index of hashes.
-const hash = sql`+${clips.hash}`;
-
 /** Turns the deleted clips whose Undo has lapsed into tombstones. Returns how many. */
 export const eraseLapsed = async (db: Queries, now: number) => {
   const lapsed = await selectClips(
     db,
-    and(lte(clips.expiresAt, now), isNotNull(hash)),
+    and(lte(clips.expiresAt, now), isUnerased),
   );
   const tombstones = lapsed.map((clip) => ({
     ...clip,
@@ -38,7 +35,7 @@ export const purgeTombstones = async (
   now: number,
   choose: ChooseTombstones,
 ) => {
-  const isDue = and(lte(clips.expiresAt, now), isNull(hash));
+  const isDue = and(lte(clips.expiresAt, now), not(isUnerased));
   const { id, updatedAt, syncState } = clips;
   const due = await db
     .select({ id, updatedAt, syncState })

@@ -3,5 +3,10 @@ export type { LibraryContext } from "./context";
 export type { ClipEditor } from "./editor";
 export type { ChooseTombstones } from "./erasure";
 export { openHistory, type ClipLibrary, type History } from "./library";
-export { areAllLive, pinsAndNewest, textsBefore } from "./selections";
+export {
+  areAllLive,
+  hiddenForKeyboard,
+  pinsAndNewest,
+  textsBefore,
+} from "./selections";
 export { nextUnscanned, storeFinds } from "./storedFinds";

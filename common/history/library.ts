@@ -91,10 +91,11 @@ const createClipLibrary = (
     editText,
     pin: (id: string) => change((editor) => editor.pin(id)),
     unpin: (id: string) => change((editor) => editor.unpin(id)),
-    restorePin: (id: string, pinnedAt: number) =>
-      change((editor) => editor.setPin(id, pinnedAt)),
-    remove: (id: string) => change((editor) => editor.remove(id)),
-    restore: (id: string) => change((editor) => editor.restore(id)),
+    restorePin: ({ id, pinnedAt }: { id: string; pinnedAt: number }) =>
+      change((editor) => editor.restorePin(id, pinnedAt)),
+    remove: (ids: string[]) => change((editor) => editor.remove(ids)),
+    restore: (ids: string[]) => change((editor) => editor.restore(ids)),
+    prolongUndo: () => change((editor) => editor.prolongUndo()),
     erase: (id: string) => change((editor) => editor.erase(id)),
     clear: (options: { keepPins: boolean }) =>
       change((editor) => editor.clear(options)),

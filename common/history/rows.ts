@@ -21,6 +21,12 @@ export const isText = inArray(
   clipKinds.filter(isTextKind),
 );
 
+// The plus keeps SQLite off the index of hashes, where another one is far smaller.
+export const isUnerased = sql`+${clips.hash} IS NOT NULL`;
+
+/** The expiry of a clip whose Undo is the keyboard's. The app may be suspended while that is used. */
+export const UP_TO_KEYBOARD = Number.MAX_SAFE_INTEGER;
+
 const sharedColumns = {
   id: clips.id,
   kind: clips.kind,
@@ -103,6 +109,7 @@ export const writeClips = async (
 
   await upsertAll(db, clips, clips.id, rows, {
     copiedAt: sql`iif(created_at = excluded.created_at, copied_at, excluded.copied_at)`,
+    expiresAt: sql`iif(deleted_at = excluded.deleted_at AND excluded.hash IS NOT NULL, expires_at, excluded.expires_at)`,
   });
 };
 

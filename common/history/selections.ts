@@ -9,6 +9,7 @@ import {
   isUnpinned,
   readCounters,
   summaryColumns,
+  UP_TO_KEYBOARD,
 } from "./rows";
 import { clips } from "./tables";
 
@@ -16,6 +17,15 @@ import { clips } from "./tables";
 
 const { deletedAt, syncState, ...liveColumns } = summaryColumns;
 const liveHash = sql<string>`${clips.hash}`;
+
+const isUpToKeyboard = eq(clips.expiresAt, UP_TO_KEYBOARD);
+
+/** The clips that the keyboard has deleted and may yet restore. */
+export const hiddenForKeyboard = (db: Queries) =>
+  db
+    .select({ id: clips.id, hash: liveHash, at: deletedAt })
+    .from(clips)
+    .where(isUpToKeyboard);
 
 interface NewestRequest {
   /** How many clips besides the pins. */
@@ -49,7 +59,8 @@ export const pinsAndNewest = async (
     .limit(limit);
 
   return {
-    clips: [...pins, ...newest],
+    // The keyboard hides what it has deleted, and needs it for Undo.
+    clips: [...pins, ...newest, ...(await select(isUpToKeyboard))],
     latestStamp: await readCounters(db, "latestStamp"),
     hasOlder:
       (await readCounters(db, ...clipKinds)) > pins.length + newest.length,

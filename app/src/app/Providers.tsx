@@ -7,7 +7,7 @@ import {
 import { useEffect, useState, type ReactNode } from "react";
 import { keepClipsFresh } from "../common/clips/freshness";
 import { ServicesContext } from "../common/services/context";
-import { createToasts, ToastsContext } from "../common/services/toasts";
+import { announceToasts } from "../common/services/toasts";
 import type { Services } from "./createServices";
 
 /**
@@ -61,7 +61,7 @@ interface ProvidersProps {
 }
 
 export const Providers = ({ services, children }: ProvidersProps) => {
-  const [toasts] = useState(() => createToasts(services.ports));
+  const { toasts } = services;
   const [queryClient] = useState(() =>
     createQueryClient(services.ports.faults),
   );
@@ -75,15 +75,12 @@ export const Providers = ({ services, children }: ProvidersProps) => {
     [queryClient, services],
   );
   useEffect(() => followLifecycle(services), [services]);
-  useEffect(() => toasts.dismiss, [toasts]);
+  useEffect(() => announceToasts(toasts), [toasts]);
+  useEffect(() => toasts.clear, [toasts]);
 
   return (
     <ServicesContext value={services}>
-      <ToastsContext value={toasts}>
-        <QueryClientProvider client={queryClient}>
-          {children}
-        </QueryClientProvider>
-      </ToastsContext>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </ServicesContext>
   );
 };

@@ -1,4 +1,5 @@
 import { WIDE_LAYOUT } from "@jackdaw/common/theme/metrics";
+import { DoubleTapGuard } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
@@ -26,12 +27,14 @@ export const Shell = ({ children }: { children: ReactNode }) => {
       }
     >
       <StatusBar style="auto" />
-      <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-        {/* PaperProvider drops a custom theme's animation scale. */}
-        <ThemeProvider theme={isMotionReduced ? stillPaper : paper}>
-          <IsWideContext value={isWide}>{children}</IsWideContext>
-        </ThemeProvider>
-      </PaperProvider>
+      <DoubleTapGuard>
+        <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+          {/* PaperProvider drops a custom theme's animation scale. */}
+          <ThemeProvider theme={isMotionReduced ? stillPaper : paper}>
+            <IsWideContext value={isWide}>{children}</IsWideContext>
+          </ThemeProvider>
+        </PaperProvider>
+      </DoubleTapGuard>
     </GestureHandlerRootView>
   );
 };

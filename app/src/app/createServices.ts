@@ -1,3 +1,5 @@
+import { createClipActions } from "@jackdaw/common/actions/clipActions";
+import { createToasts } from "@jackdaw/common/actions/toasts";
 import { createCapture } from "@jackdaw/common/capture/capture";
 import { openCore } from "@jackdaw/common/core/core";
 import { createHandoff } from "@jackdaw/common/handoff/handoff";
@@ -42,6 +44,9 @@ export const createServices = async (ports: AppPorts) => {
     saveText: library.saveText,
     saveFile: library.saveFile,
   });
+  const toasts = createToasts(ports.clock, () =>
+    ports.faults.record("app.action"),
+  );
 
   const haptic = () => {
     if (settings.getState().haptics) ports.haptic();
@@ -73,6 +78,8 @@ export const createServices = async (ports: AppPorts) => {
     thumbnail,
     handoff,
     capture,
+    toasts,
+    clipActions: createClipActions(library, toasts),
     haptic,
     catchUp,
     stop,

@@ -74,7 +74,7 @@ describe.each(["ios", "android"])(
       const tile = await find(
         (props) => props.onLongPress && props["aria-label"]?.startsWith("gate"),
       );
-      await act(async () => tile.props.onPress());
+      await act(async () => tile.props.onPress({ nativeEvent: {} }));
 
       expect(await until(() => field.text)).toBe(text);
     });

@@ -83,7 +83,7 @@ describe("saving", () => {
   test("neither our own write nor a deleted clip is captured automatically", async () => {
     const { save, top, library, clipboard, capture, previews } = await start();
     await save("tea");
-    await library.remove((await top()).id);
+    await library.remove([(await top()).id]);
     expect(await capture.saveIfChanged()).toEqual({ outcome: "unchanged" });
 
     clipboard.copy("jam");

@@ -18,8 +18,9 @@ const step = fc.record({
   action: fc.constantFrom(
     "save",
     "save",
-    "pin",
-    "unpin",
+    "togglePin",
+    "togglePin",
+    "undoneUnpin",
     "delete",
     "undoneDelete",
     "wait",
@@ -45,7 +46,12 @@ const outline = (clips) =>
   ]);
 
 /** Does the step in the keyboard, and straight on a library that never sees a keyboard. */
-const perform = async ({ action, text }, tray, phone, { library, clock }) => {
+const perform = async (
+  { action, text, beforeUndo },
+  tray,
+  phone,
+  { library, clock },
+) => {
   if (action === "wait")
     return [phone.clock, clock].forEach(({ advance }) => advance(4_000));
   if (action === "save")
@@ -56,14 +62,20 @@ const perform = async ({ action, text }, tray, phone, { library, clock }) => {
   const { id } = (await library.list()).clips.find(
     ({ hash }) => hash === clip.hash,
   );
+  // The offer of an earlier step lapses, so that Undo takes back only this one.
+  tray.toasts.clear();
+  const isPinned = clip.pinnedAt !== null;
   if (action === "delete")
-    return Promise.all([tray.remove(clip), library.remove(id)]);
-  if (action === "unpin")
-    return Promise.all([tray.setPinned(clip, false), library.unpin(id)]);
-  if (action === "pin")
-    return Promise.all([tray.setPinned(clip, true), library.pin(id)]);
-  await tray.remove(clip);
-  return tray.undoRemove(clip);
+    return Promise.all([tray.remove([clip]), library.remove([id])]);
+  if (action === "togglePin")
+    return Promise.all([
+      tray.togglePin(clip, () => undefined),
+      isPinned ? library.unpin(id) : library.pin(id),
+    ]);
+  if (action === "undoneDelete") await tray.remove([clip]);
+  else if (isPinned) await tray.togglePin(clip);
+  await beforeUndo();
+  return tray.undo();
 };
 
 test("keyboard and app agree with a plain library, however their file calls interleave", async () => {
@@ -94,7 +106,8 @@ test("keyboard and app agree with a plain library, however their file calls inte
       for (const { meanwhile, ...what } of steps) {
         if (meanwhile === "keyboardReopens") tray = await keyboard.open();
         if (meanwhile === "appRuns") void app.refresh();
-        await perform(what, tray, phone, plain);
+        const beforeUndo = () => meanwhile === "appRuns" && app.refresh();
+        await perform({ ...what, beforeUndo }, tray, phone, plain);
         expect(outline(tray.getState().clips)).toEqual(await expected());
       }
 

@@ -36,10 +36,10 @@ test("a killed keyboard keeps all that it acknowledged, and at most the one step
   const script = [
     [save("tea"), ["tea"]],
     [save(longText("jam")), ["jam", "tea"]],
-    [(tray) => tray.setPinned(clipIn(tray, "tea"), true), ["tea", "jam"]],
+    [(tray) => tray.togglePin(clipIn(tray, "tea")), ["tea", "jam"]],
     [save(longText("egg")), ["tea", "egg", "jam"]],
     [save(longText("jam")), ["tea", "jam", "egg"]],
-    [(tray) => tray.remove(clipIn(tray, "jam")), ["tea", "egg"]],
+    [(tray) => tray.remove([clipIn(tray, "jam")]), ["tea", "egg"]],
   ];
   const histories = [[], ...script.map(([, history]) => history)];
 
@@ -51,8 +51,10 @@ test("a killed keyboard keeps all that it acknowledged, and at most the one step
     });
     const tray = await doomed.open();
     let done = 0;
-    while (script[done] && (await script[done][0](tray, phone)) !== "failed")
-      done += 1;
+    const succeeds = async ([step]) =>
+      (await step(tray, phone)) !== "failed" &&
+      !tray.toasts.getState().news?.message.includes("did not work");
+    while (script[done] && (await succeeds(script[done]))) done += 1;
     await doomed.hide();
 
     const allowed = histories.slice(done, done + 2);
@@ -76,12 +78,12 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     await phone.inApp(() => phone.saveAll(longText("egg"), "bun"));
     const keyboard = phone.startKeyboard();
     const earlier = await keyboard.open();
-    await earlier.remove(clipIn(earlier, "egg"));
+    await earlier.remove([clipIn(earlier, "egg")]);
     const tray = await keyboard.open();
     await phone.saveWith(tray, "tea", longText("jam"));
-    await tray.setPinned(clipIn(tray, "bun"), true);
-    await tray.setPinned(clipIn(tray, "tea"), true);
-    await tray.setPinned(clipIn(tray, "tea"), false);
+    await tray.togglePin(clipIn(tray, "bun"));
+    await tray.togglePin(clipIn(tray, "tea"));
+    await tray.togglePin(clipIn(tray, "tea"));
     const expected = previewsIn(tray);
     await keyboard.hide();
 
@@ -115,7 +117,7 @@ test("an event that comes back, even months later, undoes no later delete or edi
   await phone.inApp(async () => {
     const [room, tea] = (await phone.library.list()).clips;
     await phone.library.editText(room.id, "room 14");
-    await phone.library.remove(tea.id);
+    await phone.library.remove([tea.id]);
   });
   phone.clock.advance(90 * 86_400_000);
   await phone.library.tidy();
@@ -132,7 +134,7 @@ test("a delete reaches the app once Undo has lapsed, even if the keyboard died f
   await phone.startApp();
   const clock = { now: phone.clock.now, after: () => () => undefined };
   const tray = await phone.startKeyboard({ clock }).open();
-  await tray.remove(clipIn(tray, "tea"));
+  await tray.remove([clipIn(tray, "tea")]);
 
   phone.clock.advance(HOLD_MS);
   await settled();

@@ -121,7 +121,7 @@ test("a pin from the keyboard survives an edit that reached the app first", asyn
   const [id] = await phone.saveAll("room 12", "tea");
   await phone.inApp();
   const tray = await phone.startKeyboard().open();
-  await tray.setPinned(clipIn(tray, "room"), true);
+  await tray.togglePin(clipIn(tray, "room"));
   await phone.library.editText(id, "room 14");
 
   await phone.inApp();

@@ -23,16 +23,16 @@ test("Undo restores id, pin and place, until it lapses", async () => {
   await library.pin(two);
   const before = await library.list();
 
-  await library.remove(one);
+  await library.remove([one]);
   expect(await previews({ search: "one" })).toEqual([]);
   await letPass(device, UNDO_MS);
-  expect(await library.restore(one)).toBe(true);
+  expect(await library.restore([one])).toBe("done");
   expect(await library.list()).toEqual(before);
   expect(await previews({ search: "one" })).toEqual(["one"]);
 
-  await library.remove(one);
+  await library.remove([one]);
   await letPass(device, 2 * UNDO_MS);
-  expect(await library.restore(one)).toBe(false);
+  expect(await library.restore([one])).toBe("gone");
 });
 
 test.each([0, 2 * UNDO_MS])(
@@ -41,7 +41,7 @@ test.each([0, 2 * UNDO_MS])(
     const device = await openLibrary();
     const [id] = await device.saveAll("blue door");
     await device.library.pin(id);
-    await device.library.remove(id);
+    await device.library.remove([id]);
     await letPass(device, ms);
     await device.saveAll("blue door");
     await letPass(device, DAY_MS);
@@ -55,7 +55,7 @@ test.each([0, 2 * UNDO_MS])(
 test("a tombstone keeps only id and times, and is purged after 30 days", async () => {
   const device = await openLibrary();
   const [id] = await device.saveAll("https://example.com");
-  await device.library.remove(id);
+  await device.library.remove([id]);
 
   await letPass(device, 29 * DAY_MS);
   expect(await allRows(device)).toMatchObject([
@@ -66,7 +66,7 @@ test("a tombstone keeps only id and times, and is purged after 30 days", async (
 });
 
 test.each([
-  ["delete", ({ library }, id) => library.remove(id)],
+  ["delete", ({ library }, id) => library.remove([id])],
   ["edit", ({ library }, id) => library.editText(id, "something else")],
   ["clear", ({ library }) => library.clear({ keepPins: true })],
 ])(
@@ -101,7 +101,7 @@ test("a deleted image takes its bytes and thumbnail along, and no other", async 
   const [gone, kept] = (await device.library.list()).clips;
   await device.assets.write(thumbnailName(gone.assetRef), new Uint8Array(1));
 
-  await device.library.remove(gone.id);
+  await device.library.remove([gone.id]);
   await letPass(device, 2 * UNDO_MS);
   expect(await device.assets.list()).toEqual([kept.assetRef]);
 });

@@ -7,7 +7,7 @@ test("25 clips show; a delete reveals the next, and a hidden one saved again goe
   const ids = await saveAll(...numbered(28));
   expect(await library.count()).toEqual({ visible: 25, hidden: 3 });
 
-  await library.remove(ids.at(-1));
+  await library.remove([ids.at(-1)]);
   expect((await previews()).at(-1)).toBe("clip 3");
 
   await saveAll("clip 1");
@@ -23,9 +23,9 @@ test("after a refund the pins stay, and new ones wait until fewer than 3 are lef
 
   expect(await previews({ pinnedOnly: true })).toHaveLength(4);
   await library.unpin(pins[0]);
-  expect(await library.pin(spare)).toBe(false);
+  expect(await library.pin(spare)).toBe("pinLimit");
   await library.unpin(pins[1]);
-  expect(await library.pin(spare)).toBe(true);
+  expect(await library.pin(spare)).toBe("done");
 });
 
 test("unpinning an old clip says that it is hidden, and Undo gives its place back", async () => {
@@ -37,7 +37,7 @@ test("unpinning an old clip says that it is hidden, and Undo gives its place bac
   const { pinnedAt } = await library.get(first);
 
   expect(await library.unpin(first)).toEqual({ isNowHidden: true });
-  await library.restorePin(first, pinnedAt);
+  await library.restorePin({ id: first, pinnedAt });
   expect(await previews({ pinnedOnly: true })).toEqual(["second", "first"]);
 });
 

@@ -109,7 +109,7 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
     longText(MARKER),
     `dropped ${MARKER}`,
   );
-  await tray.remove(clipIn(tray, "dropped"));
+  await tray.remove([clipIn(tray, "dropped")]);
   await withKills(async () => {
     await library.saveFile(fileOf(`${MARKER}.png`, "image/png"));
     await syncAll(phone, laptop);
@@ -142,7 +142,7 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
     expect(filesWithMarker(root)).toContainEqual(expect.stringMatching(place));
 
   await syncAll(phone, laptop);
-  for (const { id } of await phone.live()) await library.remove(id);
+  for (const { id } of await phone.live()) await library.remove([id]);
   await phone.wait(HOLD_MS);
   for (let round = 0; round < 2; round += 1) {
     await library.tidy();

@@ -85,7 +85,7 @@ describe("a clip's text leaves the summary and the disk with it", () => {
   };
 
   test.each([
-    ["deleted", (library, id) => library.remove(id)],
+    ["deleted", (library, id) => library.remove([id])],
     ["edited", (library, id) => library.editText(id, "horse")],
     ["cleared", (library) => library.clear({ keepPins: false })],
   ])("when it is %s", async (_, change) => {
@@ -111,6 +111,6 @@ describe("a clip's text leaves the summary and the disk with it", () => {
 test("a deleted clip leaves the summary before Undo has lapsed", async () => {
   const phone = await weekAfter(["zebra", "tart"]);
   await phone.summary();
-  await phone.library.remove(phone.ids[0]);
+  await phone.library.remove([phone.ids[0]]);
   expect((await phone.summary()).text).toBe("About tart");
 });

@@ -125,7 +125,7 @@ test("indexed search equals a plain filter, also after edits and deletes", async
         const { library, saveAll } = await openLibrary();
         const ids = await saveAll(...saved);
         await library.tidy();
-        await library.remove(ids[0]);
+        await library.remove([ids[0]]);
         await library.editText(ids[1], edit);
         await library.pin(ids[2]);
         await library.saveText(saved[3]);

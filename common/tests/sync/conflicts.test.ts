@@ -126,7 +126,7 @@ test("a pinned clip that is deleted and copied again is unpinned everywhere", as
 
 test("a delete is sent only once Undo has lapsed, and a pin meanwhile leaves it hidden", async () => {
   const { phone, tablet, ids } = await openPair("blue door");
-  await phone.library.remove(ids[0]);
+  await phone.library.remove([ids[0]]);
   await tablet.library.pin(ids[0]);
   await syncAll(phone, tablet);
   expect(await tablet.previews()).toEqual(["blue door"]);
@@ -163,7 +163,7 @@ test("two free devices that pin three each keep all six, and can pin no more", a
   expect((await phone.live()).filter(({ pinnedAt }) => pinnedAt)).toHaveLength(
     6,
   );
-  expect(await phone.library.pin(ids[6])).toBe(false);
+  expect(await phone.library.pin(ids[6])).toBe("pinLimit");
 });
 
 describe("a device that returns after 45 days", () => {

@@ -25,9 +25,5 @@ export const app = {
     copy: "Copy",
     copied: "Copied",
     copyFailed: "Could not copy. Try again",
-    pinned: "Clip pinned",
-    unpinned: "Clip unpinned",
-    unpinnedAndHidden: "Unpinned and moved to your older clips",
-    tooLateToUndo: "Too late to undo: the clip is erased",
   },
 } as const;

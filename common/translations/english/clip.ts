@@ -21,6 +21,20 @@ export const clip = {
   pin: "Pin",
   unpin: "Unpin",
   delete: "Delete",
-  deleted: "Clip deleted",
   undo: "Undo",
+  gone: "That clip has been deleted",
+  done: {
+    pinned: "Clip pinned",
+    deleted_one: "Deleted “{{name}}”",
+    deleted_other: "Deleted {{count, number}} clips",
+    unpinned_one: "Unpinned “{{name}}”",
+    unpinned_other: "Unpinned {{count}} clips",
+    movedToOlder_one: "Unpinned and moved to your older clips: “{{name}}”",
+    movedToOlder_other:
+      "{{count}} clips unpinned and moved to your older clips",
+  },
+  notUndone: {
+    gone: "Too late to undo: already erased",
+    pinLimit: "Not pinned again: your pins are all in use",
+  },
 } as const;

@@ -34,8 +34,6 @@ export const desktop = {
     needsPro: "Images and files need Pro. Get it in Jackdaw on your phone.",
   },
   pinLimit: "You can pin {{count}} clips. For more, get Pro on your phone.",
-  unpinnedToOlder: "Unpinned and moved to older clips",
-  failed: "That did not work. Check your free storage and try again.",
   notice: {
     shortcutTaken: "Another app uses {{shortcut}}",
     chooseAnother: "Choose another",

@@ -33,14 +33,10 @@ export const tray = {
     free: "The latest {{count}} clips show here. Older ones are kept",
     search: "Search older clips in the Jackdaw app",
   },
-  movedToOlder: "Unpinned, and now among your older clips",
   pasted: {
     copied: "Copied. Hold the text field, then tap Paste",
     locked: "The free tier pastes text and links",
     failed: "Could not paste this clip. Try it from the Jackdaw app",
   },
-  problem: {
-    pinLimit: "You can pin up to {{count}} clips. Unpin one first",
-    failed: "Could not change this clip. Check your free storage",
-  },
+  pinLimit: "You can pin up to {{count}} clips. Unpin one first",
 } as const;

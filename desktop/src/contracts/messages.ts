@@ -1,5 +1,6 @@
 // Everything that the picker's page and the main process say to each other.
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
+import type { Outcome } from "@jackdaw/common/clips/changes";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import type { ClipCounts } from "@jackdaw/common/clips/query";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
@@ -45,8 +46,9 @@ export const requestSchemas = {
   pin: clipId,
   unpin: clipId,
   restorePin: z.object({ id: clipId, pinnedAt: z.int() }),
-  remove: clipId,
-  restore: clipId,
+  remove: z.array(clipId),
+  restore: z.array(clipId),
+  prolongUndo: nothing,
   clear: z.object({ keepPins: z.boolean() }),
   dismissSalvageNotice: nothing,
   saveAnyway: nothing,
@@ -66,9 +68,10 @@ interface Answers {
   /** A data URL, or null for a picture that cannot be drawn. */
   thumbnail: string | null;
   paste: PasteObstacle | "pasted" | "gone" | "needsPro" | "notHereYet";
-  /** False when the free tier has no pin left. */
-  pin: boolean;
+  pin: Outcome;
   unpin: { isNowHidden: boolean };
+  restorePin: Outcome;
+  restore: Outcome;
   /** False when another app has the shortcut. */
   setShortcut: boolean;
 }

@@ -159,9 +159,12 @@ kbd {
   }
 }
 
-.toast {
+.toasts {
   position: absolute;
   inset: auto 0 44px;
-  background: var(--text);
-  color: var(--background);
+
+  & .banner {
+    background: var(--text);
+    color: var(--background);
+  }
 }

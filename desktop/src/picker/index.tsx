@@ -1,6 +1,7 @@
 import { createRoot } from "react-dom/client";
+import { guardClicks } from "./clicks";
 import { ClipsPane } from "./clips/ClipsPane";
-import { Toast } from "./parts/Toast";
+import { Toasts } from "./parts/Toasts";
 import { SettingsPane } from "./settings/SettingsPane";
 import { followMain } from "./state/follow";
 import { useShell } from "./state/shell";
@@ -16,7 +17,7 @@ const Picker = () => {
       ) : (
         <ClipsPane />
       )}
-      <Toast />
+      <Toasts />
     </>
   );
 };
@@ -25,6 +26,7 @@ const Picker = () => {
 for (const name of ["contextmenu", "dragover", "drop"])
   addEventListener(name, (event) => event.preventDefault());
 
+guardClicks();
 followMain();
 createRoot(document.body.appendChild(document.createElement("main"))).render(
   <Picker />,

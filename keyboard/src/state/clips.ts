@@ -5,58 +5,43 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "../engine/clips/tray";
 import type { Editing } from "./editing";
 import type { Panels } from "./panels";
-import { isSearching, trayOf, type Notice, type View } from "./view";
+import { isSearching, trayOf, type View } from "./view";
 
-type Result = "done" | "pinLimit" | "failed";
-
-const noticeOf = (result: Result): Notice | null => {
-  if (result === "done") return null;
-  return result === "pinLimit"
-    ? { text: t("tray.problem.pinLimit", { count: FREE_PINS }) }
-    : { text: t("tray.problem.failed") };
-};
-
-/** What the user can do with clips, and what the keyboard then says. */
-export const createClipActions = (
+/** What the user can do with the clips of the tray that is open. */
+export const createTrayActions = (
   view: View,
   editing: Editing,
   panels: Panels,
 ) => {
-  const isCurrent = (tray: Tray) => trayOf(view.getState()) === tray;
+  const close = () => view.setState({ openHash: null });
 
-  /** Nothing that ends after its session may show in the next one. */
   const action =
     <Args extends unknown[]>(
-      run: (tray: Tray, ...args: Args) => Promise<Notice | null>,
+      run: (tray: Tray, ...args: Args) => Promise<void>,
     ) =>
     async (...args: Args) => {
       const tray = trayOf(view.getState());
-      if (!tray) return;
-      const notice = await run(tray, ...args);
-      if (isCurrent(tray)) view.setState({ notice });
+      close();
+      if (tray) await run(tray, ...args);
     };
 
+  /** Nothing that ends after its session may be typed in the next one. */
   const inserter = (tray: Tray) => (text: string) => {
-    if (isCurrent(tray)) editing.edit((typist) => typist.paste(text));
+    if (trayOf(view.getState()) === tray)
+      editing.edit((typist) => typist.paste(text));
   };
 
-  const captureNotice = (outcome: CaptureOutcome): Notice => ({
-    text: t(`capture.outcome.${outcome}`),
-    ...(outcome === "likelySecret" && {
-      action: { label: t("capture.saveAnyway"), run: saveAnyway },
-    }),
-  });
+  const report = ({ toasts }: Tray, outcome: CaptureOutcome): void =>
+    toasts.show(
+      t(`capture.outcome.${outcome}`),
+      outcome === "likelySecret"
+        ? { label: t("capture.saveAnyway"), onPress: saveAnyway }
+        : undefined,
+    );
 
   const saveAnyway = action(async (tray) =>
-    captureNotice(await tray.saveAnyway()),
+    report(tray, await tray.saveAnyway()),
   );
-
-  const undo = (revert: (tray: Tray) => Promise<Result>) => ({
-    label: t("clip.undo"),
-    run: action(async (tray) => noticeOf(await revert(tray))),
-  });
-
-  const close = () => view.setState({ openHash: null });
 
   return {
     open: ({ hash }: SharedClip) => {
@@ -67,45 +52,26 @@ export const createClipActions = (
     saveAnyway,
 
     saveClipboard: action(async (tray) =>
-      captureNotice(await tray.saveClipboard()),
+      report(tray, await tray.saveClipboard()),
     ),
 
     pasteCopied: action(async (tray) => {
       const outcome = await tray.pasteCopied(inserter(tray));
-      return outcome && captureNotice(outcome);
+      if (outcome) report(tray, outcome);
     }),
 
     paste: action(async (tray, clip: SharedClip) => {
       const pasting = tray.paste(clip, inserter(tray));
-      close();
       if (isSearching(view.getState())) panels.setQuery(null);
       const result = await pasting;
-      return result === "inserted"
-        ? null
-        : { text: t(`tray.pasted.${result}`) };
+      if (result !== "inserted") tray.toasts.show(t(`tray.pasted.${result}`));
     }),
 
-    togglePin: action(async (tray, clip: SharedClip) => {
-      close();
-      const result = await tray.setPinned(clip, clip.pinnedAt === null);
-      const isShown = tray
-        .getState()
-        .clips.some(({ hash }) => hash === clip.hash);
-      if (result !== "done" || isShown) return noticeOf(result);
-      return {
-        text: t("tray.movedToOlder"),
-        action: undo((current) => current.setPinned(clip, true)),
-      };
-    }),
-
-    remove: action(async (tray, clip: SharedClip) => {
-      close();
-      return (
-        noticeOf(await tray.remove(clip)) ?? {
-          text: t("clip.deleted"),
-          action: undo((current) => current.undoRemove(clip)),
-        }
-      );
-    }),
+    togglePin: action(({ togglePin, toasts }, clip: SharedClip) =>
+      togglePin(clip, () =>
+        toasts.show(t("tray.pinLimit", { count: FREE_PINS })),
+      ),
+    ),
+    remove: action((tray, clip: SharedClip) => tray.remove([clip])),
   };
 };

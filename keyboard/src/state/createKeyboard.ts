@@ -1,6 +1,3 @@
-import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
-import { createAlarm } from "@jackdaw/common/system/alarm";
-import type { Clock } from "@jackdaw/common/system/clock";
 import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { KeyboardHost } from "../contracts/host";
 import { createGate, type Gate, type TypingHost } from "../engine/clips/gate";
@@ -10,29 +7,14 @@ import { createSurface } from "../engine/touch/surface";
 import { failSafe } from "../engine/typing/failSafe";
 import type { Suggestion } from "../engine/typing/suggestions";
 import { keepBoardPlaced } from "./board";
-import { createClipActions } from "./clips";
+import { createTrayActions } from "./clips";
 import { createEditing } from "./editing";
 import { createEmojiPicker } from "./emoji";
 import { createKeys } from "./keys";
 import { createPanels } from "./panels";
 import { followSessions } from "./sessions";
 import { watchTray } from "./trayWatch";
-import { createView, showsKeys, type View } from "./view";
-
-/** Takes each notice down when its time is up. */
-const expireNotices = (view: View, clock: Clock) => {
-  const alarm = createAlarm(clock, () => view.setState({ notice: null }));
-  const unsubscribe = view.subscribe(({ notice }, previous) => {
-    if (notice === previous.notice) return;
-    alarm.cancel();
-    if (notice) alarm.ringWithin(notice.action ? UNDO_MS : READING_MS);
-  });
-
-  return () => {
-    unsubscribe();
-    alarm.stop();
-  };
-};
+import { createView, showsKeys } from "./view";
 
 export type KeyboardModel = ReturnType<typeof createKeyboard>;
 
@@ -62,7 +44,6 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
     gate = createGate(fullHost, faults);
     const stops = [
       keepBoardPlaced(view),
-      expireNotices(view, clock),
       watchTray(view, clock),
       emoji.loadOnDemand(),
       followSessions({
@@ -85,7 +66,7 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
     keys,
     panels,
     emoji,
-    clips: createClipActions(view, editing, panels),
+    clips: createTrayActions(view, editing, panels),
     pick: (suggestion: Suggestion) =>
       editing.edit((typist) => typist.pick(suggestion)),
     changeCase: (style: CaseStyle) =>

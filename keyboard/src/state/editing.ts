@@ -34,8 +34,9 @@ export const createEditing = (view: View, clock: Clock) => {
     edit: <Result>(change: (typist: Typist) => Result) => {
       if (!typist) return null;
       const result = change(typist);
-      view.setState({ notice: null });
-      trayOf(view.getState())?.dismissPaste();
+      const tray = trayOf(view.getState());
+      tray?.toasts.dismissNews();
+      tray?.dismissPaste();
       updateShift();
       updateOfferSoon();
       return result;

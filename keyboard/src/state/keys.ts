@@ -3,12 +3,11 @@ import type { Point } from "../engine/language/language";
 import { isLetterKey, type Command, type Key } from "../engine/layout/key";
 import { shiftKey, type Shift } from "../engine/text/casing";
 import { lastGrapheme } from "../engine/text/graphemes";
-import type { Intents } from "../engine/touch/gesture";
+import { DOUBLE_TAP_MS, type Intents } from "../engine/touch/gesture";
 import type { Editing } from "./editing";
 import type { Panels } from "./panels";
 import { isSearching, type View } from "./view";
 
-const DOUBLE_TAP_MS = 350;
 /** A letter nearly always follows these, so they turn the page back. */
 const BEFORE_LETTERS = [" ", "'"];
 

@@ -9,17 +9,18 @@ export const createPanels = (view: View, editing: Editing) => {
     view.setState({ query });
     editing.updateShift();
     const state = view.getState();
+    trayOf(state)?.toasts.dismissNews();
     trayOf(state)?.search(state.panel === "clips" ? (query ?? "") : "");
   };
 
   return {
     setQuery,
     beginSearch: () => {
-      view.setState({ page: "letters", notice: null });
+      view.setState({ page: "letters" });
       setQuery("");
     },
     show: (panel: Panel) => {
-      view.setState({ panel, page: "letters", openHash: null, notice: null });
+      view.setState({ panel, page: "letters", openHash: null });
       setQuery(null);
       if (panel === "clips") void trayOf(view.getState())?.refresh();
     },

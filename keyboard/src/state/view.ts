@@ -10,11 +10,6 @@ import type { Offer } from "../engine/typing/typist";
 
 export type Panel = "keys" | "clips" | "emoji";
 
-export interface Notice {
-  text: string;
-  action?: { label: string; run: () => unknown };
-}
-
 /** All that the keyboard draws from. */
 export interface ViewState {
   /** Null while hidden. */
@@ -32,7 +27,6 @@ export interface ViewState {
   offer: Offer;
   /** The clip that a long press opened. */
   openHash: SharedClip["hash"] | null;
-  notice: Notice | null;
 }
 
 /** How every session begins: nothing is left from the one before. */
@@ -44,7 +38,6 @@ export const FRESH = {
   look: null,
   offer: { kind: "words", suggestions: [] },
   openHash: null,
-  notice: null,
 } satisfies Partial<ViewState>;
 
 export const createView = () =>

@@ -2,7 +2,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { StyleSheet, View } from "react-native";
 import { BAR_HEIGHT } from "../engine/layout/heights";
 import { hasResultsRow } from "../state/board";
-import { isSearching, showsKeys } from "../state/view";
+import { isSearching, showsKeys, trayOf } from "../state/view";
 import { useModel, useView } from "./context";
 import { EmojiBar, EmojiPanel } from "./emoji/EmojiPanel";
 import { Keys } from "./keys/Keys";
@@ -13,6 +13,7 @@ import { SearchBar, SearchResults } from "./SearchBar";
 import { Snackbar } from "./Snackbar";
 import { Strip } from "./Strip";
 import { GUTTER } from "./theme";
+import { DoubleTapGuard } from "./touch/DoubleTapGuard";
 import { TrayBar } from "./tray/TrayBar";
 import { TrayPanel } from "./tray/TrayPanel";
 
@@ -34,11 +35,13 @@ export const Panels = () => {
   const board = useView((state) => (showsKeys(state) ? state.board : null));
   const isInSearch = useView(isSearching);
   const hasResults = useView(hasResultsRow);
+  const tray = useView(trayOf);
   const isHome = panel === "keys";
   const Bar = isInSearch ? SearchBar : BARS[panel];
+  const keysTop = (hasResults ? 2 : 1) * BAR_HEIGHT;
 
   return (
-    <>
+    <DoubleTapGuard keysTop={board ? keysTop : undefined}>
       <View style={styles.bar}>
         <Pill
           tone="primary"
@@ -63,9 +66,7 @@ export const Panels = () => {
           {panel === "clips" ? <TrayPanel /> : <EmojiPanel />}
         </Boundary>
       )}
-      <Boundary>
-        <Snackbar />
-      </Boundary>
-    </>
+      <Boundary>{tray && <Snackbar toasts={tray.toasts} />}</Boundary>
+    </DoubleTapGuard>
   );
 };

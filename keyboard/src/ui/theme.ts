@@ -26,5 +26,6 @@ export const layout = StyleSheet.create({
   row: { flex: 1, flexDirection: "row", alignItems: "center" },
   centered: { alignItems: "center", justifyContent: "center" },
   pressed: { opacity: 0.6 },
+  clipped: { overflow: "hidden" },
   hidden: { display: "none" },
 });

@@ -136,8 +136,8 @@ describe("auto-capture", () => {
     const { clipboard, open } = await startAutomatic();
     clipboard.copy("green tea");
     const tray = await open();
-    await tray.setPinned(clipIn(tray, "green"), true);
-    await tray.remove(clipIn(tray, "green"));
+    await tray.togglePin(clipIn(tray, "green"));
+    await tray.remove([clipIn(tray, "green")]);
     expect(previewsIn(await open())).toEqual([]);
 
     clipboard.copy("green tea");

@@ -81,7 +81,7 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
   const { calls, use, show, clock, faults } = await openRecorded();
   const tray = await use();
   const letter = clipIn(tray, "letter");
-  await tray.remove(clipIn(tray, "blue door"));
+  await tray.remove([clipIn(tray, "blue door")]);
   tray.search("tea");
   await settled();
   calls.length = 0;
@@ -97,7 +97,11 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
   expect(await tray.saveClipboard()).toBe("failed");
   expect(await tray.pasteCopied(insert)).toBe("failed");
   expect(await tray.paste(letter, insert)).toBe("failed");
-  expect(await tray.setPinned(letter, true)).toBe("failed");
+  await tray.togglePin(letter);
+  expect(tray.toasts.getState()).toMatchObject({
+    news: { message: expect.stringContaining("did not work") },
+    undo: null,
+  });
   await tray.refresh();
   clock.advance(2 * UNDO_MS);
   await settled();

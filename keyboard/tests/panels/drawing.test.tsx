@@ -1,5 +1,5 @@
+import * as preview from "@jackdaw/common/clips/preview";
 import { Keyboard } from "@jackdaw/keyboard/src/ui/Keyboard";
-import * as clipPress from "@jackdaw/keyboard/src/ui/tray/useClipPress";
 import { act, create } from "react-test-renderer";
 import { createFakePhone } from "../support/fakePhone";
 
@@ -104,7 +104,7 @@ test("an error in the strip or the tray stops no key", async () => {
   const { host, named, run, copy, text, count, texts } = await draw();
   const faults = [
     jest.spyOn(console, "error").mockImplementation(),
-    jest.spyOn(clipPress, "nameOf").mockImplementation(() => {
+    jest.spyOn(preview, "titleOf").mockImplementation(() => {
       throw new Error("Broken");
     }),
   ];

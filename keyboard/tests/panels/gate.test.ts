@@ -104,7 +104,6 @@ test("when access is withdrawn, nothing lingers even for a moment", async () => 
   const closed = {
     access: { status: "noFullAccess" },
     openHash: null,
-    notice: null,
   };
   expect(state()).toMatchObject(closed);
   await saving;

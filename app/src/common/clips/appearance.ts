@@ -1,4 +1,4 @@
-import type { ClipKind, ClipSummary } from "@jackdaw/common/clips/clip";
+import type { ClipKind } from "@jackdaw/common/clips/clip";
 import { t } from "@jackdaw/common/translations/translate";
 import type { GlyphName } from "../components/Glyph";
 
@@ -9,6 +9,22 @@ export const KIND_ICONS: Record<ClipKind, GlyphName> = {
   file: "file-outline",
 };
 
-/** A pasted image has no name, so it goes by its kind. */
-export const titleOf = ({ preview, kind }: ClipSummary) =>
-  preview || t(`clip.kind.${kind}`);
+export interface ActionLook {
+  label: string;
+  icon: GlyphName;
+  isDestructive?: boolean;
+}
+
+export const actionLooks = (
+  isPinned: boolean,
+): Record<"togglePin" | "remove", ActionLook> => ({
+  togglePin: {
+    label: t(isPinned ? "clip.unpin" : "clip.pin"),
+    icon: isPinned ? "pin-off-outline" : "pin-outline",
+  },
+  remove: {
+    label: t("clip.delete"),
+    icon: "trash-can-outline",
+    isDestructive: true,
+  },
+});

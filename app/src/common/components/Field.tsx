@@ -1,4 +1,5 @@
 import { radius, space } from "@jackdaw/common/theme/metrics";
+import { allowDoubleTap } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
 import { TextInput, type TextInputProps } from "react-native";
 import { makeStyles, usePalette } from "../theme/makeStyles";
 
@@ -15,6 +16,7 @@ export const Field = ({
       aria-label={label}
       placeholderTextColor={mutedText}
       cursorColor={primary}
+      {...allowDoubleTap}
       {...props}
       style={[styles.field, props.multiline && styles.lines, style]}
     />

@@ -1,3 +1,4 @@
+import type { Toast } from "@jackdaw/common/actions/toasts";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -6,24 +7,30 @@ import { Snackbar } from "react-native-paper";
 import { useStore } from "zustand";
 import { useToasts } from "../services/toasts";
 
-const CurrentToast = () => {
-  const { current, dismiss } = useToasts();
-  const toast = useStore(current);
+const ToastBar = ({ message, action }: Toast) => (
+  <Snackbar
+    visible
+    duration={Infinity}
+    onDismiss={useToasts().dismissNews}
+    action={action && { ...action, contentStyle: styles.action }}
+    wrapperStyle={styles.wrapper}
+    style={styles.toast}
+  >
+    {message}
+  </Snackbar>
+);
+
+/** Undo is the lower one, so that news never moves its button. */
+const CurrentToasts = () => {
+  const { news, undo } = useStore(useToasts());
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
+  if (!isFocused || !(news ?? undo)) return null;
 
   return (
-    <Snackbar
-      visible
-      role="alert"
-      duration={Infinity}
-      onDismiss={dismiss}
-      action={toast.action && { ...toast.action, contentStyle: styles.action }}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-    >
-      {toast.message}
-    </Snackbar>
+    <View role="alert" style={styles.stack}>
+      {news && <ToastBar {...news} />}
+      {undo && <ToastBar {...undo} />}
+    </View>
   );
 };
 
@@ -31,17 +38,29 @@ const CurrentToast = () => {
 export const ToastArea = ({ children }: { children: ReactNode }) => (
   <View style={styles.area}>
     {children}
-    <CurrentToast />
+    <CurrentToasts />
   </View>
 );
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
+  stack: {
+    bottom: space(1),
+    pointerEvents: "box-none",
+    position: "absolute",
+    width: "100%",
+  },
   wrapper: {
     alignItems: "center",
-    paddingBottom: space(1),
+    paddingBottom: 0,
     paddingHorizontal: space(4),
+    position: "relative",
   },
-  toast: { borderRadius: radius.key, maxWidth: space(120), width: "100%" },
+  toast: {
+    borderRadius: radius.key,
+    marginTop: 0,
+    maxWidth: space(120),
+    width: "100%",
+  },
   action: { minHeight: MIN_TARGET },
 });

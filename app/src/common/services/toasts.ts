@@ -1,52 +1,13 @@
-import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
-import { t } from "@jackdaw/common/translations/translate";
+import type { Toasts } from "@jackdaw/common/actions/toasts";
 import { AccessibilityInfo } from "react-native";
-import { createStore } from "zustand/vanilla";
-import { createRequiredContext } from "../hooks/createRequiredContext";
-import type { AppPorts } from "../ports";
+import { useServices } from "./context";
 
-interface Toast {
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
+export const useToasts = () => useServices().toasts;
 
-export type Toasts = ReturnType<typeof createToasts>;
-
-/** One short message at a time. A new one replaces the last. */
-export const createToasts = ({ clock, faults }: AppPorts) => {
-  const current = createStore<Toast | null>(() => null);
-  let cancelTimer: (() => void) | undefined;
-
-  const dismiss = () => {
-    cancelTimer?.();
-    current.setState(null, true);
-  };
-
-  /** An offer such as Undo is left standing. */
-  const dismissNews = () => {
-    if (!current.getState()?.action) dismiss();
-  };
-
-  const show = (message: string, action?: Toast["action"]) => {
-    cancelTimer?.();
-    cancelTimer = clock.after(action ? UNDO_MS : READING_MS, dismiss);
-    current.setState({ message, action }, true);
-    AccessibilityInfo.announceForAccessibility(message);
-  };
-
-  /** Starts the work, and tells the user if it fails. */
-  const attempt = (
-    work: () => Promise<unknown>,
-    failure: string = t("app.failed"),
-  ) => {
-    work().catch(() => {
-      faults.record("app.action");
-      show(failure);
-    });
-  };
-
-  return { current, show, dismiss, dismissNews, attempt };
-};
-
-export const [ToastsContext, useToasts] =
-  createRequiredContext<Toasts>("Toasts");
+/** Has a screen reader speak each toast once, on whichever screen. Returns a function that stops it. */
+export const announceToasts = (toasts: Toasts) =>
+  toasts.subscribe((shown, before) => {
+    for (const toast of Object.values(shown))
+      if (toast && !Object.values(before).includes(toast))
+        AccessibilityInfo.announceForAccessibility(toast.message);
+  });

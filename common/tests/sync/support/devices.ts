@@ -94,7 +94,7 @@ export const withSync = async (cloud, base, otherPlaces = []) => {
     },
     /** Deletes a clip and lets its Undo lapse. */
     erase: async (id) => {
-      await library.remove(id);
+      await library.remove([id]);
       await device.wait(2 * UNDO_MS);
       await library.tidy();
     },

@@ -52,7 +52,7 @@ export const simulate = async (seed) => {
       if (!before.has(version)) authored.push(JSON.parse(version));
   };
   const save = byUser((library) => library.saveText(someText()));
-  const remove = byUser((library, id) => library.remove(id));
+  const remove = byUser((library, id) => library.remove([id]));
   const sync = (device) => device.sync.runOnce();
 
   const actions = [
@@ -67,7 +67,8 @@ export const simulate = async (seed) => {
       const { length } = authored;
       await remove(device, id);
       await sync(device);
-      if (await device.library.restore(id)) authored.length = length;
+      if ((await device.library.restore([id])) === "done")
+        authored.length = length;
     },
     ({ network }) => network.set(dice.fraction() < 0.6),
     async (device) => {

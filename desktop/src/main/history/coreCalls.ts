@@ -51,6 +51,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     restorePin: library.restorePin,
     remove: library.remove,
     restore: library.restore,
+    prolongUndo: library.prolongUndo,
     clear: library.clear,
     dismissSalvageNotice: library.salvageNotice.dismiss,
     recordFault: faults.record,

@@ -1,10 +1,10 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { t } from "@jackdaw/common/translations/translate";
 import type { KeyActions } from "../keys";
-import { paste, remove, togglePin } from "../state/actions";
+import { paste, remove, togglePin, undo } from "../state/actions";
 import { highlightedRow, moveHighlight } from "../state/list";
 import { main } from "../state/main";
-import { attempt, showPane, undo } from "../state/shell";
+import { attempt, showPane } from "../state/shell";
 
 const ROWS_PER_PAGE = 6;
 
@@ -26,7 +26,7 @@ export const clipKeys: KeyActions = {
   Escape: () => attempt(main.close()),
   "Ctrl+P": onHighlighted(togglePin),
   "Ctrl+D": onHighlighted(remove),
-  "Ctrl+Z": undo,
+  "Ctrl+Z": () => void undo(),
   "Ctrl+Comma": () => showPane("settings"),
 };
 

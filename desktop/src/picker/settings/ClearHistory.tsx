@@ -1,7 +1,7 @@
 import { t } from "@jackdaw/common/translations/translate";
 import { useState } from "react";
 import { main } from "../state/main";
-import { attempt, showToast } from "../state/shell";
+import { attempt, toasts } from "../state/shell";
 import { Setting } from "./Setting";
 
 export const ClearHistory = () => {
@@ -10,7 +10,7 @@ export const ClearHistory = () => {
   const clear = async (keepPins: boolean) => {
     setAsking(false);
     await main.clear({ keepPins });
-    showToast({ text: t("desktop.settings.cleared") });
+    toasts.show(t("desktop.settings.cleared"));
   };
 
   // Cancel takes the place of the button that asked, so a double click clears nothing.

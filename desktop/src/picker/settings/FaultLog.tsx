@@ -4,7 +4,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { mdiAlertCircleOutline } from "@mdi/js";
 import { useState } from "react";
 import { main } from "../state/main";
-import { attempt, showToast } from "../state/shell";
+import { attempt, toasts } from "../state/shell";
 import { Setting } from "./Setting";
 
 /** The banner to show while a fault keeps clips from arriving. */
@@ -20,7 +20,7 @@ export const faultBanner = (log: Fault[]) => {
 
 const copy = async () => {
   await main.copyFaultLog();
-  showToast({ text: t("faults.copied") });
+  toasts.show(t("faults.copied"));
 };
 
 export const FaultLog = ({ log }: { log: Fault[] }) => {

@@ -1,7 +1,7 @@
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { refresh, searchFor } from "./list";
 import { main, news } from "./main";
-import { attempt, showToast, useShell } from "./shell";
+import { attempt, toasts, useShell } from "./shell";
 
 const isHidden = () => useShell.getState().pane === null;
 const reload = () => (isHidden() ? searchFor("") : refresh());
@@ -17,7 +17,7 @@ export const followMain = () => {
   news.paneChanged.subscribe((pane) => {
     if (pane === null) searchFor("");
     useShell.setState({ pane });
-    showToast(null);
+    toasts.dismissNews();
   });
 
   attempt(main.status().then(setStatus));

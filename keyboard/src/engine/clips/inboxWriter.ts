@@ -2,17 +2,13 @@ import { nextStamp } from "@jackdaw/common/clips/changes";
 import { textContent } from "@jackdaw/common/clips/content";
 import { HOLD_MS } from "@jackdaw/common/clips/limits";
 import { previewOf } from "@jackdaw/common/clips/preview";
-import { mayPin } from "@jackdaw/common/clips/tier";
 import {
   LAST_STAMP,
   type CaptureEvent,
   type InboxEvent,
 } from "@jackdaw/common/handoff/events";
 import { inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
-import {
-  INLINE_TEXT_BYTES,
-  type SharedClip,
-} from "@jackdaw/common/handoff/snapshot";
+import { INLINE_TEXT_BYTES } from "@jackdaw/common/handoff/snapshot";
 import type { createQueue } from "@jackdaw/common/system/tasks";
 import { addBatch, compactIfDue } from "./compaction";
 import {
@@ -23,6 +19,7 @@ import {
 import type { InboxHost } from "./guardedHost";
 
 export type Queue = ReturnType<typeof createQueue>;
+export type InboxWriter = ReturnType<typeof createInboxWriter>;
 
 /** Writes what the user does to the inbox. A call rejects, and shows nothing, if its write fails. */
 export const createInboxWriter = (
@@ -32,17 +29,16 @@ export const createInboxWriter = (
 ) => {
   const { handoff, clock, crypto, faults } = host;
   const read = createFolderReader(handoff);
-  /** The deletes that Undo can still take back, by their clip's hash. */
-  const undoable = new Map<string, { name: string; cancel: () => void }>();
+  /** The deletes that Undo can still take back, by the name of their file. */
+  const undoable = new Map<string, { event: InboxEvent; cancel: () => void }>();
 
-  const endUndo = (hash: string) => {
-    undoable.get(hash)?.cancel();
-    undoable.delete(hash);
+  const endUndo = (name: string) => {
+    undoable.get(name)?.cancel();
+    undoable.delete(name);
   };
 
   const compact = (contents: FolderContents) => {
-    const spared = [...undoable.values()].map(({ name }) => name);
-    const files = contents.recent.filter(({ name }) => !spared.includes(name));
+    const files = contents.recent.filter(({ name }) => !undoable.has(name));
     return compactIfDue(host, files, contents);
   };
 
@@ -86,7 +82,8 @@ export const createInboxWriter = (
       const content = await textContent(text, crypto);
       const { hash, kind, byteSize } = content;
       // Settling a delete drops its clip's text, so it has to come before the text returns.
-      endUndo(hash);
+      for (const [name, { event }] of undoable)
+        if (event.hash === hash) endUndo(name);
       await compact(contents);
 
       const event: CaptureEvent = {
@@ -101,47 +98,34 @@ export const createInboxWriter = (
       else await add(event);
     });
 
-  const setPinned = ({ id: clipId, hash }: SharedClip, isPinned: boolean) =>
-    change(async (contents) => {
-      const { isPro, clips } = contents.current;
-      const pins = clips.filter(({ pinnedAt }) => pinnedAt !== null);
-      if (pins.some((pin) => pin.hash === hash) === isPinned) return "done";
-      if (isPinned && !mayPin(isPro, pins.length)) return "pinLimit";
+  /** Adds a delete that becomes final unless it is withdrawn in time. */
+  const hold = async (event: InboxEvent) => {
+    const name = await add(event, clock.now());
+    const cancel = clock.after(HOLD_MS, () => compactSoon(() => endUndo(name)));
+    undoable.set(name, { event, cancel });
+  };
 
-      await add({ type: "pin", ...about(hash, contents), clipId, isPinned });
-      return "done";
-    });
+  const heldFiles = ({ recent }: FolderContents) =>
+    recent
+      .filter((file) => undoable.has(file.name) && isHeld(file, clock.now()))
+      .flatMap(({ name, events }) => events.map((event) => ({ name, event })));
 
-  const remove = ({ id: clipId, hash }: SharedClip) =>
-    change(async (contents) => {
-      if (undoable.has(hash)) return "done";
-
-      const name = await add(
-        { type: "delete", ...about(hash, contents), clipId },
-        clock.now(),
-      );
-      const cancel = clock.after(HOLD_MS, () =>
-        compactSoon(() => endUndo(hash)),
-      );
-      undoable.set(hash, { name, cancel });
-      return "done";
-    });
-
-  const undoRemove = ({ hash }: SharedClip) =>
-    change(async ({ recent }) => {
-      const file = recent.find(({ name }) => name === undoable.get(hash)?.name);
-      if (!file || !isHeld(file, clock.now())) return "failed";
-
-      await handoff.remove(file.name);
-      endUndo(hash);
-      return "done";
-    });
+  const withdraw = async (name: string) => {
+    await handoff.remove(name);
+    endUndo(name);
+  };
 
   return {
     saveText,
-    setPinned,
-    remove,
-    undoRemove,
+    change,
+    // These are for the work of a change.
+    read,
+    about,
+    add,
+    hold,
+    heldFiles,
+    withdraw,
+
     refresh: () => inTurn(async () => show(await read())),
     /** Makes every delete final, and finishes any compaction that a kill cut short. */
     settle: () => compactSoon(() => [...undoable.keys()].forEach(endUndo)),

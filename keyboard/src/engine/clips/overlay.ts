@@ -3,6 +3,7 @@ import type { Clip } from "@jackdaw/common/clips/clip";
 import { visibleClips } from "@jackdaw/common/clips/tier";
 import {
   netEvents,
+  pinnedAtAfter,
   type CaptureEvent,
   type InboxEvent,
 } from "@jackdaw/common/handoff/events";
@@ -47,8 +48,7 @@ const clipAfter = (
       : clip;
   if (!clip || at <= clip.pinUpdatedAt) return clip;
 
-  const pinnedAt = event.isPinned ? at : null;
-  return { ...clip, ...withPin(asClip(clip), pinnedAt, at), hash };
+  return { ...clip, ...withPin(asClip(clip), pinnedAtAfter(event), at), hash };
 };
 
 /** The snapshot that the app would publish after taking these events, in the tray's order. */

@@ -1,3 +1,5 @@
+import { createClipActions } from "@jackdaw/common/actions/clipActions";
+import { createToasts } from "@jackdaw/common/actions/toasts";
 import { isLocked, visibleClips } from "@jackdaw/common/clips/tier";
 import { inboxPrefix } from "@jackdaw/common/handoff/inbox";
 import {
@@ -6,11 +8,11 @@ import {
   type SharedClip,
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
-import type { FaultCode } from "@jackdaw/common/system/faultLog";
 import { createStore } from "zustand/vanilla";
 import { createCopying, type Offers } from "./copying";
 import { namesWith, type FolderContents } from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
+import { createInboxStore } from "./inboxStore";
 import { createInboxWriter, type Queue } from "./inboxWriter";
 import { createTraySearch, type Found } from "./traySearch";
 import { wholeText } from "./wholeText";
@@ -78,6 +80,7 @@ export const openTray = ({
 }: TrayContext) => {
   const { setState, ...store } = createStore<TrayState>(() => EMPTY);
   const { handoff, faults } = host;
+  const toasts = createToasts(host.clock);
   let isOpen = true;
   let query = "";
   let shown: Snapshot | undefined;
@@ -85,8 +88,6 @@ export const openTray = ({
   const show = (change: Partial<TrayState>) => {
     if (isOpen) setState(change);
   };
-  const orFailed = async <Result>(code: FaultCode, work: Promise<Result>) =>
-    (await faults.watch(code, work)) ?? ("failed" as const);
   const orNull = async (reading: Promise<string | null>) =>
     (await faults.watch("tray.read", reading)) ?? null;
   const textOf = (clip: SharedClip) => orNull(wholeText(handoff, clip));
@@ -133,6 +134,12 @@ export const openTray = ({
   const tray = {
     ...store,
     ...copying,
+    ...createClipActions(
+      createInboxStore(inbox, faults),
+      toasts,
+      ({ hash }: SharedClip) => hash,
+    ),
+    toasts,
     canSave,
     refresh: () => load().then(copying.updateOffers),
     search,
@@ -140,19 +147,15 @@ export const openTray = ({
     textOf,
     thumbnailOf: ({ hash }: SharedClip) =>
       orNull(thumbnailFile(hash).read(handoff)),
-    paste: (clip: SharedClip, insert: (text: string) => void) =>
-      orFailed("tray.paste", paste(clip, insert)),
-    setPinned: (clip: SharedClip, isPinned: boolean) =>
-      orFailed("inbox.write", inbox.setPinned(clip, isPinned)),
-    remove: (clip: SharedClip) => orFailed("inbox.write", inbox.remove(clip)),
-    undoRemove: (clip: SharedClip) =>
-      orFailed("inbox.write", inbox.undoRemove(clip)),
+    paste: async (clip: SharedClip, insert: (text: string) => void) =>
+      (await faults.watch("tray.paste", paste(clip, insert))) ?? "failed",
   };
 
   const close = () => {
     search("");
     show(EMPTY);
     isOpen = false;
+    toasts.clear();
     inbox.settle();
   };
 

@@ -3,6 +3,9 @@ import type { Point } from "../language/language";
 import type { AccentMenu } from "../layout/accents";
 import type { Board, PlacedKey } from "../layout/board";
 
+/** A tap that follows another this soon is the second half of a double tap. */
+export const DOUBLE_TAP_MS = 350;
+
 /** What a gesture shows while it lasts. */
 export type Look =
   | { kind: "press"; key: PlacedKey; isFlicked: boolean }

@@ -5,6 +5,7 @@ import { Image, Pressable } from "react-native";
 import { useModel } from "../context";
 import { Label } from "../parts/Label";
 import { layout, themed } from "../theme";
+import { allowDoubleTap } from "../touch/DoubleTapGuard";
 
 const IMAGE_POINTS = 32;
 
@@ -39,6 +40,7 @@ export const EmojiButton = memo(({ emoji }: { emoji: Emoji }) => {
 
   return (
     <Pressable
+      {...allowDoubleTap}
       role="button"
       aria-label={emoji.name}
       onPress={() => pick(emoji)}

@@ -80,7 +80,6 @@ export const EmojiPanel = () => {
             ? recent
             : catalog.filter(({ category }) => category === tab)
         }
-        keyOf={({ text }) => text}
         draw={(emoji) => <EmojiButton emoji={emoji} />}
         cell={CELL}
       />

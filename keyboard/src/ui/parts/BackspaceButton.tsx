@@ -2,6 +2,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { repeatWhileHeld } from "@jackdaw/keyboard/src/engine/touch/repeat";
 import { useEffect, useState } from "react";
 import { useModel } from "../context";
+import { allowDoubleTap } from "../touch/DoubleTapGuard";
 import { Pill } from "./Pill";
 
 /** Backspace for the panels that hide the keys. */
@@ -15,6 +16,7 @@ export const BackspaceButton = () => {
 
   return (
     <Pill
+      {...allowDoubleTap}
       icon="backspace"
       aria-label={t("keyboard.key.backspace")}
       onPress={keys.backspace}

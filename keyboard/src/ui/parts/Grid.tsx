@@ -9,7 +9,6 @@ const styles = StyleSheet.create({ content: { paddingHorizontal: GUTTER } });
 interface Props<Item> {
   name: string;
   items: readonly Item[];
-  keyOf: (item: Item) => string;
   draw: (item: Item) => ReactElement;
   /** In points. As many columns as fit. */
   cell: { minWidth: number; height: number };
@@ -20,7 +19,6 @@ interface Props<Item> {
 export const Grid = <Item,>({
   name,
   items,
-  keyOf,
   draw,
   cell: { minWidth, height },
   footer,
@@ -40,7 +38,8 @@ export const Grid = <Item,>({
       aria-label={name}
       data={items}
       numColumns={columns}
-      keyExtractor={keyOf}
+      // By place, or a new item would rebuild every row and end a press that is under way.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => (
         <View role="listitem" style={{ width: `${100 / columns}%`, height }}>
           {draw(item)}

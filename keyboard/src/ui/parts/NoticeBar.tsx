@@ -1,5 +1,5 @@
+import type { Toast } from "@jackdaw/common/actions/toasts";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
-import type { Notice } from "@jackdaw/keyboard/src/state/view";
 import { Pressable, View } from "react-native";
 import { layout, themed } from "../theme";
 import { Label } from "./Label";
@@ -17,28 +17,30 @@ const useStyles = themed((colors) => ({
   action: { height: MIN_TARGET, paddingHorizontal: space(3) },
 }));
 
-interface Props extends Notice {
+interface Props extends Partial<Toast> {
   tone: "loud" | "quiet";
 }
 
-export const NoticeBar = ({ text, action, tone }: Props) => {
+export const NoticeBar = ({ message, action, tone }: Props) => {
   const styles = useStyles();
   const isLoud = tone === "loud";
 
   return (
     <View style={[styles.bar, styles[tone]]}>
-      <Label
-        variant="note"
-        color={isLoud ? "background" : "onTint"}
-        numberOfLines={2}
-        style={styles.text}
-      >
-        {text}
-      </Label>
+      {message !== undefined && (
+        <Label
+          variant="note"
+          color={isLoud ? "background" : "onTint"}
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {message}
+        </Label>
+      )}
       {action && (
         <Pressable
           role="button"
-          onPress={() => void action.run()}
+          onPress={() => void action.onPress()}
           style={({ pressed }) => [
             styles.action,
             layout.centered,

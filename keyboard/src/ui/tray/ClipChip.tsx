@@ -1,7 +1,8 @@
+import { titleOf } from "@jackdaw/common/clips/preview";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { ReactNode } from "react";
 import { Pill, type PillProps } from "../parts/Pill";
-import { nameOf, useClipPress } from "./useClipPress";
+import { useClipPress } from "./useClipPress";
 
 interface Props {
   clip: SharedClip;
@@ -16,6 +17,6 @@ export const ClipChip = ({ clip, style, children }: Props) => (
     icon={clip.kind === "image" || clip.kind === "file" ? clip.kind : undefined}
     style={style}
   >
-    {children ?? nameOf(clip)}
+    {children ?? titleOf(clip)}
   </Pill>
 );

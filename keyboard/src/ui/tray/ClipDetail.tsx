@@ -1,4 +1,5 @@
 import { isTextKind } from "@jackdaw/common/clips/clip";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
@@ -11,7 +12,6 @@ import { useView } from "../context";
 import { Label } from "../parts/Label";
 import { GUTTER, layout, themed } from "../theme";
 import { AssetPicture } from "./AssetPicture";
-import { nameOf } from "./useClipPress";
 import { useLoaded } from "./useLoaded";
 
 const useStyles = themed((colors) => ({
@@ -69,7 +69,7 @@ export const ClipDetail = (props: Props) => {
         <View style={[layout.row, styles.padded, styles.asset]}>
           <AssetPicture {...props} size={space(32)} />
           <Label numberOfLines={5} style={layout.fill}>
-            {nameOf(props.clip)}
+            {titleOf(props.clip)}
           </Label>
         </View>
       )}

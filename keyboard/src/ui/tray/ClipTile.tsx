@@ -1,5 +1,6 @@
 import { describeAge } from "@jackdaw/common/clips/age";
 import { isTextKind } from "@jackdaw/common/clips/clip";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
@@ -11,7 +12,7 @@ import { Icon } from "../parts/Icon";
 import { Label } from "../parts/Label";
 import { GUTTER, layout, themed } from "../theme";
 import { AssetPicture } from "./AssetPicture";
-import { nameOf, useClipPress } from "./useClipPress";
+import { useClipPress } from "./useClipPress";
 
 export const TILE = { minWidth: 176, height: 88 };
 
@@ -50,10 +51,15 @@ export const ClipTile = memo(({ tray, clip }: Props) => {
     >
       <View style={styles.content}>
         {!isTextKind(clip.kind) && (
-          <AssetPicture tray={tray} clip={clip} size={space(10)} />
+          <AssetPicture
+            key={clip.hash}
+            tray={tray}
+            clip={clip}
+            size={space(10)}
+          />
         )}
         <Label numberOfLines={2} style={layout.fill}>
-          {nameOf(clip)}
+          {titleOf(clip)}
         </Label>
       </View>
       <View style={styles.footer}>

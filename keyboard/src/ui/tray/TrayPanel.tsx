@@ -26,8 +26,9 @@ interface Props {
 const Banner = ({ tray }: Props) => {
   const { saveAnyway } = useModel().clips;
   const { status, clips, offersSaveAnyway } = useStore(tray);
-  const isInSnackbar = useView(
-    ({ notice }) => notice?.action?.run === saveAnyway,
+  const isInSnackbar = useStore(
+    tray.toasts,
+    ({ news }) => news?.action?.onPress === saveAnyway,
   );
 
   if (offersSaveAnyway && !isInSnackbar)
@@ -35,15 +36,15 @@ const Banner = ({ tray }: Props) => {
       <View style={styles.banner}>
         <NoticeBar
           tone="quiet"
-          text={t("capture.outcome.likelySecret")}
-          action={{ label: t("capture.saveAnyway"), run: saveAnyway }}
+          message={t("capture.outcome.likelySecret")}
+          action={{ label: t("capture.saveAnyway"), onPress: saveAnyway }}
         />
       </View>
     );
   if (status !== "unreadable" || clips.length === 0) return null;
   return (
     <View style={styles.banner}>
-      <NoticeBar tone="quiet" text={t("tray.unreadable.banner")} />
+      <NoticeBar tone="quiet" message={t("tray.unreadable.banner")} />
     </View>
   );
 };
@@ -86,7 +87,6 @@ const Tiles = ({ tray }: Props) => {
     <Grid
       name={t("tray.name")}
       items={clips}
-      keyOf={({ hash }) => hash}
       draw={(clip) => <ClipTile tray={tray} clip={clip} />}
       cell={TILE}
       footer={hasOlder ? footer : undefined}

@@ -1,11 +1,16 @@
-import type { ClipAction } from "@jackdaw/app/src/common/clips/useClipActions";
+import type { ActionLook } from "@jackdaw/app/src/common/clips/appearance";
 import { Card } from "@jackdaw/app/src/common/components/Card";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 
-export const ActionTile = ({ label, icon, isDestructive, run }: ClipAction) => {
+export const ActionTile = ({
+  label,
+  icon,
+  isDestructive,
+  run,
+}: ActionLook & { run: () => void }) => {
   const styles = useStylesClipDetail();
   const palette = usePalette();
   const color = isDestructive ? palette.danger : palette.text;

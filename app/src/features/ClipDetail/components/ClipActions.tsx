@@ -1,3 +1,4 @@
+import { actionLooks } from "@jackdaw/app/src/common/clips/appearance";
 import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
@@ -20,7 +21,8 @@ export const ClipActions = ({ clip }: { clip: WholeClip }) => {
   const { sharing } = useServices().ports;
   const { show, attempt } = useToasts();
   const navigation = useAppNavigation();
-  const { copy, togglePin, remove } = useClipActions(clip);
+  const { copy, togglePin, remove } = useClipActions();
+  const looks = actionLooks(clip.pinnedAt !== null);
   const isUsable = !isLocked(useIsPro(), clip);
   const asset = assetOf(clip);
   const text = clip.text ?? "";
@@ -39,7 +41,7 @@ export const ClipActions = ({ clip }: { clip: WholeClip }) => {
   return (
     <>
       <View style={styles.tiles}>
-        <ActionTile {...togglePin} />
+        <ActionTile {...looks.togglePin} run={() => togglePin(clip)} />
         {!asset && (
           <ActionTile
             label={t("clipDetail.edit")}
@@ -54,11 +56,11 @@ export const ClipActions = ({ clip }: { clip: WholeClip }) => {
             run={share}
           />
         )}
-        <ActionTile {...remove} />
+        <ActionTile {...looks.remove} run={() => remove(clip)} />
       </View>
       {isUsable && (
-        <PillButton icon={copy.icon} onPress={copy.run}>
-          {copy.label}
+        <PillButton icon="content-copy" onPress={() => copy(clip)}>
+          {t("app.clip.copy")}
         </PillButton>
       )}
     </>

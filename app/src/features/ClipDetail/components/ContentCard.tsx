@@ -1,9 +1,11 @@
-import { KIND_ICONS, titleOf } from "@jackdaw/app/src/common/clips/appearance";
+import { KIND_ICONS } from "@jackdaw/app/src/common/clips/appearance";
 import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { Card } from "@jackdaw/app/src/common/components/Card";
 import { EmptyState } from "@jackdaw/app/src/common/components/States";
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import { t } from "@jackdaw/common/translations/translate";
+import { allowDoubleTap } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
 import { Text } from "react-native-paper";
 import { factsOf } from "../services/facts";
 import { isLong } from "../services/passages";
@@ -40,7 +42,7 @@ export const ContentCard = ({ clip }: { clip: WholeClip }) => {
   const now = useNow();
   const fillsScreen = clip.kind === "image" || isLong(clip.text ?? "");
   return (
-    <Card padded style={fillsScreen && styles.tallCard}>
+    <Card {...allowDoubleTap} padded style={fillsScreen && styles.tallCard}>
       <Content key={clip.hash} clip={clip} />
       <Text variant="bodySmall" style={styles.facts}>
         {factsOf(clip, now)}

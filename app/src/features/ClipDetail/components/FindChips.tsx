@@ -2,14 +2,15 @@ import { useCopy } from "@jackdaw/app/src/common/clips/useCopy";
 import type { GlyphName } from "@jackdaw/app/src/common/components/Glyph";
 import { Pill } from "@jackdaw/app/src/common/components/Pill";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import type { Find, FindType } from "@jackdaw/common/clips/find";
 import { chipOf } from "@jackdaw/common/finds/chip";
 import { t } from "@jackdaw/common/translations/translate";
+import { useQuery } from "@tanstack/react-query";
 import { memo } from "react";
 import { View } from "react-native";
-import { useFinds } from "../services/useFinds";
 import { useOpenLink } from "../services/useOpenLink";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 
@@ -19,6 +20,17 @@ const ICONS: Record<FindType, GlyphName> = {
   code: "numeric",
   date: "calendar-outline",
   plan: "calendar-check-outline",
+};
+
+/** None without Pro. A long text takes a while, so it is scanned again only when the answer can differ. */
+const useFinds = ({ id, hash, copiedAt }: ClipSummary) => {
+  const { finds } = useServices();
+  const isPro = useIsPro();
+  const { data = [] } = useQuery({
+    queryKey: ["finds", id, hash, copiedAt, isPro],
+    queryFn: () => finds.of(id),
+  });
+  return data;
 };
 
 const FindChip = memo(({ find }: { find: Find }) => {

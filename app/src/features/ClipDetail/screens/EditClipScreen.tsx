@@ -3,13 +3,14 @@ import { Field } from "@jackdaw/app/src/common/components/Field";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
+import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
+import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { Text } from "react-native-paper";
 import { useDraft } from "../services/useDraft";
-import { useStylesEditClip } from "../styles/useStylesEditClip";
 
 export const EditClipScreen = ({ route }: ScreenProps<"EditClip">) => {
-  const styles = useStylesEditClip();
+  const styles = useStyles();
   const { text, problem, change, save, question } = useDraft(
     route.params.id,
     route.params.text,
@@ -54,3 +55,9 @@ export const EditClipScreen = ({ route }: ScreenProps<"EditClip">) => {
     </SubScreen>
   );
 };
+
+const useStyles = makeStyles((palette) => ({
+  field: { flex: 1, minHeight: space(30) },
+  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
+  problem: { color: palette.danger, paddingHorizontal: space(1) },
+}));

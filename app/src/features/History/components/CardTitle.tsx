@@ -1,9 +1,23 @@
+import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
+import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { counted } from "@jackdaw/common/clips/query";
 import { t } from "@jackdaw/common/translations/translate";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { HistoryAnswer } from "../services/answer";
-import { useResultCount } from "../services/useResultCount";
+
+/** Counting costs more than the first page does, so it starts only once that page is drawn. */
+const useResultCount = ({ query, items, hasMore }: HistoryAnswer) => {
+  const { library } = useServices();
+  const { data } = useQuery({
+    queryKey: [CLIPS_KEY, "count", query],
+    queryFn: () => library.count(query),
+    enabled: hasMore,
+    placeholderData: keepPreviousData,
+  });
+  return hasMore && data ? data.visible : items.length;
+};
 
 // A list may hold nothing but its items, so these titles are not marked as headings.
 

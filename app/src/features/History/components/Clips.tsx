@@ -1,8 +1,11 @@
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
 import { useRestart } from "../services/useRestart";
+import { useRowGestures } from "../services/useRowGestures";
 import { CardTitle } from "./CardTitle";
 import { EndlessList, ShortList } from "./ClipLists";
 import { ClipMenu } from "./ClipMenu";
@@ -26,6 +29,10 @@ export const Clips = memo(
     const now = useNow();
     const [held, setHeld] = useState<ClipSummary | null>(null);
     const { key, onScroll } = useRestart(answer.query, round);
+    const { land, press, swipe } = useRowGestures({
+      open: ({ id }) => onOpen(id),
+      showMenu: setHeld,
+    });
 
     const renderItem = ({ item }: { item: HistoryItem }) => (
       <>
@@ -35,8 +42,12 @@ export const Clips = memo(
           words={answer.words}
           now={now}
           isSelected={item.clip.id === selectedId}
-          onOpen={onOpen}
-          onHold={setHeld}
+          direction={
+            item.clip.id === swipe.shown?.id ? swipe.shown.direction : null
+          }
+          swipeOffset={swipe.offset}
+          onLand={land}
+          onPress={press}
         />
       </>
     );
@@ -45,13 +56,23 @@ export const Clips = memo(
 
     return (
       <>
-        {answer.isShort ? (
-          <ShortList key={key} {...shared} />
-        ) : (
-          <EndlessList key={key} {...shared} onEndReached={onEndReached} />
-        )}
+        <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+          <View
+            collapsable={false}
+            style={styles.list}
+            onStartShouldSetResponderCapture={() => land(null)}
+          >
+            {answer.isShort ? (
+              <ShortList key={key} {...shared} />
+            ) : (
+              <EndlessList key={key} {...shared} onEndReached={onEndReached} />
+            )}
+          </View>
+        </GestureDetector>
         {held && <ClipMenu clip={held} onClose={() => setHeld(null)} />}
       </>
     );
   },
 );
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

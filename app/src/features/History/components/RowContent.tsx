@@ -1,4 +1,3 @@
-import { titleOf } from "@jackdaw/app/src/common/clips/appearance";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { createRequiredContext } from "@jackdaw/app/src/common/hooks/createRequiredContext";
 import {
@@ -8,6 +7,7 @@ import {
 import { useIsSyncing } from "@jackdaw/app/src/features/Sync";
 import { describeAge } from "@jackdaw/common/clips/age";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import { highlight } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
 import { Text, View } from "react-native";

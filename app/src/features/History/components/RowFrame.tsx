@@ -1,27 +1,34 @@
-import type { ClipAction } from "@jackdaw/app/src/common/clips/useClipActions";
+import { actionLooks } from "@jackdaw/app/src/common/clips/appearance";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { t } from "@jackdaw/common/translations/translate";
+import type { PressEvent } from "@jackdaw/keyboard/src/ui/touch/useLanding";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
-import { useSwipe } from "../services/useSwipe";
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from "react-native-reanimated";
+import { SWIPES, type RowAction } from "../services/useRowGestures";
+import type { Direction } from "../services/useSwipe";
 import { useStylesClipRow } from "../styles/useStylesClipRow";
 import { RowContent } from "./RowContent";
 import { SwipeBackdrop } from "./SwipeBackdrop";
 
-interface RowFrameProps {
+export interface RowLook {
   opensCard: boolean;
   closesCard: boolean;
   isSelected: boolean;
-  /** Tells a screen reader's user what a tap does. */
-  hint: string;
-  togglePin: ClipAction;
-  remove: ClipAction;
-  onPress: () => void;
-  onHold: () => void;
-  onOpen: () => void;
+  /** Null unless this row's clip is being swiped. */
+  direction: Direction | null;
+  swipeOffset: SharedValue<number>;
+}
+
+interface RowFrameProps extends RowLook {
+  isLocked: boolean;
+  isPinned: boolean;
+  onLand: () => boolean;
+  onPress: (action: RowAction, event: PressEvent) => void;
 }
 
 /** A row's card, with all that answers to a finger: the tap, the hold, the swipes and the chevron. */
@@ -30,70 +37,67 @@ export const RowFrame = memo(
     opensCard,
     closesCard,
     isSelected,
-    hint,
-    togglePin,
-    remove,
+    direction,
+    swipeOffset,
+    isLocked,
+    isPinned,
+    onLand,
     onPress,
-    onHold,
-    onOpen,
   }: RowFrameProps) => {
     const styles = useStylesClipRow();
     const { mutedText } = usePalette();
-    const swipes = { right: togglePin, left: remove };
-    const spoken = Object.values(swipes);
-    const { gesture, slide, direction, unlessDragged } = useSwipe((swiped) =>
-      swipes[swiped].run(),
-    );
+    const looks = actionLooks(isPinned);
+    const slide = useAnimatedStyle(() => ({
+      transform: [{ translateX: direction ? swipeOffset.get() : 0 }],
+    }));
 
     return (
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          role="listitem"
-          collapsable={false}
-          style={[
-            styles.item,
-            opensCard && styles.first,
-            closesCard && styles.last,
-          ]}
+      <View
+        role="listitem"
+        onStartShouldSetResponderCapture={onLand}
+        style={[
+          styles.item,
+          opensCard && styles.first,
+          closesCard && styles.last,
+        ]}
+      >
+        {direction && (
+          <SwipeBackdrop
+            action={looks[SWIPES[direction]]}
+            direction={direction}
+          />
+        )}
+        <Animated.View
+          style={[styles.row, isSelected && styles.selected, slide]}
         >
-          {direction && (
-            <SwipeBackdrop action={swipes[direction]} direction={direction} />
-          )}
-          <Animated.View
-            style={[styles.row, isSelected && styles.selected, slide]}
+          <Pressable
+            role="button"
+            accessibilityHint={t(
+              isLocked ? "history.unlockHint" : "history.copyHint",
+            )}
+            accessibilityActions={Object.values(SWIPES).map((name) => ({
+              name,
+              label: looks[name].label,
+            }))}
+            onAccessibilityAction={(event) =>
+              onPress(event.nativeEvent.actionName as RowAction, event)
+            }
+            onPress={(event) => onPress("copy", event)}
+            onLongPress={(event) => onPress("showMenu", event)}
+            style={({ pressed }) => [styles.body, pressed && styles.pressed]}
           >
-            <Pressable
-              role="button"
-              accessibilityHint={hint}
-              accessibilityActions={spoken.map(({ label }) => ({
-                name: label,
-                label,
-              }))}
-              onAccessibilityAction={({ nativeEvent }) =>
-                spoken
-                  .find(({ label }) => label === nativeEvent.actionName)
-                  ?.run()
-              }
-              onPress={unlessDragged(onPress)}
-              onLongPress={onHold}
-              style={({ pressed }) => [styles.body, pressed && styles.pressed]}
-            >
-              <RowContent />
-            </Pressable>
-            <Pressable
-              role="button"
-              aria-label={t("history.details")}
-              onPress={unlessDragged(onOpen)}
-              style={({ pressed }) => [
-                styles.chevron,
-                pressed && styles.pressed,
-              ]}
-            >
-              <Glyph name="chevron-right" color={mutedText} />
-            </Pressable>
-          </Animated.View>
-        </View>
-      </GestureDetector>
+            <RowContent />
+          </Pressable>
+          <Pressable
+            role="button"
+            aria-label={t("history.details")}
+            onPress={(event) => onPress("open", event)}
+            style={({ pressed }) => [styles.chevron, pressed && styles.pressed]}
+          >
+            <Glyph name="chevron-right" color={mutedText} />
+          </Pressable>
+        </Animated.View>
+      </View>
     );
   },
 );

@@ -1,4 +1,4 @@
-import type { ClipAction } from "@jackdaw/app/src/common/clips/useClipActions";
+import type { ActionLook } from "@jackdaw/app/src/common/clips/appearance";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { space } from "@jackdaw/common/theme/metrics";
@@ -11,7 +11,7 @@ export const SwipeBackdrop = ({
   action,
   direction,
 }: {
-  action: ClipAction;
+  action: ActionLook;
   direction: Direction;
 }) => {
   const palette = usePalette();

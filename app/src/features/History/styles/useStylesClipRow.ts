@@ -1,5 +1,6 @@
 import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
+import { Platform } from "react-native";
 
 export const useStylesClipRow = makeStyles((palette) => ({
   item: {
@@ -7,6 +8,8 @@ export const useStylesClipRow = makeStyles((palette) => ({
     borderTopWidth: 0,
     borderWidth: 1,
     overflow: "hidden",
+    // Inside a scroller, a browser keeps a sideways drag for itself unless told not to.
+    ...Platform.select<object>({ web: { touchAction: "pan-y" } }),
   },
   first: {
     borderTopLeftRadius: radius.card,

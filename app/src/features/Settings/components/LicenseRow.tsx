@@ -1,6 +1,7 @@
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import { allowDoubleTap } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
 import { useState } from "react";
 import { Text } from "react-native-paper";
 import { useStylesSettings } from "../styles/useStylesSettings";
@@ -29,7 +30,12 @@ export const LicenseRow = ({
         }
       />
       {isOpen && (
-        <Text selectable variant="bodySmall" style={styles.license}>
+        <Text
+          {...allowDoubleTap}
+          selectable
+          variant="bodySmall"
+          style={styles.license}
+        >
           {text}
         </Text>
       )}

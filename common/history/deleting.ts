@@ -1,0 +1,91 @@
+import { and, desc, eq, isNotNull, lt, not, sql } from "drizzle-orm";
+import { erasedAt, withPin, type Outcome } from "../clips/changes";
+import { HOLD_MS } from "../clips/limits";
+import { mayPinAgain } from "../clips/tier";
+import { isAmong } from "../database/bulk";
+import type { Transaction } from "../database/connection";
+import type { LibraryContext } from "./context";
+import {
+  isLive,
+  isPinned,
+  isUnerased,
+  selectClips,
+  tombstoneExpiry,
+  UP_TO_KEYBOARD,
+} from "./rows";
+import { clips } from "./tables";
+import type { ClipWriter } from "./writer";
+
+/** The editor's ways to delete clips, and to take that back. */
+export const createDeleting = (
+  db: Transaction,
+  { clock, isPro }: LibraryContext,
+  { stamp, findUnerased, withHash, pins, write, update }: ClipWriter,
+) => ({
+  /** Hides the clips at once. Their content stays until Undo lapses. */
+  remove: async (ids: string[]) =>
+    update(
+      { deletedAt: await stamp(), expiresAt: clock.now() + HOLD_MS },
+      and(isAmong(clips.id, ids), isLive),
+    ),
+
+  /** Hides a clip whose Undo is the keyboard's. It stays so until it is erased or restored. */
+  hideForKeyboard: async (hash: string, at: number) => {
+    const clip = await withHash(hash);
+    if (clip?.deletedAt === null && at > clip.updatedAt)
+      await update(
+        { deletedAt: at, expiresAt: UP_TO_KEYBOARD },
+        eq(clips.id, clip.id),
+      );
+  },
+
+  prolongUndo: async () => {
+    const expiresAt = clock.now() + HOLD_MS;
+    await db
+      .update(clips)
+      .set({ expiresAt })
+      .where(and(lt(clips.expiresAt, expiresAt), isUnerased));
+  },
+
+  /** A clip whose pin has been given to another meanwhile comes back unpinned. */
+  restore: async (ids: string[]): Promise<Outcome> => {
+    const isKept = and(isAmong(clips.id, ids), isUnerased);
+    const isHidden = and(isKept, isNotNull(clips.deletedAt));
+    let outcome: Outcome =
+      (await db.$count(clips, isKept)) < ids.length ? "gone" : "done";
+
+    const limitedPins = isPro()
+      ? []
+      : await selectClips(db, and(isHidden, isNotNull(clips.pinnedAt))).orderBy(
+          desc(clips.deletedAt),
+        );
+    for (const { deletedAt, ...rest } of limitedPins) {
+      const clip = { ...rest, deletedAt: null };
+      const hasRoom = mayPinAgain(false, await pins(), deletedAt ?? 0);
+      await write(hasRoom ? clip : withPin(clip, null, await stamp()));
+      if (!hasRoom) outcome = "pinLimit";
+    }
+    await update({ deletedAt: null, expiresAt: null }, isHidden);
+    return outcome;
+  },
+
+  /** Deletes with no Undo. */
+  erase: async (id: string, earlierAt?: number) => {
+    const at = earlierAt ?? (await stamp());
+    const clip = await findUnerased(id);
+    if (clip && at > clip.updatedAt) await write({ ...clip, ...erasedAt(at) });
+  },
+
+  clear: async ({ keepPins }: { keepPins: boolean }) =>
+    update(
+      {
+        ...erasedAt(await stamp()),
+        preview: "",
+        expiresAt: tombstoneExpiry(clock.now()),
+      },
+      and(
+        isNotNull(clips.hash),
+        keepPins ? not(sql`(${isPinned})`) : undefined,
+      ),
+    ),
+});

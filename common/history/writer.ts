@@ -1,0 +1,49 @@
+import { and, eq, isNotNull, type SQL } from "drizzle-orm";
+import { nextStamp } from "../clips/changes";
+import type { Clip } from "../clips/clip";
+import type { Transaction } from "../database/connection";
+import type { LibraryContext, LibraryEvents } from "./context";
+import {
+  isLive,
+  isPinned,
+  readCounters,
+  selectClips,
+  writeClips,
+} from "./rows";
+import { clips } from "./tables";
+
+export type ClipWriter = ReturnType<typeof createClipWriter>;
+
+/** The steps that changes are made of, inside one transaction. */
+export const createClipWriter = (
+  db: Transaction,
+  { clock }: LibraryContext,
+  events: LibraryEvents,
+) => {
+  const writeAll = async (changed: Clip[]) => {
+    await writeClips(db, changed, clock.now());
+    if (changed.length > 0) db.afterCommit(events.clips.emit);
+  };
+  const find = async (...conditions: SQL[]): Promise<Clip | undefined> =>
+    (await selectClips(db, and(...conditions)))[0];
+
+  return {
+    stamp: async () =>
+      nextStamp(clock.now(), await readCounters(db, "latestStamp")),
+    findLive: (id: string) => find(eq(clips.id, id), isLive),
+    findUnerased: (id: string) => find(eq(clips.id, id), isNotNull(clips.hash)),
+    withHash: (hash: string) => find(eq(clips.hash, hash)),
+    pins: () =>
+      db.select({ pinnedAt: clips.pinnedAt }).from(clips).where(isPinned),
+    writeAll,
+    write: (clip: Clip) => writeAll([clip]),
+    /** Sets columns of any number of clips, without reading them. */
+    update: async (
+      values: Partial<typeof clips.$inferInsert>,
+      condition: SQL | undefined,
+    ) => {
+      await db.update(clips).set(values).where(condition);
+      db.afterCommit(events.clips.emit);
+    },
+  };
+};
