@@ -1,3 +1,5 @@
+import type { ClipContent } from "./clip";
+
 /** A thumbnail is made on each device, and kept beside its asset until that is erased. */
 export const thumbnailName = (assetRef: string) => `${assetRef}.thumbnail`;
 
@@ -10,3 +12,13 @@ export interface StoredAsset {
   mimeType: string;
   fileName: string | null;
 }
+
+/** Null for a text or a link. */
+export const assetOf = ({
+  assetRef,
+  mimeType,
+  fileName,
+}: Pick<ClipContent, keyof StoredAsset>): StoredAsset | null =>
+  assetRef === null || mimeType === null
+    ? null
+    : { assetRef, mimeType, fileName };

@@ -7,7 +7,7 @@ import type { Subscribe } from "../system/signal";
 import type { ReadonlyStore } from "../system/storedValue";
 
 export interface HandoffContext
-  extends History, Omit<LibraryContext, "assets" | "databaseFolder"> {
+  extends History, Omit<LibraryContext, "databaseFolder"> {
   /** Shared with the keyboard. */
   folder: TextFolder;
   settings: ReadonlyStore<Settings>;

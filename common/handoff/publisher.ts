@@ -1,17 +1,17 @@
 import { max } from "drizzle-orm";
+import { assetOf } from "../clips/assets";
 import { FREE_CLIPS } from "../clips/tier";
 import type { Queries } from "../database/connection";
 import { pinsAndNewest } from "../history";
 import type { HandoffContext } from "./context";
 import {
-  assetOf,
-  snapshotIdFile,
   INLINE_TEXT_BYTES,
   isAttachment,
   isLongText,
   longTextFile,
   NEWEST_CLIPS,
   snapshotFile,
+  snapshotIdFile,
   thumbnailFile,
   type SharedClip,
   type Snapshot,
@@ -39,6 +39,7 @@ const takeSnapshot = async (
 /** Writes the snapshot and the files beside it, and removes those of clips that have left it. */
 export const createPublisher = ({
   folder,
+  assets,
   library,
   database,
   crypto,
@@ -77,12 +78,14 @@ export const createPublisher = ({
 
   /** Slow, so it follows the snapshot and gives way to the next one. */
   const drawThumbnails = async (mustYield: () => boolean) => {
+    const arrived = new Set(undrawn.length > 0 ? await assets.list() : []);
     while (!mustYield()) {
       const image = undrawn.shift();
       const asset = image && assetOf(image);
       if (!asset) return;
+      // Bytes that are still on their way from the cloud will bring a new snapshot.
+      if (!arrived.has(asset.assetRef)) continue;
 
-      // Its bytes may still be on their way from the cloud. The next snapshot tries again.
       const address = await faults.watch("thumbnail.draw", thumbnail(asset));
       if (address) await thumbnailFile(image.hash).write(folder, address);
     }

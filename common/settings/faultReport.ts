@@ -15,18 +15,14 @@ const WARNED_OF = [
   "inbox.damaged",
 ] as const satisfies FaultCode[];
 
-export const warningOf = (log: readonly Fault[]) => {
-  const code = WARNED_OF.find((warned) =>
-    log.some((fault) => fault.code === warned && fault.isOngoing),
-  );
-  return (
-    code && {
-      code,
-      title: t(`faults.warning.${code}.title`),
-      advice: t(`faults.warning.${code}.advice`),
-    }
-  );
-};
+export const warningsOf = (log: readonly Fault[]) =>
+  WARNED_OF.filter((code) =>
+    log.some((fault) => fault.code === code && fault.isOngoing),
+  ).map((code) => ({
+    code,
+    title: t(`faults.warning.${code}.title`),
+    advice: t(`faults.warning.${code}.advice`),
+  }));
 
 /** Latest first. */
 export const joinLogs = (

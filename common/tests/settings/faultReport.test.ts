@@ -2,10 +2,11 @@ import {
   describeFault,
   faultReport,
   joinLogs,
-  warningOf,
+  warningsOf,
 } from "@jackdaw/common/settings/faultReport";
 import { sql } from "drizzle-orm";
 import { openPhone, settled } from "../support/handoff";
+import { fileOf } from "../support/library";
 import { HOUR_MS, openPair, syncAll } from "../sync/support/devices";
 
 const NOON = Date.UTC(2027, 0, 6, 12);
@@ -17,7 +18,7 @@ const fault = (code, minutesAgo, count = 1) => ({
 });
 const warnedOf = async ({ faults }) => {
   await settled();
-  return warningOf(faults.getState())?.title;
+  return warningsOf(faults.getState())[0]?.title;
 };
 
 test("the app's and the keyboard's logs read as one, latest first", () => {
@@ -42,7 +43,15 @@ test("the app's and the keyboard's logs read as one, latest first", () => {
 });
 
 test("a fault that holds up no clip raises no warning", () => {
-  expect(warningOf([fault("thumbnail.draw", 0)])).toBeUndefined();
+  expect(warningsOf([fault("thumbnail.draw", 0)])).toEqual([]);
+});
+
+test("an image whose bytes have yet to arrive is no fault", async () => {
+  const phone = await openPhone();
+  await phone.library.saveFile(fileOf("cat.png", "image/png"));
+  phone.assets.files.clear();
+  await phone.startApp({ thumbnail: () => Promise.reject(new Error("Gone")) });
+  expect(phone.faults.getState()).toEqual([]);
 });
 
 test("the user is warned for as long as the snapshot cannot be written", async () => {

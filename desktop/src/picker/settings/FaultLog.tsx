@@ -1,4 +1,7 @@
-import { describeFault, warningOf } from "@jackdaw/common/settings/faultReport";
+import {
+  describeFault,
+  warningsOf,
+} from "@jackdaw/common/settings/faultReport";
 import type { Fault } from "@jackdaw/common/system/faultLog";
 import { t } from "@jackdaw/common/translations/translate";
 import { mdiAlertCircleOutline } from "@mdi/js";
@@ -9,7 +12,7 @@ import { Setting } from "./Setting";
 
 /** The banner to show while a fault keeps clips from arriving. */
 export const faultBanner = (log: Fault[]) => {
-  const warning = warningOf(log);
+  const [warning] = warningsOf(log);
   return (
     warning && {
       icon: mdiAlertCircleOutline,

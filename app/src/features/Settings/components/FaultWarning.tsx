@@ -4,7 +4,7 @@ import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
-import { warningOf } from "@jackdaw/common/settings/faultReport";
+import { warningsOf } from "@jackdaw/common/settings/faultReport";
 import { t } from "@jackdaw/common/translations/translate";
 import { useStore } from "zustand";
 import { useStylesSettings } from "../styles/useStylesSettings";
@@ -14,7 +14,7 @@ const ICON = "alert-circle-outline";
 /** Shown while a fault keeps clips from arriving. */
 export const FaultBanner = () => {
   const navigation = useAppNavigation();
-  const warning = warningOf(useStore(useServices().ports.faults));
+  const [warning] = warningsOf(useStore(useServices().ports.faults));
   if (!warning) return null;
 
   return (
@@ -30,17 +30,16 @@ export const FaultBanner = () => {
 export const FaultAdvice = () => {
   const styles = useStylesSettings();
   const { faults } = useServices().ports;
-  const warning = warningOf(useStore(faults));
-  if (!warning) return null;
+  const warnings = warningsOf(useStore(faults));
+  if (warnings.length === 0) return null;
 
+  const dismiss = () => warnings.forEach(({ code }) => faults.resolve(code));
   return (
     <Card>
-      <Row icon={ICON} title={warning.title} description={warning.advice} />
-      <PillButton
-        mode="text"
-        style={styles.dismiss}
-        onPress={() => faults.resolve(warning.code)}
-      >
+      {warnings.map(({ code, title, advice }) => (
+        <Row key={code} icon={ICON} title={title} description={advice} />
+      ))}
+      <PillButton mode="text" style={styles.dismiss} onPress={dismiss}>
         {t("faults.dismiss")}
       </PillButton>
     </Card>
