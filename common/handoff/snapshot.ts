@@ -61,8 +61,3 @@ export const thumbnailFile = (hash: string) =>
   plainText.named(`thumbnail-${hash}.json`);
 
 export const isAttachment = (name: string) => /^(?:text|thumbnail)-/.test(name);
-
-export const assetOf = ({ assetRef, mimeType, fileName }: SharedClip) =>
-  assetRef === null || mimeType === null
-    ? null
-    : { assetRef, mimeType, fileName };

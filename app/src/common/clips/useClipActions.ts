@@ -1,7 +1,7 @@
+import { assetOf } from "@jackdaw/common/clips/assets";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { useAppNavigation } from "../routes";
 import { useServices } from "../services/context";
-import { assetOf } from "./assets";
 import { useCopy } from "./useCopy";
 
 /** What the list and the detail both do to a clip. Each action reports its own outcome. */

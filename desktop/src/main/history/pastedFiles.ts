@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { constants, copyFile, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
+import { assetOf } from "@jackdaw/common/clips/assets";
 import type { Clip } from "@jackdaw/common/clips/clip";
 import { exportName } from "@jackdaw/common/clips/exportName";
 import type { Folder } from "@jackdaw/common/system/ports";
@@ -14,20 +15,20 @@ import { nodeFolder } from "../storage/nodeFolder";
  */
 export const outgoingOf = async (
   paths: Paths,
-  { text, assetRef, mimeType, fileName }: Clip,
+  clip: Clip,
 ): Promise<Outgoing | null> => {
-  if (assetRef === null || mimeType === null)
-    return { kind: "text", text: text ?? "" };
+  const asset = assetOf(clip);
+  if (!asset) return { kind: "text", text: clip.text ?? "" };
 
-  const asset = join(paths.assets, assetRef);
-  if (!existsSync(asset)) return null;
-  if (mimeType === "image/png" && fileName === null)
-    return { kind: "picture", path: asset };
+  const stored = join(paths.assets, asset.assetRef);
+  if (!existsSync(stored)) return null;
+  if (asset.mimeType === "image/png" && asset.fileName === null)
+    return { kind: "picture", path: stored };
 
-  const folder = join(paths.pasted, assetRef);
-  const path = join(folder, exportName({ assetRef, mimeType, fileName }));
+  const folder = join(paths.pasted, asset.assetRef);
+  const path = join(folder, exportName(asset));
   await mkdir(folder, { recursive: true });
-  await copyFile(asset, path, constants.COPYFILE_FICLONE);
+  await copyFile(stored, path, constants.COPYFILE_FICLONE);
   return { kind: "file", path };
 };
 

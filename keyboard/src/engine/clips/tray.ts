@@ -1,9 +1,9 @@
 import { createClipActions } from "@jackdaw/common/actions/clipActions";
 import { createToasts } from "@jackdaw/common/actions/toasts";
+import { assetOf } from "@jackdaw/common/clips/assets";
 import { isLocked, visibleClips } from "@jackdaw/common/clips/tier";
 import { inboxPrefix } from "@jackdaw/common/handoff/inbox";
 import {
-  assetOf,
   thumbnailFile,
   type SharedClip,
   type Snapshot,

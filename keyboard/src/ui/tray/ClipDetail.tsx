@@ -1,10 +1,10 @@
 import { isTextKind } from "@jackdaw/common/clips/clip";
 import { titleOf } from "@jackdaw/common/clips/preview";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { passagesOf } from "@jackdaw/common/search/pieces";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
-import { passagesOf } from "@jackdaw/keyboard/src/engine/text/passages";
 import { useMemo } from "react";
 import { FlatList, View } from "react-native";
 import { useStore } from "zustand";

@@ -1,7 +1,7 @@
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { highlight } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
-import { glimpseOfMatch } from "@jackdaw/keyboard/src/engine/text/passages";
 import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -11,6 +11,23 @@ import { Loading } from "../parts/Message";
 import { Remark } from "../parts/Remark";
 import { layout } from "../theme";
 import { ClipChip } from "./ClipChip";
+
+// In characters.
+/** A chip shows so few that at most this many may come before its match. */
+const LEAD = 10;
+/** An excerpt's first match, and a chip's worth after it, lie within this many. */
+const REACH = 80;
+
+/** The part of an excerpt that fits a chip, in runs that match and runs that do not. */
+const glimpseOfMatch = (excerpt: string, words: readonly string[]) => {
+  const parts = highlight(Array.from(excerpt).slice(0, REACH).join(""), words);
+  const [first, ...rest] = parts;
+  if (!first || first.isMatch || rest.length === 0) return parts;
+  if (first.text.length <= LEAD) return parts;
+
+  const lead = Array.from(first.text).slice(-LEAD).join("");
+  return [{ ...first, text: `…${lead.replace(/^\S*\s/, "")}` }, ...rest];
+};
 
 const CHIP_WIDTH = 208;
 

@@ -1,11 +1,11 @@
 import { actionLooks } from "@jackdaw/app/src/common/clips/appearance";
-import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
+import { assetOf } from "@jackdaw/common/clips/assets";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";

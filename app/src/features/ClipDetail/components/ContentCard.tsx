@@ -1,14 +1,13 @@
 import { KIND_ICONS } from "@jackdaw/app/src/common/clips/appearance";
-import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { Card } from "@jackdaw/app/src/common/components/Card";
 import { EmptyState } from "@jackdaw/app/src/common/components/States";
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
+import { assetOf } from "@jackdaw/common/clips/assets";
 import { titleOf } from "@jackdaw/common/clips/preview";
 import { t } from "@jackdaw/common/translations/translate";
 import { allowDoubleTap } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
 import { Text } from "react-native-paper";
-import { factsOf } from "../services/facts";
-import { isLong } from "../services/passages";
+import { factsOf, isLong } from "../services/facts";
 import type { WholeClip } from "../services/useClip";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 import { ImagePreview } from "./ImagePreview";

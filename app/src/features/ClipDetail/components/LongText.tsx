@@ -1,8 +1,8 @@
+import { passagesOf } from "@jackdaw/common/search/pieces";
 import { t } from "@jackdaw/common/translations/translate";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { passagesOf } from "../services/passages";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 
 /** The whole of a long text, of which only the passages in view are drawn. */
@@ -20,7 +20,7 @@ export const LongText = ({ text }: { text: string }) => {
           data={passages}
           renderItem={({ item }) => (
             <Text selectable style={styles.text}>
-              {item.replace(/\r?\n$/, "")}
+              {item}
             </Text>
           )}
         />

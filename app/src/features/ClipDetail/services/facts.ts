@@ -2,10 +2,13 @@ import { MEBIBYTE } from "@jackdaw/common/clips/limits";
 import { t } from "@jackdaw/common/translations/translate";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { countGraphemes } from "unicode-segmenter/grapheme";
-import { isLong } from "./passages";
 import type { WholeClip } from "./useClip";
 
 const KIBIBYTE = 1024;
+/** In UTF-16 units. More than this is slow to lay out at once. */
+const LONG_TEXT = 5_000;
+
+export const isLong = (text: string) => text.length > LONG_TEXT;
 
 const describeTime = (time: number, now: number) => {
   const date = new Date(time);

@@ -1,11 +1,10 @@
 import { KIND_ICONS } from "@jackdaw/app/src/common/clips/appearance";
-import { assetOf } from "@jackdaw/app/src/common/clips/assets";
 import { useImage } from "@jackdaw/app/src/common/clips/useImage";
 import {
   IconTile,
   TILE_SIZE,
 } from "@jackdaw/app/src/common/components/IconTile";
-import type { StoredAsset } from "@jackdaw/common/clips/assets";
+import { assetOf, type StoredAsset } from "@jackdaw/common/clips/assets";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { radius } from "@jackdaw/common/theme/metrics";
 import { Image, StyleSheet } from "react-native";
