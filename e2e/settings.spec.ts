@@ -119,7 +119,7 @@ test("keys alone work a switch, leave a dialog or a screen, and keep their place
 
   await page.keyboard.press("Tab");
   await page.keyboard.press("Enter");
-  await phone.app.getByRole("heading", { name: "Credits" }).waitFor();
+  await phone.app.getByRole("heading", { name: "Fault log" }).waitFor();
   await page.keyboard.press("Escape");
   await expect(haptics).toBeVisible();
 });
