@@ -86,6 +86,7 @@ const config: ExpoConfig = {
     ["./plugins/withAppGroupSetting.ts", appGroup],
     "./plugins/withKeyboardBundlePhase.ts",
     "./plugins/withExtensionPods.ts",
+    ["./plugins/withShareExtension.ts", { appId, appGroup }],
     ["./plugins/withKeyboardService.ts", appId],
     ["./plugins/withSaveShortcut.ts", appId],
     "./plugins/withoutReplayedLinks.ts",

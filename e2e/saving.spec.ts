@@ -64,6 +64,48 @@ test("a tap copies a clip exactly, and the list stays as it is", async ({
   await expect(history.rows).toHaveText([/newer/, /a b שלום 👩‍💻 <b>&amp;/]);
 });
 
+test("Save to Jackdaw wakes the app, needs no paste prompt, and keeps to the capture rules", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const share = (text) =>
+    phone.inPanel(async () => {
+      await phone.panel.getByLabel("Text to share").fill(text);
+      await phone.button("Save to Jackdaw", phone.panel).click();
+    });
+  const shareFile = () =>
+    phone.inPanel(async () => {
+      const chooser = page.waitForEvent("filechooser");
+      await phone.button("Share a file", phone.panel).click();
+      await (
+        await chooser
+      ).setFiles({
+        name: "menu.txt",
+        mimeType: "text/plain",
+        buffer: Buffer.from("soup"),
+      });
+      await phone.panel.waitFor({ state: "hidden" });
+    });
+  await phone.setSwitch("Allow pasting", false);
+  await phone.setSwitch("App is asleep", true);
+  await expect(phone.app).toContainText("Jackdaw is asleep");
+
+  await share("https://example.com/tart");
+  await expect(history.rows).toHaveText([/example.com\/tart/]);
+
+  await share("vT7#qL2!xZ9$mK4p");
+  await expect(history.toast).toContainText("Not saved: protected content");
+  await phone.button("Save anyway").click();
+  await expect(history.rows).toHaveText([/vT7#qL2/, /tart/]);
+
+  await shareFile();
+  await phone.button("Buy").click();
+  await phone.button("Done").waitFor();
+  await shareFile();
+  await expect(history.rows).toHaveText([/menu.txt/, /vT7#qL2/, /tart/]);
+});
+
 test("the save link saves once, from a cold start and from any screen", async ({
   page,
   phone,

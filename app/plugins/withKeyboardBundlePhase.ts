@@ -1,7 +1,7 @@
 import { PBXShellScriptBuildPhase } from "@bacons/xcode";
 import type { ConfigPlugin } from "expo/config-plugins";
 import { name as targetName } from "../native/targets/keyboard/expo-target.config.json";
-import { withXcodeEdit } from "./withXcodeEdit";
+import { targetNamed, withXcodeEdit } from "./withXcodeEdit";
 
 const PHASE_NAME = "Bundle the keyboard";
 
@@ -14,13 +14,8 @@ cd "$PROJECT_DIR/../.."
 
 /** Debug builds embed the bundle too: without Full Access a keyboard cannot reach Metro. */
 const withKeyboardBundlePhase: ConfigPlugin = (config) =>
-  withXcodeEdit(config, ({ rootObject }) => {
-    const target = rootObject.props.targets.find(
-      ({ props }) => props.name === targetName,
-    );
-    if (!target)
-      throw new Error(`The Xcode project has no ${targetName} target`);
-
+  withXcodeEdit(config, (project) => {
+    const target = targetNamed(project, targetName);
     // The script reads the whole repository.
     target.setBuildSetting("ENABLE_USER_SCRIPT_SANDBOXING", "NO");
     const phase =

@@ -7,6 +7,14 @@ import {
   type ConfigPlugin,
 } from "expo/config-plugins";
 
+export const targetNamed = ({ rootObject }: XcodeProject, name: string) => {
+  const target = rootObject.props.targets.find(
+    ({ props }) => props.name === name,
+  );
+  if (!target) throw new Error(`The Xcode project has no ${name} target`);
+  return target;
+};
+
 /** Edits the Xcode project last of all, once the extensions' targets are in it. */
 export const withXcodeEdit: ConfigPlugin<(project: XcodeProject) => void> = (
   config,

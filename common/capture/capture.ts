@@ -21,6 +21,8 @@ export type CaptureOutcome =
   | ReadProblem
   /** Automatic capture only: this clipboard was dealt with before. */
   | "unchanged"
+  /** Share sheet only: the other app sent nothing that can be a clip. */
+  | "emptyShare"
   /** Keyboard only: nothing is saved from a password or incognito field. */
   | "privateField";
 
@@ -32,7 +34,7 @@ export interface CaptureResult {
 
 const FAILED: CaptureResult = { outcome: "failed" };
 
-interface CaptureContext extends TextCaptureContext {
+export interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
   lastCapture: LastCapture;
   saveFile: (file: IncomingFile) => Promise<FileOutcome>;

@@ -38,6 +38,7 @@ export type FaultCode =
   | "purchases.store"
   | "screen.draw"
   | "screen.load"
+  | "share.take"
   | "summary.make"
   | "sync.cycle"
   | "sync.read"

@@ -1,18 +1,10 @@
-import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import { themeCss } from "@jackdaw/common/theme/css";
 import { registerRootComponent } from "expo";
 import { useStore } from "zustand";
-import { launch, type NoticeText } from "./page/launch";
+import { launch } from "./page/launch";
+import { Notice } from "./page/Notice";
 import { Panes } from "./page/Panes";
 import "./page/page.css";
-
-const Notice = ({ title, detail }: NoticeText) => (
-  <main className="notice">
-    <Mark size={72} />
-    <h1>{title}</h1>
-    <p role="status">{detail}</p>
-  </main>
-);
 
 const progress = launch();
 
@@ -22,7 +14,15 @@ const DevPage = () => {
   return (
     <>
       <style>{themeCss}</style>
-      {device ? <Panes device={device} /> : notice && <Notice {...notice} />}
+      {device ? (
+        <Panes device={device} />
+      ) : (
+        notice && (
+          <main className="notice">
+            <Notice {...notice} />
+          </main>
+        )
+      )}
     </>
   );
 };

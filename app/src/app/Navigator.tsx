@@ -9,7 +9,7 @@ import { useServices } from "../common/services/context";
 import { useScheme } from "../common/theme/makeStyles";
 import { themes } from "../common/theme/themes";
 import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
-import { SaveLinkListener } from "../features/History";
+import { OutsideSaves } from "../features/History";
 import { OnboardingScreen } from "../features/Onboarding";
 import { AboutScreen, FaultLogScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
@@ -48,7 +48,7 @@ export const Navigator = () => {
         <Stack.Screen name="FaultLog" component={FaultLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
-      <SaveLinkListener />
+      <OutsideSaves />
     </NavigationContainer>
   );
 };

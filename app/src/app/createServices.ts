@@ -1,6 +1,7 @@
 import { createClipActions } from "@jackdaw/common/actions/clipActions";
 import { createToasts } from "@jackdaw/common/actions/toasts";
 import { createCapture } from "@jackdaw/common/capture/capture";
+import { createShareCapture } from "@jackdaw/common/capture/share";
 import { openCore } from "@jackdaw/common/core/core";
 import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createInsights } from "@jackdaw/common/insights/insights";
@@ -38,12 +39,12 @@ export const createServices = async (ports: AppPorts) => {
     thumbnail,
     saveTypingCounts: insights.saveTypingCounts,
   });
-  const capture = createCapture({
+  const saving = {
     ...ports,
     lastCapture: handoff.lastCapture,
     saveText: library.saveText,
     saveFile: library.saveFile,
-  });
+  };
   const toasts = createToasts(ports.clock, () =>
     ports.faults.record("app.action"),
   );
@@ -77,7 +78,8 @@ export const createServices = async (ports: AppPorts) => {
     insights,
     thumbnail,
     handoff,
-    capture,
+    capture: createCapture(saving),
+    shareCapture: createShareCapture(saving),
     toasts,
     clipActions: createClipActions(library, toasts),
     haptic,

@@ -14,6 +14,7 @@ import { expoImages } from "./expoImages";
 import { expoLinks } from "./expoLinks";
 import { expoSharing } from "./expoSharing";
 import { expoSqliteFolder } from "./expoSqlite";
+import { incomingShares } from "./incomingShares";
 import { nativeBilling } from "./nativeBilling";
 import { nativeClipboard } from "./nativeClipboard";
 import { nativeCloudPlaces } from "./nativeCloudPlaces";
@@ -54,6 +55,7 @@ export const createPhonePorts = (): AppPorts => ({
   keyboardSetup: nativeKeyboardSetup,
   documents: expoDocumentPicker,
   sharing: expoSharing,
+  onShare: incomingShares(faults),
   images: expoImages,
   links: expoLinks,
   widgets: nativeWidgets,

@@ -31,14 +31,36 @@ describe("iOS", () => {
       app.read("ios/Podfile"),
     )[1];
 
-  test("the app embeds the keyboard and the widgets", () => {
-    const embedding = target("Jackdaw").props.buildPhases.find(
-      ({ props }) => props.name === "Embed Foundation Extensions",
-    );
+  test("the app embeds its three extensions", () => {
+    const embedded = target("Jackdaw")
+      .props.buildPhases.filter(
+        ({ props }) => props.name === "Embed Foundation Extensions",
+      )
+      .flatMap(({ props }) => props.files);
 
     expect(
-      embedding.props.files.map(({ props }) => props.fileRef.props.path).sort(),
-    ).toEqual(["JackdawKeyboard.appex", "Widgets.appex"]);
+      embedded.map(({ props }) => props.fileRef.props.path).sort(),
+    ).toEqual([
+      "JackdawKeyboard.appex",
+      "Widgets.appex",
+      "expo-sharing-extension.appex",
+    ]);
+  });
+
+  test("the share sheet offers Save to Jackdaw, which reaches the app through the App Group", () => {
+    const settings = settingsOf("expo-sharing-extension");
+
+    expect(settings).toMatchObject({
+      PRODUCT_BUNDLE_IDENTIFIER: `${appId}.share`,
+      INFOPLIST_KEY_CFBundleDisplayName: "Save to Jackdaw",
+    });
+    expect(plistAt(settings.INFOPLIST_FILE)).toMatchObject({
+      AppGroupId: appGroup,
+      MainTargetUrlScheme: "jackdaw",
+    });
+    expect(
+      plistAt(settingsOf("Jackdaw").INFOPLIST_FILE).ExpoShareIntoAppGroupId,
+    ).toBe(appGroup);
   });
 
   test.each([

@@ -3,6 +3,7 @@ export const capture = {
     saved: "Clip saved",
     unchanged: "Already saved",
     empty: "Nothing to save: the clipboard is empty",
+    emptyShare: "Nothing to save: the other app sent no text or file",
     protected: "Not saved: protected content",
     likelySecret: "Not saved: protected content",
     refused: "Not saved: permission to paste was refused",

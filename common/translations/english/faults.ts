@@ -75,6 +75,7 @@ export const faults = {
     "purchases.store": "Asking the app store",
     "screen.draw": "Drawing a screen",
     "screen.load": "Loading a screen",
+    "share.take": "Saving from the share sheet",
     "summary.make": "Writing the weekly summary",
     "sync.cycle": "Syncing with your cloud",
     "sync.read": "Reading a cloud file",

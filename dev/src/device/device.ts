@@ -1,5 +1,7 @@
+import { createBackgroundRound } from "@jackdaw/app/src/app/backgroundRound";
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
+import type { Share } from "@jackdaw/common/capture/share";
 import { systemClock } from "@jackdaw/common/system/clock";
 import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { Network } from "@jackdaw/common/system/ports";
@@ -21,6 +23,8 @@ import { createClipboard } from "./clipboard";
 import { createKeyboardServices } from "./keyboardServices";
 import { createLifecycle } from "./lifecycle";
 import { createLinks } from "./links";
+import { createMailbox } from "./mailbox";
+import { createSleep } from "./sleep";
 import { createSystem, type System } from "./system";
 import { createWidgets } from "./widgets";
 
@@ -59,14 +63,16 @@ const createKeyboardSetup = (system: System): KeyboardSetup => ({
 export type Device = ReturnType<typeof createDevice>;
 
 /** A whole phone, played by the browser. Make each name once: it lasts as long as the page. */
-export const createDevice = (name: string) => {
+export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
   const system = createSystem(name);
   const { platform } = system.getState();
   const storage = createStorage(name);
   const { assets, preferences, learning } = storage;
-  const lifecycle = createLifecycle();
+  const sleep = createSleep(isAppAsleep);
+  const lifecycle = createLifecycle(sleep);
   const network = createNetwork(system);
   const links = createLinks();
+  const shares = createMailbox<Share>();
   const { widgets, homeScreen } = createWidgets(platform);
   const store = createFakeStore({
     store: platform === "ios" ? "apple" : "google",
@@ -92,6 +98,7 @@ export const createDevice = (name: string) => {
     keyboardSetup: createKeyboardSetup(system),
     documents: fileInputPicker,
     sharing: downloadSharing(assets),
+    onShare: shares.listen,
     images: canvasImages(assets),
     links,
     widgets,
@@ -108,9 +115,17 @@ export const createDevice = (name: string) => {
     detectFinds: () => Promise.resolve([]),
   };
 
+  const backgroundRound = createBackgroundRound(ports);
+  const runRound = () => {
+    sleep.setState({ isRefreshRequested: false });
+    void backgroundRound();
+  };
+
   return {
     name,
     system,
+    sleep,
+    runRound,
     ports,
     keyboard: createKeyboardServices({
       system,
@@ -121,6 +136,7 @@ export const createDevice = (name: string) => {
     store,
     homeScreen,
     sendLink: links.send,
+    sendShare: shares.send,
     /** Only while the app is not running. */
     uninstall: async () => {
       await Promise.all(Object.values(storage).map(({ erase }) => erase()));

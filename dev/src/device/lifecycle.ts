@@ -1,14 +1,16 @@
 import type { Lifecycle } from "@jackdaw/app/src/common/ports/system";
 import { createSignal } from "@jackdaw/common/system/signal";
+import type { Sleep } from "./sleep";
 
 const WINDOW_EVENTS = ["focus", "blur"];
 
-export const createLifecycle = () => {
+export const createLifecycle = (sleep: Sleep) => {
   const changed = createSignal();
   let isAway = false;
 
   const lifecycle: Lifecycle = {
-    isActive: () => !isAway && document.hasFocus(),
+    isActive: () =>
+      !isAway && !sleep.getState().isAsleep && document.hasFocus(),
     onChange: (listener) => {
       const notify = () => listener();
       const unsubscribe = changed.subscribe(notify);
@@ -22,6 +24,7 @@ export const createLifecycle = () => {
 
   /** The page shows at once what a phone shows on coming back from Settings or another app. */
   const leaveAndReturn = () => {
+    if (sleep.getState().isAsleep) return;
     for (isAway of [true, false]) changed.emit();
   };
 

@@ -8,7 +8,8 @@ import { PROSE } from "../keyboard/domField";
 import { OtherApp } from "../keyboard/OtherApp";
 import { useTryField } from "../keyboard/useTryField";
 import { DevicePanel } from "../panel/DevicePanel";
-import { layout } from "./layout";
+import { layout, showApp } from "./layout";
+import { Notice } from "./Notice";
 
 /** Goes under the app, in the section that is named for its device. */
 const AppDock = ({ device }: { device: Device }) => {
@@ -35,7 +36,18 @@ const SecondDevice = () => {
   );
 };
 
-const isAppOpen = new URLSearchParams(location.search).get("app") !== "closed";
+const AppUnlessAsleep = ({ device }: { device: Device }) =>
+  useStore(device.sleep, ({ isAsleep }) => isAsleep) ? (
+    <div className="notice">
+      <Notice
+        title="Jackdaw is asleep"
+        detail="The keyboard works without it. The app runs only when it is opened, or when the system grants a background round."
+      />
+      <button onClick={() => showApp(device)}>Open Jackdaw</button>
+    </div>
+  ) : (
+    <App ports={device.ports} />
+  );
 
 const SidePane = ({ device }: { device: Device }) => {
   const isOpen = useStore(layout, ({ isSideOpen }) => isSideOpen);
@@ -60,7 +72,7 @@ export const Panes = ({ device }: { device: Device }) => (
   <div className="page">
     <main className="devices">
       <section className="device" aria-label={device.name}>
-        {isAppOpen && <App ports={device.ports} />}
+        <AppUnlessAsleep device={device} />
         <AppDock device={device} />
       </section>
       <SecondDevice />

@@ -4,11 +4,7 @@ import { holdLock } from "../browser/webLock";
 import { createDevice, type Device } from "../device/device";
 import { runErrand } from "./errands";
 import { followHardwareKeys } from "./hardwareKeys";
-
-export interface NoticeText {
-  title: string;
-  detail: string;
-}
+import type { NoticeText } from "./Notice";
 
 /** Switches the phone on. Until it runs, a notice may say what it waits for. */
 export const launch = () => {
@@ -28,7 +24,9 @@ export const launch = () => {
     progress.setState({ notice: undefined });
     watchClipboard();
     followHardwareKeys();
-    const device = createDevice("Phone");
+    const device = createDevice("Phone", {
+      isAppAsleep: new URLSearchParams(location.search).get("app") === "closed",
+    });
     await runErrand(device, (count) =>
       say(
         `Adding ${count.toLocaleString("en")} sample clips`,

@@ -74,6 +74,19 @@
   line-height: 24px;
 }
 
+.notice button {
+  height: 48px;
+  margin-top: 20px;
+  padding: 0 24px;
+  border: 0;
+  border-radius: 24px;
+  background: var(--primary);
+  color: var(--onPrimary);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+
 /* The open Device panel takes a column of its own, unless a second device needs that room. */
 @media (width >= 720px) {
   .page:has(.panel-groups):not(:has(.device + .device)) {

@@ -4,6 +4,8 @@ import type { Device } from "../device/device";
 import { layout } from "../page/layout";
 import { ClipboardControls } from "./ClipboardControls";
 import { DataControls } from "./DataControls";
+import { ShareControls } from "./ShareControls";
+import { SleepControls } from "./SleepControls";
 import { StoreControls } from "./StoreControls";
 import { SystemControls } from "./SystemControls";
 import { WidgetControls } from "./WidgetControls";
@@ -26,6 +28,8 @@ export const DevicePanel = ({ device }: { device: Device }) => {
         <div className="panel-groups">
           <SystemControls device={device} />
           <ClipboardControls device={device} />
+          <ShareControls device={device} />
+          <SleepControls device={device} />
           <DataControls device={device} />
           <CloudControls />
           <StoreControls device={device} />

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import type { Device } from "../device/device";
 import { relaunch } from "../page/errands";
-import { layout } from "../page/layout";
+import { showApp } from "../page/layout";
 import { Action, Group, Row } from "./controls";
 
 const SAVE_LINK = "jackdaw://save";
@@ -9,7 +9,7 @@ const SAVE_LINK = "jackdaw://save";
 export const WidgetControls = ({ device }: { device: Device }) => {
   const { insights, hasLiveActivity } = useStore(device.homeScreen);
   const openSaveLink = () => {
-    layout.setState({ isSideOpen: false });
+    showApp(device);
     device.sendLink(SAVE_LINK);
   };
 

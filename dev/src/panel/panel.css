@@ -104,6 +104,18 @@
   font-weight: 600;
 }
 
+.panel .panel-row [type="text"] {
+  flex: 1;
+  width: 0;
+  height: 30px;
+  padding: 0 8px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  background: var(--background);
+  color: var(--text);
+  cursor: text;
+}
+
 .panel-row button:active {
   background: var(--primary);
   color: var(--onPrimary);

@@ -5,7 +5,7 @@ import type { Billing } from "@jackdaw/common/purchases/billing";
 import type { FaultLog } from "@jackdaw/common/system/faultLog";
 import type { TextFolder } from "@jackdaw/common/system/ports";
 import type { AppClipboard } from "./clipboard";
-import type { DocumentPicker, Images, Sharing } from "./files";
+import type { DocumentPicker, Images, OnShare, Sharing } from "./files";
 import type { KeyboardSetup } from "./keyboardSetup";
 import type { Lifecycle, Links, Widgets } from "./system";
 
@@ -21,6 +21,7 @@ export interface AppPorts extends CorePorts {
   keyboardSetup: KeyboardSetup;
   documents: DocumentPicker;
   sharing: Sharing;
+  onShare: OnShare;
   images: Images;
   links: Links;
   widgets: Widgets;

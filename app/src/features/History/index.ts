@@ -1,3 +1,3 @@
 export { PasteButton } from "./components/PasteButton";
-export { SaveLinkListener } from "./components/SaveLinkListener";
+export { OutsideSaves } from "./components/OutsideSaves";
 export { HistoryScreen } from "./screens/HistoryScreen";

@@ -31,6 +31,7 @@ export const installPhoneSystem = (platform) => {
       ...calls,
       assetFolder: () => "file:///assets/",
       keyboardStatus: () => ({ isEnabled: true, hasAccess: true }),
+      takeShares: () => [],
       readPastedText: () => escapeText(clipboard.text),
     },
     JackdawWidgets: { hasWindowFocus: () => true },
@@ -46,6 +47,14 @@ export const installPhoneSystem = (platform) => {
       output.set(createHash("sha256").update(bytes).digest()),
     getRandomValues: randomFillSync,
   });
+  const expoSharing = Object.assign(
+    nativeHalfOf("expo-sharing/build/SharingNativeModule"),
+    {
+      shareAsync: jest.fn(),
+      getSharedPayloads: jest.fn(() => []),
+      clearSharedPayloads: jest.fn(),
+    },
+  );
   const expoClipboard = Object.assign(
     nativeHalfOf("expo-clipboard/build/ExpoClipboard"),
     {
@@ -53,5 +62,5 @@ export const installPhoneSystem = (platform) => {
     },
   );
 
-  return { ...ours, expoClipboard, folders, clipboard };
+  return { ...ours, expoClipboard, expoSharing, folders, clipboard };
 };

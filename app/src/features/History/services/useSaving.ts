@@ -3,16 +3,20 @@ import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
 import type { Capture, CaptureResult } from "@jackdaw/common/capture/capture";
+import type { Share } from "@jackdaw/common/capture/share";
 import { t } from "@jackdaw/common/translations/translate";
 
 /** The ways to save a clip. Each tells the user how it went. */
 export const useSaving = (onSaved: () => void) => {
-  const { capture, library, haptic, ports } = useServices();
+  const { capture, shareCapture, library, haptic, ports } = useServices();
   const { show, attempt } = useToasts();
   const isPro = useIsPro();
   const navigation = useAppNavigation();
 
-  const report = ({ outcome, copy }: CaptureResult) => {
+  const report = (
+    { outcome, copy }: CaptureResult,
+    route: Pick<Capture, "saveAnyway"> = capture,
+  ) => {
     if (outcome === "needsPro") {
       navigation.navigate("Upgrade", { limit: "files" });
       return;
@@ -24,7 +28,7 @@ export const useSaving = (onSaved: () => void) => {
 
     const saveAnyway = copy && {
       label: t("capture.saveAnyway"),
-      onPress: () => void capture.saveAnyway(copy).then(report),
+      onPress: () => void route.saveAnyway(copy).then(report),
     };
     show(
       t(`capture.outcome.${outcome}`),
@@ -40,6 +44,10 @@ export const useSaving = (onSaved: () => void) => {
   return {
     paste: (...content: Parameters<Capture["save"]>) =>
       void capture.save(...content).then(report),
+    saveShare: async (share: Share) => {
+      for (const result of await shareCapture.save(share))
+        report(result, shareCapture);
+    },
     addFile: () =>
       isPro
         ? attempt(addFile, t("capture.outcome.failed"))

@@ -5,11 +5,11 @@ import { useEffect, useEffectEvent } from "react";
 import { followSaveLinks } from "../services/saveLink";
 import { useSaving } from "../services/useSaving";
 
-/** Widgets, controls and voice all save by opening `jackdaw://save`. */
-export const SaveLinkListener = () => {
+/** The saves that start outside the app: the share sheet, and all that opens `jackdaw://save`. */
+export const OutsideSaves = () => {
   const { ports } = useServices();
   const navigation = useAppNavigation();
-  const { paste } = useSaving(() =>
+  const { paste, saveShare } = useSaving(() =>
     navigation.dispatch(
       StackActions.popTo("Tabs", {
         screen: "History",
@@ -18,7 +18,9 @@ export const SaveLinkListener = () => {
     ),
   );
   const save = useEffectEvent(() => paste());
+  const receive = useEffectEvent(saveShare);
 
   useEffect(() => followSaveLinks(ports, () => save()), [ports]);
+  useEffect(() => ports.onShare((share) => receive(share)), [ports]);
   return null;
 };
