@@ -30,6 +30,8 @@ const config: ExpoConfig = {
     infoPlist: {
       JackdawAppGroup: appGroup,
       NSSupportsLiveActivities: true,
+      UIBackgroundModes: ["fetch"],
+      BGTaskSchedulerPermittedIdentifiers: ["app.jackdaw.round"],
       // Without it, Save Image in the share sheet crashes the app.
       NSPhotoLibraryAddUsageDescription:
         "Jackdaw adds an image to your photos when you choose Save Image.",

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import { AppRegistry } from "react-native";
 import { createBackgroundRound } from "../app/backgroundRound";
 import type { AppPorts } from "../common/ports";
 
@@ -11,6 +12,10 @@ const INTERVAL_MINUTES = 15;
 export const registerBackgroundSync = (ports: AppPorts) => {
   const runRound = createBackgroundRound(ports);
   defineTask(TASK, () => runRound().then(() => BackgroundTaskResult.Success));
+  // Android's keyboard starts this one. An app that is in front keeps up by itself.
+  AppRegistry.registerHeadlessTask("backgroundRound", () => async () => {
+    if (!ports.lifecycle.isActive()) await runRound();
+  });
   return ports.faults.watch(
     "app.background",
     registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }),
