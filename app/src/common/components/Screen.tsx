@@ -1,5 +1,5 @@
 import { space } from "@jackdaw/common/theme/metrics";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeFrame } from "./SafeFrame";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -8,8 +8,14 @@ import { ToastArea } from "./ToastArea";
 /** One column of text is hard to read when it grows past this many points. */
 const READING_WIDTH = 680;
 
-export const ScrollColumn = ({ children }: { children: ReactNode }) => (
+interface ScrollColumnProps {
+  children: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export const ScrollColumn = ({ children, scrollRef }: ScrollColumnProps) => (
   <ScrollView
+    ref={scrollRef}
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.column, styles.content]}
@@ -22,20 +28,24 @@ export const Footer = ({ children }: { children: ReactNode }) => (
   <View style={[styles.column, styles.footer]}>{children}</View>
 );
 
-export interface ScreenProps extends ScreenHeaderProps {
-  children: ReactNode;
+export interface ScreenProps extends ScreenHeaderProps, ScrollColumnProps {
   /** Stays in view under the content. */
   footer?: ReactNode;
 }
 
 /** A header over one scrolling column. */
-export const Screen = ({ children, footer, ...header }: ScreenProps) => (
+export const Screen = ({
+  children,
+  footer,
+  scrollRef,
+  ...header
+}: ScreenProps) => (
   <SafeFrame>
     <View style={styles.column}>
       <ScreenHeader {...header} />
     </View>
     <ToastArea>
-      <ScrollColumn>{children}</ScrollColumn>
+      <ScrollColumn scrollRef={scrollRef}>{children}</ScrollColumn>
     </ToastArea>
     {footer && <Footer>{footer}</Footer>}
   </SafeFrame>

@@ -1,63 +1,26 @@
-import { AppDialog } from "@jackdaw/app/src/common/components/AppDialog";
-import { Field } from "@jackdaw/app/src/common/components/Field";
-import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
-import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
-import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
-import { space } from "@jackdaw/common/theme/metrics";
+import { useServices } from "@jackdaw/app/src/common/services/context";
 import { t } from "@jackdaw/common/translations/translate";
-import { Text } from "react-native-paper";
+import { DraftScreen } from "../components/DraftScreen";
 import { useDraft } from "../services/useDraft";
 
 export const EditClipScreen = ({ route }: ScreenProps<"EditClip">) => {
-  const styles = useStyles();
-  const { text, problem, change, save, question } = useDraft(
-    route.params.id,
-    route.params.text,
-  );
+  const { library } = useServices();
+  const draft = useDraft(route.params.text, async (text) => {
+    const result = await library.editText(route.params.id, text);
+    // Another device deleted the clip meanwhile, so what was typed becomes a new one.
+    if (result === "gone") await library.saveText(text);
+
+    const outcome = result === "gone" ? "saved" : result;
+    const message = t(`clipDetail.editing.${outcome}`);
+    return { isDone: outcome === "saved", message };
+  });
 
   return (
-    <SubScreen
+    <DraftScreen
       title={t("clipDetail.edit")}
-      footer={
-        <>
-          {problem && (
-            <Text role="alert" variant="bodyMedium" style={styles.problem}>
-              {t(`clipDetail.editing.${problem}`)}
-            </Text>
-          )}
-          <PillButton icon="check" onPress={save}>
-            {t("clipDetail.editing.save")}
-          </PillButton>
-        </>
-      }
-    >
-      <Field
-        autoFocus
-        multiline
-        label={t("clipDetail.text")}
-        value={text}
-        onChangeText={change}
-        style={[styles.field, problem && styles.invalid]}
-      />
-      {question && (
-        <AppDialog
-          title={t("clipDetail.editing.discardTitle")}
-          message={t("clipDetail.editing.discardMessage")}
-          confirm={{
-            label: t("clipDetail.editing.discard"),
-            onPress: question.discard,
-          }}
-          dismissLabel={t("clipDetail.editing.stay")}
-          onDismiss={question.stay}
-        />
-      )}
-    </SubScreen>
+      draft={draft}
+      field={{ label: t("clipDetail.text"), multiline: true }}
+    />
   );
 };
-
-const useStyles = makeStyles((palette) => ({
-  field: { flex: 1, minHeight: space(30) },
-  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
-  problem: { color: palette.danger, paddingHorizontal: space(1) },
-}));

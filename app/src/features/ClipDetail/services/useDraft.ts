@@ -1,7 +1,6 @@
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
-import type { TextProblem } from "@jackdaw/common/clips/content";
 import { t } from "@jackdaw/common/translations/translate";
 import {
   usePreventRemove,
@@ -9,46 +8,46 @@ import {
 } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
+/** Once done, the screen closes and the message is a toast. Otherwise it is the field's error. */
+interface Outcome {
+  isDone: boolean;
+  message: string;
+}
+
 /** An edit under way. Every way out of the screen asks first while it holds unsaved text. */
-export const useDraft = (id: string, original: string) => {
-  const { library, ports } = useServices();
+export const useDraft = (
+  original: string,
+  store: (text: string) => Promise<Outcome>,
+) => {
+  const { faults } = useServices().ports;
   const { show } = useToasts();
   const navigation = useAppNavigation();
   const [text, setText] = useState(original);
-  const [outcome, setOutcome] = useState<
-    TextProblem | "failed" | "saved" | null
-  >(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [exit, setExit] = useState<NavigationAction | null>(null);
-  const isSaved = outcome === "saved";
+  const { isDone = false, message = null } = outcome ?? {};
 
-  usePreventRemove(text !== original && !isSaved, ({ data }) =>
+  usePreventRemove(text !== original && !isDone, ({ data }) =>
     setExit(data.action),
   );
   useEffect(() => {
-    if (!isSaved) return;
+    if (!isDone || message === null) return;
     navigation.goBack();
-    show(t("clipDetail.editing.saved"));
-  }, [isSaved, navigation, show]);
+    show(message);
+  }, [isDone, message, navigation, show]);
 
-  const store = async () => {
-    const result = await library.editText(id, text);
-    if (result !== "gone") return result;
-    // Another device deleted the clip meanwhile, so what was typed becomes a new one.
-    await library.saveText(text);
-    return "saved";
-  };
-
+  const failure = { isDone: false, message: t("clipDetail.editing.failed") };
   return {
     text,
-    problem: isSaved ? null : outcome,
+    problem: isDone ? null : message,
     change: (changed: string) => {
       setText(changed);
       setOutcome(null);
     },
-    save: () =>
-      void ports.faults
-        .watch("app.action", store())
-        .then((result) => setOutcome(result ?? "failed")),
+    save: (saved: string) =>
+      void faults
+        .watch("app.action", store(saved))
+        .then((result) => setOutcome(result ?? failure)),
     question: exit && {
       discard: () => navigation.dispatch(exit),
       stay: () => setExit(null),
