@@ -31,6 +31,12 @@ const PATHS = {
   delete: mdi.mdiTrashCanOutline,
   image: mdi.mdiImageOutline,
   file: mdi.mdiFileOutline,
+  undo: mdi.mdiUndo,
+  link: mdi.mdiLinkVariant,
+  address: mdi.mdiMapMarkerOutline,
+  code: mdi.mdiNumeric,
+  date: mdi.mdiCalendarOutline,
+  plan: mdi.mdiCalendarCheckOutline,
   alert: mdi.mdiAlertCircleOutline,
 
   recent: mdi.mdiClockOutline,

@@ -18,13 +18,19 @@ export const recase = (text: string, style: CaseStyle) => {
 };
 
 /** iOS drops the middle sentences of a long selection, and retyping that would lose them. */
+export const isWholeSelection = (
+  platform: KeyboardHost["platform"],
+  selected: string,
+) =>
+  platform === "android" ||
+  (selected.length <= SAFE_IOS_SELECTION && ONE_SENTENCE.test(selected));
+
 export const mayRecase = (
   platform: KeyboardHost["platform"],
   selected: string,
 ) =>
   selected.toLowerCase() !== selected.toUpperCase() &&
-  (platform === "android" ||
-    (selected.length <= SAFE_IOS_SELECTION && ONE_SENTENCE.test(selected)));
+  isWholeSelection(platform, selected);
 
 export const shiftWord = (word: string, shift: Shift) => {
   if (shift === "off") return word;

@@ -5,7 +5,7 @@ import type {
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
 import { firstGrapheme, lastGrapheme } from "./graphemes";
-import { BLANK, isBlank } from "./surroundings";
+import { BLANK, isBlank, type Surroundings } from "./surroundings";
 import { createTextTracker } from "./textTracker";
 import { hasLetterOrDigit, lastToken } from "./words";
 
@@ -24,7 +24,7 @@ export const createFieldEditor = (
   clock: Clock,
   initial: TextContext,
 ) => {
-  const { read, hear, know, guess, forgetPast, isUnsettled } =
+  const { read, hear, know, guess, forgetPast, isUnsettled, confirmed } =
     createTextTracker(clock, initial);
 
   const surelyEndsWith = (text: string) => {
@@ -45,6 +45,22 @@ export const createFieldEditor = (
     });
     field.replace(expected, inserted);
     return true;
+  };
+
+  /** Takes an insertion back, and returns the text and selection that it replaced. */
+  const revert = (
+    earlier: Surroundings,
+    inserted: string,
+    replaced: string,
+  ) => {
+    const { before, selected, certain } = earlier;
+    know({
+      ...earlier,
+      before: before + selected,
+      selected: "",
+      certain: certain + selected.length,
+    });
+    field.replace(inserted, replaced + selected);
   };
 
   const backspace = () => {
@@ -96,7 +112,9 @@ export const createFieldEditor = (
     read,
     hear,
     surelyEndsWith,
+    confirmed,
     replace,
+    revert,
     backspace,
     step,
     insert: (text: string) => void replace("", text),

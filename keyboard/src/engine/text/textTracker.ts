@@ -19,6 +19,7 @@ export const createTextTracker = (clock: Clock, initial: TextContext) => {
   let isReportBehind = false;
   let lastEdit = { at: clock.now(), isGuess: false };
   let guessedAt = -Infinity;
+  let confirmed = "";
 
   const isRecent = (time: number) => clock.now() - time <= ECHO_MS;
   const recentPast = () => past.filter(({ until }) => isRecent(until));
@@ -42,11 +43,13 @@ export const createTextTracker = (clock: Clock, initial: TextContext) => {
     if (!isVague) past = [...recentPast(), { around, until: clock.now() }];
     around = trimmed({ ...around, selected: "", ...change });
     lastEdit = { at: clock.now(), isGuess };
+    confirmed = "";
   };
 
   /** If someone else changed the field, says so before believing the report. */
   const hear = (report: TextContext, onOutsideChange: () => void) => {
     const isNews = !agrees(read(), report);
+    confirmed = isNews ? "" : (report.before ?? "");
     const recent = recentPast();
     const described = recent.findIndex((then) => agrees(then.around, report));
     past = described < 0 ? [] : recent.slice(described);
@@ -85,6 +88,8 @@ export const createTextTracker = (clock: Clock, initial: TextContext) => {
     forgetPast: () => {
       past = [];
     },
+    /** What the field itself has said stands before the cursor, since our last edit. */
+    confirmed: () => confirmed,
     /** Answers to a guess may still be on their way. */
     isUnsettled: () => isRecent(guessedAt),
   };

@@ -3,6 +3,7 @@ import { plainForm } from "../language/spelling";
 import type { FieldEditor } from "../text/fieldEditor";
 import type { Counter } from "./counter";
 import type { Draft } from "./draft";
+import type { Paste } from "./pasting";
 import type { Rules } from "./rules";
 
 /** The latest edit, where it changes what the next key does. */
@@ -12,7 +13,7 @@ export type LastEdit =
   /** The space that follows a picked suggestion. */
   | { kind: "automaticSpace" }
   | { kind: "space" }
-  | { kind: "paste" }
+  | { kind: "paste"; paste?: Paste }
   | null;
 
 /** What the typing rules work with during one session. */

@@ -8,6 +8,7 @@ import { createFieldEditor } from "../text/fieldEditor";
 import { startsWithCapital } from "../text/words";
 import { createDraft } from "./draft";
 import { backspace, enter, typeText } from "./keystrokes";
+import { createPasting } from "./pasting";
 import { rulesFor } from "./rules";
 import {
   pickSuggestion,
@@ -54,6 +55,8 @@ export const createTypist = ({
     last: null,
     insisted: new Set(),
   };
+
+  const pasting = createPasting(typing, host, session.traits);
 
   const keystroke =
     <Args extends unknown[], Result>(
@@ -108,10 +111,8 @@ export const createTypist = ({
           : shift,
       ),
     ),
-    paste: (text: string) => {
-      insert(text);
-      typing.last = { kind: "paste" };
-    },
+    ...pasting,
+    paste: (text: string) => pasting.beginPaste()(text),
     changeCase: (style: CaseStyle) => {
       const { selected } = editor.read();
       if (mayRecase(host.platform, selected)) insert(recase(selected, style));

@@ -1,0 +1,100 @@
+import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
+import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import { isWholeSelection } from "../text/casing";
+import type { Surroundings } from "../text/surroundings";
+import { finishWord, type TypingState } from "./typingState";
+
+// In UTF-16 units.
+/** iOS takes a text back one character at a time. */
+const LONGEST_UNDO = { ios: 4_096, android: 32_768 };
+/** About as much of a paste as a report can vouch for. */
+const SEEN_END = 200;
+
+/** Fields drop or rewrite these, perhaps where no report reaches. */
+const UNSTABLE = /[^\P{Cc}\t\n]/u;
+/** Apps differ in whether Backspace takes such a mark alone, or with its letter. */
+const MARK = /[^\P{M}\ufe0f\u20e3]/u;
+
+export interface Paste {
+  /** Cut off once it is too long to undo. */
+  text: string;
+  /** What had been typed, and gave way to it. */
+  typed: string;
+  earlier: Surroundings;
+}
+
+/** Pastes into the field, and takes the latest paste back until the next key. */
+export const createPasting = (
+  typing: TypingState,
+  { platform }: Pick<KeyboardHost, "platform">,
+  traits: FieldTraits,
+) => {
+  const { editor } = typing;
+
+  /** Returns what takes the text, slice by slice. It is never corrected, learned or counted. */
+  const beginPaste = (over = "") => {
+    const typed = editor.surelyEndsWith(over) ? over : "";
+    if (typed) typing.draft.clear();
+    finishWord(typing);
+
+    const paste: Paste = { text: "", typed, earlier: editor.read() };
+    return (slice: string) => {
+      editor.replace(paste.text ? "" : typed, slice);
+      if (paste.text.length <= LONGEST_UNDO[platform]) paste.text += slice;
+      typing.last = { kind: "paste", paste };
+    };
+  };
+
+  /** Whether deleting as much as was pasted is sure to remove that, and nothing else. */
+  const comesBackExactly = ({ text, earlier }: Paste) => {
+    if (text.length > LONGEST_UNDO[platform]) return false;
+    if (platform === "ios" && MARK.test(text)) return false;
+    if (!isWholeSelection(platform, earlier.selected)) return false;
+    if (earlier.isAnchored && earlier.before === "") return true;
+
+    const mayBeFlattened =
+      traits.returnKey !== "newline" && /[\t\n]/.test(text);
+    const mayBeCutUnseen = text.slice(0, -1).includes(text.slice(-SEEN_END));
+    const isSeenWhole = editor.confirmed().endsWith(text);
+    return (
+      isSeenWhole || !(UNSTABLE.test(text) || mayBeFlattened || mayBeCutUnseen)
+    );
+  };
+
+  /** A field may cut a paste short or refuse it, so only its own word counts. */
+  const undoable = () => {
+    const paste = typing.last?.kind === "paste" && typing.last.paste;
+    return paste && editor.confirmed() && comesBackExactly(paste)
+      ? paste
+      : null;
+  };
+
+  const undoPaste = () => {
+    const paste = undoable();
+    if (!paste) return;
+    editor.revert(paste.earlier, paste.text, paste.typed);
+    // The strip stays on the clips, since the right one comes next.
+    typing.last = paste.typed ? null : { kind: "paste" };
+  };
+
+  /** The end of the line that is being typed, as far as a paste could replace it. */
+  const typedLine = () => {
+    const { before, selected, after, certain, isAnchored } = editor.read();
+    const isInsideWord = /^[\p{L}\p{N}]/u.test(after ?? "");
+    if (traits.isPassword || typing.last?.kind === "paste") return "";
+    if (selected || isInsideWord) return "";
+
+    const unsure = before.slice(0, Math.max(0, before.length - certain));
+    const sure = before.slice(unsure.length);
+    const startsWhole = unsure ? /\s$/.test(unsure) : isAnchored;
+    const words = startsWhole ? sure : sure.replace(/^\S*/, "");
+    return words.slice(words.lastIndexOf("\n") + 1);
+  };
+
+  return {
+    beginPaste,
+    canUndoPaste: () => undoable() !== null,
+    undoPaste,
+    typedLine,
+  };
+};
