@@ -8,6 +8,7 @@ import {
 } from "./reading";
 import {
   createTextCapture,
+  objectionTo,
   type LastCapture,
   type TextCaptureContext,
   type TextOutcome,
@@ -47,7 +48,7 @@ export type Capture = ReturnType<typeof createCapture>;
 /** The way from a clipboard into the history. The keyboard takes the same steps for text alone. */
 export const createCapture = (context: CaptureContext) => {
   const { clipboard, faults, lastCapture, saveFile } = context;
-  const texts = createTextCapture(context);
+  const texts = createTextCapture(context, objectionTo);
 
   const takeFiles = async (
     content: Content,

@@ -2,8 +2,8 @@ import type { ClipboardDescription, ClipboardReader } from "./clipboard";
 import { isProtected } from "./markers";
 
 /** A text that was read, and the clipboard that it came from. */
-export interface Copy {
-  text: string;
+export interface Copy<Text = string> {
+  text: Text;
   changeCount: number;
 }
 
@@ -16,7 +16,9 @@ export type ReadProblem =
   | "refused"
   | "changedWhileReading";
 
-type TextReader = Pick<ClipboardReader, "describe" | "readText">;
+interface TextReader<Text> extends Pick<ClipboardReader, "describe"> {
+  readText: () => Promise<Text | null>;
+}
 
 /** New content may carry a marker that the check before the read did not see. */
 export const hasChangedSince = async (
@@ -25,10 +27,10 @@ export const hasChangedSince = async (
 ) => (await clipboard.describe()).changeCount !== changeCount;
 
 /** Reads the text of the clipboard that was just described, if it may be read. */
-export const readCopy = async (
-  clipboard: TextReader,
+export const readCopy = async <Text>(
+  clipboard: TextReader<Text>,
   description: ClipboardDescription,
-): Promise<Copy | ReadProblem> => {
+): Promise<Copy<Text> | ReadProblem> => {
   if (isProtected(description)) return "protected";
   // Spreadsheets offer their cells as a picture too, so text comes first.
   if (!description.hasText) return description.hasFiles ? "needsApp" : "empty";

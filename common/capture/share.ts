@@ -2,7 +2,7 @@ import type { IncomingFile } from "../clips/content";
 import type { CaptureContext, CaptureResult } from "./capture";
 import { isProtected } from "./markers";
 import type { Copy } from "./reading";
-import { createTextCapture } from "./textCapture";
+import { createTextCapture, objectionTo } from "./textCapture";
 
 /** A text, or a way to open an image or file. Each file is done with before the next is opened. */
 export type SharedItem = string | (() => Promise<IncomingFile>);
@@ -22,7 +22,10 @@ export const createShareCapture = (
   context: Omit<CaptureContext, "clipboard" | "lastCapture">,
 ) => {
   const { faults, saveFile } = context;
-  const texts = createTextCapture({ ...context, lastCapture: NO_NOTE });
+  const texts = createTextCapture(
+    { ...context, lastCapture: NO_NOTE },
+    objectionTo,
+  );
 
   const saveItem = async (item: SharedItem): Promise<CaptureResult> => {
     if (typeof item === "string") {

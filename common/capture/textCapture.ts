@@ -1,5 +1,6 @@
 import { textProblem, type TextProblem } from "../clips/content";
 import type { Faults } from "../system/faultLog";
+import { windowsOf, type Slices } from "../system/slices";
 import type { Copy } from "./reading";
 import { looksSecret } from "./secretShape";
 
@@ -9,26 +10,41 @@ export interface LastCapture {
   set: (changeCount: number) => Promise<void>;
 }
 
-export interface TextCaptureContext {
+export interface TextCaptureContext<Text = string> {
   lastCapture: Pick<LastCapture, "set">;
-  saveText: (text: string) => Promise<unknown>;
+  saveText: (text: Text) => Promise<unknown>;
   faults: Faults;
 }
 
-export type TextOutcome =
-  | "saved"
+type Objection =
   | TextProblem
   /** Shaped like a secret. `saveAnyway` overrules it. */
-  | "likelySecret"
-  | "failed";
+  | "likelySecret";
+
+export type TextOutcome = "saved" | Objection | "failed";
+
+export const objectionTo = (text: string): Objection | null =>
+  textProblem(text) ?? (looksSecret(text) ? "likelySecret" : null);
+
+/** For the keyboard, which never holds a long text whole. It tests the size before it reads. */
+export const objectionToSlices = async (
+  slices: Slices,
+): Promise<Objection | null> => {
+  let isEmpty = true;
+  for await (const window of windowsOf(slices)) {
+    const objection = objectionTo(window);
+    if (objection === "likelySecret") return objection;
+    isEmpty &&= objection === "empty";
+  }
+  return isEmpty ? "empty" : null;
+};
 
 /** The rules between a text that has been read and the history. */
-export const createTextCapture = ({
-  lastCapture,
-  saveText,
-  faults,
-}: TextCaptureContext) => {
-  const store = async ({ text, changeCount }: Copy) => {
+export const createTextCapture = <Text>(
+  { lastCapture, saveText, faults }: TextCaptureContext<Text>,
+  test: (text: Text) => Objection | null | Promise<Objection | null>,
+) => {
+  const store = async ({ text, changeCount }: Copy<Text>) => {
     const saving = saveText(text).then(() => true);
     if (!(await faults.watch("clip.save", saving))) return "failed";
     // The clip is safe. Without this note, it is at worst moved to the top once more.
@@ -37,10 +53,13 @@ export const createTextCapture = ({
   };
 
   return {
-    save: async (copy: Copy): Promise<TextOutcome> =>
-      textProblem(copy.text) ??
-      (looksSecret(copy.text) ? "likelySecret" : store(copy)),
-    saveAnyway: async (copy: Copy): Promise<TextOutcome> =>
-      textProblem(copy.text) ?? store(copy),
+    save: async (copy: Copy<Text>): Promise<TextOutcome> =>
+      (await test(copy.text)) ?? store(copy),
+    saveAnyway: async (copy: Copy<Text>): Promise<TextOutcome> => {
+      const objection = await test(copy.text);
+      return objection && objection !== "likelySecret"
+        ? objection
+        : store(copy);
+    },
   };
 };

@@ -1,6 +1,8 @@
 import * as z from "zod/mini";
 import { parseJson } from "../system/json";
 import type { TextFolder } from "../system/ports";
+import type { SlicedFolder, Slices } from "../system/slices";
+import { encodeText } from "./slicedJson";
 
 const VERSION = 1;
 
@@ -18,6 +20,8 @@ export const defineFormat = <Content>(schema: z.ZodMiniType<Content>) => {
   const envelope = z.object({ version: z.literal(VERSION), content: schema });
   const decode = (json: string | null): Content | null =>
     parseJson(envelope, json)?.content ?? null;
+  const encode = (content: Content) =>
+    JSON.stringify({ version: VERSION, content });
 
   const named = (name: string) => ({
     name,
@@ -25,7 +29,10 @@ export const defineFormat = <Content>(schema: z.ZodMiniType<Content>) => {
     read: async (folder: Pick<TextFolder, "read">) =>
       decode(await folder.read(name)),
     write: (folder: TextFolder, content: Content) =>
-      folder.write(name, JSON.stringify({ version: VERSION, content })),
+      folder.write(name, encode(content)),
+    /** The content must end with an empty string, whose place the text takes. */
+    writeWithText: (folder: SlicedFolder, content: Content, text: Slices) =>
+      folder.writeSlices(name, encodeText(encode(content), text)),
   });
 
   return { decode, named };

@@ -1,6 +1,7 @@
 declare namespace NodeJS {
   interface ProcessEnv {
     CHROMIUM_PATH?: string;
+    HERMES?: string;
     PAGE_URL?: string;
     PORT?: string;
   }

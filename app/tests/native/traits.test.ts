@@ -5,7 +5,7 @@ import {
 } from "@jackdaw/app/native/modules/device/escapedText";
 import { androidTraits } from "@jackdaw/app/src/infrastructure/keyboardHost/androidTraits";
 import { iosTraits } from "@jackdaw/app/src/infrastructure/keyboardHost/iosTraits";
-import { FIELDS } from "./support/fields";
+import { FIELDS } from "@jackdaw/dev/src/fakes/fieldReports";
 
 describe("Android's field types", () => {
   test.each([

@@ -1,7 +1,13 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import fc from "fast-check";
-import { clipIn, longText, openPhone, previewsIn } from "../support/handoff";
+import {
+  clipIn,
+  longText,
+  openPhone,
+  pastedFrom,
+  previewsIn,
+} from "../support/handoff";
 import { numbered } from "../support/library";
 
 const SAMPLE = join(__dirname, "../samples/handoff-1");
@@ -24,7 +30,11 @@ describe("the stored sample of version 1, which every release must open", () => 
     const tray = await open();
 
     expect(gate.getState().settings.swipe).toBe(false);
-    expect(await Promise.all(tray.getState().clips.map(tray.textOf))).toEqual([
+    expect(
+      await Promise.all(
+        tray.getState().clips.map((clip) => pastedFrom(tray, clip)),
+      ),
+    ).toEqual([
       "blue door",
       longText("recipe"),
       "\t שלום 👩‍💻\0\r\n",

@@ -4,6 +4,7 @@ import {
   intercepted,
   longText,
   openPhone,
+  pastedFrom,
   settled,
   previewsIn,
 } from "../support/handoff";
@@ -97,7 +98,7 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
 
     const reopened = await keyboard.open();
     expect(previewsIn(reopened)).toEqual(expected);
-    expect(await reopened.textOf(clipIn(reopened, "jam"))).toBe(
+    expect(await pastedFrom(reopened, clipIn(reopened, "jam"))).toBe(
       longText("jam"),
     );
     await phone.inApp();

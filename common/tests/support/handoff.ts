@@ -8,6 +8,11 @@ import {
   createMemoryFolder,
   memoryFaultLog,
 } from "@jackdaw/dev/src/fakes/memoryFolder";
+import {
+  joined,
+  slicedClipboard,
+  slicedFolder,
+} from "@jackdaw/dev/src/fakes/sliced";
 import { createGate } from "@jackdaw/keyboard/src/engine/clips/gate";
 import { createStore } from "zustand/vanilla";
 import { openLibrary } from "./library";
@@ -26,6 +31,8 @@ const startKeyboard = (ports) => {
     pasteAsset: jest.fn(async () => "inserted"),
     haptic: jest.fn(),
     ...ports,
+    handoff: { ...slicedFolder(ports.handoff), ...ports.handoff },
+    clipboard: slicedClipboard(ports.clipboard, ports.crypto),
   };
   const faults = memoryFaultLog(host.clock);
   const gate = createGate(host, faults);
@@ -131,6 +138,20 @@ export const previewsIn = (tray) =>
 
 export const clipIn = (tray, start) =>
   tray.getState().clips.find(({ preview }) => preview.startsWith(start));
+
+/** Stands in for the field. `texts` holds each paste that it got. */
+export const createInsert = () => {
+  const texts = [];
+  const insert = async (slices) => void texts.push(await joined(slices));
+  return Object.assign(insert, { texts });
+};
+
+/** What tapping the clip puts into the field, or null. */
+export const pastedFrom = async (tray, clip = tray.getState().clips[0]) => {
+  const insert = createInsert();
+  await tray.paste(clip, insert);
+  return insert.texts[0] ?? null;
+};
 
 /** The same calls, each of which first runs `before`. */
 export const intercepted = (calls, before) =>

@@ -9,6 +9,8 @@ export const tray = {
   back: "Back to clips",
   details: "Show the whole clip",
   wholeText: "Whole clip",
+  previousPage: "Previous page",
+  nextPage: "Next page",
   gate: {
     title: "Turn on Full Access to see your clips",
     noFullAccess:

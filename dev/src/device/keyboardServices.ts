@@ -1,9 +1,12 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { TextFolder } from "@jackdaw/common/system/ports";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import { slicedClipboard, slicedFolder } from "../fakes/sliced";
 import type { System } from "./system";
 
 const CONTACTS = ["Anneliese Okonkwo", "Tiberiu Vasquez", "Saoirse Lindqvist"];
+/** Far longer than on a phone, since a browser's field goes over all its text at each edit. */
+const SLICE_LENGTH = 2 ** 21;
 
 interface Options {
   system: System;
@@ -34,22 +37,29 @@ export const createKeyboardServices = ({
     clock,
     crypto,
     learning,
-    handoff: {
-      list: handoff.list,
-      read: handoff.read,
-      write: gated((name: string, text: string) =>
-        handoff.write(name, text).then(onHandoffWritten),
-      ),
-      remove: gated(handoff.remove),
-    },
+    handoff: slicedFolder(
+      {
+        list: handoff.list,
+        read: handoff.read,
+        write: gated((name: string, text: string) =>
+          handoff.write(name, text).then(onHandoffWritten),
+        ),
+        remove: gated(handoff.remove),
+      },
+      SLICE_LENGTH,
+    ),
     loadDictionary: async () => (await fetch("/dictionary.bin")).arrayBuffer(),
     loadEmoji: async () => (await fetch("/emoji.json")).text(),
     contactNames: () =>
       Promise.resolve(system.getState().allowsContacts ? CONTACTS : []),
-    clipboard: {
-      describe: gated(clipboard.describe),
-      readText: gated(clipboard.readText),
-    },
+    clipboard: slicedClipboard(
+      {
+        describe: gated(clipboard.describe),
+        readText: gated(clipboard.readText),
+      },
+      crypto,
+      SLICE_LENGTH,
+    ),
     pasteAsset: async (asset) => {
       await gated(clipboard.writeAsset)(asset);
       return "copied";

@@ -3,6 +3,7 @@ import type { StoredAsset } from "@jackdaw/common/clips/assets";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { Crypto, TextFolder } from "@jackdaw/common/system/ports";
 import type { Subscribe } from "@jackdaw/common/system/signal";
+import type { SlicedFolder, Slices } from "@jackdaw/common/system/slices";
 import type { TextField } from "./field";
 import type { Session } from "./session";
 
@@ -13,18 +14,32 @@ export interface Frame {
   height: number;
 }
 
+/** A copied text that stays with the host, since JavaScript has no room for a long one. */
+export interface HeldText {
+  byteSize: number;
+  /** SHA-256 of its UTF-8, in lower-case hex. */
+  hash: string;
+  slices: () => Slices;
+}
+
+interface KeyboardClipboard extends Pick<ClipboardReader, "describe"> {
+  /** Null when the read is refused. The host holds one text at a time, until it is released. */
+  readText: () => Promise<HeldText | null>;
+  releaseText: () => void;
+}
+
 /** All that the keyboard needs from the system that shows it. */
 export interface KeyboardHost {
   platform: "ios" | "android";
   clock: Clock;
-  crypto: { sha256: (text: string) => Promise<string>; newId: Crypto["newId"] };
+  crypto: Pick<Crypto, "newId">;
 
   /** Reports the current session to a new listener, then each later one. Null when hidden. */
   onSession: Subscribe<Session | null>;
   field: TextField;
 
   /** Shared with the app. Behind a closed gate, only the settings file may be read. */
-  handoff: TextFolder;
+  handoff: SlicedFolder;
   /** The keyboard's own files. Always writable, and outside backups and sync. */
   learning: TextFolder;
   /** The files in `keyboard/assets`, which ship beside the bundle: `dictionary.bin` and `emoji.json`. */
@@ -34,7 +49,7 @@ export interface KeyboardHost {
   contactNames: () => Promise<string[]>;
 
   // These three need Full Access.
-  clipboard: Pick<ClipboardReader, "describe" | "readText">;
+  clipboard: KeyboardClipboard;
   /** Puts an image or file into the field if that takes it, and otherwise on the clipboard. */
   pasteAsset: (asset: StoredAsset) => Promise<"inserted" | "copied">;
   haptic: (strength: "light" | "firm") => void;

@@ -1,6 +1,7 @@
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import type { Slices } from "@jackdaw/common/system/slices";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "../engine/clips/tray";
 import type { Editing } from "./editing";
@@ -26,9 +27,8 @@ export const createTrayActions = (
     };
 
   /** Nothing that ends after its session may be typed in the next one. */
-  const inserter = (tray: Tray) => (text: string) => {
-    if (trayOf(view.getState()) === tray)
-      editing.edit((typist) => typist.paste(text));
+  const inserter = (tray: Tray) => async (text: Slices) => {
+    if (trayOf(view.getState()) === tray) await editing.paste(text);
   };
 
   const report = ({ toasts }: Tray, outcome: CaptureOutcome): void =>

@@ -1,5 +1,7 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
+import type { Slices } from "@jackdaw/common/system/slices";
+import { createQueue } from "@jackdaw/common/system/tasks";
 import type { TextContext } from "../contracts/field";
 import type { Typist } from "../engine/typing/typist";
 import { isSearching, trayOf, type View } from "./view";
@@ -9,6 +11,8 @@ export type Editing = ReturnType<typeof createEditing>;
 /** Runs edits through the session's typist, and keeps shift and the strip in step with them. */
 export const createEditing = (view: View, clock: Clock) => {
   let typist: Typist | null = null;
+  const inTurn = createQueue();
+  let queued = 0;
 
   const updateOffer = () => {
     alarm.cancel();
@@ -26,21 +30,45 @@ export const createEditing = (view: View, clock: Clock) => {
     view.setState({ shift: isOn ? "once" : "off" });
   };
 
+  const editNow = <Result>(change: (typist: Typist) => Result) => {
+    if (!typist) return null;
+    const result = change(typist);
+    const tray = trayOf(view.getState());
+    tray?.toasts.dismissNews();
+    tray?.dismissPaste();
+    updateShift();
+    updateOfferSoon();
+    return result;
+  };
+
+  /** What waits its turn must not go on into a later session, whose field did not ask for it. */
+  const enqueue = (work: (isWanted: () => boolean) => unknown) => {
+    const asker = typist;
+    queued += 1;
+    return inTurn(async () => {
+      await work(() => typist === asker);
+    }).finally(() => (queued -= 1));
+  };
+
   return {
     updateShift,
     updateOfferSoon,
     maySwipe: () => typist?.rules().swipes ?? false,
 
+    /** Null unless made at once. During a paste it waits, or it would land inside the text. */
     edit: <Result>(change: (typist: Typist) => Result) => {
-      if (!typist) return null;
-      const result = change(typist);
-      const tray = trayOf(view.getState());
-      tray?.toasts.dismissNews();
-      tray?.dismissPaste();
-      updateShift();
-      updateOfferSoon();
-      return result;
+      if (queued === 0) return editNow(change);
+      void enqueue((isWanted) => isWanted() && editNow(change));
+      return null;
     },
+
+    paste: (text: Slices) =>
+      enqueue(async (isWanted) => {
+        for await (const slice of text) {
+          if (!isWanted()) return;
+          editNow(({ paste }) => paste(slice));
+        }
+      }),
 
     hear: (report: TextContext) => {
       if (!typist) return;

@@ -84,7 +84,7 @@ export const createKeys = ({
     lockShift: () => setShift("locked"),
     maySwipe: () => !isSearching(view.getState()) && editing.maySwipe(),
     swipe: (path) =>
-      editing.edit((typist) => typist.swipe(path, view.getState().shift)) ??
+      editing.edit((typist) => typist.swipe(path, view.getState().shift)) !==
       false,
     slide: (direction) => {
       if (isSearching(view.getState())) return;

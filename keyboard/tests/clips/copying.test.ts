@@ -1,5 +1,6 @@
 import {
   clipIn,
+  createInsert,
   intercepted,
   openPhone,
   previewsIn,
@@ -11,7 +12,7 @@ const PASSWORD = "vT7#qL2!xZ9$mK4p";
 const start = async (settings) => {
   const phone = await openPhone(settings);
   await phone.inApp();
-  return { ...phone, ...phone.startKeyboard(), insert: jest.fn() };
+  return { ...phone, ...phone.startKeyboard(), insert: createInsert() };
 };
 
 describe("Paste copied text", () => {
@@ -23,7 +24,7 @@ describe("Paste copied text", () => {
     expect(clipboard.readText).not.toHaveBeenCalled();
 
     expect(await tray.pasteCopied(insert)).toBe("saved");
-    expect(insert.mock.calls).toEqual([[" green\ttea\n"]]);
+    expect(insert.texts).toEqual([" green\ttea\n"]);
     expect(previewsIn(tray)).toEqual(["green tea"]);
     expect(tray.getState().offersPaste).toBe(false);
   });
@@ -47,7 +48,7 @@ describe("Paste copied text", () => {
     clipboard.copy(PASSWORD);
 
     expect(await (await open()).pasteCopied(insert)).toBe("likelySecret");
-    expect(insert).toHaveBeenCalledWith(PASSWORD);
+    expect(insert.texts).toEqual([PASSWORD]);
     expect(allOnDisk()).not.toContain(PASSWORD);
   });
 });
@@ -66,7 +67,7 @@ test.each(["isPassword", "isIncognito"])(
     expect(await tray.saveAnyway()).toBe("privateField");
     await open();
 
-    expect(insert).toHaveBeenCalledWith("open sesame");
+    expect(insert.texts).toEqual(["open sesame"]);
     expect(allOnDisk()).not.toContain("sesame");
   },
 );

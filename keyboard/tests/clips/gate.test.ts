@@ -2,6 +2,7 @@ import { UNDO_MS } from "@jackdaw/common/clips/limits";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import {
   clipIn,
+  createInsert,
   intercepted,
   longText,
   openPhone,
@@ -93,7 +94,7 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
     found: null,
   });
 
-  const insert = jest.fn();
+  const insert = createInsert();
   expect(await tray.saveClipboard()).toBe("failed");
   expect(await tray.pasteCopied(insert)).toBe("failed");
   expect(await tray.paste(letter, insert)).toBe("failed");
@@ -106,7 +107,7 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
   clock.advance(2 * UNDO_MS);
   await settled();
 
-  expect(insert).not.toHaveBeenCalled();
+  expect(insert.texts).toEqual([]);
   expect(faults.getState()).toEqual([]);
   expect(previewsIn(tray)).toEqual([]);
   expect(calls).toEqual(["read settings.json"]);

@@ -47,13 +47,15 @@ test("answers at once from short texts, then shows the matching part of a long o
   ]);
 });
 
-test("searches more long text than it keeps in memory", async () => {
+test("searches long texts to their ends, as the query grows and shrinks", async () => {
   const filler = "word ".repeat(400_000);
   const { find } = await start(`${filler}heron`, `${filler}herring`);
 
   expect(await find("her")).toHaveLength(2);
   expect(await find("hero")).toHaveLength(1);
   expect(await find("herr word")).toHaveLength(1);
+  expect(await find("herrx")).toHaveLength(0);
+  expect(await find("he")).toHaveLength(2);
 });
 
 test("results follow the clips, and include file names", async () => {

@@ -3,6 +3,7 @@ import {
   clipIn,
   longText,
   openPhone,
+  pastedFrom,
   settled,
   previewsIn,
 } from "@jackdaw/common/tests/support/handoff";
@@ -15,12 +16,6 @@ const start = async (texts = [], options = {}) => {
   return { ...phone, ...keyboard, tray: await keyboard.open() };
 };
 
-const pasted = async (tray) => {
-  const insert = jest.fn();
-  await tray.paste(tray.getState().clips[0], insert);
-  return insert.mock.calls[0][0];
-};
-
 test.each([
   ["whitespace", "\t a\r\nb  \n"],
   ["right-to-left text, emoji and a NUL", "שלום 👩‍💻\0🇫🇷"],
@@ -30,11 +25,11 @@ test.each([
   async (_, text) => {
     const { tray, saveWith, inApp, open, folder } = await start();
     await saveWith(tray, text);
-    expect((await pasted(tray)) === text).toBe(true);
+    expect((await pastedFrom(tray)) === text).toBe(true);
 
     await inApp();
-    expect((await pasted(tray)) === text).toBe(true);
-    expect((await pasted(await open())) === text).toBe(true);
+    expect((await pastedFrom(tray)) === text).toBe(true);
+    expect((await pastedFrom(await open())) === text).toBe(true);
     expect(folder.files.get("snapshot.json").length).toBeLessThan(1_000);
   },
 );
@@ -137,7 +132,7 @@ describe("delete", () => {
     await tray.remove([clipIn(tray, "a")]);
     await inApp();
     await tray.undo();
-    expect(await pasted(tray)).toBe(longText("a"));
+    expect(await pastedFrom(tray)).toBe(longText("a"));
 
     clock.advance(86_400_000);
     await library.tidy();

@@ -33,7 +33,7 @@ test.each([
     () => ({ clipboard: { describe: fail } }),
   ],
   [
-    ["clip.save", "handoff.status"],
+    ["clip.save", "clipboard.note", "handoff.status"],
     ({ handoff }) => ({ handoff: { ...handoff, write: fail } }),
   ],
   [

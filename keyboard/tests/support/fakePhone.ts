@@ -1,11 +1,12 @@
-import { hash, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
 import { createFakeField } from "@jackdaw/dev/src/fakes/fakeField";
 import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
 import { fieldReporting } from "@jackdaw/dev/src/fakes/fieldReporting";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
+import { slicedClipboard, slicedFolder } from "@jackdaw/dev/src/fakes/sliced";
 import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
@@ -61,14 +62,14 @@ export const createFakePhone = ({
     platform,
     clock,
     field,
-    crypto: { sha256: async (text) => hash("sha256", text), newId: randomUUID },
+    crypto: nodeCrypto,
     onSession: sessions.onSession,
-    handoff: createMemoryFolder<string>(),
+    handoff: slicedFolder(createMemoryFolder<string>()),
     learning: createMemoryFolder<string>(),
     loadDictionary: async () => dictionary,
     loadEmoji: async () => emoji,
     contactNames: async () => [],
-    clipboard,
+    clipboard: slicedClipboard(clipboard, nodeCrypto),
     pasteAsset: async () => "copied",
     haptic: jest.fn(),
     setHeight: jest.fn(),

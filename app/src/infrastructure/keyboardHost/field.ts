@@ -4,29 +4,14 @@ import {
 } from "@jackdaw/app/native/modules/device/escapedText";
 import { keyboard, listen } from "@jackdaw/app/native/modules/keyboard";
 import type { TextReport } from "@jackdaw/app/native/modules/keyboard/reports";
+import { piecesOf } from "@jackdaw/common/search/pieces";
 import type {
   TextContext,
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
 
-/**
- * UTF-16 units in one edit. Android drops a message between processes that nears 500 KB, and on
- * iOS each copy of a long clip counts against the keyboard's memory.
- */
-const PIECE_LENGTH = 32_768;
-
-/** At least one piece, and none that ends inside a surrogate pair. */
-const piecesOf = (text: string) => {
-  const pieces: string[] = [];
-  let start = 0;
-  do {
-    const last = start + PIECE_LENGTH - 1;
-    const end = (text.codePointAt(last) ?? 0) > 0xffff ? last : last + 1;
-    pieces.push(text.slice(start, end));
-    start = end;
-  } while (start < text.length);
-  return pieces;
-};
+/** UTF-16 units in one edit. Android drops a message between processes that nears 500 KB. */
+const PIECE_LENGTH = 32_000;
 
 export const toContext = ({
   before,
@@ -40,14 +25,15 @@ export const toContext = ({
   hasText,
 });
 
+const replaceText = (removed: string, inserted: string) =>
+  keyboard.replaceText(escapeText(removed), escapeText(inserted));
+
 export const field: TextField = {
-  replace: (expected, inserted) =>
-    piecesOf(inserted).forEach((piece, index) =>
-      keyboard.replaceText(
-        escapeText(index === 0 ? expected : ""),
-        escapeText(piece),
-      ),
-    ),
+  replace: (expected, inserted) => {
+    const [first = "", ...rest] = piecesOf(inserted, PIECE_LENGTH);
+    replaceText(expected, first);
+    for (const piece of rest) replaceText("", piece);
+  },
   deleteBackward: () => keyboard.deleteBackward(),
   moveCursor: (offset) => keyboard.moveCursor(offset),
   submit: () => keyboard.submit(),

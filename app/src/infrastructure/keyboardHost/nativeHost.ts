@@ -1,8 +1,4 @@
 import { Platform } from "react-native";
-import {
-  escapeText,
-  unescapeText,
-} from "@jackdaw/app/native/modules/device/escapedText";
 import { keyboard } from "@jackdaw/app/native/modules/keyboard";
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
@@ -10,6 +6,7 @@ import { nativeFolder } from "../nativeFolder";
 import { copyDictionary, mapDictionary } from "./dictionary";
 import { field } from "./field";
 import { onSession } from "./sessions";
+import { clipboard, nativeSlicedFolder } from "./slices";
 
 const isIos = Platform.OS === "ios";
 const NO_FRAME = { x: 0, y: 0, width: 0, height: 0 };
@@ -17,24 +14,18 @@ const NO_FRAME = { x: 0, y: 0, width: 0, height: 0 };
 export const nativeHost: KeyboardHost = {
   platform: isIos ? "ios" : "android",
   clock: systemClock,
-  crypto: {
-    sha256: (text) => keyboard.sha256(escapeText(text)),
-    newId: () => keyboard.randomId(),
-  },
+  crypto: { newId: () => keyboard.randomId() },
 
   onSession,
   field,
 
-  handoff: nativeFolder(keyboard, "handoff"),
+  handoff: nativeSlicedFolder("handoff"),
   learning: nativeFolder(keyboard, "learning"),
   loadDictionary: isIos ? mapDictionary : copyDictionary,
   loadEmoji: () => keyboard.readEmoji(),
   contactNames: () => keyboard.contactNames(),
 
-  clipboard: {
-    describe: () => keyboard.describeClipboard(),
-    readText: async () => unescapeText(await keyboard.readClipboardText()),
-  },
+  clipboard,
   pasteAsset: async ({ assetRef, mimeType, fileName }) => {
     if (!isIos && (await keyboard.commitAsset(assetRef, mimeType, fileName)))
       return "inserted";

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import {
@@ -7,17 +7,26 @@ import {
 } from "@jackdaw/app/native/modules/device/escapedText";
 import { createCore, moduleDoubles } from "./doubles";
 import { freshRuntime } from "./entry";
-import { FIELDS } from "./fields";
+import { FIELDS } from "@jackdaw/dev/src/fakes/fieldReports";
 
 const ASSETS = join(__dirname, "../../../../keyboard/assets");
 
 export const DICTIONARY = readFileSync(join(ASSETS, "dictionary.bin"));
+
+/** The characters whose first byte lies in this range, as both hosts cut them. */
+const sliceOf = (text, start, end) => {
+  const bytes = Buffer.from(text);
+  const edge = (at) => ((bytes[at] & 0xc0) === 0x80 ? edge(at + 1) : at);
+  return escapeText(bytes.toString("utf8", edge(start), edge(end)));
+};
 
 /** Plays a native keyboard host that is showing on an empty field, with the cursor kept at its end. */
 export const installKeyboardSystem = (platform, facts = {}) => {
   const { NativeModules, DeviceEventEmitter } = freshRuntime(platform);
   const { calls, folders, clipboard } = createCore();
   const field = { text: "" };
+  const drafts = new Map();
+  let heldText = null;
   let dictionaryOffset = 0;
 
   const emit = (event, body) => DeviceEventEmitter.emit(event, body);
@@ -43,7 +52,23 @@ export const installKeyboardSystem = (platform, facts = {}) => {
         field.text = field.text.slice(0, kept) + unescapeText(inserted);
         queueMicrotask(() => emit("onText", textReport()));
       },
-      readClipboardText: () => escapeText(clipboard.text),
+      holdClipboardText: () => {
+        heldText = clipboard.text;
+        return {
+          byteSize: Buffer.byteLength(heldText),
+          hash: hash("sha256", heldText),
+        };
+      },
+      readHeldSlice: (start, end) => sliceOf(heldText, start, end),
+      releaseHeldText: () => void (heldText = null),
+      readFileSlice: (folder, name, start, end) => {
+        const file = unescapeText(calls.readFile(folder, name));
+        return file && sliceOf(file, start, end);
+      },
+      appendToDraft: (_, name, text) =>
+        void drafts.set(name, (drafts.get(name) ?? "") + text),
+      finishDraft: (folder, name) =>
+        calls.writeFile(folder, name, drafts.get(name)),
       dictionaryPath: () => join(ASSETS, "dictionary.bin"),
       openDictionary: () => DICTIONARY.length,
       readDictionary: (length) =>
@@ -52,8 +77,6 @@ export const installKeyboardSystem = (platform, facts = {}) => {
           dictionaryOffset,
           (dictionaryOffset += length),
         ),
-      sha256: (text) =>
-        createHash("sha256").update(unescapeText(text)).digest("hex"),
       randomId: randomUUID,
     },
   });

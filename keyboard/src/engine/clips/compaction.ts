@@ -15,14 +15,17 @@ const MOST_RECENT_FILES = 16;
 /** Events are set aside this many at a time, so that the older files stay few. */
 const EVENTS_PER_OLDER_FILE = 250;
 
+export const newBatchFile = ({ crypto }: InboxHost, prefix: string) =>
+  batchFormat.named(`${prefix}${crypto.newId()}.json`);
+
 /** Returns the name of the new file. */
 export const addBatch = async (
-  { handoff, crypto }: InboxHost,
+  host: InboxHost,
   prefix: string,
   batch: Batch,
 ) => {
-  const file = batchFormat.named(`${prefix}${crypto.newId()}.json`);
-  await file.write(handoff, batch);
+  const file = newBatchFile(host, prefix);
+  await file.write(host.handoff, batch);
   return file.name;
 };
 

@@ -2,14 +2,21 @@ import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { ClipboardDescription } from "@jackdaw/common/capture/clipboard";
 import { isProtected } from "@jackdaw/common/capture/markers";
 import { readCopy, type Copy } from "@jackdaw/common/capture/reading";
-import { createTextCapture } from "@jackdaw/common/capture/textCapture";
+import {
+  createTextCapture,
+  objectionToSlices,
+} from "@jackdaw/common/capture/textCapture";
 import type { StoredAsset } from "@jackdaw/common/clips/assets";
+import { MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
 import {
   lastCaptureFile,
   sharedLastCapture,
   type LastCaptureNote,
 } from "@jackdaw/common/handoff/lastCapture";
+import type { Slices } from "@jackdaw/common/system/slices";
+import type { HeldText } from "@jackdaw/keyboard/src/contracts/host";
 import type { GuardedHost } from "./guardedHost";
+import type { Queue } from "./inboxWriter";
 
 export interface Offers {
   /** The clipboard holds text that Jackdaw has neither saved nor written. */
@@ -18,35 +25,44 @@ export interface Offers {
   offersSaveAnyway: boolean;
 }
 
-type CopyHandler = (copy: Copy) => Promise<CaptureOutcome>;
+/** Pastes a text into the field. */
+export type Insert = (text: Slices) => Promise<void>;
+
+type CopyHandler = (copy: Copy<HeldText>) => Promise<CaptureOutcome>;
 
 interface CopyingContext {
   host: GuardedHost;
   canSave: boolean;
-  saveText: (text: string) => Promise<unknown>;
+  /** The host holds one copied text at a time. */
+  inTurn: Queue;
+  saveText: (text: HeldText) => Promise<unknown>;
   show: (offers: Partial<Offers>) => void;
 }
+
+const isReadable = (description: ClipboardDescription) =>
+  description.hasText && !isProtected(description);
 
 /** Remembered, because each new read of the same clipboard would raise the paste prompt again. */
 const SKIPS: Partial<Record<CaptureOutcome, LastCaptureNote["skipped"]>> = {
   likelySecret: "likelySecret",
   // What was pasted into a private field must not be captured from the next field either.
   privateField: "likelySecret",
-  refused: "unsaved",
-  empty: "unsaved",
-  textTooLarge: "unsaved",
 };
 
 /** The keyboard's routes from the clipboard. None of them rejects. */
 export const createCopying = ({
   host,
   canSave,
+  inTurn,
   saveText,
   show,
 }: CopyingContext) => {
   const { handoff, clipboard, faults } = host;
   const lastCapture = sharedLastCapture(handoff);
-  const texts = createTextCapture({ lastCapture, saveText, faults });
+  const texts = createTextCapture(
+    { lastCapture, saveText, faults },
+    ({ slices }) => objectionToSlices(slices()),
+  );
 
   /** The clipboard as it was last seen, and whether the user has typed on since it appeared. */
   let seenCount: number | undefined;
@@ -67,48 +83,71 @@ export const createCopying = ({
   const updateOffers = async () => {
     const description = await clipboard.describe();
     const note = await noteOn(description);
-    const isReadable = description.hasText && !isProtected(description);
+    const mayRead = isReadable(description);
     const isUnsaved = !note || note.skipped !== undefined;
     if (seenCount !== undefined && seenCount !== description.changeCount)
       isDismissed = false;
     seenCount = description.changeCount;
     show({
-      offersPaste: isReadable && isUnsaved && !isDismissed,
-      offersSaveAnyway:
-        isReadable && canSave && note?.skipped === "likelySecret",
+      offersPaste: mayRead && isUnsaved && !isDismissed,
+      offersSaveAnyway: mayRead && canSave && note?.skipped === "likelySecret",
     });
   };
 
   const noteSkip = async (
     { changeCount }: ClipboardDescription,
-    outcome: CaptureOutcome,
+    skipped: LastCaptureNote["skipped"],
   ) => {
-    const skipped = SKIPS[outcome];
-    const isNews =
-      skipped === "likelySecret" || !(await noteOn({ changeCount }));
-    if (skipped && isNews)
-      await lastCaptureFile.write(handoff, { changeCount, skipped });
+    if (skipped) await lastCaptureFile.write(handoff, { changeCount, skipped });
   };
 
-  const read = async (handle: CopyHandler) => {
-    const description = await clipboard.describe();
+  const handleHeld = async (
+    description: ClipboardDescription,
+    handle: CopyHandler,
+  ) => {
     const copy = await readCopy(clipboard, description);
-    const outcome = typeof copy === "string" ? copy : await handle(copy);
-    const noting = noteSkip(description, outcome).then(updateOffers);
-    await faults.watch("clipboard.note", noting);
-    return outcome;
+    if (typeof copy === "string") return copy;
+    return copy.text.byteSize > MAX_TEXT_BYTES ? "textTooLarge" : handle(copy);
   };
 
-  const take = async (handle: CopyHandler) =>
-    (await faults.watch("clipboard.read", read(handle))) ?? "failed";
+  /** Whether this copy was new, and is now noted. */
+  const noteIfNew = async (description: ClipboardDescription) => {
+    if (!isReadable(description) || (await noteOn(description))) return false;
+    await noteSkip(description, "unsaved");
+    return true;
+  };
+
+  const read = async (handle: CopyHandler, isAsked: boolean) => {
+    const description = await clipboard.describe();
+    // Before the read, so that a copy large enough to end the process does so only once.
+    const isNew = await faults.watch("clipboard.note", noteIfNew(description));
+    if (!isNew && !isAsked) return "unchanged";
+
+    let outcome: CaptureOutcome = "failed";
+    try {
+      outcome = await handleHeld(description, handle);
+      return outcome;
+    } finally {
+      clipboard.releaseText();
+      const noting =
+        isNew && outcome === "failed"
+          ? handoff.remove(lastCaptureFile.name)
+          : noteSkip(description, SKIPS[outcome]);
+      await faults.watch("clipboard.note", noting.then(updateOffers));
+    }
+  };
+
+  const take = async (handle: CopyHandler, { isAsked = true } = {}) => {
+    const reading = inTurn(() => read(handle, isAsked));
+    return (await faults.watch("clipboard.read", reading)) ?? "failed";
+  };
 
   const save = async (handle: CopyHandler): Promise<CaptureOutcome> =>
     canSave ? take(handle) : "privateField";
 
   const begin = async (autoCaptures: boolean) => {
     await forgetIfRestarted();
-    if (autoCaptures && !(await noteOn(await clipboard.describe())))
-      await save(texts.save);
+    if (autoCaptures && canSave) await take(texts.save, { isAsked: false });
     await updateOffers();
   };
 
@@ -121,9 +160,9 @@ export const createCopying = ({
     );
 
   /** Null when there is nothing to tell the user. */
-  const pasteCopied = async (insert: (text: string) => void) => {
+  const pasteCopied = async (insert: Insert) => {
     const outcome = await take(async (copy) => {
-      insert(copy.text);
+      await insert(copy.text.slices());
       return canSave ? texts.save(copy) : "privateField";
     });
     return outcome === "privateField" ? null : outcome;

@@ -47,7 +47,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
     settings: Settings;
     access: Access;
   }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
-  const inTurn = createQueue();
+  const queues = { inbox: createQueue(), clipboard: createQueue() };
 
   let opening = 0;
   let decision = Promise.resolve();
@@ -90,7 +90,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
       host: { clock, crypto, faults, handoff, ...clipboard },
       canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
-      inTurn,
+      queues,
     });
     closeTray = close;
     setState({ settings, access: { status: "open", tray } });

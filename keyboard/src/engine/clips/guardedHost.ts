@@ -1,4 +1,5 @@
 import { Refusal, type Faults } from "@jackdaw/common/system/faultLog";
+import type { Slices } from "@jackdaw/common/system/slices";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
 /** What the tray may use. Each call on the folder or clipboard is checked against the gate. */
@@ -21,13 +22,19 @@ interface Permit {
 const guard =
   <Args extends unknown[], Result>(
     { isGranted, decided }: Permit,
-    call: (...args: Args) => Promise<Result>,
+    call: (...args: Args) => Result | Promise<Result>,
   ) =>
   async (...args: Args) => {
     if (!isGranted()) await decided?.();
     if (!isGranted()) throw new Refusal("The gate is closed");
     return call(...args);
   };
+
+/** The gate can close between any two slices. */
+const guardSlices = async function* (permit: Permit, open: () => Slices) {
+  const pass = guard(permit, (slice: string) => slice);
+  for await (const slice of await guard(permit, open)()) yield pass(slice);
+};
 
 export const guardFolder = (
   { handoff }: KeyboardHost,
@@ -37,6 +44,13 @@ export const guardFolder = (
   read: guard(permit, handoff.read),
   write: guard(permit, handoff.write),
   remove: guard(permit, handoff.remove),
+  readSlices: (name) => guardSlices(permit, () => handoff.readSlices(name)),
+  writeSlices: guard(permit, (name, slices) =>
+    handoff.writeSlices(
+      name,
+      guardSlices(permit, () => slices),
+    ),
+  ),
 });
 
 export const guardClipboard = (
@@ -46,6 +60,7 @@ export const guardClipboard = (
   clipboard: {
     describe: guard(permit, clipboard.describe),
     readText: guard(permit, clipboard.readText),
+    releaseText: clipboard.releaseText,
   },
   pasteAsset: guard(permit, pasteAsset),
 });

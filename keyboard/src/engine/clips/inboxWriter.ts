@@ -1,5 +1,5 @@
 import { nextStamp } from "@jackdaw/common/clips/changes";
-import { textContent } from "@jackdaw/common/clips/content";
+import { textKind } from "@jackdaw/common/clips/content";
 import { HOLD_MS } from "@jackdaw/common/clips/limits";
 import { previewOf } from "@jackdaw/common/clips/preview";
 import {
@@ -9,8 +9,10 @@ import {
 } from "@jackdaw/common/handoff/events";
 import { inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
 import { INLINE_TEXT_BYTES } from "@jackdaw/common/handoff/snapshot";
+import { windowsOf, type Slices } from "@jackdaw/common/system/slices";
 import type { createQueue } from "@jackdaw/common/system/tasks";
-import { addBatch, compactIfDue } from "./compaction";
+import type { HeldText } from "@jackdaw/keyboard/src/contracts/host";
+import { addBatch, compactIfDue, newBatchFile } from "./compaction";
 import {
   createFolderReader,
   namesWith,
@@ -20,6 +22,13 @@ import type { InboxHost } from "./guardedHost";
 
 export type Queue = ReturnType<typeof createQueue>;
 export type InboxWriter = ReturnType<typeof createInboxWriter>;
+
+/** All of a short text. Of a long one, enough for its kind and preview until the app has taken it. */
+const beginningOf = async (slices: Slices) => {
+  for await (const window of windowsOf(slices))
+    if (window.trim()) return window;
+  return "";
+};
 
 /** Writes what the user does to the inbox. A call rejects, and shows nothing, if its write fails. */
 export const createInboxWriter = (
@@ -70,17 +79,22 @@ export const createInboxWriter = (
   const add = (event: InboxEvent, heldAt?: number) =>
     addBatch(host, inboxPrefix.recent, { events: [event], heldAt });
 
-  const addLong = async (event: CaptureEvent, contents: FolderContents) => {
-    const prefix = inboxPrefix.long(event.hash);
-    await addBatch(host, prefix, { events: [event] });
-    await add({ ...event, text: null });
+  const addLong = async (
+    stub: CaptureEvent,
+    text: Slices,
+    contents: FolderContents,
+  ) => {
+    const prefix = inboxPrefix.long(stub.hash);
+    const batch = { events: [{ ...stub, text: "" }] };
+    await newBatchFile(host, prefix).writeWithText(handoff, batch, text);
+    await add(stub);
     for (const name of namesWith(prefix, contents)) await handoff.remove(name);
   };
 
-  const saveText = (text: string) =>
+  const saveText = ({ hash, byteSize, slices }: HeldText) =>
     change(async (contents) => {
-      const content = await textContent(text, crypto);
-      const { hash, kind, byteSize } = content;
+      const text = await beginningOf(slices());
+      const kind = textKind(text);
       // Settling a delete drops its clip's text, so it has to come before the text returns.
       for (const [name, { event }] of undoable)
         if (event.hash === hash) endUndo(name);
@@ -91,10 +105,11 @@ export const createInboxWriter = (
         ...about(hash, contents),
         kind,
         byteSize,
-        preview: previewOf(content),
-        text,
+        preview: previewOf({ kind, text, fileName: null }),
+        // Last, since a long text is written in slices at the end of its file.
+        text: byteSize > INLINE_TEXT_BYTES ? null : text,
       };
-      if (byteSize > INLINE_TEXT_BYTES) await addLong(event, contents);
+      if (event.text === null) await addLong(event, slices(), contents);
       else await add(event);
     });
 

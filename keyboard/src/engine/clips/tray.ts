@@ -9,13 +9,13 @@ import {
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
 import { createStore } from "zustand/vanilla";
-import { createCopying, type Offers } from "./copying";
+import { pageOf, slicesToPaste } from "./clipText";
+import { createCopying, type Insert, type Offers } from "./copying";
 import { namesWith, type FolderContents } from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
 import { createInboxStore } from "./inboxStore";
 import { createInboxWriter, type Queue } from "./inboxWriter";
 import { createTraySearch, type Found } from "./traySearch";
-import { wholeText } from "./wholeText";
 
 /** As many as the strip of a tablet can show. */
 const STRIP_CLIPS = 10;
@@ -48,8 +48,8 @@ interface TrayContext {
   host: GuardedHost;
   canSave: boolean;
   autoCaptures: boolean;
-  /** Shared with earlier trays, whose last writes may still be under way. */
-  inTurn: Queue;
+  /** Shared with earlier trays, whose last work may still be under way. */
+  queues: Record<"inbox" | "clipboard", Queue>;
 }
 
 export type Tray = ReturnType<typeof openTray>["tray"];
@@ -76,7 +76,7 @@ export const openTray = ({
   host,
   canSave,
   autoCaptures,
-  inTurn,
+  queues,
 }: TrayContext) => {
   const { setState, ...store } = createStore<TrayState>(() => EMPTY);
   const { handoff, faults } = host;
@@ -88,17 +88,16 @@ export const openTray = ({
   const show = (change: Partial<TrayState>) => {
     if (isOpen) setState(change);
   };
-  const orNull = async (reading: Promise<string | null>) =>
+  const orNull = async <Content>(reading: Promise<Content>) =>
     (await faults.watch("tray.read", reading)) ?? null;
-  const textOf = (clip: SharedClip) => orNull(wholeText(handoff, clip));
 
-  const traySearch = createTraySearch(textOf, (found) => show({ found }));
+  const traySearch = createTraySearch(host, (found) => show({ found }));
   const search = (text: string) => {
     query = text;
     traySearch.search(store.getState().clips, text);
   };
 
-  const inbox = createInboxWriter(host, inTurn, (contents) => {
+  const inbox = createInboxWriter(host, queues.inbox, (contents) => {
     const status = contents.isUnreadable ? "unreadable" : "ready";
     if (contents.current === shown && status === store.getState().status)
       return;
@@ -115,19 +114,17 @@ export const openTray = ({
   const { begin, pasteAsset, ...copying } = createCopying({
     host,
     canSave,
+    inTurn: queues.clipboard,
     saveText: inbox.saveText,
     show,
   });
 
-  const paste = async (clip: SharedClip, insert: (text: string) => void) => {
+  const paste = async (clip: SharedClip, insert: Insert) => {
     if (isLocked(store.getState().isPro, clip)) return "locked";
     const asset = assetOf(clip);
     if (asset) return pasteAsset(asset);
 
-    const text = clip.text ?? (await textOf(clip));
-    // By now the focus may be in another field, which did not ask for this text.
-    if (text === null || !isOpen) return "failed";
-    insert(text);
+    await insert(slicesToPaste(handoff, clip));
     return "inserted";
   };
 
@@ -144,10 +141,11 @@ export const openTray = ({
     refresh: () => load().then(copying.updateOffers),
     search,
     excerpt: traySearch.excerptOf,
-    textOf,
+    pageOf: (clip: SharedClip, number: number) =>
+      orNull(pageOf(handoff, clip, number)),
     thumbnailOf: ({ hash }: SharedClip) =>
       orNull(thumbnailFile(hash).read(handoff)),
-    paste: async (clip: SharedClip, insert: (text: string) => void) =>
+    paste: async (clip: SharedClip, insert: Insert) =>
       (await faults.watch("tray.paste", paste(clip, insert))) ?? "failed",
   };
 

@@ -2,10 +2,9 @@ import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { excerpt } from "@jackdaw/common/search/excerpt";
 import { fold, hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
 import { pause } from "@jackdaw/common/system/tasks";
-import { prepareLongText, type LongText } from "./longText";
-
-/** Characters of long texts kept during a search. Any beyond are read again for each query. */
-const MOST_KEPT = 3_000_000;
+import { slicesOf } from "./clipText";
+import type { InboxHost } from "./guardedHost";
+import { createLongSearch, type LongSearch } from "./longSearch";
 
 export interface Found {
   clips: SharedClip[];
@@ -17,8 +16,9 @@ export interface Found {
 interface Query {
   clips: SharedClip[];
   words: string[];
-  /** The matching part of each long text that has been searched, or null. */
-  passages: Map<string, string | null>;
+  /** The long texts still to be searched, shortest first. */
+  unread: SharedClip[];
+  matchedHashes: Set<string>;
 }
 
 const textAtHand = ({ text, fileName, preview }: SharedClip) =>
@@ -26,45 +26,50 @@ const textAtHand = ({ text, fileName, preview }: SharedClip) =>
 
 /** Answers at once from what is in memory, and again when the long texts have been read. */
 export const createTraySearch = (
-  readText: (clip: SharedClip) => Promise<string | null>,
+  { handoff, faults }: InboxHost,
   show: (found: Found | null) => void,
 ) => {
   const folded = new Map<string, string>();
-  const kept = new Map<string, LongText>();
-  let keptLength = 0;
+  const searches = new Map<string, LongSearch>();
+  /** Where each long text last matched. It keeps that clip in sight from one key to the next. */
+  const lines = new Map<string, string>();
   let query: Query | null = null;
   let isReading = false;
 
   const foldOnce = (clip: SharedClip) => {
-    const text = folded.get(clip.hash) ?? fold(textAtHand(clip));
+    const text =
+      folded.get(clip.hash) ??
+      fold(`${textAtHand(clip)} ${lines.get(clip.hash)?.slice(1) ?? ""}`);
     folded.set(clip.hash, text);
     return text;
   };
 
-  const nextUnread = () =>
-    query?.clips.find(
-      (clip) => isLongText(clip) && !query?.passages.has(clip.hash),
-    );
-
-  const answer = ({ clips, words, passages }: Query) =>
+  const answer = ({ clips, words, unread, matchedHashes }: Query) =>
     show({
       clips: clips.filter(
         (clip) =>
-          passages.get(clip.hash) ?? hasEveryWord(foldOnce(clip), words),
+          matchedHashes.has(clip.hash) || hasEveryWord(foldOnce(clip), words),
       ),
       words,
-      isComplete: !nextUnread(),
+      isComplete: unread.length === 0,
     });
 
-  const take = ({ hash }: SharedClip, text: LongText) => {
-    if (!query) return;
-    if (keptLength + text.length <= MOST_KEPT) {
-      kept.set(hash, text);
-      keptLength += text.length;
+  const searchLongText = async (clip: SharedClip, asked: Query) => {
+    const { hash } = clip;
+    const search =
+      searches.get(hash) ?? createLongSearch(() => slicesOf(handoff, clip));
+    searches.set(hash, search);
+    const searching = search(asked.words, () => query === asked);
+    const line = await faults.watch("tray.read", searching);
+    if (query !== asked) return;
+
+    asked.unread.shift();
+    if (line) {
+      asked.matchedHashes.add(hash);
+      lines.set(hash, line);
+      folded.delete(hash);
     }
-    const passage = text.passageWith(query.words);
-    query.passages.set(hash, passage);
-    if (passage !== null || !nextUnread()) answer(query);
+    if (line || asked.unread.length === 0) answer(asked);
   };
 
   /** One text at a time, whichever query is current by then. */
@@ -73,16 +78,13 @@ export const createTraySearch = (
     isReading = true;
     // The first answer is drawn before any file is parsed.
     await pause();
-    for (let clip = nextUnread(); clip; clip = nextUnread())
-      take(clip, await prepareLongText((await readText(clip)) ?? ""));
+    while (query?.unread[0]) await searchLongText(query.unread[0], query);
     isReading = false;
   };
 
   const end = () => {
     query = null;
-    folded.clear();
-    kept.clear();
-    keptLength = 0;
+    [folded, searches, lines].forEach((kept) => kept.clear());
     show(null);
   };
 
@@ -93,9 +95,10 @@ export const createTraySearch = (
       return;
     }
 
-    query = { clips, words, passages: new Map() };
-    for (const [hash, longText] of kept)
-      query.passages.set(hash, longText.passageWith(words));
+    const unread = clips
+      .filter(isLongText)
+      .sort((a, b) => a.byteSize - b.byteSize);
+    query = { clips, words, unread, matchedHashes: new Set() };
     answer(query);
     void readLongTexts();
   };
@@ -104,11 +107,11 @@ export const createTraySearch = (
   const excerptOf = (clip: SharedClip) => {
     if (!query) return clip.preview;
 
-    const { words, passages } = query;
+    const { words } = query;
     const preview = fold(clip.preview);
     const source = words.some((word) => preview.includes(word))
       ? clip.preview
-      : (passages.get(clip.hash) ?? textAtHand(clip));
+      : (lines.get(clip.hash) ?? textAtHand(clip));
     return excerpt(source, words);
   };
 

@@ -5,11 +5,12 @@ import { passagesOf } from "@jackdaw/common/search/pieces";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
-import { useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useStore } from "zustand";
 import { useView } from "../context";
 import { Label } from "../parts/Label";
+import { Pill } from "../parts/Pill";
 import { GUTTER, layout, themed } from "../theme";
 import { AssetPicture } from "./AssetPicture";
 import { useLoaded } from "./useLoaded";
@@ -40,18 +41,43 @@ export const useOpenClip = (tray: Tray) => {
   );
 };
 
+/** A long text shows a page at a time, since the keyboard has no room for all of it. */
 const WholeText = ({ tray, clip }: Props) => {
   const styles = useStyles();
-  const text = useLoaded(tray.textOf, clip) ?? clip.text ?? clip.preview;
+  const [wanted, turnTo] = useState(0);
+  const load = useCallback(
+    (shown: SharedClip) => tray.pageOf(shown, wanted),
+    [tray, wanted],
+  );
+  const {
+    text = clip.text ?? clip.preview,
+    number = 0,
+    isLast = true,
+  } = useLoaded(load, clip) ?? {};
   const passages = useMemo(() => passagesOf(text), [text]);
 
   return (
     <FlatList
+      key={number}
       role="group"
       aria-label={t("tray.wholeText")}
       tabIndex={0}
       data={passages}
       renderItem={({ item }) => <Label>{item}</Label>}
+      ListHeaderComponent={
+        number > 0 ? (
+          <Pill tone="tinted" onPress={() => turnTo(number - 1)}>
+            {t("tray.previousPage")}
+          </Pill>
+        ) : null
+      }
+      ListFooterComponent={
+        isLast ? null : (
+          <Pill tone="tinted" onPress={() => turnTo(number + 1)}>
+            {t("tray.nextPage")}
+          </Pill>
+        )
+      }
       initialNumToRender={1}
       maxToRenderPerBatch={1}
       contentContainerStyle={styles.padded}
@@ -64,7 +90,7 @@ export const ClipDetail = (props: Props) => {
   return (
     <View style={styles.card}>
       {isTextKind(props.clip.kind) ? (
-        <WholeText {...props} />
+        <WholeText key={props.clip.hash} {...props} />
       ) : (
         <View style={[layout.row, styles.padded, styles.asset]}>
           <AssetPicture {...props} size={space(32)} />

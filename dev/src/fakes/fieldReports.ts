@@ -1,5 +1,10 @@
+import { escapeText } from "@jackdaw/app/native/modules/device/escapedText";
+import type { FieldReport } from "@jackdaw/app/native/modules/keyboard/reports";
+
+const NOTHING = escapeText("");
+
 const onAPhone = {
-  text: { before: "", selected: null, after: "", hasText: false },
+  text: { before: NOTHING, selected: null, after: NOTHING, hasText: false },
   isDeviceLocked: false,
   needsGlobeKey: true,
   isDark: false,
@@ -22,4 +27,4 @@ export const FIELDS = {
     hasFullAccess: true,
   },
   android: { ...onAPhone, platform: "android", inputType: 1, imeOptions: 0 },
-};
+} satisfies Record<string, FieldReport>;
