@@ -8,7 +8,8 @@ const shared = {
 };
 
 // These packages ship only ES modules.
-const ES_MODULES = "uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh";
+const ES_MODULES =
+  "uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|stemmer";
 
 export default {
   testTimeout: 30_000,

@@ -19,6 +19,15 @@ export interface PageRequest {
   limit?: number;
 }
 
+/** Why a search found a clip. */
+export interface Match {
+  /** What to highlight: the query, or for a close match the reading of it that the clip holds. */
+  query: string;
+  /** How well the clip matches that. 0 is best. */
+  grade: number;
+  isClose: boolean;
+}
+
 export interface ClipPage {
   /** Pins first, then newest first. In a search, each preview shows the matching part. */
   clips: ClipSummary[];

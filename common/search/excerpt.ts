@@ -1,92 +1,137 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { oneLine } from "../clips/preview";
-import { fold } from "./match";
+import { PREVIEW_LENGTH } from "../clips/preview";
+import { createDigest } from "./digest";
+import { highlight as highlightQuery, merged, unfold } from "./highlight";
+import { decodeEscapes, fold } from "./match";
 import { piecesOf } from "./pieces";
+import { searchFor, type Search } from "./search";
+import { bestOccurrence, type Span } from "./term";
 
-interface ExcerptPart {
-  text: string;
-  isMatch: boolean;
-}
+const ELLIPSIS = "…";
+// In Latin letters.
+/** What is kept before a match that lies deep. */
+const LONGEST_LEAD = 20;
+/** What is left after a match, for the rest of its word. */
+const SHORTEST_TAIL = 6;
 
-/** A match that starts within this many Latin letters still shows on a small phone's row. */
-const VISIBLE_START = 36;
-/** Characters kept before a match that lies deeper. */
-const LEAD = 20;
-/** A long text is folded a piece at a time, and only as far as its first match. */
-const PIECE_LENGTH = 4096;
+/** A text is digested in pieces of this many characters, and a shorter one not at all. */
+const PIECE_LENGTH = 8192;
 
 /** From the CJK scripts on, a character is about as wide as two Latin letters. */
 const widthOf = (text: string) =>
   text.replace(/[\u2e80-\ud7ff\uf900-\uff60]/g, "xx").length;
 
-const firstMatch = (folded: string, words: readonly string[]) =>
-  Math.min(
-    ...words.map((word) => folded.indexOf(word)).filter((at) => at >= 0),
+/** About how many characters of such a text fill the room. */
+const fitting = (sample: string, room: number) =>
+  Math.floor((Math.max(0, room) * sample.length) / (widthOf(sample) || 1));
+
+/** Both cut at a space, unless that would lose most of what fits. */
+const startOf = (text: string, room: number) => {
+  const length = fitting(text.slice(0, room), room);
+  if (text.length <= length + 1) return text;
+  return (
+    text.slice(0, length).replace(/ \S{0,12}$|[\ud800-\udbff]$/, "") + ELLIPSIS
   );
-
-/** Where the character at an offset in the folded text stands in the text itself, found by halving. */
-const unfoldOffset = (text: string, foldedOffset: number): number => {
-  const [half = text] = piecesOf(text, Math.floor(text.length / 2) || 1);
-  if (half === text) return 0;
-
-  const foldedHalf = fold(half).length;
-  return foldedOffset < foldedHalf
-    ? unfoldOffset(half, foldedOffset)
-    : half.length +
-        unfoldOffset(text.slice(half.length), foldedOffset - foldedHalf);
 };
 
-const locate = (text: string, words: readonly string[]) => {
-  let start = 0;
-  let previous = { piece: "", folded: "" };
-  for (const piece of piecesOf(text, PIECE_LENGTH)) {
-    const folded = fold(piece);
-    const at = firstMatch(previous.folded + folded, words);
-    if (at < Infinity) return start + unfoldOffset(previous.piece + piece, at);
-    start += previous.piece.length;
-    previous = { piece, folded };
-  }
-  return 0;
+const endOf = (text: string, room: number) => {
+  const length = fitting(text.slice(-room), room);
+  if (text.length <= length + 1) return text;
+  return (
+    ELLIPSIS +
+    text.slice(text.length - length).replace(/^\S{0,12} |^[\udc00-\udfff]/, "")
+  );
 };
 
-/** One line of the text that shows its first match. */
-export const excerpt = (text: string, words: readonly string[]) => {
-  const at = locate(text, words);
-  if (at <= VISIBLE_START && widthOf(text.slice(0, at)) <= VISIBLE_START)
-    return oneLine(text);
+const bothEndsOf = (text: string, room: number) =>
+  text.length <= Math.max(room, SHORTEST_TAIL)
+    ? text
+    : `${startOf(text, room / 2)} ${endOf(text, room / 2).slice(1)}`;
 
-  const wholeWordsBefore = text.slice(at - LEAD, at).replace(/^\S*\s/, "");
-  return `…${oneLine(text.slice(at - wholeWordsBefore.length))}`;
+/** Leaves out the matches that are commonest in the line, or else shortest, until the rest fit. */
+const mostTelling = (line: string, spans: Span[], room: number): Span[] => {
+  const textOf = ({ start, end }: Span) => line.slice(start, end);
+  const needed = widthOf(spans.map(textOf).join(`${ELLIPSIS} `));
+  if (spans.length < 2 || needed <= room) return spans;
+
+  const countOf = (span: Span) => fold(line).split(fold(textOf(span))).length;
+  const [commonest] = [...spans].sort(
+    (a, b) => countOf(b) - countOf(a) || textOf(a).length - textOf(b).length,
+  );
+  return mostTelling(
+    line,
+    spans.filter((span) => span !== commonest),
+    room,
+  );
 };
 
-/** Splits a short line into the runs that match and the runs between. No character is split. */
-export const highlight = (
-  line: string,
-  words: readonly string[],
-): ExcerptPart[] => {
-  if (words.length === 0) return [{ text: line, isMatch: false }];
+const shorten = (line: string, spans: Span[], room: number) => {
+  const end = spans.at(-1)?.end ?? 0;
+  const tail = line.slice(end);
+  const withTail = (head: string) => head + startOf(tail, room - widthOf(head));
+  const opening = line.slice(0, end + SHORTEST_TAIL);
+  if (opening.length <= room && widthOf(opening) <= room)
+    return withTail(line.slice(0, end));
 
+  const matches = spans.map((span) => line.slice(span.start, span.end));
+  const share = (room - widthOf(matches.join(""))) / spans.length;
+  const middle = matches.reduce(
+    (shown, match, at) =>
+      shown +
+      bothEndsOf(line.slice(spans[at - 1]?.end, spans[at]?.start), share) +
+      match,
+  );
+  const spare = room - widthOf(middle);
+  const lead = endOf(
+    line.slice(0, spans[0]?.start),
+    Math.min(LONGEST_LEAD, Math.max(spare / 2, spare - tail.length)),
+  );
+  return withTail(lead + middle);
+};
+
+/** Some terms may be elsewhere, such as in the clip's name. */
+const spansIn = (line: string, { judge, terms }: Search) => {
   const folded = fold(line);
-  const matched = new Uint8Array(folded.length);
-  for (const word of words) {
-    for (
-      let at = folded.indexOf(word);
-      at >= 0;
-      at = folded.indexOf(word, at + 1)
-    ) {
-      matched.fill(1, at, at + word.length);
-    }
-  }
-
-  const parts: ExcerptPart[] = [];
-  let start = 0;
-  for (const character of splitGraphemes(line)) {
-    const end = start + fold(character).length;
-    const isMatch = matched.subarray(start, end).includes(1);
-    const last = parts.at(-1);
-    if (last?.isMatch === isMatch) last.text += character;
-    else parts.push({ text: character, isMatch });
-    start = end;
-  }
-  return parts;
+  const found = judge(folded);
+  const spans =
+    found?.spans ?? terms.flatMap((term) => bestOccurrence(folded, term) ?? []);
+  return {
+    line,
+    spans: merged(unfold(line, spans)),
+    count: found ? Infinity : spans.length,
+  };
 };
+
+const digestOf = (text: string, search: Search, grade?: number) => {
+  if (text.length <= PIECE_LENGTH) return text;
+
+  const digest = createDigest(search, grade);
+  for (const piece of piecesOf(text, PIECE_LENGTH))
+    if (digest.add(piece)) break;
+  return digest.finish() || text.slice(0, PIECE_LENGTH);
+};
+
+/**
+ * One line that shows why a text matches, about as wide as `room` Latin letters. A long text is read
+ * only until it has earned its grade, if that is known.
+ */
+export const excerpt = (
+  text: string,
+  match: { query: string; grade?: number } | readonly string[],
+  room = PREVIEW_LENGTH,
+) => {
+  const { query, grade } =
+    "query" in match ? match : { query: match.join(" "), grade: 0 };
+  const search = searchFor(query);
+  const line = digestOf(text, search, grade)
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
+  const asWritten = spansIn(line, search);
+  const decoded =
+    asWritten.count < Infinity && spansIn(decodeEscapes(line), search);
+  const shown =
+    decoded && decoded.count > asWritten.count ? decoded : asWritten;
+  return shorten(shown.line, mostTelling(shown.line, shown.spans, room), room);
+};
+
+export const highlight = (line: string, words: readonly string[]) =>
+  highlightQuery(line, words.join(" "));

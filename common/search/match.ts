@@ -16,7 +16,12 @@ const PLAIN_FORMS: Record<string, string> = {
   "’": "'",
   "“": '"',
   "”": '"',
+  ʼ: "'",
   "‐": "-",
+  "‒": "-",
+  "–": "-",
+  "—": "-",
+  "−": "-",
 };
 const HAS_PLAIN_FORM = new RegExp(
   `[${Object.keys(PLAIN_FORMS).join("")}]`,
@@ -28,9 +33,20 @@ const HAS_PLAIN_FORM = new RegExp(
 const ACCENTS =
   /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cs}]/gu;
+// Arabic, Persian, the scripts of India, Thai, Lao, Tibetan, Burmese and Khmer.
+const ZEROS = Array.from("٠۰०০੦૦୦௦౦೦൦๐໐༠၀០", (zero) => zero.charCodeAt(0));
+const OTHER_DIGITS = new RegExp(
+  `[${ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join("")}]`,
+  "g",
+);
 const CONTROLS = /\p{Cc}/gu;
 /** From a character beyond plain ASCII to the end of its line. The rest needs only lower case. */
 const BEYOND_ASCII = /[^ -~\t\r\n][^\t\r\n]*/g;
+
+const plainDigit = (digit: string) => {
+  const code = digit.charCodeAt(0);
+  return String(code - Math.max(...ZEROS.filter((zero) => zero <= code)));
+};
 
 const foldScripts = (text: string) =>
   text
@@ -40,6 +56,7 @@ const foldScripts = (text: string) =>
     .replace(ACCENTS, "")
     .toUpperCase()
     .toLowerCase()
+    .replace(OTHER_DIGITS, plainDigit)
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
 
 /**
@@ -49,11 +66,30 @@ const foldScripts = (text: string) =>
 export const fold = (text: string) =>
   text.replace(BEYOND_ASCII, foldScripts).toLowerCase();
 
+const ESCAPES = /(?:%[\da-f]{2}){1,300}/gi;
+
+/** `Caf%C3%A9` as a browser shows it. What is not UTF-8, such as `5%de`, stays. */
+export const decodeEscapes = (text: string) =>
+  text.replace(ESCAPES, (escapes) => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
+
+/** What search looks through: these texts folded, and their escaped words once more, decoded. */
+export const searchable = (...texts: (string | null | undefined)[]) => {
+  const text = texts.filter(Boolean).join("\n");
+  const isEscaped = (part: string) => part.search(ESCAPES) >= 0;
+  const escaped = isEscaped(text) ? text.split(/\s+/).filter(isEscaped) : [];
+  return fold([text, ...escaped.map(decodeEscapes)].join("\n"));
+};
+
 /** The distinct folded words of a query, or of a text. Punctuation is part of a word. */
 export const wordsOf = (text: string): string[] => [
   ...new Set(fold(text).match(/\S+/g)),
 ];
 
-/** The matching rule of every search in Jackdaw: each word occurs somewhere, in any order. */
 export const hasEveryWord = (foldedText: string, words: readonly string[]) =>
   words.every((word) => foldedText.includes(word));
