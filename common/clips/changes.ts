@@ -19,6 +19,8 @@ export const created = (
   deletedAt: null,
   pinnedAt: null,
   pinUpdatedAt: 0,
+  name: null,
+  nameUpdatedAt: 0,
   syncState: "pending",
 });
 
@@ -31,13 +33,20 @@ export const withPin = (
     ? clip
     : { ...clip, pinnedAt, pinUpdatedAt: at, syncState: "pending" };
 
-/** A live clip keeps its pin. One that was just deleted comes back unpinned. */
+export const withName = (clip: Clip, name: string | null, at: number): Clip =>
+  clip.name === name
+    ? clip
+    : { ...clip, name, nameUpdatedAt: at, syncState: "pending" };
+
+/** A live clip keeps its pin and name. One that was just deleted comes back without them. */
 export const copiedAgain = (
   clip: Clip,
   sourceDevice: string,
   at: number,
 ): Clip => ({
-  ...(clip.deletedAt === null ? clip : withPin(clip, null, at)),
+  ...(clip.deletedAt === null
+    ? clip
+    : withName(withPin(clip, null, at), null, at)),
   sourceDevice,
   createdAt: at,
   updatedAt: Math.max(at, clip.updatedAt + 1),
@@ -46,7 +55,7 @@ export const copiedAgain = (
 });
 
 /** The same bytes under a new name take that name and its type. A paste, which has none, keeps the old. */
-export const renamed = (clip: Clip, content: ClipContent): Clip =>
+export const withFileName = (clip: Clip, content: ClipContent): Clip =>
   content.fileName === null ? clip : { ...clip, ...content };
 
 export const edited = (clip: Clip, content: ClipContent, at: number): Clip => ({
@@ -66,6 +75,7 @@ export const erasedAt = (at: number) =>
     byteSize: 0,
     assetRef: null,
     hash: null,
+    name: null,
     sourceDevice: "",
     updatedAt: at,
     deletedAt: at,

@@ -16,7 +16,7 @@ export interface ClipContent {
   hash: string | null;
 }
 
-/** Times are stamps (see `stamp.ts`), so they can lie ahead of this device's clock. */
+/** Times are stamps (see `nextStamp`), so they can lie ahead of this device's clock. */
 export interface Clip extends ClipContent {
   id: string;
   sourceDevice: string;
@@ -25,9 +25,14 @@ export interface Clip extends ClipContent {
   /** When it was last copied, edited or deleted for good. */
   updatedAt: number;
   deletedAt: number | null;
+  /** Its place among the pins, highest first: when it was pinned, unless it has been moved. */
   pinnedAt: number | null;
-  /** When it was last pinned or unpinned, or 0. Pins merge apart from content. */
+  /** When it was last pinned, moved or unpinned, or 0. Pins merge apart from content. */
   pinUpdatedAt: number;
+  /** What the user calls it, on one line. */
+  name: string | null;
+  /** When its name was last given or taken away, or 0. Names merge apart too. */
+  nameUpdatedAt: number;
   syncState: SyncState;
 }
 

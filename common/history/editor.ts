@@ -4,11 +4,13 @@ import {
   created,
   edited,
   mergedAway,
-  renamed,
+  withFileName,
+  withName,
   withPin,
   type Outcome,
 } from "../clips/changes";
 import type { Clip, ClipContent } from "../clips/clip";
+import { placesAfterMove } from "../clips/pinOrder";
 import { mayPin, mayPinAgain } from "../clips/tier";
 import { isAmong } from "../database/bulk";
 import type { Transaction } from "../database/connection";
@@ -54,7 +56,7 @@ export const createClipEditor = (
       else if (at > (twin.deletedAt ?? twin.createdAt))
         byHash.set(
           content.hash,
-          copiedAgain(renamed(twin, content), deviceName, at),
+          copiedAgain(withFileName(twin, content), deviceName, at),
         );
     }
     await writeAll(
@@ -127,6 +129,18 @@ export const createClipEditor = (
     return { isNowHidden: !isPro() && (await isHiddenWithoutPro(db, id)) };
   };
 
+  const movePin = async (id: string, afterId: string | null) => {
+    const places = placesAfterMove(await pins(), id, afterId, await stamp());
+    for (const place of places ?? []) await setPin(place.id, place.pinnedAt);
+    return places ? "done" : "gone";
+  };
+
+  const setName = async (id: string, name: string | null) => {
+    const clip = await findLive(id);
+    if (clip) await write(withName(clip, name, await stamp()));
+    return clip ? "done" : "gone";
+  };
+
   /** A clip that already has the new text is merged into this one. False when the clip is gone. */
   const edit = async (id: string, content: HashedContent) => {
     const clip = await findLive(id);
@@ -139,7 +153,7 @@ export const createClipEditor = (
     if (twin) await write(mergedAway(twin));
     await write({
       ...withPin(
-        edited(clip, content, at),
+        withName(edited(clip, content, at), clip.name ?? liveTwin.name, at),
         clip.pinnedAt ?? liveTwin.pinnedAt,
         at,
       ),
@@ -162,6 +176,8 @@ export const createClipEditor = (
     unpin,
     restorePin,
     setPin,
+    movePin,
+    setName,
     edit,
     holdFromSync,
   };

@@ -4,6 +4,8 @@ import {
   textProblem,
   type IncomingFile,
 } from "../clips/content";
+import { MAX_NAME_LENGTH } from "../clips/limits";
+import { oneLine } from "../clips/preview";
 import { fileProblem } from "../clips/tier";
 import type { Transaction } from "../database/connection";
 import { openDatabase, type Database } from "../database/database";
@@ -84,15 +86,26 @@ const createClipLibrary = (
       : "gone";
   };
 
+  /** A blank name takes the clip's name away. */
+  const setName = async (id: string, typed: string) => {
+    const name = oneLine(typed);
+    if (name.length > MAX_NAME_LENGTH) return "nameTooLong";
+    return change((editor) => editor.setName(id, name || null));
+  };
+
   return {
     ...createClipReader(database, index, isPro),
     saveText,
     saveFile,
     editText,
+    setName,
     pin: (id: string) => change((editor) => editor.pin(id)),
     unpin: (id: string) => change((editor) => editor.unpin(id)),
     restorePin: ({ id, pinnedAt }: { id: string; pinnedAt: number }) =>
       change((editor) => editor.restorePin(id, pinnedAt)),
+    /** Puts a pin straight after another, or first. `gone` if either is no longer pinned. */
+    movePin: (id: string, afterId: string | null) =>
+      change((editor) => editor.movePin(id, afterId)),
     remove: (ids: string[]) => change((editor) => editor.remove(ids)),
     restore: (ids: string[]) => change((editor) => editor.restore(ids)),
     prolongUndo: () => change((editor) => editor.prolongUndo()),

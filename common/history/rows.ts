@@ -41,6 +41,8 @@ const sharedColumns = {
   deletedAt: clips.deletedAt,
   pinnedAt: clips.pinnedAt,
   pinUpdatedAt: clips.pinUpdatedAt,
+  name: clips.name,
+  nameUpdatedAt: clips.nameUpdatedAt,
   syncState: clips.syncState,
 };
 

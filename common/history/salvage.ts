@@ -37,6 +37,8 @@ const rowSchema = z.object({
   pinned_at: z.nullable(stamp),
   pin_updated_at: stamp,
   text: optionalText,
+  name: z._default(optionalText, null),
+  name_updated_at: z._default(stamp, 0),
 });
 
 const contentOf = (row: z.infer<typeof rowSchema>, crypto: Crypto) => {
@@ -67,6 +69,8 @@ const clipOf = async (fields: object, crypto: Crypto): Promise<Clip | null> => {
     deletedAt: row.deleted_at,
     pinnedAt: row.pinned_at,
     pinUpdatedAt: row.pin_updated_at,
+    name: row.name,
+    nameUpdatedAt: row.name_updated_at,
     // What sync knew of the cloud is gone, so it compares every clip anew.
     syncState: "pending",
     ...(await contentOf(row, crypto)),

@@ -34,8 +34,12 @@ export const clips = sqliteTable(
       .notNull()
       .default(false),
     preview: text("preview").notNull(),
-    /** JSON, because iOS's driver cuts plain text at a NUL. Last, so that lists never load it. */
+    /** JSON, because iOS's driver cuts plain text at a NUL. */
     text: text("text", { mode: "json" }).$type<string>(),
+
+    // SQLite reads through a long text to reach a later column, unless that is null or 0.
+    name: text("name"),
+    nameUpdatedAt: integer("name_updated_at").notNull().default(0),
   },
   (table) => [
     index("clips_live")

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import { nextStamp } from "../clips/changes";
 import type { Clip } from "../clips/clip";
 import type { Transaction } from "../database/connection";
@@ -33,8 +33,13 @@ export const createClipWriter = (
     findLive: (id: string) => find(eq(clips.id, id), isLive),
     findUnerased: (id: string) => find(eq(clips.id, id), isNotNull(clips.hash)),
     withHash: (hash: string) => find(eq(clips.hash, hash)),
+    /** In the order that they are shown. */
     pins: () =>
-      db.select({ pinnedAt: clips.pinnedAt }).from(clips).where(isPinned),
+      db
+        .select({ id: clips.id, pinnedAt: sql<number>`${clips.pinnedAt}` })
+        .from(clips)
+        .where(isPinned)
+        .orderBy(desc(clips.pinnedAt), desc(clips.rank)),
     writeAll,
     write: (clip: Clip) => writeAll([clip]),
     /** Sets columns of any number of clips, without reading them. */

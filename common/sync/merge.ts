@@ -20,17 +20,25 @@ const byContent = (a: Change, b: Change) =>
 const byPin = (a: Change, b: Change) =>
   a.pinUpdatedAt - b.pinUpdatedAt || (a.pinnedAt ?? -1) - (b.pinnedAt ?? -1);
 
+const byName = (a: Change, b: Change) =>
+  a.nameUpdatedAt - b.nameUpdatedAt || compareText(a.name ?? "", b.name ?? "");
+
 export const isSameVersion = (a: Change, b: Change) =>
-  a.createdAt === b.createdAt && byPin(a, b) === 0 && byContent(a, b) === 0;
+  a.createdAt === b.createdAt &&
+  [byPin, byName, byContent].every((order) => order(a, b) === 0);
 
 /**
- * Two versions of one clip as one: the later content or delete, the later pin and the later copy.
+ * Two versions of one clip as one: the later content or delete, and the later pin, name and copy.
  * Neither the order of merging nor a repeat changes the result, which is why devices converge.
  */
 export const merge = (a: Change, b: Change): Change => {
   const { pinnedAt, pinUpdatedAt } = byPin(a, b) > 0 ? a : b;
+  const { name, nameUpdatedAt } = byName(a, b) > 0 ? a : b;
+  const content = byContent(a, b) > 0 ? a : b;
   return {
-    ...(byContent(a, b) > 0 ? a : b),
+    ...content,
+    name: content.hash === null ? null : name,
+    nameUpdatedAt,
     pinnedAt,
     pinUpdatedAt,
     createdAt: Math.max(a.createdAt, b.createdAt),

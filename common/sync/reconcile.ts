@@ -1,4 +1,4 @@
-import { erasedAt, mergedAway, withPin } from "../clips/changes";
+import { erasedAt, mergedAway, withName, withPin } from "../clips/changes";
 import type { Clip } from "../clips/clip";
 import {
   compareText,
@@ -42,7 +42,11 @@ const inheritPin = (heir: Clip, twin: Change) =>
 const mergeTwins = (a: Clip, b: Clip): [kept: Clip, dropped: Clip] => {
   const isNewer = (a.updatedAt - b.updatedAt || compareText(a.id, b.id)) > 0;
   const [newer, older] = isNewer ? [a, b] : [b, a];
-  const heir = inheritPin(newer, older);
+  const heir = withName(
+    inheritPin(newer, older),
+    newer.name ?? (older.deletedAt === null ? older.name : null),
+    Math.max(newer.nameUpdatedAt + 1, older.nameUpdatedAt),
+  );
   return [
     older.createdAt > heir.createdAt
       ? { ...heir, createdAt: older.createdAt, syncState: "pending" }

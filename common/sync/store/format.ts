@@ -1,6 +1,7 @@
 import { erasedAt } from "@jackdaw/common/clips/changes";
 import { assetContent, textContent } from "@jackdaw/common/clips/content";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
+import { oneLine } from "@jackdaw/common/clips/preview";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { Crypto } from "@jackdaw/common/system/ports";
 import { addYears } from "date-fns/addYears";
@@ -25,7 +26,10 @@ const times = {
   updatedAt: stamp,
   pinnedAt: z.nullable(stamp),
   pinUpdatedAt: stamp,
+  nameUpdatedAt: z._default(stamp, 0),
 };
+
+const clipName = z.optional(z.string().check(z.overwrite(oneLine)));
 
 // Kind and hash are left out and worked out on arrival, so a file cannot lie about them.
 const entrySchema = z.discriminatedUnion("type", [
@@ -34,12 +38,14 @@ const entrySchema = z.discriminatedUnion("type", [
     type: z.literal("text"),
     ...times,
     sourceDevice: name,
+    name: clipName,
     text: z.string().check(z.minLength(1), z.maxLength(MAX_TEXT_BYTES)),
   }),
   z.object({
     type: z.literal("asset"),
     ...times,
     sourceDevice: name,
+    name: clipName,
     assetRef: z.string().check(z.regex(/^[\da-f]{64}$/)),
     fileName: z.nullable(name),
     mimeType: name,
@@ -63,8 +69,9 @@ const decode = <Body>(schema: z.ZodMiniType<Body>, bytes: Uint8Array) =>
   parseJson(schema, new TextDecoder().decode(bytes));
 
 const timesOf = (clip: Change | Entry) => {
-  const { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt } = clip;
-  return { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt };
+  const { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt, nameUpdatedAt } =
+    clip;
+  return { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt, nameUpdatedAt };
 };
 
 const contentOf = (change: Change) => {
@@ -83,7 +90,13 @@ const changeOf = async (entry: Entry, crypto: Crypto): Promise<Change> => {
     ? textContent(entry.text, crypto)
     : assetContent(entry, crypto));
   const { sourceDevice } = entry;
-  return { ...timesOf(entry), ...content, sourceDevice, deletedAt: null };
+  return {
+    ...timesOf(entry),
+    ...content,
+    sourceDevice,
+    name: entry.name || null,
+    deletedAt: null,
+  };
 };
 
 export const encodeMarker = () => encode({});
@@ -93,6 +106,7 @@ export const encodeChanges = (changes: readonly Change[]) =>
     changes: changes.map((change) => ({
       ...timesOf(change),
       ...contentOf(change),
+      name: change.name ?? undefined,
     })),
   });
 
@@ -107,7 +121,8 @@ export const decodeChanges = async (
 
   const horizon = addYears(now, MAX_YEARS_AHEAD).getTime();
   const isPlausible = (change: Change) =>
-    Math.max(change.createdAt, change.updatedAt) <= horizon &&
+    Math.max(change.createdAt, change.updatedAt, change.nameUpdatedAt) <=
+      horizon &&
     Math.max(change.pinnedAt ?? 0, change.pinUpdatedAt) <= horizon &&
     (change.text === null || change.byteSize <= MAX_TEXT_BYTES);
 

@@ -16,6 +16,7 @@ const versionOf = (ids) =>
       updatedAt: stamp,
       pinnedAt: fc.option(stamp),
       pinUpdatedAt: stamp,
+      nameUpdatedAt: stamp,
     })
     .map((fields) => {
       const blank = erasedAt(fields.updatedAt);

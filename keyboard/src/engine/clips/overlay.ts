@@ -14,9 +14,8 @@ import {
 } from "@jackdaw/common/handoff/snapshot";
 
 const asClip = (clip: SharedClip): Clip => ({
+  ...created(clip.id, clip, clip.sourceDevice, clip.createdAt),
   ...clip,
-  deletedAt: null,
-  syncState: "pending",
 });
 
 const captured = (
