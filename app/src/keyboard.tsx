@@ -1,5 +1,8 @@
-import { AppRegistry, StyleSheet, View } from "react-native";
+import { AppRegistry, Platform, StyleSheet, View } from "react-native";
+import type { CopyReport } from "@jackdaw/app/native/modules/keyboard/reports";
+import { createCopyListener } from "@jackdaw/keyboard/src/engine/clips/everyCopy";
 import { Keyboard } from "@jackdaw/keyboard/src/ui/Keyboard";
+import { traitsAtCopy } from "./infrastructure/keyboardHost/androidTraits";
 import { nativeHost } from "./infrastructure/keyboardHost/nativeHost";
 
 // The keys keep their order on a device that is set to a right-to-left language.
@@ -12,3 +15,12 @@ const Root = () => (
 );
 
 AppRegistry.registerComponent("keyboard", () => Root);
+
+if (Platform.OS === "android") {
+  const hear = createCopyListener(nativeHost);
+  AppRegistry.registerHeadlessTask(
+    "hearCopy",
+    () => (report: CopyReport) =>
+      hear({ ...report, traits: traitsAtCopy(report) }),
+  );
+}

@@ -5,6 +5,7 @@ import type { Settings } from "../settings/settings";
 import type { TextFolder } from "../system/ports";
 import type { Subscribe } from "../system/signal";
 import type { ReadonlyStore } from "../system/storedValue";
+import type { SyncProgress } from "./statusFiles";
 
 export interface HandoffContext
   extends History, Omit<LibraryContext, "databaseFolder"> {
@@ -13,6 +14,8 @@ export interface HandoffContext
   settings: ReadonlyStore<Settings>;
   onTierChange: Subscribe;
   lifecycle: { isActive: () => boolean; onChange: Subscribe };
+  /** Null until sync has tried its first cycle. */
+  syncProgress: () => SyncProgress | null;
   /** A small picture of an image, as a `data:` address. */
   thumbnail: (asset: StoredAsset) => Promise<string>;
   /** Receives running totals, and so the same day many times. */

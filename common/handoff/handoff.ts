@@ -1,11 +1,18 @@
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { Settings } from "../settings/settings";
 import { readFaults, type Fault } from "../system/faultLog";
 import { createRerun } from "../system/tasks";
 import type { HandoffContext } from "./context";
 import { sharedLastCapture } from "./lastCapture";
 import { createPublisher } from "./publisher";
-import { heartbeatFile, settingsFile, typingCountsFile } from "./statusFiles";
+import {
+  heartbeatFile,
+  settingsFile,
+  syncFile,
+  typingCountsFile,
+  type SyncProgress,
+} from "./statusFiles";
 import { takeInbox } from "./takeInbox";
 
 /** The keyboard can be in use while the app is in front, and has no way to call it. */
@@ -24,6 +31,7 @@ export const createHandoff = (context: HandoffContext) => {
 
   let isSnapshotStale = true;
   let sentSettings: Settings | null = null;
+  let sentProgress: SyncProgress | null = null;
   let takenCounts: string | null = null;
   let cancelWatch: (() => void) | undefined;
   let isStopped = false;
@@ -32,6 +40,13 @@ export const createHandoff = (context: HandoffContext) => {
     const current = settings.getState();
     if (current !== sentSettings) await settingsFile.write(folder, current);
     sentSettings = current;
+  };
+
+  const sendSyncProgress = async () => {
+    const current = context.syncProgress();
+    if (!current || shallow(current, sentProgress)) return;
+    await syncFile.write(folder, current);
+    sentProgress = current;
   };
 
   const takeStatus = async () => {
@@ -80,7 +95,7 @@ export const createHandoff = (context: HandoffContext) => {
   const rounds = createRerun(async () => {
     if (isStopped) return;
     await Promise.all([
-      faults.watch("handoff.settings", sendSettings()),
+      faults.watch("handoff.settings", sendSettings().then(sendSyncProgress)),
       faults.watch("handoff.status", takeStatus()),
       faults.watch("handoff.snapshot", exchangeClips()),
     ]);

@@ -49,7 +49,11 @@ export const createPublisher = ({
   faults,
 }: Omit<
   HandoffContext,
-  "settings" | "onTierChange" | "lifecycle" | "saveTypingCounts"
+  | "settings"
+  | "onTierChange"
+  | "lifecycle"
+  | "syncProgress"
+  | "saveTypingCounts"
 >) => {
   let undrawn: SharedClip[] = [];
 

@@ -14,6 +14,8 @@ export const settingsSchema = z.object({
   haptics: toggle(true),
   /** Android has no Full Access permission, so there this switch opens the gate. */
   androidFullAccess: toggle(false),
+  /** Android only, where the current keyboard hears each copy. */
+  saveEveryCopy: toggle(false),
   /** The app cannot reach the keyboard's own files: the keyboard forgets when this changes. */
   learningResetAt: z._default(z.number(), 0),
 });

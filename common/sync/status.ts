@@ -1,3 +1,4 @@
+import { startOfMinute } from "date-fns/startOfMinute";
 import type { CloudPlace, CloudTrouble } from "./cloudPlace";
 
 export type SyncPhase =
@@ -29,3 +30,12 @@ export const isQuestion = (phase: SyncPhase): phase is StoreQuestion =>
 
 export const isPaused = (phase: SyncPhase): phase is PauseReason =>
   !["starting", "ready", "off", "localOnly"].includes(phase);
+
+/** What the keyboard is told. It is to the minute, so that each poll does not rewrite a file. */
+export const progressOf = ({ phase, lastSyncedAt }: SyncStatus) =>
+  phase === "starting"
+    ? null
+    : {
+        isOn: phase === "ready" || isPaused(phase),
+        syncedAt: lastSyncedAt && startOfMinute(lastSyncedAt).getTime(),
+      };

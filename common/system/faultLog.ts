@@ -31,6 +31,7 @@ export type FaultCode =
   | "keyboard.dictionary"
   | "keyboard.emoji"
   | "keyboard.learning"
+  | "keyboard.round"
   | "liveActivity.renew"
   | "picker.request"
   | "preferences.write"

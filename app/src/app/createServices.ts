@@ -7,6 +7,7 @@ import { createHandoff } from "@jackdaw/common/handoff/handoff";
 import { createInsights } from "@jackdaw/common/insights/insights";
 import { createPurchases } from "@jackdaw/common/purchases/purchases";
 import { settingsSchema } from "@jackdaw/common/settings/settings";
+import { progressOf } from "@jackdaw/common/sync/status";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import * as z from "zod/mini";
 import { createThumbnailer } from "../common/clips/assets";
@@ -37,6 +38,7 @@ export const createServices = async (ports: AppPorts) => {
     folder: ports.handoff,
     settings,
     thumbnail,
+    syncProgress: () => progressOf(sync.status.getState()),
     saveTypingCounts: insights.saveTypingCounts,
   });
   const saving = {

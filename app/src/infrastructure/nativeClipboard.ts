@@ -23,8 +23,8 @@ export const nativeClipboard: AppClipboard = {
   readFiles: async () =>
     (await device.exportClipboardFiles(MAX_FILE_BYTES)).map(incomingFile),
   writeText: async (text) => {
-    // expo-clipboard would drop all that follows a NUL.
-    if (text.includes("\0")) await device.copyText(escapeText(text));
+    // expo-clipboard would drop all that follows a NUL, and on Android would not mark the copy as ours.
+    if (!isIos || text.includes("\0")) await device.copyText(escapeText(text));
     else await Clipboard.setStringAsync(text);
   },
   writeAsset: ({ assetRef, mimeType, fileName }) =>

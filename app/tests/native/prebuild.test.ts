@@ -47,6 +47,17 @@ describe("iOS", () => {
     ]);
   });
 
+  test("the app may be given the refresh that the keyboard asks for", () => {
+    const [, identifier] = /identifier = "(.+)"/.exec(
+      app.read("native/modules/device/ios/Core/BackgroundRound.swift"),
+    );
+
+    expect(plistAt(settingsOf("Jackdaw").INFOPLIST_FILE)).toMatchObject({
+      UIBackgroundModes: expect.arrayContaining(["fetch"]),
+      BGTaskSchedulerPermittedIdentifiers: expect.arrayContaining([identifier]),
+    });
+  });
+
   test("the share sheet offers Save to Jackdaw, which reaches the app through the App Group", () => {
     const settings = settingsOf("expo-sharing-extension");
 

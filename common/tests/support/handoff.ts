@@ -30,6 +30,8 @@ const startKeyboard = (ports) => {
     onSession: sessions.onSession,
     pasteAsset: jest.fn(async () => "inserted"),
     haptic: jest.fn(),
+    requestRound: jest.fn(async () => undefined),
+    learning: createMemoryFolder(),
     ...ports,
     handoff: { ...slicedFolder(ports.handoff), ...ports.handoff },
     clipboard: slicedClipboard(ports.clipboard, ports.crypto),
@@ -85,6 +87,7 @@ export const openPhone = async (
         onChange: activity.subscribe,
       },
       thumbnail: async ({ fileName }) => `data:,${fileName}`,
+      syncProgress: () => null,
       saveTypingCounts: async () => undefined,
       ...ports,
     });

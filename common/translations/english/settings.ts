@@ -31,6 +31,11 @@ export const settings = {
     title: "Auto-capture on open",
     description: "Save the clipboard each time the keyboard opens",
   },
+  saveEveryCopy: {
+    title: "Save every copy",
+    description:
+      "Save texts and links as you copy them. Needs Full Access, with Jackdaw as your keyboard",
+  },
   autoCorrect: {
     title: "Auto-correct",
     description: "Fix typos. Backspace undoes a fix",

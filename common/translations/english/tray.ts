@@ -1,4 +1,6 @@
 export const tray = {
+  synced: "Synced {{age}}",
+  notSynced: "Not synced yet",
   name: "Clip tray",
   title: "Clips",
   newest: "Newest clips",

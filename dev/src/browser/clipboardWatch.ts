@@ -13,20 +13,22 @@ interface ClipboardChangeEvent extends Event {
   changeId: bigint;
 }
 
+type Marker = "concealed" | "own" | null;
+
 interface Copy {
   changeCount: number;
   types: readonly string[];
   /** Null until the content has been looked at. */
   fingerprint: string | null;
   /** A browser's clipboard carries no markers, so the page remembers its own. */
-  isConcealed: boolean;
+  marker: Marker;
 }
 
 export const latest = createKeptStore<Copy>("clipboard", {
   changeCount: 0,
   types: [TEXT],
   fingerprint: null,
-  isConcealed: false,
+  marker: null,
 });
 const inTurn = createQueue();
 let isEventOwed = false;
@@ -35,7 +37,7 @@ const count = (copy: Partial<Copy>) =>
   latest.setState(({ changeCount }) => ({
     changeCount: changeCount + 1,
     fingerprint: null,
-    isConcealed: false,
+    marker: null,
     ...copy,
   }));
 
@@ -87,14 +89,14 @@ export const latestCopy = async () => {
   });
 };
 
-const write = async (content: string | Blob, isConcealed: boolean) => {
+const write = async (content: string | Blob, marker: Marker) => {
   const isText = typeof content === "string";
   if (isText) await navigator.clipboard.writeText(content);
   else
     await navigator.clipboard.write([new ClipboardItem({ [IMAGE]: content })]);
-  countEarly({ types: [isText ? TEXT : IMAGE], isConcealed });
+  countEarly({ types: [isText ? TEXT : IMAGE], marker });
   countIfNew(await look());
 };
 
-export const writeCopy = (content: string | Blob, isConcealed = false) =>
-  (lastWrite = inTurn(() => write(content, isConcealed)));
+export const writeCopy = (content: string | Blob, marker: Marker) =>
+  (lastWrite = inTurn(() => write(content, marker)));

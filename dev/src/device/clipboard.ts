@@ -1,13 +1,17 @@
 import type { AppClipboard } from "@jackdaw/app/src/common/ports/clipboard";
+import { OWN_COPY } from "@jackdaw/common/capture/markers";
 import type { Folder } from "@jackdaw/common/system/ports";
 import { IMAGE, TEXT } from "../browser/clipboardContent";
 import { latestCopy, writeCopy } from "../browser/clipboardWatch";
 import { drawImage, incomingFile, readAsset } from "../browser/files";
 import type { System } from "./system";
 
-const SECRET_MARKERS = {
-  ios: "org.nspasteboard.ConcealedType",
-  android: "android.content.extra.IS_SENSITIVE",
+const MARKERS = {
+  ios: { concealed: ["org.nspasteboard.ConcealedType"], own: [] },
+  android: {
+    concealed: ["android.content.extra.IS_SENSITIVE"],
+    own: [OWN_COPY],
+  },
 };
 
 const asPng = async (image: Blob) =>
@@ -23,7 +27,7 @@ const readImages = async () => {
 
 /** Plain words, so that nothing but the marker keeps them out of the history. */
 export const copyFromPasswordManager = () =>
-  writeCopy("marble otter lantern", true);
+  writeCopy("marble otter lantern", "concealed");
 
 /** The browser's real clipboard, behind this device's paste prompt. */
 export const createClipboard = (
@@ -35,22 +39,25 @@ export const createClipboard = (
 
   return {
     describe: async () => {
-      const { changeCount, types, isConcealed } = await latestCopy();
-      const marker = SECRET_MARKERS[system.getState().platform];
+      const { changeCount, types, marker } = await latestCopy();
+      const markers = MARKERS[system.getState().platform];
       return {
         changeCount,
-        types: isConcealed ? [...types, marker] : [...types],
+        types: marker ? [...types, ...markers[marker]] : [...types],
         hasText: types.includes(TEXT),
         hasFiles: types.includes(IMAGE),
       };
     },
     readText: () => ifAllowed(readText),
     readFiles: async () => (await ifAllowed(readImages)) ?? [],
-    writeText: writeCopy,
+    writeText: (text) => writeCopy(text, "own"),
     // A browser takes pictures only as PNG, and of any other file only the name.
     writeAsset: async (asset) => {
       const content = await readAsset(assets, asset);
-      await writeCopy(await asPng(content).catch(() => asset.fileName ?? ""));
+      await writeCopy(
+        await asPng(content).catch(() => asset.fileName ?? ""),
+        "own",
+      );
     },
   };
 };

@@ -120,6 +120,11 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     sleep.setState({ isRefreshRequested: false });
     void backgroundRound();
   };
+  const onRoundRequested = () => {
+    if (!sleep.getState().isAsleep) return;
+    if (platform === "android") runRound();
+    else sleep.setState({ isRefreshRequested: true });
+  };
 
   return {
     name,
@@ -132,6 +137,7 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
       ports,
       learning,
       onHandoffWritten: lifecycle.leaveAndReturn,
+      onRoundRequested,
     }),
     store,
     homeScreen,

@@ -13,6 +13,7 @@ interface Options {
   ports: AppPorts;
   learning: TextFolder;
   onHandoffWritten: () => void;
+  onRoundRequested: () => void;
 }
 
 /** What the device gives its keyboard. On iOS without Full Access, it refuses what iOS refuses. */
@@ -21,6 +22,7 @@ export const createKeyboardServices = ({
   ports: { clock, crypto, clipboard, handoff },
   learning,
   onHandoffWritten,
+  onRoundRequested,
 }: Options) => {
   const gated =
     <Args extends unknown[], Result>(
@@ -64,5 +66,6 @@ export const createKeyboardServices = ({
       await gated(clipboard.writeAsset)(asset);
       return "copied";
     },
+    requestRound: gated(() => Promise.resolve().then(onRoundRequested)),
   } satisfies Partial<KeyboardHost>;
 };

@@ -53,6 +53,7 @@ export const installBridge = (phone: Phone) => {
     reveal: ignore,
     setHeight: ignore,
     haptic: ignore,
+    requestRound: () => answer(ignore),
     replaceText: (_, inserted) => void (counts.inserted += inserted.length),
     dictionaryPath: () => answer(() => "dictionary.bin"),
     randomId: () => `id-${counts.ids++}`,

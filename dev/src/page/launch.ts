@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 import { watchClipboard } from "../browser/clipboardWatch";
 import { holdLock } from "../browser/webLock";
+import { announceCopies } from "../device/copies";
 import { createDevice, type Device } from "../device/device";
 import { runErrand } from "./errands";
 import { followHardwareKeys } from "./hardwareKeys";
@@ -33,6 +34,7 @@ export const launch = () => {
         "Jackdaw opens once they are saved and indexed. The largest sample takes about half a minute.",
       ),
     );
+    if (device.ports.platform === "android") announceCopies(device);
     progress.setState({ device });
   };
 

@@ -11,7 +11,7 @@ export const ClipboardControls = ({ device }: { device: Device }) => (
       system={device.system}
       name="allowsPaste"
     />
-    <Row title={useStore(latest).isConcealed ? "Copied" : "Secret"}>
+    <Row title={useStore(latest).marker === "concealed" ? "Copied" : "Secret"}>
       <Action
         label="Copy from a password manager"
         onPress={copyFromPasswordManager}

@@ -48,11 +48,13 @@ export interface KeyboardHost {
   /** Names from the user's contacts. Empty without permission. */
   contactNames: () => Promise<string[]>;
 
-  // These three need Full Access.
+  // These four need Full Access.
   clipboard: KeyboardClipboard;
   /** Puts an image or file into the field if that takes it, and otherwise on the clipboard. */
   pasteAsset: (asset: StoredAsset) => Promise<"inserted" | "copied">;
   haptic: (strength: "light" | "firm") => void;
+  /** Asks the system to run the app's background round. Android does at once, and iOS when it likes. */
+  requestRound: () => Promise<void>;
 
   setHeight: (points: number) => void;
   switchKeyboard: () => void;

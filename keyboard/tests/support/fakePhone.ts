@@ -72,6 +72,7 @@ export const createFakePhone = ({
     clipboard: slicedClipboard(clipboard, nodeCrypto),
     pasteAsset: async () => "copied",
     haptic: jest.fn(),
+    requestRound: async () => undefined,
     setHeight: jest.fn(),
     switchKeyboard: jest.fn(),
     placeGlobeKey: jest.fn(),

@@ -80,3 +80,7 @@ export const androidTraits = ({
     returnKey: action ?? "newline",
   };
 };
+
+/** Most copies are made with no field in focus, and so with no class, which is no sign of privacy. */
+export const traitsAtCopy = (field: AndroidField) =>
+  androidTraits({ ...field, inputType: field.inputType || CLASS.text });

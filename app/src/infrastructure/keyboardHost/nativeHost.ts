@@ -33,6 +33,7 @@ export const nativeHost: KeyboardHost = {
     return "copied";
   },
   haptic: (strength) => keyboard.haptic(strength === "firm"),
+  requestRound: () => keyboard.requestRound(),
 
   setHeight: (points) => keyboard.setHeight(points),
   switchKeyboard: () => keyboard.switchKeyboard(),

@@ -26,6 +26,7 @@ export const addBatch = async (
 ) => {
   const file = newBatchFile(host, prefix);
   await file.write(host.handoff, batch);
+  host.requestRound();
   return file.name;
 };
 

@@ -13,18 +13,19 @@ import {
   type FaultLog,
   type Faults,
 } from "@jackdaw/common/system/faultLog";
-import { createQueue, createRerun } from "@jackdaw/common/system/tasks";
+import { createRerun } from "@jackdaw/common/system/tasks";
 import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
 import { createStore } from "zustand/vanilla";
-import { guardClipboard, guardFolder } from "./guardedHost";
+import { guardClipboard, guardFolder, guardRounds } from "./guardedHost";
 import { openTray, type Tray } from "./tray";
+import { workOn } from "./work";
 
 /** The host without what needs Full Access. Only the gate is handed the whole of it. */
 export type TypingHost = Omit<
   KeyboardHost,
-  "handoff" | "clipboard" | "pasteAsset" | "haptic"
+  "handoff" | "clipboard" | "pasteAsset" | "haptic" | "requestRound"
 > & { faults: Faults };
 
 type Obstacle = "noFullAccess" | "switchedOff" | "locked";
@@ -47,17 +48,15 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
     settings: Settings;
     access: Access;
   }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
-  const queues = { inbox: createQueue(), clipboard: createQueue() };
+  const work = workOn(host);
 
   let opening = 0;
   let decision = Promise.resolve();
-  let closeTray: (() => void) | undefined;
   // Outlasts its session, so that a write can finish as the keyboard hides.
   let mayUseFolder = false;
-  const handoff = guardFolder(host, {
-    isGranted: () => mayUseFolder,
-    decided: () => decision,
-  });
+  const permit = { isGranted: () => mayUseFolder, decided: () => decision };
+  const handoff = guardFolder(host, permit);
+  const requestRound = guardRounds(host, faults, permit);
 
   /** Follows each change to the log, so its own failure cannot go there. */
   const { run: shareFaults } = createRerun(async () => {
@@ -86,13 +85,13 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
 
     mayUseFolder = true;
     const clipboard = guardClipboard(host, { isGranted: isCurrent });
-    const { tray, close } = openTray({
-      host: { clock, crypto, faults, handoff, ...clipboard },
+    work.openTray = openTray({
+      host: { clock, crypto, faults, handoff, requestRound, ...clipboard },
       canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
-      queues,
+      queues: work.queues,
     });
-    closeTray = close;
+    const { tray } = work.openTray;
     setState({ settings, access: { status: "open", tray } });
     const heartbeat = heartbeatFile.write(handoff, { seenAt: clock.now() });
     void faults.watch("handoff.status", heartbeat);
@@ -105,8 +104,8 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
       mayUseFolder = false;
       decision = decide(session, () => opening === thisOpening);
     }
-    closeTray?.();
-    closeTray = undefined;
+    work.openTray?.close();
+    work.openTray = undefined;
     setState({
       access: { status: (session && obstacleIn(session)) ?? "checking" },
     });

@@ -6,11 +6,11 @@ import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 export type GuardedHost = Pick<
   KeyboardHost,
   "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
-> & { faults: Faults };
+> & { faults: Faults; requestRound: () => void };
 
 export type InboxHost = Pick<
   GuardedHost,
-  "clock" | "crypto" | "faults" | "handoff"
+  "clock" | "crypto" | "faults" | "handoff" | "requestRound"
 >;
 
 interface Permit {
@@ -52,6 +52,12 @@ export const guardFolder = (
     ),
   ),
 });
+
+/** Nothing waits for the system's answer. */
+export const guardRounds =
+  (host: Pick<KeyboardHost, "requestRound">, faults: Faults, permit: Permit) =>
+  () =>
+    void faults.watch("keyboard.round", guard(permit, host.requestRound)());
 
 export const guardClipboard = (
   { clipboard, pasteAsset }: KeyboardHost,

@@ -15,6 +15,7 @@ import { namesWith, type FolderContents } from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
 import { createInboxStore } from "./inboxStore";
 import { createInboxWriter, type Queue } from "./inboxWriter";
+import { createSyncWatch } from "./syncWatch";
 import { createTraySearch, type Found } from "./traySearch";
 
 /** As many as the strip of a tablet can show. */
@@ -31,6 +32,8 @@ export interface TrayState extends Offers {
   /** There are more clips than the keyboard shows. */
   hasOlder: boolean;
   found: Found | null;
+  /** How far sync is behind, once that is worth saying. */
+  syncNote: string | null;
 }
 
 const EMPTY: TrayState = {
@@ -40,6 +43,7 @@ const EMPTY: TrayState = {
   newest: [],
   hasOlder: false,
   found: null,
+  syncNote: null,
   offersPaste: false,
   offersSaveAnyway: false,
 };
@@ -105,10 +109,12 @@ export const openTray = ({
     show({ status, ...viewOf(contents) });
     if (query) search(query);
   });
+  const checkSync = createSyncWatch(host);
   const load = async () => {
     const loading = inbox.refresh().then(() => true);
     if (!(await faults.watch("tray.read", loading)))
       show({ status: "unreadable" });
+    else show({ syncNote: await orNull(checkSync()) });
   };
 
   const { begin, pasteAsset, ...copying } = createCopying({
@@ -160,5 +166,5 @@ export const openTray = ({
   void load();
   inbox.settle();
   void begin(autoCaptures);
-  return { tray, close };
+  return { tray, close, captureNew: () => begin(true) };
 };

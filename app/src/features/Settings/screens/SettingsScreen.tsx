@@ -45,6 +45,7 @@ export const SettingsScreen = () => {
       <Section title={t("settings.sections.clips")}>
         {platform === "android" && <SettingSwitch name="androidFullAccess" />}
         <SettingSwitch name="autoCaptureOnOpen" />
+        {platform === "android" && <SettingSwitch name="saveEveryCopy" />}
         {widgets.setLiveActivity && (
           <LiveActivitySwitch setLiveActivity={widgets.setLiveActivity} />
         )}
