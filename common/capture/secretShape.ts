@@ -1,28 +1,26 @@
 import { isLink } from "../clips/link";
-import { holdsCredential } from "./credentials";
-import { isPasswordShaped } from "./passwordShape";
+import { holdsCardNumber, holdsRecoveryPhrase } from "./secrets/checksums";
+import { holdsCredential } from "./secrets/credentials";
+import { labelsSecret } from "./secrets/labels";
+import { holdsLogin, pairsUserAndPassword } from "./secrets/logins";
+import { isPasswordShaped } from "./secrets/passwordShape";
 
-/** The seed of an authenticator app, from which every later code follows. */
-const AUTHENTICATOR_LINK = /^otpauth(?:-migration)?:/i;
+/**
+ * Characters. In a longer text, some id or number has a secret's shape by chance. The keyboard's
+ * windows on a long text are all longer than this.
+ */
+const LONGEST_NOTE = 1_000;
 
-/** Characters. A longer text that mentions a password is a document, which its owner wants kept. */
-const LONGEST_NOTE = 500;
-/** `Password: …`, `API_KEY="…"`, `Bearer …` */
-const LABELLED_VALUE =
-  /(?:(?:password|passwd|pwd|secret|token|(?:api|access|secret)[ _-]?key)["']?(?: ?[:=]| is:?)|bearer)\s{0,3}["']?([^\s"']+)/gi;
+const hasSecretShape = (note: string) =>
+  !isLink(note) &&
+  (isPasswordShaped(note) ||
+    pairsUserAndPassword(note) ||
+    holdsCardNumber(note) ||
+    holdsRecoveryPhrase(note));
 
-const labelsPassword = (text: string) =>
-  text.length <= LONGEST_NOTE &&
-  [...text.matchAll(LABELLED_VALUE)].some(([, value = ""]) =>
-    isPasswordShaped(value),
-  );
-
-/** Whether unmarked text has the shape of a secret. docs/privacy.md lists what it cannot tell. */
-export const looksSecret = (text: string) => {
-  const trimmed = text.trim();
-  // Links are copied to be used, also those that are signed with a token.
-  if (isLink(trimmed)) return AUTHENTICATOR_LINK.test(trimmed);
-  return (
-    isPasswordShaped(trimmed) || labelsPassword(text) || holdsCredential(text)
-  );
-};
+/** Whether unmarked text is most likely a secret. docs/privacy.md lists what it cannot tell. */
+export const looksSecret = (text: string) =>
+  (text.length <= LONGEST_NOTE && hasSecretShape(text.trim())) ||
+  holdsCredential(text) ||
+  holdsLogin(text) ||
+  labelsSecret(text);

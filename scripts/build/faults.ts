@@ -1,6 +1,6 @@
 import type { Bundle } from "./bundle";
 
-const MAX_KEYBOARD_BYTES = 2_000_000;
+const MAX_KEYBOARD_BYTES = 2_500_000;
 
 const NOT_FOR_PHONES = /^\/(?:dev|desktop|scripts|e2e|\w+\/tests)\/.*/;
 

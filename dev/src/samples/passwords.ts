@@ -1,13 +1,17 @@
 import { createDice, type Dice } from "./dice";
 
-const LOWER = "abcdefghijklmnopqrstuvwxyz";
-const UPPER = LOWER.toUpperCase();
-const DIGITS = "0123456789";
+export const LOWER = "abcdefghijklmnopqrstuvwxyz";
+export const UPPER = LOWER.toUpperCase();
+export const DIGITS = "0123456789";
 export const ALPHANUMERIC = LOWER + UPPER + DIGITS;
 const UNMISTAKABLE = ALPHANUMERIC.replace(/[01lIO]/g, "");
 
+export const ALL_SYMBOLS = "!\"#$%&'()*+,-./:;<=>?@[\\]^_`{|}~";
+
 export const draw = (dice: Dice, alphabet: string, length: number) =>
-  Array.from({ length }, () => dice.pick(Array.from(alphabet))).join("");
+  Array.from({ length }, () =>
+    alphabet.charAt(dice.between(0, alphabet.length - 1)),
+  ).join("");
 
 /** Draws until every class of character that the alphabet has is present. */
 const drawMixed = (dice: Dice, alphabet: string, length: number): string => {
@@ -56,6 +60,9 @@ const STYLES = {
   "1Password smart": smart,
   Apple: apple,
   Chrome: (dice) => drawMixed(dice, UNMISTAKABLE, 15),
+  "Chrome with symbols": (dice) => drawMixed(dice, `${UNMISTAKABLE}-_.:!`, 15),
+  "Google's app passwords": (dice) =>
+    draw(dice, LOWER, 16).replace(/.{4}\B/g, "$& "),
   "pwgen -s 12": (dice) => drawMixed(dice, ALPHANUMERIC, 12),
 } satisfies Record<string, (dice: Dice) => string>;
 
@@ -65,4 +72,40 @@ export const samplePasswords = (count: number, seed = 1) => {
     style,
     passwords: Array.from({ length: count }, () => generate(dice)),
   }));
+};
+
+const BASES = {
+  "a-z": LOWER,
+  "A-Z": UPPER,
+  "0-9": DIGITS,
+  "a-z 0-9": LOWER + DIGITS,
+  "A-Z 0-9": UPPER + DIGITS,
+  "a-z A-Z": LOWER + UPPER,
+  "a-z A-Z 0-9": ALPHANUMERIC,
+};
+const SEPARATOR_SETS = ["!@.-_*", "-_.:!"];
+const SYMBOL_SETS = [
+  "",
+  "!@#$%^&*",
+  ...SEPARATOR_SETS,
+  "!#$%&()*+-=?@^_",
+  ALL_SYMBOLS,
+];
+
+/** Passwords of one length, for each choice of a generator's switches that gives symbols or both cases. */
+export const sampleMixes = (count: number, length: number, seed = 1) => {
+  const dice = createDice(seed);
+  return Object.entries(BASES).flatMap(([name, base]) => {
+    const hasBothCases = base.includes(LOWER + UPPER);
+    return SYMBOL_SETS.filter((symbols) => symbols || hasBothCases).map(
+      (symbols) => ({
+        style: `${name} ${symbols}`.trim(),
+        /** One case, and symbols that are mostly separators: many draws are just like order numbers. */
+        isLikeIds: !hasBothCases && SEPARATOR_SETS.includes(symbols),
+        passwords: Array.from({ length: count }, () =>
+          drawMixed(dice, base + symbols, length),
+        ),
+      }),
+    );
+  });
 };

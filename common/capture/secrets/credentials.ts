@@ -1,9 +1,12 @@
-const PRIVATE_KEY =
-  /-----BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----|PuTTY-User-Key-File-\d:/;
+import { anyOf } from "./words";
+
+const PRIVATE_KEY = /-----BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----/;
 
 // Every length is bounded, which keeps the search linear. Only a token's start has to match.
 const TOKEN_FORMATS = {
   age: /AGE-SECRET-KEY-1[A-Z\d]{58}/,
+  // The seed from which every later code follows
+  authenticator: /otpauth(?:-migration)?:\/\/\w+[/?]/,
   aws: /A[KS]IA[A-Z\d]{16}\b/,
   digitalOcean: /do[opr]_v1_[a-f\d]{64}/,
   gitHub: /gh[opusr]_[a-zA-Z\d]{30}|github_pat_\w{40}/,
@@ -14,6 +17,7 @@ const TOKEN_FORMATS = {
   npm: /npm_[a-zA-Z\d]{36}/,
   openAiAndAnthropic:
     /sk-(?:(?:proj|svcacct|admin|ant)-[\w-]{30}|[a-zA-Z\d]{32})/,
+  putty: /PuTTY-User-Key-File-\d:/,
   pyPi: /pypi-AgE[\w-]{50}/,
   sendGrid: /SG\.[\w-]{22}\.[\w-]{43}/,
   shopify: /shp(?:at|ca|pa|ss)_[a-f\d]{32}/,
@@ -22,20 +26,22 @@ const TOKEN_FORMATS = {
   telegram: /\d{8,10}:AA[\w-]{33}/,
 };
 
-const TOKEN = new RegExp(
-  `\\b(?:${Object.values(TOKEN_FORMATS)
-    .map(({ source }) => source)
-    .join("|")})`,
+/** Links are copied to be used, also those that are signed with a token. */
+const LINK = /https?:\/\/[\w.:-]+[/?][^\s"'<>]*/;
+
+// The look ahead spares Hermes from trying each format on each word.
+const LINK_OR_TOKEN = new RegExp(
+  `\\b(?=\\S{20})(?:${LINK.source}|(${anyOf(...Object.values(TOKEN_FORMATS))}))`,
   "g",
 );
 
 /** Documentation shows where a token goes with a run such as `xxxxxxxx`. */
 const PLACEHOLDER = /x{8}/i;
 
-/** Whether a private key or a well-known service's token stands anywhere in the text. */
+/** Whether a private key or a well-known service's token stands in the text, outside any link. */
 export const holdsCredential = (text: string) => {
-  for (const [token] of text.matchAll(TOKEN)) {
-    if (!PLACEHOLDER.test(token)) return true;
+  for (const [, token] of text.matchAll(LINK_OR_TOKEN)) {
+    if (token && !PLACEHOLDER.test(token)) return true;
   }
   return PRIVATE_KEY.test(text);
 };

@@ -1,0 +1,56 @@
+import { isPasswordShaped } from "./passwordShape";
+import { isFilledIn } from "./values";
+import { anyOf } from "./words";
+
+/** Places that hold a password without naming it. Each group is one, and its length is bounded. */
+const PLACES = new RegExp(
+  anyOf(
+    // postgres://app:…@host, but not https://host:8080/@name
+    /:\/\/[\w.%+@-]{0,64}:(?!\d+[/?#])((?:(?!:\/\/)\S){1,128})@[\w[]/,
+    // Without a scheme, `to:ann@example.com` is an e-mail address, so it takes a server's host.
+    /:(?<=(?:^|[\s"'=])(?!mailto|sips?:|npm:)[\w.-]{1,32}:)([^\s:/]{1,128})@(?:localhost|tcp\(|\d+\.\d+\.\d+\.\d|(?!sha\d)[a-z][\w.-]{0,64}(?::\d|\/))/,
+    /\b(?:admin|root):([^\s:/]{1,128})@\w/,
+    // curl -u admin:…
+    /curl\b(?:(?!curl)[^]){0,300}? (?:-u ?|--(?:proxy-)?user[ =])["']?[\w.@-]{1,64}:([^\s"']{1,128}|\S{12})/,
+    // mysql -p…, sshpass -p … and docker login -p …
+    /(?:m(?:ysql|ariadb)\w{0,6}(?= -).{0,100}? -p|sshpass -p ?|login(?= ).{0,100}? -p ?)["']?([^\s"']{1,128})/,
+    /\b(?:IDENTIFIED BY|identified by|PASSWORD|with password) '([^'\n]{1,128})'/,
+    /_PASSWORD['"], ?['"]([^'"\n]{1,128})/,
+    /[Pp]assword>([^<\n]{1,128})<\//,
+    // The text of a network's QR code
+    /WIFI:(?:[A-Z]:(?:\\.|[^;\\]){0,64};){0,4}P:([^;]{1,128}|;[^;\s]{8})/,
+  ),
+  "g",
+);
+
+/** Whether a password stands in an address, a command or a Wi-Fi code. */
+export const holdsLogin = (text: string) => {
+  for (const [, ...groups] of text.matchAll(PLACES)) {
+    const value = groups.join("");
+    if (isFilledIn(value) || isPasswordShaped(value)) return true;
+  }
+  return false;
+};
+
+const USER_NAME =
+  /^(?:[\w -]{1,20}: ?)?[\w.@+\\\xc0-\uffff-]{2,60}(?: [A-Z]\S+)?$/;
+const EMAIL_ADDRESS = /\w@[\w.-]+\.[a-z]{2,}$/;
+const WORD_AND_DIGITS = /^[a-zA-Z][a-z]{3,}\d{1,4}[!@#$%&*?]?$/;
+/** Lines, cells, and what follows an e-mail address on its line. */
+const BREAK = /[\r\n]|\b\t| [/|] |[ :,](?<=@[\w.-]{1,64}\.[a-z]{2,6}.)/;
+
+/** Whether a note has a password straight after a user name. An indented line is code. */
+export const pairsUserAndPassword = (note: string) =>
+  note
+    .split(BREAK)
+    .map((field) => field.replace(/^ (?! )/, "").trimEnd())
+    .filter(Boolean)
+    .some((field, at, fields) => {
+      const user = fields[at - 1] ?? "";
+      if (EMAIL_ADDRESS.test(user) && WORD_AND_DIGITS.test(field)) return true;
+      return (
+        USER_NAME.test(user) &&
+        isPasswordShaped(field) &&
+        !isPasswordShaped(user)
+      );
+    });

@@ -1,0 +1,49 @@
+import { readAsWriting } from "./writing";
+import model from "./writingModel.json";
+
+/**
+ * The symbols that generators draw from; the first set that fits counts. `doubt` is how far
+ * chance must beat writing, in bits. It is least where ordinary tokens are rarest.
+ */
+const SYMBOL_SETS = [
+  { symbols: "", doubt: 18 },
+  { symbols: "!@#$%^&*", doubt: 7 },
+  { symbols: "-_.:!", doubt: 13 },
+  { symbols: "!@.-_*", doubt: 13 },
+  { symbols: "!@#$%^&*()-_=+?", doubt: 13 },
+  { symbols: "!\"#$%&'()*+,-./:;<=>?@[\\]^_`{|}~", doubt: 13 },
+];
+
+const CLASSES = [
+  { members: /[a-z]/, size: 26 },
+  { members: /[A-Z]/, size: 26 },
+  { members: /\d/, size: 10 },
+];
+
+/** Order numbers, licence keys and file names are groups in one case, mostly with one separator. */
+const groupDoubt = (token: string) => {
+  if (/[a-z]/.test(token) && /[A-Z]/.test(token)) return 0;
+  if (!/^[a-z\d]+(?:(?:[-_.:/]|::)[a-z\d]+)+$/i.test(token)) return 0;
+  return new Set(token.match(/[\W_]/g)).size === 1 ? 20 : 8;
+};
+
+/**
+ * How many more bits an ASCII token takes to spell as writing than to draw by chance.
+ * Positive for what a generator would draw, negative for what a person would write.
+ */
+export const randomnessOf = (token: string) => {
+  const used = token.match(/[\W_]/g) ?? [];
+  const set = SYMBOL_SETS.find(({ symbols }) =>
+    used.every((symbol) => symbols.includes(symbol)),
+  );
+  if (!set) return -Infinity;
+
+  const choices = CLASSES.filter(({ members }) => members.test(token)).reduce(
+    (sum, { size }) => sum + size,
+    set.symbols.length,
+  );
+  const byChance = token.length * Math.log2(choices);
+  return (
+    readAsWriting(model, token).bits - byChance - set.doubt - groupDoubt(token)
+  );
+};

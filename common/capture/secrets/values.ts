@@ -1,0 +1,57 @@
+// Tells the value after a label from the code and prose that only speak of one.
+import { anyOf, CODE_WORDS, GRAMMAR_WORDS, PASSWORD, REMARKS } from "./words";
+
+const SHORTEST_VALUE = 4;
+
+const STAND_IN = new RegExp(
+  `^(?:${anyOf(
+    // Variables and templates
+    /\\?[$#][{(].*|\$[a-z_]+(?:[-:[].*)?|[{<[(].*|%[sv(].*|%\w+%/,
+    // Masks and hints
+    /[\W_x]+|\d{1,2}-\d{1,3}|your\D*|(?:my|the|user)?[_-]?(?:pass|pwd|password|api[_-]?key)/,
+    PASSWORD,
+    // Places where the secret is kept
+    /[~.]{0,2}\/[a-z.]+(?:\/.*)?|\w+:\/\/.*/,
+  )})$`,
+  "i",
+);
+
+/** Whether text in a secret's place could be the secret itself. */
+export const isFilledIn = (value: string) =>
+  value.length >= SHORTEST_VALUE &&
+  !STAND_IN.test(value) &&
+  ![GRAMMAR_WORDS, REMARKS, CODE_WORDS].some((words) =>
+    words.has(value.toLowerCase()),
+  );
+
+const NAME = /^[!&*@:]{0,2}[a-z_$][\w$]*(?:(?:[?!]?\.|->|::)#?[a-z_$][\w$]*)*/i;
+const NAMES_A_SECRET = /pass|pwd|secret|token|key/i;
+
+/** Whether the rest of a line reads as an expression: `getKey()`, `user.password`, `entered,`. */
+export const isExpression = (rest: string) => {
+  const name = NAME.exec(rest)?.[0];
+  if (!name) return false;
+  const after = rest.slice(name.length);
+  if (/^(?:\??\.?[([]|<\w)/.test(after)) return true;
+  if (/\d/.test(name)) return name.includes(".") && NAMES_A_SECRET.test(name);
+  return (
+    /^!?(?:[)}]|[,;]\s*(?:$|\/\/|#|\w+\??[=,:])| [|?&=+{}])/.test(after) ||
+    (/^[\s,;]|^$/.test(after) &&
+      (/[.>:]/.test(name) ||
+        (/^[a-z]+[A-Z]|_/.test(name) && NAMES_A_SECRET.test(name))))
+  );
+};
+
+/** A word as it stands in a sentence, with no digit, symbol or inner capital. */
+export const isPlainWord = (word: string) =>
+  !/[\d!-&*+<-@^_|~]|[a-z][A-Z]/.test(word);
+
+/** Whether words read as a sentence, and not as a passphrase. */
+export const isSentence = (words: string[]) =>
+  words.some(
+    (word) =>
+      GRAMMAR_WORDS.has(word.toLowerCase()) ||
+      CODE_WORDS.has(word.toLowerCase()) ||
+      /^(?:pass\w*|keys?|char\w*|letters|digits)\W*$/i.test(word) ||
+      PASSWORD.test(word),
+  );
