@@ -1,18 +1,19 @@
 import { t } from "../translations/translate";
 import type { ClipKind, ClipSummary } from "./clip";
+import type { When } from "./period";
 
 /** With nothing set, it asks for the whole history. */
 export interface ClipQuery {
   search?: string;
   kind?: ClipKind;
   pinnedOnly?: boolean;
+  device?: string;
+  when?: When;
 }
 
-/** The place of a page's last row. It stays good while clips come and go. */
-export interface Cursor {
-  pinnedAt: number | null;
-  rank: number;
-}
+/** The place of a page's last row. A search, whose order is not one of time, counts its rows instead. */
+export type Cursor =
+  { pinnedAt: number | null; rank: number } | { shown: number };
 
 export interface PageRequest {
   after?: Cursor | null;
@@ -28,9 +29,13 @@ export interface Match {
   isClose: boolean;
 }
 
+/** In a search it has a match, and its preview holds the matching part. */
+export interface ListedClip extends ClipSummary {
+  match?: Match;
+}
+
 export interface ClipPage {
-  /** Pins first, then newest first. In a search, each preview shows the matching part. */
-  clips: ClipSummary[];
+  clips: ListedClip[];
   next: Cursor | null;
 }
 

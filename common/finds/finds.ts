@@ -33,7 +33,7 @@ export const scanSlice = async (database: Database) => {
   return true;
 };
 
-/** Clip Finds, for Pro. It works through the history by itself, so that search covers them. */
+/** Clip Finds, for Pro. It works through the history by itself. */
 export const createFinds = ({
   library,
   database,
@@ -47,11 +47,7 @@ export const createFinds = ({
   let isStopped = false;
 
   const scanNext = async () => {
-    if (isStopped || !(await scanSlice(database))) return;
-
-    // Indexed now, or the next search would have to catch up with every slice.
-    await library.tidy();
-    scanSoon();
+    if (!isStopped && (await scanSlice(database))) scanSoon();
   };
 
   /** With nothing left to scan, no timer runs. A slice that fails is tried at the next change. */

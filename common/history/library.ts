@@ -94,7 +94,7 @@ const createClipLibrary = (
   };
 
   return {
-    ...createClipReader(database, index, isPro),
+    ...createClipReader(database, index, context),
     saveText,
     saveFile,
     editText,
@@ -121,6 +121,7 @@ const createClipLibrary = (
     onAsset: events.asset.subscribe,
 
     salvageNotice: salvageNoticeOf(database, context, events),
+    indexing: index.progress,
     ...upkeep,
   };
 };

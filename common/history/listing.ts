@@ -4,30 +4,27 @@ import {
   MOST_COUNTED,
   type ClipCounts,
   type ClipPage,
-  type ClipQuery,
   type Cursor,
-  type PageRequest,
 } from "../clips/query";
 import { FREE_CLIPS } from "../clips/tier";
 import type { Queries } from "../database/connection";
-import { wordsOf } from "../search/match";
+import { findAmong } from "../search/results";
+import type { Search } from "../search/search";
+import { passes, type ClipFilter } from "./filter";
 import {
+  isLive,
   isPinned,
   isText,
   isUnpinned,
   readCounters,
   summaryColumns,
 } from "./rows";
-import {
-  clipHasEvery,
-  indexedMatches,
-  matchRank,
-} from "./searchIndex/conditions";
-import { showingMatches } from "./searchIndex/previews";
+import { candidatesIn } from "./searchIndex/candidates";
+import { countMatches, findBest } from "./searchIndex/finder";
+import { rowsOf } from "./searchIndex/previews";
 import { clips } from "./tables";
 
-const PAGE_SIZE = 50;
-const START: Cursor = {
+const START = {
   pinnedAt: Number.MAX_SAFE_INTEGER,
   rank: Number.MAX_SAFE_INTEGER,
 };
@@ -37,89 +34,108 @@ const isFreeRecent = sql`${clips.rank} IN (
   WHERE ${isUnpinned} AND ${isText}
   ORDER BY rank DESC LIMIT ${FREE_CLIPS})`;
 
-/** The clips that one query finds for one tier, a page at a time. */
-export const createListing = (
+/** The clips that one query finds for one tier. */
+export interface Listing {
+  page: (after: Cursor | null, limit: number) => Promise<ClipPage>;
+  /** Of those that the free tier shows. */
+  countFree: () => Promise<number>;
+  /** Whatever the tier. It may stop at the limit. */
+  countAll: (limit: number) => Promise<number>;
+}
+
+/** Pins first, then newest first. */
+export const browsing = (
   db: Queries,
   isPro: boolean,
-  { search = "", kind, pinnedOnly }: ClipQuery,
-) => {
-  const words = wordsOf(search);
-  const isSearch = words.length > 0;
-  const fits = and(
-    kind && eq(clips.kind, kind),
-    isSearch ? clipHasEvery(words) : undefined,
-  );
-
-  const select = (...conditions: (SQL | undefined)[]) =>
+  filter: ClipFilter,
+): Listing => {
+  const fits = passes(filter);
+  const select = (...conditions: SQL[]) =>
     db
       .select({ ...summaryColumns, rank: clips.rank })
       .from(clips)
-      .where(and(...conditions));
+      .where(and(fits, ...conditions));
 
-  const pinsAfter = ({ pinnedAt, rank }: Cursor, limit: number) =>
-    select(
-      isPinned,
-      fits,
-      sql`(${clips.pinnedAt}, ${clips.rank}) < (${pinnedAt}, ${rank})`,
-    )
-      .orderBy(desc(clips.pinnedAt), desc(clips.rank))
-      .limit(limit);
+  return {
+    page: async (after, limit) => {
+      const { pinnedAt, rank } = after && "rank" in after ? after : START;
+      const isPastPins = pinnedAt === null;
+      const pins = isPastPins
+        ? []
+        : await select(
+            isPinned,
+            sql`(${clips.pinnedAt}, ${clips.rank}) < (${pinnedAt}, ${rank})`,
+          )
+            .orderBy(desc(clips.pinnedAt), desc(clips.rank))
+            .limit(limit);
+      const others = await select(
+        isPro ? isUnpinned : isFreeRecent,
+        lt(clips.rank, isPastPins ? rank : START.rank),
+      )
+        .orderBy(desc(clips.rank))
+        .limit(filter.pinnedOnly ? 0 : limit - pins.length);
 
-  // Drivers bind numbers as floats, and FTS5 seeks only to an integer.
-  const isIndexedBelow = (rank: number, limit: number) => sql`${clips.rank} IN (
-    SELECT ${matchRank} FROM ${indexedMatches(words, kind)}
-    CROSS JOIN ${clips} ON ${clips.rank} = ${matchRank}
-    WHERE ${matchRank} < CAST(${rank} AS INTEGER) AND ${isUnpinned}
-    ORDER BY ${matchRank} DESC LIMIT ${limit})`;
-
-  const unpinnedBelow = (rank: number, limit: number) => {
-    const condition =
-      isPro && isSearch
-        ? isIndexedBelow(rank, limit)
-        : and(isPro ? isUnpinned : isFreeRecent, fits, lt(clips.rank, rank));
-    return select(condition).orderBy(desc(clips.rank)).limit(limit);
+      const rows = [...pins, ...others];
+      const last = rows[limit - 1];
+      return {
+        clips: rows,
+        next: last ? { pinnedAt: last.pinnedAt, rank: last.rank } : null,
+      };
+    },
+    countFree: async () =>
+      (await db.$count(clips, and(isPinned, fits))) +
+      (await db.$count(clips, and(isFreeRecent, fits))),
+    countAll: async (limit) => {
+      const { kind, ...others } = filter;
+      if (!Object.values(others).some(Boolean))
+        return readCounters(db, ...(kind ? [kind] : clipKinds));
+      return db.$count(
+        sql`(SELECT 1 FROM ${clips} WHERE ${and(isLive, fits)} LIMIT ${limit})`,
+      );
+    },
   };
+};
 
-  const page = async ({
-    after,
-    limit = PAGE_SIZE,
-  }: PageRequest): Promise<ClipPage> => {
-    const cursor = after ?? START;
-    const isPastPins = cursor.pinnedAt === null;
-    const pins = isPastPins ? [] : await pinsAfter(cursor, limit);
-    const { rank } = isPastPins ? cursor : START;
-    const room = pinnedOnly ? 0 : limit - pins.length;
-    const rows = [...pins, ...(await unpinnedBelow(rank, room))];
+/** Best first. The free tier's few clips are searched by themselves, so no hidden one has a say. */
+export const searching = (
+  db: Queries,
+  isPro: boolean,
+  filter: ClipFilter,
+  search: Search,
+): Listing => {
+  const candidates = candidatesIn(db, filter);
+  const readFree = async () => [
+    ...(await candidates.where(isPinned)),
+    ...(await candidates.where(isFreeRecent)),
+  ];
 
-    const last = rows[limit - 1];
-    return {
-      clips: isSearch ? await showingMatches(db, rows, words) : rows,
-      next: last ? { pinnedAt: last.pinnedAt, rank: last.rank } : null,
-    };
+  return {
+    page: async (after, limit) => {
+      const start = after && "shown" in after ? after.shown : 0;
+      const shown = start + limit;
+      const results = isPro
+        ? await findBest(db, candidates, search, shown + 1)
+        : findAmong(search, await readFree());
+      return {
+        clips: await rowsOf(db, results.slice(start, shown)),
+        next: results.length > shown ? { shown } : null,
+      };
+    },
+    countFree: async () =>
+      (await readFree()).filter(({ text }) => search.judge(text)).length,
+    countAll: (limit) => countMatches(candidates, search, limit),
   };
+};
 
-  const countLive = async (limit: number) => {
-    if (!isSearch) return readCounters(db, ...(kind ? [kind] : clipKinds));
-    return db.$count(
-      sql`(SELECT 1 FROM ${indexedMatches(words, kind)} LIMIT ${limit})`,
-    );
-  };
+export const countsOf = async (
+  { countFree, countAll }: Listing,
+  isPro: boolean,
+): Promise<ClipCounts> => {
+  if (isPro) return { visible: await countAll(MOST_COUNTED + 1), hidden: 0 };
 
-  const count = async (): Promise<ClipCounts> => {
-    if (isPro && !pinnedOnly)
-      return { visible: await countLive(MOST_COUNTED + 1), hidden: 0 };
-
-    const pins = await db.$count(clips, and(isPinned, fits));
-    if (pinnedOnly) return { visible: pins, hidden: 0 };
-
-    const visible = pins + (await db.$count(clips, and(isFreeRecent, fits)));
-    return {
-      visible,
-      hidden: (await countLive(visible + MOST_COUNTED + 1)) - visible,
-    };
-  };
-
-  return { page, count };
+  const visible = await countFree();
+  const all = await countAll(visible + MOST_COUNTED + 1);
+  return { visible, hidden: Math.max(0, all - visible) };
 };
 
 export const isHiddenWithoutPro = async (db: Queries, id: string) =>

@@ -1,38 +1,82 @@
-import { and, eq } from "drizzle-orm";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { and, eq, gt, lt, max, min } from "drizzle-orm";
 import type { Clip, ClipSummary } from "../clips/clip";
 import type { ClipQuery, PageRequest } from "../clips/query";
+import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
-import { createListing } from "./listing";
+import { isBlank, searchFor } from "../search/search";
+import type { LibraryContext } from "./context";
+import { filterOf } from "./filter";
+import { browsing, countsOf, searching, type Listing } from "./listing";
 import { isLive, summaryColumns } from "./rows";
-import { hasBacklog } from "./searchIndex/backlog";
+import { hasQueued } from "./searchIndex/entries";
 import type { SearchIndex } from "./searchIndex/indexer";
 import { clips } from "./tables";
 
-/** Lists, searches and opens clips. A search first waits for any indexing that is due. */
+const PAGE_SIZE = 50;
+
+// Both hop through an index from one value to the next, and so read no clip.
+
+const readDevices = async (db: Queries, after = ""): Promise<string[]> => {
+  const [next] = await db
+    .select({ device: min(clips.sourceDevice) })
+    .from(clips)
+    .where(and(isLive, gt(clips.sourceDevice, after)));
+  return next?.device
+    ? [next.device, ...(await readDevices(db, next.device))]
+    : [];
+};
+
+const readMonths = async (
+  db: Queries,
+  before = Number.MAX_SAFE_INTEGER,
+): Promise<number[]> => {
+  const [next] = await db
+    .select({ time: max(clips.copiedAt) })
+    .from(clips)
+    .where(and(isLive, lt(clips.copiedAt, before)));
+  if (!next?.time) return [];
+  const month = startOfMonth(next.time).getTime();
+  return [month, ...(await readMonths(db, month))];
+};
+
+/** Lists, searches and opens clips. A search sees every change that was made before it. */
 export const createClipReader = (
   database: Database,
   index: SearchIndex,
-  isPro: () => boolean,
+  { clock, isPro }: LibraryContext,
 ) => {
   const ask = async <Answer>(
-    query: ClipQuery,
-    answer: (listing: ReturnType<typeof createListing>) => Promise<Answer>,
+    { search = "", ...query }: ClipQuery,
+    answer: (listing: Listing) => Promise<Answer>,
   ): Promise<Answer> => {
-    const read = (db: Queries) => answer(createListing(db, isPro(), query));
+    const filter = filterOf(query, clock.now());
+    if (isBlank(search))
+      return database.read((db) => answer(browsing(db, isPro(), filter)));
+
+    const read = (db: Queries) =>
+      answer(searching(db, isPro(), filter, searchFor(search)));
     return database.inSeveralTurns(async (turns) => {
-      // Each turn can wait behind a long write, so a search takes only one unless the index is behind.
+      // Each turn can wait behind a long write, so a search takes only one unless entries are behind.
       const answered = await turns.read(async (db) =>
-        query.search && (await hasBacklog(db)) ? null : read(db),
+        (await hasQueued(db)) ? null : read(db),
       );
       return answered ?? index.catchUp().then(() => turns.read(read));
     });
   };
 
   return {
-    list: (query: ClipQuery = {}, request: PageRequest = {}) =>
-      ask(query, ({ page }) => page(request)),
-    count: (query: ClipQuery = {}) => ask(query, ({ count }) => count()),
+    list: (
+      query: ClipQuery = {},
+      { after = null, limit = PAGE_SIZE }: PageRequest = {},
+    ) => ask(query, ({ page }) => page(after, limit)),
+    count: (query: ClipQuery = {}) =>
+      ask(query, (listing) => countsOf(listing, isPro())),
+    /** The names of the devices that clips came from. */
+    devices: () => database.read((db) => readDevices(db)),
+    /** The start of each month in which a clip was copied, latest first. */
+    months: () => database.read((db) => readMonths(db)),
     get: async (id: string): Promise<(Clip & ClipSummary) | null> => {
       const [clip] = await database.read((db) =>
         db
@@ -41,6 +85,17 @@ export const createClipReader = (
           .where(and(eq(clips.id, id), isLive)),
       );
       return clip ?? null;
+    },
+    /** In the order given. A clip that is gone, or has no text, is left out. */
+    textsOf: async (ids: string[]) => {
+      const rows = await database.read((db) =>
+        db
+          .select({ id: clips.id, text: clips.text })
+          .from(clips)
+          .where(and(isAmong(clips.id, ids), isLive)),
+      );
+      const texts = new Map(rows.map(({ id, text }) => [id, text]));
+      return ids.flatMap((id) => texts.get(id) ?? []);
     },
   };
 };

@@ -48,6 +48,12 @@ export const clips = sqliteTable(
     index("clips_by_kind")
       .on(table.kind)
       .where(sql`deleted_at IS NULL`),
+    index("clips_by_device")
+      .on(table.sourceDevice)
+      .where(sql`deleted_at IS NULL`),
+    index("clips_by_time")
+      .on(table.copiedAt)
+      .where(sql`deleted_at IS NULL`),
     index("clips_pinned")
       .on(table.pinnedAt)
       .where(sql`deleted_at IS NULL AND pinned_at IS NOT NULL`),
@@ -75,7 +81,7 @@ export const counters = sqliteTable("counters", {
   value: integer("value").notNull(),
 });
 
-/** Triggers remove a clip's finds when its content changes, and index the ones that are added. */
+/** Triggers remove a clip's finds when its content changes. */
 export const clipFinds = sqliteTable(
   "clip_finds",
   {
@@ -89,13 +95,28 @@ export const clipFinds = sqliteTable(
   (table) => [index("clip_finds_by_clip").on(table.clipId)],
 );
 
-/** What is indexed for each live clip. `search_grams`, the FTS5 table, is made from these rows. */
-export const searchEntries = sqliteTable("search_entries", {
+const entryColumns = () => ({
   rank: integer("rank").primaryKey(),
-  kind: text("kind", { enum: clipKinds }).notNull(),
-  /** The distinct folded words of its text, file name and finds, one on each line. */
-  words: text("words").notNull(),
+  tags: text("tags").notNull(),
+  /** The clip's `searchable` text. */
+  text: text("text").notNull(),
+  shelf: integer("shelf").notNull().default(1),
 });
+
+/**
+ * One for each live clip. The FTS5 tables `search_words` and `search_letters`, and
+ * `search_vocabulary`, are made from these rows.
+ */
+export const searchEntries = sqliteTable("search_entries", entryColumns());
+export type SearchEntry = typeof searchEntries.$inferSelect;
+
+/** The entries that those tables do not hold yet. */
+export const searchUnindexed = sqliteTable("search_unindexed", {
+  rank: integer("rank").primaryKey(),
+});
+
+/** Former entries that they still hold. */
+export const searchRetired = sqliteTable("search_retired", entryColumns());
 
 /** Ranks whose entry is out of date. Triggers fill it, so that no writer can forget the index. */
 export const searchQueue = sqliteTable("search_queue", {

@@ -47,7 +47,7 @@ export const createUpkeep = (context: UpkeepContext) => {
 
     // Counted before indexing, so that the scrub covers only words that have left the index.
     const erasures = await database.read((db) => readCounters(db, "erasures"));
-    await index.catchUp();
+    await index.forgetDeleted();
     if (erasures > 0) {
       await database.read((db) => scrub(db, context, erasures));
       if (await database.read(isVacuumQuick)) await vacuum();
@@ -59,8 +59,10 @@ export const createUpkeep = (context: UpkeepContext) => {
     alarm.ringWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));
   });
 
+  const indexAll = () => tidying.run().then(index.complete);
+
   const alarm = createAlarm(clock, () => {
-    tidying.run().catch(() => {
+    indexAll().catch(() => {
       faults.record("database.upkeep");
       alarm.ringWithin(RETRY_MS);
     });
@@ -72,9 +74,12 @@ export const createUpkeep = (context: UpkeepContext) => {
   return {
     /** Does now what would otherwise follow shortly, as before the app is suspended. */
     tidy: tidying.run,
+    /** The same, and then indexes every clip, however long that takes. */
+    indexAll,
     /** Does now what would otherwise wait for a quiet time. */
     vacuum,
     stop: () => {
+      index.stop();
       alarm.stop();
       quietAlarm.stop();
     },

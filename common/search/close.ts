@@ -36,6 +36,11 @@ export interface Lookup extends Grade {
   spellings?: string[][];
 }
 
+interface CloseLookup extends Lookup {
+  /** The least that a reading costs which only this lookup finds. */
+  cost: number;
+}
+
 export interface CloseSearch {
   /** The cheapest reading that a `searchable` text matches. */
   read: (text: string) => Reading | null;
@@ -43,7 +48,7 @@ export interface CloseSearch {
    * Where an index finds such texts: first with every term, then without each in turn. Each list
    * runs from the best matches to the lookup that holds them all.
    */
-  lookups: Lookup[][];
+  lookups: CloseLookup[][];
 }
 
 /** A typo in `exmaple.com` is a typo in one of its words. `e-mail` stays in one piece. */
@@ -90,23 +95,22 @@ const choiceOf = (term: Term, spellings: Spelling[]) => {
 
 type Choice = ReturnType<typeof choiceOf>;
 
-const lookupsOf = (choices: Choice[], mostCost: number) => {
+const lookupsOf = (choices: Choice[], mostCost: number, baseCost = 0) => {
   const costs = choices.flatMap(({ spellings }) =>
     spellings.map((it) => it.cost),
   );
   return [...new Set([0, COSTS.beginning, ...costs])]
     .filter((cost) => cost <= mostCost)
     .sort((a, b) => a - b)
-    .flatMap((cost) =>
-      (["near", "anywhere"] as const).map((spread): Lookup => ({
-        spread,
-        fit: cost === 0 ? WHOLE : BEGINNING,
-        terms: choices.map(({ term }) => term),
-        spellings: choices.map(({ spellings }) =>
-          spellings.filter((it) => it.cost <= cost).map(({ word }) => word),
-        ),
-      })),
-    );
+    .map((cost): CloseLookup => ({
+      cost: baseCost + cost,
+      spread: "anywhere",
+      fit: cost === 0 ? WHOLE : BEGINNING,
+      terms: choices.map(({ term }) => term),
+      spellings: choices.map(({ spellings }) =>
+        spellings.filter((it) => it.cost <= cost).map(({ word }) => word),
+      ),
+    }));
 };
 
 const respelledSearch = (
@@ -158,7 +162,9 @@ const respelledSearch = (
     read,
     lookups: [
       lookupsOf(choices, MOST_COST),
-      ...omissible.map((choice) => lookupsOf(without(choice), mostCostOfRest)),
+      ...omissible.map((choice) =>
+        lookupsOf(without(choice), mostCostOfRest, OMISSION_COST),
+      ),
     ],
   };
 };
@@ -173,7 +179,7 @@ const phoneSearch = ({ sequence }: Search): CloseSearch | null => {
       const query = findPhoneNumber(text, number);
       return query ? { query, cost: 0 } : null;
     },
-    lookups: [[{ spread: "anywhere", fit: INSIDE, terms }]],
+    lookups: [[{ cost: 0, spread: "anywhere", fit: INSIDE, terms }]],
   };
 };
 

@@ -78,13 +78,18 @@ export const decodeEscapes = (text: string) =>
     }
   });
 
-/** What search looks through: these texts folded, and their escaped words once more, decoded. */
-export const searchable = (...texts: (string | null | undefined)[]) => {
+type Texts = (string | null | undefined)[];
+
+/** The texts as one, with their escaped words once more, decoded. */
+export const withDecoded = (...texts: Texts) => {
   const text = texts.filter(Boolean).join("\n");
   const isEscaped = (part: string) => part.search(ESCAPES) >= 0;
   const escaped = isEscaped(text) ? text.split(/\s+/).filter(isEscaped) : [];
-  return fold([text, ...escaped.map(decodeEscapes)].join("\n"));
+  return [text, ...escaped.map(decodeEscapes)].join("\n");
 };
+
+/** What search looks through for a clip, given its name and its text or file name. */
+export const searchable = (...texts: Texts) => fold(withDecoded(...texts));
 
 /** The distinct folded words of a query, or of a text. Punctuation is part of a word. */
 export const wordsOf = (text: string): string[] => [

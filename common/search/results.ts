@@ -79,6 +79,9 @@ export const bestClose = <Item extends Placed>(results: Result<Item>[]) => {
     .slice(0, MOST_CLOSE_MATCHES);
 };
 
+export const vocabularyOfAll = (candidates: readonly Candidate[]) =>
+  candidates.flatMap(({ text }) => vocabularyOf(text.slice(0, GRADED_LENGTH)));
+
 /** A whole search of clips that are at hand. An index must give just what this gives. */
 export const findAmong = <Item extends Candidate>(
   search: Search,
@@ -89,11 +92,7 @@ export const findAmong = <Item extends Candidate>(
     .sort(compareExact);
   if (exact.length >= FEW_MATCHES) return exact;
 
-  const vocabulary = new Set(
-    candidates.flatMap(({ text }) =>
-      vocabularyOf(text.slice(0, GRADED_LENGTH)),
-    ),
-  );
+  const vocabulary = new Set(vocabularyOfAll(candidates));
   const close = closeSearchFor(search, vocabulary, exact.length > 0);
   const others = candidates
     .filter((item) => !exact.some((result) => result.item === item))

@@ -1,34 +1,49 @@
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { PREVIEW_LENGTH } from "@jackdaw/common/clips/preview";
+import type { ListedClip } from "@jackdaw/common/clips/query";
 import { isAmong } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
 import { excerpt } from "@jackdaw/common/search/excerpt";
-import { fold } from "@jackdaw/common/search/match";
+import { searchable } from "@jackdaw/common/search/match";
+import type { Placed, Result } from "@jackdaw/common/search/results";
+import { searchFor } from "@jackdaw/common/search/search";
+import { summaryColumns } from "../rows";
 import { clips } from "../tables";
+import { ranksOf } from "./entries";
 
-const readTexts = (db: Queries, ids: string[]) =>
+const byRank = <Row extends { rank: number }>(rows: Row[]) =>
+  new Map(rows.map((row) => [row.rank, row]));
+
+const readTexts = (db: Queries, ranks: number[]) =>
   db
-    .select({ id: clips.id, text: clips.text })
+    .select({ rank: clips.rank, text: clips.text })
     .from(clips)
-    .where(isAmong(clips.id, ids));
+    .where(isAmong(clips.rank, ranks));
 
-/** Moves each preview to its clip's first match. A text is read only if its preview falls short. */
-export const showingMatches = async (
-  db: Queries,
-  found: ClipSummary[],
-  words: readonly string[],
-) => {
-  const deepIds = found
-    .filter(({ preview }) => {
-      const opening = fold(preview.slice(0, PREVIEW_LENGTH / 2));
-      return !words.some((word) => opening.includes(word));
-    })
-    .map(({ id }) => id);
-  const deep = deepIds.length > 0 ? await readTexts(db, deepIds) : [];
-  const texts = new Map(deep.map(({ id, text }) => [id, text]));
+const showsItsMatch = ({ name, preview, match }: Required<ListedClip>) =>
+  (searchFor(match.query).judge(searchable(name, preview))?.grade ??
+    Infinity) <= match.grade;
 
-  return found.map((clip) => ({
-    ...clip,
-    preview: excerpt(texts.get(clip.id) ?? clip.preview, words),
-  }));
+/** The rows of these results, each with a preview that shows its match. A text is read only if need be. */
+export const rowsOf = async (db: Queries, results: Result<Placed>[]) => {
+  const summaries = byRank(
+    await db
+      .select({ ...summaryColumns, rank: clips.rank })
+      .from(clips)
+      .where(
+        isAmong(
+          clips.rank,
+          results.map(({ item }) => item.rank),
+        ),
+      ),
+  );
+  const rows = results.flatMap(({ item, query, grade, isClose }) => {
+    const summary = summaries.get(item.rank);
+    return summary ? { ...summary, match: { query, grade, isClose } } : [];
+  });
+
+  const deep = ranksOf(rows.filter((row) => !showsItsMatch(row)));
+  const texts = byRank(deep.length > 0 ? await readTexts(db, deep) : []);
+  return rows.map((row): ListedClip => {
+    const text = texts.get(row.rank)?.text;
+    return text ? { ...row, preview: excerpt(text, row.match) } : row;
+  });
 };

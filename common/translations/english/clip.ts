@@ -17,6 +17,9 @@ export const clip = {
   },
   search: "Search clips",
   noMatch: "No clips match",
+  closeMatches: "Close matches",
+  indexing:
+    "Updating search: {{share, number(style: percent)}}. Some results may be missing.",
   pinned: "Pinned",
   pin: "Pin",
   unpin: "Unpin",

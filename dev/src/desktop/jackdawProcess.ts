@@ -35,7 +35,12 @@ export const startJackdaw = async (
     process: child,
     greeting,
     dataFolder,
-    isIndexed: () => !database.prepare("SELECT 1 FROM search_queue").get(),
+    isIndexed: () =>
+      !database
+        .prepare(
+          "SELECT 1 FROM search_queue UNION ALL SELECT 1 FROM search_unindexed",
+        )
+        .get(),
     clips: () => newest.all(ALL),
     texts: (count = ALL) => newest.all(count).map(({ text }) => text ?? ""),
     stop: (signal?: NodeJS.Signals) => {

@@ -35,5 +35,5 @@ export const addHistory = async (
       await library.editorIn(db).addMissing(batch);
     }
   });
-  await library.tidy();
+  await library.indexAll();
 };
