@@ -36,8 +36,8 @@ export const titleOf = ({ preview, kind }: Titled) =>
 /** In characters: what a toast has room for on the narrowest phone. */
 const SHORT_TITLE = 24;
 
-export const shortTitleOf = (clip: Titled) => {
-  const title = titleOf(clip);
+export const shortTitleOf = (clip: Titled & { name?: string | null }) => {
+  const title = clip.name ?? titleOf(clip);
   const start = [...splitGraphemes(title)].slice(0, SHORT_TITLE).join("");
   return start === title ? title : `${start.trimEnd()}…`;
 };

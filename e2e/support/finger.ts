@@ -50,9 +50,9 @@ export const createFinger = async (page, hasTouch) => {
   return {
     land,
     lift: up,
-    slide: async (distance) => {
+    slide: async (distance, axis = "x") => {
       for (let step = 0; step < 6; step += 1) {
-        spot.x += distance / 6;
+        spot[axis] += distance / 6;
         await move(spot);
       }
       await page.waitForTimeout(REST_MS);

@@ -8,8 +8,12 @@ import type { StackRoutes } from "../common/routes";
 import { useServices } from "../common/services/context";
 import { useScheme } from "../common/theme/makeStyles";
 import { themes } from "../common/theme/themes";
-import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
-import { OutsideSaves } from "../features/History";
+import {
+  ClipDetailScreen,
+  EditClipScreen,
+  NameClipScreen,
+} from "../features/ClipDetail";
+import { OutsideSaves, PinOrderScreen } from "../features/History";
 import { OnboardingScreen } from "../features/Onboarding";
 import { AboutScreen, FaultLogScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
@@ -44,6 +48,8 @@ export const Navigator = () => {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
         <Stack.Screen name="EditClip" component={EditClipScreen} />
+        <Stack.Screen name="NameClip" component={NameClipScreen} />
+        <Stack.Screen name="PinOrder" component={PinOrderScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="FaultLog" component={FaultLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

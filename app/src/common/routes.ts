@@ -19,6 +19,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ClipDetail: { id: string };
   EditClip: { id: string; text: string };
+  NameClip: { id: string; name: string | null };
+  PinOrder: undefined;
   /** `limit` names what the free tier has just refused. */
   Upgrade: { limit: "pins" | "files" } | undefined;
   FaultLog: undefined;

@@ -8,7 +8,9 @@ import { finds } from "./finds";
 import { history } from "./history";
 import { insights } from "./insights";
 import { keyboard } from "./keyboard";
+import { naming } from "./naming";
 import { onboarding } from "./onboarding";
+import { pinOrder } from "./pinOrder";
 import { settings } from "./settings";
 import { sync } from "./sync";
 import { tray } from "./tray";
@@ -25,7 +27,9 @@ export const english = {
   history,
   insights,
   keyboard,
+  naming,
   onboarding,
+  pinOrder,
   settings,
   sync,
   tray,

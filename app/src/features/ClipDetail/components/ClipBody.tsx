@@ -13,6 +13,7 @@ import type { useClip } from "../services/useClip";
 import { useOpenLink } from "../services/useOpenLink";
 import { ContentCard } from "./ContentCard";
 import { FindChips } from "./FindChips";
+import { NameRow } from "./NameRow";
 
 export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
   const navigation = useAppNavigation();
@@ -41,6 +42,7 @@ export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
   const url = clip.kind === "link" ? openableUrl(clip.text ?? "") : null;
   return (
     <>
+      <NameRow clip={clip} />
       <ContentCard clip={clip} />
       {url !== null && (
         <PillButton

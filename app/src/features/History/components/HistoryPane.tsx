@@ -14,6 +14,7 @@ import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
 import { FilterChips } from "./FilterChips";
 import { PasteButton } from "./PasteButton";
+import { PinOrderButton } from "./PinOrderButton";
 import { Results, type ResultsProps } from "./Results";
 import { SearchField } from "./SearchField";
 
@@ -29,11 +30,14 @@ export const HistoryPane = ({ search, ...selection }: ResultsProps) => {
         title={t("app.tabs.History")}
         leading={<Mark size={space(8)} />}
         trailing={
-          <HeaderButton
-            icon="paperclip"
-            label={t("history.addFile")}
-            onPress={addFile}
-          />
+          <>
+            <PinOrderButton />
+            <HeaderButton
+              icon="paperclip"
+              label={t("history.addFile")}
+              onPress={addFile}
+            />
+          </>
         }
       />
       <View style={styles.toolbar}>

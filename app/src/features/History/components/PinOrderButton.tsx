@@ -1,0 +1,24 @@
+import { HeaderButton } from "@jackdaw/app/src/common/components/ScreenHeader";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import { StyleSheet, View } from "react-native";
+import { useFirstPins } from "../services/usePinOrder";
+
+/** Shows once there is a second pin. */
+export const PinOrderButton = () => {
+  const navigation = useAppNavigation();
+  if (!useFirstPins(1).data?.next) return null;
+
+  return (
+    <View style={styles.button}>
+      <HeaderButton
+        icon="swap-vertical"
+        label={t("pinOrder.title")}
+        onPress={() => navigation.navigate("PinOrder")}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ button: { marginEnd: space(1) } });

@@ -1,0 +1,13 @@
+export const naming = {
+  name: "Name",
+  add: "Add a name",
+  change: "Rename",
+  example: "Such as Refund reply",
+  purpose:
+    "A name shows on the clip’s tile in the keyboard, and search finds it.",
+  save: "Save",
+  remove: "Remove name",
+  tooLong: "A name can be up to {{limit, number}} characters.",
+  saved: "Name saved",
+  removed: "Name removed",
+} as const;
