@@ -12,7 +12,7 @@ test("typing searches, arrows move and Return pastes", async ({
     "blue door",
   ]);
   await page.keyboard.type("creme");
-  await expect(page.locator("mark")).toHaveText(["crème", "Crème"]);
+  await expect(rows.locator("mark")).toHaveText(["crème", "Crème"]);
 
   await page.keyboard.press("ArrowDown");
   await page.keyboard.press("Enter");
@@ -172,23 +172,78 @@ test("it says why a clip was only copied", async ({ page, openPicker }) => {
   );
 });
 
-test("a likely secret is offered for saving, and an image gets its thumbnail", async ({
+test("a likely secret is offered for saving, and an image is drawn", async ({
   page,
   openPicker,
 }) => {
   const url = "data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg'/>";
-  const { rows, button } = await openPicker(
+  const { rows, button, preview } = await openPicker(
     [{ files: [fileOf("scan.png", "image/png")] }, "vT7#qL2!xZ9$mK4p"],
     {
       isPro: true,
-      thumbnail: async () => url,
+      picture: async ({ size }) => `${url}#${size}`,
     },
   );
   await expect(page.getByRole("row").locator("img")).toHaveAttribute(
     "src",
-    url,
+    `${url}#tile`,
+  );
+  await expect(preview.getByRole("img")).toHaveAttribute(
+    "src",
+    `${url}#preview`,
   );
   await expect(page.getByText("Not saved: protected content")).toBeVisible();
   await button("Save anyway").click();
   await expect(rows).toHaveText(["vT7#qL2!xZ9$mK4p", "scan.png"]);
+});
+
+test("the selected clip shows whole, and a long one opens at its match", async ({
+  page,
+  openPicker,
+}) => {
+  const command = `rsync ${"--option ".repeat(30)}\\\n  host:/srv/`;
+  const log = [...numbered(3000), "a zebra", ...numbered(1000), "the end"].join(
+    "\n",
+  );
+  const { preview, button } = await openPicker([
+    log,
+    `${command}staging`,
+    `${command}live`,
+  ]);
+  await expect.poll(() => preview.innerText()).toBe(`${command}live`);
+  await page.getByRole("row").nth(1).hover();
+  await button("Show").click();
+  await expect(preview).toContainText("staging");
+
+  await page.keyboard.type("zebra");
+  await expect(preview.locator("mark")).toHaveText("zebra");
+  await expect(preview.locator("mark")).toBeInViewport();
+  await expect(page.getByText("Part 3 of 4")).toBeVisible();
+  await button("Next part").click();
+  await expect(preview).toContainText("the end");
+});
+
+test("the selection starts on the very last copy, however many pins there are, and Ctrl+2 pastes a row", async ({
+  page,
+  openPicker,
+}) => {
+  const { history, platform, rows, pasted } = await openPicker(numbered(10), {
+    isPro: true,
+  });
+  for (const { id } of (await history.core.list({ search: "", limit: 10 }))
+    .rows)
+    await history.core.pin(id);
+  await expect(rows.first()).toHaveText("clip 1");
+  await page.keyboard.press("Control+2");
+  await expect.poll(pasted).toEqual(["clip 2"]);
+
+  let answer;
+  platform.clipboard.readText = () =>
+    new Promise((resolve) => (answer = resolve));
+  platform.clipboard.change({ text: "blue door" });
+  await platform.press();
+  await page.evaluate(() => undefined);
+  await page.keyboard.press("Enter");
+  answer("blue door");
+  await expect.poll(pasted).toEqual(["clip 2", "blue door"]);
 });

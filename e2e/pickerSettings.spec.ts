@@ -30,11 +30,16 @@ test("settings pause capture, clear the history and choose the sync folder", asy
   await button("Settings").click();
   await page.getByRole("switch", { name: "Pause capture" }).click();
   await button("Clear…").click();
-  await button("All but pins").click();
+  await expect(page.getByRole("checkbox", { name: "Keep pins" })).toBeChecked();
+  await button("Clear history").click();
+  await expect(page.getByText("Jackdaw Pro is not active")).toBeVisible();
 
   platform.folderToChoose = testInfo.outputPath("drive");
   mkdirSync(platform.folderToChoose);
-  await button("Choose…").click();
+  const syncSwitch = page.getByRole("switch", { name: "Sync my clips" });
+  await expect(syncSwitch).not.toBeChecked();
+  await syncSwitch.click();
+  await expect(syncSwitch).toBeChecked();
   await expect(page.getByText(platform.folderToChoose)).toBeVisible();
   await expect.poll(() => readdirSync(platform.folderToChoose)).not.toEqual([]);
 
@@ -72,6 +77,53 @@ test("a failing capture is shown until it works again, and the fault log can be 
   await copy("blue door");
   await expect(rows).toHaveText(["blue door"]);
   await expect(warning).toBeHidden();
+});
+
+test("the first run offers to start at login, and on Wayland shows the command to bind", async ({
+  page,
+  openPicker,
+}) => {
+  const { picker, platform, button } = await openPicker([], {
+    hasGlobalShortcuts: false,
+  });
+  await picker.open("welcome");
+  await button("Copy command").click();
+  await expect(page.getByRole("alert")).toHaveText("Command copied");
+  expect(platform.clipboard.content.text).toBe("node '/opt/my apps/main.mjs'");
+
+  const login = page.getByRole("switch", { name: "Start at login" });
+  await login.click();
+  await expect(login).toBeChecked();
+  expect(platform.loginCommand).toEqual(["node", "/opt/my apps/main.mjs"]);
+  await button("Done").click();
+  await expect.poll(() => platform.isShown).toBe(false);
+});
+
+test("an app can be left out from its clip or from Settings, and let in again", async ({
+  page,
+  openPicker,
+}) => {
+  const { copy, rows, button } = await openPicker([
+    "marzipan",
+    undefined,
+    "blue door",
+  ]);
+  await button("Never save from this app").click();
+  await expect(page.getByRole("alert")).toContainText("copied in Firefox");
+  await copy("green tea");
+  await expect(page.getByText("an app that you never save from")).toBeVisible();
+  await button("Save anyway").click();
+
+  await button("Settings").click();
+  const buttonFor = (name) =>
+    page.getByRole("group", { name }).getByRole("button");
+  await buttonFor("Notes").click();
+  await expect(buttonFor("Notes")).toHaveText("Remove");
+  await buttonFor("Firefox").click();
+  await expect(buttonFor("Firefox")).toBeHidden();
+  await copy("lemon tart");
+  await button("Back").click();
+  await expect(rows).toHaveText(["lemon tart", "marzipan", "blue door"]);
 });
 
 test("both panes meet WCAG AA, in light and dark", async ({

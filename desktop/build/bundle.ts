@@ -4,14 +4,7 @@ import { build } from "esbuild";
 import { buildPage } from "./page";
 
 /** These load binaries or their own files by path, so they stay in node_modules. */
-const UNBUNDLED = [
-  "@crosscopy/clipboard",
-  "better-sqlite3",
-  "koffi",
-  "sharp",
-  "webview-napi",
-  "x11",
-];
+const UNBUNDLED = ["better-sqlite3", "koffi", "sharp", "webview-napi", "x11"];
 
 /** Builds the program from an entry point. Resolves to the file that Node is to run. */
 export const bundleDesktop = async (entry: string, outdir: string) => {
@@ -22,6 +15,7 @@ export const bundleDesktop = async (entry: string, outdir: string) => {
         main: entry,
         thread: "@jackdaw/desktop/src/main/history/thread.ts",
         shrink: "@jackdaw/desktop/src/main/thumbnails/shrink.ts",
+        grabber: "@jackdaw/desktop/src/main/platform/x11/grabber.ts",
         tray: "@jackdaw/desktop/assets/tray.png",
       },
       outdir,

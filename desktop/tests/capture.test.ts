@@ -1,5 +1,9 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
 import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
+import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
+import { copiedFiles } from "../src/main/platform/copiedFiles";
 import { openHeadless } from "./support/headless";
 
 const PASSWORD = "vT7#qL2!xZ9$mK4p";
@@ -19,11 +23,11 @@ test("each copy is read at once, and stored in order", async () => {
 
 test.each([
   ["a marked copy", { types: ["x-kde-passwordManagerHint"] }],
-  ["a copy from a password manager's window", { sourceApp: "KeePassXC" }],
+  ["a copy from a password manager's window", { source: { app: "KeePassXC" } }],
 ])("%s is never read, and cannot be saved anyway", async (_, description) => {
   const { platform, ask, copy, previews } = await openHeadless();
   await copy({ text: "correct horse", ...description });
-  await ask.saveAnyway();
+  await ask.saveSkipped();
 
   expect((await ask.status()).skipped).toBe("protected");
   expect(platform.clipboard.reads).toBe(0);
@@ -34,12 +38,12 @@ test("a likely secret can be saved anyway, but only while it is on the clipboard
   const { ask, copy, previews } = await openHeadless();
   await copy(PASSWORD);
   await copy("blue door");
-  await ask.saveAnyway();
+  await ask.saveSkipped();
   expect(await previews()).toEqual(["blue door"]);
 
   await copy(PASSWORD);
   expect((await ask.status()).skipped).toBe("likelySecret");
-  await ask.saveAnyway();
+  await ask.saveSkipped();
   await copy();
   expect(await previews()).toEqual([PASSWORD, "blue door"]);
 });
@@ -101,3 +105,22 @@ test("a search finds a copy that was made just before it", async () => {
   const { rows } = await ask.list({ search: "blue", limit: 9 });
   expect(rows).toMatchObject([{ preview: "the blue door" }]);
 });
+
+test.each([
+  ["folder", "."],
+  ["refused", "missing.txt"],
+])(
+  "files are saved beside one that is left out as %s",
+  async (outcome, name) => {
+    const { ask, copy, previews } = await openHeadless({ isPro: true });
+    const folder = scratchFolder();
+    writeFileSync(join(folder, "lease.pdf"), "%PDF");
+    await copy({
+      files: await copiedFiles([join(folder, name), join(folder, "lease.pdf")]),
+    });
+    await ask.catchUp();
+
+    expect(await previews()).toEqual(["lease.pdf"]);
+    expect((await ask.status()).skipped).toBe(outcome);
+  },
+);

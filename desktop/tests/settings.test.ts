@@ -39,11 +39,13 @@ test("a new shortcut replaces the old one for good, unless another app has it", 
 
 test("a request that does not fit its schema reaches no handler", async () => {
   const log = jest.spyOn(console, "error").mockImplementation();
-  const thumbnail = jest.fn();
-  const { ask } = await openHeadless({ thumbnail });
+  const picture = jest.fn();
+  const { ask } = await openHeadless({ picture });
 
-  await expect(ask.thumbnail("../clips.db")).rejects.toBeDefined();
-  expect(thumbnail).not.toHaveBeenCalled();
+  await expect(
+    ask.picture({ assetRef: "../clips.db", size: "tile" }),
+  ).rejects.toBeDefined();
+  expect(picture).not.toHaveBeenCalled();
   log.mockRestore();
 });
 

@@ -15,7 +15,7 @@ const showIn = (page) => async (html, channel) => {
 };
 
 export const test = base.extend({
-  viewport: { width: 600, height: 520 },
+  viewport: { width: 840, height: 520 },
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   pageHtml: [async ({}, use) => use(await buildPage()), { scope: "worker" }],
 
@@ -36,6 +36,7 @@ export const test = base.extend({
         ...desktop,
         rows: page.getByRole("row").locator("p"),
         highlighted: page.getByRole("row", { selected: true }).locator("p"),
+        preview: page.getByRole("region", { name: "Selected clip" }),
         button: (name) => page.getByRole("button", { name, exact: true }),
         pasted: () => desktop.platform.focused.pasted.map(({ text }) => text),
       };

@@ -7,12 +7,45 @@ export const desktop = {
     running: "Jackdaw is running. Press {{shortcut}} to see your clips.",
     withoutShortcut:
       "Jackdaw is running, but another app uses {{shortcut}}. Choose another shortcut in Settings.",
+    withCommand:
+      "Jackdaw is running. To see your clips, bind a key to: {{command}}",
     alreadyRunning: "Jackdaw is already running, and shows your clips now.",
     failed: "Jackdaw cannot run. {{reason}}",
     noDisplay:
-      "It needs a desktop session with X11 or XWayland, and DISPLAY names none.",
+      "It needs a desktop session with X11, XWayland or Wayland’s data-control protocol, and found none.",
     noWebKit:
       "It needs WebKitGTK 4.1. On Debian or Ubuntu, install libwebkit2gtk-4.1-0.",
+    noWebView2:
+      "It needs Microsoft’s WebView2 Runtime and Visual C++ Redistributable.",
+    noRoom: "The disk is full. Jackdaw starts as soon as there is room.",
+  },
+  welcome: {
+    title: "Jackdaw keeps what you copy",
+    message:
+      "It saves while it runs in the background, and leaves passwords out.",
+    done: "Done",
+  },
+  preview: {
+    title: "Selected clip",
+    show: "Show",
+    part: "Part {{part, number}} of {{parts, number}}",
+    previous: "Previous part",
+    next: "Next part",
+    source: "Copied in {{app}}",
+  },
+  skipped: {
+    excludedApp: "Not saved: it was copied in an app that you never save from",
+    folder: "Not saved: a folder. Copy the files in it instead",
+    refused: "Not saved: something that you copied could not be read",
+  },
+  excluded: {
+    title: "Apps to never save from",
+    hint: "To add one, open the picker from that app and come here. Known password managers are always left out.",
+    listed: "Never saved from",
+    current: "The app you were just in",
+    add: "Never save from this app",
+    added: "Nothing copied in {{app}} is saved from now on",
+    remove: "Remove",
   },
   list: {
     loading: "Loading your clips…",
@@ -23,11 +56,20 @@ export const desktop = {
     onlyOlder: "Nothing among your latest clips",
     unlock: "{{note}} with Pro on your phone",
   },
-  hint: { move: "Move", paste: "Paste", close: "Close", back: "Back" },
+  hint: {
+    move: "Move",
+    paste: "Paste",
+    copy: "Copy",
+    scroll: "Scroll clip",
+    close: "Close",
+    back: "Back",
+  },
   paste: {
     noWindow: "Copied. There is no window to paste into.",
-    notPermitted:
-      "Copied. The system does not let Jackdaw paste. On a Mac, allow it under Accessibility.",
+    notPermitted: "Copied. The system did not let Jackdaw paste.",
+    needsAccessibility:
+      "Copied. To let Jackdaw paste, allow it under Privacy & Security › Accessibility.",
+    onlyCopied: "Copied. On this desktop, you paste it yourself.",
     keyHeld: "Copied, but not pasted while a key was held down.",
     notHereYet: "That file has not arrived yet. Try again once it has synced.",
     gone: "That clip has been deleted.",
@@ -40,6 +82,12 @@ export const desktop = {
     paused: "Capture is paused",
     resume: "Resume",
     details: "Details",
+    erased:
+      "A copy was erased as a password, because it was cleared from the clipboard within a minute",
+    waiting_one:
+      "A copy is waiting to be saved. Free some storage before you quit Jackdaw",
+    waiting_other:
+      "{{count, number}} copies are waiting to be saved. Free some storage before you quit Jackdaw",
   },
   settings: {
     title: "Settings",
@@ -47,7 +95,16 @@ export const desktop = {
     shortcutHint: "Opens this picker from any app.",
     changeShortcut: "Change shortcut, now {{shortcut}}",
     pressShortcut: "Press the new keys",
-    shortcutRule: "Hold two of Ctrl, Alt, Shift and Meta, and press a letter.",
+    shortcutRule:
+      "Hold two of Ctrl, Alt, Shift and {{meta}}, and press a letter.",
+    commandHint:
+      "On Wayland, only your desktop can set a shortcut. In its keyboard settings, bind a key to this command.",
+    copyCommand: "Copy command",
+    commandCopied: "Command copied",
+    login: "Start at login",
+    loginHint: "So that no copy is missed after a restart.",
+    loginHintOnWayland:
+      "So that no copy is missed after a restart. With sway or Hyprland, run the command from your config instead.",
     pause: "Pause capture",
     pauseHint: "Nothing you copy is saved while this is on.",
     syncing: "Your clips and pins are the same on all your devices.",
@@ -60,13 +117,13 @@ export const desktop = {
     clearHint: "Deletes your clips here and on synced devices.",
     clearStart: "Clear…",
     clearWarning: "This cannot be undone.",
-    clearKeepingPins: "All but pins",
-    clearAll: "Clear all",
+    keepPins: "Keep pins",
     cancel: "Cancel",
     cleared: "History cleared",
-    pro: "Jackdaw Pro",
+    pro: "Jackdaw Pro is active",
     proHint: "Full history, images, files and unlimited pins.",
-    free: "Free tier",
-    freeHint: "Pro from your phone unlocks here through sync.",
+    free: "Jackdaw Pro is not active",
+    freeHint:
+      "It adds the full history, images, files and unlimited pins. Buy it once in Jackdaw on your phone, then sync both through the same folder.",
   },
 } as const;

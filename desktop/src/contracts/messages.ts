@@ -6,7 +6,7 @@ import type { ClipCounts } from "@jackdaw/common/clips/query";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
 import type { Fault } from "@jackdaw/common/system/faultLog";
 import * as z from "zod/mini";
-import { shortcutSchema, type Shortcut } from "./shortcut";
+import { shortcutSchema, type Shortcut, type System } from "./shortcut";
 
 export interface Listing {
   rows: ClipSummary[];
@@ -14,25 +14,50 @@ export interface Listing {
   hasMore: boolean;
 }
 
+/** The selected clip. A long text comes a part at a time, and a file's text is its name. */
+export interface Detail {
+  passages: string[];
+  part: number;
+  parts: number;
+  /** Where it was copied, if that was on this device since Jackdaw started. */
+  app?: string;
+}
+
+export type CopyOutcome = CaptureOutcome | "excludedApp" | "folder";
+
 export interface Status {
+  system: System;
   isPro: boolean;
   isPaused: boolean;
   shortcut: Shortcut;
   isShortcutTaken: boolean;
+  /** What opens the picker, on a desktop where only the user can bind a key. */
+  commandToBind: string | null;
+  startsAtLogin: boolean;
+  excludedApps: string[];
+  /** The app that the picker was opened over. */
+  targetApp?: string;
+  /** The desktop lets no app paste into that one. */
+  canOnlyCopy: boolean;
   sync: Pick<SyncStatus, "phase" | "label" | "skippedFiles">;
+  hasSyncFolder: boolean;
   /** The environment names the sync folder, so the user cannot choose one. */
   isSyncFolderFixed: boolean;
   /** Why the copy that is on the clipboard now was not saved. */
-  skipped: CaptureOutcome | null;
+  skipped: CopyOutcome | null;
+  /** A clear of the clipboard has erased a clip, which can still be saved. */
+  hasErasedText: boolean;
+  /** How many copies wait in memory until they can be stored. */
+  waitingCopies: number;
   /** How many clips came back from a damaged history, until the user has read of it. */
   salvagedClips: number | null;
   faults: Fault[];
 }
 
-export type Pane = "clips" | "settings";
+export type Pane = "clips" | "settings" | "welcome";
 
 /** The clip is on the clipboard, but could not be pasted. */
-type PasteObstacle = "noWindow" | "notPermitted" | "keyHeld";
+type PasteObstacle = "noWindow" | "notPermitted" | "keyHeld" | "onlyCopied";
 
 const clipId = z.string();
 const nothing = z.void();
@@ -41,7 +66,18 @@ const nothing = z.void();
 export const requestSchemas = {
   status: nothing,
   list: z.object({ search: z.string(), limit: z.int().check(z.positive()) }),
-  thumbnail: z.hash("sha256"),
+  /** Answers once the latest copy is in the history. */
+  catchUp: nothing,
+  /** Without a part, it asks for the one with the first match. */
+  detail: z.object({
+    id: clipId,
+    search: z.string(),
+    part: z.optional(z.int().check(z.nonnegative())),
+  }),
+  picture: z.object({
+    assetRef: z.hash("sha256"),
+    size: z.enum(["tile", "preview"]),
+  }),
   paste: clipId,
   pin: clipId,
   unpin: clipId,
@@ -51,9 +87,16 @@ export const requestSchemas = {
   prolongUndo: nothing,
   clear: z.object({ keepPins: z.boolean() }),
   dismissSalvageNotice: nothing,
-  saveAnyway: nothing,
+  saveSkipped: nothing,
+  saveErased: nothing,
   setPaused: z.boolean(),
+  setExcluded: z.object({
+    app: z.string().check(z.minLength(1)),
+    isExcluded: z.boolean(),
+  }),
+  setStartAtLogin: z.boolean(),
   setShortcut: shortcutSchema,
+  copyCommand: nothing,
   setSyncOn: z.boolean(),
   chooseSyncFolder: nothing,
   acceptSyncStore: nothing,
@@ -65,8 +108,9 @@ export const requestSchemas = {
 interface Answers {
   status: Status;
   list: Listing;
+  detail: Detail | null;
   /** A data URL, or null for a picture that cannot be drawn. */
-  thumbnail: string | null;
+  picture: string | null;
   paste: PasteObstacle | "pasted" | "gone" | "needsPro" | "notHereYet";
   pin: Outcome;
   unpin: { isNowHidden: boolean };

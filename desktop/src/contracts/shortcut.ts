@@ -19,13 +19,21 @@ export const shortcutSchema = z
 
 export type Shortcut = z.infer<typeof shortcutSchema>;
 
-export const DEFAULT_SHORTCUT: Shortcut = {
-  modifiers: ["Ctrl", "Alt"],
-  key: "V",
-};
+const META_NAMES = { linux: "Super", macos: "Cmd", windows: "Win" };
 
-export const shortcutLabel = ({ modifiers, key }: Shortcut) =>
-  [...modifiers, key].join("+");
+export type System = keyof typeof META_NAMES;
+
+/** On Windows Ctrl+Alt is AltGr, with which V types "@" on several layouts. Office has it too. */
+export const defaultShortcut = (system: System): Shortcut => ({
+  modifiers: system === "windows" ? ["Meta", "Alt"] : ["Ctrl", "Alt"],
+  key: "V",
+});
+
+export const modifierName = (modifier: Modifier, system: System) =>
+  modifier === "Meta" ? META_NAMES[system] : modifier;
+
+export const shortcutLabel = ({ modifiers, key }: Shortcut, system: System) =>
+  [...modifiers.map((held) => modifierName(held, system)), key].join("+");
 
 /** The shortcut's modifiers in one system's bits. */
 export const modifierMask = (

@@ -1,48 +1,62 @@
+import type { Clock } from "@jackdaw/common/system/clock";
+import { watchClipboard } from "./capture/watcher";
 import { bindShortcut } from "./globalShortcut";
-import type { History } from "./history/history";
+import { loadLoginSwitch } from "./loginSwitch";
 import { connectPage } from "./picker/page";
 import { createPicker } from "./picker/picker";
 import { keepDrawn } from "./picker/redraws";
 import { createRequests, type RequestPorts } from "./picker/requests";
-import { followStatus } from "./picker/status";
+import { followStatus, type StatusSources } from "./picker/status";
 import { loadSettings } from "./settings";
 import { filePreferences } from "./storage/nodeFolder";
-import { watchClipboard } from "./watcher";
 
-interface DesktopPorts extends RequestPorts {
-  history: History;
+interface DesktopPorts
+  extends
+    RequestPorts,
+    Pick<StatusSources, "platform" | "history" | "command"> {
+  clock: Clock;
   pageHtml: string;
 }
 
 /** The one place that joins capture, history, shortcut and picker. */
 export const startDesktop = async (ports: DesktopPorts) => {
-  const { paths, platform, history } = ports;
-  const settings = await loadSettings(filePreferences(paths.preferences));
-  const watcher = watchClipboard(
-    platform.clipboard,
-    history,
-    () => settings.getState().isPaused,
+  const { paths, platform, history, command, clock } = ports;
+  const { clipboard, system } = platform;
+  const settings = await loadSettings(
+    filePreferences(paths.preferences),
+    system,
   );
+  const watcher = watchClipboard({ clipboard, history, settings, clock });
+  const login = await loadLoginSwitch(platform.loginItem(command));
   const picker = createPicker(platform);
   const shortcut = await bindShortcut(platform, settings, picker.open);
 
-  const parts = { history, settings, watcher, picker, shortcut };
+  const parts = {
+    platform,
+    command,
+    history,
+    settings,
+    watcher,
+    picker,
+    shortcut,
+    login,
+  };
   const page = connectPage(
     platform.window,
     createRequests(ports, parts),
     history.faults,
   );
   const releases = [
-    watcher.stop,
     shortcut.release,
     ...keepDrawn(parts, page),
     ...followStatus(parts, page.statusChanged),
   ];
   await platform.window.load(ports.pageHtml);
 
-  const stop = () => {
+  const stop = async () => {
     for (const release of releases) release();
-    return history.core.close();
+    await watcher.stop();
+    await history.core.close();
   };
   return { ...parts, stop };
 };

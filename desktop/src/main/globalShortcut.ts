@@ -8,7 +8,7 @@ export type GlobalShortcut = Awaited<ReturnType<typeof bindShortcut>>;
 
 /** Keeps the shortcut in the settings registered with the system. */
 export const bindShortcut = async (
-  { registerShortcut }: Platform,
+  { registerShortcut, system }: Platform,
   settings: Settings,
   onPress: () => Promise<void>,
 ) => {
@@ -20,7 +20,10 @@ export const bindShortcut = async (
   /** False when another app has the new shortcut. The old one then stays. */
   const change = (shortcut: Shortcut) =>
     inTurn(async () => {
-      if (release && shortcutLabel(shortcut) === shortcutLabel(chosen()))
+      if (
+        release &&
+        shortcutLabel(shortcut, system) === shortcutLabel(chosen(), system)
+      )
         return true;
 
       const releaseNew = await registerShortcut(shortcut, onPress);

@@ -1,4 +1,4 @@
-import { watch, writeFileSync } from "node:fs";
+import { rmSync, watch, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { createSignal } from "@jackdaw/common/system/signal";
 import Sqlite from "better-sqlite3";
@@ -9,7 +9,7 @@ const DOORBELL = "doorbell";
 const tryLock = (path: string) => {
   const lock = new Sqlite(path, { timeout: 0 });
   try {
-    return lock.exec("BEGIN EXCLUSIVE");
+    return lock.exec("PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE");
   } catch (error) {
     lock.close();
     if ((error as NodeJS.ErrnoException).code === "SQLITE_BUSY") return null;
@@ -21,7 +21,9 @@ const tryLock = (path: string) => {
 export const claimInstance = (folder: string) => {
   const lock = tryLock(join(folder, "lock"));
   if (!lock) {
-    writeFileSync(join(folder, DOORBELL), String(process.pid));
+    // An empty file fits on a full disk.
+    writeFileSync(join(folder, DOORBELL), "");
+    rmSync(join(folder, DOORBELL), { force: true });
     return null;
   }
 

@@ -1,22 +1,21 @@
 import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import { Worker } from "node:worker_threads";
+import { systemClock } from "@jackdaw/common/system/clock";
 import { t } from "@jackdaw/common/translations/translate";
+import type { Status } from "../contracts/messages";
 import { shortcutLabel } from "../contracts/shortcut";
 import { startDesktop } from "./desktop";
-import { dataFolder, syncFolders } from "./environment";
+import { built, dataFolder, ownCommand, syncFolders } from "./environment";
 import type { HistorySetup } from "./history/desktopCore";
 import { connectHistory } from "./history/history";
 import { claimInstance } from "./instance";
 import { prepareDataFolder } from "./paths";
 import { statusOf } from "./picker/status";
 import { openPlatform } from "./platform/openPlatform";
+import { onceThereIsRoom } from "./storage/fullDisk";
 import { createThumbnails } from "./thumbnails/thumbnails";
 
 const OWNER_ONLY_MASK = 0o077;
-
-/** A file that the build puts beside this program. */
-const built = (name: string) => join(import.meta.dirname, name);
 
 const fail = (error: unknown) => {
   const reason = error instanceof Error ? error.message : String(error);
@@ -24,9 +23,18 @@ const fail = (error: unknown) => {
   process.exit(1);
 };
 
+const greetingFor = (status: Status) => {
+  if (status.commandToBind !== null)
+    return t("desktop.start.withCommand", { command: status.commandToBind });
+  const shortcut = shortcutLabel(status.shortcut, status.system);
+  return status.isShortcutTaken
+    ? t("desktop.start.withoutShortcut", { shortcut })
+    : t("desktop.start.running", { shortcut });
+};
+
 const run = async (purchases: HistorySetup["purchases"]) => {
   process.umask(OWNER_ONLY_MASK);
-  const paths = prepareDataFolder(dataFolder);
+  const paths = await onceThereIsRoom(() => prepareDataFolder(dataFolder));
   const instance = claimInstance(paths.instance);
   if (!instance) return t("desktop.start.alreadyRunning");
 
@@ -42,7 +50,7 @@ const run = async (purchases: HistorySetup["purchases"]) => {
     instance.release();
     process.exit();
   };
-  const thumbnail = createThumbnails(
+  const picture = createThumbnails(
     paths.assets,
     built("shrink.mjs"),
     history.faults,
@@ -53,7 +61,9 @@ const run = async (purchases: HistorySetup["purchases"]) => {
     platform,
     history,
     pageHtml,
-    thumbnail,
+    command: ownCommand,
+    clock: systemClock,
+    picture,
     quit,
   });
 
@@ -68,11 +78,17 @@ const run = async (purchases: HistorySetup["purchases"]) => {
   ]);
 
   const status = statusOf(desktop);
-  if (status.isShortcutTaken || status.salvagedClips !== null) await open();
-  const shortcut = shortcutLabel(status.shortcut);
-  return status.isShortcutTaken
-    ? t("desktop.start.withoutShortcut", { shortcut })
-    : t("desktop.start.running", { shortcut });
+  const { settings } = desktop;
+  if (!settings.getState().isWelcomed) {
+    await open("welcome");
+    await history.faults.watch(
+      "preferences.write",
+      settings.update({ isWelcomed: true }),
+    );
+  } else if (status.isShortcutTaken || status.salvagedClips !== null) {
+    await open();
+  }
+  return greetingFor(status);
 };
 
 /** Starts Jackdaw, and says on the terminal how that went. */

@@ -36,10 +36,16 @@ button {
   &:active {
     opacity: 0.7;
   }
-  &:focus-visible {
-    outline: 2px solid var(--primary);
-    outline-offset: -2px;
+  &:disabled {
+    opacity: 0.4;
+    pointer-events: none;
   }
+}
+
+button:focus-visible,
+[tabindex]:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: -2px;
 }
 
 svg {
@@ -125,12 +131,19 @@ kbd {
   }
 }
 
+.plain {
+  padding: 0 12px;
+  color: var(--primary);
+}
+
 .pill {
   padding: 0 16px;
   background: var(--tint);
   color: var(--onTint);
 
-  &:hover {
+  &:hover,
+  &.primary {
+    outline-offset: 2px;
     background: var(--primary);
     color: var(--onPrimary);
   }

@@ -3,23 +3,17 @@ import { guardClicks } from "./clicks";
 import { ClipsPane } from "./clips/ClipsPane";
 import { Toasts } from "./parts/Toasts";
 import { SettingsPane } from "./settings/SettingsPane";
+import { WelcomePane } from "./settings/WelcomePane";
 import { followMain } from "./state/follow";
 import { useShell } from "./state/shell";
 
-const Picker = () => {
+const CurrentPane = () => {
   const pane = useShell((shell) => shell.pane);
   const status = useShell((shell) => shell.status);
 
-  return (
-    <>
-      {pane === "settings" && status ? (
-        <SettingsPane status={status} />
-      ) : (
-        <ClipsPane />
-      )}
-      <Toasts />
-    </>
-  );
+  if (status && pane === "settings") return <SettingsPane status={status} />;
+  if (status && pane === "welcome") return <WelcomePane status={status} />;
+  return <ClipsPane />;
 };
 
 // The web view's own menu, and a dropped file, could each take it away from this page.
@@ -29,5 +23,8 @@ for (const name of ["contextmenu", "dragover", "drop"])
 guardClicks();
 followMain();
 createRoot(document.body.appendChild(document.createElement("main"))).render(
-  <Picker />,
+  <>
+    <CurrentPane />
+    <Toasts />
+  </>,
 );

@@ -5,13 +5,14 @@ import { connectHistory } from "@jackdaw/desktop/src/main/history/history";
 import { prepareDataFolder } from "@jackdaw/desktop/src/main/paths";
 import { createFakePlatform } from "@jackdaw/dev/src/fakes/fakePlatform";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
 
 /** The whole program on one thread, with real storage and a stand-in for the window system. */
 export const openDesktop = async (
   folder,
   showPage,
-  { isPro = false, takenShortcuts = [], ...ports } = {},
+  { isPro = false, takenShortcuts, hasGlobalShortcuts, ...ports } = {},
 ) => {
   const paths = prepareDataFolder(folder);
   const { port1, port2 } = new MessageChannel();
@@ -23,9 +24,21 @@ export const openDesktop = async (
     purchases: { trust: testTrust, ownership },
   });
 
-  const platform = createFakePlatform(showPage, takenShortcuts);
+  const platform = createFakePlatform(showPage, {
+    takenShortcuts,
+    hasGlobalShortcuts,
+  });
   const history = await connectHistory(port2);
-  const desktop = await startDesktop({ paths, platform, history, ...ports });
+  const clock = createManualClock();
+  const command = ["node", "/opt/my apps/main.mjs"];
+  const desktop = await startDesktop({
+    paths,
+    platform,
+    history,
+    clock,
+    command,
+    ...ports,
+  });
 
   /** Resolves once the change has been dealt with: the core takes its calls in turn. */
   const copy = async (content) => {
@@ -42,5 +55,5 @@ export const openDesktop = async (
     await desktop.stop();
     port1.close();
   };
-  return { paths, platform, history, copy, stop };
+  return { ...desktop, paths, clock, copy, stop };
 };

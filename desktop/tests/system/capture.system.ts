@@ -1,20 +1,13 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
 import { numbered } from "@jackdaw/common/tests/support/library";
-import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { end, eventually } from "@jackdaw/dev/src/desktop/session";
 import { openCopier } from "./support/copier";
-import { openWithJackdaw } from "./support/display";
+import { describeOnX11, openWithJackdaw } from "./support/display";
 
 const MARKER = { "x-kde-passwordManagerHint": "secret" };
 
-const everythingIn = (folder) =>
-  readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(join(entry.parentPath, entry.name), "latin1"))
-    .join();
-
+describeOnX11("of capture on X11", () => {
 test("a marked secret copied 10 ms after a plain text is never stored", async () => {
-  const { display, jackdaw, save } = await openWithJackdaw();
+  const { display, save, isOnDisk } = await openWithJackdaw();
   const { copyEach } = await openCopier(display);
   const copies = numbered(60).flatMap((text) => [
     { UTF8_STRING: text },
@@ -24,8 +17,8 @@ test("a marked secret copied 10 ms after a plain text is never stored", async ()
   await copyEach(copies, 10);
   await copyEach(copies, 0);
   await save("the end");
-  expect(everythingIn(jackdaw.dataFolder).includes("the end")).toBe(true);
-  expect(everythingIn(jackdaw.dataFolder).includes("hush")).toBe(false);
+  expect(isOnDisk("the end")).toBe(true);
+  expect(isOnDisk("hush")).toBe(false);
 });
 
 test("an unmarked copy made in a password manager's window is skipped", async () => {
@@ -96,4 +89,33 @@ test("kill -9 in a burst loses no stored clip", async () => {
   await eventually(() =>
     expect(restarted.texts(1)).toEqual(["after the crash"]),
   );
+});
+
+test("text is read from owners that offer only an old or unusual format", async () => {
+  const { jackdaw, copy } = await openWithJackdaw();
+  const copies = [
+    ["TEXT", Buffer.from("crème fraîche", "latin1"), "crème fraîche"],
+    ["text/plain;charset=UTF-8", "in Łódź", "in Łódź"],
+    // Latin-1, then a switch to ISO 8859-5, then one to JIS X 0208.
+    ["COMPOUND_TEXT", Buffer.from("e9201b2d4cd4d0201b242842456c", "hex"), "é да 東"],
+  ];
+  for (const [format, content, text] of copies) {
+    copy(content, format);
+    await eventually(() => expect(jackdaw.texts(1)).toEqual([text]));
+  }
+});
+
+test("copies made while nothing can be written are stored once it can", async () => {
+  const { jackdaw, run, copy, press, expectFocusOn, readClipboard } = await openWithJackdaw();
+  const limitFiles = (size) => run("prlimit", `--pid=${jackdaw.process.pid}`, `--fsize=${size}:`);
+  await limitFiles(0);
+  copy("blue door");
+  await eventually(async () => expect(await readClipboard()).toBe("blue door"));
+  await press("ctrl+alt+v");
+  await expectFocusOn(/^Jackdaw/);
+  expect(jackdaw.texts()).toEqual([]);
+
+  await limitFiles("unlimited");
+  await eventually(() => expect(jackdaw.texts()).toEqual(["blue door"]));
+});
 });

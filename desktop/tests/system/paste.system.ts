@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
-import { openWithJackdaw } from "./support/display";
+import { end, eventually } from "@jackdaw/dev/src/desktop/session";
+import { openCopier } from "./support/copier";
+import { describeOnX11, openWithJackdaw } from "./support/display";
 
 const AWKWARD = "\t <b>Crème</b> brûlée  \nשלום 👩‍💻 $(date) \\n\n";
 
+describeOnX11("of pasting on X11", () => {
 test.each([
   ["awkward text", AWKWARD],
   [
@@ -77,4 +79,16 @@ test("Esc hands the focus back, and losing the focus closes the picker too", asy
     await expectFocusOn("note.txt");
     await eventually(async () => expect(await isPickerShown()).toBe(false));
   }
+});
+
+test("a copy made just before the shortcut is what Return pastes", async () => {
+  const { display, save, press, openMousepad } = await openWithJackdaw();
+  const { copyEach } = await openCopier(display);
+  const mousepad = await openMousepad();
+  await save("lemon tart");
+
+  await copyEach([{ UTF8_STRING: "blue door" }]);
+  await press("--delay", "0", "ctrl+alt+v", "Return");
+  expect(await mousepad.saveOnceChanged()).toBe("blue door");
+});
 });

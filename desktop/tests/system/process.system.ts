@@ -2,12 +2,14 @@ import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, readlinkSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
-import { DEFAULT_SHORTCUT } from "@jackdaw/desktop/src/contracts/shortcut";
-import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/shortcut";
-import { eventually, firstLine } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { defaultShortcut } from "@jackdaw/desktop/src/contracts/shortcut";
+import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/keyGrab";
+import { end, eventually, firstLine } from "@jackdaw/dev/src/desktop/session";
 import { connect } from "./support/copier";
-import { openDisplay, openWithJackdaw, program } from "./support/display";
+import { describeOnX11, openDisplay, openWithJackdaw } from "./support/display";
+import { program } from "./support/session";
 
+describeOnX11("of the program on X11", () => {
 test("starting again opens the first instance's picker", async () => {
   const { jackdaw, start, expectFocusOn } = await openWithJackdaw();
   const second = start(process.execPath, [program], {
@@ -51,7 +53,7 @@ test("when another app has the shortcut, it says so and another can be chosen", 
     await openDisplay();
   await grabShortcut(
     await connect(display),
-    DEFAULT_SHORTCUT,
+    defaultShortcut("linux"),
     async () => undefined,
   );
 
@@ -61,7 +63,7 @@ test("when another app has the shortcut, it says so and another can be chosen", 
 
   await press("ctrl+comma", "Tab", "Tab", "space", "super+shift+j");
   await eventually(() =>
-    statSync(join(dataFolder, "preferences/desktop.json")),
+    expect(readFileSync(join(dataFolder, "preferences/desktop.json"), "utf8")).toMatch("Meta"),
   );
   await press("Escape", "Escape", "Escape");
   await eventually(async () => expect(await isPickerShown()).toBe(false));
@@ -69,11 +71,11 @@ test("when another app has the shortcut, it says so and another can be chosen", 
   await expectFocusOn(/^Jackdaw/);
 });
 
-test("stopped by Ctrl+Z it leaves the keyboard alone, and takes the shortcut again later", async () => {
+test("while it hangs the keyboard goes on working, and afterwards so does the shortcut", async () => {
   const { jackdaw, press, openMousepad, isPickerShown } =
     await openWithJackdaw();
   const mousepad = await openMousepad();
-  jackdaw.process.kill("SIGTSTP");
+  jackdaw.process.kill("SIGSTOP");
   await eventually(() =>
     expect(readFileSync(`/proc/${jackdaw.process.pid}/status`, "utf8")).toMatch(
       "stopped",
@@ -103,8 +105,31 @@ test("without a display it says what it needs", () => {
 
 test("the system's folder dialog opens from Settings, and leads back there", async () => {
   const { press, expectFocusOn } = await openWithJackdaw();
-  await press("ctrl+alt+v", "ctrl+comma", ...Array(6).fill("Tab"), "space");
+  await press("ctrl+alt+v", "ctrl+comma", ...Array(7).fill("Tab"), "space");
   await expectFocusOn("Choose a folder");
   await press("Escape");
   await expectFocusOn(/^Jackdaw/);
+});
+
+test("the first run offers to start at login, with a command that works", async () => {
+  const { run, read, press, startJackdaw, expectFocusOn } = await openDisplay();
+  await startJackdaw({ isFirstRun: true });
+  await expectFocusOn(/^Jackdaw/);
+  await press("shift+Tab", "space");
+
+  const entry = await eventually(() => read(".config/autostart/app.jackdaw.desktop"));
+  expect(await run("sh", "-c", entry.split("Exec=")[1])).toMatch("already running");
+});
+
+test("it starts and pastes where nothing can be written", async () => {
+  const { jackdaw, start, save, press, openMousepad } = await openWithJackdaw();
+  await end(await save("blue door"));
+  await jackdaw.stop();
+
+  const limited = start("prlimit", ["--fsize=0", process.execPath, program, "--data-dir", jackdaw.dataFolder]);
+  expect(await firstLine(limited.stdout)).toMatch("Jackdaw is running");
+  const mousepad = await openMousepad();
+  await press("ctrl+alt+v", "Return");
+  expect(await mousepad.saveOnceChanged()).toBe("blue door");
+});
 });

@@ -13,11 +13,11 @@ import {
   filePreferences,
   nodeFolder,
 } from "@jackdaw/desktop/src/main/storage/nodeFolder";
-import { end, eventually } from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { end, eventually } from "@jackdaw/dev/src/desktop/session";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
 import sharp from "sharp";
-import { openWithJackdaw } from "./support/display";
+import { describeOnX11, openWithJackdaw } from "./support/display";
 
 const PICTURE = readFileSync(
   require.resolve("@jackdaw/desktop/assets/tray.png"),
@@ -35,6 +35,7 @@ const buyOnPhone = async (syncFolder) => {
   await phone.sync.runOnce();
 };
 
+describeOnX11("of sync between desktops", () => {
 test("two desktops share clips and pins through one folder", async () => {
   const folder = scratchFolder();
   const [one, other] = [
@@ -99,4 +100,5 @@ test("a phone's proof of purchase unlocks Pro, and with it images and files", as
     width: 72,
     height: 72,
   });
+});
 });

@@ -1,7 +1,8 @@
+import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { Clip } from "@jackdaw/common/clips/clip";
 import Sqlite from "better-sqlite3";
-import { end, firstLine, type VirtualDesktop } from "./virtualDesktop";
+import { end, firstLine, type Session } from "./session";
 
 const ALL = -1;
 
@@ -10,14 +11,24 @@ interface Options {
   program: string;
   dataFolder: string;
   syncFolder?: string;
+  isFirstRun?: boolean;
 }
 
-/** Runs Jackdaw on a virtual desktop, and looks into its database from outside. */
+const skipWelcome = (dataFolder: string) => {
+  const preferences = join(dataFolder, "preferences");
+  mkdirSync(preferences, { recursive: true, mode: 0o700 });
+  writeFileSync(join(preferences, "desktop.json"), '{"isWelcomed":true}', {
+    mode: 0o600,
+  });
+};
+
+/** Runs Jackdaw in a session, and looks into its database from outside. */
 export const startJackdaw = async (
-  desktop: VirtualDesktop,
-  { program, dataFolder, syncFolder }: Options,
+  session: Session,
+  { program, dataFolder, syncFolder, isFirstRun }: Options,
 ) => {
-  const child = desktop.start(process.execPath, [program], {
+  if (!isFirstRun) skipWelcome(dataFolder);
+  const child = session.start(process.execPath, [program], {
     JACKDAW_DATA_DIR: dataFolder,
     JACKDAW_SYNC_DIR: syncFolder,
   });

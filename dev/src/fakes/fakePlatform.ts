@@ -2,56 +2,56 @@ import type { IncomingFile } from "@jackdaw/common/clips/content";
 import { createSignal, type Subscribe } from "@jackdaw/common/system/signal";
 import { shortcutLabel } from "@jackdaw/desktop/src/contracts/shortcut";
 import type {
+  Offer,
   Outgoing,
   Platform,
 } from "@jackdaw/desktop/src/main/platform/platform";
 
-interface Copied {
+interface Copied extends Partial<
+  Pick<Offer, "types" | "source" | "mayBeRepeat">
+> {
   text?: string;
   files?: IncomingFile[];
   /** Of a picture or file that Jackdaw wrote. */
   path?: string;
-  types?: string[];
-  sourceApp?: string;
 }
 
 const createClipboard = () => {
-  const changed = createSignal();
-  const empty: Copied = {};
-  let changeCount = 0;
+  const changed = createSignal<Promise<Offer>>();
 
-  const put = (content: Copied) => {
-    changeCount += 1;
-    clipboard.content = content;
+  const offerOf = (content: Copied): Offer => {
+    const isEmpty = Object.keys(content).length === 0;
+    return {
+      types: isEmpty ? [] : ["content"],
+      source: { app: "Firefox", isByApp: true },
+      ...content,
+      hasText: content.text !== undefined,
+      hasFiles: content.files !== undefined,
+      readText: () => clipboard.readText(),
+      readFiles: () => Promise.resolve(content.files ?? []),
+      isReplaced: () => clipboard.content !== content,
+      wasCleared: () => isEmpty,
+    };
   };
 
   const clipboard = {
-    content: empty,
+    content: {} as Copied,
     reads: 0,
     /** Another app copies. With no content, it clears the clipboard. */
-    change: (content = empty) => {
-      put(content);
-      changed.emit();
+    change: (content: Copied = {}) => {
+      clipboard.content = content;
+      changed.emit(Promise.resolve(offerOf(content)));
     },
-    onChange: changed.subscribe,
-    describe: () => {
-      const { text, files, types = [], sourceApp } = clipboard.content;
-      return Promise.resolve({
-        changeCount,
-        types,
-        sourceApp,
-        hasText: text !== undefined,
-        hasFiles: files !== undefined,
-      });
-    },
-    readText: () => {
+    readText: (): Promise<string | null> => {
       clipboard.reads += 1;
       return Promise.resolve(clipboard.content.text ?? null);
     },
-    readFiles: () => Promise.resolve(clipboard.content.files ?? []),
-    wasCleared: () =>
-      Promise.resolve(Object.keys(clipboard.content).length === 0),
-    write: (content: Outgoing) => Promise.resolve(content).then(put),
+    onChange: changed.subscribe,
+    catchUp: () => undefined,
+    write: (content: Outgoing) => {
+      clipboard.content = content;
+      return Promise.resolve();
+    },
   };
   return clipboard;
 };
@@ -60,6 +60,7 @@ const createClipboard = () => {
 export const createTarget = () => {
   const pasted: Outgoing[] = [];
   const target = {
+    app: "Notes",
     isOpen: true,
     permitsPaste: true,
     pasted,
@@ -79,7 +80,7 @@ type ShowPage = (
 /** A desktop system in memory. */
 export const createFakePlatform = (
   showPage: ShowPage,
-  takenShortcuts: string[] = [],
+  { takenShortcuts = [] as string[], hasGlobalShortcuts = true } = {},
 ) => {
   const toMain = createSignal<string>();
   const toPage = createSignal<string>();
@@ -88,6 +89,7 @@ export const createFakePlatform = (
 
   const controls = {
     isShown: false,
+    loginCommand: null as string[] | null,
     focused: createTarget(),
     folderToChoose: null as string | null,
     /** One is let go each time that the program looks. */
@@ -97,6 +99,8 @@ export const createFakePlatform = (
   };
 
   return Object.assign(controls, {
+    system: "linux",
+    hasGlobalShortcuts,
     clipboard: createClipboard(),
     window: {
       load: (html) =>
@@ -111,12 +115,16 @@ export const createFakePlatform = (
     focusedWindow: () => controls.focused,
     isKeyHeld: () => controls.heldKeys.shift() !== undefined,
     registerShortcut: (shortcut, onPress) => {
-      const label = shortcutLabel(shortcut);
+      const label = shortcutLabel(shortcut, "linux");
       if (shortcuts.has(label) || takenShortcuts.includes(label))
         return Promise.resolve(null);
       shortcuts.set(label, onPress);
       return Promise.resolve(() => shortcuts.delete(label));
     },
+    loginItem: (command) => ({
+      isOn: () => controls.loginCommand === command,
+      set: (isOn) => (controls.loginCommand = isOn ? command : null),
+    }),
     chooseFolder: () => Promise.resolve(controls.folderToChoose),
     showTray: () => undefined,
   } satisfies Platform);

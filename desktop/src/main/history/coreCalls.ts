@@ -2,17 +2,29 @@ import { isDeepStrictEqual } from "node:util";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import type { Requests, Status } from "@jackdaw/desktop/src/contracts/messages";
 import { openDesktopCore, type HistorySetup } from "./desktopCore";
+import { createDetails } from "./details";
 import { callsOver, type Port } from "./threadCalls";
 import { createTimedClear } from "./timedClear";
 
 export type CoreState = Pick<
   Status,
-  "isPro" | "sync" | "isSyncFolderFixed" | "salvagedClips" | "faults"
+  | "isPro"
+  | "sync"
+  | "hasSyncFolder"
+  | "isSyncFolderFixed"
+  | "salvagedClips"
+  | "faults"
 >;
 
 export interface CoreEvents {
   clipsChanged: () => void;
   stateChanged: (state: CoreState) => void;
+}
+
+interface TextOrigin {
+  app?: string;
+  /** A clear of the clipboard would give it away as a password. */
+  isSuspect?: boolean;
 }
 
 export type CoreCalls = Awaited<ReturnType<typeof serveCore>>;
@@ -27,6 +39,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     return {
       isPro: core.isPro(),
       sync: { phase, label, skippedFiles },
+      hasSyncFolder: syncFolder.path() !== null,
       isSyncFolderFixed: setup.syncFolders.fixed !== null,
       salvagedClips: library.salvageNotice.getState(),
       faults: faults.getState(),
@@ -34,18 +47,39 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
   };
 
   const list: Requests["list"] = async ({ search, limit }) => {
-    const { clips, next } = await library.list({ search }, { limit });
+    // However many pins there are, the newest clip is among the first rows.
+    const pins = search
+      ? 0
+      : (await library.count({ pinnedOnly: true })).visible;
+    const { clips, next } = await library.list(
+      { search },
+      { limit: pins + limit },
+    );
     const counts = await library.count({ search });
     return { rows: clips, hasMore: next !== null, counts };
   };
 
+  const { saveSuspect, eraseCleared } = createTimedClear(core);
+  const { detail, noteApp } = createDetails(core);
+
   const calls = {
-    ...createTimedClear(core),
     state,
     list,
+    detail,
     get: library.get,
-    saveFile: (file: Omit<IncomingFile, "read">, bytes: Uint8Array) =>
-      library.saveFile({ ...file, read: () => Promise.resolve(bytes) }),
+    saveText: async (text: string, { app, isSuspect }: TextOrigin = {}) => {
+      const { id } = await (isSuspect ? saveSuspect : library.saveText)(text);
+      noteApp(id, app);
+    },
+    saveFile: async (
+      file: Omit<IncomingFile, "read">,
+      bytes: Uint8Array,
+      app?: string,
+    ) => {
+      noteApp(await core.crypto.sha256(bytes), app);
+      await library.saveFile({ ...file, read: () => Promise.resolve(bytes) });
+    },
+    eraseCleared,
     pin: library.pin,
     unpin: library.unpin,
     restorePin: library.restorePin,
@@ -60,7 +94,10 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     setSyncFolder: (path: string) =>
       syncFolder.choose(path).then(() => sync.choosePlace("folder")),
     acceptSyncStore: sync.acceptStore,
-    close: () => library.tidy().then(library.vacuum).finally(core.close),
+    close: () =>
+      faults
+        .watch("database.upkeep", library.tidy().then(library.vacuum))
+        .then(core.close),
   };
   const events: CoreEvents = callsOver<CoreEvents, object>(port, calls);
   library.onChange(events.clipsChanged);

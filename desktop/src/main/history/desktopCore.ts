@@ -47,7 +47,10 @@ export const openDesktopCore = async ({
   };
 
   const core = await openCore(ports);
-  await core.entitlement.record(purchases.ownership);
+  await ports.faults.watch(
+    "preferences.write",
+    core.entitlement.record(purchases.ownership),
+  );
   core.sync.setInUse(true);
   return { ...ports, ...core, syncFolder };
 };

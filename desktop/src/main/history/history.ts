@@ -1,5 +1,3 @@
-import type { IncomingFile } from "@jackdaw/common/clips/content";
-import { fileProblem } from "@jackdaw/common/clips/tier";
 import { reportingTo } from "@jackdaw/common/system/faultLog";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createStore } from "zustand/vanilla";
@@ -22,14 +20,10 @@ export const connectHistory = async (port: Port) => {
   stateChanged.subscribe(state.setState);
   const isPro = () => state.getState().isPro;
 
-  // The bytes are read here, while they are still on the clipboard, and only if they can be kept.
-  const saveFile = async ({ read, ...file }: IncomingFile) =>
-    fileProblem(isPro(), file.byteSize) ?? core.saveFile(file, await read());
-
   const faults = reportingTo({
     record: (code) => void core.recordFault(code),
     resolve: (code) => void core.resolveFault(code),
   });
 
-  return { core, state, faults, isPro, saveFile, onChange: changed.subscribe };
+  return { core, state, faults, isPro, onChange: changed.subscribe };
 };

@@ -45,15 +45,20 @@ export const loadSyncFolder = async (
   const choice = await loadStoredValue(preferences, "syncFolder", choiceSchema);
   const usualIfThere = () =>
     usual !== null && existsSync(usual) ? usual : null;
+  const currentPath = () => fixed ?? choice.getState().path ?? usualIfThere();
 
   const place: CloudPlace = {
     kind: "folder",
     open: () => {
-      const path = fixed ?? choice.getState().path ?? usualIfThere();
+      const path = currentPath();
       return Promise.resolve(path === null ? null : cloudFolder(path));
     },
     // The system's folder dialog belongs to the main thread, which has asked by now.
     connect: () => Promise.resolve(true),
   };
-  return { place, choose: (path: string) => choice.update({ path }) };
+  return {
+    place,
+    path: currentPath,
+    choose: (path: string) => choice.update({ path }),
+  };
 };

@@ -1,11 +1,7 @@
-import { isLink } from "@jackdaw/common/clips/link";
 import type { History, LibraryContext } from "@jackdaw/common/history";
 
 /** A minute, and the time it takes to be sure of a clear that came at its very end. */
 const SUSPICION_MS = 63_000;
-
-const couldBePassword = (text: string) =>
-  !/\s/.test(text.trim()) && !isLink(text);
 
 /** Catches the unmarked passwords that give themselves away by being cleared from the clipboard. */
 export const createTimedClear = ({
@@ -21,9 +17,7 @@ export const createTimedClear = ({
       if (until <= clock.now()) suspects.delete(hash);
   };
 
-  const saveText = async (text: string) => {
-    if (!couldBePassword(text)) return library.saveText(text);
-
+  const saveSuspect = async (text: string) => {
     const hash = await crypto.sha256(text);
     const until = clock.now() + SUSPICION_MS;
     const saved = await library.saveText(text, { heldUntil: until });
@@ -34,13 +28,17 @@ export const createTimedClear = ({
     return saved;
   };
 
+  /** False if the clip stays. */
   const eraseCleared = async (text: string) => {
     forgetLapsed();
     const suspect = suspects.get(await crypto.sha256(text));
     const clip = suspect && (await library.get(suspect.id));
-    if (clip?.text === text && clip.pinUpdatedAt === 0)
-      await library.erase(clip.id);
+    if (clip?.text !== text || clip.pinUpdatedAt + clip.nameUpdatedAt > 0)
+      return false;
+
+    await library.erase(clip.id);
+    return true;
   };
 
-  return { saveText, eraseCleared };
+  return { saveSuspect, eraseCleared };
 };

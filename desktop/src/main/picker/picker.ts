@@ -1,8 +1,17 @@
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createQueue } from "@jackdaw/common/system/tasks";
 import type { Pane } from "@jackdaw/desktop/src/contracts/messages";
+import { createStore } from "zustand/vanilla";
 import type { Outgoing, PasteTarget, Platform } from "../platform/platform";
 import { waitUntil } from "../platform/waitUntil";
+
+/** Where Return can only copy, the picker says so for this long and then makes way. */
+const COPIED_MS = 1_200;
+
+/** One showing of the picker. */
+interface Visit {
+  target: PasteTarget | null;
+}
 
 export type Picker = ReturnType<typeof createPicker>;
 
@@ -15,17 +24,18 @@ export const createPicker = ({
 }: Platform) => {
   const inTurn = createQueue();
   const paneChanged = createSignal<Pane | null>();
-  let visit: { target: PasteTarget | null } | null = null;
+  const visit = createStore<Visit | null>(() => null);
 
   const hide = () => {
-    visit = null;
     window.hide();
     paneChanged.emit(null);
+    visit.setState(null);
   };
 
   const open = (pane: Pane = "clips") =>
     inTurn(async () => {
-      visit ??= { target: await focusedWindow() };
+      const { target } = visit.getState() ?? { target: await focusedWindow() };
+      visit.setState({ target }, true);
       paneChanged.emit(pane);
       window.show();
       await focusPicker();
@@ -33,35 +43,40 @@ export const createPicker = ({
 
   const close = () =>
     inTurn(async () => {
-      const target = visit?.target;
+      const target = visit.getState()?.target;
       hide();
       await target?.focus();
     });
 
-  const pasteInto = async (target: PasteTarget, content: Outgoing) => {
+  const closeSoon = () => {
+    const current = visit.getState();
+    setTimeout(() => {
+      if (visit.getState() === current) void close();
+    }, COPIED_MS);
+  };
+
+  const pasteInto = async (
+    { focus, pressPaste }: PasteTarget,
+    content: Outgoing,
+  ) => {
+    if (!pressPaste) return "onlyCopied";
     // A Return that is still down would repeat in the other window, and send what was pasted.
     if (!(await waitUntil(async () => !(await isKeyHeld())))) return "keyHeld";
-    if (!(await target.focus())) return "noWindow";
-    return (await target.pressPaste(content)) ? "pasted" : "notPermitted";
+    if (!(await focus())) return "noWindow";
+    return (await pressPaste(content)) ? "pasted" : "notPermitted";
   };
 
   /** When it cannot paste, the picker stays open to say why. */
   const paste = (content: Outgoing) =>
     inTurn(async () => {
-      const outcome = visit?.target
-        ? await pasteInto(visit.target, content)
-        : "noWindow";
+      const target = visit.getState()?.target;
+      const outcome = target ? await pasteInto(target, content) : "noWindow";
       if (outcome === "pasted") hide();
-      else if (visit) await focusPicker();
+      else if (outcome === "onlyCopied") closeSoon();
+      else if (visit.getState()) await focusPicker();
       return outcome;
     });
 
   window.onDismiss(hide);
-  return {
-    isOpen: () => visit !== null,
-    open,
-    close,
-    paste,
-    onPaneChange: paneChanged.subscribe,
-  };
+  return { visit, open, close, paste, onPaneChange: paneChanged.subscribe };
 };

@@ -1,6 +1,6 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import { systemClock } from "@jackdaw/common/system/clock";
-import type { PageEvents, Pane } from "@jackdaw/desktop/src/contracts/messages";
+import type { PageEvents } from "@jackdaw/desktop/src/contracts/messages";
 import type { History } from "../history/history";
 import type { Picker } from "./picker";
 
@@ -12,28 +12,15 @@ export const keepDrawn = (
   { history, picker }: { history: History; picker: Picker },
   page: PageEvents,
 ) => {
-  let isBehind = false;
-  const redraw = () => {
-    isBehind = false;
-    page.clipsChanged();
-  };
-  const alarm = createAlarm(systemClock, redraw);
-
-  const onChange = () => {
-    isBehind = true;
-    alarm.ringWithin(picker.isOpen() ? REDRAW_MS.open : REDRAW_MS.hidden);
-  };
-
-  const onPaneChange = (pane: Pane | null) => {
-    if (isBehind) redraw();
-    page.paneChanged(pane);
-    // The clips have aged since they were drawn.
-    if (pane !== null) alarm.ringWithin(REDRAW_MS.open);
-  };
+  const alarm = createAlarm(systemClock, () => page.clipsChanged());
+  const onChange = () =>
+    alarm.ringWithin(
+      picker.visit.getState() ? REDRAW_MS.open : REDRAW_MS.hidden,
+    );
 
   return [
     alarm.stop,
     history.onChange(onChange),
-    picker.onPaneChange(onPaneChange),
+    picker.onPaneChange(page.paneChanged),
   ];
 };

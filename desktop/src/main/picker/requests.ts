@@ -3,28 +3,28 @@ import { faultReport } from "@jackdaw/common/settings/faultReport";
 import { t } from "@jackdaw/common/translations/translate";
 import manifest from "@jackdaw/desktop/package.json";
 import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
+import { quote } from "shell-quote";
 import { outgoingOf } from "../history/pastedFiles";
 import type { Paths } from "../paths";
-import type { Platform } from "../platform/platform";
-import type { Picker } from "./picker";
 import { statusOf, type StatusSources } from "./status";
 
-export interface RequestPorts extends Pick<Requests, "thumbnail" | "quit"> {
+export interface RequestPorts extends Pick<Requests, "picture" | "quit"> {
   paths: Paths;
-  platform: Platform;
 }
 
 export const createRequests = (
-  { paths, platform, thumbnail, quit }: RequestPorts,
-  parts: StatusSources & { picker: Picker },
+  { paths, picture, quit }: RequestPorts,
+  parts: StatusSources,
 ): Requests => {
-  const { history, picker, settings, shortcut, watcher } = parts;
+  const { history, picker, platform, settings, shortcut, watcher } = parts;
   const { core } = history;
 
   return {
     status: () => Promise.resolve(statusOf(parts)),
     list: core.list,
-    thumbnail,
+    catchUp: watcher.catchUp,
+    detail: core.detail,
+    picture,
     paste: async (id) => {
       const clip = await core.get(id);
       if (!clip) return "gone";
@@ -43,9 +43,14 @@ export const createRequests = (
     prolongUndo: core.prolongUndo,
     clear: core.clear,
     dismissSalvageNotice: core.dismissSalvageNotice,
-    saveAnyway: watcher.saveAnyway,
+    saveSkipped: watcher.saveSkipped,
+    saveErased: watcher.saveErased,
     setPaused: (isPaused) => settings.update({ isPaused }),
+    setExcluded: settings.setExcluded,
+    setStartAtLogin: parts.login.set,
     setShortcut: shortcut.change,
+    copyCommand: () =>
+      watcher.put({ kind: "text", text: quote(parts.command) }),
     setSyncOn: core.setSyncOn,
     chooseSyncFolder: async () => {
       // The picker stays on top of other windows, and would cover the dialog.

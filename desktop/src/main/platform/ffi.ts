@@ -20,3 +20,9 @@ export const callback = (
   parameters: string[],
   run: (...args: never[]) => unknown,
 ) => koffi.register(run, koffi.pointer(koffi.proto(result, parameters)));
+
+/** A copy of memory that C owns. */
+export const bytesAt = (pointer: Handle, length: number) =>
+  length > 0
+    ? Buffer.copyBytesFrom(new Uint8Array(koffi.view(pointer, length)))
+    : Buffer.alloc(0);

@@ -1,6 +1,7 @@
 import { t } from "@jackdaw/common/translations/translate";
 import { library } from "./ffi";
 import type { Platform } from "./platform";
+import { openWebView } from "./webView";
 
 const requireWebKit = () => {
   try {
@@ -19,4 +20,4 @@ const importAdapter = () => {
 };
 
 export const openPlatform = async (): Promise<Platform> =>
-  (await importAdapter()).open();
+  (await importAdapter()).open(openWebView);

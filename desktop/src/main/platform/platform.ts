@@ -1,17 +1,42 @@
-import type { ClipboardReader } from "@jackdaw/common/capture/clipboard";
+import type {
+  ClipboardDescription,
+  ClipboardReader,
+} from "@jackdaw/common/capture/clipboard";
 import type { Subscribe } from "@jackdaw/common/system/signal";
-
-import type { Shortcut } from "@jackdaw/desktop/src/contracts/shortcut";
+import type { Shortcut, System } from "@jackdaw/desktop/src/contracts/shortcut";
 
 /** A clip on its way to the clipboard. A picture is a PNG that never had a file name. */
 export type Outgoing =
   { kind: "text"; text: string } | { kind: "picture" | "file"; path: string };
 
-export interface SystemClipboard extends ClipboardReader {
+/** Where a copy was made. What a system does not tell is left out. */
+export interface CopySource {
+  /** The app that had the focus. */
+  app?: string;
+  /** The app's other names, and that of the program that owns the clipboard. */
+  otherNames?: string[];
+  /** Whether the app itself made the copy, and not some program without a window. */
+  isByApp?: boolean;
+}
+
+/** What one change put on the clipboard. Nothing of its content has been read. */
+export interface Offer
+  extends
+    Pick<ClipboardDescription, "types" | "hasText" | "hasFiles">,
+    Pick<ClipboardReader, "readText" | "readFiles"> {
+  source: CopySource;
+  /** It looks like the last copy, which the desktop offers again now that its app has quit. */
+  mayBeRepeat?: boolean;
+  isReplaced: () => boolean;
+  /** Whether the clipboard was emptied on purpose, and not because an app quit. */
+  wasCleared: () => Eventually<boolean>;
+}
+
+export interface SystemClipboard {
   /** Another app has changed the clipboard. Our own writes are not reported. */
-  onChange: Subscribe;
-  /** Whether the latest change left no format at all on purpose, and not because an app quit. */
-  wasCleared: () => Promise<boolean>;
+  onChange: Subscribe<Promise<Offer>>;
+  /** Resolves once every change made so far has been reported. */
+  catchUp: () => Eventually<unknown>;
   write: (content: Outgoing) => Promise<void>;
 }
 
@@ -19,10 +44,11 @@ type Eventually<Value> = Value | Promise<Value>;
 
 /** The window that had focus before the picker opened. */
 export interface PasteTarget {
+  app?: string;
   /** False when it is gone. */
-  focus: () => Promise<boolean>;
-  /** False when the system does not permit it. */
-  pressPaste: (content: Outgoing) => Eventually<boolean>;
+  focus: () => Eventually<boolean>;
+  /** False when the system does not permit it. Missing where it never does. */
+  pressPaste?: (content: Outgoing) => Eventually<boolean>;
 }
 
 export interface PickerWindow {
@@ -44,8 +70,15 @@ interface TrayItem {
   run: () => void;
 }
 
+/** The system's note to run one command at login. A note of any other command counts as off. */
+export interface LoginItem {
+  isOn: () => Eventually<boolean>;
+  set: (isOn: boolean) => Eventually<unknown>;
+}
+
 /** What Jackdaw needs from a desktop system. All of it lasts as long as the process. */
 export interface Platform {
+  system: System;
   clipboard: SystemClipboard;
   window: PickerWindow;
   /** Resolves once the shown window has the keyboard. */
@@ -53,11 +86,14 @@ export interface Platform {
   focusedWindow: () => Eventually<PasteTarget | null>;
   /** Whether a key is down that would mix into a paste. */
   isKeyHeld: () => Eventually<boolean>;
+  /** False on Wayland, where only the compositor can bind a key for every window. */
+  hasGlobalShortcuts: boolean;
   /** Resolves to a function that releases the shortcut, or to null when another app has it. */
   registerShortcut: (
     shortcut: Shortcut,
     onPress: () => Promise<void>,
   ) => Promise<(() => void) | null>;
+  loginItem: (command: string[]) => LoginItem;
   /** Null when the user cancels. */
   chooseFolder: (title: string) => Promise<string | null>;
   /** Does nothing on a desktop that has no tray. */

@@ -10,8 +10,25 @@ import Sqlite, { type Statement } from "better-sqlite3";
 const settle = <Result>(call: () => Result) =>
   new Promise<Result>((resolve) => resolve(call()));
 
+/** SQLite keeps the index of its log in a file, unless it is the database's only user. */
+const hasRoomForLogIndex = (connection: Sqlite.Database) => {
+  try {
+    connection.pragma("user_version");
+    return true;
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code !== "SQLITE_IOERR_SHMSIZE";
+  }
+};
+
+const openEvenOnFullDisk = (path: string) => {
+  const shared = new Sqlite(path);
+  if (hasRoomForLogIndex(shared)) return shared;
+  shared.close();
+  return new Sqlite(path).exec("PRAGMA locking_mode = EXCLUSIVE");
+};
+
 const connect = (path: string): SqlDriver => {
-  const connection = new Sqlite(path);
+  const connection = openEvenOnFullDisk(path);
   const statements = new Map<string, Statement>();
 
   return {

@@ -1,11 +1,19 @@
-// Writes a thumbnail of the picture at the given path to standard output.
-import sharp from "sharp";
+// Usage: shrink PATH tile|preview. Writes a smaller copy of the picture to standard output.
+import sharp, { type ResizeOptions } from "sharp";
 
-/** In pixels: twice the side of a row's tile, for dense screens. */
-const SIDE = 72;
+// In pixels: twice the room that each has, for dense screens.
+const TILE: ResizeOptions = { width: 72, height: 72 };
+const PREVIEW: ResizeOptions = {
+  width: 720,
+  height: 720,
+  fit: "inside",
+  withoutEnlargement: true,
+};
 
-sharp(process.argv[2])
+const [path, size] = process.argv.slice(2);
+
+sharp(path)
   .autoOrient()
-  .resize(SIDE, SIDE)
+  .resize(size === "tile" ? TILE : PREVIEW)
   .png()
   .pipe(process.stdout);

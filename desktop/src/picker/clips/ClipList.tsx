@@ -2,6 +2,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { useLayoutEffect, type UIEvent } from "react";
 import { loadMore, useList } from "../state/list";
 import { useShell } from "../state/shell";
+import { ROW_KEYS } from "./clipKeys";
 import { ClipRow } from "./ClipRow";
 import { NoRows } from "./NoRows";
 
@@ -35,7 +36,8 @@ export const ClipList = () => {
 
   if (!listing?.rows.length) return <NoRows />;
 
-  const { rows, words, at } = listing;
+  const { rows, query, at } = listing;
+  const firstRows = rows.slice(0, ROW_KEYS.length);
   const groups = [
     {
       title: t("clip.pinned"),
@@ -63,9 +65,10 @@ export const ClipList = () => {
               <ClipRow
                 key={row.id}
                 row={row}
-                words={words}
+                query={query.search}
                 now={at}
                 isHighlighted={row.id === highlightedId}
+                keys={ROW_KEYS[firstRows.indexOf(row)]}
               />
             ))}
           </div>

@@ -1,23 +1,32 @@
 import { describeAge } from "@jackdaw/common/clips/age";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { isLocked } from "@jackdaw/common/clips/tier";
-import { highlight } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
-import { mdiPinOffOutline, mdiPinOutline, mdiTrashCanOutline } from "@mdi/js";
+import {
+  mdiEyeOutline,
+  mdiPinOffOutline,
+  mdiPinOutline,
+  mdiTrashCanOutline,
+} from "@mdi/js";
 import { memo } from "react";
 import { IconButton } from "../parts/Icon";
+import { Marked } from "../parts/Marked";
 import { paste, remove, togglePin } from "../state/actions";
+import { highlightRow } from "../state/list";
 import { attempt, useShell } from "../state/shell";
 import { Tile } from "./Tile";
 
 interface Props {
   row: ClipSummary;
-  words: string[];
+  query: string;
   now: number;
   isHighlighted: boolean;
+  /** The keys that paste this row. */
+  keys?: string;
 }
 
-export const ClipRow = memo(({ row, words, now, isHighlighted }: Props) => {
+export const ClipRow = memo((props: Props) => {
+  const { row, query, now, isHighlighted, keys } = props;
   const needsPro = useShell(
     ({ status }) => status !== null && isLocked(status.isPro, row),
   );
@@ -36,15 +45,23 @@ export const ClipRow = memo(({ row, words, now, isHighlighted }: Props) => {
         <Tile row={row} needsPro={needsPro} />
         <div className="lines">
           <p dir="auto">
-            {highlight(row.preview || t(`clip.kind.${row.kind}`), words).map(
-              ({ text, isMatch }, index) =>
-                isMatch ? <mark key={index}>{text}</mark> : text,
-            )}
+            <Marked
+              text={row.preview || t(`clip.kind.${row.kind}`)}
+              query={query}
+            />
           </p>
           <small>{details.join(" · ")}</small>
         </div>
+        {keys && <kbd>{keys}</kbd>}
       </div>
       <div role="gridcell" className="actions">
+        {!isHighlighted && (
+          <IconButton
+            icon={mdiEyeOutline}
+            label={t("desktop.preview.show")}
+            onClick={() => highlightRow(row)}
+          />
+        )}
         <IconButton
           icon={isPinned ? mdiPinOffOutline : mdiPinOutline}
           label={t(isPinned ? "clip.unpin" : "clip.pin")}

@@ -1,20 +1,18 @@
 import { describeHidden } from "@jackdaw/common/clips/query";
-import { markSvg } from "@jackdaw/common/theme/mark";
 import { t } from "@jackdaw/common/translations/translate";
 import { mdiCogOutline, mdiLockOutline } from "@mdi/js";
 import type { MouseEvent } from "react";
 import { useKeys } from "../keys";
 import { Banner } from "../parts/Banner";
 import { Hints } from "../parts/Hints";
-import { IconButton } from "../parts/Icon";
+import { IconButton, Mark } from "../parts/Icon";
 import { useList } from "../state/list";
-import { showPane } from "../state/shell";
+import { showPane, useShell } from "../state/shell";
 import { clipHints, clipKeys } from "./clipKeys";
 import { ClipList } from "./ClipList";
 import { Notice } from "./Notice";
+import { Preview } from "./Preview";
 import { SearchField } from "./SearchField";
-
-const MARK_URL = `data:image/svg+xml,${encodeURIComponent(markSvg)}`;
 
 /** Typing goes on searching after a click anywhere else. */
 const keepFocusInField = (event: MouseEvent) => {
@@ -34,11 +32,12 @@ const HiddenClips = () => {
 
 export const ClipsPane = () => {
   useKeys(clipKeys);
+  const canOnlyCopy = useShell(({ status }) => status?.canOnlyCopy ?? false);
 
   return (
     <div className="pane" onMouseDown={keepFocusInField}>
       <header>
-        <img src={MARK_URL} alt={t("desktop.name")} width={36} height={36} />
+        <Mark size={36} />
         <SearchField />
         <IconButton
           icon={mdiCogOutline}
@@ -47,9 +46,12 @@ export const ClipsPane = () => {
         />
       </header>
       <Notice />
-      <ClipList />
+      <div className="columns">
+        <ClipList />
+        <Preview />
+      </div>
       <HiddenClips />
-      <Hints hints={clipHints} />
+      <Hints hints={clipHints(canOnlyCopy)} />
     </div>
   );
 };

@@ -1,7 +1,10 @@
 import { counted } from "@jackdaw/common/clips/query";
 import { isPaused } from "@jackdaw/common/sync/status";
 import { t } from "@jackdaw/common/translations/translate";
-import type { Status } from "@jackdaw/desktop/src/contracts/messages";
+import type {
+  CopyOutcome,
+  Status,
+} from "@jackdaw/desktop/src/contracts/messages";
 import { shortcutLabel } from "@jackdaw/desktop/src/contracts/shortcut";
 import {
   mdiAlertCircleOutline,
@@ -18,6 +21,16 @@ import { attempt, showPane, useShell } from "../state/shell";
 const toSettings = (label: string) => ({
   label,
   run: () => showPane("settings"),
+});
+
+const describeSkip = (outcome: CopyOutcome) =>
+  outcome === "excludedApp" || outcome === "folder" || outcome === "refused"
+    ? t(`desktop.skipped.${outcome}`)
+    : t(`capture.outcome.${outcome}`);
+
+const saveAnyway = (save: () => Promise<unknown>) => ({
+  label: t("capture.saveAnyway"),
+  run: () => attempt(save()),
 });
 
 const mostPressing = (status: Status): BannerProps | null => {
@@ -42,11 +55,13 @@ const mostPressing = (status: Status): BannerProps | null => {
   if (status.skipped)
     return {
       icon: mdiClipboardOffOutline,
-      text: t(`capture.outcome.${status.skipped}`),
-      action: status.skipped === "likelySecret" && {
-        label: t("capture.saveAnyway"),
-        run: () => attempt(main.saveAnyway()),
-      },
+      text: describeSkip(status.skipped),
+      action: status.skipped === "likelySecret" && saveAnyway(main.saveSkipped),
+    };
+  if (status.waitingCopies > 0)
+    return {
+      icon: mdiAlertCircleOutline,
+      text: t("desktop.notice.waiting", { count: status.waitingCopies }),
     };
   const warning = faultBanner(status.faults);
   if (warning) return warning;
@@ -54,7 +69,7 @@ const mostPressing = (status: Status): BannerProps | null => {
     return {
       icon: mdiKeyboardOutline,
       text: t("desktop.notice.shortcutTaken", {
-        shortcut: shortcutLabel(status.shortcut),
+        shortcut: shortcutLabel(status.shortcut, status.system),
       }),
       action: toSettings(t("desktop.notice.chooseAnother")),
     };
@@ -70,5 +85,18 @@ const mostPressing = (status: Status): BannerProps | null => {
 export const Notice = () => {
   const status = useShell((shell) => shell.status);
   const notice = status && mostPressing(status);
-  return notice && <Banner {...notice} />;
+
+  // The offer lasts only minutes, so no other notice may hide it.
+  return (
+    <>
+      {notice && <Banner {...notice} />}
+      {status?.hasErasedText && (
+        <Banner
+          icon={mdiClipboardOffOutline}
+          text={t("desktop.notice.erased")}
+          action={saveAnyway(main.saveErased)}
+        />
+      )}
+    </>
+  );
 };

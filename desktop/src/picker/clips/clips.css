@@ -47,8 +47,17 @@ h2 {
   &:hover {
     background: var(--background);
   }
-  &:is(:hover, [aria-selected="true"]) .actions {
-    display: flex;
+  &:is(:hover, [aria-selected="true"]) {
+    & .actions {
+      display: flex;
+    }
+    & kbd {
+      display: none;
+    }
+  }
+  & kbd {
+    margin: 0;
+    color: var(--mutedText);
   }
 
   &[aria-selected="true"] {

@@ -4,14 +4,34 @@ import { main } from "../state/main";
 import { attempt, toasts } from "../state/shell";
 import { Setting } from "./Setting";
 
-export const ClearHistory = () => {
-  const [isAsking, setAsking] = useState(false);
+const Question = ({ onAnswered }: { onAnswered: () => void }) => {
+  const [keepPins, setKeepPins] = useState(true);
 
-  const clear = async (keepPins: boolean) => {
-    setAsking(false);
+  const clear = async () => {
+    onAnswered();
     await main.clear({ keepPins });
     toasts.show(t("desktop.settings.cleared"));
   };
+
+  return (
+    <>
+      <label className="check">
+        <input
+          type="checkbox"
+          checked={keepPins}
+          onChange={({ target }) => setKeepPins(target.checked)}
+        />
+        {t("desktop.settings.keepPins")}
+      </label>
+      <button className="pill danger" onClick={() => attempt(clear())}>
+        {t("desktop.settings.clear")}
+      </button>
+    </>
+  );
+};
+
+export const ClearHistory = () => {
+  const [isAsking, setAsking] = useState(false);
 
   // Cancel takes the place of the button that asked, so a double click clears nothing.
   return (
@@ -19,16 +39,7 @@ export const ClearHistory = () => {
       title={t("desktop.settings.clear")}
       detail={t(`desktop.settings.${isAsking ? "clearWarning" : "clearHint"}`)}
     >
-      {isAsking && (
-        <>
-          <button className="pill danger" onClick={() => attempt(clear(false))}>
-            {t("desktop.settings.clearAll")}
-          </button>
-          <button className="pill danger" onClick={() => attempt(clear(true))}>
-            {t("desktop.settings.clearKeepingPins")}
-          </button>
-        </>
-      )}
+      {isAsking && <Question onAnswered={() => setAsking(false)} />}
       <button className="pill" onClick={() => setAsking(!isAsking)}>
         {t(`desktop.settings.${isAsking ? "cancel" : "clearStart"}`)}
       </button>

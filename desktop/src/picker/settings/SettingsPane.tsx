@@ -8,9 +8,10 @@ import { IconButton } from "../parts/Icon";
 import { main } from "../state/main";
 import { attempt, showPane } from "../state/shell";
 import { ClearHistory } from "./ClearHistory";
+import { ExcludedApps } from "./ExcludedApps";
 import { faultBanner, FaultLog } from "./FaultLog";
 import { Setting, SwitchSetting } from "./Setting";
-import { ShortcutSetting } from "./ShortcutSetting";
+import { StartSettings } from "./StartSettings";
 import { SyncSettings } from "./SyncSettings";
 
 const goBack = () => showPane("clips");
@@ -38,7 +39,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
       {warning && <Banner {...warning} />}
       <div className="scroller">
         <div className="card">
-          <ShortcutSetting status={status} />
+          <StartSettings status={status} />
           <SwitchSetting
             title={t("desktop.settings.pause")}
             detail={t("desktop.settings.pauseHint")}
@@ -47,13 +48,14 @@ export const SettingsPane = ({ status }: { status: Status }) => {
           />
           <ClearHistory />
         </div>
-        <SyncSettings status={status} />
         <div className="card">
           <Setting
             title={t(`desktop.settings.${tier}`)}
             detail={t(`desktop.settings.${tier}Hint`)}
           />
         </div>
+        <SyncSettings status={status} />
+        <ExcludedApps status={status} />
         <FaultLog log={status.faults} />
       </div>
       <Hints hints={{ Esc: t("desktop.hint.back") }} />

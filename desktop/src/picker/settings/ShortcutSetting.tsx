@@ -1,6 +1,7 @@
 import { t } from "@jackdaw/common/translations/translate";
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import {
+  modifierName,
   shortcutLabel,
   shortcutSchema,
   type Shortcut,
@@ -30,10 +31,12 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
   // WebKitGTK tells of the Super key only as a key of its own, never as a modifier.
   const [isSuperHeld, setSuperHeld] = useState(false);
   const taken = refused ?? (status.isShortcutTaken ? status.shortcut : null);
-  const current = shortcutLabel(status.shortcut);
-  const hint = t(
-    `desktop.settings.${isRecording ? "shortcutRule" : "shortcutHint"}`,
-  );
+  const current = shortcutLabel(status.shortcut, status.system);
+  const hint = isRecording
+    ? t("desktop.settings.shortcutRule", {
+        meta: modifierName("Meta", status.system),
+      })
+    : t("desktop.settings.shortcutHint");
 
   const stop = () => {
     setRecording(false);
@@ -63,7 +66,7 @@ export const ShortcutSetting = ({ status }: { status: Status }) => {
       detail={
         taken
           ? t("desktop.notice.shortcutTaken", {
-              shortcut: shortcutLabel(taken),
+              shortcut: shortcutLabel(taken, status.system),
             })
           : hint
       }

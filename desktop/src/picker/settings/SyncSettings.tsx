@@ -15,15 +15,23 @@ const describeSync = ({ phase, skippedFiles }: Status["sync"]) => {
 };
 
 export const SyncSettings = ({ status }: { status: Status }) => {
-  const { phase, label } = status.sync;
+  const { hasSyncFolder } = status;
+  const sync: Status["sync"] = hasSyncFolder
+    ? status.sync
+    : { ...status.sync, phase: "localOnly" };
+  const { phase, label } = sync;
 
   return (
     <div className="card">
       <SwitchSetting
         title={t("sync.switch")}
-        detail={describeSync(status.sync)}
-        isOn={phase !== "off"}
-        onChange={(isOn) => attempt(main.setSyncOn(isOn))}
+        detail={describeSync(sync)}
+        isOn={hasSyncFolder && phase !== "off"}
+        onChange={(isOn) =>
+          attempt(
+            hasSyncFolder ? main.setSyncOn(isOn) : main.chooseSyncFolder(),
+          )
+        }
       />
       {isPaused(phase) && (
         <Setting title={t("sync.paused")} detail={t(`sync.reason.${phase}`)}>

@@ -12,6 +12,60 @@
   }
 }
 
+.welcome {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  padding: 16px 96px;
+
+  & > :first-child {
+    margin-top: auto;
+  }
+  & h1 {
+    font-size: 20px;
+    line-height: 28px;
+  }
+  & > p {
+    color: var(--mutedText);
+    text-align: center;
+  }
+  & .card {
+    align-self: stretch;
+    margin-block: 8px;
+  }
+  & > button {
+    min-width: 160px;
+    margin-bottom: auto;
+  }
+}
+
+code {
+  display: block;
+  margin: 0 12px 12px 16px;
+  padding: 8px 12px;
+  border-radius: var(--key);
+  background: var(--background);
+  font-size: 12px;
+  line-height: 16px;
+  overflow-wrap: anywhere;
+}
+
+.check {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: var(--target);
+  padding: 0 8px;
+  cursor: pointer;
+
+  & input {
+    width: 16px;
+    height: 16px;
+    accent-color: var(--primary);
+  }
+}
+
 .setting {
   display: flex;
   align-items: center;

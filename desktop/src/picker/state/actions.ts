@@ -3,7 +3,7 @@ import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import { main } from "./main";
-import { toasts } from "./shell";
+import { toasts, useShell } from "./shell";
 
 const actions = createClipActions(main, toasts);
 
@@ -11,7 +11,10 @@ export const { undo } = actions;
 
 export const paste = async ({ id }: ClipSummary) => {
   const outcome = await main.paste(id);
-  if (outcome !== "pasted") toasts.show(t(`desktop.paste.${outcome}`));
+  const isMac = useShell.getState().status?.system === "macos";
+  if (outcome === "notPermitted" && isMac)
+    toasts.show(t("desktop.paste.needsAccessibility"));
+  else if (outcome !== "pasted") toasts.show(t(`desktop.paste.${outcome}`));
 };
 
 export const togglePin = (clip: ClipSummary) =>
@@ -20,3 +23,8 @@ export const togglePin = (clip: ClipSummary) =>
   );
 
 export const remove = (clip: ClipSummary) => actions.remove([clip]);
+
+export const excludeApp = async (app: string) => {
+  await main.setExcluded({ app, isExcluded: true });
+  toasts.show(t("desktop.excluded.added", { app }));
+};

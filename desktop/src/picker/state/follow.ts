@@ -1,6 +1,7 @@
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
-import { refresh, searchFor } from "./list";
+import { refresh, searchFor, startVisit } from "./list";
 import { main, news } from "./main";
+import { followHighlight } from "./preview";
 import { attempt, toasts, useShell } from "./shell";
 
 const isHidden = () => useShell.getState().pane === null;
@@ -16,9 +17,11 @@ export const followMain = () => {
   news.clipsChanged.subscribe(reload);
   news.paneChanged.subscribe((pane) => {
     if (pane === null) searchFor("");
+    else if (isHidden()) startVisit();
     useShell.setState({ pane });
     toasts.dismissNews();
   });
+  followHighlight();
 
   attempt(main.status().then(setStatus));
   refresh();

@@ -10,10 +10,15 @@ const FIRST_ROWS = 9;
 /** Keys that come closer together than this were queued, and one search serves them all. */
 const KEY_GAP_MS = 8;
 
+interface Query {
+  search: string;
+  limit: number;
+}
+
 interface List {
-  query: { search: string; limit: number };
-  /** The latest answer, with the words and the time that it was asked for. */
-  listing: (Listing & { words: string[]; at: number }) | null;
+  query: Query;
+  /** The latest answer, with what was asked and when. */
+  listing: (Listing & { query: Query; words: string[]; at: number }) | null;
   hasFailed: boolean;
   highlightedId: string | undefined;
 }
@@ -27,6 +32,8 @@ export const useList = create<List>(() => ({
 
 /** The rows on show are still those of an earlier search. */
 let isSearching = true;
+/** Settles once the last copy before this visit is in the history. */
+let caughtUp: Promise<unknown> = Promise.resolve();
 
 const highlightedIndex = ({ listing, highlightedId }: List) =>
   listing?.rows.findIndex(({ id }) => id === highlightedId) ?? 0;
@@ -34,9 +41,12 @@ const highlightedIndex = ({ listing, highlightedId }: List) =>
 const rowNear = (rows: ClipSummary[], index: number) =>
   rows[Math.max(0, Math.min(index, rows.length - 1))];
 
+const newestOf = (rows: ClipSummary[]) =>
+  rows.toSorted((a, b) => b.createdAt - a.createdAt)[0];
+
 /** The highlight stays on its clip, or passes to the one that takes its place. */
 const rowToHighlight = (rows: ClipSummary[], before: List) => {
-  if (isSearching) return rows[0];
+  if (isSearching) return before.query.search ? rows[0] : newestOf(rows);
   return (
     rows.find(({ id }) => id === before.highlightedId) ??
     rowNear(rows, highlightedIndex(before))
@@ -48,11 +58,17 @@ const load = async () => {
   const isWanted = () => query === useList.getState().query;
   if (query.search)
     await new Promise((resolve) => setTimeout(resolve, KEY_GAP_MS));
+  await caughtUp;
   const listing = isWanted() && (await main.list(query));
   if (!listing || !isWanted()) return;
 
   useList.setState((before) => ({
-    listing: { ...listing, words: wordsOf(query.search), at: Date.now() },
+    listing: {
+      ...listing,
+      query,
+      words: wordsOf(query.search),
+      at: Date.now(),
+    },
     hasFailed: false,
     highlightedId: rowToHighlight(listing.rows, before)?.id,
   }));
@@ -72,10 +88,15 @@ export const searchFor = (search: string) => {
   refresh();
 };
 
+/** The list on show was drawn while hidden, so keys wait until it has the very last copy too. */
+export const startVisit = () => {
+  caughtUp = main.catchUp().catch(() => undefined);
+  searchFor("");
+};
+
 export const loadMore = () => {
   const { query, listing } = useList.getState();
-  if (isSearching || !listing?.hasMore || listing.rows.length < query.limit)
-    return;
+  if (listing?.query !== query || !listing.hasMore) return;
   useList.setState({ query: { ...query, limit: query.limit * 2 } });
   refresh();
 };
@@ -92,12 +113,17 @@ const onceSettled = <Result>(act: (list: List) => Result | Promise<Result>) => {
   });
 };
 
-export const highlightedRow = () =>
-  onceSettled((list) => list.listing?.rows[highlightedIndex(list)]);
+/** The row at this place, or else the highlighted one. */
+export const settledRow = (place?: number) =>
+  onceSettled((list) => list.listing?.rows[place ?? highlightedIndex(list)]);
+
+export const highlightRow = ({ id }: ClipSummary) =>
+  useList.setState({ highlightedId: id });
 
 export const moveHighlight = (steps: number) =>
   onceSettled(async (before) => {
-    if (highlightedIndex(before) + steps >= before.query.limit) loadMore();
+    const loaded = before.listing?.rows.length ?? 0;
+    if (highlightedIndex(before) + steps >= loaded) loadMore();
     await loading.finished();
     useList.setState((list) => ({
       highlightedId: rowNear(

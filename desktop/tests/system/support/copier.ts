@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { createSelectionOwner } from "@jackdaw/desktop/src/main/platform/x11/selectionOwner";
+import { eventually } from "@jackdaw/dev/src/desktop/session";
 
 /** The X library keeps one table of atoms for all its connections, so each display gets its own copy. */
 export const connect = async (display) => {
@@ -29,5 +30,16 @@ export const openCopier = async (display) => {
   };
   const clear = async () =>
     x.client.SetSelectionOwner(0, await x.atom("CLIPBOARD"));
-  return { copyEach, clear };
+
+  const readers = new Set();
+  const targets = await x.atom("TARGETS");
+  x.onEvent(({ name, target, requestor }) => {
+    if (name === "SelectionRequest" && target !== targets) readers.add(requestor);
+  });
+  const quitOnceRead = async () => {
+    await eventually(() => expect(readers.size).toBeGreaterThan(0));
+    await x.client.sync();
+    x.client.terminate();
+  };
+  return { copyEach, clear, quitOnceRead };
 };

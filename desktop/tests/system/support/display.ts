@@ -1,32 +1,26 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { startJackdaw } from "@jackdaw/dev/src/desktop/jackdawProcess";
-import {
-  eventually,
-  requirePrograms,
-  startVirtualDesktop,
-} from "@jackdaw/dev/src/desktop/virtualDesktop";
+import { startX11, X11_NEEDS } from "@jackdaw/dev/src/desktop/displays";
+import { eventually } from "@jackdaw/dev/src/desktop/session";
+import { describeWith, openSession } from "./session";
 
-requirePrograms({
+const NEEDS = {
+  ...X11_NEEDS,
   xclip: "xclip",
   xdotool: "xdotool",
   xterm: "xterm",
   mousepad: "mousepad",
-});
+  setxkbmap: "x11-xkb-utils",
+  prlimit: "util-linux",
+};
 
-export const program = require.resolve("@jackdaw/desktop/dist/test/main.mjs");
+export const describeOnX11 = (name, defineTests) => describeWith(NEEDS, name, defineTests);
 
-const desktops = [];
-
-afterEach(async () => {
-  for (const desktop of desktops.splice(0)) await desktop.close();
-});
-
-/** A user at a virtual desktop, which is closed after the test. */
+/** A user at an X display of their own. */
 export const openDisplay = async () => {
-  const desktop = await startVirtualDesktop();
-  desktops.push(desktop);
-  const { home, start, run } = desktop;
+  const session = openSession();
+  const { home, start, run } = session;
+  const display = await startX11(session);
 
   const press = (...keys) => run("xdotool", "key", ...keys);
   const expectFocusOn = (title) =>
@@ -52,7 +46,8 @@ export const openDisplay = async () => {
   };
 
   return {
-    ...desktop,
+    ...session,
+    display,
     press,
     expectFocusOn,
     openMousepad,
@@ -74,19 +69,13 @@ export const openDisplay = async () => {
         Boolean,
         () => false,
       ),
-    startJackdaw: (syncFolder) =>
-      startJackdaw(desktop, {
-        program,
-        dataFolder: join(home, "data"),
-        syncFolder,
-      }),
   };
 };
 
 /** The same, with Jackdaw running. */
 export const openWithJackdaw = async (syncFolder) => {
   const display = await openDisplay();
-  const jackdaw = await display.startJackdaw(syncFolder);
+  const jackdaw = await display.startJackdaw({ syncFolder });
 
   const save = async (text) => {
     const owner = display.copy(text);

@@ -30,7 +30,7 @@ export const setProgramName = gtk<(name: string) => void>(
 
 const ALWAYS_CENTRED = 3;
 
-/** Centres our window of this title and keeps it off the taskbar. Returns its X id. */
+/** Centres our window of this title and keeps it off the taskbar. Returns that window. */
 export const makeFloating = (title: string) => {
   const list = topLevels();
   const window = Array.from({ length: lengthOf(list) }, (_, index) =>
@@ -40,5 +40,7 @@ export const makeFloating = (title: string) => {
 
   setPosition(window, ALWAYS_CENTRED);
   skipTaskbar(window, 1);
-  return idOf(surfaceOf(window));
+  return window;
 };
+
+export const x11IdOf = (window: Handle) => idOf(surfaceOf(window));

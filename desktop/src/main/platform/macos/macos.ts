@@ -1,19 +1,17 @@
+import { homedir } from "node:os";
 import { systemClock } from "@jackdaw/common/system/clock";
 import { askProgram } from "../askProgram";
+import { launchAgent } from "../loginFile";
+import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
-import { openPolledClipboard } from "../polledClipboard";
-import { openWebviewWindow } from "../webviewWindow";
-import { activateApp, frontmostBundleId, leaveDock } from "./apps";
+import type { WebView } from "../webView";
+import { activateApp, frontmostApp } from "./apps";
+import { openClipboard } from "./clipboard";
 import { createHotKeys } from "./hotKey";
-import { classNamed, method } from "./objc";
+import { becomeAccessory, preventAppNap } from "./ownApp";
+import { pasteboard } from "./pasteboard";
 import { frontmostTarget, isKeyHeld } from "./pasteTarget";
 import { showTray } from "./statusItem";
-
-const pasteboard = method(
-  "void *",
-  "generalPasteboard",
-)(classNamed("NSPasteboard"));
-const changeCountOf = method("long", "changeCount");
 
 /** The hot key arrives through the window's event loop. */
 const HIDDEN_TURN_MS = 20;
@@ -23,24 +21,26 @@ const CHOOSE_FOLDER = `on run {question}
   return POSIX path of (choose folder with prompt question)
 end run`;
 
-export const open = async (): Promise<Platform> => {
-  const content = await import("@crosscopy/clipboard");
-
-  const window = await openWebviewWindow(HIDDEN_TURN_MS);
+export const open = async (
+  openWebView: () => Promise<WebView>,
+): Promise<Platform> => {
+  preventAppNap();
+  const window = createPickerWindow(await openWebView(), HIDDEN_TURN_MS);
 
   return {
+    system: "macos",
     // The event loop puts the app in the Dock on its first turn.
-    window: { ...window, load: (html) => window.load(html).finally(leaveDock) },
-    clipboard: openPolledClipboard(systemClock, {
-      content,
-      changeCount: () => changeCountOf(pasteboard),
-      types: () => Promise.resolve(content.availableFormats()),
-      sourceApp: frontmostBundleId,
-    }),
+    window: {
+      ...window,
+      load: (html) => window.load(html).finally(becomeAccessory),
+    },
+    clipboard: openClipboard(systemClock, pasteboard, frontmostApp),
     focusPicker: () => activateApp(process.pid),
     focusedWindow: frontmostTarget,
     isKeyHeld,
+    hasGlobalShortcuts: true,
     registerShortcut: createHotKeys(),
+    loginItem: (command) => launchAgent(homedir(), command),
     chooseFolder: (title) =>
       askProgram("osascript", ["-e", CHOOSE_FOLDER, title]),
     showTray,

@@ -26,6 +26,7 @@ interface ResultTypes {
 }
 
 interface ParameterTypes extends ResultTypes {
+  "uint8 *": Uint8Array;
   double: number;
   NSSize: { width: number; height: number };
 }
@@ -54,3 +55,28 @@ export const method = <
 const fromUtf8 = method("void *", "stringWithUTF8String:", "str");
 export const nsString = (text: string) =>
   fromUtf8(classNamed("NSString"), text);
+
+export const textOf = method("str", "UTF8String");
+export const retain = method("void *", "retain");
+
+const countOf = method("long", "count");
+const itemAt = method("void *", "objectAtIndex:", "long");
+export const itemsOf = (array: Handle) =>
+  Array.from({ length: countOf(array) }, (_, index) => itemAt(array, index));
+
+const pushPool = runtime<() => Handle>("void *objc_autoreleasePoolPush()");
+const popPool = runtime<(pool: Handle) => void>(
+  "void objc_autoreleasePoolPop(void *)",
+);
+
+/** Frees the objects that a call leaves behind. Node's event loop has no pool to do that. */
+export const pooled =
+  <Args extends unknown[], Result>(call: (...args: Args) => Result) =>
+  (...args: Args) => {
+    const pool = pushPool();
+    try {
+      return call(...args);
+    } finally {
+      popPool(pool);
+    }
+  };

@@ -1,7 +1,7 @@
 import type { Handle } from "../ffi";
 import type { PasteTarget } from "../platform";
-import { activateApp, frontmostProcessId } from "./apps";
-import { keyCodeOf } from "./keyCodes";
+import { activateApp, frontmostApp, frontmostProcessId } from "./apps";
+import { DIGITS, keyCodeOf } from "./keyCodes";
 import { framework, release } from "./objc";
 
 const graphics = framework("CoreGraphics");
@@ -40,10 +40,15 @@ const pressCommandV = () => {
   return true;
 };
 
-export const isKeyHeld = () => isKeyDown(COMBINED_SESSION_STATE, RETURN);
+export const isKeyHeld = () =>
+  [RETURN, ...DIGITS].some((code) => isKeyDown(COMBINED_SESSION_STATE, code));
 
 export const frontmostTarget = (): PasteTarget | null => {
   const processId = frontmostProcessId();
   if (processId === process.pid) return null;
-  return { focus: () => activateApp(processId), pressPaste: pressCommandV };
+  return {
+    app: frontmostApp().app,
+    focus: () => activateApp(processId),
+    pressPaste: pressCommandV,
+  };
 };

@@ -1,7 +1,14 @@
 import koffi from "koffi";
 import { callback, type Handle } from "../ffi";
 import type { TrayMenu } from "../platform";
-import { classNamed, method, nsString, runtime, selector } from "./objc";
+import {
+  classNamed,
+  method,
+  nsString,
+  retain,
+  runtime,
+  selector,
+} from "./objc";
 
 koffi.struct("NSSize", { width: "double", height: "double" });
 
@@ -39,9 +46,7 @@ const targetFor = (action: Handle, run: () => void) => {
 
 export const showTray = (iconPath: string, [first]: TrayMenu) => {
   const bar = getter("systemStatusBar")(classNamed("NSStatusBar"));
-  const button = getter("button")(
-    getter("retain")(itemOfLength(bar, SQUARE_LENGTH)),
-  );
+  const button = getter("button")(retain(itemOfLength(bar, SQUARE_LENGTH)));
   const icon = initFromFile(
     getter("alloc")(classNamed("NSImage")),
     nsString(iconPath),

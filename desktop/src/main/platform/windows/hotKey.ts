@@ -1,7 +1,7 @@
 import { modifierMask } from "@jackdaw/desktop/src/contracts/shortcut";
 import type { Handle } from "../ffi";
 import type { Platform } from "../platform";
-import type { OwnWindow } from "./ownWindow";
+import type { MessageWindow } from "./messageWindow";
 import { user32 } from "./user32";
 
 const register = user32<
@@ -25,7 +25,7 @@ const virtualKeyOf = (key: string) => {
 export const createHotKeys = ({
   handle,
   onMessage,
-}: OwnWindow): Platform["registerShortcut"] => {
+}: MessageWindow): Platform["registerShortcut"] => {
   let lastId = 0;
 
   return (shortcut, onPress) => {
@@ -35,8 +35,7 @@ export const createHotKeys = ({
       return Promise.resolve(null);
 
     const unsubscribe = onMessage(({ message, wParam }) => {
-      if (message === WM_HOTKEY && wParam === id)
-        setImmediate(() => void onPress());
+      if (message === WM_HOTKEY && wParam === id) void onPress();
     });
     return Promise.resolve(() => {
       unsubscribe();

@@ -3,7 +3,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import koffi from "koffi";
 import { library, type Handle } from "../ffi";
 import type { TrayMenu } from "../platform";
-import type { OwnWindow } from "./ownWindow";
+import type { MessageWindow } from "./messageWindow";
 import { user32 } from "./user32";
 
 const NOTIFYICONDATAW = koffi.struct("NOTIFYICONDATAW", {
@@ -40,7 +40,12 @@ const createIcon = user32<
 >(
   "void *CreateIconFromResourceEx(void *, uint32, int, uint32, int, int, uint)",
 );
+const messageNamed = user32<(name: string) => number>(
+  "uint RegisterWindowMessageW(str16)",
+);
 
+/** Explorer broadcasts this when it starts, by when it knows of no earlier icon. */
+const TASKBAR_CREATED = messageNamed("TaskbarCreated");
 const ADD = 0;
 const DELETE = 2;
 const HAS_MESSAGE_ICON_AND_TIP = 0b111;
@@ -50,7 +55,7 @@ const WM_APP = 0x8000;
 const CLICKS = [0x202, 0x205];
 
 export const showTray = (
-  { handle, onMessage }: OwnWindow,
+  { handle, onMessage }: MessageWindow,
   iconPath: string,
   [first]: TrayMenu,
 ) => {
@@ -67,7 +72,7 @@ export const showTray = (
   notifyIcon(ADD, data);
   process.once("exit", () => notifyIcon(DELETE, data));
   onMessage(({ message, lParam }) => {
-    if (message === WM_APP && CLICKS.includes(Number(lParam)))
-      setImmediate(first.run);
+    if (message === TASKBAR_CREATED) notifyIcon(ADD, data);
+    if (message === WM_APP && CLICKS.includes(Number(lParam))) first.run();
   });
 };

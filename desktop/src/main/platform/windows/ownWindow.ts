@@ -1,18 +1,7 @@
-import { createSignal } from "@jackdaw/common/system/signal";
-import { callback, library, type Handle } from "../ffi";
+import type { Handle } from "../ffi";
 import { processIdOf } from "./programs";
 import { user32 } from "./user32";
 
-type Word = number | bigint;
-type Message = [window: Handle, message: number, wParam: Word, lParam: Word];
-
-const comctl32 = library("comctl32.dll");
-const subclass = comctl32<
-  (window: Handle, procedure: Handle, id: 0, data: 0) => number
->("int SetWindowSubclass(void *, void *, uintptr_t, uintptr_t)");
-const passOn = comctl32<(...message: Message) => Word>(
-  "intptr_t DefSubclassProc(void *, uint, uintptr_t, intptr_t)",
-);
 const findAfter = user32<
   (parent: null, after: Handle, className: null, title: string) => Handle
 >("void *FindWindowExW(void *, void *, str16, str16)");
@@ -52,33 +41,11 @@ const centre = (window: Handle) => {
   );
 };
 
-export type OwnWindow = ReturnType<typeof adoptWindow>;
-
-/** Centres our window of this title, and listens in on its messages. */
-export const adoptWindow = (title: string) => {
-  let handle: Handle = null;
-  do handle = findAfter(null, handle, null, title);
-  while (handle && processIdOf(handle) !== process.pid);
-
-  const received = createSignal<{
-    message: number;
-    wParam: Word;
-    lParam: Word;
-  }>();
-  const procedure = (...[window, message, wParam, lParam]: Message) => {
-    received.emit({ message, wParam, lParam });
-    return passOn(window, message, wParam, lParam);
-  };
-  const parameters = [
-    "void *",
-    "uint",
-    "uintptr_t",
-    "intptr_t",
-    "uintptr_t",
-    "uintptr_t",
-  ];
-  subclass(handle, callback("intptr_t", parameters, procedure), 0, 0);
-  centre(handle);
-
-  return { handle, onMessage: received.subscribe };
+/** Centres our window of this title, and returns it. */
+export const centreOwnWindow = (title: string) => {
+  let window: Handle = null;
+  do window = findAfter(null, window, null, title);
+  while (window && processIdOf(window) !== process.pid);
+  centre(window);
+  return window;
 };

@@ -1,5 +1,6 @@
 import koffi from "koffi";
 import type { PasteTarget } from "../platform";
+import { programOf } from "./programs";
 import { activate, foregroundWindow, user32 } from "./user32";
 
 const KEYBDINPUT = koffi.struct({
@@ -23,7 +24,9 @@ const keyState = user32<(key: number) => number>("short GetAsyncKeyState(int)");
 
 const KEYBOARD = 1;
 const KEY_UP = 2;
-const KEYS = { Return: 0x0d, Ctrl: 0x11, V: 0x56 };
+const KEYS = { Return: 0x0d, Shift: 0x10, Ctrl: 0x11, V: 0x56 };
+/** A digit's key code is its character. */
+const PICKING_KEYS = [KEYS.Return, KEYS.Shift, ...Buffer.from("123456789")];
 
 const stroke = (wVk: number, dwFlags = 0) => ({
   type: KEYBOARD,
@@ -37,12 +40,13 @@ const CTRL_V = [
 ];
 
 /** The state's sign bit is set while the key is down. */
-export const isKeyHeld = () => keyState(KEYS.Return) < 0;
+export const isKeyHeld = () => PICKING_KEYS.some((key) => keyState(key) < 0);
 
 export const foregroundTarget = (): PasteTarget | null => {
   const window = foregroundWindow();
   if (!window) return null;
   return {
+    app: programOf(window),
     focus: () => activate(window),
     pressPaste: () =>
       sendInput(CTRL_V.length, CTRL_V, koffi.sizeof(INPUT)) === CTRL_V.length,

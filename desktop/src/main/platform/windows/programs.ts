@@ -1,8 +1,8 @@
-import { basename } from "node:path";
-import { library, type Handle } from "../ffi";
+import { parse } from "node:path";
+import type { Handle } from "../ffi";
+import { kernel32 } from "./kernel32";
 import { user32 } from "./user32";
 
-const kernel32 = library("kernel32.dll");
 const openProcess = kernel32<
   (access: number, inherit: 0, id: number) => Handle
 >("void *OpenProcess(uint32, int, uint32)");
@@ -23,18 +23,20 @@ export const processIdOf = (window: Handle) => {
   return id[0];
 };
 
-/** The file name of the program behind a window, or nothing if Windows does not tell. */
+/** The name of the program behind a window, if Windows tells. */
 export const programOf = (window: Handle) => {
   const process = openProcess(
     QUERY_LIMITED_INFORMATION,
     0,
     processIdOf(window),
   );
-  if (!process) return "";
+  if (!process) return undefined;
 
   const path = Buffer.alloc(PATH_CHARACTERS * 2);
   const length: [number] = [PATH_CHARACTERS];
   const isRead = readPath(process, 0, path, length) !== 0;
   close(process);
-  return isRead ? basename(path.toString("utf16le", 0, length[0] * 2)) : "";
+  return isRead
+    ? parse(path.toString("utf16le", 0, length[0] * 2)).name
+    : undefined;
 };

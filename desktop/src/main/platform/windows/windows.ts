@@ -1,24 +1,20 @@
-import { systemClock } from "@jackdaw/common/system/clock";
 import { t } from "@jackdaw/common/translations/translate";
 import envPaths from "env-paths";
 import { askProgram } from "../askProgram";
-import type { Handle } from "../ffi";
+import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
-import { openPolledClipboard } from "../polledClipboard";
-import { openWebviewWindow } from "../webviewWindow";
-import { listFormats } from "./formats";
+import type { WebView } from "../webView";
+import { openClipboard } from "./clipboard";
 import { createHotKeys } from "./hotKey";
+import { createMessageWindow } from "./messageWindow";
 import { showTray } from "./notifyIcon";
-import { adoptWindow } from "./ownWindow";
+import { centreOwnWindow } from "./ownWindow";
 import { foregroundTarget, isKeyHeld } from "./pasteTarget";
-import { programOf } from "./programs";
-import { activate, foregroundWindow, user32 } from "./user32";
+import { closeOwnConsole, runValue } from "./runValue";
+import { activate, foregroundWindow } from "./user32";
 
-const changeCount = user32<() => number>("uint32 GetClipboardSequenceNumber()");
-const clipboardOwner = user32<() => Handle>("void *GetClipboardOwner()");
-
-/** The hot key arrives through the window's event loop. */
-const HIDDEN_TURN_MS = 20;
+/** Copies, the hot key and the tray have a window of their own, and wait for no turn. */
+const HIDDEN_TURN_MS = 100;
 
 const folderDialog = (title: string) => `
   [Console]::OutputEncoding = New-Object Text.UTF8Encoding
@@ -27,28 +23,32 @@ const folderDialog = (title: string) => `
   $dialog.Description = '${title.replaceAll("'", "''")}'
   if ($dialog.ShowDialog() -eq 'OK') { $dialog.SelectedPath }`;
 
-export const open = async (): Promise<Platform> => {
+export const open = async (
+  openWebView: () => Promise<WebView>,
+): Promise<Platform> => {
   // WebView2 would otherwise write beside node.exe, where it may not.
   process.env.WEBVIEW2_USER_DATA_FOLDER = envPaths("jackdaw", {
     suffix: "",
   }).cache;
-  const content = await import("@crosscopy/clipboard");
-  const window = await openWebviewWindow(HIDDEN_TURN_MS);
-  const own = adoptWindow(t("desktop.name"));
+  const view = await openWebView().catch((cause: unknown) => {
+    throw new Error(t("desktop.start.noWebView2"), { cause });
+  });
+  const picker = centreOwnWindow(t("desktop.name"));
+  // The window's own answer is no while WebView2, its child, has the keyboard.
+  const hasFocus = () => foregroundWindow() === picker;
+  const messages = createMessageWindow();
+  closeOwnConsole();
 
   return {
-    window,
-    clipboard: openPolledClipboard(systemClock, {
-      content,
-      changeCount,
-      types: () => listFormats(content),
-      sourceApp: () =>
-        [foregroundWindow(), clipboardOwner()].map(programOf).join(" "),
-    }),
-    focusPicker: () => activate(own.handle),
+    system: "windows",
+    window: createPickerWindow({ ...view, hasFocus }, HIDDEN_TURN_MS),
+    clipboard: openClipboard(messages),
+    focusPicker: () => activate(picker),
     focusedWindow: foregroundTarget,
     isKeyHeld,
-    registerShortcut: createHotKeys(own),
+    hasGlobalShortcuts: true,
+    registerShortcut: createHotKeys(messages),
+    loginItem: runValue,
     chooseFolder: (title) =>
       askProgram("powershell.exe", [
         "-NoProfile",
@@ -56,6 +56,6 @@ export const open = async (): Promise<Platform> => {
         "-Command",
         folderDialog(title),
       ]),
-    showTray: (iconPath, menu) => showTray(own, iconPath, menu),
+    showTray: (iconPath, menu) => showTray(messages, iconPath, menu),
   };
 };

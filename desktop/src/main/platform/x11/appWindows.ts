@@ -13,8 +13,9 @@ const PROCESS_ID_MASK = 2;
 
 export interface AppWindow {
   id: number;
-  /** Its instance and class names, with a space between. */
-  classes: string;
+  /** Its class, which names its app. */
+  app: string;
+  instance: string;
 }
 
 const enclosingAppWindow = async (
@@ -25,8 +26,8 @@ const enclosingAppWindow = async (
 
   const slot = { window: id, property: await x.atom("WM_CLASS") };
   const { data } = await readSlot(x, slot);
-  if (data.length > 0)
-    return { id, classes: data.toString().replaceAll("\0", " ").trim() };
+  const [instance = "", app] = data.toString().split("\0");
+  if (app) return { id, app, instance };
 
   const { parent } = await ask<{ parent: number }>((reply) =>
     x.client.QueryTree(id, reply),
@@ -67,15 +68,19 @@ export const activate = async (x: XConnection, id: number) => {
   return waitUntil(async () => (await focusedAppWindow(x))?.id === id);
 };
 
-/** The name of the program behind a window, or nothing if it is remote or has ended. */
-export const programOf = async (x: XConnection, id: number) => {
+/** The process behind a window, or null if it is remote or has ended. */
+export const processOf = async (x: XConnection, window: number) => {
   try {
     const resources = await x.extension("res");
     const [client] = await ask<{ value: number[] }[]>((reply) =>
-      resources.QueryClientIds([{ client: id, mask: PROCESS_ID_MASK }], reply),
+      resources.QueryClientIds(
+        [{ client: window, mask: PROCESS_ID_MASK }],
+        reply,
+      ),
     );
-    return readFileSync(`/proc/${String(client?.value[0])}/comm`, "utf8");
+    const id = String(client?.value[0]);
+    return { id, program: readFileSync(`/proc/${id}/comm`, "utf8").trim() };
   } catch {
-    return "";
+    return null;
   }
 };

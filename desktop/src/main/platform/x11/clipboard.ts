@@ -1,65 +1,103 @@
-import type { IncomingFile } from "@jackdaw/common/clips/content";
-import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
-import { Refusal } from "@jackdaw/common/system/faultLog";
 import { createSignal } from "@jackdaw/common/system/signal";
-import { copiedFiles } from "../copiedFiles";
-import type { SystemClipboard } from "../platform";
+import type { OwnerChange } from "x11";
+import { formatsOf } from "../linux/formats";
+import { HAND_OVER_MS, offerOf } from "../linux/selection";
+import type { CopySource, Offer, SystemClipboard } from "../platform";
 import { waitUntil } from "../waitUntil";
-import { focusedAppWindow, isGone, programOf } from "./appWindows";
-import { NONE, type XConnection } from "./connection";
-import {
-  chooseFormat,
-  decodeFileList,
-  decodeText,
-  FILE_LIST,
-  offerOf,
-} from "./formats";
+import { focusedAppWindow, isGone, processOf } from "./appWindows";
+import { ask, NONE, type XConnection } from "./connection";
 import { createSelectionOwner } from "./selectionOwner";
 import { createSelectionReader } from "./selectionReader";
 
 /** A new owner, a destroyed window and a closed client. */
 const EVERY_CHANGE_OF_OWNER = 0b111;
+const SET_BY_APP = 0;
+
+interface State extends OwnerChange {
+  types: Promise<string[]>;
+}
+
+const sourceOf = async (x: XConnection, owner: number): Promise<CopySource> => {
+  const [copier, window] = await Promise.all([
+    processOf(x, owner),
+    focusedAppWindow(x),
+  ]);
+  const focused = window && (await processOf(x, window.id));
+  return {
+    app: window?.app,
+    otherNames: [window?.instance ?? "", copier?.program ?? ""],
+    isByApp: copier && focused ? copier.id === focused.id : undefined,
+  };
+};
+
+/** Mutter keeps one format of each copy, and offers only that once the copy's app has quit. */
+const isRemnantOf = (former: string[], types: string[]) => {
+  const [kept, ...others] = new Set(types.filter((type) => type.includes("/")));
+  return (
+    kept !== undefined &&
+    others.length === 0 &&
+    former.includes(kept) &&
+    types.length < former.length
+  );
+};
 
 /** The clipboard, watched through XFixes events and never polled. */
 export const openClipboard = async (
   x: XConnection,
+  { isXWayland }: { isXWayland: boolean },
 ): Promise<SystemClipboard> => {
   const read = await createSelectionReader(x);
   const ours = await createSelectionOwner(x, "CLIPBOARD");
-  const changed = createSignal();
+  const manager = await x.atom("CLIPBOARD_MANAGER");
+  const changed = createSignal<Promise<Offer>>();
 
   const readTypes = async () => {
     const atoms = new Uint8Array((await read("TARGETS")) ?? []);
     return Promise.all(
-      Array.from(new Uint32Array(atoms.buffer), (atom) =>
+      Array.from(new Uint32Array(atoms.buffer, 0, atoms.length >> 2), (atom) =>
         x.atomName(atom).catch(() => ""),
       ),
     );
   };
 
-  const survey = async (owner: number) => {
-    if (owner === NONE) return { types: [], format: null };
+  let latest: State = {
+    owner: NONE,
+    subtype: SET_BY_APP,
+    timestamp: 0,
+    types: readTypes(),
+  };
 
-    const [types, program, window] = await Promise.all([
-      readTypes(),
-      programOf(x, owner),
-      focusedAppWindow(x),
+  const isHandedOver = async (state: State, former: State) =>
+    (former.subtype !== SET_BY_APP &&
+      state.timestamp - former.timestamp < HAND_OVER_MS) ||
+    (await ask((reply) => x.client.GetSelectionOwner(manager, reply))) ===
+      state.owner ||
+    (isXWayland && isRemnantOf(await former.types, await state.types));
+
+  // Some apps give the clipboard up just before they quit, or before each new copy.
+  const wasCleared = async (state: State, former: State) => {
+    // XWayland's owner stands for every Wayland app, and stays when one of them clears.
+    const isEmpty =
+      state.owner === NONE || (isXWayland && (await state.types).length === 0);
+    const hasOtherCause = () => latest !== state || isGone(x, former.owner);
+    return isEmpty && !(await waitUntil(hasOtherCause));
+  };
+
+  const survey = async (state: State, former: State) => {
+    const [types, source, isFromKeeper] = await Promise.all([
+      state.types,
+      sourceOf(x, state.owner),
+      isHandedOver(state, former),
     ]);
-    const sourceApp = `${window?.classes ?? ""} ${program}`;
-    return { types, sourceApp, format: chooseFormat(types) };
+    return offerOf({
+      types,
+      source,
+      mayBeRepeat: isFromKeeper && !source.isByApp,
+      isReplaced: () => latest !== state,
+      wasCleared: () => wasCleared(state, former),
+      read,
+    });
   };
-
-  /** One state of the clipboard. Its owner is asked what it offers only once. */
-  const stateOf = (changeCount: number, owner: number, formerOwner: number) => {
-    let surveyed: ReturnType<typeof survey> | undefined;
-    return {
-      changeCount,
-      owner,
-      formerOwner,
-      offer: () => (surveyed ??= survey(owner)),
-    };
-  };
-  let latest = stateOf(0, NONE, NONE);
 
   const fixes = await x.extension("fixes");
   fixes.SelectSelectionInput(
@@ -69,56 +107,19 @@ export const openClipboard = async (
   );
   x.onEvent((event) => {
     if (!("subtype" in event)) return;
-    latest = stateOf(latest.changeCount + 1, event.owner, latest.owner);
-    if (event.owner !== ours.window) changed.emit();
-  });
+    // Emptying an empty clipboard changes nothing.
+    if (event.owner === NONE && latest.owner === NONE) return;
 
-  // Encoding a picture can keep its app busy for seconds, so it is asked for only to be kept.
-  const pictureOf = (state: typeof latest, mimeType: string): IncomingFile => ({
-    fileName: null,
-    mimeType,
-    byteSize: 0,
-    read: async () => {
-      const bytes = await read(mimeType, MAX_FILE_BYTES);
-      if (state !== latest) throw new Refusal("A newer copy has replaced it");
-      if (!bytes) throw new Error("The picture is gone");
-      return bytes;
-    },
+    const former = latest;
+    const isOurs = event.owner === ours.window;
+    const hasNews = !isOurs && event.owner !== NONE;
+    latest = { ...event, types: hasNews ? readTypes() : Promise.resolve([]) };
+    if (!isOurs) changed.emit(survey(latest, former));
   });
 
   return {
     onChange: changed.subscribe,
-    describe: async () => {
-      const { changeCount, offer } = latest;
-      const { format, ...description } = await offer();
-      return {
-        ...description,
-        changeCount,
-        hasText: format?.isText === true,
-        hasFiles: format?.isText === false,
-      };
-    },
-    readText: async () => {
-      const { format } = await latest.offer();
-      const bytes = format && (await read(format.name, MAX_TEXT_BYTES));
-      return bytes && decodeText(format.name, bytes);
-    },
-    readFiles: async () => {
-      const state = latest;
-      const { format } = await state.offer();
-      if (!format) return [];
-      if (format.name !== FILE_LIST) return [pictureOf(state, format.name)];
-
-      const list = await read(FILE_LIST);
-      return list ? copiedFiles(decodeFileList(list)) : [];
-    },
-    // Some apps give the clipboard up just before they quit, or before each new copy.
-    wasCleared: async () => {
-      const { owner, formerOwner } = latest;
-      const hasOtherCause = () =>
-        latest.owner !== NONE || isGone(x, formerOwner);
-      return owner === NONE && !(await waitUntil(hasOtherCause));
-    },
-    write: async (content) => ours.offer(await offerOf(content)),
+    catchUp: () => x.client.sync(),
+    write: async (content) => ours.offer(await formatsOf(content)),
   };
 };

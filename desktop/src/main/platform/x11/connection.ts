@@ -6,11 +6,9 @@ import x11, {
   type Reply,
   type XEvent,
 } from "x11";
+import { ANSWER_MS } from "../linux/selection";
 
 export const NONE = 0;
-
-/** How long another client gets for each step of a transfer. */
-const ANSWER_MS = 5_000;
 
 /** Turns one request with a reply into a promise. */
 export const ask = <Value>(request: (reply: Reply<Value>) => unknown) =>
@@ -64,7 +62,7 @@ export const connectToX = async (displayName: string) => {
   };
 
   return {
-    display,
+    displayName,
     client,
     root,
     onEvent: events.subscribe,

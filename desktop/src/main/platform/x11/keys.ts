@@ -1,4 +1,5 @@
 import { ask, type XConnection } from "./connection";
+import { keysymsOf } from "./xlib";
 
 const NAMED_KEYSYMS: Record<string, number> = {
   Space: 0x20,
@@ -10,6 +11,9 @@ const NAMED_KEYSYMS: Record<string, number> = {
 };
 const BEFORE_F1 = 0xffbd;
 
+/** A US keyboard by key code. Keyboards for other scripts have these letters printed on them too. */
+const US_PLACES = "          1234567890    QWERTYUIOP    ASDFGHJKL     ZXCVBNM";
+
 /** Key codes up to the Super keys. Media and laptop keys lie beyond, and some never report a release. */
 const MAIN_KEY_BYTES = 17;
 
@@ -18,26 +22,54 @@ const keysymOf = (key: string) => {
   return NAMED_KEYSYMS[key] ?? BEFORE_F1 + Number(key.slice(1));
 };
 
-/** Where these keys lie on the current layout, or null if it lacks one. */
-export const keycodesOf = async (x: XConnection, keys: readonly string[]) => {
-  const { min_keycode: first, max_keycode: last } = x.display;
-  const layout = await ask<number[][]>((reply) =>
-    x.client.GetKeyboardMapping(first, last - first + 1, reply),
+/** The layout that is in use now, out of the several that a keyboard can have. */
+export const activeLayout = async (x: XConnection) => {
+  const xkb = await x.extension("xkb");
+  const { group } = await ask<{ group: number }>((reply) =>
+    xkb.GetState(xkb.UseCoreKbd, reply),
   );
-  const rows = keys.map((key) =>
-    layout.findIndex((keysyms) => keysyms.includes(keysymOf(key))),
-  );
-  return rows.includes(-1) ? null : rows.map((row) => first + row);
+  const keysyms = keysymsOf(x.displayName, group);
+  const has = (key: string) => keysyms.includes(keysymOf(key));
+
+  return {
+    has,
+    /** A letter or digit that the layout lacks goes by its place. */
+    keycodeOf: (key: string) =>
+      has(key) ? keysyms.indexOf(keysymOf(key)) : US_PLACES.indexOf(key),
+  };
 };
 
-/** Holds the keys down in order, then lets them go. */
-export const pressTogether = async (x: XConnection, keycodes: number[]) => {
+/** Presses a key, and lets it go once the work is done. */
+export const holdKey = async (
+  x: XConnection,
+  keycode: number,
+  meanwhile?: () => Promise<unknown>,
+) => {
   const test = await x.extension("xtest");
-  for (const keycode of keycodes)
-    test.FakeInput(test.KeyPress, keycode, 0, x.root, 0, 0);
-  for (const keycode of keycodes.toReversed())
+  test.FakeInput(test.KeyPress, keycode, 0, x.root, 0, 0);
+  try {
+    await meanwhile?.();
+  } finally {
     test.FakeInput(test.KeyRelease, keycode, 0, x.root, 0, 0);
-  await x.client.sync();
+    await x.client.sync();
+  }
+};
+
+/** False if the active layout lacks one of the two keys. */
+export const pressChord = async (
+  x: XConnection,
+  modifier: string,
+  key: string,
+) => {
+  let layout = await activeLayout(x);
+  if (!layout.has(modifier)) return false;
+
+  await holdKey(x, layout.keycodeOf(modifier), async () => {
+    // Our keys come from a keyboard of their own, whose layout takes over with its first key.
+    layout = await activeLayout(x);
+    if (layout.has(key)) await holdKey(x, layout.keycodeOf(key));
+  });
+  return layout.has(key);
 };
 
 export const isKeyHeld = async (x: XConnection) => {

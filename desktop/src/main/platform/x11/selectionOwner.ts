@@ -1,12 +1,10 @@
 import x11, { type SelectionRequest } from "x11";
+import type { Formats } from "../linux/formats";
 import { NONE, type XConnection } from "./connection";
 import { onceSlotIs, writeSlot, type Slot } from "./properties";
 
 /** One request holds at most 256 KiB. Anything longer than this is sent in pieces. */
 const PIECE_BYTES = 192 * 1024;
-
-/** The same content in several formats, by the formats' names. */
-export type Offer = Record<string, Buffer>;
 
 /** Serves content to other clients through one selection (ICCCM, chapter 2). */
 export const createSelectionOwner = async (
@@ -82,7 +80,7 @@ export const createSelectionOwner = async (
     return (await onceSlotIs(x, slot, "written"))?.time ?? 0;
   };
 
-  const offer = async (content: Offer) => {
+  const offer = async (content: Formats) => {
     const formats = new Map<number, Buffer>();
     for (const [name, data] of Object.entries(content))
       formats.set(await x.atom(name), data);

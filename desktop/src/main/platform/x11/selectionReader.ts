@@ -1,14 +1,13 @@
 import { NONE, type XConnection } from "./connection";
 import { onceSlotIs, readSlot, type Slot } from "./properties";
+import { compoundTextToUtf8 } from "./xlib";
 
-/**
- * Reads the clipboard in one format (ICCCM, chapter 2). The reader resolves to null if the owner
- * refuses or stalls. What exceeds `limit` bytes may be cut short, but is then still over the limit.
- */
+/** Reads the clipboard in one format (ICCCM, chapter 2). */
 export const createSelectionReader = async (x: XConnection) => {
-  const [clipboard, incremental, property] = await Promise.all([
+  const [clipboard, incremental, compoundText, property] = await Promise.all([
     x.atom("CLIPBOARD"),
     x.atom("INCR"),
+    x.atom("COMPOUND_TEXT"),
     x.atom("JACKDAW_TRANSFER"),
   ]);
   // Each transfer has a window to itself, so a slow owner holds up no other and mixes into none.
@@ -21,8 +20,8 @@ export const createSelectionReader = async (x: XConnection) => {
       x.client.DeleteProperty(slot.window, slot.property);
       if (!(await onceSlotIs(x, slot, "written"))) return null;
 
-      const { data } = await readSlot(x, slot);
-      if (data.length === 0) return Buffer.concat(pieces);
+      const { type, data } = await readSlot(x, slot);
+      if (data.length === 0) return { type, data: Buffer.concat(pieces) };
       if (length <= limit) pieces.push(data);
       length += data.length;
     }
@@ -40,23 +39,27 @@ export const createSelectionReader = async (x: XConnection) => {
     );
     if (!answer || answer.property === NONE) return null;
 
-    const { type, data } = await readSlot(x, slot);
-    return type === incremental ? receivePieces(slot, limit) : data;
+    const first = await readSlot(x, slot);
+    return first.type === incremental ? receivePieces(slot, limit) : first;
   };
 
   return async (format: string, limit = Infinity) => {
     const window = idleWindows.pop() ?? x.createWindow();
-    const data = await receive(
+    const answer = await receive(
       { window, property },
       await x.atom(format),
       limit,
     );
-    if (data) {
-      x.client.DeleteProperty(window, property);
-      idleWindows.push(window);
-    } else {
+    if (!answer) {
       x.client.DestroyWindow(window);
+      return null;
     }
-    return data;
+
+    x.client.DeleteProperty(window, property);
+    idleWindows.push(window);
+    // Asked for TEXT, an owner answers in whichever encoding it likes.
+    return answer.type === compoundText
+      ? compoundTextToUtf8(x.displayName, answer)
+      : answer.data;
   };
 };

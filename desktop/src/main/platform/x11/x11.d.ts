@@ -11,9 +11,15 @@ declare module "x11" {
     property: number;
   }
 
+  export interface OwnerChange {
+    subtype: number;
+    owner: number;
+    timestamp: number;
+  }
+
   export type XEvent =
-    | { name: "KeyPress"; keycode: number; buttons: number }
-    | { name: "MappingNotify" }
+    | { name: "KeyPress" }
+    | { name: "XkbStateNotify" | "XkbEvent" }
     | {
         name: "PropertyNotify";
         wid: number;
@@ -24,12 +30,14 @@ declare module "x11" {
     | ({ name: "SelectionRequest" } & SelectionRequest)
     | ({ name: "SelectionNotify" } & SelectionRequest)
     // XFixes gives its change of owner the same name.
-    | { name: "SelectionNotify"; subtype: number; owner: number };
+    | ({ name: "SelectionNotify" } & OwnerChange);
 
   export interface Property {
     type: number;
     data: Buffer;
   }
+
+  type Masks = [affected: number, selected: number];
 
   export interface Extensions {
     fixes: {
@@ -44,6 +52,21 @@ declare module "x11" {
         specs: { client: number; mask: number }[],
         reply: Reply<{ value: number[] }[]>,
       ): void;
+    };
+    xkb: {
+      UseCoreKbd: number;
+      EventType: Record<
+        "NewKeyboardNotify" | "MapNotify" | "StateNotify",
+        number
+      >;
+      SelectEvents(
+        device: number,
+        events: number,
+        cleared: number,
+        whole: number,
+        ...rest: [...Masks, { stateNotify: Masks }]
+      ): void;
+      GetState(device: number, reply: Reply<{ group: number }>): void;
     };
     xtest: {
       KeyPress: number;
@@ -113,6 +136,7 @@ declare module "x11" {
     ): void;
     DeleteProperty(window: number, name: number): void;
 
+    GetSelectionOwner(selection: number, reply: Reply<number>): void;
     SetSelectionOwner(owner: number, selection: number, time: number): void;
     ConvertSelection(
       requestor: number,
@@ -131,11 +155,6 @@ declare module "x11" {
 
     GetInputFocus(reply: Reply<{ focus: number }>): void;
     SetInputFocus(window: number, revertTo: number): void;
-    GetKeyboardMapping(
-      first: number,
-      count: number,
-      reply: Reply<number[][]>,
-    ): void;
     QueryKeymap(reply: Reply<Buffer>): void;
     GrabKey(
       window: number,
@@ -153,8 +172,6 @@ declare module "x11" {
   export interface Display {
     client: Client;
     screen: [{ root: number }];
-    min_keycode: number;
-    max_keycode: number;
   }
 
   const x11: {

@@ -1,11 +1,11 @@
 import fc from "fast-check";
+import { isTerminal } from "../src/main/platform/appKinds";
 import {
   chooseFormat,
   decodeFileList,
   decodeText,
-  offerOf,
-} from "../src/main/platform/x11/formats";
-import { isTerminal } from "../src/main/platform/x11/pasteTarget";
+  formatsOf,
+} from "../src/main/platform/linux/formats";
 
 test.each([
   [
@@ -34,7 +34,7 @@ test("a text reads back the same from every format that we offer it in", () =>
     fc.asyncProperty(
       fc.oneof(fc.string(), fc.string({ unit: "binary" })),
       async (text) => {
-        const formats = Object.entries(await offerOf({ kind: "text", text }));
+        const formats = Object.entries(await formatsOf({ kind: "text", text }));
         expect(
           new Set(formats.map(([name, bytes]) => decodeText(name, bytes))),
         ).toEqual(new Set([text]));
@@ -42,10 +42,26 @@ test("a text reads back the same from every format that we offer it in", () =>
     ),
   ));
 
+test.each([
+  ["text/plain;charset=UTF-8", "utf8"],
+  ['text/plain; charset="utf-8"', "utf8"],
+  ["text/plain;charset=ISO-8859-1", "latin1"],
+  ["text/plain;charset=utf-16", "utf16le"],
+  ["STRING", "latin1"],
+  ["STRING", "utf8"],
+  ["TEXT", "latin1"],
+])("an owner that offers only %s is read, as %s", (format, encoding) => {
+  expect(chooseFormat([format])).toEqual({ name: format, isText: true });
+  expect(decodeText(format, Buffer.from("crème", encoding))).toBe("crème");
+});
+
 test("a file list gives its local paths only", () => {
   const list =
-    "# comment\r\nfile:///tmp/caf%C3%A9%20%231.txt\r\nhttps://example.com/a\r\nfile://server/share\r\n";
-  expect(decodeFileList(Buffer.from(list))).toEqual(["/tmp/café #1.txt"]);
+    "# comment\r\nfile:///tmp/caf%C3%A9%20%231.txt\r\nhttps://example.com/a\r\nfile://server/share\r\nfile:/caf%E9%20100%\n";
+  expect(decodeFileList(Buffer.from(list))).toEqual([
+    Buffer.from("/tmp/café #1.txt"),
+    Buffer.from("/café 100%", "latin1"),
+  ]);
 });
 
 test.each([
@@ -53,6 +69,7 @@ test.each([
   ["gnome-terminal-server Gnome-terminal", true],
   ["konsole konsole", true],
   ["org.wezfurlong.wezterm", true],
+  ["footclient", true],
   ["st-256color", true],
   ["mattermost Mattermost", false],
   ["jetbrains-studio", false],

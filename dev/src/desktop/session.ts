@@ -2,7 +2,7 @@ import { execFile, spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { delimiter, join } from "node:path";
+import { delimiter, join, resolve } from "node:path";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -13,24 +13,21 @@ const { PATH = "" }: NodeJS.Dict<string> = process.env;
 const POLL_MS = 20;
 /** Generous, so that a busy machine makes a run slow and never wrong. */
 const PATIENCE_MS = 60_000;
+const TIME_TO_END_MS = 10_000;
 
-/** Takes programs with the Debian package of each, and names the packages that are missing. */
-export const requirePrograms = (packages: Record<string, string>) => {
-  const folders = PATH.split(delimiter);
-  const missing = Object.entries({
-    Xvfb: "xvfb",
-    openbox: "openbox",
-    ...packages,
-  })
-    .filter(
-      ([program]) =>
-        !folders.some((folder) => existsSync(join(folder, program))),
-    )
-    .map(([, name]) => name);
-  if (missing.length > 0)
-    throw new Error(
-      `This needs Linux and more programs. On Debian or Ubuntu, install: ${missing.join(" ")}`,
-    );
+/** Programs, each with what to install for it. */
+type Needs = Record<string, string>;
+
+/** Says what is missing, if anything is. */
+export const describeMissing = (needs: Needs) => {
+  const isThere = (program: string) =>
+    PATH.split(delimiter).some((path) => existsSync(resolve(path, program)));
+  const missing = Object.entries(needs).flatMap(([program, name]) =>
+    isThere(program) ? [] : [name],
+  );
+  return missing.length > 0
+    ? `This needs Linux and more programs. On Debian or Ubuntu, install: ${missing.join(" ")}`
+    : null;
 };
 
 /** Tries the check until it no longer throws. */
@@ -57,25 +54,33 @@ export const end = async (
   child: ChildProcess,
   signal: NodeJS.Signals = "SIGTERM",
 ) => {
-  if (child.kill(signal)) await once(child, "exit");
+  if (!child.kill(signal)) return;
+  const lastResort = setTimeout(() => child.kill("SIGKILL"), TIME_TO_END_MS);
+  await once(child, "exit");
+  clearTimeout(lastResort);
 };
 
-export type VirtualDesktop = Awaited<ReturnType<typeof startVirtualDesktop>>;
+export type Session = ReturnType<typeof createSession>;
 
-/** An X display and a home folder of its own, cut off from the user's session. */
-export const startVirtualDesktop = async () => {
+/** Runs programs in a home folder of their own, cut off from the user's session. */
+export const createSession = (needs: Needs = {}) => {
+  const missing = describeMissing(needs);
+  if (missing) throw new Error(missing);
+
   const home = mkdtempSync(join(tmpdir(), "jackdaw-"));
-  const env = {
+  const env: NodeJS.ProcessEnv = {
     PATH,
-    NODE_ENV: "production" as const,
+    NODE_ENV: "production",
     HOME: home,
     XDG_RUNTIME_DIR: home,
-    DISPLAY: "",
     LANG: "C.UTF-8",
     DBUS_SESSION_BUS_ADDRESS: "disabled:",
+    DBUS_SYSTEM_BUS_ADDRESS: "disabled:",
     NO_AT_BRIDGE: "1",
   };
-  const children: ChildProcess[] = [];
+  const cleanUps: (() => unknown)[] = [
+    () => rmSync(home, { recursive: true, force: true, maxRetries: 5 }),
+  ];
 
   const start = (program: string, args: string[] = [], moreEnv = {}) => {
     const child = spawn(program, args, {
@@ -83,7 +88,7 @@ export const startVirtualDesktop = async () => {
       cwd: home,
       stdio: ["pipe", "pipe", "ignore"],
     });
-    children.push(child);
+    cleanUps.push(() => end(child));
     return child;
   };
 
@@ -94,20 +99,20 @@ export const startVirtualDesktop = async () => {
         env,
         cwd: home,
         maxBuffer: Infinity,
+        timeout: PATIENCE_MS,
       })
     ).stdout;
 
-  const server = start(
-    "Xvfb",
-    "-displayfd 1 -screen 0 1280x800x24 -nolisten tcp -noreset".split(" "),
-  );
-  env.DISPLAY = `:${await firstLine(server.stdout)}`;
-  await firstLine(start("openbox", ["--startup", "echo ready"]).stdout);
-
-  const close = async () => {
-    for (const child of children.toReversed()) await end(child);
-    rmSync(home, { recursive: true, force: true, maxRetries: 5 });
+  return {
+    home,
+    start,
+    run,
+    /** For the programs that start from now on. */
+    setVariables: (variables: Record<string, string>) =>
+      void Object.assign(env, variables),
+    onClose: (cleanUp: () => unknown) => void cleanUps.push(cleanUp),
+    close: async () => {
+      for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+    },
   };
-
-  return { home, display: env.DISPLAY, start, run, close };
 };
