@@ -72,6 +72,55 @@ test.each(["isPassword", "isIncognito"])(
   },
 );
 
+describe.each(["isPassword", "isIncognito"])(
+  "after a field that %s",
+  (trait) => {
+    const traits = { [trait]: true };
+
+    test.each([
+      ["at once", () => undefined],
+      ["after the keyboard noticed it", ({ tray }) => tray.updateOffers()],
+      ["after the keyboard hid", ({ hide }) => hide()],
+      ["by way of another private field", ({ open }) => open({ traits })],
+    ])("a copy made there is not captured %s", async (_, leave) => {
+      const phone = await start({ autoCaptureOnOpen: true });
+      const tray = await phone.open({ traits });
+      phone.clipboard.copy("open sesame");
+      await leave({ ...phone, tray });
+
+      expect((await phone.open()).getState()).toMatchObject({
+        clips: [],
+        notSaved: null,
+      });
+      expect(phone.clipboard.readText).not.toHaveBeenCalled();
+    });
+
+    test("copies made before and after it are captured", async () => {
+      const { clipboard, open, hide } = await start({
+        autoCaptureOnOpen: true,
+      });
+      clipboard.copy("before");
+      await open({ traits });
+      await open();
+      await open({ traits });
+      await hide();
+      clipboard.copy("after");
+
+      expect(previewsIn(await open())).toEqual(["after", "before"]);
+    });
+
+    test("words pasted there are not called protected, and save when asked", async () => {
+      const { clipboard, open, insert } = await start();
+      clipboard.copy("lemon tart");
+      await (await open({ traits })).pasteCopied(insert);
+      const tray = await open();
+
+      expect(tray.getState().notSaved).toBeNull();
+      expect(await tray.saveClipboard()).toBe("saved");
+    });
+  },
+);
+
 test("an image is left to the app", async () => {
   const { clipboard, open } = await start();
   clipboard.copy(null, { files: [fileOf("cat.png", "image/png")] });
@@ -97,6 +146,21 @@ describe("auto-capture", () => {
       expect(clipboard.readText).toHaveBeenCalledTimes(1);
     },
   );
+
+  test.each([
+    ["protected", "hunter", { types: ["org.nspasteboard.ConcealedType"] }],
+    ["likelySecret", PASSWORD, {}],
+    ["refused", "green tea", { isRefused: true }],
+  ])("tells of a %s copy until the next one", async (reason, ...copy) => {
+    const { clipboard, open } = await startAutomatic();
+    clipboard.copy(...copy);
+    const tray = await open();
+    expect(tray.getState().notSaved).toBe(reason);
+
+    clipboard.copy("blue door");
+    await tray.updateOffers();
+    expect(tray.getState().notSaved).toBeNull();
+  });
 
   test("offers Save anyway while the skipped text is on the clipboard", async () => {
     const { clipboard, open } = await startAutomatic();

@@ -66,6 +66,16 @@ test.each([
   expect(clipboardCalls).not.toContain("readText");
 });
 
+test.each(["saveEveryCopy", "autoCaptureOnOpen"])(
+  "with %s, a private copy heard while hidden is not captured later",
+  async (setting) => {
+    const { copy, hear, open } = await start({ [setting]: true });
+    await copy("green tea", { traits: { isIncognito: true } });
+    await hear();
+    expect(previewsIn(await open())).toEqual([]);
+  },
+);
+
 test("a likely password is left out, and the next opening offers to save it", async () => {
   const { copy, open, allOnDisk } = await start();
   await copy(PASSWORD);

@@ -23,6 +23,8 @@ export interface Offers {
   offersPaste: boolean;
   /** The text on the clipboard was taken for a secret. */
   offersSaveAnyway: boolean;
+  /** Why the copy on the clipboard was turned down, for as long as it is there. */
+  notSaved: CaptureOutcome | null;
 }
 
 /** Pastes a text into the field. */
@@ -42,12 +44,8 @@ interface CopyingContext {
 const isReadable = (description: ClipboardDescription) =>
   description.hasText && !isProtected(description);
 
-/** Remembered, because each new read of the same clipboard would raise the paste prompt again. */
-const SKIPS: Partial<Record<CaptureOutcome, LastCaptureNote["skipped"]>> = {
-  likelySecret: "likelySecret",
-  // What was pasted into a private field must not be captured from the next field either.
-  privateField: "likelySecret",
-};
+/** Why an automatic save can fail in a way that the user would want to hear of. */
+const MISHAPS: CaptureOutcome[] = ["textTooLarge", "refused", "failed"];
 
 /** The keyboard's routes from the clipboard. None of them rejects. */
 export const createCopying = ({
@@ -67,6 +65,8 @@ export const createCopying = ({
   /** The clipboard as it was last seen, and whether the user has typed on since it appeared. */
   let seenCount: number | undefined;
   let isDismissed = false;
+  let isAutomatic = false;
+  let mishap: { changeCount: number; outcome: CaptureOutcome } | undefined;
 
   const noteOn = async ({ changeCount }: Pick<Copy, "changeCount">) => {
     const note = await lastCaptureFile.read(handoff);
@@ -80,26 +80,50 @@ export const createCopying = ({
       await handoff.remove(lastCaptureFile.name);
   };
 
-  const updateOffers = async () => {
-    const description = await clipboard.describe();
-    const note = await noteOn(description);
-    const mayRead = isReadable(description);
-    const isUnsaved = !note || note.skipped !== undefined;
-    if (seenCount !== undefined && seenCount !== description.changeCount)
-      isDismissed = false;
-    seenCount = description.changeCount;
-    show({
-      offersPaste: mayRead && isUnsaved && !isDismissed,
-      offersSaveAnyway: mayRead && canSave && note?.skipped === "likelySecret",
-    });
-  };
-
-  const noteSkip = async (
+  /** Remembered, because each new read of the same clipboard would raise the paste prompt again. */
+  const noteSkip = (
     { changeCount }: ClipboardDescription,
     skipped: LastCaptureNote["skipped"],
-  ) => {
-    if (skipped) await lastCaptureFile.write(handoff, { changeCount, skipped });
+  ) => lastCaptureFile.write(handoff, { changeCount, skipped });
+
+  /** Whether this copy was new, and is now noted. Auto-capture passes over a noted one. */
+  const noteIfNew = async (description: ClipboardDescription) => {
+    if (!isReadable(description) || (await noteOn(description))) return false;
+    await noteSkip(description, "unsaved");
+    return true;
   };
+
+  const reasonNotSaved = (
+    description: ClipboardDescription,
+    note: LastCaptureNote | null,
+  ) => {
+    if (!canSave || (note && !note.skipped)) return null;
+    if (isProtected(description)) return isAutomatic ? "protected" : null;
+    if (note?.skipped === "likelySecret") return note.skipped;
+    return mishap?.changeCount === description.changeCount
+      ? mishap.outcome
+      : null;
+  };
+
+  const updateOffers = async () => {
+    const description = await clipboard.describe();
+    if (seenCount !== undefined && seenCount !== description.changeCount) {
+      isDismissed = false;
+      // What is copied in a private field must not be captured from the next field either.
+      if (!canSave) await noteIfNew(description);
+    }
+    seenCount = description.changeCount;
+
+    const note = await noteOn(description);
+    const isUnsaved = !note || note.skipped !== undefined;
+    const notSaved = reasonNotSaved(description, note);
+    show({
+      offersPaste: isReadable(description) && isUnsaved && !isDismissed,
+      offersSaveAnyway: notSaved === "likelySecret",
+      notSaved,
+    });
+  };
+  const watchClipboard = () => faults.watch("clipboard.watch", updateOffers());
 
   const handleHeld = async (
     description: ClipboardDescription,
@@ -110,18 +134,20 @@ export const createCopying = ({
     return copy.text.byteSize > MAX_TEXT_BYTES ? "textTooLarge" : handle(copy);
   };
 
-  /** Whether this copy was new, and is now noted. */
-  const noteIfNew = async (description: ClipboardDescription) => {
-    if (!isReadable(description) || (await noteOn(description))) return false;
-    await noteSkip(description, "unsaved");
-    return true;
-  };
-
   const read = async (handle: CopyHandler, isAsked: boolean) => {
     const description = await clipboard.describe();
     // Before the read, so that a copy large enough to end the process does so only once.
     const isNew = await faults.watch("clipboard.note", noteIfNew(description));
     if (!isNew && !isAsked) return "unchanged";
+
+    const remember = async (outcome: CaptureOutcome) => {
+      if (!isAsked && MISHAPS.includes(outcome))
+        mishap = { changeCount: description.changeCount, outcome };
+      if (outcome === "likelySecret") await noteSkip(description, outcome);
+      if (outcome === "failed" && isNew)
+        await handoff.remove(lastCaptureFile.name);
+      await updateOffers();
+    };
 
     let outcome: CaptureOutcome = "failed";
     try {
@@ -129,11 +155,7 @@ export const createCopying = ({
       return outcome;
     } finally {
       clipboard.releaseText();
-      const noting =
-        isNew && outcome === "failed"
-          ? handoff.remove(lastCaptureFile.name)
-          : noteSkip(description, SKIPS[outcome]);
-      await faults.watch("clipboard.note", noting.then(updateOffers));
+      await faults.watch("clipboard.note", remember(outcome));
     }
   };
 
@@ -146,6 +168,7 @@ export const createCopying = ({
     canSave ? take(handle) : "privateField";
 
   const begin = async (autoCaptures: boolean) => {
+    isAutomatic ||= autoCaptures;
     await forgetIfRestarted();
     if (autoCaptures && canSave) await take(texts.save, { isAsked: false });
     await updateOffers();
@@ -179,7 +202,21 @@ export const createCopying = ({
   return {
     begin: (autoCaptures: boolean) =>
       faults.watch("clipboard.watch", begin(autoCaptures)),
-    updateOffers: () => faults.watch("clipboard.watch", updateOffers()),
+    /** For a copy that is known to have been made in this field. */
+    captureNew: () =>
+      faults.watch<unknown>(
+        "clipboard.watch",
+        canSave
+          ? begin(true)
+          : inTurn(() => clipboard.describe().then(noteIfNew)),
+      ),
+    /** A last look from a private field, which the next field's auto-capture waits for. */
+    end: () => {
+      if (canSave) return;
+      const lastLook = watchClipboard();
+      void inTurn(() => lastLook);
+    },
+    updateOffers: watchClipboard,
     /** Stops offering this copy. The next one is offered again. */
     dismissPaste: () => {
       if (!isDismissed) show({ offersPaste: false });

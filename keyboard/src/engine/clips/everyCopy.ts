@@ -44,8 +44,10 @@ export const createCopyListener = (host: ListeningHost) => {
 
   const hear = async ({ traits, isDeviceLocked }: Circumstances) => {
     const settings = await settingsFile.read(host.handoff);
-    const isOn = settings?.androidFullAccess && settings.saveEveryCopy;
-    if (!isOn || isDeviceLocked) return;
+    if (!settings?.androidFullAccess || isDeviceLocked) return;
+    // A private copy is only noted, so that the next opening leaves it alone.
+    const needsNote = settings.autoCaptureOnOpen && isPrivateField(traits);
+    if (!settings.saveEveryCopy && !needsNote) return;
     // The app notes its own copy only after the keyboard has heard it.
     if ((await host.clipboard.describe()).types.includes(OWN_COPY)) return;
 

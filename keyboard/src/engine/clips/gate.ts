@@ -99,13 +99,14 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   };
 
   const follow = (session: Session | null) => {
+    // First, while the tray may still look at the clipboard.
+    work.openTray?.close();
+    work.openTray = undefined;
     const thisOpening = ++opening;
     if (session) {
       mayUseFolder = false;
       decision = decide(session, () => opening === thisOpening);
     }
-    work.openTray?.close();
-    work.openTray = undefined;
     setState({
       access: { status: (session && obstacleIn(session)) ?? "checking" },
     });

@@ -46,6 +46,7 @@ const EMPTY: TrayState = {
   syncNote: null,
   offersPaste: false,
   offersSaveAnyway: false,
+  notSaved: null,
 };
 
 interface TrayContext {
@@ -117,7 +118,7 @@ export const openTray = ({
     else show({ syncNote: await orNull(checkSync()) });
   };
 
-  const { begin, pasteAsset, ...copying } = createCopying({
+  const { begin, captureNew, end, pasteAsset, ...copying } = createCopying({
     host,
     canSave,
     inTurn: queues.clipboard,
@@ -156,6 +157,7 @@ export const openTray = ({
   };
 
   const close = () => {
+    end();
     search("");
     show(EMPTY);
     isOpen = false;
@@ -166,5 +168,5 @@ export const openTray = ({
   void load();
   inbox.settle();
   void begin(autoCaptures);
-  return { tray, close, captureNew: () => begin(true) };
+  return { tray, close, captureNew };
 };
