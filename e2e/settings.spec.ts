@@ -59,6 +59,7 @@ test("auto-capture saves a new copy, but never the app's own", async ({
   await expect(history.toast).toHaveText("Copied");
   await history.openTab("Settings");
   await phone.app.getByRole("switch", { name: "Auto-capture on open" }).click();
+  await phone.button("Later").click();
 
   await openTray();
   await keyboard.tile("birch").click();

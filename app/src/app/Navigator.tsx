@@ -14,6 +14,9 @@ import {
   NameClipScreen,
 } from "../features/ClipDetail";
 import { OutsideSaves, PinOrderScreen } from "../features/History";
+import { FullAccessScreen } from "../features/Access";
+import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
+import { OutsideSaves } from "../features/History";
 import { OnboardingScreen } from "../features/Onboarding";
 import { AboutScreen, FaultLogScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
@@ -51,6 +54,7 @@ export const Navigator = () => {
         <Stack.Screen name="NameClip" component={NameClipScreen} />
         <Stack.Screen name="PinOrder" component={PinOrderScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="FullAccess" component={FullAccessScreen} />
         <Stack.Screen name="FaultLog" component={FaultLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -16,7 +16,11 @@ import type { AppPorts } from "../common/ports";
 const flag = z._default(z.boolean(), false);
 
 /** What the app remembers about itself. The keyboard sees none of it. */
-const flagsSchema = z.object({ isOnboarded: flag, hasLiveActivity: flag });
+const flagsSchema = z.object({
+  isOnboarded: flag,
+  hasLiveActivity: flag,
+  hasChosenAutoCapture: flag,
+});
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 

@@ -23,6 +23,7 @@ export type StackRoutes = {
   PinOrder: undefined;
   /** `limit` names what the free tier has just refused. */
   Upgrade: { limit: "pins" | "files" } | undefined;
+  FullAccess: undefined;
   FaultLog: undefined;
   About: undefined;
 };

@@ -1,5 +1,5 @@
 import {
-  followSaveLinks,
+  followLinks,
   isSaveLink,
 } from "@jackdaw/app/src/features/History/services/saveLink";
 import { createSignal } from "@jackdaw/common/system/signal";
@@ -14,12 +14,12 @@ const launch = (url) => {
   const save = jest.fn();
   let isActive = false;
   links.send(url);
-  const stop = followSaveLinks(
+  const stop = followLinks(
     {
       links,
       lifecycle: { isActive: () => isActive, onChange: changed.subscribe },
     },
-    save,
+    { save },
   );
   const setActive = (value) => {
     isActive = value;

@@ -17,6 +17,8 @@ export const history = {
   unlockHint: "Locked. Opens Jackdaw Pro",
   empty: "Copy something, then tap Paste",
   emptyHint: "What you save shows up here and in the keyboard.",
+  emptyHintWithoutAccess:
+    "What you save shows up here. To see it as you type, the keyboard needs Full Access.",
   noMatchHint: "Try fewer words, or just a part of one.",
   failed: "Your clips could not be loaded",
   salvaged: {

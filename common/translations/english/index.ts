@@ -1,3 +1,4 @@
+import { access } from "./access";
 import { app } from "./app";
 import { capture } from "./capture";
 import { clip } from "./clip";
@@ -17,6 +18,7 @@ import { tray } from "./tray";
 import { upgrade } from "./upgrade";
 
 export const english = {
+  access,
   app,
   capture,
   clip,

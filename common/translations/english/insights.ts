@@ -31,8 +31,12 @@ export const insights = {
   },
   empty: {
     title: "No typing yet this week",
+    message: "Type with the Jackdaw keyboard, and your figures appear here.",
+  },
+  noAccess: {
+    title: "Insights need Full Access",
     message:
-      "Type with the Jackdaw keyboard, with Full Access on, and your figures appear here.",
+      "Without it, the keyboard cannot pass its counts to the app. They appear once it is on.",
   },
   failed: "Your insights could not be loaded",
   privacy: "Jackdaw counts how you type, never what you type.",

@@ -1,18 +1,19 @@
+import { access } from "./access";
+
 const enable = {
   title: "Enable the keyboard",
   done: "Keyboard enabled",
 } as const;
-const access = {
-  title: "Turn on Full Access",
-  done: "Full Access is on",
-} as const;
+const fullAccess = { title: access.turnOn, done: access.isOn };
 
 export const onboarding = {
   title: "Set up Jackdaw",
-  tagline: "Everything you copy, one tap away in every app.",
+  tagline: "Save what you copy, and paste it from your keyboard.",
   skip: "Skip",
   openSettings: "Open Settings",
-  turnOn: "Turn on",
+  notNow: "Not now",
+  postponed: "Full Access can wait",
+  review: "Review",
   alreadyOn: "It is already on",
   finish: "See your clips",
   ios: {
@@ -20,20 +21,14 @@ export const onboarding = {
       ...enable,
       why: "In Settings, tap Keyboards and switch on Jackdaw.",
     },
-    access: {
-      ...access,
-      why: "The keyboard needs it to show and save your clips. What you type never leaves this device. Without it, the keyboard still types.",
-    },
+    access: { ...fullAccess, why: access.ios.why },
   },
   android: {
     enable: {
       ...enable,
       why: "Switch on Jackdaw in the list of keyboards. Android warns that any keyboard could collect what you type. Jackdaw sends none of it anywhere.",
     },
-    access: {
-      ...access,
-      why: "It lets the keyboard show and save your clips, while Jackdaw is your current keyboard. What you type never leaves this device. Without it, the keyboard still types.",
-    },
+    access: { ...fullAccess, why: access.android.why },
   },
   save: {
     title: "Save your first clip",

@@ -15,11 +15,12 @@ export const settings = {
   setup: {
     enable: "The keyboard is off – enable it",
     ios: "Turn on Full Access to use clips in the keyboard",
+    unknown: "No clips in the keyboard? It needs Full Access",
     android: "To use clips as you type, choose Jackdaw and turn on Full Access",
   },
   try: {
     label: "Try the keyboard",
-    placeholder: "Type here, or tap a clip above the keys",
+    placeholder: "Type here, with Jackdaw as your keyboard",
   },
 
   androidFullAccess: {
@@ -102,12 +103,12 @@ export const settings = {
     typing: {
       title: "What you type stays here",
       description:
-        "Learned words never leave this device. Insights count how you type, and never what.",
+        "The keyboard makes no network request, and learned words never leave this device. Insights count how you type, and never what.",
     },
     passwords: {
       title: "Passwords are not saved",
       description:
-        "Jackdaw skips what a password manager marks as secret, and any text that looks like a password or a key.",
+        "Jackdaw skips what a password manager marks as secret, and text that looks like a password, a key or a card number. A plain word with no label cannot be told from other text.",
     },
     tracking: {
       title: "No account, ads or tracking",

@@ -5,6 +5,7 @@ import type { Device } from "../device/device";
 import { createFakeField, type TextDocument } from "../fakes/fakeField";
 import { createFakeSessions } from "../fakes/fakeSessions";
 import { fieldReporting } from "../fakes/fieldReporting";
+import { showApp, showDevicePanel } from "../page/layout";
 import { documentOf, isInDock, watchField, type Target } from "./domField";
 import { watchSettings } from "./settingsWatch";
 
@@ -55,6 +56,14 @@ export const createDomHost = (device: Device) => {
     platform,
     field,
     switchKeyboard: () => device.system.setState({ isKeyboardCurrent: false }),
+    openAccessSetting: () => {
+      if (platform === "ios") showDevicePanel();
+      else {
+        showApp(device);
+        device.sendLink("jackdaw://full-access");
+      }
+      return Promise.resolve(true);
+    },
     onSession: sessions.onSession,
     // A page has no motor, sizes the dock by its content, and needs no control over the globe.
     haptic: () => undefined,

@@ -58,6 +58,8 @@ export interface KeyboardHost {
 
   setHeight: (points: number) => void;
   switchKeyboard: () => void;
+  /** Opens Settings on iOS, and the app on Android. False if the system refuses. */
+  openAccessSetting: () => Promise<boolean>;
   /** iOS lays its own control over the globe key, which alone can offer the list of keyboards. */
   placeGlobeKey: (frame: Frame | null) => void;
   /** iOS only: an image address for an emoji, since each one drawn as text stays in memory for good. */

@@ -75,6 +75,7 @@ export const createFakePhone = ({
     requestRound: async () => undefined,
     setHeight: jest.fn(),
     switchKeyboard: jest.fn(),
+    openAccessSetting: () => Promise.resolve(true),
     placeGlobeKey: jest.fn(),
     reportReady: jest.fn(),
   } satisfies KeyboardHost;

@@ -2,8 +2,8 @@ import { space } from "@jackdaw/common/theme/metrics";
 import type { ReactNode } from "react";
 import { View, type AccessibilityProps } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { makeStyles } from "../theme/makeStyles";
-import type { GlyphName } from "./Glyph";
+import { makeStyles, usePalette } from "../theme/makeStyles";
+import { Glyph, type GlyphName } from "./Glyph";
 import { IconTile } from "./IconTile";
 
 export interface RowProps extends Pick<
@@ -60,6 +60,14 @@ export const Row = ({
     </TouchableRipple>
   );
 };
+
+/** A row that leads to another screen. */
+export const LinkRow = (props: RowProps) => (
+  <Row
+    {...props}
+    trailing={<Glyph name="chevron-right" color={usePalette().mutedText} />}
+  />
+);
 
 const useStyles = makeStyles((palette) => ({
   target: { outlineOffset: -2 },

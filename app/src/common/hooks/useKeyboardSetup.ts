@@ -2,6 +2,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import type { SetupStep } from "../ports/keyboardSetup";
 import { useServices } from "../services/context";
 import { useToasts } from "../services/toasts";
 
@@ -25,9 +26,12 @@ export const useKeyboardSetup = () => {
     [lifecycle, refetch],
   );
 
+  const open = (step: SetupStep) =>
+    attempt(() => keyboardSetup.openSettings(step), t("app.settingsFailed"));
   const grantAccess = async () => {
     if (!isGateOpen) await settings.update({ androidFullAccess: true });
-    if (!data?.hasAccess) await keyboardSetup.openSettings("access");
+    if (!data?.hasAccess)
+      await keyboardSetup.openSettings(data?.isEnabled ? "access" : "enable");
   };
 
   return {
@@ -38,11 +42,8 @@ export const useKeyboardSetup = () => {
       data && isGateOpen
         ? (data.hasAccess ?? (wasSeenWithAccess || null))
         : false,
-    enable: () =>
-      attempt(
-        () => keyboardSetup.openSettings("enable"),
-        t("app.settingsFailed"),
-      ),
+    enable: () => open("enable"),
+    allowPasting: () => open("paste"),
     grantAccess: () => attempt(grantAccess, t("app.settingsFailed")),
   };
 };

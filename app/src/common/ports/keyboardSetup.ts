@@ -7,10 +7,13 @@ export interface KeyboardStatus {
   hasAccess: boolean | null;
 }
 
+/** `paste` is iOS's Paste from Other Apps. */
+export type SetupStep = "enable" | "access" | "paste";
+
 export interface KeyboardSetup {
   status: () => Promise<KeyboardStatus>;
   /** Opens the system's page, or picker, for a step of the set-up. */
-  openSettings: (step: "enable" | "access") => Promise<void>;
+  openSettings: (step: SetupStep) => Promise<void>;
   /** Asks for the permission that lets the keyboard read contact names. False when denied. */
   requestContacts: () => Promise<boolean>;
 }

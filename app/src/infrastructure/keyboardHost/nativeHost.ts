@@ -37,6 +37,7 @@ export const nativeHost: KeyboardHost = {
 
   setHeight: (points) => keyboard.setHeight(points),
   switchKeyboard: () => keyboard.switchKeyboard(),
+  openAccessSetting: () => keyboard.openAccessSetting(),
   placeGlobeKey: (frame) => {
     if (!isIos) return;
     const { x, y, width, height } = frame ?? NO_FRAME;

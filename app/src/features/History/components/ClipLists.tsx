@@ -1,5 +1,6 @@
 import { Notice } from "@jackdaw/app/src/common/components/Notice";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { AutoCaptureOffer } from "@jackdaw/app/src/features/Access";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { FlashList } from "@shopify/flash-list";
@@ -38,6 +39,7 @@ export const ShortList = ({ answer, renderItem, onScroll }: ListProps) => {
           onPress={() => navigation.navigate("Upgrade")}
         />
       )}
+      {!answer.isNarrowed && <AutoCaptureOffer />}
     </ScrollView>
   );
 };

@@ -2,10 +2,10 @@ import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { StackActions } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { followSaveLinks } from "../services/saveLink";
+import { followLinks } from "../services/saveLink";
 import { useSaving } from "../services/useSaving";
 
-/** The saves that start outside the app: the share sheet, and all that opens `jackdaw://save`. */
+/** Takes in what starts outside the app: shares, and links such as `jackdaw://save`. */
 export const OutsideSaves = () => {
   const { ports } = useServices();
   const navigation = useAppNavigation();
@@ -20,7 +20,14 @@ export const OutsideSaves = () => {
   const save = useEffectEvent(() => paste());
   const receive = useEffectEvent(saveShare);
 
-  useEffect(() => followSaveLinks(ports, () => save()), [ports]);
+  useEffect(
+    () =>
+      followLinks(ports, {
+        save: () => save(),
+        showFullAccess: () => navigation.navigate("FullAccess"),
+      }),
+    [ports, navigation],
+  );
   useEffect(() => ports.onShare((share) => receive(share)), [ports]);
   return null;
 };

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
 import { useHistory } from "../services/useHistory";
 import { Clips, type Selection } from "./Clips";
+import { EmptyHistory } from "./EmptyHistory";
 
 export interface ResultsProps extends Selection {
   search: SearchStore;
@@ -38,10 +39,6 @@ export const Results = ({ search, ...selection }: ResultsProps) => {
       message={t("history.noMatchHint")}
     />
   ) : (
-    <EmptyState
-      icon="clipboard-text-outline"
-      title={t("history.empty")}
-      message={t("history.emptyHint")}
-    />
+    <EmptyHistory />
   );
 };

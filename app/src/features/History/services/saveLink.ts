@@ -1,12 +1,15 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 
-/** Any app or web page can open a link, so this one takes no input and no other does anything. */
+/** Any app or web page can open a link, so none takes input or changes a setting. */
 export const isSaveLink = (url: string) => /^jackdaw:\/\/save\/?$/i.test(url);
 
-/** Saves once for each link, as soon as the app may read the clipboard. Returns a function that stops it. */
-export const followSaveLinks = (
+/** Android's closed tray opens this. */
+const FULL_ACCESS_LINK = "jackdaw://full-access";
+
+/** Acts once on each link. A save waits until the app may read the clipboard. Returns how to stop. */
+export const followLinks = (
   { links, lifecycle }: Pick<AppPorts, "links" | "lifecycle">,
-  save: () => void,
+  { save, showFullAccess }: Record<"save" | "showFullAccess", () => void>,
 ) => {
   let isAsked = false;
 
@@ -18,6 +21,7 @@ export const followSaveLinks = (
 
   const stopLifecycle = lifecycle.onChange(saveIfReady);
   const stopLinks = links.onIncoming((url) => {
+    if (url === FULL_ACCESS_LINK) showFullAccess();
     isAsked ||= isSaveLink(url);
     saveIfReady();
   });

@@ -1,4 +1,4 @@
-import { Row } from "@jackdaw/app/src/common/components/Row";
+import { LinkRow, Row } from "@jackdaw/app/src/common/components/Row";
 import { Screen } from "@jackdaw/app/src/common/components/Screen";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import {
@@ -6,6 +6,8 @@ import {
   LoadingState,
 } from "@jackdaw/app/src/common/components/States";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import type { TypingReport } from "@jackdaw/common/insights/report";
 import { t } from "@jackdaw/common/translations/translate";
 import { Text } from "react-native-paper";
@@ -16,30 +18,46 @@ import { Totals } from "../components/Totals";
 import { useTypingReport } from "../services/queries";
 import { useStylesInsights } from "../styles/useStylesInsights";
 
-const Report = (report: TypingReport) => (
-  <>
-    <Totals title={t("insights.today")} totals={report.today} />
-    <Totals title={t("insights.week")} totals={report.week} />
-    {report.week.words > 0 ? (
-      <>
-        <DaysChart {...report} />
-        <RhythmChart {...report} />
-      </>
-    ) : (
-      <Section>
-        <Row
-          icon="keyboard-outline"
-          title={t("insights.empty.title")}
-          description={t("insights.empty.message")}
-        />
-      </Section>
-    )}
-    {useIsPro() && <SummaryCard />}
-    <Text variant="bodySmall" style={useStylesInsights().privacy}>
-      {t("insights.privacy")}
-    </Text>
-  </>
-);
+const Report = (report: TypingReport) => {
+  const styles = useStylesInsights();
+  const navigation = useAppNavigation();
+  const isPro = useIsPro();
+  const hasFigures = report.week.words > 0;
+  // Where iOS will not say, figures are the sign that Full Access is on.
+  const hasAccess = useKeyboardSetup().hasAccess ?? hasFigures;
+
+  return (
+    <>
+      {!hasAccess && (
+        <Section>
+          <LinkRow
+            icon="lock-outline"
+            title={t("insights.noAccess.title")}
+            description={t("insights.noAccess.message")}
+            onPress={() => navigation.navigate("FullAccess")}
+          />
+        </Section>
+      )}
+      <Totals title={t("insights.today")} totals={report.today} />
+      <Totals title={t("insights.week")} totals={report.week} />
+      {hasFigures && <DaysChart {...report} />}
+      {hasFigures && <RhythmChart {...report} />}
+      {!hasFigures && hasAccess && (
+        <Section>
+          <Row
+            icon="keyboard-outline"
+            title={t("insights.empty.title")}
+            description={t("insights.empty.message")}
+          />
+        </Section>
+      )}
+      {isPro && <SummaryCard />}
+      <Text variant="bodySmall" style={styles.privacy}>
+        {t("insights.privacy")}
+      </Text>
+    </>
+  );
+};
 
 export const InsightsScreen = () => {
   const { status, data, refetch } = useTypingReport();

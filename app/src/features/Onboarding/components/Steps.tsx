@@ -1,68 +1,74 @@
-import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup";
 import { useServices } from "@jackdaw/app/src/common/services/context";
+import { AccessFacts, GrantButton } from "@jackdaw/app/src/features/Access";
 import { PasteButton } from "@jackdaw/app/src/features/History";
 import { t } from "@jackdaw/common/translations/translate";
-import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { View } from "react-native";
+import type { Progress } from "../services/useProgress";
+import { useStylesOnboarding } from "../styles/useStylesOnboarding";
 import { Step } from "./Step";
 
-const useHasClips = () => {
-  const { library } = useServices();
-  const { data } = useQuery({
-    queryKey: [CLIPS_KEY, "count"],
-    queryFn: () => library.count(),
-  });
-  return data !== undefined && data.visible + data.hidden > 0;
-};
+interface StepsProps {
+  progress: Progress;
+  onFinish: () => void;
+}
 
-export const Steps = ({ onFinish }: { onFinish: () => void }) => {
+export const Steps = ({ progress, onFinish }: StepsProps) => {
+  const styles = useStylesOnboarding();
   const { platform } = useServices().ports;
-  const { isEnabled, hasAccess, enable, grantAccess } = useKeyboardSetup();
-  const hasClips = useHasClips();
-  // Where iOS will not say whether Full Access is on, the user's word has to do.
-  const [isVouchedFor, setIsVouchedFor] = useState(false);
-  const isReady = isEnabled && (hasAccess ?? isVouchedFor);
+  const { hasAccess, enable } = useKeyboardSetup();
+  const { answerAccess } = progress;
 
+  const review = progress.access === "postponed" && (
+    <PillButton
+      mode="text"
+      style={styles.review}
+      onPress={() => answerAccess(null)}
+    >
+      {t("onboarding.review")}
+    </PillButton>
+  );
   return (
     <>
       <Section>
-        <Step
-          number={1}
-          name={`${platform}.enable`}
-          isDone={isEnabled}
-          isReached
-        >
-          <PillButton onPress={enable}>
+        <Step number={1} name={`${platform}.enable`} state={progress.enable}>
+          <PillButton style={styles.indented} onPress={enable}>
             {t("onboarding.openSettings")}
           </PillButton>
         </Step>
         <Step
           number={2}
           name={`${platform}.access`}
-          isDone={isReady}
-          isReached={isEnabled}
+          state={progress.access}
+          trailing={review}
         >
-          <PillButton onPress={grantAccess}>
-            {t(
-              platform === "ios"
-                ? "onboarding.openSettings"
-                : "onboarding.turnOn",
-            )}
-          </PillButton>
-          {hasAccess === null && (
-            <PillButton mode="text" onPress={() => setIsVouchedFor(true)}>
-              {t("onboarding.alreadyOn")}
-            </PillButton>
-          )}
+          <AccessFacts />
+          <View style={styles.grant}>
+            <GrantButton />
+            <View style={styles.answers}>
+              <PillButton mode="text" onPress={() => answerAccess("notNow")}>
+                {t("onboarding.notNow")}
+              </PillButton>
+              {hasAccess === null && (
+                <PillButton
+                  mode="text"
+                  onPress={() => answerAccess("alreadyOn")}
+                >
+                  {t("onboarding.alreadyOn")}
+                </PillButton>
+              )}
+            </View>
+          </View>
         </Step>
-        <Step number={3} name="save" isDone={hasClips} isReached={isReady}>
-          <PasteButton onSaved={onFinish} />
+        <Step number={3} name="save" state={progress.save}>
+          <View style={styles.indented}>
+            <PasteButton onSaved={onFinish} />
+          </View>
         </Step>
       </Section>
-      {isReady && hasClips && (
+      {progress.isFinished && (
         <PillButton onPress={onFinish}>{t("onboarding.finish")}</PillButton>
       )}
     </>

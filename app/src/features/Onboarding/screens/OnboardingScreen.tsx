@@ -14,6 +14,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Steps } from "../components/Steps";
+import { useProgress } from "../services/useProgress";
 import { useStylesOnboarding } from "../styles/useStylesOnboarding";
 
 export const OnboardingScreen = ({ navigation }: ScreenProps<"Onboarding">) => {
@@ -21,6 +22,9 @@ export const OnboardingScreen = ({ navigation }: ScreenProps<"Onboarding">) => {
   const { mutedText } = usePalette();
   const { flags } = useServices();
   const { attempt } = useToasts();
+  const progress = useProgress();
+  // The second step has much to say, and its buttons should be in view.
+  const hasRoom = progress.access !== "current";
   const finish = () => navigation.replace("Tabs");
 
   // A save from a widget leaves this screen too, so it is the leaving that is remembered.
@@ -41,19 +45,21 @@ export const OnboardingScreen = ({ navigation }: ScreenProps<"Onboarding">) => {
         <ScrollColumn>
           <View style={styles.column}>
             <View style={styles.hero}>
-              <Mark size={space(21)} />
+              {hasRoom && <Mark size={space(21)} />}
               <Text
                 role="heading"
                 variant="headlineMedium"
-                style={styles.title}
+                style={[styles.title, hasRoom && styles.underMark]}
               >
                 {t("onboarding.title")}
               </Text>
-              <Text variant="bodyLarge" style={styles.tagline}>
-                {t("onboarding.tagline")}
-              </Text>
+              {hasRoom && (
+                <Text variant="bodyLarge" style={styles.tagline}>
+                  {t("onboarding.tagline")}
+                </Text>
+              )}
             </View>
-            <Steps onFinish={finish} />
+            <Steps progress={progress} onFinish={finish} />
           </View>
           <View style={styles.promise}>
             <Glyph name="shield-lock-outline" color={mutedText} size={16} />

@@ -7,15 +7,17 @@ import { useStore } from "zustand";
 
 export const SettingSwitch = ({
   name,
+  description = t(`settings.${name}.description`),
 }: {
   name: Exclude<keyof Settings, "learningResetAt">;
+  description?: string;
 }) => {
   const { settings } = useServices();
   const { attempt } = useToasts();
   return (
     <SwitchRow
       title={t(`settings.${name}.title`)}
-      description={t(`settings.${name}.description`)}
+      description={description}
       isOn={useStore(settings)[name]}
       onChange={(isOn) => attempt(() => settings.update({ [name]: isOn }))}
     />

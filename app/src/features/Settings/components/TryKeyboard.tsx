@@ -2,6 +2,7 @@ import { Field } from "@jackdaw/app/src/common/components/Field";
 import { Notice } from "@jackdaw/app/src/common/components/Notice";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
@@ -9,7 +10,8 @@ import { useStylesSettings } from "../styles/useStylesSettings";
 
 const SetupNotice = () => {
   const { platform } = useServices().ports;
-  const { isEnabled, hasAccess, enable, grantAccess } = useKeyboardSetup();
+  const { isEnabled, hasAccess, enable } = useKeyboardSetup();
+  const navigation = useAppNavigation();
   if (!isEnabled)
     return (
       <Notice
@@ -18,12 +20,14 @@ const SetupNotice = () => {
         onPress={enable}
       />
     );
-  if (hasAccess === false)
+  if (!hasAccess)
     return (
       <Notice
         icon="lock-outline"
-        message={t(`settings.setup.${platform}`)}
-        onPress={grantAccess}
+        message={t(
+          `settings.setup.${hasAccess === null ? "unknown" : platform}`,
+        )}
+        onPress={() => navigation.navigate("FullAccess")}
       />
     );
   return null;

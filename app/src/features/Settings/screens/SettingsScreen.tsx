@@ -1,11 +1,13 @@
-import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
-import { Row, type RowProps } from "@jackdaw/app/src/common/components/Row";
+import { LinkRow } from "@jackdaw/app/src/common/components/Row";
 import { Screen } from "@jackdaw/app/src/common/components/Screen";
 import { Section } from "@jackdaw/app/src/common/components/Section";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
-import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import {
+  AutoCaptureSwitch,
+  useNeedsAccessNote,
+} from "@jackdaw/app/src/features/Access";
 import { SyncSection } from "@jackdaw/app/src/features/Sync";
 import { t } from "@jackdaw/common/translations/translate";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
@@ -16,18 +18,11 @@ import { ResetLearningRow } from "../components/ResetLearningRow";
 import { SettingSwitch } from "../components/SettingSwitch";
 import { TryKeyboard } from "../components/TryKeyboard";
 
-/** A row that leads to another screen. */
-const LinkRow = (props: RowProps) => (
-  <Row
-    {...props}
-    trailing={<Glyph name="chevron-right" color={usePalette().mutedText} />}
-  />
-);
-
 export const SettingsScreen = () => {
   const { platform, widgets } = useServices().ports;
   const navigation = useAppNavigation();
   const isPro = useIsPro();
+  const haptics = useNeedsAccessNote(t("settings.haptics.description"));
 
   return (
     <Screen title={t("app.tabs.Settings")}>
@@ -44,7 +39,7 @@ export const SettingsScreen = () => {
       <SyncSection />
       <Section title={t("settings.sections.clips")}>
         {platform === "android" && <SettingSwitch name="androidFullAccess" />}
-        <SettingSwitch name="autoCaptureOnOpen" />
+        <AutoCaptureSwitch />
         {platform === "android" && <SettingSwitch name="saveEveryCopy" />}
         {widgets.setLiveActivity && (
           <LiveActivitySwitch setLiveActivity={widgets.setLiveActivity} />
@@ -56,7 +51,7 @@ export const SettingsScreen = () => {
         <SettingSwitch name="autoCap" />
         <SettingSwitch name="periodShortcut" />
         <SettingSwitch name="swipe" />
-        <SettingSwitch name="haptics" />
+        <SettingSwitch name="haptics" description={haptics} />
       </Section>
       <Section title={t("settings.sections.learning")}>
         <SettingSwitch name="adaptive" />
