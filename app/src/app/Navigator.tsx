@@ -8,15 +8,13 @@ import type { StackRoutes } from "../common/routes";
 import { useServices } from "../common/services/context";
 import { useScheme } from "../common/theme/makeStyles";
 import { themes } from "../common/theme/themes";
+import { FullAccessScreen } from "../features/Access";
 import {
   ClipDetailScreen,
   EditClipScreen,
   NameClipScreen,
 } from "../features/ClipDetail";
 import { OutsideSaves, PinOrderScreen } from "../features/History";
-import { FullAccessScreen } from "../features/Access";
-import { ClipDetailScreen, EditClipScreen } from "../features/ClipDetail";
-import { OutsideSaves } from "../features/History";
 import { OnboardingScreen } from "../features/Onboarding";
 import { AboutScreen, FaultLogScreen } from "../features/Settings";
 import { UpgradeScreen } from "../features/Upgrade";
