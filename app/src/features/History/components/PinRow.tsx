@@ -7,7 +7,7 @@ import { shortTitleOf, titleOf } from "@jackdaw/common/clips/preview";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { MIN_TARGET, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { IconButton, Text } from "react-native-paper";
 import Sortable from "react-native-sortables";
 import { ClipTile } from "./ClipTile";
@@ -41,7 +41,7 @@ export const PinRow = ({ pin, index, lastIndex, onMove }: PinRowProps) => {
   return (
     <Card role="listitem" style={styles.row}>
       <Sortable.Handle style={styles.handle}>
-        <View testID="handle">
+        <View testID="handle" style={styles.grip}>
           <Glyph name="drag-horizontal-variant" color={mutedText} />
         </View>
       </Sortable.Handle>
@@ -71,11 +71,15 @@ export const PinRow = ({ pin, index, lastIndex, onMove }: PinRowProps) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", paddingEnd: space(1) },
-  handle: {
+  handle: { alignSelf: "stretch", width: MIN_TARGET },
+  grip: {
     alignItems: "center",
-    alignSelf: "stretch",
+    flex: 1,
     justifyContent: "center",
-    width: MIN_TARGET,
+    // A browser would take a quick drag for a scroll.
+    ...Platform.select<object>({
+      web: { cursor: "grab", touchAction: "none" },
+    }),
   },
   content: {
     alignItems: "center",
