@@ -1,4 +1,5 @@
 // Everything that the picker's page and the main process say to each other.
+import type { NamingOutcome } from "@jackdaw/common/actions/naming";
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { Outcome } from "@jackdaw/common/clips/changes";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
@@ -82,6 +83,7 @@ export const requestSchemas = {
   pin: clipId,
   unpin: clipId,
   restorePin: z.object({ id: clipId, pinnedAt: z.int() }),
+  setName: z.object({ id: clipId, name: z.string() }),
   remove: z.array(clipId),
   restore: z.array(clipId),
   prolongUndo: nothing,
@@ -115,6 +117,7 @@ interface Answers {
   pin: Outcome;
   unpin: { isNowHidden: boolean };
   restorePin: Outcome;
+  setName: NamingOutcome;
   restore: Outcome;
   /** False when another app has the shortcut. */
   setShortcut: boolean;

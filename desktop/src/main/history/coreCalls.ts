@@ -83,6 +83,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     pin: library.pin,
     unpin: library.unpin,
     restorePin: library.restorePin,
+    setName: library.setName,
     remove: library.remove,
     restore: library.restore,
     prolongUndo: library.prolongUndo,

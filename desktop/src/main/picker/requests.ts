@@ -38,6 +38,7 @@ export const createRequests = (
     pin: core.pin,
     unpin: core.unpin,
     restorePin: core.restorePin,
+    setName: ({ id, name }) => core.setName(id, name),
     remove: core.remove,
     restore: core.restore,
     prolongUndo: core.prolongUndo,

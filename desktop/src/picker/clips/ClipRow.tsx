@@ -1,5 +1,6 @@
 import { describeAge } from "@jackdaw/common/clips/age";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import {
@@ -44,13 +45,16 @@ export const ClipRow = memo((props: Props) => {
       >
         <Tile row={row} needsPro={needsPro} />
         <div className="lines">
-          <p dir="auto">
-            <Marked
-              text={row.preview || t(`clip.kind.${row.kind}`)}
-              query={query}
-            />
+          <p dir="auto" className={row.name === null ? undefined : "name"}>
+            <Marked text={row.name ?? titleOf(row)} query={query} />
           </p>
-          <small>{details.join(" · ")}</small>
+          <small dir="auto">
+            {row.name === null || needsPro ? (
+              details.join(" · ")
+            ) : (
+              <Marked text={titleOf(row)} query={query} />
+            )}
+          </small>
         </div>
         {keys && <kbd>{keys}</kbd>}
       </div>

@@ -7,9 +7,11 @@ import { Banner } from "../parts/Banner";
 import { Hints } from "../parts/Hints";
 import { IconButton, Mark } from "../parts/Icon";
 import { useList } from "../state/list";
+import { useNaming } from "../state/naming";
 import { showPane, useShell } from "../state/shell";
 import { clipHints, clipKeys } from "./clipKeys";
 import { ClipList } from "./ClipList";
+import { NameField, namingHints, namingKeys } from "./Naming";
 import { Notice } from "./Notice";
 import { Preview } from "./Preview";
 import { SearchField } from "./SearchField";
@@ -31,27 +33,34 @@ const HiddenClips = () => {
 };
 
 export const ClipsPane = () => {
-  useKeys(clipKeys);
+  const isNaming = useNaming((naming) => naming !== null);
+  useKeys(isNaming ? namingKeys : clipKeys);
   const canOnlyCopy = useShell(({ status }) => status?.canOnlyCopy ?? false);
 
   return (
     <div className="pane" onMouseDown={keepFocusInField}>
       <header>
         <Mark size={36} />
-        <SearchField />
-        <IconButton
-          icon={mdiCogOutline}
-          label={t("desktop.settings.title")}
-          onClick={() => showPane("settings")}
-        />
+        {isNaming ? (
+          <NameField />
+        ) : (
+          <>
+            <SearchField />
+            <IconButton
+              icon={mdiCogOutline}
+              label={t("desktop.settings.title")}
+              onClick={() => showPane("settings")}
+            />
+          </>
+        )}
       </header>
       <Notice />
-      <div className="columns">
+      <div className="columns" inert={isNaming}>
         <ClipList />
         <Preview />
       </div>
       <HiddenClips />
-      <Hints hints={clipHints(canOnlyCopy)} />
+      <Hints hints={isNaming ? namingHints : clipHints(canOnlyCopy)} />
     </div>
   );
 };

@@ -9,6 +9,7 @@ import { excludeApp } from "../state/actions";
 import { useList } from "../state/list";
 import { showPart, usePreview } from "../state/preview";
 import { attempt, useShell } from "../state/shell";
+import { NameBar } from "./Naming";
 import { Picture } from "./Picture";
 
 const CONTENT_ID = "preview";
@@ -114,6 +115,7 @@ export const Preview = () => {
     <div className="preview card">
       {shown && row && (
         <>
+          <NameBar row={row} />
           <Content
             key={[row.id, shown.search, shown.part].join()}
             row={row}

@@ -4,6 +4,7 @@ import type { KeyActions } from "../keys";
 import { paste, remove, togglePin, undo } from "../state/actions";
 import { moveHighlight, settledRow } from "../state/list";
 import { main } from "../state/main";
+import { startNaming } from "../state/naming";
 import { attempt, showPane } from "../state/shell";
 import { scrollPreview } from "./Preview";
 
@@ -19,7 +20,7 @@ const move = (steps: number) => () => void moveHighlight(steps);
 
 /** A held key acts once, so that it cannot delete its way down the list. */
 const onRow =
-  (act: (row: ClipSummary) => Promise<void>, place?: number) =>
+  (act: (row: ClipSummary) => unknown, place?: number) =>
   ({ repeat }: KeyboardEvent) => {
     if (!repeat) attempt(settledRow(place).then((row) => row && act(row)));
   };
@@ -37,6 +38,8 @@ export const clipKeys: KeyActions = {
   "Ctrl+ArrowUp": () => scrollPreview(-1),
   Escape: () => attempt(main.close()),
   "Ctrl+P": onRow(togglePin),
+  "Ctrl+N": onRow(startNaming),
+  F2: onRow(startNaming),
   "Ctrl+D": onRow(remove),
   "Ctrl+Z": () => void undo(),
   "Ctrl+Comma": () => showPane("settings"),
@@ -46,6 +49,7 @@ export const clipHints = (canOnlyCopy: boolean) => ({
   "↑↓": t("desktop.hint.move"),
   Return: t(canOnlyCopy ? "desktop.hint.copy" : "desktop.hint.paste"),
   "Ctrl+P": t("clip.pin"),
+  "Ctrl+N": t("naming.name"),
   "Ctrl+D": t("clip.delete"),
   "Ctrl+↑↓": t("desktop.hint.scroll"),
   Esc: t("desktop.hint.close"),

@@ -94,6 +94,15 @@ h2 {
   }
 }
 
+.name {
+  font-weight: 600;
+}
+
+.naming {
+  margin-right: 0;
+  border-color: var(--primary);
+}
+
 mark {
   border-radius: 4px;
   background: var(--tint);

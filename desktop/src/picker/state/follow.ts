@@ -1,6 +1,7 @@
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { refresh, searchFor, startVisit } from "./list";
 import { main, news } from "./main";
+import { stopNaming } from "./naming";
 import { followHighlight } from "./preview";
 import { attempt, toasts, useShell } from "./shell";
 
@@ -19,6 +20,7 @@ export const followMain = () => {
     if (pane === null) searchFor("");
     else if (isHidden()) startVisit();
     useShell.setState({ pane });
+    stopNaming();
     toasts.dismissNews();
   });
   followHighlight();
