@@ -30,7 +30,6 @@ const createPhone = () => {
     preferences: { getItem: stored.read, setItem: stored.write },
     assets: createMemoryFolder(),
     handoff: createMemoryFolder(),
-    deviceOnly: createMemoryFolder(),
     cloudPlaces: [],
   };
   return { ports, log };

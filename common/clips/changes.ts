@@ -1,16 +1,36 @@
-import type { Clip, ClipContent } from "./clip";
+import { FIRST_DATE, LAST_DATE } from "../system/clock";
+import type { Clip, ClipContent, Removal, StoredClip } from "./clip";
 
 // Every way a clip changes, as pure functions. `at` is the change's stamp.
 
 /** How a pin or an Undo went. `gone`: its clip is no longer there. */
 export type Outcome = "done" | "pinLimit" | "gone";
 
+type Text = Pick<StoredClip, "textId" | "createdAt">;
+
+const TAG_LENGTH = 8;
+
+/** When its content was last typed or copied. */
+export const savedAt = ({ textId, createdAt }: Text) =>
+  Math.max(parseInt(textId), createdAt);
+
+/** When it was last copied or changed. */
+export const touchedAt = (clip: Pick<Clip, "createdAt" | "updatedAt">) =>
+  Math.max(clip.createdAt, clip.updatedAt);
+
+/** Unless a time is given, it is meant only for the copies of that text that have been seen. */
+export const removalOf = (
+  text: Text,
+  by: Removal["by"],
+  before = savedAt(text) + 1,
+): Removal => ({ textId: text.textId, before, by });
+
 export const created = (
   id: string,
   content: ClipContent,
   sourceDevice: string,
   at: number,
-): Clip => ({
+): StoredClip => ({
   ...content,
   id,
   sourceDevice,
@@ -21,47 +41,65 @@ export const created = (
   pinUpdatedAt: 0,
   name: null,
   nameUpdatedAt: 0,
+  textId: String(at),
+  removals: [],
   syncState: "pending",
 });
 
 export const withPin = (
-  clip: Clip,
+  clip: StoredClip,
   pinnedAt: number | null,
   at: number,
-): Clip =>
+): StoredClip =>
   clip.pinnedAt === pinnedAt
     ? clip
     : { ...clip, pinnedAt, pinUpdatedAt: at, syncState: "pending" };
 
-export const withName = (clip: Clip, name: string | null, at: number): Clip =>
+export const withName = (
+  clip: StoredClip,
+  name: string | null,
+  at: number,
+): StoredClip =>
   clip.name === name
     ? clip
     : { ...clip, name, nameUpdatedAt: at, syncState: "pending" };
 
 /** A live clip keeps its pin and name. One that was just deleted comes back without them. */
 export const copiedAgain = (
-  clip: Clip,
+  clip: StoredClip,
   sourceDevice: string,
   at: number,
-): Clip => ({
+): StoredClip => ({
   ...(clip.deletedAt === null
     ? clip
     : withName(withPin(clip, null, at), null, at)),
   sourceDevice,
   createdAt: at,
-  updatedAt: Math.max(at, clip.updatedAt + 1),
   deletedAt: null,
   syncState: "pending",
 });
 
 /** The same bytes under a new name take that name and its type. A paste, which has none, keeps the old. */
-export const withFileName = (clip: Clip, content: ClipContent): Clip =>
-  content.fileName === null ? clip : { ...clip, ...content };
+export const withFileName = (
+  clip: StoredClip,
+  content: ClipContent,
+): StoredClip =>
+  content.fileName === null
+    ? clip
+    : { ...clip, ...content, updatedAt: clip.updatedAt + 1 };
 
-export const edited = (clip: Clip, content: ClipContent, at: number): Clip => ({
+/** Two devices can edit one clip under the same stamp, so the text's id also takes from a random one. */
+export const edited = (
+  clip: StoredClip,
+  content: ClipContent,
+  at: number,
+  randomId: string,
+): StoredClip => ({
   ...clip,
   ...content,
   updatedAt: at,
+  textId: `${at}-${randomId.slice(-TAG_LENGTH)}`,
+  removals: [...clip.removals, removalOf(clip, "edit")],
   syncState: "pending",
 });
 
@@ -76,24 +114,53 @@ export const erasedAt = (at: number) =>
     assetRef: null,
     hash: null,
     name: null,
+    textId: String(at),
     sourceDevice: "",
     updatedAt: at,
     deletedAt: at,
     syncState: "pending",
-  }) satisfies Partial<Clip>;
+  }) satisfies Partial<StoredClip>;
 
-/**
- * The tombstone of a clip that was merged into its twin. It is stamped just after that clip, so it
- * yields to any edit of it that has not arrived yet.
- */
-export const mergedAway = (clip: Clip): Clip => ({
+const tombstoneOf = (
+  clip: StoredClip,
+  removal: Removal,
+  at = 0,
+): StoredClip => ({
   ...clip,
-  ...erasedAt(clip.deletedAt ?? clip.updatedAt + 1),
+  ...erasedAt(Math.max(at, clip.updatedAt + 1)),
+  removals: [...clip.removals, removal],
 });
+
+export const deleted = (clip: StoredClip, at: number) =>
+  tombstoneOf(clip, removalOf(clip, "delete", at), at);
+
+/** The tombstone of a clip that gave way to its twin. It yields to any edit that has yet to arrive. */
+export const mergedAway = (clip: StoredClip) =>
+  clip.deletedAt === null
+    ? tombstoneOf(clip, removalOf(clip, "merge"))
+    : deleted(clip, clip.deletedAt);
+
+/** Takes over from a clip with the same content: the later copy time, and a pin or name that it lacks. */
+export const withTwin = (clip: StoredClip, twin: StoredClip): StoredClip =>
+  twin.deletedAt === null
+    ? {
+        ...clip,
+        createdAt: Math.max(clip.createdAt, twin.createdAt),
+        ...(twin.pinnedAt !== null && {
+          pinnedAt: clip.pinnedAt ?? twin.pinnedAt,
+          pinUpdatedAt: Math.max(clip.pinUpdatedAt + 1, twin.pinUpdatedAt),
+        }),
+        ...(twin.name !== null && {
+          name: clip.name ?? twin.name,
+          nameUpdatedAt: Math.max(clip.nameUpdatedAt + 1, twin.nameUpdatedAt),
+        }),
+      }
+    : clip;
 
 /**
  * The time to put on a change: the device's clock, or just after the latest stamp it has seen.
- * A change made after seeing another therefore wins, however wrong either clock is.
+ * A change made after seeing another therefore wins, however wrong either clock is. A clock that is
+ * decades ahead is left out, since every later stamp on every device would have to follow it.
  */
 export const nextStamp = (now: number, latestSeen: number) =>
-  Math.max(now, latestSeen + 1);
+  Math.max(now < LAST_DATE ? now : FIRST_DATE, latestSeen + 1);

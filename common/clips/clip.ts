@@ -22,7 +22,7 @@ export interface Clip extends ClipContent {
   sourceDevice: string;
   /** When it was last copied. */
   createdAt: number;
-  /** When it was last copied, edited or deleted for good. */
+  /** When it was saved, edited or deleted for good. Copying it again is no edit. */
   updatedAt: number;
   deletedAt: number | null;
   /** Its place among the pins, highest first: when it was pinned, unless it has been moved. */
@@ -34,6 +34,24 @@ export interface Clip extends ClipContent {
   /** When its name was last given or taken away, or 0. Names merge apart too. */
   nameUpdatedAt: number;
   syncState: SyncState;
+}
+
+export const removalCauses = ["edit", "delete", "clear", "merge"] as const;
+
+/** Notes that a clip lost one of its texts. It holds nothing of that text. */
+export interface Removal {
+  textId: string;
+  /** A copy of the text made from this time on is not meant. */
+  before: number;
+  /** A `clear` is one that keeps pins. A `merge` moved the text to a twin. */
+  by: (typeof removalCauses)[number];
+}
+
+/** With what sync needs to tell a text that was removed from one that was never seen. */
+export interface StoredClip extends Clip {
+  /** The stamp of the save or edit that gave it its content. An edit adds a random tag. */
+  textId: string;
+  removals: Removal[];
 }
 
 /** What a list needs of a clip: never the whole text. */

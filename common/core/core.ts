@@ -4,7 +4,7 @@ import { openHistory, type LibraryContext } from "../history";
 import type { PurchaseTrust } from "../purchases/billing";
 import { loadEntitlement } from "../purchases/entitlement";
 import type { SyncPorts } from "../sync/context";
-import { chooseTombstones } from "../sync/cycle/knownFiles";
+import { chooseTombstones } from "../sync/cycle/purged";
 import { createSync } from "../sync/sync";
 import type { Subscribe } from "../system/signal";
 

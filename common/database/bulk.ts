@@ -10,6 +10,15 @@ export const isAmong = (
   values: readonly (string | number)[],
 ) => sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 
+/** True of a value that is one of these, alone or followed by `_` and more. It uses the column's index. */
+export const hasStemAmong = (
+  column: SQLiteColumn,
+  stems: readonly string[],
+) => sql`${column} IN (
+  SELECT ${column} FROM json_each(${JSON.stringify(stems)}) AS stem CROSS JOIN ${column.table}
+  WHERE ${column} BETWEEN stem.value AND stem.value || '_~'
+    AND substr(${column}, length(stem.value) + 1, 1) IN ('', '_'))`;
+
 /** Inserts rows that all have the same fields. A row whose key exists updates those fields instead. */
 export const upsertAll = async <Table extends SQLiteTable>(
   db: Queries,

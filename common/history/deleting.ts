@@ -1,5 +1,12 @@
 import { and, desc, eq, isNotNull, lt, not, sql } from "drizzle-orm";
-import { erasedAt, withPin, type Outcome } from "../clips/changes";
+import {
+  deleted,
+  erasedAt,
+  touchedAt,
+  withPin,
+  type Outcome,
+} from "../clips/changes";
+import type { Removal } from "../clips/clip";
 import { HOLD_MS } from "../clips/limits";
 import { mayPinAgain } from "../clips/tier";
 import { isAmong } from "../database/bulk";
@@ -10,11 +17,21 @@ import {
   isPinned,
   isUnerased,
   selectClips,
+  textId,
   tombstoneExpiry,
   UP_TO_KEYBOARD,
 } from "./rows";
 import { clips } from "./tables";
 import type { ClipWriter } from "./writer";
+
+/** What `deleted` does, for any number of rows. A hidden clip was deleted on its own. */
+const tombstoneColumns = (by: Removal["by"], at: number, now: number) => ({
+  ...erasedAt(at),
+  removals: sql`json_insert(${clips.removals}, '$[#]', json_object(
+    'textId', ${textId}, 'before', ${at}, 'by', iif(${isLive}, ${by}, 'delete')))`,
+  preview: "",
+  expiresAt: tombstoneExpiry(now),
+});
 
 /** The editor's ways to delete clips, and to take that back. */
 export const createDeleting = (
@@ -32,7 +49,7 @@ export const createDeleting = (
   /** Hides a clip whose Undo is the keyboard's. It stays so until it is erased or restored. */
   hideForKeyboard: async (hash: string, at: number) => {
     const clip = await withHash(hash);
-    if (clip?.deletedAt === null && at > clip.updatedAt)
+    if (clip?.deletedAt === null && at > touchedAt(clip))
       await update(
         { deletedAt: at, expiresAt: UP_TO_KEYBOARD },
         eq(clips.id, clip.id),
@@ -73,16 +90,16 @@ export const createDeleting = (
   erase: async (id: string, earlierAt?: number) => {
     const at = earlierAt ?? (await stamp());
     const clip = await findUnerased(id);
-    if (clip && at > clip.updatedAt) await write({ ...clip, ...erasedAt(at) });
+    if (clip && at > touchedAt(clip)) await write(deleted(clip, at));
   },
 
   clear: async ({ keepPins }: { keepPins: boolean }) =>
     update(
-      {
-        ...erasedAt(await stamp()),
-        preview: "",
-        expiresAt: tombstoneExpiry(clock.now()),
-      },
+      tombstoneColumns(
+        keepPins ? "clear" : "delete",
+        await stamp(),
+        clock.now(),
+      ),
       and(
         isNotNull(clips.hash),
         keepPins ? not(sql`(${isPinned})`) : undefined,

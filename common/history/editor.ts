@@ -7,9 +7,10 @@ import {
   withFileName,
   withName,
   withPin,
+  withTwin,
   type Outcome,
 } from "../clips/changes";
-import type { Clip, ClipContent } from "../clips/clip";
+import type { ClipContent, StoredClip } from "../clips/clip";
 import { placesAfterMove } from "../clips/pinOrder";
 import { mayPin, mayPinAgain } from "../clips/tier";
 import { isAmong } from "../database/bulk";
@@ -72,15 +73,16 @@ export const createClipEditor = (
   };
 
   /** Adds whole clips, but for those whose id or content is here already. Returns how many now show. */
-  const addMissing = async (incoming: readonly Clip[]) => {
-    const keysOf = ({ id, hash }: Clip) => (hash === null ? [id] : [id, hash]);
+  const addMissing = async (incoming: readonly StoredClip[]) => {
+    const keysOf = ({ id, hash }: StoredClip) =>
+      hash === null ? [id] : [id, hash];
     const keys = incoming.flatMap(keysOf);
     const stored = await selectClips(
       db,
       or(isAmong(clips.id, keys), isAmong(clips.hash, keys)),
     );
     const taken = new Set(stored.flatMap(keysOf));
-    const missing: Clip[] = [];
+    const missing: StoredClip[] = [];
     for (const clip of incoming) {
       if (keysOf(clip).some((key) => taken.has(key))) continue;
       keysOf(clip).forEach((key) => taken.add(key));
@@ -147,18 +149,10 @@ export const createClipEditor = (
     if (!clip) return false;
     if (clip.hash === content.hash) return true;
 
-    const at = await stamp();
+    const changed = edited(clip, content, await stamp(), crypto.newId());
     const twin = await withHash(content.hash);
-    const liveTwin = twin?.deletedAt === null ? twin : clip;
     if (twin) await write(mergedAway(twin));
-    await write({
-      ...withPin(
-        withName(edited(clip, content, at), clip.name ?? liveTwin.name, at),
-        clip.pinnedAt ?? liveTwin.pinnedAt,
-        at,
-      ),
-      createdAt: Math.max(clip.createdAt, liveTwin.createdAt),
-    });
+    await write(twin ? withTwin(changed, twin) : changed);
     return true;
   };
 

@@ -1,30 +1,36 @@
 import { millisecondsInHour } from "date-fns/constants";
-import { and, gt, lte, min, not } from "drizzle-orm";
-import { erasedAt, nextStamp } from "../clips/changes";
-import type { Clip } from "../clips/clip";
+import { and, gt, lte, min, ne, not } from "drizzle-orm";
+import { deleted } from "../clips/changes";
+import type { StoredClip } from "../clips/clip";
 import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
-import { isUnerased, selectClips, writeClips } from "./rows";
+import {
+  isHidden,
+  isOver,
+  isUnerased,
+  selectClips,
+  UP_TO_KEYBOARD,
+  writeClips,
+} from "./rows";
 import { clips } from "./tables";
-
-type Tombstone = Pick<Clip, "id" | "updatedAt" | "syncState">;
 
 /** Of the tombstones whose time is up, the ids of those that may go. It runs in the purge's transaction. */
 export type ChooseTombstones = (
   db: Queries,
-  due: Tombstone[],
+  due: StoredClip[],
 ) => Promise<string[]>;
 
 /** Turns the deleted clips whose Undo has lapsed into tombstones. Returns how many. */
 export const eraseLapsed = async (db: Queries, now: number) => {
   const lapsed = await selectClips(
     db,
-    and(lte(clips.expiresAt, now), isUnerased),
+    and(
+      isHidden,
+      isOver(clips.expiresAt, now),
+      ne(clips.expiresAt, UP_TO_KEYBOARD),
+    ),
   );
-  const tombstones = lapsed.map((clip) => ({
-    ...clip,
-    ...erasedAt(nextStamp(clip.deletedAt ?? now, clip.updatedAt)),
-  }));
+  const tombstones = lapsed.map((clip) => deleted(clip, clip.deletedAt ?? now));
   await writeClips(db, tombstones, now);
   return tombstones.length;
 };
@@ -36,11 +42,7 @@ export const purgeTombstones = async (
   choose: ChooseTombstones,
 ) => {
   const isDue = and(lte(clips.expiresAt, now), not(isUnerased));
-  const { id, updatedAt, syncState } = clips;
-  const due = await db
-    .select({ id, updatedAt, syncState })
-    .from(clips)
-    .where(isDue);
+  const due = await selectClips(db, isDue);
   if (due.length === 0) return;
 
   await db.delete(clips).where(isAmong(clips.id, await choose(db, due)));

@@ -1,6 +1,13 @@
 import { addDays } from "date-fns/addDays";
-import { inArray, sql, sum, type SQL } from "drizzle-orm";
-import { clipKinds, isTextKind, type Clip } from "../clips/clip";
+import { millisecondsInHour } from "date-fns/constants";
+import { inArray, notBetween, sql, sum, type SQL } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import {
+  clipKinds,
+  isTextKind,
+  type Clip,
+  type StoredClip,
+} from "../clips/clip";
 import { HOLD_MS, TOMBSTONE_DAYS } from "../clips/limits";
 import { previewOf } from "../clips/preview";
 import { upsertAll } from "../database/bulk";
@@ -15,6 +22,8 @@ export const LAST_RANKED_TIME = Number.MAX_SAFE_INTEGER / RANKS_PER_MS - 1;
 export const isLive = sql`${clips.deletedAt} IS NULL`;
 export const isPinned = sql`${isLive} AND ${clips.pinnedAt} IS NOT NULL`;
 export const isUnpinned = sql`${isLive} AND ${clips.pinnedAt} IS NULL`;
+/** Deleted, and within its Undo time. */
+export const isHidden = sql`${clips.deletedAt} IS NOT NULL AND ${clips.hash} IS NOT NULL`;
 // The plus keeps SQLite reading in rank order, where the index of kinds would need a sort.
 export const isText = inArray(
   sql`+${clips.kind}`,
@@ -26,6 +35,10 @@ export const isUnerased = sql`+${clips.hash} IS NOT NULL`;
 
 /** The expiry of a clip whose Undo is the keyboard's. The app may be suspended while that is used. */
 export const UP_TO_KEYBOARD = Number.MAX_SAFE_INTEGER;
+
+/** A short wait that ends more than an hour from now began before the clock was set back. */
+export const isOver = (until: SQLiteColumn, now: number) =>
+  notBetween(until, now + 1, now + millisecondsInHour);
 
 const sharedColumns = {
   id: clips.id,
@@ -52,9 +65,16 @@ export const summaryColumns = {
   copiedAt: clips.copiedAt,
 };
 
+export const textId = sql<string>`ifnull(${clips.textId}, CAST(${clips.updatedAt} AS TEXT))`;
+
 export const selectClips = (db: Queries, condition: SQL | undefined) =>
   db
-    .select({ ...sharedColumns, text: clips.text })
+    .select({
+      ...sharedColumns,
+      text: clips.text,
+      textId,
+      removals: clips.removals,
+    })
     .from(clips)
     .where(condition);
 
@@ -97,9 +117,11 @@ export const tombstoneExpiry = (deletedAt: number) =>
 /** Inserts or replaces whole clips by id, in order, and works out the columns that follow from them. */
 export const writeClips = async (
   db: Queries,
-  incoming: readonly Clip[],
+  incoming: readonly StoredClip[],
   now: number,
 ) => {
+  if (incoming.length === 0) return;
+
   const rankOf = await createRanker(db, incoming);
   const rows = incoming.map((clip) => ({
     ...clip,

@@ -1,9 +1,10 @@
 import { eq, sql, sum } from "drizzle-orm";
 import * as z from "zod/mini";
 import { erasedAt } from "../clips/changes";
-import type { Clip } from "../clips/clip";
+import type { StoredClip } from "../clips/clip";
 import { assetContent, textContent } from "../clips/content";
 import { MAX_TEXT_BYTES, MEBIBYTE } from "../clips/limits";
+import { removalsSchema, textIdSchema } from "../clips/removals";
 import type { Queries, Transaction } from "../database/connection";
 import { listDamaged, openPages } from "../database/damagedFiles";
 import { pragma, type Database } from "../database/database";
@@ -39,6 +40,8 @@ const rowSchema = z.object({
   text: optionalText,
   name: z._default(optionalText, null),
   name_updated_at: z._default(stamp, 0),
+  text_id: z.catch(z.nullable(textIdSchema), null),
+  removals: z.catch(optionalText, null),
 });
 
 const contentOf = (row: z.infer<typeof rowSchema>, crypto: Crypto) => {
@@ -57,11 +60,14 @@ const contentOf = (row: z.infer<typeof rowSchema>, crypto: Crypto) => {
 };
 
 /** Null for a row of another table, and for a clip whose content no longer has its hash. */
-const clipOf = async (fields: object, crypto: Crypto): Promise<Clip | null> => {
+const clipOf = async (
+  fields: object,
+  crypto: Crypto,
+): Promise<StoredClip | null> => {
   const { data: row } = rowSchema.safeParse(fields);
   if (!row) return null;
 
-  const clip: Clip = {
+  const clip: StoredClip = {
     id: row.id,
     sourceDevice: row.source_device,
     createdAt: row.created_at,
@@ -71,6 +77,8 @@ const clipOf = async (fields: object, crypto: Crypto): Promise<Clip | null> => {
     pinUpdatedAt: row.pin_updated_at,
     name: row.name,
     nameUpdatedAt: row.name_updated_at,
+    textId: row.text_id ?? String(row.updated_at),
+    removals: parseJson(removalsSchema, row.removals) ?? [],
     // What sync knew of the cloud is gone, so it compares every clip anew.
     syncState: "pending",
     ...(await contentOf(row, crypto)),
@@ -92,7 +100,7 @@ const salvageFile = async (
   const pageSize = await pragma(db, "page_size");
   const pages = await openPages(databaseFolder, name, pageSize);
 
-  const batch: Clip[] = [];
+  const batch: StoredClip[] = [];
   let [batchBytes, count] = [0, 0];
   await forEachRow(pages, MAX_ROW_BYTES, async (values) => {
     if (values.length <= columns.indexOf("text")) return;

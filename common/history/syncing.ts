@@ -1,28 +1,57 @@
-import { and, eq, isNotNull, isNull, lte, or, sql } from "drizzle-orm";
-import type { Clip } from "../clips/clip";
-import { isAmong } from "../database/bulk";
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  sql,
+} from "drizzle-orm";
+import type { StoredClip } from "../clips/clip";
+import { hasStemAmong, isAmong } from "../database/bulk";
 import type { Queries, Transaction } from "../database/connection";
 import type { LibraryContext, LibraryEvents } from "./context";
-import { selectClips, writeClips } from "./rows";
+import { isOver, isUnerased, selectClips, writeClips } from "./rows";
 import { clips } from "./tables";
 
 // Spelled as in the partial index, which SQLite uses only for the same words.
 const isUnsent = sql`${clips.syncState} <> 'synced'`;
+const changedAt = sql`max(${clips.createdAt}, ${clips.updatedAt}, ${clips.pinUpdatedAt}, ${clips.nameUpdatedAt})`;
+
+interface SendRequest {
+  uploadedAssets: string[];
+  /** Earlier changes are left out. */
+  since: number;
+  limit: number;
+}
 
 /** What sync does to clips. Each call joins a turn in which sync also keeps its own tables. */
 export const createSyncing = (
   { assets, clock }: LibraryContext,
   events: LibraryEvents,
 ) => ({
-  /** The clips and tombstones that have one of these ids or hashes. */
-  find: (db: Queries, ids: string[], hashes: string[] = []): Promise<Clip[]> =>
-    selectClips(db, or(isAmong(clips.id, ids), isAmong(clips.hash, hashes))),
+  /** The clips and tombstones that have one of these ids. */
+  find: (db: Queries, ids: string[]): Promise<StoredClip[]> =>
+    selectClips(db, isAmong(clips.id, ids)),
 
-  /** Oldest first. A clip waits for its Undo, its hold and its asset's upload. */
-  readyToSend: (db: Queries, uploadedAssets: string[], limit: number) => {
+  /** Those in one of these families, or with one of these hashes. */
+  findRelated: (
+    db: Queries,
+    families: string[],
+    hashes: string[],
+  ): Promise<StoredClip[]> =>
+    selectClips(
+      db,
+      or(hasStemAmong(clips.id, families), isAmong(clips.hash, hashes)),
+    ),
+
+  /** Latest change first. A clip waits for its Undo, its hold and its asset's upload. */
+  readyToSend: (db: Queries, { uploadedAssets, since, limit }: SendRequest) => {
     const isReady = and(
       isNull(clips.deletedAt),
-      or(isNull(clips.heldUntil), lte(clips.heldUntil, clock.now())),
+      or(isNull(clips.heldUntil), isOver(clips.heldUntil, clock.now())),
       or(isNull(clips.assetRef), isAmong(clips.assetRef, uploadedAssets)),
     );
     return db
@@ -31,8 +60,8 @@ export const createSyncing = (
         textBytes: sql<number>`ifnull(octet_length(${clips.text}), 0)`,
       })
       .from(clips)
-      .where(and(isUnsent, or(isNull(clips.hash), isReady)))
-      .orderBy(clips.rank)
+      .where(and(isUnsent, gte(changedAt, since), or(not(isUnerased), isReady)))
+      .orderBy(desc(changedAt), desc(clips.rank))
       .limit(limit);
   },
 
@@ -52,7 +81,11 @@ export const createSyncing = (
   },
 
   /** Replaces the `stored` versions of clips, and adds those that have none. */
-  storeMerged: async (db: Transaction, merged: Clip[], stored: Clip[]) => {
+  storeMerged: async (
+    db: Transaction,
+    merged: StoredClip[],
+    stored: StoredClip[],
+  ) => {
     if (merged.length === 0) return;
 
     const hashes = new Map(merged.map(({ id, hash }) => [id, hash]));
@@ -60,10 +93,11 @@ export const createSyncing = (
       .filter(({ id, hash }) => hashes.has(id) && hashes.get(id) !== hash)
       .map(({ id }) => id);
     // Hashes are unique, and one clip may take the hash that another gives up.
-    await db
-      .update(clips)
-      .set({ hash: null })
-      .where(isAmong(clips.id, rehashed));
+    if (rehashed.length > 0)
+      await db
+        .update(clips)
+        .set({ hash: null })
+        .where(isAmong(clips.id, rehashed));
     await writeClips(db, merged, clock.now());
     db.afterCommit(events.clips.emit);
   },

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { clipKinds, syncStates } from "../clips/clip";
+import { clipKinds, syncStates, type Removal } from "../clips/clip";
 import { findTypes } from "../clips/find";
 
 export const clips = sqliteTable(
@@ -40,6 +40,12 @@ export const clips = sqliteTable(
     // SQLite reads through a long text to reach a later column, unless that is null or 0.
     name: text("name"),
     nameUpdatedAt: integer("name_updated_at").notNull().default(0),
+    /** Null in a row of release 1.0, where `updatedAt` stands for it. */
+    textId: text("text_id"),
+    removals: text("removals", { mode: "json" })
+      .$type<Removal[]>()
+      .notNull()
+      .default([]),
   },
   (table) => [
     index("clips_live")
@@ -63,8 +69,11 @@ export const clips = sqliteTable(
     index("clips_expiring")
       .on(table.expiresAt)
       .where(sql`expires_at IS NOT NULL`),
+    index("clips_hidden")
+      .on(table.expiresAt)
+      .where(sql`deleted_at IS NOT NULL AND hash IS NOT NULL`),
     index("clips_unsent")
-      .on(table.rank)
+      .on(sql`max(created_at, updated_at, pin_updated_at, name_updated_at)`)
       .where(sql`sync_state <> 'synced'`),
     index("clips_unscanned")
       .on(table.rank)

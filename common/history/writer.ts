@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 import { nextStamp } from "../clips/changes";
-import type { Clip } from "../clips/clip";
+import type { StoredClip } from "../clips/clip";
 import type { Transaction } from "../database/connection";
 import type { LibraryContext, LibraryEvents } from "./context";
 import {
@@ -20,11 +21,11 @@ export const createClipWriter = (
   { clock }: LibraryContext,
   events: LibraryEvents,
 ) => {
-  const writeAll = async (changed: Clip[]) => {
+  const writeAll = async (changed: StoredClip[]) => {
     await writeClips(db, changed, clock.now());
     if (changed.length > 0) db.afterCommit(events.clips.emit);
   };
-  const find = async (...conditions: SQL[]): Promise<Clip | undefined> =>
+  const find = async (...conditions: SQL[]): Promise<StoredClip | undefined> =>
     (await selectClips(db, and(...conditions)))[0];
 
   return {
@@ -41,10 +42,10 @@ export const createClipWriter = (
         .where(isPinned)
         .orderBy(desc(clips.pinnedAt), desc(clips.rank)),
     writeAll,
-    write: (clip: Clip) => writeAll([clip]),
+    write: (clip: StoredClip) => writeAll([clip]),
     /** Sets columns of any number of clips, without reading them. */
     update: async (
-      values: Partial<typeof clips.$inferInsert>,
+      values: SQLiteUpdateSetSource<typeof clips>,
       condition: SQL | undefined,
     ) => {
       await db.update(clips).set(values).where(condition);

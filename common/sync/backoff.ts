@@ -4,3 +4,13 @@ const LONGEST_RETRY_MS = 600_000;
 /** How long to wait after this many failures in a row. */
 export const backoffMs = (failures: number) =>
   Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+
+export interface Setback {
+  failures: number;
+  /** When the last of them was. */
+  at: number;
+}
+
+/** Also true once the clock has been set back. */
+export const isRetryDue = (setback: Setback | undefined, now: number) =>
+  !setback || Math.abs(now - setback.at) >= backoffMs(setback.failures);

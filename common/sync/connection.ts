@@ -1,38 +1,56 @@
 import type { Turns } from "../database/connection";
-import { troubleOf, type CloudPlace } from "./cloudPlace";
+import { FIRST_DATE, LAST_DATE } from "../system/clock";
+import { troubleOf, type CloudFolder, type CloudPlace } from "./cloudPlace";
 import type { Cycle, SyncContext } from "./context";
-import { compactSome } from "./cycle/compaction";
-import { pullAll, pushAll } from "./cycle/exchange";
-import { enterStore, loadWriter } from "./cycle/membership";
+import { exchangeSome } from "./cycle/exchange";
+import { recordUnfinished } from "./cycle/knownFiles";
+import { enterStore, type Consent, type LastMarker } from "./cycle/membership";
 import { createNoteReader, publishNote } from "./cycle/notes";
 import { noteFailure } from "./cycle/outbox";
-import { resendLost } from "./cycle/repair";
 import { interruptible } from "./interruptible";
 import { createSchedule } from "./schedule";
 import type { SyncStatus } from "./status";
-import { openCloudStore } from "./store/cloudStore";
+import { openCloudFiles } from "./store/cloudFiles";
+import { cloudStoreOn } from "./store/cloudStore";
 import { createSkipList } from "./store/skipList";
 import { createTransfers } from "./transfers";
 
+const WRITER_LENGTH = 12;
+
 interface ConnectionOptions {
   place: CloudPlace;
-  /** The user has agreed to join whatever store is there now. */
-  hasConsent: boolean;
+  consent: Consent;
+  lastMarker: LastMarker;
   isInUse: () => boolean;
   onStatus: (news: Partial<SyncStatus>) => void;
 }
+
+/** A cycle does not count as a sync while it still waits for another device's changes. */
+const statusAfter = ({ files, skipped, clock }: Cycle): Partial<SyncStatus> => {
+  const unread = files.list().filter(skipped.flawOf);
+  const late = unread.filter(skipped.isLate);
+  const isBehind = late.some(
+    (file) => file.kind === "changes" && skipped.flawOf(file) === "absent",
+  );
+  return {
+    lateFiles: late.length,
+    skippedFiles: unread.length - late.length,
+    ...(!isBehind && { lastSyncedAt: clock.now() }),
+  };
+};
 
 export type Connection = ReturnType<typeof createConnection>;
 
 /** Syncs with one place until it is stopped. */
 export const createConnection = (
   syncContext: SyncContext,
-  { place, hasConsent, isInUse, onStatus }: ConnectionOptions,
+  { place, consent, lastMarker, isInUse, onStatus }: ConnectionOptions,
 ) => {
   const stopper = new AbortController();
   const context = { ...syncContext, signal: stopper.signal };
-  const { clock, network, signal } = context;
+  const { clock, crypto, network, signal } = context;
   const openFolder = interruptible(place.open, signal);
+  const writer = crypto.newId().slice(-WRITER_LENGTH);
   const skipped = createSkipList(clock);
   const readNotes = createNoteReader();
   let hasEntered = false;
@@ -41,18 +59,24 @@ export const createConnection = (
     if (!signal.aborted) onStatus(news);
   };
 
-  const exchange = async (cycle: Cycle) => {
-    await readNotes(cycle);
-    await pullAll(cycle);
-    await resendLost(cycle);
-    // New clips go out between the steps of a long compaction.
-    do {
-      await pushAll(cycle);
-    } while (await compactSome(cycle));
-    await publishNote(cycle);
+  const openCycle = async (
+    folder: CloudFolder,
+    database: Turns,
+  ): Promise<Cycle> => {
+    const files = await openCloudFiles(folder, {
+      ...context,
+      writer,
+      skipped,
+      beforeWrite: (file) => database.write((db) => recordUnfinished(db, file)),
+    });
+    const store = cloudStoreOn(files, crypto, skipped.mayTry);
+    return { ...context, database, files, store, skipped };
   };
 
-  const visit = async (database: Turns): Promise<Partial<SyncStatus>> => {
+  /** Null when there is more to do, which starts from a fresh listing. */
+  const visit = async (
+    database: Turns,
+  ): Promise<Partial<SyncStatus> | null> => {
     const folder = await openFolder();
     report({ label: folder?.label ?? null });
     if (!folder) return { phase: "localOnly" };
@@ -60,30 +84,37 @@ export const createConnection = (
 
     // Asked before the listing, which must not predate the end of the last round.
     const mayTransfer = transfers.mayStart();
-    const writer = await loadWriter({ ...context, database });
-    const store = await openCloudStore(folder, { ...context, writer, skipped });
-    const cycle = { ...context, database, store };
-    const question = await enterStore(cycle, hasConsent && !hasEntered);
+    const cycle = await openCycle(folder, database);
+    const question = await enterStore(
+      cycle,
+      hasEntered ? "none" : consent,
+      lastMarker,
+    );
     if (question) return { phase: question };
     if (!hasEntered) report({ phase: "starting" });
     hasEntered = true;
 
     try {
-      await exchange(cycle);
+      await readNotes(cycle);
+      const hasMore = await exchangeSome(cycle);
+      await publishNote(cycle);
+      return hasMore
+        ? null
+        : { phase: transfers.trouble() ?? "ready", ...statusAfter(cycle) };
     } finally {
       // Also after a failure: removing a deleted file is what makes room in a full cloud.
       if (mayTransfer) transfers.start(cycle);
     }
-    return {
-      phase: transfers.trouble() ?? "ready",
-      lastSyncedAt: clock.now(),
-      skippedFiles: store.list().filter(skipped.has).length,
-    };
   };
 
   const runCycle = async () => {
+    report({
+      isClockWrong: clock.now() < FIRST_DATE || clock.now() >= LAST_DATE,
+    });
     try {
-      report(await context.database.inSeveralTurns(visit));
+      let outcome = null;
+      while (!outcome) outcome = await context.database.inSeveralTurns(visit);
+      report(outcome);
       context.faults.resolve("sync.cycle");
       return true;
     } catch (error) {
@@ -103,6 +134,11 @@ export const createConnection = (
     } while ((await transfers.finish()) && !signal.aborted);
   };
 
+  const runNow = () => {
+    transfers.endBackoff();
+    return schedule.runNow();
+  };
+
   const stop = async () => {
     stopper.abort();
     await schedule.stop();
@@ -111,5 +147,5 @@ export const createConnection = (
     context.faults.resolve("sync.apply");
   };
 
-  return { runNow: schedule.runNow, runSoon: schedule.runSoon, runToEnd, stop };
+  return { runNow, runSoon: schedule.runSoon, runToEnd, stop };
 };

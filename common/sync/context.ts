@@ -1,8 +1,10 @@
 import type { Turns } from "../database/connection";
 import type { History, LibraryContext } from "../history";
-import type { Network, Preferences, TextFolder } from "../system/ports";
+import type { Network, Preferences } from "../system/ports";
 import type { CloudPlace } from "./cloudPlace";
+import type { CloudFiles } from "./store/cloudFiles";
 import type { CloudStore } from "./store/cloudStore";
+import type { SkipList } from "./store/skipList";
 
 /** Each device may leave one short text in the store for the others, such as its proof of purchase. */
 export interface DeviceNotes {
@@ -18,8 +20,6 @@ export interface SyncPorts extends Pick<
 > {
   network: Network;
   preferences: Preferences;
-  /** Left out of backups, so that a restored copy never passes for this device. */
-  deviceOnly: TextFolder;
   /** The first is the default. */
   cloudPlaces: CloudPlace[];
 }
@@ -37,4 +37,6 @@ export interface ConnectionContext extends Omit<SyncContext, "database"> {
 /** What each step of a cycle works with. */
 export interface Cycle extends ConnectionContext {
   store: CloudStore;
+  files: CloudFiles;
+  skipped: SkipList;
 }

@@ -23,6 +23,9 @@ export interface SyncStatus {
   lastSyncedAt: number | null;
   /** How many files in the store could not be read, and were skipped. */
   skippedFiles: number;
+  /** How many have yet to arrive whole. */
+  lateFiles: number;
+  isClockWrong: boolean;
 }
 
 export const isQuestion = (phase: SyncPhase): phase is StoreQuestion =>

@@ -6,7 +6,8 @@ import { createQueue } from "../system/tasks";
 import type { CloudPlace } from "./cloudPlace";
 import { createConnection, type Connection } from "./connection";
 import type { SyncContext } from "./context";
-import type { SyncStatus } from "./status";
+import type { Consent } from "./cycle/membership";
+import { isPaused, type SyncStatus } from "./status";
 
 interface Sync {
   status: ReadonlyStore<SyncStatus>;
@@ -17,6 +18,8 @@ interface Sync {
   choosePlace: (kind: CloudPlace["kind"]) => Promise<boolean>;
   /** Answers a wiped or foreign store with yes: this device's clips join whatever it holds. */
   acceptStore: () => Promise<void>;
+  /** For when the user looks: a sync that is paused tries again at once. */
+  retry: () => Promise<void>;
   /** While in use, sync looks for news every few seconds. It always follows a change or a reconnect. */
   setInUse: (isInUse: boolean) => void;
   /** One whole cycle, files included. It never rejects: the status tells how it went. */
@@ -29,6 +32,8 @@ const savedSchema = z.object({
   isOn: z._default(z.boolean(), true),
   place: z._default(z.nullable(z.string()), null),
   lastSyncedAt: z._default(z.nullable(z.number()), null),
+  /** By the kind of place. */
+  markers: z._default(z.record(z.string(), z.string()), {}),
 });
 
 export const createSync = async (context: SyncContext): Promise<Sync> => {
@@ -42,6 +47,8 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     label: null,
     lastSyncedAt: saved.getState().lastSyncedAt,
     skippedFiles: 0,
+    lateFiles: 0,
+    isClockWrong: false,
   }));
   const inTurn = createQueue();
   let connection: Connection | null = null;
@@ -53,10 +60,14 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     connection = null;
   };
 
-  const connect = (hasConsent: boolean) => {
+  const connect = (consent: Consent) => {
     const { isOn, place: kind } = saved.getState();
     const place = placeOf(kind) ?? cloudPlaces[0];
-    status.setState({ place: place?.kind ?? null, skippedFiles: 0 });
+    status.setState({
+      place: place?.kind ?? null,
+      skippedFiles: 0,
+      lateFiles: 0,
+    });
     if (!isOn || !place) {
       status.setState({ phase: isOn ? "localOnly" : "off" });
       return;
@@ -64,30 +75,40 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
 
     connection = createConnection(context, {
       place,
-      hasConsent,
+      consent,
+      lastMarker: {
+        get: () => saved.getState().markers[place.kind],
+        set: (name) =>
+          saved.update({
+            markers: { ...saved.getState().markers, [place.kind]: name },
+          }),
+      },
       isInUse: () => isInUse,
       onStatus: status.setState,
     });
   };
 
   /** Drops any call that hangs and any backoff, and tries at once. */
-  const restart = ({ hasConsent = false } = {}) =>
+  const restart = (consent: Consent = "none") =>
     inTurn(async () => {
       await disconnect();
-      if (hasConsent || status.getState().phase === "off")
+      if (consent !== "none" || status.getState().phase === "off")
         status.setState({ phase: "starting" });
-      connect(hasConsent);
+      connect(consent);
       void connection?.runNow();
     });
 
   const choosePlace = async (kind: CloudPlace["kind"]) => {
     if (!(await placeOf(kind)?.connect())) return false;
 
-    // Signing in again is no consent to another account's store. Picking a new place is.
-    const hasConsent = kind === "folder" || kind !== status.getState().place;
     await saved.update({ place: kind, isOn: true });
-    await restart({ hasConsent });
+    // The user sees which folder they pick, but not whose account is signed in.
+    await restart(kind === "folder" ? "store" : "place");
     return true;
+  };
+
+  const retry = async () => {
+    if (isPaused(status.getState().phase)) await connection?.runNow();
   };
 
   const subscriptions = [
@@ -103,7 +124,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
         void faults.watch("preferences.write", saved.update({ lastSyncedAt }));
     }),
   ];
-  connect(false);
+  connect("none");
 
   return {
     status,
@@ -113,7 +134,8 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
       await restart();
     },
     choosePlace,
-    acceptStore: () => restart({ hasConsent: true }),
+    acceptStore: () => restart("store"),
+    retry,
     setInUse: (isNowInUse) => {
       isInUse = isNowInUse;
       void connection?.runNow();

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { Times } from "./merge/change";
 
 /** The cloud files that this device has written, or read whole. */
 export const syncFiles = sqliteTable("sync_files", {
@@ -15,7 +16,7 @@ export const syncCopies = sqliteTable(
     id: integer("id").primaryKey(),
     clipId: text("clip_id").notNull(),
     fileId: integer("file_id").notNull(),
-    /** The one copy of this clip that the cloud must keep. Any other is redundant. */
+    /** A copy that the cloud must keep. A clip that has been sent has just one. */
     isCurrent: integer("is_current", { mode: "boolean" }).notNull(),
     /** It holds content that has since been deleted or edited away. A trigger sets this. */
     isErased: integer("is_erased", { mode: "boolean" }).notNull(),
@@ -34,9 +35,16 @@ export const syncCopies = sqliteTable(
 export const syncPurged = sqliteTable("sync_purged", {
   clipId: text("clip_id").primaryKey(),
   deletedAt: integer("deleted_at").notNull(),
+  /** Null in a row of release 1.0. */
+  times: text("times", { mode: "json" }).$type<Times>(),
 });
 
-/** Cloud assets that no clip refers to, and since when. */
+/** The files that this device has begun to write, and does not know to be whole. */
+export const syncUnfinished = sqliteTable("sync_unfinished", {
+  name: text("name").primaryKey(),
+});
+
+/** Since when a cloud asset has waited for a clip to refer to it. 0 once one has. */
 export const syncStrays = sqliteTable("sync_strays", {
   name: text("name").primaryKey(),
   since: integer("since").notNull(),

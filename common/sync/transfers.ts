@@ -1,5 +1,5 @@
 import type { Clock } from "../system/clock";
-import { backoffMs } from "./backoff";
+import { isRetryDue, type Setback } from "./backoff";
 import { troubleOf, type CloudTrouble } from "./cloudPlace";
 import type { Cycle } from "./context";
 import { moveAssets } from "./cycle/assets";
@@ -9,20 +9,18 @@ import { noteFailure } from "./cycle/outbox";
 export const createTransfers = (clock: Clock, onNews: () => void) => {
   let round: Promise<void> | null = null;
   let hasNews = false;
-  let setback: { trouble: CloudTrouble; count: number; until: number } | null =
-    null;
+  let setback: (Setback & { trouble: CloudTrouble }) | undefined;
 
   /** True when it leaves news for another cycle to send or report. */
   const run = async (cycle: Cycle) => {
     try {
-      const isNews = (await moveAssets(cycle)) || setback !== null;
-      setback = null;
+      const isNews = (await moveAssets(cycle)) || setback !== undefined;
+      setback = undefined;
       cycle.faults.resolve("sync.transfer");
       return isNews;
     } catch (error) {
-      const count = (setback?.count ?? 0) + 1;
-      const until = clock.now() + backoffMs(count);
-      setback = { trouble: troubleOf(error), count, until };
+      const failures = (setback?.failures ?? 0) + 1;
+      setback = { trouble: troubleOf(error), failures, at: clock.now() };
       await noteFailure(cycle, "sync.transfer");
       return true;
     }
@@ -47,7 +45,10 @@ export const createTransfers = (clock: Clock, onNews: () => void) => {
   return {
     start,
     finish,
-    mayStart: () => !round && (setback?.until ?? 0) <= clock.now(),
+    mayStart: () => !round && isRetryDue(setback, clock.now()),
+    endBackoff: () => {
+      if (setback) setback.at = 0;
+    },
     trouble: () => setback?.trouble,
   };
 };

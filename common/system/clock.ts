@@ -5,6 +5,10 @@ export interface Clock {
   after: (delayMs: number, task: () => void) => () => void;
 }
 
+/** A clock outside these dates is taken to be set wrongly. */
+export const FIRST_DATE = Date.UTC(2026, 0);
+export const LAST_DATE = Date.UTC(2050, 0);
+
 export const systemClock: Clock = {
   now: () => Date.now(),
   after: (delayMs, task) => {

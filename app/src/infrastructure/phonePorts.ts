@@ -48,7 +48,6 @@ export const createPhonePorts = (): AppPorts => ({
   preferences: AsyncStorage,
   assets: expoAssetFolder,
   handoff: nativeFolder(device, "handoff"),
-  deviceOnly,
   faults,
 
   clipboard: nativeClipboard,

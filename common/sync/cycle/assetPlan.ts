@@ -11,7 +11,8 @@ const checksumsOf = (files: readonly CloudFile[]) =>
 
 /** Compares the assets that clips refer to with those on this device and those in the cloud. */
 export const planAssets = async ({
-  store,
+  files,
+  skipped,
   database,
   library,
   assets,
@@ -20,8 +21,8 @@ export const planAssets = async ({
   const known = await database.read(knownNames);
   const onDevice = new Set(await assets.list());
   const inUse = new Set(assetClips.map(({ assetRef }) => assetRef));
-  const listed = store.list("asset");
-  const changeFiles = store.list("changes");
+  const listed = files.list("asset");
+  const changeFiles = files.list("changes");
   const isKnown = ({ name }: CloudFile) => known.has(name);
   const isUnused = ({ checksum }: CloudFile) => !inUse.has(checksum);
 
@@ -33,10 +34,10 @@ export const planAssets = async ({
     ...[...known].flatMap((name) => parseFileName(name) ?? []),
   ]);
   const sources = new Map(
-    listed.filter(store.skipped.mayTry).map((file) => [file.checksum, file]),
+    listed.filter(skipped.mayTry).map((file) => [file.checksum, file]),
   );
   const live = assetClips.filter(({ deletedAt }) => deletedAt === null);
-  const torn = changeFiles.filter(store.skipped.isTorn);
+  const torn = changeFiles.filter((file) => skipped.flawOf(file) === "torn");
   // A change file that is still unread may refer to any asset.
   const strays = changeFiles.every(isKnown)
     ? listed.filter((file) => !isKnown(file) && isUnused(file))
@@ -55,9 +56,6 @@ export const planAssets = async ({
       (file) => onDevice.has(file.checksum) || isUnused(file),
     ),
     erased: listed.filter((file) => isKnown(file) && isUnused(file)),
-    unfinished: [...listed, ...torn].filter(
-      (file) => store.isOwn(file) && !isKnown(file),
-    ),
     // Some sync tools keep their copies on one device, where the writer never sees them.
     spareCopies: [...strays, ...torn].filter(isMarkedCopy),
     strays,

@@ -1,25 +1,26 @@
 import type { Cycle } from "../context";
 import type { CloudFile } from "../store/fileNames";
 import { planAssets } from "./assetPlan";
-import { forgetFiles, recordFile } from "./knownFiles";
-import { removeStrays } from "./repair";
+import { recordFile, removeFile } from "./knownFiles";
+import { removeUnfinished } from "./repair";
+import { abandonedAmong } from "./strays";
 
 /** No transfer starts later than this into a round, so none rests on an old look at the store. */
 const ROUND_MS = 10_000;
 
-const upload = async ({ store, database, assets }: Cycle, assetRef: string) => {
+const upload = async ({ files, database, assets }: Cycle, assetRef: string) => {
   const bytes = await assets.read(assetRef);
   if (!bytes) return;
 
-  const { name } = await store.write("asset", bytes, assetRef);
+  const { name } = await files.write("asset", bytes, { checksum: assetRef });
   await database.write((db) => recordFile(db, name, bytes.length));
 };
 
 const download = async (
-  { store, database, library }: Cycle,
+  { files, database, library }: Cycle,
   file: CloudFile,
 ) => {
-  const bytes = await store.read(file, (content) => content);
+  const bytes = await files.read(file, (content) => content);
   if (!bytes) return;
 
   await database.write(async (db) => {
@@ -28,29 +29,18 @@ const download = async (
   });
 };
 
-const remove = async (cycle: Cycle, { name }: CloudFile) => {
-  await cycle.store.delete(name);
-  await forgetFiles(cycle, [name]);
-};
-
 /** One round of moving images and files. True when it had any to move, so another should follow. */
 export const moveAssets = async (cycle: Cycle) => {
-  const { store, clock } = cycle;
-  const {
-    uploads,
-    downloads,
-    unwanted,
-    erased,
-    unfinished,
-    spareCopies,
-    strays,
-  } = await planAssets(cycle);
-  unwanted.forEach(store.skipped.remove);
-  await removeStrays(cycle, strays);
+  const { skipped, clock } = cycle;
+  await removeUnfinished(cycle, ["asset"]);
+  const { uploads, downloads, unwanted, erased, spareCopies, strays } =
+    await planAssets(cycle);
+  unwanted.forEach(skipped.remove);
+  const abandoned = await abandonedAmong(cycle, strays);
 
   const transfers = [
-    ...[...erased, ...unfinished, ...spareCopies].map(
-      (file) => () => remove(cycle, file),
+    ...[...erased, ...spareCopies, ...abandoned].map(
+      (file) => () => removeFile(cycle, file),
     ),
     ...downloads.map((file) => () => download(cycle, file)),
     // Smallest first, so that one that does not fit holds up no other.

@@ -1,15 +1,13 @@
-import type { Queries } from "@jackdaw/common/database/connection";
-import { subDays } from "date-fns/subDays";
-import { and, eq, exists, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { Cycle } from "../context";
-import { isMarkedCopy, type CloudFile } from "../store/fileNames";
+import { familyOf, toChange } from "../merge/change";
+import { isMarkedCopy } from "../store/fileNames";
 import { syncCopies, syncFiles } from "../tables";
-import { push } from "./exchange";
-import { clipsCurrentIn, forgetFiles, isCurrentCopy } from "./knownFiles";
+import { applyBatches } from "./applyBatches";
+import { clipsCurrentIn, forgetFiles } from "./knownFiles";
 import { firstBatch } from "./outbox";
+import { findPurged } from "./purged";
 
-/** After this long without a new file, an installation's files pass to whichever device sees them. */
-export const SILENT_DAYS = 30;
 /** Files are joined only with others of their size class, so a clip is rewritten just twice. */
 const SIZE_CLASSES = [
   { from: 0, to: 6 * 1024 },
@@ -17,91 +15,73 @@ const SIZE_CLASSES = [
 ];
 const FILES_PER_CLASS = 32;
 
-const readUsage = async (db: Queries) => {
-  const holds = (...conditions: SQL[]) =>
-    exists(
-      db
-        .select()
-        .from(syncCopies)
-        .where(and(eq(syncCopies.fileId, syncFiles.id), ...conditions)),
-    ).mapWith(Boolean);
+const holds = (condition: SQL) =>
+  sql`EXISTS (SELECT 1 FROM ${syncCopies} WHERE file_id = ${syncFiles}.id AND ${condition})`.mapWith(
+    Boolean,
+  );
 
-  const rows = await db
-    .select({
-      name: syncFiles.name,
-      byteSize: syncFiles.byteSize,
-      isNeeded: holds(isCurrentCopy),
-      holdsErased: holds(
-        eq(syncCopies.isCurrent, false),
-        eq(syncCopies.isErased, true),
-      ),
-    })
-    .from(syncFiles);
-  return new Map(rows.map((row) => [row.name, row]));
+const usageColumns = {
+  name: syncFiles.name,
+  byteSize: syncFiles.byteSize,
+  isNeeded: holds(sql`is_current = true`),
+  holdsErased: holds(sql`is_current = false AND is_erased = true`),
 };
 
-/** The change files that this device should replace: its own, marked copies and those of silent installations. */
-const findDue = async ({ store, database, clock }: Cycle) => {
-  const silentBefore = subDays(clock.now(), SILENT_DAYS).getTime();
-  const activeWriters = new Set(
-    store
-      .list()
-      .filter(({ writtenAt }) => writtenAt > silentBefore)
-      .map(({ writer }) => writer),
+/** The change files to replace. They belong to no device, since their writer may never return. */
+const findDue = async ({ files, database }: Cycle) => {
+  const rows = await database.read((db) =>
+    db.select(usageColumns).from(syncFiles),
   );
-  const usage = await database.read(readUsage);
-  const ours = store.list("changes").flatMap((file) => {
-    const known = usage.get(file.name);
-    const isOurs =
-      store.isOwn(file) ||
-      isMarkedCopy(file) ||
-      !activeWriters.has(file.writer);
-    return known && isOurs ? { ...file, ...known } : [];
+  const usage = new Map(rows.map((row) => [row.name, row]));
+  const known = files.list("changes").flatMap((file) => {
+    const row = usage.get(file.name);
+    return row ? { ...file, ...row } : [];
   });
 
   const crowded = SIZE_CLASSES.map(({ from, to }) =>
-    ours.filter(({ byteSize }) => byteSize >= from && byteSize < to),
-  ).find((files) => files.length >= FILES_PER_CLASS);
-  return ours.filter(
+    known.filter(({ byteSize }) => byteSize >= from && byteSize < to),
+  ).find(({ length }) => length >= FILES_PER_CLASS);
+  return known.filter(
     (file) =>
       file.holdsErased ||
       !file.isNeeded ||
-      !store.isOwn(file) ||
+      isMarkedCopy(file) ||
       crowded?.includes(file),
   );
 };
 
-/** Null when the file cannot be read. */
-const readCurrentCopies = async (
-  { store, database }: Cycle,
-  file: CloudFile,
-) => {
-  const current = await database.read((db) => clipsCurrentIn(db, [file.name]));
-  if (current.length === 0) return [];
+/** From the database, so that a file is replaced without a download, and even if it is damaged. */
+const findCurrent = ({ database, library }: Cycle, names: string[]) =>
+  database.read(async (db) => {
+    const ids = [...new Set(await clipsCurrentIn(db, names))];
+    if (ids.length === 0) return [];
 
-  const ids = new Set(current);
-  const batch = await store.readBatch(file);
-  return batch && batch.changes.filter(({ id }) => ids.has(id));
-};
+    const purged = await findPurged(
+      db,
+      ids.map((id) => familyOf({ id })),
+    );
+    const rows = (await library.syncing.find(db, ids)).map(toChange);
+    const byId = new Map(
+      [...purged, ...rows].map((change) => [change.id, change]),
+    );
+    return ids.flatMap((id) => byId.get(id) ?? []);
+  });
 
 /**
- * Replaces a few change files with one that holds only their current copies. This is how deleted
+ * Replaces a few change files with one that holds only their current clips. This is how deleted
  * text leaves the cloud and the number of files stays small. False when none is due.
  */
 export const compactSome = async (cycle: Cycle) => {
-  const files = firstBatch(await findDue(cycle));
-  if (files.length === 0) return false;
+  const { store } = cycle;
+  const due = firstBatch(await findDue(cycle));
+  if (due.length === 0) return false;
 
-  const kept = await Promise.all(
-    files.map((file) => readCurrentCopies(cycle, file)),
-  );
-  const changes = kept.flatMap((copies) => copies ?? []);
-  if (changes.length > 0) await push(cycle, changes);
+  const names = due.map(({ name }) => name);
+  const changes = await findCurrent(cycle, names);
+  if (changes.length > 0)
+    await applyBatches(cycle, [await store.push(changes, due)]);
 
-  // A file that could not be read stays, but is forgotten, so its clips are sent again from here.
-  const names = files.map(({ name }) => name);
-  for (const name of names.filter((_, index) => kept[index]))
-    await cycle.store.delete(name);
+  for (const name of names) await store.delete(name);
   await forgetFiles(cycle, names);
   return true;
 };

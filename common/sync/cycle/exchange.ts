@@ -1,61 +1,65 @@
 import type { Cycle } from "../context";
-import type { Change } from "../merge";
 import type { Batch } from "../store/cloudStore";
-import { applyBatch } from "./applyBatch";
+import { stampOf } from "../store/fileNames";
+import { applyBatches } from "./applyBatches";
+import { compactSome } from "./compaction";
 import { knownNames } from "./knownFiles";
-import { nextToSend } from "./outbox";
+import { sendSome } from "./outbox";
+import { removeUnfinished, resendLost } from "./repair";
+import { claimAssets } from "./strays";
 
-/** In one transaction, since a commit costs more the longer the history is. */
-const apply = ({ database, library }: Cycle, batches: readonly Batch[]) =>
-  database.write(async (db) => {
-    for (const batch of batches) await applyBatch(db, library, batch);
-  });
+/** After this many files a long upload looks for news from the other devices. */
+const WRITES_PER_PASS = 8;
 
 /** A batch that the database refuses must not hold up the others. */
 const applyEach = async (cycle: Cycle, batches: readonly Batch[]) => {
   for (const batch of batches)
-    await apply(cycle, [batch]).catch(() => {
+    await applyBatches(cycle, [batch]).catch(() => {
       cycle.faults.record("sync.apply");
-      cycle.store.skipped.add(batch.file, "unapplied");
+      cycle.skipped.add(batch.file, "unapplied");
     });
 };
 
-export const pullAll = async (cycle: Cycle) => {
-  const { database, store } = cycle;
-  const known = await database.read(knownNames);
-  // A compaction that was cut short may have failed to read a file that is already taken in.
-  store
-    .list("changes")
-    .filter(({ name }) => known.has(name))
-    .forEach(store.skipped.remove);
-
-  let token: ReadonlySet<string> | null = known;
-  while (token) {
-    const { batches, nextToken } = await store.pull(token);
-    if (batches.length > 0)
-      await apply(cycle, batches).catch(() => applyEach(cycle, batches));
-    token = nextToken;
+/** Returns the stamp from which on the cloud has now been read, which is 0 once all of it has. */
+const pullSome = async (cycle: Cycle, known: ReadonlySet<string>) => {
+  const { store, files, skipped, faults } = cycle;
+  const { batches, nextToken } = await store.pull(known);
+  if (batches.length > 0) {
+    await claimAssets(
+      cycle,
+      batches.flatMap(({ changes }) => changes),
+    );
+    await applyBatches(cycle, batches).catch(() => applyEach(cycle, batches));
   }
-  if (!store.list("changes").some(store.skipped.isUnapplied))
-    cycle.faults.resolve("sync.apply");
+  if (
+    !files.list("changes").some((file) => skipped.flawOf(file) === "unapplied")
+  )
+    faults.resolve("sync.apply");
+
+  const last = nextToken && batches.at(-1);
+  return last ? stampOf(last.file) + 1 : 0;
 };
 
-export const push = async (cycle: Cycle, changes: readonly Change[]) =>
-  apply(cycle, [await cycle.store.push(changes)]);
+/** One pass of fetching and sending, newest first. True when there is more to do. */
+export const exchangeSome = async (cycle: Cycle) => {
+  const known = await cycle.database.read(knownNames);
+  // Older changes wait, since the files that are still unread may hold them, or their deletes.
+  const since = await pullSome(cycle, known);
+  const isRead = since === 0;
+  if (isRead) {
+    await removeUnfinished(cycle, ["store", "changes", "note"]);
+    await resendLost(cycle);
+  }
 
-export const pushAll = async (cycle: Cycle) => {
-  const { database, library, store } = cycle;
-  const known = await database.read(knownNames);
-  const uploadedAssets = store
+  const uploadedAssets = cycle.files
     .list("asset")
     .filter(({ name }) => known.has(name))
     .map(({ checksum }) => checksum);
-
-  for (;;) {
-    const changes = await database.read((db) =>
-      nextToSend(db, library, uploadedAssets),
-    );
-    if (changes.length === 0) return;
-    await push(cycle, changes);
+  for (let writes = 0; writes < WRITES_PER_PASS; writes += 1) {
+    const hasWritten =
+      (await sendSome(cycle, { uploadedAssets, since })) ||
+      (isRead && (await compactSome(cycle)));
+    if (!hasWritten) return !isRead;
   }
+  return true;
 };

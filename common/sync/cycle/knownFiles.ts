@@ -1,18 +1,20 @@
-import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
+import { isAmong } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import type { ChooseTombstones } from "@jackdaw/common/history";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 import type { Cycle } from "../context";
-import { syncCopies, syncFiles, syncPurged } from "../tables";
+import type { CloudFile } from "../store/fileNames";
+import { syncCopies, syncFiles, syncUnfinished } from "../tables";
 
 // What this device knows of the cloud. Its one rule: a clip is either waiting to be sent, or has a
 // current copy in a known file.
 
-export const isCurrentCopy = eq(syncCopies.isCurrent, true);
-
 export const knownNames = async (db: Queries) => {
   const files = await db.select({ name: syncFiles.name }).from(syncFiles);
   return new Set(files.map(({ name }) => name));
+};
+
+export const recordUnfinished = async (db: Queries, { name }: CloudFile) => {
+  await db.insert(syncUnfinished).values({ name }).onConflictDoNothing();
 };
 
 /** Returns the file's id. */
@@ -21,6 +23,7 @@ export const recordFile = async (
   name: string,
   byteSize: number,
 ) => {
+  await db.delete(syncUnfinished).where(eq(syncUnfinished.name, name));
   const [file] = await db
     .insert(syncFiles)
     .values({ name, byteSize })
@@ -38,7 +41,10 @@ const isCopyIn = (db: Queries, names: string[]) =>
       .where(isAmong(syncFiles.name, names)),
   );
 
-const clipsWithCopy = async (db: Queries, condition: SQL | undefined) => {
+export const clipsWithCopy = async (
+  db: Queries,
+  condition: SQL | undefined,
+) => {
   const copies = await db
     .select({ id: syncCopies.clipId })
     .from(syncCopies)
@@ -47,7 +53,7 @@ const clipsWithCopy = async (db: Queries, condition: SQL | undefined) => {
 };
 
 export const clipsCurrentIn = (db: Queries, names: string[]) =>
-  clipsWithCopy(db, and(isCopyIn(db, names), isCurrentCopy));
+  clipsWithCopy(db, and(isCopyIn(db, names), eq(syncCopies.isCurrent, true)));
 
 /** A clip whose current copy was in one of these files will be sent again. */
 export const forgetFiles = ({ database, library }: Cycle, names: string[]) =>
@@ -57,19 +63,7 @@ export const forgetFiles = ({ database, library }: Cycle, names: string[]) =>
     await db.delete(syncFiles).where(isAmong(syncFiles.name, names));
   });
 
-/** A tombstone stays while it is unsent and the cloud holds its clip. Those that go are noted. */
-export const chooseTombstones: ChooseTombstones = async (db, due) => {
-  const unsent = due
-    .filter(({ syncState }) => syncState !== "synced")
-    .map(({ id }) => id);
-  const needed = new Set(
-    await clipsWithCopy(db, isAmong(syncCopies.clipId, unsent)),
-  );
-  const purged = due
-    .filter(({ id }) => !needed.has(id))
-    .map(({ id, updatedAt }) => ({ clipId: id, deletedAt: updatedAt }));
-
-  if ((await db.$count(syncFiles)) > 0)
-    await upsertAll(db, syncPurged, syncPurged.clipId, purged);
-  return purged.map(({ clipId }) => clipId);
+export const removeFile = async (cycle: Cycle, { name }: CloudFile) => {
+  await cycle.files.remove(name);
+  await forgetFiles(cycle, [name]);
 };

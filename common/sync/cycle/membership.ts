@@ -1,52 +1,60 @@
-import { parseJson } from "@jackdaw/common/system/json";
-import * as z from "zod/mini";
-import type { ConnectionContext, Cycle } from "../context";
+import type { Cycle } from "../context";
 import type { StoreQuestion } from "../status";
+import { parseFileName } from "../store/fileNames";
 import { encodeMarker } from "../store/format";
-import { syncFiles } from "../tables";
 import { forgetFiles, knownNames, recordFile } from "./knownFiles";
 
-const WRITER_FILE = "sync-writer.json";
-const WRITER_LENGTH = 12;
+/** What the user has just agreed to: syncing at this place, or with whatever store is there now. */
+export type Consent = "none" | "place" | "store";
 
-const writerSchema = z.object({
-  format: z.literal(1),
-  writer: z.hex().check(z.length(WRITER_LENGTH)),
-});
-
-/** The name that this installation writes under. A new database or a restored backup gets a new one. */
-export const loadWriter = async ({
-  database,
-  deviceOnly,
-  crypto,
-}: ConnectionContext) => {
-  const stored = parseJson(writerSchema, await deviceOnly.read(WRITER_FILE));
-  const hasSynced = (await database.read((db) => db.$count(syncFiles))) > 0;
-  if (stored && hasSynced) return stored.writer;
-
-  const writer = crypto.newId().slice(-WRITER_LENGTH);
-  await deviceOnly.write(WRITER_FILE, JSON.stringify({ format: 1, writer }));
-  return writer;
-};
+/** The name of the marker that this device last found at a place. It outlives a move and a damaged database. */
+export interface LastMarker {
+  get: () => string | undefined;
+  set: (name: string) => Promise<void>;
+}
 
 /**
- * Makes sure that this is the store we know. A device joins its first store unasked, and any other
+ * Makes sure that this is a store we know. A device joins its first store unasked, and any other
  * only with the user's consent. Without that, it returns the question to ask.
  */
 export const enterStore = async (
   cycle: Cycle,
-  hasConsent: boolean,
+  consent: Consent,
+  lastMarker: LastMarker,
 ): Promise<StoreQuestion | null> => {
-  const { store, database } = cycle;
+  const { files, database } = cycle;
   const known = await database.read(knownNames);
-  const markers = store.list("store");
-  if (markers.some(({ name }) => known.has(name))) return null;
-  if (known.size > 0 && !hasConsent)
-    return markers.length > 0 ? "foreign" : "wiped";
+  const markers = files.list("store");
+  const last = lastMarker.get();
+  const current = markers.find(({ name }) => known.has(name));
+  if (current) {
+    if (current.name !== last) await lastMarker.set(current.name);
+    return null;
+  }
 
-  const marker = markers[0] ?? (await store.write("store", encodeMarker()));
-  const absent = [...known].filter((name) => !store.has(name));
-  await forgetFiles(cycle, absent);
+  const seen = [last ?? "", ...known].flatMap(
+    (name) => parseFileName(name) ?? [],
+  );
+  const writers = new Set(seen.map(({ writer }) => writer));
+  const isForeign =
+    markers.length > 0 && !markers.some(({ writer }) => writers.has(writer));
+  // An empty store at a place that once held ours may be another account's.
+  const mayEnter =
+    seen.length === 0 ||
+    markers.some(({ name }) => name === last) ||
+    consent === "store" ||
+    (consent === "place" && last === undefined && !isForeign);
+  if (!mayEnter) return isForeign ? "foreign" : "wiped";
+
+  // A new marker keeps the old one's writer, by which the user's other devices know it.
+  const writer = seen.find(({ kind }) => kind === "store")?.writer;
+  const marker =
+    markers[0] ?? (await files.write("store", encodeMarker(), { writer }));
+  await forgetFiles(
+    cycle,
+    [...known].filter((name) => !files.has(name)),
+  );
   await database.write((db) => recordFile(db, marker.name, 0));
+  await lastMarker.set(marker.name);
   return null;
 };

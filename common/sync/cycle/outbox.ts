@@ -1,7 +1,6 @@
-import type { Queries } from "@jackdaw/common/database/connection";
-import type { ClipLibrary } from "@jackdaw/common/history";
-import type { ConnectionContext } from "../context";
-import { toChange } from "../merge";
+import type { ConnectionContext, Cycle } from "../context";
+import { toChange } from "../merge/change";
+import { applyBatches } from "./applyBatches";
 
 /**
  * A change file stays under this, unless one clip is larger. A delete rewrites about this much, and
@@ -22,18 +21,24 @@ export const firstBatch = <Item extends { byteSize: number }>(
 /** About what a clip takes in a change file besides its text. */
 const ENTRY_BYTES = 200;
 
-/** The next file's worth of changes. */
-export const nextToSend = async (
-  db: Queries,
-  { syncing }: ClipLibrary,
-  uploadedAssets: string[],
+/** Sends one file's worth of the latest changes. False when none is waiting. */
+export const sendSome = async (
+  cycle: Cycle,
+  which: { uploadedAssets: string[]; since: number },
 ) => {
+  const { syncing } = cycle.library;
   const limit = Math.ceil(BATCH_BYTES / ENTRY_BYTES);
-  const waiting = (await syncing.readyToSend(db, uploadedAssets, limit)).map(
-    ({ id, textBytes }) => ({ id, byteSize: textBytes + ENTRY_BYTES }),
-  );
-  const ids = firstBatch(waiting).map(({ id }) => id);
-  return (await syncing.find(db, ids)).map(toChange);
+  const clips = await cycle.database.read(async (db) => {
+    const waiting = (await syncing.readyToSend(db, { ...which, limit })).map(
+      ({ id, textBytes }) => ({ id, byteSize: textBytes + ENTRY_BYTES }),
+    );
+    const ids = firstBatch(waiting).map(({ id }) => id);
+    return ids.length > 0 ? syncing.find(db, ids) : [];
+  });
+  if (clips.length === 0) return false;
+
+  await applyBatches(cycle, [await cycle.store.push(clips.map(toChange))]);
+  return true;
 };
 
 /** Marks the waiting clips as failed, unless the call was merely cut off by a stop or a lost network. */

@@ -1,4 +1,4 @@
-import { compareText } from "../merge";
+import { compareText } from "../merge/change";
 
 /** The `store` file marks a folder as one that has been synced, so that a wipe or a swap shows. */
 export type FileKind = "store" | "changes" | "asset" | "note";
@@ -7,9 +7,9 @@ export type FileKind = "store" | "changes" | "asset" | "note";
 export interface CloudFile {
   name: string;
   kind: FileKind;
-  /** The installation that wrote it. */
+  /** Random, and new at each launch, so that a copy of a device never passes for it. */
   writer: string;
-  /** By the writer's clock. */
+  /** Orders the files. For a change file, see `dateFor`. */
   writtenAt: number;
   /** SHA-256 of the content. */
   checksum: string;
@@ -40,6 +40,13 @@ export const nameFile = (file: Omit<CloudFile, "name">): CloudFile => {
     name: `jackdaw-${kind}-${writer}-${writtenAt}-${checksum}.${extension}`,
   };
 };
+
+/** Release 1.0 rewrites files that look 30 days old, without the fields that are new to it. */
+const NEVER_OLD = 10 ** 14;
+
+/** A change file is dated by its latest change, so that a first upload too is read newest first. */
+export const dateFor = (stamp: number) => NEVER_OLD + stamp;
+export const stampOf = ({ writtenAt }: CloudFile) => writtenAt % NEVER_OLD;
 
 export const isMarkedCopy = (file: CloudFile) =>
   file.name !== nameFile(file).name;

@@ -1,59 +1,60 @@
-import { erasedAt } from "@jackdaw/common/clips/changes";
 import { assetContent, textContent } from "@jackdaw/common/clips/content";
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
 import { oneLine } from "@jackdaw/common/clips/preview";
+import {
+  removalsSchema,
+  stampSchema,
+  textIdSchema,
+} from "@jackdaw/common/clips/removals";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { Crypto } from "@jackdaw/common/system/ports";
-import { addYears } from "date-fns/addYears";
 import * as z from "zod/mini";
-import { toChange, type Change } from "../merge";
+import { timesOf, tombstoneFrom, type Change } from "../merge/change";
 
 const FORMAT = 1;
-/** A wrongly set clock is within this. A stamp beyond it would drag every later stamp along. */
-const MAX_YEARS_AHEAD = 25;
-/** In characters. Lists load names for every row, so a longer one is cut. */
-const MAX_NAME_LENGTH = 1_000;
+/** In characters. Lists load these for every row, so a longer one is cut. */
+const MAX_LABEL_LENGTH = 1_000;
 const MAX_NOTE_LENGTH = 250_000;
 
-const stamp = z.int().check(z.nonnegative());
-const name = z
+const label = z
   .string()
-  .check(z.overwrite((text) => text.slice(0, MAX_NAME_LENGTH)));
+  .check(z.overwrite((text) => text.slice(0, MAX_LABEL_LENGTH)));
 
+// Release 1.0 neither writes nor reads the fields that may be left out.
 const times = {
-  id: z.string().check(z.regex(/^[\w-]{1,64}$/)),
-  createdAt: stamp,
-  updatedAt: stamp,
-  pinnedAt: z.nullable(stamp),
-  pinUpdatedAt: stamp,
-  nameUpdatedAt: z._default(stamp, 0),
+  id: z.string().check(z.regex(/^[\dA-Za-z-]{1,40}(?:_[\w-]{1,23})?$/)),
+  createdAt: stampSchema,
+  updatedAt: stampSchema,
+  pinnedAt: z.nullable(stampSchema),
+  pinUpdatedAt: stampSchema,
+  nameUpdatedAt: z._default(stampSchema, 0),
+  removals: z._default(removalsSchema, []),
 };
 
-const clipName = z.optional(z.string().check(z.overwrite(oneLine)));
+const live = {
+  ...times,
+  sourceDevice: label,
+  name: z.optional(z.string().check(z.overwrite(oneLine))),
+  textId: z.optional(textIdSchema),
+};
 
 // Kind and hash are left out and worked out on arrival, so a file cannot lie about them.
 const entrySchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("tombstone"), ...times }),
   z.object({
     type: z.literal("text"),
-    ...times,
-    sourceDevice: name,
-    name: clipName,
+    ...live,
     text: z.string().check(z.minLength(1), z.maxLength(MAX_TEXT_BYTES)),
   }),
   z.object({
     type: z.literal("asset"),
-    ...times,
-    sourceDevice: name,
-    name: clipName,
+    ...live,
     assetRef: z.string().check(z.regex(/^[\da-f]{64}$/)),
-    fileName: z.nullable(name),
-    mimeType: name,
+    fileName: z.nullable(label),
+    mimeType: label,
     byteSize: z.int().check(z.nonnegative(), z.maximum(MAX_FILE_BYTES)),
   }),
 ]);
-
-type Entry = z.infer<typeof entrySchema>;
 
 const format = z.literal(FORMAT);
 const changesSchema = z.object({ format, changes: z.array(entrySchema) });
@@ -68,12 +69,6 @@ const encode = (body: object) =>
 const decode = <Body>(schema: z.ZodMiniType<Body>, bytes: Uint8Array) =>
   parseJson(schema, new TextDecoder().decode(bytes));
 
-const timesOf = (clip: Change | Entry) => {
-  const { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt, nameUpdatedAt } =
-    clip;
-  return { id, createdAt, updatedAt, pinnedAt, pinUpdatedAt, nameUpdatedAt };
-};
-
 const contentOf = (change: Change) => {
   const { sourceDevice, text, assetRef, fileName, mimeType, byteSize } = change;
   if (change.hash === null) return { type: "tombstone" };
@@ -82,54 +77,55 @@ const contentOf = (change: Change) => {
     : { type: "asset", sourceDevice, assetRef, fileName, mimeType, byteSize };
 };
 
-const changeOf = async (entry: Entry, crypto: Crypto): Promise<Change> => {
-  if (entry.type === "tombstone")
-    return toChange({ ...timesOf(entry), ...erasedAt(entry.updatedAt) });
+const entryOf = (change: Change) => {
+  const { name, nameUpdatedAt, textId, removals, updatedAt } = change;
+  return {
+    ...timesOf(change),
+    ...contentOf(change),
+    name: name ?? undefined,
+    nameUpdatedAt: nameUpdatedAt || undefined,
+    textId: textId === String(updatedAt) ? undefined : textId,
+    removals: removals.length > 0 ? removals : undefined,
+  };
+};
+
+const changeOf = async (
+  entry: z.infer<typeof entrySchema>,
+  crypto: Crypto,
+): Promise<Change> => {
+  if (entry.type === "tombstone") return tombstoneFrom(entry);
 
   const content = await (entry.type === "text"
     ? textContent(entry.text, crypto)
     : assetContent(entry, crypto));
-  const { sourceDevice } = entry;
   return {
     ...timesOf(entry),
     ...content,
-    sourceDevice,
+    sourceDevice: entry.sourceDevice,
     name: entry.name || null,
+    textId: entry.textId ?? String(entry.updatedAt),
     deletedAt: null,
   };
 };
 
+const isSound = ({ text, byteSize, textId, updatedAt }: Change) =>
+  parseInt(textId) <= updatedAt &&
+  (text === null || byteSize <= MAX_TEXT_BYTES);
+
 export const encodeMarker = () => encode({});
 
 export const encodeChanges = (changes: readonly Change[]) =>
-  encode({
-    changes: changes.map((change) => ({
-      ...timesOf(change),
-      ...contentOf(change),
-      name: change.name ?? undefined,
-    })),
-  });
+  encode({ changes: changes.map(entryOf) });
 
 /** Null unless the whole file is sound. */
-export const decodeChanges = async (
-  bytes: Uint8Array,
-  crypto: Crypto,
-  now: number,
-) => {
+export const decodeChanges = async (bytes: Uint8Array, crypto: Crypto) => {
   const entries = decode(changesSchema, bytes)?.changes;
   if (!entries) return null;
-
-  const horizon = addYears(now, MAX_YEARS_AHEAD).getTime();
-  const isPlausible = (change: Change) =>
-    Math.max(change.createdAt, change.updatedAt, change.nameUpdatedAt) <=
-      horizon &&
-    Math.max(change.pinnedAt ?? 0, change.pinUpdatedAt) <= horizon &&
-    (change.text === null || change.byteSize <= MAX_TEXT_BYTES);
 
   const changes = await Promise.all(
     entries.map((entry) => changeOf(entry, crypto)),
   );
-  return changes.every(isPlausible) ? changes : null;
+  return changes.every(isSound) ? changes : null;
 };
 
 export const encodeNote = (note: string) => encode({ note });

@@ -1,5 +1,5 @@
 import { openHistory } from "@jackdaw/common/history";
-import { chooseTombstones } from "@jackdaw/common/sync/cycle/knownFiles";
+import { chooseTombstones } from "@jackdaw/common/sync/cycle/purged";
 import { betterSqliteFolder } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";

@@ -1,7 +1,13 @@
 import { CloudError } from "@jackdaw/common/sync/cloudPlace";
 import { SETTLE_MS } from "@jackdaw/common/sync/schedule";
 import { fileOf } from "@jackdaw/common/tests/support/library";
-import { DAY_MS, HOUR_MS, openPair, syncAll } from "./support/devices";
+import {
+  DAY_MS,
+  HOUR_MS,
+  openDevice,
+  openPair,
+  syncAll,
+} from "./support/devices";
 
 const openWithUnsentFile = async () => {
   const pair = await openPair();
@@ -86,7 +92,7 @@ test("an asset with the wrong bytes is never stored, and a lost one is uploaded 
   cloud.files.set(name, new Uint8Array(8));
   await syncAll(tablet);
   expect(await tablet.assets.list()).toEqual([]);
-  expect(tablet.status().skippedFiles).toBe(1);
+  expect(tablet.status().lateFiles).toBe(1);
 
   cloud.files.delete(name);
   await syncAll(phone);
@@ -106,6 +112,20 @@ test("another device's file that reads as torn here is never removed, and nor is
     await syncAll(tablet);
   }
   expect(cloud.files).toEqual(before);
+});
+
+test("a file leaves the cloud with its clip, even if the deleting device never fetched it", async () => {
+  const { cloud, phone } = await openWithUnsentFile();
+  await syncAll(phone);
+  const { read } = cloud.folder;
+  cloud.folder.read = async (name) =>
+    name.endsWith(".bin") ? null : read(name);
+  const reinstalled = await openDevice(cloud);
+  await syncAll(reinstalled);
+
+  await reinstalled.library.clear({ keepPins: true });
+  await syncAll(reinstalled);
+  expect(cloud.holds("plan.pdf")).toBe(false);
 });
 
 test("an asset that is ahead of its clip is kept for 30 days", async () => {

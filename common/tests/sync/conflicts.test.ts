@@ -37,8 +37,12 @@ describe.each(["phone", "tablet"])("when the %s reconnects first", (first) => {
     const order = first === "phone" ? [phone, tablet] : [tablet, phone];
     await whileApart(order, () => work(pair));
 
-    expect(await tablet.live()).toEqual(await phone.live());
-    return phone.live();
+    const inOrder = async (device) =>
+      (await device.live()).sort(
+        (a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id),
+      );
+    expect(await inOrder(tablet)).toEqual(await inOrder(phone));
+    return inOrder(phone);
   };
 
   test("the same text saved on both is one clip: the newest copy, pinned if either was", async () => {
@@ -94,14 +98,83 @@ describe.each(["phone", "tablet"])("when the %s reconnects first", (first) => {
     expect(clips.map(({ text }) => text)).toEqual(texts);
   });
 
-  test("a delete wins over an earlier edit", async () => {
-    const clips = await outcome(["room 12"], async ({ phone, tablet, ids }) => {
-      await tablet.library.editText(ids[0], "room 14");
-      await phone.wait(60_000);
-      await phone.erase(ids[0]);
+  test.each([
+    ["copy", ({ library }) => library.saveText("room 12"), []],
+    ["edit", ({ library }, id) => library.editText(id, "room 14"), ["room 14"]],
+  ])(
+    "a delete meets an earlier %s, and takes only the text that it saw",
+    async (_, change, texts) => {
+      const clips = await outcome(
+        ["room 12"],
+        async ({ phone, tablet, ids }) => {
+          await change(tablet, ids[0]);
+          await phone.wait(60_000);
+          await phone.erase(ids[0]);
+        },
+      );
+      expect(clips.map(({ text }) => text)).toEqual(texts);
+    },
+  );
+
+  test.each([0, 5_000])(
+    "copying again %i ms late is no edit: both texts survive",
+    async (lateMs) => {
+      let id;
+      const clips = await outcome(["milk"], async ({ phone, tablet, ids }) => {
+        [id] = ids;
+        await tablet.wait(1_000);
+        await tablet.library.editText(id, "milk, eggs");
+        await phone.wait(lateMs);
+        await phone.saveAll("milk");
+      });
+      expect(clips).toMatchObject([
+        { id, text: "milk, eggs" },
+        { text: "milk" },
+      ]);
+    },
+  );
+
+  test("of two edits the later wins the clip, and the other becomes a clip of its own", async () => {
+    let id;
+    const clips = await outcome(["milk"], async ({ phone, tablet, ids }) => {
+      [id] = ids;
+      await phone.library.pin(id);
+      await phone.library.editText(id, "milk, tea");
+      await tablet.wait(1_000);
+      await tablet.library.editText(id, "milk, eg");
+      await tablet.library.editText(id, "milk, eggs");
     });
-    expect(clips).toEqual([]);
+    expect(clips).toMatchObject([
+      { id, text: "milk, eggs", ...pinned },
+      { text: "milk, tea", pinnedAt: null },
+    ]);
   });
+
+  test.each([
+    [true, 0, 1],
+    [true, 5_000, 1],
+    [false, 5_000, 0],
+  ])(
+    "a Clear with keepPins %s meets a pin made %i ms late, and leaves %i",
+    async (keepPins, lateMs, count) => {
+      let id;
+      const clips = await outcome(
+        ["keys", "chaff"],
+        async ({ phone, tablet, ids }) => {
+          [id] = ids;
+          await tablet.wait(lateMs);
+          await tablet.library.pin(id);
+          await tablet.saveAll("unseen");
+          await phone.wait(1_000);
+          await phone.library.clear({ keepPins });
+        },
+      );
+      expect(clips).toMatchObject([
+        ...Array(count).fill({ id, text: "keys", ...pinned }),
+        { text: "unseen" },
+      ]);
+    },
+  );
 
   test("two clips can swap their texts", async () => {
     const clips = await outcome(["a", "b"], async ({ phone, ids }) => {
@@ -151,6 +224,53 @@ test("with one clock a day fast, later changes still win and no time reads as fu
   for (const { copiedAt } of (await phone.library.list()).clips)
     expect(copiedAt).toBeLessThanOrEqual(phone.clock.now());
 });
+
+test("a clip that its pin spared from a Clear stays when it is unpinned, and goes when it is deleted", async () => {
+  const { cloud, phone, tablet, ids } = await openPair("keys");
+  await whileApart([phone, tablet], async () => {
+    await tablet.library.pin(ids[0]);
+    await phone.library.clear({ keepPins: true });
+  });
+  await phone.library.unpin(ids[0]);
+  await syncAll(phone, tablet);
+  expect(await tablet.live()).toMatchObject([{ text: "keys", pinnedAt: null }]);
+
+  await tablet.erase(ids[0]);
+  await syncAll(tablet, phone);
+  expect(await phone.live()).toEqual([]);
+  expect(cloud.holds("keys")).toBe(false);
+});
+
+test.each([30, -27])(
+  "a clock that is %i years out says so, and stops nothing then or later",
+  async (years) => {
+    const { phone, tablet, ids } = await openPair("doomed");
+    const { now } = phone.clock;
+    phone.clock.now = () => now() + years * 365 * DAY_MS;
+    await phone.saveAll("during");
+    await tablet.saveAll("theirs");
+    await syncAll(phone, tablet);
+    expect((await phone.previews()).sort()).toEqual([
+      "doomed",
+      "during",
+      "theirs",
+    ]);
+    expect(phone.status().isClockWrong).toBe(true);
+
+    await phone.library.remove(ids);
+    phone.clock.now = now;
+    await waitAll(HOUR_MS, phone, tablet);
+    await phone.saveAll("after");
+    await syncAll(phone, tablet);
+    expect((await tablet.previews()).sort()).toEqual([
+      "after",
+      "during",
+      "theirs",
+    ]);
+    expect((await tablet.live()).at(-1).createdAt).toBe(now());
+    expect(phone.status().isClockWrong).toBe(false);
+  },
+);
 
 test("two free devices that pin three each keep all six, and can pin no more", async () => {
   const { phone, tablet, ids } = await openPair(..."abcdefg");

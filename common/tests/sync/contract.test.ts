@@ -1,7 +1,8 @@
 import { googleDriveFolder } from "@jackdaw/app/src/infrastructure/googleDriveFolder";
 import { created } from "@jackdaw/common/clips/changes";
 import { textContent } from "@jackdaw/common/clips/content";
-import { toChange } from "@jackdaw/common/sync/merge";
+import { toChange } from "@jackdaw/common/sync/merge/change";
+import { cloudStoreOn } from "@jackdaw/common/sync/store/cloudStore";
 import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
@@ -11,7 +12,7 @@ import {
   cloudAt,
   createCloud,
   openDevice,
-  openStore,
+  openFiles,
   syncAll,
 } from "./support/devices";
 
@@ -34,13 +35,16 @@ const clouds = {
   },
 };
 
-const changeOf = async (text) =>
+const openStore = async (folder) =>
+  cloudStoreOn(await openFiles(folder), nodeCrypto, () => true);
+
+const changeOf = async (text, at) =>
   toChange(
     created(
       nodeCrypto.newId(),
       await textContent(text, nodeCrypto),
       "Phone",
-      1,
+      at,
     ),
   );
 
@@ -73,13 +77,15 @@ describe.each(Object.entries(clouds))("%s", (_, create) => {
     expect(await reader.list()).toEqual([]);
   });
 
-  test("pulls what was pushed since the token, and not what was deleted", async () => {
+  test("pulls what was pushed since the token, newest first, and not what was deleted", async () => {
     const connect = await create();
     const store = await openStore(await connect());
     const texts = numbered(10);
     const ids = [];
     for (const text of texts)
-      ids.push((await store.push([await changeOf(text)])).file.name);
+      ids.push(
+        (await store.push([await changeOf(text, 99 - ids.length)])).file.name,
+      );
 
     const reader = await connect();
     expect(await pullTexts(reader)).toEqual(texts);

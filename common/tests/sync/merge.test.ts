@@ -1,81 +1,101 @@
-import { erasedAt } from "@jackdaw/common/clips/changes";
-import { merge, toChange } from "@jackdaw/common/sync/merge";
-import { reconcile } from "@jackdaw/common/sync/reconcile";
+import {
+  copiedAgain,
+  created,
+  deleted,
+  edited,
+  withName,
+  withPin,
+} from "@jackdaw/common/clips/changes";
+import { isSameVersion, toChange } from "@jackdaw/common/sync/merge/change";
+import { merge } from "@jackdaw/common/sync/merge/merge";
+import { reconcile } from "@jackdaw/common/sync/merge/reconcile";
 import fc from "fast-check";
 
-// Few values, so that stamps and hashes often tie.
-const stamp = fc.integer({ min: 0, max: 4 });
+const contentOf = (text) => ({
+  kind: "text",
+  text,
+  hash: text,
+  fileName: null,
+  mimeType: null,
+});
 
-const versionOf = (ids) =>
-  fc
-    .record({
-      id: fc.constantFrom(...ids),
-      hash: fc.constantFrom("a", "b", "c", null),
-      sourceDevice: fc.constantFrom("Phone", "Tablet"),
-      createdAt: stamp,
-      updatedAt: stamp,
-      pinnedAt: fc.option(stamp),
-      pinUpdatedAt: stamp,
-      nameUpdatedAt: stamp,
-    })
-    .map((fields) => {
-      const blank = erasedAt(fields.updatedAt);
-      return toChange(
-        fields.hash === null
-          ? { ...fields, ...blank }
-          : { ...blank, ...fields, text: fields.hash },
-      );
-    });
-const version = versionOf(["x"]);
+const deeds = {
+  edit: (clip, at, tag) => edited(clip, contentOf(tag), at, tag),
+  copy: (clip, at) => copiedAgain(clip, "Tablet", at),
+  pin: (clip, at) => withPin(clip, clip.pinnedAt ? null : at, at),
+  name: (clip, at, tag) => withName(clip, tag, at),
+  delete: deleted,
+};
 
-test("versions merge to the same clip in any order, with any repeats", () => {
-  const twoOrders = fc
-    .array(version, { minLength: 1, maxLength: 6 })
-    .chain((versions) =>
-      fc.tuple(
-        fc.constant(versions),
-        fc.shuffledSubarray([...versions, ...versions], {
-          minLength: 2 * versions.length,
-        }),
-      ),
-    );
+// Small steps in time, so that stamps often tie.
+const history = fc.array(
+  fc.tuple(
+    fc.constantFrom(...Object.keys(deeds)),
+    fc.integer({ min: 1, max: 2 }),
+  ),
+  { maxLength: 4 },
+);
+
+/** What becomes of one clip on devices that are apart. */
+const versions = fc
+  .array(history, { minLength: 2, maxLength: 3 })
+  .map((histories) =>
+    histories.map((steps, device) => {
+      let [clip, at] = [created("x", contentOf("first"), "Phone", 1), 1];
+      for (const [deed, wait] of steps)
+        if (clip.hash !== null)
+          clip = deeds[deed](clip, (at += wait), `${device}x${at}`);
+      return toChange(clip);
+    }),
+  );
+
+test("versions merge alike in any order, and meeting one of them again changes nothing", () => {
   fc.assert(
-    fc.property(twoOrders, ([versions, shuffled]) => {
-      expect(shuffled.reduce(merge)).toEqual(versions.reduce(merge));
+    fc.property(versions, (all) => {
+      const [clip, ...splitOff] = merge(all);
+      expect(merge([...all, ...all].reverse())).toEqual([clip, ...splitOff]);
+      for (const version of all)
+        expect(isSameVersion(merge([clip, version])[0], clip)).toBe(true);
     }),
     { numRuns: 500 },
   );
 });
 
-test("it makes no difference which device merges first", () => {
+test("every edit that its own device kept survives the merge", () => {
   fc.assert(
-    fc.property(version, version, version, (a, b, c) => {
-      expect(merge(merge(a, b), c)).toEqual(merge(a, merge(b, c)));
+    fc.property(versions, (all) => {
+      const editsIn = (clips) =>
+        clips
+          .flatMap(({ text }) =>
+            text === null || text === "first" ? [] : text,
+          )
+          .sort();
+      expect(editsIn(merge(all))).toEqual(editsIn(all));
     }),
     { numRuns: 500 },
-  );
-});
-
-test("a pin never changes content or revives a clip", () => {
-  fc.assert(
-    fc.property(version, version, (a, b) => {
-      const { hash, deletedAt } = merge(a, b);
-      const pinned = { ...b, pinnedAt: 9, pinUpdatedAt: 9 };
-      expect(merge(a, pinned)).toMatchObject({ hash, deletedAt, pinnedAt: 9 });
-    }),
   );
 });
 
 test("twins leave exactly one live clip of each content, pinned if any was", () => {
-  const clips = fc.uniqueArray(versionOf(["v", "w", "x", "y", "z"]), {
-    selector: ({ id }) => id,
-  });
+  const saves = fc.array(
+    fc.tuple(fc.constantFrom("a", "b"), fc.nat(4), fc.option(fc.nat(4))),
+  );
   const isPinned = ({ pinnedAt }) => pinnedAt !== null;
 
   fc.assert(
-    fc.property(clips, (changes) => {
-      const result = [...reconcile(new Map(), changes).values()];
-      for (const { hash } of changes.filter((change) => change.hash)) {
+    fc.property(saves, (all) => {
+      const changes = all.map(([text, at, pin], id) =>
+        toChange(
+          withPin(created(`${id}`, contentOf(text), "Phone", at), pin, pin),
+        ),
+      );
+      const result = [
+        ...reconcile(
+          { clips: new Map(), inCloud: new Set() },
+          changes,
+        ).values(),
+      ];
+      for (const { hash } of changes) {
         const twins = changes.filter((change) => change.hash === hash);
         const kept = result.filter((clip) => clip.hash === hash);
         expect(kept.map(isPinned)).toEqual([twins.some(isPinned)]);

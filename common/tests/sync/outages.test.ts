@@ -1,6 +1,7 @@
 import { POLL_MS, SETTLE_MS } from "@jackdaw/common/sync/schedule";
+import { numbered } from "@jackdaw/common/tests/support/library";
 import { SLOW_CALL_MS } from "@jackdaw/dev/src/fakes/fakeCloud";
-import { openPair, syncAll } from "./support/devices";
+import { openDevice, openPair, syncAll } from "./support/devices";
 
 const states = async (device) =>
   (await device.rows()).map(({ syncState }) => syncState);
@@ -109,6 +110,46 @@ test.each([
     expect(phone.status().phase).toBe("ready");
   },
 );
+
+test("a paused sync tries again at once when the user looks", async () => {
+  const { cloud, phone } = await openPair();
+  cloud.controls.setState({ state: "unreachable" });
+  await syncAll(phone);
+  cloud.controls.setState({ state: "working" });
+
+  await phone.sync.retry();
+  expect(phone.status().phase).toBe("ready");
+});
+
+test("a backlog is sent and fetched newest first, and a new clip passes it both ways", async () => {
+  const { cloud, phone, tablet } = await openPair();
+  await phone.saveAll(...numbered(30).map((text) => text.padEnd(100_000)));
+  const { read, write } = cloud.folder;
+  const textIn = (bytes) =>
+    /"text":"(.*?) *"/.exec(Buffer.from(bytes).toString())[1];
+  const [sent, fetched] = [[], []];
+  let heardBeforeTheEnd;
+
+  cloud.folder.write = async (name, bytes) => {
+    await write(name, bytes);
+    if (sent.push(textIn(bytes)) === 30)
+      heardBeforeTheEnd = await phone.previews();
+    if (sent.length > 1) return;
+    await phone.saveAll("new".padEnd(100_000));
+    await tablet.saveAll("theirs");
+    await tablet.sync.runOnce();
+  };
+  await phone.sync.runOnce();
+  expect(sent.slice(0, 4)).toEqual(["clip 30", "theirs", "new", "clip 29"]);
+  expect(heardBeforeTheEnd).toContain("theirs");
+
+  cloud.folder.read = (name) => {
+    fetched.push(textIn(cloud.files.get(name)));
+    return read(name);
+  };
+  await syncAll(await openDevice(cloud));
+  expect(fetched.slice(0, 3)).toEqual(["new", "clip 30", "clip 29"]);
+});
 
 test("signed out, the device is local-only until the user signs in", async () => {
   const { cloud, phone } = await openPair();

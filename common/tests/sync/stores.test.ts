@@ -83,6 +83,68 @@ test("choosing a folder moves the whole history there, and spares the user's own
   }
 });
 
+test.each([
+  ["foreign", ["theirs"]],
+  ["wiped", null],
+])(
+  "back from a folder, another account's cloud is %s and gets nothing unasked",
+  async (phase, theirs) => {
+    const { cloud } = await openPair("mine");
+    const otherPlaces = [
+      cloudAt(createMemoryFolder()).placeFor(null, "folder"),
+    ];
+    const phone = await openDevice(cloud, { otherPlaces });
+    for (const place of ["icloud", "folder", "icloud", "folder"]) {
+      await phone.sync.choosePlace(place);
+      await syncAll(phone);
+      expect(phone.status()).toMatchObject({ place, phase: "ready" });
+    }
+
+    await cloud.wipe();
+    if (theirs)
+      (await openPair(...theirs)).cloud.files.forEach((bytes, name) =>
+        cloud.files.set(name, bytes),
+      );
+    await phone.sync.choosePlace("icloud");
+    await syncAll(phone);
+    expect(phone.status().phase).toBe(phase);
+    expect(cloud.holds("mine")).toBe(false);
+  },
+);
+
+test("a cloud that the user's other device has filled again is not taken for another account's", async () => {
+  const { cloud, phone, tablet } = await openPair("blue door");
+  await cloud.wipe();
+  await tablet.sync.acceptStore();
+  await phone.saveAll("green gate");
+  await syncAll(tablet, phone);
+  expect(phone.status().phase).toBe("wiped");
+
+  await phone.sync.acceptStore();
+  await syncAll(phone, tablet);
+  expect(await tablet.previews()).toEqual(["green gate", "blue door"]);
+});
+
+test("a file that has yet to arrive is not called broken, and the device not synced", async () => {
+  const { cloud } = await openPair("blue door");
+  const read = jest.spyOn(cloud.folder, "read").mockResolvedValue(null);
+  const laptop = await openDevice(cloud);
+  await syncAll(laptop);
+  expect(laptop.status()).toMatchObject({
+    lateFiles: 1,
+    skippedFiles: 0,
+    lastSyncedAt: null,
+  });
+
+  read.mockRestore();
+  await laptop.wait(5_000);
+  await syncAll(laptop);
+  expect(laptop.status()).toMatchObject({
+    lateFiles: 0,
+    lastSyncedAt: laptop.clock.now(),
+  });
+});
+
 test("a missing file deletes nothing, and its clips are sent again if it stays away", async () => {
   const { cloud, tablet } = await openPair("blue door");
   cloud.files.delete(...cloud.names("changes"));
@@ -95,7 +157,7 @@ test("a missing file deletes nothing, and its clips are sent again if it stays a
   expect(cloud.holds("blue door")).toBe(true);
 });
 
-test("a half-written file is reported, holds up no other, and is taken in once whole", async () => {
+test("a half-written file counts as late for an hour, holds up no other, and is taken in once whole", async () => {
   const { cloud, phone, tablet } = await openPair();
   for (const text of ["first", "second"]) {
     await phone.saveAll(text);
@@ -107,17 +169,25 @@ test("a half-written file is reported, holds up no other, and is taken in once w
   cloud.files.set(name, whole.slice(0, 40));
   await syncAll(tablet);
   expect(await tablet.previews()).toEqual(["second"]);
-  expect(tablet.status()).toMatchObject({ phase: "ready", skippedFiles: 1 });
+  expect(tablet.status()).toMatchObject({
+    phase: "ready",
+    lateFiles: 1,
+    skippedFiles: 0,
+  });
+
+  await tablet.wait(HOUR_MS);
+  await syncAll(tablet);
+  expect(tablet.status()).toMatchObject({ lateFiles: 0, skippedFiles: 1 });
 
   cloud.files.set(name, whole);
-  await tablet.wait(5_000);
+  await tablet.wait(HOUR_MS);
   await syncAll(tablet);
   expect(await tablet.previews()).toEqual(["second", "first"]);
   expect(tablet.status().skippedFiles).toBe(0);
 });
 
 test.each([" (1)", " 2", " (Ann's conflicted copy 2027-01-06)"])(
-  "a copy marked '%s' adds no clip, and its writer removes it",
+  "a copy marked '%s' adds no clip, and is removed",
   async (mark) => {
     const { cloud, phone, tablet } = await openPair("blue door");
     const [name] = cloud.names("changes");

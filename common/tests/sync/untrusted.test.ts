@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from "@jackdaw/common/clips/limits";
 import { parseFileName } from "@jackdaw/common/sync/store/fileNames";
 import fc from "fast-check";
-import { openPair, openStore, syncAll } from "./support/devices";
+import { openFiles, openPair, syncAll } from "./support/devices";
 
 const text = {
   type: "text",
@@ -24,7 +24,7 @@ const asset = {
 
 /** Leaves a file with a valid name and checksum, so that it gets as far as the parser. */
 const plant = async ({ folder }, content, kind = "changes") =>
-  (await openStore(folder)).write(kind, Buffer.from(content));
+  (await openFiles(folder)).write(kind, Buffer.from(content));
 const fileOf = (...changes) => JSON.stringify({ format: 1, changes });
 
 const expectStillWorking = async ({ phone, tablet }) => {
@@ -63,6 +63,7 @@ test.each([
   ["a time centuries ahead", fileOf({ ...text, pinUpdatedAt: 9e12 })],
   ["a negative time", fileOf({ ...text, createdAt: -1 })],
   ["a fractional time", fileOf({ ...text, createdAt: 1.5 })],
+  ["a text from after its stamp", fileOf({ ...text, textId: "2" })],
   ["a path as an id", fileOf({ ...text, id: "../x" })],
   ["a path as an asset", fileOf({ ...asset, assetRef: "../clips.db" })],
   ["too large a file", fileOf({ ...asset, byteSize: MAX_FILE_BYTES + 1 })],
@@ -111,7 +112,7 @@ test("no file, however mangled, stops sync or harms another clip", async () => {
   const entry = fc
     .tuple(
       fc.constantFrom(text, asset),
-      fc.constantFrom(...Object.keys(asset)),
+      fc.constantFrom(...Object.keys(asset), "name", "textId", "removals"),
       oddValue,
     )
     .map(([sound, field, value]) => ({ ...sound, [field]: value }));

@@ -92,7 +92,6 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     preferences: { getItem: preferences.read, setItem: preferences.write },
     assets,
     handoff: storage.handoff,
-    deviceOnly: storage.deviceOnly,
     faults: createFaultLog(storage.deviceOnly, systemClock),
     clipboard: createClipboard(system, assets),
     keyboardSetup: createKeyboardSetup(system),

@@ -1,5 +1,5 @@
 import { openHistory } from "@jackdaw/common/history";
-import { chooseTombstones } from "@jackdaw/common/sync/cycle/knownFiles";
+import { chooseTombstones } from "@jackdaw/common/sync/cycle/purged";
 import { createKeptStore } from "../browser/keptStore";
 import type { Device } from "../device/device";
 import { sampleTexts } from "../samples/clips";

@@ -1,6 +1,6 @@
 import { UNDO_MS } from "@jackdaw/common/clips/limits";
 import { selectClips } from "@jackdaw/common/history/rows";
-import { openCloudStore } from "@jackdaw/common/sync/store/cloudStore";
+import { openCloudFiles } from "@jackdaw/common/sync/store/cloudFiles";
 import { createSkipList } from "@jackdaw/common/sync/store/skipList";
 import { createSync } from "@jackdaw/common/sync/sync";
 import { createSignal } from "@jackdaw/common/system/signal";
@@ -71,7 +71,6 @@ export const withSync = async (cloud, base, otherPlaces = []) => {
     ...base,
     network,
     preferences: { getItem: preferences.read, setItem: preferences.write },
-    deviceOnly: createMemoryFolder(),
     cloudPlaces: [cloud.placeFor(network, "icloud"), ...otherPlaces],
     notes: {
       own: () => notes.own,
@@ -138,12 +137,13 @@ export const whileApart = async (devices, work) => {
   await syncAll(...devices);
 };
 
-/** The bare store in a folder, as some other device would open it. */
-export const openStore = (folder, clock = createManualClock()) =>
-  openCloudStore(folder, {
+/** The files in a folder, as some other device would open them. */
+export const openFiles = (folder, clock = createManualClock()) =>
+  openCloudFiles(folder, {
     writer: "0123456789ab",
     skipped: createSkipList(clock),
     clock,
     crypto: nodeCrypto,
     faults: memoryFaultLog(clock),
+    beforeWrite: async () => undefined,
   });

@@ -36,7 +36,6 @@ export const openDesktopCore = async ({
     databaseFolder: betterSqliteFolder(paths.root),
     assets: assetFolder(paths),
     preferences,
-    deviceOnly,
     clock,
     crypto: nodeCrypto,
     faults: createFaultLog(deviceOnly, clock),

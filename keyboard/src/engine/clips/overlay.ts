@@ -1,5 +1,9 @@
-import { copiedAgain, created, withPin } from "@jackdaw/common/clips/changes";
-import type { Clip } from "@jackdaw/common/clips/clip";
+import {
+  copiedAgain,
+  created,
+  touchedAt,
+  withPin,
+} from "@jackdaw/common/clips/changes";
 import { visibleClips } from "@jackdaw/common/clips/tier";
 import {
   netEvents,
@@ -13,7 +17,7 @@ import {
   type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
 
-const asClip = (clip: SharedClip): Clip => ({
+const asClip = (clip: SharedClip) => ({
   ...created(clip.id, clip, clip.sourceDevice, clip.createdAt),
   ...clip,
 });
@@ -38,7 +42,7 @@ const clipAfter = (
 ): SharedClip | undefined => {
   const { at, hash } = event;
   if (event.type === "delete")
-    return clip && at <= clip.updatedAt ? clip : undefined;
+    return clip && at <= touchedAt(clip) ? clip : undefined;
   // The app has taken this one, and may have changed its clip since. Only a delete is held back.
   if (at <= takenThrough) return clip;
   if (event.type === "capture")

@@ -1,0 +1,132 @@
+import {
+  deleted,
+  mergedAway,
+  savedAt,
+  withTwin,
+} from "@jackdaw/common/clips/changes";
+import type { StoredClip } from "@jackdaw/common/clips/clip";
+import {
+  compareText,
+  familyOf,
+  isSameVersion,
+  toChange,
+  type Change,
+} from "./change";
+import { merge } from "./merge";
+
+/** What this device has of the clips that some changes touch, of their families and of their twins. */
+export interface Local {
+  clips: ReadonlyMap<string, StoredClip>;
+  /** The clips whose present content is in some cloud file. */
+  inCloud: ReadonlySet<string>;
+}
+
+const addTo = (groups: Map<string, Change[]>, key: string, change: Change) => {
+  const group = groups.get(key);
+  if (group) group.push(change);
+  else groups.set(key, [change]);
+};
+
+const groupBy = (
+  changes: Iterable<Change>,
+  keyOf: (change: Change) => string,
+) => {
+  const groups = new Map<string, Change[]>();
+  for (const change of changes) addTo(groups, keyOf(change), change);
+  return groups;
+};
+
+const receive = (
+  own: StoredClip | undefined,
+  changes: readonly Change[],
+  relatives: readonly Change[],
+  isInCloud: boolean,
+): ReturnType<typeof merge> => {
+  if (!own) return merge(changes, relatives);
+
+  const version = toChange(own);
+  const [clip, ...splitOff] = merge(
+    [version, ...changes],
+    relatives,
+    isInCloud ? undefined : version,
+  );
+  const { hash, deletedAt } = own;
+  if (hash === null || deletedAt === null) return [clip, ...splitOff];
+
+  // A delete that is still within Undo stands against any older copy, and ends when the text is replaced.
+  if (clip.hash !== hash)
+    return receive(deleted(own, deletedAt), changes, relatives, isInCloud);
+  return [
+    savedAt(clip) < deletedAt ? { ...clip, deletedAt } : clip,
+    ...splitOff,
+  ];
+};
+
+const mergeFamilies = (
+  { clips, inCloud }: Local,
+  changes: readonly Change[],
+) => {
+  const families = groupBy([...clips.values(), ...changes], familyOf);
+  const arrived = groupBy(changes, ({ id }) => id);
+  const merged = new Map<string, StoredClip>();
+
+  const due = new Set([...clips.keys(), ...arrived.keys()]);
+  for (const id of due) {
+    const relatives = families
+      .get(familyOf({ id }))
+      ?.filter((other) => other.id !== id);
+    const [clip, ...splitOff] = receive(
+      clips.get(id),
+      arrived.get(id) ?? [],
+      relatives ?? [],
+      inCloud.has(id),
+    );
+    merged.set(id, { ...clip, syncState: "pending" });
+
+    for (const part of splitOff) {
+      if (arrived.get(part.id)?.some((other) => isSameVersion(other, part)))
+        continue;
+      addTo(arrived, part.id, part);
+      due.add(part.id);
+    }
+    due.delete(id);
+  }
+  return merged;
+};
+
+/** Clips with the same content become one, alike on every device. */
+const mergeTwins = (clips: Map<string, StoredClip>) => {
+  const byHash = new Map<string, StoredClip>();
+  for (const clip of [...clips.values()]) {
+    if (clip.hash === null) continue;
+    const twin = byHash.get(clip.hash);
+    byHash.set(clip.hash, clip);
+    if (!twin) continue;
+
+    const isNewer =
+      (savedAt(clip) - savedAt(twin) || compareText(clip.id, twin.id)) > 0;
+    const [newer, older] = isNewer ? [clip, twin] : [twin, clip];
+    const heir = withTwin(newer, older);
+    byHash.set(clip.hash, heir);
+    clips.set(heir.id, heir).set(older.id, mergedAway(older));
+  }
+};
+
+/** Merges changes into the local clips. A clip that is left as it was comes back as the same object. */
+export const reconcile = (local: Local, changes: readonly Change[]) => {
+  const merged = mergeFamilies(local, changes);
+  mergeTwins(merged);
+
+  // Any other outcome is a blend of both sides, which is in no file yet.
+  for (const change of changes) {
+    const clip = merged.get(change.id);
+    if (clip && isSameVersion(clip, change)) clip.syncState = "synced";
+  }
+  for (const own of local.clips.values()) {
+    const clip = merged.get(own.id) ?? own;
+    const isNewlySent =
+      clip.syncState === "synced" && own.syncState !== "synced";
+    if (!isNewlySent && isSameVersion(clip, own)) merged.set(own.id, own);
+  }
+  return merged;
+};
