@@ -3,11 +3,12 @@ import type { Language } from "@jackdaw/keyboard/src/engine/language/language";
 import { loadShippedDictionary } from "../dictionary/shipped";
 import { exitWith } from "../jsonLines";
 import { accuracyBySource, type Result } from "./accuracy";
+import { replayKeys } from "./keys";
 import { MODES, type Trial } from "./modes";
 import { openLanguage } from "./openLanguage";
 
 const NO_ADAPTIVE = "--no-adaptive";
-const USAGE = `Usage: npm run -s replay -- ${Object.keys(MODES).join("|")} FILE [${NO_ADAPTIVE}]`;
+const USAGE = `Usage: npm run -s replay -- ${Object.keys(MODES).join("|")}|keys FILE [${NO_ADAPTIVE}]`;
 const WORD_COUNT = 3;
 
 const replay = async (trials: Trial[], adaptive: boolean) => {
@@ -28,6 +29,10 @@ const replay = async (trials: Trial[], adaptive: boolean) => {
 };
 
 const [mode = "", path = exitWith(USAGE), ...options] = process.argv.slice(2);
-const readTrials = new Map(Object.entries(MODES)).get(mode) ?? exitWith(USAGE);
 if (options.some((option) => option !== NO_ADAPTIVE)) exitWith(USAGE);
-void replay(readTrials(path), options.length === 0);
+const isAdaptive = options.length === 0;
+const readTrials = new Map(Object.entries(MODES)).get(mode);
+
+if (readTrials) void replay(readTrials(path), isAdaptive);
+else if (mode === "keys") void replayKeys(path, isAdaptive);
+else exitWith(USAGE);

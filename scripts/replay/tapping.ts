@@ -14,7 +14,7 @@ import { layoutFor } from "@jackdaw/keyboard/src/engine/layout/layouts";
 import { createTypist } from "@jackdaw/keyboard/src/engine/typing/typist";
 
 /** In points. */
-const PHONE_WIDTH = 390;
+export const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 216;
 
 const PHONE = {

@@ -69,6 +69,8 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
     clips: createTrayActions(view, editing, panels),
     pick: (suggestion: Suggestion) =>
       editing.edit((typist) => typist.pick(suggestion)),
+    hasLearned: language.hasLearned,
+    forget: (word: string) => editing.edit((typist) => typist.forget(word)),
     changeCase: (style: CaseStyle) =>
       editing.edit((typist) => typist.changeCase(style)),
   };

@@ -65,7 +65,7 @@ export const createEmojiPicker = (
 
     pick: ({ text }: Emoji) =>
       editing.edit((typist) => {
-        typist.insert(text);
+        typist.type(text, null);
         if (typist.rules().remembers) void recents.add(text);
       }),
 

@@ -82,6 +82,12 @@ export const createKeys = ({
     tap,
     type,
     lockShift: () => setShift("locked"),
+    isShiftLocked: () => view.getState().shift === "locked",
+    // The other thumb may still be on its letter.
+    releaseShift: (wasUsed) => {
+      setShift("once");
+      if (wasUsed) editing.updateShift();
+    },
     maySwipe: () => !isSearching(view.getState()) && editing.maySwipe(),
     swipe: (path) =>
       editing.edit((typist) => typist.swipe(path, view.getState().shift)) !==

@@ -25,7 +25,8 @@ describe.each([
     {
       dont: "don't",
       im: "I'm",
-      "I think its": "it's",
+      cant: "can't",
+      thats: "that's",
       "do'nt": "don't",
       "ca’nt": "can’t",
     },
@@ -61,6 +62,9 @@ test.each([
       "we were",
       "I feel ill",
       "on its",
+      "I think its",
+      "most peoples",
+      "he was flogged",
       "my friends",
       "colour",
       "bill",
@@ -77,6 +81,8 @@ test.each([
       "I know trey",
       "ask Priya's",
       "McAvoy",
+      "at Donwell",
+      "the Churchills",
     ],
   ],
   [

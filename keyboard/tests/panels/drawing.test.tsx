@@ -1,11 +1,11 @@
 import * as preview from "@jackdaw/common/clips/preview";
 import { Keyboard } from "@jackdaw/keyboard/src/ui/Keyboard";
 import { act, create } from "react-test-renderer";
-import { createFakePhone } from "../support/fakePhone";
+import { createSpiedPhone } from "../support/keyboard";
 
 // Drawn by React Native's own components, which the browser tests never run.
 const draw = async (facts = {}) => {
-  const phone = createFakePhone({ text: "a " });
+  const phone = createSpiedPhone({ text: "a " });
   let renderer;
   await act(() => void (renderer = create(<Keyboard host={phone.host} />)));
 

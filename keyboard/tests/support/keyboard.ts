@@ -1,10 +1,18 @@
 import { setImmediate } from "node:timers/promises";
 import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
+import { createFakePhone } from "@jackdaw/dev/src/fakes/fakePhone";
+import { createHands } from "@jackdaw/dev/src/samples/hands";
 import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";
 import { trayOf } from "@jackdaw/keyboard/src/state/view";
-import { createFakePhone } from "./fakePhone";
-import { createHands } from "./hands";
+
+/** A fake phone whose host records its calls. */
+export const createSpiedPhone = (options) => {
+  const phone = createFakePhone(options);
+  for (const [name, part] of Object.entries(phone.host))
+    if (typeof part === "function") jest.spyOn(phone.host, name);
+  return phone;
+};
 
 /**
  * The whole keyboard but its drawing, open on a fake phone. Capitals are off unless the traits ask
@@ -19,7 +27,7 @@ export const openKeyboard = async ({
   text,
   ...session
 } = {}) => {
-  const phone = createFakePhone({ platform, reporting, text });
+  const phone = createSpiedPhone({ platform, reporting, text });
   await settingsFile.write(phone.host.handoff, {
     ...defaultSettings,
     androidFullAccess: true,

@@ -33,6 +33,7 @@ export interface Match {
 export interface Context {
   /** The last two, by their numbers in the dictionary. */
   words: readonly number[];
+  startsSentence: boolean;
   histories: readonly History[];
   costOf: (lexicon: Lexicon, word: number) => number;
 }
@@ -64,7 +65,8 @@ export const contextAfter = (
     }
     return -Math.log(UNRELATED_SHARE * alone + (1 - UNRELATED_SHARE) * related);
   };
-  return { words: words.slice(-2), histories, costOf };
+  const startsSentence = words.at(-1) === SENTENCE_START;
+  return { words: words.slice(-2), startsSentence, histories, costOf };
 };
 
 export const readContext = (dictionary: Dictionary, textBefore: string) => {

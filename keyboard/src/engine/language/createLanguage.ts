@@ -1,13 +1,14 @@
 import { createQueue } from "@jackdaw/common/system/tasks";
 import type { Vocabulary } from "./context";
 import { openDictionary, type Dictionary } from "./dictionary/format";
+import { foreignnessOf } from "./foreign";
 import { depthInSpaceBar } from "./keys";
-import type {
-  Language,
-  LanguageHost,
-  LanguageSession,
-  Suggestions,
-  TypedWord,
+import {
+  NO_SUGGESTIONS,
+  type Language,
+  type LanguageHost,
+  type LanguageSession,
+  type TypedWord,
 } from "./language";
 import { createProfile, type Profile } from "./learning/profile";
 import { aimOf } from "./learning/touchModel";
@@ -15,6 +16,7 @@ import { isWord } from "./spelling";
 import { decodeSwipe } from "./swipe/decodeSwipe";
 import { isAimedAtSpace } from "./taps/space";
 import { suggest } from "./taps/suggest";
+import { twinBefore } from "./taps/twins";
 
 const anyonesAim = aimOf([]);
 
@@ -40,16 +42,15 @@ export const createLanguage = (host: LanguageHost): Language => {
     lexicons: [dictionary, ...(profile()?.lexicons() ?? [])],
   });
 
-  const suggestionsFor = (word: TypedWord): Suggestions => {
-    if (!loaded || (word.text && !isWord(word.text)))
-      return { words: [], correction: null };
+  const suggestionsFor = (word: TypedWord) => {
+    if (!loaded || (word.text && !isWord(word.text))) return NO_SUGGESTIONS;
     const mayCorrect = !profile()?.vouchesFor(word.text);
     return suggest(vocabularyOf(loaded.dictionary), aim(), word, mayCorrect);
   };
 
   // What would have been corrected is a slip that was left, not a word of the user's.
-  const isOwnWord = (word: TypedWord) =>
-    profile()?.isWorthLearning(word.text) && !suggestionsFor(word).correction;
+  const isOwnWord = (user: Profile, word: TypedWord) =>
+    user.isWorthLearning(word.text) && !suggestionsFor(word).correction;
 
   return {
     open: (next) => {
@@ -70,11 +71,21 @@ export const createLanguage = (host: LanguageHost): Language => {
         : depthInSpaceBar(touch) >= 0,
     decodeSwipe: (path, context) =>
       loaded ? decodeSwipe(vocabularyOf(loaded.dictionary), path, context) : [],
+    foreignness: (word, cost = Infinity) =>
+      loaded ? foreignnessOf(vocabularyOf(loaded.dictionary), word, cost) : 0,
+    spellingBefore: (word, following) =>
+      loaded && !profile()?.vouchesFor(word.text)
+        ? twinBefore(loaded.dictionary, word, following)
+        : null,
     learn: (word, { kept, isInsisted }) => {
-      if (!isWord(kept)) return;
-      if (isInsisted || (kept === word.text && isOwnWord(word)))
-        profile()?.countUse(kept);
+      const user = profile();
+      if (!user || !isWord(kept)) return false;
+      const isUse = isInsisted || (kept === word.text && isOwnWord(user, word));
+      if (isUse) user.countUse(kept);
       adaptiveProfile()?.noteTouches(word, kept);
+      return isUse;
     },
+    unlearn: (word, uses) => profile()?.discount(word, uses),
+    hasLearned: (word) => profile()?.hasLearned(word) ?? false,
   };
 };

@@ -25,7 +25,15 @@ export interface Suggestions {
   words: string[];
   /** What auto-correction would put in its place, or null to leave it. It can be two words. */
   correction: string | null;
+  /** Of the likeliest reading of the whole word. */
+  cost: number;
 }
+
+export const NO_SUGGESTIONS: Suggestions = {
+  words: [],
+  correction: null,
+  cost: Infinity,
+};
 
 export interface Outcome {
   /** What stayed in the field. */
@@ -56,6 +64,16 @@ export interface Language {
   isAimedAtSpace: (word: TypedWord, touch: Point) => boolean;
   /** Up to 4 words for a swipe, best first, in the dictionary's case. */
   decodeSwipe: (path: readonly Point[], context: string) => string[];
-  /** Learns from a finished word. */
-  learn: (word: TypedWord, outcome: Outcome) => void;
+  /** Nats by which a word is likelier in another language. `cost` is that of its suggestions. */
+  foreignness: (word: Omit<TypedWord, "touches">, cost?: number) => number;
+  /** Whether `its` or `it's` was meant, given the next words. Null for a word with no such twin. */
+  spellingBefore: (
+    word: TypedWord,
+    following: readonly string[],
+  ) => string | null;
+  /** Learns from a finished word. Returns whether it counted as a use of one of the user's own. */
+  learn: (word: TypedWord, outcome: Outcome) => boolean;
+  /** Takes this many uses of a word back. */
+  unlearn: (word: string, uses: number) => void;
+  hasLearned: (word: string) => boolean;
 }

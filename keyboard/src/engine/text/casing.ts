@@ -8,7 +8,9 @@ export type CaseStyle = (typeof caseStyles)[number];
 
 /** In UTF-16 units. Well under the context that iOS is reported to hand over. */
 const SAFE_IOS_SELECTION = 200;
-const ONE_SENTENCE = /^[^.!?…。！？\n\r\u2028\u2029]*[.!?…]?$/;
+/** A sentence or a line ends and the text goes on, as it does not in `$4.50` or `wow!!`. */
+const INNER_ENDING =
+  /[\n\r\u2028\u2029]|[.!?…]\p{P}*\s+\S|[!?。！？]\p{P}*[^\p{P}\s]|\p{Ll}\.\p{Lu}/u;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 
 export const recase = (text: string, style: CaseStyle) => {
@@ -23,7 +25,7 @@ export const isWholeSelection = (
   selected: string,
 ) =>
   platform === "android" ||
-  (selected.length <= SAFE_IOS_SELECTION && ONE_SENTENCE.test(selected));
+  (selected.length <= SAFE_IOS_SELECTION && !INNER_ENDING.test(selected));
 
 export const mayRecase = (
   platform: KeyboardHost["platform"],

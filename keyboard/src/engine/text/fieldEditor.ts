@@ -5,16 +5,23 @@ import type {
   TextField,
 } from "@jackdaw/keyboard/src/contracts/field";
 import { firstGrapheme, lastGrapheme } from "./graphemes";
-import { BLANK, isBlank, type Surroundings } from "./surroundings";
+import { hasLetterOrDigit } from "./marks";
+import {
+  BLANK,
+  isBlank,
+  moving,
+  replacing,
+  type Surroundings,
+} from "./surroundings";
 import { createTextTracker } from "./textTracker";
-import { hasLetterOrDigit, lastToken } from "./words";
+import { lastToken } from "./words";
 
-const withoutEnd = (text: string, end: string) =>
-  text.slice(0, text.length - end.length);
-
-const isWordEdge = (before: string, after: string) =>
+const isWordEdge = ({ before, after }: Surroundings) =>
   hasLetterOrDigit(lastGrapheme(before)) !==
-  hasLetterOrDigit(firstGrapheme(after));
+  hasLetterOrDigit(firstGrapheme(after ?? ""));
+
+const erasedByBackspace = ({ before, selected }: Surroundings) =>
+  selected ? "" : lastGrapheme(before);
 
 export type FieldEditor = ReturnType<typeof createFieldEditor>;
 
@@ -24,8 +31,11 @@ export const createFieldEditor = (
   clock: Clock,
   initial: TextContext,
 ) => {
-  const { read, hear, know, guess, forgetPast, isUnsettled, confirmed } =
-    createTextTracker(clock, initial);
+  const tracker = createTextTracker(clock, initial);
+  const { read, know, guess, awaitsReport, confirmed } = tracker;
+  let written = 0;
+  /** Steps of a slide that ran ahead of what is known of the text. */
+  let waitingSteps: (-1 | 1)[] = [];
 
   const surelyEndsWith = (text: string) => {
     const { before, selected, certain } = read();
@@ -35,15 +45,22 @@ export const createFieldEditor = (
     );
   };
 
+  const noteWritten = (units: number) => {
+    written += units;
+    waitingSteps = [];
+  };
+
+  const write = (removed: string, inserted: string) => {
+    noteWritten(inserted.length - removed.length);
+    know(replacing(removed, inserted));
+    field.replace(removed, inserted);
+  };
+
   /** Does nothing, and returns false, unless `expected` is surely what stands before the cursor. */
   const replace = (expected: string, inserted: string) => {
     if (!surelyEndsWith(expected)) return false;
-    const { before, certain } = read();
-    know({
-      before: withoutEnd(before, expected) + inserted,
-      certain: certain - expected.length + inserted.length,
-    });
-    field.replace(expected, inserted);
+    if (!inserted.startsWith(expected)) write(expected, inserted);
+    else if (inserted !== expected) write("", inserted.slice(expected.length));
     return true;
   };
 
@@ -53,58 +70,52 @@ export const createFieldEditor = (
     inserted: string,
     replaced: string,
   ) => {
-    const { before, selected, certain } = earlier;
-    know({
-      ...earlier,
-      before: before + selected,
-      selected: "",
-      certain: certain + selected.length,
-    });
-    field.replace(inserted, replaced + selected);
+    know(() => replacing("", earlier.selected)(earlier));
+    field.replace(inserted, replaced + earlier.selected);
   };
 
   const backspace = () => {
-    const { before, selected, isAnchored } = read();
-    const last = selected ? "" : lastGrapheme(before);
-    if (last && !isUnsettled() && replace(last, "")) return;
+    const last = erasedByBackspace(read());
+    if (last && !awaitsReport() && replace(last, "")) return;
 
-    const staysInSight = last + selected !== "" || isBlank(read());
-    guess({
-      before: withoutEnd(before, last),
-      isAnchored: isAnchored && staysInSight,
-    });
+    noteWritten(-last.length);
+    guess((around) => replacing(erasedByBackspace(around), "")(around));
     field.deleteBackward();
   };
 
-  /** The text may go on past what was reported, so the cursor moves even at what seems its end. */
-  const stepBlindly = (direction: -1 | 1) => {
-    const { selected, after, isAnchored } = read();
-    const isUnknown = direction < 0 ? !isAnchored : after === null;
-    guess(isUnknown ? { before: "", after: null, isAnchored: false } : {});
-    field.moveCursor(direction);
+  /** Moves over one character. Tells what the cursor came to, or null if it may not have moved. */
+  const step = (direction: -1 | 1) => {
+    const { before, selected, after, isAnchored } = read();
+    const isBack = direction < 0;
+    const crossed = isBack ? lastGrapheme(before) : firstGrapheme(after ?? "");
+    waitingSteps = waitingSteps.filter((waiting) => waiting === direction);
+    // A step into the unknown could end inside a character.
+    if (!crossed && awaitsReport()) {
+      waitingSteps.push(direction);
+      return null;
+    }
+
+    // What seems the end of the text may be only a line break.
+    const offset = direction * (crossed.length || 1);
+    guess(moving(offset));
+    field.moveCursor(offset);
+    if (crossed) return isWordEdge(read()) ? "wordEdge" : "letter";
+    const isUnknown = isBack ? !isAnchored : after === null;
     return isUnknown || selected ? "letter" : null;
   };
 
-  /** Moves over one character. Tells what the cursor came to, or null at the end of the text. */
-  const step = (direction: -1 | 1) => {
-    const { before, selected } = read();
-    const after = read().after ?? "";
-    const isBack = direction < 0;
-    const crossed = isBack ? lastGrapheme(before) : firstGrapheme(after);
-    if (selected || !crossed) return stepBlindly(direction);
-
-    const moved = isBack
-      ? { before: withoutEnd(before, crossed), after: crossed + after }
-      : { before: before + crossed, after: after.slice(crossed.length) };
-    guess(moved);
-    field.moveCursor(direction * crossed.length);
-    return isWordEdge(moved.before, moved.after) ? "wordEdge" : "letter";
+  const hear = (report: TextContext, onOutsideChange: () => void) => {
+    tracker.hear(report, () => {
+      waitingSteps = [];
+      onOutsideChange();
+    });
+    waitingSteps.splice(0).forEach(step);
   };
 
   /** A sent message leaves its field empty, and the next may begin before the app has said so. */
   const submit = (action: FieldTraits["returnKey"]) => {
-    if (action === "send") know(BLANK);
-    else forgetPast();
+    if (action === "send") know(() => BLANK);
+    else tracker.forgetPast();
     field.submit();
   };
 
@@ -117,9 +128,19 @@ export const createFieldEditor = (
     revert,
     backspace,
     step,
-    insert: (text: string) => void replace("", text),
     submit,
-    isEmpty: () => read().isAnchored && isBlank(read()),
+    insert: (text: string) => void replace("", text),
+    /** Moves past text that is known to follow the cursor. */
+    skip: ({ length }: string) => {
+      know((around) => ({
+        ...moving(length)(around),
+        certain: around.certain + length,
+      }));
+      field.moveCursor(length);
+    },
+    /** UTF-16 units that we have put in, less those taken out. It places text until the cursor jumps. */
+    written: () => written,
+    isEmpty: () => read().isAnchored && read().after === "" && isBlank(read()),
     /** The token that ends at the cursor, or null when its start cannot be seen. */
     token: () => {
       const { before, isAnchored } = read();

@@ -10,13 +10,16 @@ const LONGEST_GRAPHEME = 32;
 export interface Surroundings {
   before: string;
   selected: string;
-  /** Null when unknown. */
+  /** Empty at the end of the text, and null when unknown. */
   after: string | null;
   /** False when `before` may begin in the middle of a word. */
   isAnchored: boolean;
   /** How many units at the end of `before` are certain, and so may be deleted. */
   certain: number;
 }
+
+/** What an edit does to the surroundings. It is made again whenever more of them becomes known. */
+export type Change = (around: Surroundings) => Surroundings;
 
 export const BLANK: Surroundings = {
   before: "",
@@ -25,6 +28,11 @@ export const BLANK: Surroundings = {
   isAnchored: true,
   certain: 0,
 };
+
+export const UNKNOWN = { ...BLANK, after: null, isAnchored: false };
+
+export const withoutEnd = (text: string, end: string) =>
+  text.slice(0, Math.max(0, text.length - end.length));
 
 export const trimmed = (around: Surroundings): Surroundings =>
   around.before.length <= REMEMBERED
@@ -36,25 +44,59 @@ export const trimmed = (around: Surroundings): Surroundings =>
         certain: Math.min(around.certain, REMEMBERED - LONGEST_GRAPHEME),
       };
 
-export const fromReport = (report: TextContext): Surroundings => {
-  const { before, selected, after, hasText } = report;
-  if (!hasText) return BLANK;
-  return trimmed({
-    before: before ?? "",
-    selected,
-    after,
-    isAnchored: before !== null,
-    certain: before?.length ?? 0,
+export const replacing = (removed: string, inserted: string): Change => {
+  // A change is kept for a while, and must not keep a long paste alive.
+  const end = inserted.slice(-REMEMBERED - 1);
+  return (around) => ({
+    ...around,
+    before: withoutEnd(around.before, removed) + end,
+    selected: "",
+    certain: around.certain - removed.length + end.length,
   });
 };
 
-export const isBlank = ({ before, selected, after }: Surroundings) =>
-  !before && !selected && !after;
+/** By UTF-16 units. Where none are in sight, it is unknown whether any were crossed. */
+export const moving =
+  (offset: number): Change =>
+  (around) => {
+    const text = around.before + (around.after ?? "");
+    const cursor = around.before.length + offset;
+    if (around.selected) return UNKNOWN;
+    if (cursor < 0) return { ...around, after: null };
+    if (cursor > text.length) return around.after === null ? UNKNOWN : around;
+    return {
+      ...around,
+      before: text.slice(0, cursor),
+      after: text.slice(cursor, cursor + REMEMBERED) || null,
+    };
+  };
+
+export const isBlank = ({
+  before,
+  selected,
+  after,
+}: Surroundings | TextContext) => !before && !selected && !after;
+
+/** Some apps tell nothing of their text. */
+export const isSilent = (report: TextContext) =>
+  report.hasText && isBlank(report);
+
+/** iOS reports an empty side as a missing one. */
+export const fromReport = (report: TextContext): Surroundings => {
+  if (!report.hasText) return BLANK;
+  if (isSilent(report)) return UNKNOWN;
+  return trimmed({
+    before: report.before ?? "",
+    selected: report.selected,
+    after: report.after ?? "",
+    isAnchored: true,
+    certain: report.before?.length ?? 0,
+  });
+};
 
 /** iOS reports nothing from before the current sentence or line. */
 const isCutFrom = (whole: string, part: string) =>
-  whole.endsWith(part) &&
-  /(^|[.!?\n]\s*)$/.test(whole.slice(0, whole.length - part.length));
+  whole.endsWith(part) && /(^|[.!?\n]\s*)$/.test(withoutEnd(whole, part));
 
 const endsAlike = ({ before, isAnchored }: Surroundings, reported: string) =>
   isCutFrom(before, reported) ||
@@ -65,15 +107,14 @@ const startsAlike = (known: string, reported: string) =>
     ? known === reported
     : known.startsWith(reported) || reported.startsWith(known);
 
-/** Whether a report, for all that it may be cut short or missing, fits what we believe. */
+/** Whether a report, for all that it may be cut short or silent, fits what we believe. */
 export const agrees = (around: Surroundings, report: TextContext) => {
   if (!report.hasText) return isBlank(around);
+  if (around.selected !== report.selected) return false;
   return (
-    around.selected === report.selected &&
-    (report.before === null || endsAlike(around, report.before)) &&
-    (report.after === null ||
-      around.after === null ||
-      startsAlike(around.after, report.after))
+    isSilent(report) ||
+    (endsAlike(around, report.before ?? "") &&
+      (around.after === null || startsAlike(around.after, report.after ?? "")))
   );
 };
 
@@ -82,11 +123,15 @@ export const widened = (
   around: Surroundings,
   report: TextContext,
 ): Surroundings => {
+  if (isSilent(report)) return around;
   const reported = fromReport(report);
-  const after = reported.after ?? around.after;
-  const knowsAsMuch =
-    (report.before !== null || !report.hasText) &&
-    reported.before.length >= around.before.length;
-  const certain = Math.max(around.certain, reported.certain);
-  return { ...(knowsAsMuch ? reported : around), after, certain };
+  const furthest = (side: "before" | "after") =>
+    (around[side]?.length ?? 0) > (reported[side]?.length ?? 0)
+      ? around
+      : reported;
+  return {
+    ...furthest("before"),
+    after: furthest("after").after,
+    certain: Math.max(around.certain, reported.certain),
+  };
 };

@@ -1,18 +1,51 @@
 import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
+import { EMOJI, endsWord } from "./marks";
 
-const OPENERS = /^[("“‘«[¿¡*']+/;
 const PLAIN_WORD = /^\p{L}[\p{L}\p{M}'’]*$/u;
-const SENTENCE_START = /(^\s*|\n\s*|[.!?][)"”’']*\s+)[("“‘¿¡]*$/;
-const ABBREVIATION = /(\b(e\.g|i\.e|etc|vs|approx|[ap]\.m)|\.\.)\. +$/i;
+const WORD = /\p{L}(?:['’]?[\p{L}\p{M}])*/gu;
+const REST_OF_WORD = /^(?:['’]?[\p{L}\p{M}])*/u;
+const OPENERS = /^[("“‘«[¿¡*']+/;
+/** `@name`, `example.com`, `1,000`, `v2-beta`, `.profile`, `--help` */
+const CODE =
+  /[@#/\\_=`]|[\p{L}\p{N}][.:][\p{L}\p{N}]|\d,\d|\p{L}\d|\d\p{L}|^(\.|[-:;]+)\p{L}/u;
 
-/** The run of characters that ends the text, back to a space and without opening quotes. */
-export const lastToken = (text: string) =>
-  (text.split(/\s/).pop() ?? "").replace(OPENERS, "");
+const SENTENCE_END = /[.!?\n]/;
+const SENTENCE_START = /(^\s*|\n\s*|[.!?][)"”’']*\s+)[("“‘'¿¡]*$/;
+/** `U.S.`, `e.g.` and `Ph.D.`, the short forms that no name follows, and an ellipsis. */
+const ABBREVIATION =
+  /(\b(([a-z]|ph)\.[a-z]|etc|vs|approx|appt|dept|esp|incl|inc|ltd|corp|[js]r|ave|blvd)|\.\.)\.[)"”’']* +[("“‘']*$/i;
+
+/** The characters that end the text, back to a space. */
+export const lastRun = (text: string) => text.split(/\s/).pop() ?? "";
+
+export const firstRun = (text: string) => text.split(/\s/, 1)[0] ?? "";
+
+export const lastSentence = (text: string) =>
+  text.split(SENTENCE_END).pop() ?? "";
+
+/** An address, a number or a name in a program. Its marks part no words. */
+export const isCode = (run: string) => CODE.test(run);
+
+/** The word or the piece of code that ends the text, without opening quotes. */
+export const lastToken = (text: string) => {
+  const run = lastRun(text);
+  const characters = Array.from(run);
+  const start = isCode(run) ? 0 : characters.findLastIndex(endsWord) + 1;
+  return characters.slice(start).join("").replace(OPENERS, "");
+};
 
 /** Letters and apostrophes only. `example.com/teh`, `2nd` and `@name` are not words. */
 export const isPlainWord = (token: string) => PLAIN_WORD.test(token);
 
-export const hasLetterOrDigit = (text: string) => /[\p{L}\p{N}]/u.test(text);
+export const wordsIn = (text: string) =>
+  Array.from(text.matchAll(WORD), (match) => ({
+    text: match[0],
+    start: match.index,
+  }));
+
+/** The part of a word that follows a cursor inside it. */
+export const restOfWord = (after: string) =>
+  REST_OF_WORD.exec(after)?.[0] ?? "";
 
 export const startsWithCapital = (
   capitalization: FieldTraits["capitalization"],
@@ -25,7 +58,9 @@ export const startsWithCapital = (
       return true;
     case "words":
       return lastToken(before) === "";
-    case "sentences":
-      return SENTENCE_START.test(before) && !ABBREVIATION.test(before);
+    case "sentences": {
+      const prose = before.split(EMOJI).join("");
+      return SENTENCE_START.test(prose) && !ABBREVIATION.test(prose);
+    }
   }
 };

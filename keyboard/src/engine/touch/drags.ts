@@ -4,7 +4,7 @@ import { toLetterGrid } from "../layout/board";
 import type { Gesture, GestureContext } from "./gesture";
 
 /** Points of travel on the space bar for each character. */
-const SLIDE_STEP = 8;
+export const SLIDE_STEP = 8;
 
 /** How many of a swipe's latest points are drawn. */
 const TRAIL_POINTS = 24;

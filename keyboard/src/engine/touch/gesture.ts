@@ -13,12 +13,18 @@ export type Look =
   | { kind: "swipe"; trail: Point[] }
   | { kind: "slide" };
 
+/** Told whether another finger has completed a gesture since the key was held. */
+export type Release = (wasUsed: boolean) => void;
+
 /** What the user meant. Points here are on the language engine's letter grid. */
 export interface Intents {
   tap: (key: PlacedKey, touch: Point | null) => void;
   /** An accent or a flick. */
   type: (text: string) => void;
   lockShift: () => void;
+  isShiftLocked: () => boolean;
+  /** Ends a lock that lasted while Shift was held. */
+  releaseShift: Release;
   maySwipe: () => boolean;
   /** Returns whether the path made a word. */
   swipe: (path: Point[]) => boolean;
@@ -30,6 +36,8 @@ export interface Gesture {
   look: () => Look;
   move?: (to: Point) => void;
   lift?: () => void;
+  /** In place of `lift` when another finger lands, for a key that goes on working while held. */
+  hold?: () => Release;
   stopTimer?: () => void;
 }
 

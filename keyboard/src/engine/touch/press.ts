@@ -2,7 +2,8 @@ import type { Point } from "../language/language";
 import { accentMenuFor } from "../layout/accents";
 import { keyAt, toLetterGrid, type PlacedKey } from "../layout/board";
 import { isLetterKey, type CharacterKey } from "../layout/key";
-import { chooseAccent, slideCursor, swipeWord } from "./drags";
+import { chooseAccent, SLIDE_STEP, slideCursor, swipeWord } from "./drags";
+import { FLICK_START, isPull, spellsWord } from "./flick";
 import type { Gesture, GestureContext, Look } from "./gesture";
 import { repeatWhileHeld } from "./repeat";
 
@@ -11,24 +12,15 @@ const LONG_PRESS_MS = 400;
 // Points of travel.
 const STILL = 12;
 const SLIDE_START = 16;
-const FLICK_START = 18;
 /** A thumb drifts this far without meaning to leave its key, and further in a burst of typing. */
 const DRIFT = 24;
 const HURRIED_DRIFT = 48;
-
-/** A flick stays within this many key widths to the side, and key heights down. */
-const FLICK_LANE = { width: 0.4, height: 1.25 };
 
 const pressed = (key: PlacedKey, isFlicked = false): Look => ({
   kind: "press",
   key,
   isFlicked,
 });
-
-const isInFlickLane = ({ frame }: PlacedKey, start: Point, to: Point) =>
-  Math.abs(to.x - start.x) <= frame.width * FLICK_LANE.width &&
-  to.y >= start.y &&
-  to.y - start.y <= frame.height * FLICK_LANE.height;
 
 const travel = (from: Point, to: Point) =>
   Math.hypot(to.x - from.x, to.y - from.y);
@@ -41,11 +33,15 @@ const pressCharacter = (
 ): Gesture => {
   const { board, clock, intents, become } = context;
   const path = [start];
-  let flicked: string | undefined;
+  let pull: "flick" | "word" | null = null;
   const tap = () => intents.tap(key, toLetterGrid(board, start));
+  const swipe =
+    isLetterKey(key) && intents.maySwipe()
+      ? swipeWord(context, path, tap)
+      : null;
 
   return {
-    look: () => pressed(key, flicked !== undefined),
+    look: () => pressed(key, pull === "flick"),
     stopTimer: clock.after(LONG_PRESS_MS, () => {
       const isStill = path.every((point) => travel(start, point) < STILL);
       const menu = isStill && accentMenuFor(board, key);
@@ -54,18 +50,24 @@ const pressCharacter = (
     }),
     move: (to) => {
       path.push(to);
-      const mayFlick = key.flick !== undefined && isInFlickLane(key, start, to);
-      flicked =
-        mayFlick && to.y - start.y >= FLICK_START ? key.flick : undefined;
+      pull = null;
+      if (key.flick && isPull(board, start, path)) {
+        if (swipe && spellsWord(board, key, to)) pull = "word";
+        else if (to.y - start.y >= FLICK_START) pull = "flick";
+        return;
+      }
 
       const reached = keyAt(board, to);
-      if (mayFlick || reached === key || travel(start, to) < drift) return;
-      if (isLetterKey(key) && intents.maySwipe())
-        become(swipeWord(context, path, tap));
+      if (reached === key || travel(start, to) < drift) return;
+      if (swipe) become(swipe);
       else if (reached.action === "character")
         become(pressCharacter(context, reached, to, 0));
     },
-    lift: () => (flicked ? intents.type(flicked) : tap()),
+    lift: () => {
+      if (pull === "word") swipe?.lift?.();
+      else if (pull && key.flick) intents.type(key.flick);
+      else tap();
+    },
   };
 };
 
@@ -77,7 +79,8 @@ const pressSpace = (
   look: () => pressed(key),
   move: (to) => {
     const across = to.x - start.x;
-    if (Math.abs(across) <= SLIDE_START) return;
+    // Until the cursor's first step, this is still a tap.
+    if (Math.abs(across) < SLIDE_START + SLIDE_STEP) return;
     const slide = slideCursor(
       context,
       start.x + Math.sign(across) * SLIDE_START,
@@ -99,24 +102,43 @@ const pressBackspace = (
 
 /** Sliding well off a function key takes the press back, so that Send can be called off. */
 const pressFunction = (
-  { board, clock, intents, become }: GestureContext,
+  { board, intents }: GestureContext,
   key: PlacedKey,
   start: Point,
 ): Gesture => {
   let hasLeft = false;
   return {
     look: () => pressed(key),
-    stopTimer: clock.after(LONG_PRESS_MS, () => {
-      if (key.action !== "shift") return;
-      intents.lockShift();
-      become({ look: () => pressed(key) });
-    }),
     move: (to) => {
       hasLeft = travel(start, to) >= HURRIED_DRIFT && keyAt(board, to) !== key;
     },
     lift: () => {
       if (!hasLeft) intents.tap(key, null);
     },
+  };
+};
+
+/** Held alone, Shift locks. Held while another finger types, it lasts until it is let go. */
+const pressShift = (
+  context: GestureContext,
+  key: PlacedKey,
+  start: Point,
+): Gesture => {
+  const { clock, intents, become } = context;
+  const tap = pressFunction(context, key, start);
+  if (intents.isShiftLocked()) return tap;
+
+  const hold = () => {
+    intents.lockShift();
+    return intents.releaseShift;
+  };
+  return {
+    ...tap,
+    hold,
+    stopTimer: clock.after(LONG_PRESS_MS, () => {
+      intents.lockShift();
+      become({ look: tap.look, hold });
+    }),
   };
 };
 
@@ -139,6 +161,8 @@ export const press = (
       return pressSpace(context, key, start);
     case "backspace":
       return pressBackspace(context, key);
+    case "shift":
+      return pressShift(context, key, start);
     default:
       return pressFunction(context, key, start);
   }

@@ -1,7 +1,7 @@
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { Point } from "../language/language";
 import type { Board } from "../layout/board";
-import type { Gesture, Intents, Look } from "./gesture";
+import type { Gesture, Intents, Look, Release } from "./gesture";
 import { press } from "./press";
 
 /** A finger that lands this soon after a tap is part of a burst of typing. */
@@ -27,9 +27,16 @@ export const createSurface = ({
   onLook,
 }: SurfaceOptions) => {
   let active: { finger: number; gesture: Gesture } | null = null;
+  let held: { finger: number; release: Release; wasUsed: boolean } | null =
+    null;
   let lastTapAt = -Infinity;
 
-  const cancel = () => {
+  const letGo = () => {
+    held?.release(held.wasUsed);
+    held = null;
+  };
+
+  const drop = () => {
     active?.gesture.stopTimer?.();
     active = null;
     onLook(null);
@@ -39,11 +46,17 @@ export const createSurface = ({
     if (!active) return;
     const { gesture } = active;
     if (gesture.look().kind === "press") lastTapAt = clock.now();
-    cancel();
+    drop();
     gesture.lift?.();
+    if (held) held.wasUsed = true;
   };
 
   const down = (finger: number, at: Point) => {
+    if (active?.gesture.hold) {
+      const release = active.gesture.hold();
+      held = { finger: active.finger, release, wasUsed: false };
+      drop();
+    }
     complete();
     // Read only now: the press just completed may have turned the page.
     const board = currentBoard();
@@ -66,9 +79,15 @@ export const createSurface = ({
   };
 
   const up = (finger: number, at: Point) => {
+    if (held?.finger === finger) letGo();
     if (active?.finger !== finger) return;
     active.gesture.move?.(at);
     complete();
+  };
+
+  const cancel = () => {
+    drop();
+    letGo();
   };
 
   return { down, move, up, cancel };

@@ -1,6 +1,15 @@
 import type { Point, TypedWord } from "../language/language";
 import type { FieldEditor } from "../text/fieldEditor";
-import { hasLetterOrDigit, isPlainWord } from "../text/words";
+import { hasLetterOrDigit, isOpen } from "../text/marks";
+import { withoutEnd } from "../text/surroundings";
+import { firstRun, isCode, isPlainWord, restOfWord } from "../text/words";
+
+export interface WordAtCursor extends TypedWord {
+  /** The single quote that closes after it. */
+  quote: string;
+  /** The part of it that follows the cursor. */
+  rest: string;
+}
 
 export type Draft = ReturnType<typeof createDraft>;
 
@@ -9,37 +18,63 @@ export const createDraft = (editor: FieldEditor) => {
   /** One for each UTF-16 unit. */
   let touches: (Point | null)[] = [];
 
+  const clear = () => {
+    touches = [];
+  };
+
+  /** Whether the user typed all of the token at the cursor. Only then is it corrected, learned or counted. */
+  const isOwn = () => {
+    const token = editor.token() ?? "";
+    return hasLetterOrDigit(token) && token.length <= touches.length;
+  };
+
+  /** The word at the cursor: empty between words, and null where there is none to work on. */
+  const word = (): WordAtCursor | null => {
+    const token = editor.token();
+    if (token === null || !editor.surelyEndsWith(token)) return null;
+    const context = withoutEnd(editor.read().before, token);
+    // What is typed in front of another word is a word of its own.
+    const after = token && !isOwn() ? (editor.read().after ?? "") : "";
+    if (token && (!isPlainWord(token) || isCode(token + firstRun(after))))
+      return null;
+
+    const rest = restOfWord(after);
+    const [mark = ""] = /['’]$/.exec(token + rest) ?? [];
+    const quote =
+      mark && isOpen(mark, context + withoutEnd(token, mark)) ? mark : "";
+    return {
+      text: withoutEnd(token + rest, quote),
+      touches: Array.from(
+        { length: token.length },
+        (_, index) => touches[touches.length - token.length + index] ?? null,
+      ),
+      context,
+      quote,
+      rest,
+    };
+  };
+
   return {
+    clear,
+    isOwn,
+    word,
     add: (text: string, touch: Point | null) => {
       touches.push(...Array<Point | null>(text.length).fill(touch));
     },
-    removeLast: () => void touches.pop(),
-    clear: () => {
-      touches = [];
+    remove: (units: number) => {
+      touches.length = Math.max(0, touches.length - units);
     },
-
-    /** Whether the user typed all of the token at the cursor. Only then is it corrected, learned or counted. */
-    isOwn: () => {
-      const token = editor.token() ?? "";
-      return hasLetterOrDigit(token) && token.length <= touches.length;
+    /** Letters that are left in front of a word have become a part of it. */
+    dropPrefix: () => {
+      if (restOfWord(editor.read().after ?? "")) clear();
     },
-
-    /** The word that ends at the cursor: empty between words, and null where there is none to work on. */
-    word: (): TypedWord | null => {
-      const text = editor.token();
-      const { before, after } = editor.read();
-      if (text === null || (text !== "" && !isPlainWord(text))) return null;
-      const isInsideWord = hasLetterOrDigit(after?.[0] ?? "");
-      if (isInsideWord || !editor.surelyEndsWith(text)) return null;
-
-      return {
-        text,
-        touches: Array.from(
-          { length: text.length },
-          (_, index) => touches[touches.length - text.length + index] ?? null,
-        ),
-        context: before.slice(0, before.length - text.length),
-      };
+    /** The marks that were typed since the last word or space. */
+    marks: () => {
+      const { before, certain } = editor.read();
+      const own = before.slice(
+        before.length - Math.min(touches.length, certain),
+      );
+      return own.split(/[\p{L}\p{M}\p{N}\s]/u).pop() ?? "";
     },
   };
 };

@@ -1,5 +1,5 @@
 import type { Faults } from "@jackdaw/common/system/faultLog";
-import type { Language } from "../language/language";
+import { NO_SUGGESTIONS, type Language } from "../language/language";
 
 /** These calls stand between a key and its text, so a damaged dictionary must cost only its help. */
 export const failSafe = (language: Language, faults: Faults): Language => {
@@ -19,9 +19,12 @@ export const failSafe = (language: Language, faults: Faults): Language => {
 
   return {
     ...language,
-    suggest: orElse(language.suggest, () => ({ words: [], correction: null })),
+    suggest: orElse(language.suggest, () => NO_SUGGESTIONS),
     isAimedAtSpace: orElse(language.isAimedAtSpace, (_, touch) => touch.y >= 1),
     decodeSwipe: orElse(language.decodeSwipe, () => []),
-    learn: orElse(language.learn, () => undefined),
+    foreignness: orElse(language.foreignness, () => 0),
+    spellingBefore: orElse(language.spellingBefore, () => null),
+    learn: orElse(language.learn, () => false),
+    unlearn: orElse(language.unlearn, () => undefined),
   };
 };

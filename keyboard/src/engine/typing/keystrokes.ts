@@ -2,56 +2,29 @@ import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import { nearestKey } from "../language/keys";
 import type { Point } from "../language/language";
 import { isAllCapitals } from "../language/spelling";
-import { hasLetterOrDigit } from "../text/words";
+import { lastGrapheme } from "../text/graphemes";
+import { EMOJI, endsWord, hasLetterOrDigit } from "../text/marks";
 import {
   correctableWord,
-  correctWord,
-  spareAddress,
+  endWord,
+  spareCode,
   undoCorrection,
 } from "./correction";
-import { finishWord, type TypingState } from "./typingState";
+import { extendJoint, shortenJoint } from "./spacing";
+import { removeSwipe } from "./swipes";
+import { finishWord, moveOn, type TypingState } from "./typingState";
 
-const WORD_ENDING = /^[\s.,!?;:)\]…"”]$/;
-/** Takes the place of an automatic space. A quote does not, since it may be an opening one. */
-const PUNCTUATION = /^[.,!?;:)\]…]$/;
-const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%] $/u;
+const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%]/u;
 
-const continueWord = (
-  typing: TypingState,
-  text: string,
-  touch: Point | null,
-) => {
-  const { editor, draft } = typing;
-  spareAddress(typing, text);
-  const followsSwipe = typing.last?.kind === "swipe";
-  if (followsSwipe) finishWord(typing);
-  editor.insert(followsSwipe && hasLetterOrDigit(text) ? ` ${text}` : text);
-  draft.add(text, touch);
-  typing.last = null;
-};
-
-const endWord = (typing: TypingState, ending: string) => {
-  if (correctWord(typing, ending)) return;
-  finishWord(typing);
-  typing.editor.insert(ending);
-  if (ending === " ") typing.last = { kind: "space" };
-};
-
-/** What the space before the cursor turns into when `text` is typed after it, if it changes. */
-const spaceBecomes = ({ last, rules, editor }: TypingState, text: string) => {
-  if (last?.kind === "automaticSpace") {
-    if (text === " ") return " ";
-    return PUNCTUATION.test(text) ? `${text} ` : null;
-  }
-  const isSecondSpace =
-    text === " " &&
-    (last?.kind === "space" ||
-      (last?.kind === "correction" && last.ending === " "));
-  return isSecondSpace &&
-    rules().addsPeriod &&
-    TAKES_PERIOD.test(editor.read().before)
-    ? ". "
-    : null;
+/** Turns a second space into the end of a sentence. Returns whether it did. */
+const addPeriod = ({ last, rules, editor }: TypingState) => {
+  const isOwnSpace = last?.kind === "space" || last?.kind === "correction";
+  if (!isOwnSpace || !rules().addsPeriod) return false;
+  const ending = lastGrapheme(editor.read().before.slice(0, -1));
+  return (
+    (TAKES_PERIOD.test(ending) || EMOJI.test(ending)) &&
+    editor.replace(" ", ". ")
+  );
 };
 
 /** Along the top edge of the space bar, the word so far tells a space from a letter. */
@@ -72,36 +45,49 @@ export const typeText = (
   touch: Point | null,
 ) => {
   const text = meantText(typing, hit, touch);
-
-  const respaced = spaceBecomes(typing, text);
-  if (respaced && typing.editor.replace(" ", respaced)) {
-    if (text === " ") typing.last = { kind: "space" };
+  if (text === " " && addPeriod(typing)) {
+    typing.last = null;
     return;
   }
-  if (WORD_ENDING.test(text)) endWord(typing, text);
-  else continueWord(typing, text, touch);
+
+  if (typing.last?.kind === "swipe") finishWord(typing);
+  typing.last = null;
+  const isEnding = endsWord(text);
+  if (isEnding && hasLetterOrDigit(typing.joint?.typed ?? ""))
+    typing.joint = null;
+
+  if (!extendJoint(typing, text)) {
+    if (isEnding) endWord(typing, text);
+    else typing.editor.insert(text);
+  }
+  typing.draft.add(text, touch);
+  if (!isEnding) spareCode(typing);
+  if (text === " ") typing.last ??= { kind: "space" };
+};
+
+const eraseCharacter = (typing: TypingState) => {
+  const { editor } = typing;
+  const written = editor.written();
+  editor.backspace();
+  const erased = written - editor.written();
+  typing.draft.remove(erased);
+  shortenJoint(typing, erased);
 };
 
 export const backspace = (typing: TypingState) => {
-  if (undoCorrection(typing)) return;
-  const { last, editor, draft } = typing;
+  if (!undoCorrection(typing) && !removeSwipe(typing)) eraseCharacter(typing);
+  typing.recent.dropErased();
   typing.last = null;
-  if (last?.kind === "swipe" && editor.replace(last.word, "")) return;
-
-  draft.removeLast();
-  editor.backspace();
 };
 
-export const enter = (
+/** The last word is corrected as the strip promised, and then the app takes over. */
+export const submit = (
   typing: TypingState,
   action: FieldTraits["returnKey"],
 ) => {
-  if (action === "newline") {
-    typeText(typing, "\n", null);
-    return;
-  }
-  // The last word is corrected as the strip promised, and then the app takes over.
-  correctWord(typing, "");
-  finishWord(typing);
+  typing.counter.key();
+  typing.draft.dropPrefix();
+  endWord(typing, "");
+  moveOn(typing);
   typing.editor.submit(action);
 };

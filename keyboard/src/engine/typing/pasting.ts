@@ -2,7 +2,7 @@ import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import { isWholeSelection } from "../text/casing";
 import type { Surroundings } from "../text/surroundings";
-import { finishWord, type TypingState } from "./typingState";
+import { moveOn, type TypingState } from "./typingState";
 
 // In UTF-16 units.
 /** iOS takes a text back one character at a time. */
@@ -35,7 +35,7 @@ export const createPasting = (
   const beginPaste = (over = "") => {
     const typed = editor.surelyEndsWith(over) ? over : "";
     if (typed) typing.draft.clear();
-    finishWord(typing);
+    moveOn(typing);
 
     const paste: Paste = { text: "", typed, earlier: editor.read() };
     return (slice: string) => {

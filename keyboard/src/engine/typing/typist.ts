@@ -7,16 +7,15 @@ import { mayRecase, recase, type CaseStyle, type Shift } from "../text/casing";
 import { createFieldEditor } from "../text/fieldEditor";
 import { startsWithCapital } from "../text/words";
 import { createDraft } from "./draft";
-import { backspace, enter, typeText } from "./keystrokes";
+import { backspace, submit, typeText } from "./keystrokes";
+import { createLessons } from "./lessons";
 import { createPasting } from "./pasting";
+import { createRecentWords } from "./recentWords";
 import { rulesFor } from "./rules";
-import {
-  pickSuggestion,
-  suggestionsFor,
-  typeSwipe,
-  type Suggestion,
-} from "./suggestions";
-import { finishWord, type TypingState } from "./typingState";
+import { contextOfLetter, contextOfWord } from "./spacing";
+import { pickSuggestion, suggestionsFor, type Suggestion } from "./suggestions";
+import { typeSwipe } from "./swipes";
+import { isUnfinished, moveOn, type TypingState } from "./typingState";
 
 /** What the strip has to offer at the cursor. */
 export type Offer =
@@ -51,9 +50,11 @@ export const createTypist = ({
     language,
     rules,
     draft: createDraft(editor),
+    recent: createRecentWords(editor, language),
+    lessons: createLessons(language, rules),
     counter: rules().counts ? counter : uncounted,
     last: null,
-    insisted: new Set(),
+    joint: null,
   };
 
   const pasting = createPasting(typing, host, session.traits);
@@ -63,23 +64,26 @@ export const createTypist = ({
       edit: (typing: TypingState, ...args: Args) => Result,
     ) =>
     (...args: Args) => {
+      const was = isUnfinished(typing) ? null : editor.read();
       const result = edit(typing, ...args);
+      if (was) typing.lessons.review(was, editor.read());
       typing.counter.key();
       return result;
     };
 
-  const wantsCapital = (gap = "") => {
-    const { before, isAnchored } = editor.read();
-    // Where the start is out of sight, assume the middle of a word.
-    const seen = isAnchored ? before : `x${before}`;
-    return startsWithCapital(rules().capitalization, seen + gap);
-  };
+  /** Where the start is out of sight, assume the middle of a word. */
+  const takesCapital = (context: string) =>
+    startsWithCapital(
+      rules().capitalization,
+      editor.read().isAnchored ? context : `x${context}`,
+    );
+  const wantsCapital = () => takesCapital(contextOfLetter(typing));
 
-  /** Text that the user did not type, and so is never corrected, learned or counted. */
-  const insert = (text: string) => {
-    finishWord(typing);
-    editor.insert(text);
-  };
+  /** A whole word brings its own space, which can begin a sentence. */
+  const forWord = (shift: Shift) =>
+    shift === "off" && takesCapital(contextOfWord(typing)) && !wantsCapital()
+      ? "once"
+      : shift;
 
   const offer = (shift: Shift): Offer => {
     if (editor.isEmpty()) return { kind: "clips" };
@@ -87,42 +91,42 @@ export const createTypist = ({
 
     const { selected } = editor.read();
     if (mayRecase(host.platform, selected)) return { kind: "case" };
-    return selected || typing.last?.kind === "paste" || !rules().suggests
-      ? { kind: "clips" }
-      : { kind: "words", suggestions: suggestionsFor(typing, shift) };
+    if (selected || typing.last?.kind === "paste" || !rules().suggests)
+      return { kind: "clips" };
+    const suggestions = suggestionsFor(typing, () => forWord(shift));
+    return { kind: "words", suggestions };
   };
+
+  const type = keystroke(typeText);
 
   return {
     rules,
     offer,
-    insert,
     wantsCapital,
-    type: keystroke(typeText),
+    type,
     backspace: keystroke(backspace),
     pick: keystroke(pickSuggestion),
-    enter: keystroke(() => enter(typing, session.traits.returnKey)),
-    // A swipe brings its own space, which can begin a sentence.
+    forget: typing.lessons.forget,
     swipe: keystroke((_, path: Point[], shift: Shift) =>
-      typeSwipe(
-        typing,
-        path,
-        shift === "off" && !wantsCapital() && wantsCapital(" ")
-          ? "once"
-          : shift,
-      ),
+      typeSwipe(typing, path, forWord(shift)),
     ),
+    enter: () => {
+      const { returnKey } = session.traits;
+      if (returnKey === "newline") type("\n", null);
+      else submit(typing, returnKey);
+    },
     ...pasting,
     paste: (text: string) => pasting.beginPaste()(text),
     changeCase: (style: CaseStyle) => {
       const { selected } = editor.read();
-      if (mayRecase(host.platform, selected)) insert(recase(selected, style));
+      if (mayRecase(host.platform, selected))
+        editor.insert(recase(selected, style));
     },
     slide: (direction: -1 | 1) => {
-      finishWord(typing);
+      moveOn(typing);
       return editor.step(direction);
     },
-    hear: (report: TextContext) =>
-      editor.hear(report, () => finishWord(typing)),
-    end: () => finishWord(typing),
+    hear: (report: TextContext) => editor.hear(report, () => moveOn(typing)),
+    end: () => moveOn(typing),
   };
 };

@@ -19,17 +19,34 @@ const USES_TO_LEARN = 2;
 export const isLearned = ({ count, source }: LearnedWord) =>
   source === "contacts" || count >= USES_TO_LEARN;
 
+const entryFor = (words: readonly LearnedWord[], word: string) => {
+  const form = plainForm(word);
+  return words.find(
+    (other) =>
+      other.word.length === word.length && plainForm(other.word) === form,
+  );
+};
+
+export const withoutUses = (
+  words: readonly LearnedWord[],
+  word: string,
+  uses: number,
+) => {
+  const entry = entryFor(words, word);
+  return words
+    .map((each) =>
+      each === entry ? { ...each, count: each.count - uses } : each,
+    )
+    .filter(({ count }) => count > 0);
+};
+
 /** Counts a use. When there is no room, the word unused for longest goes, one not yet learned first. */
 export const withUse = (
   words: readonly LearnedWord[],
   word: string,
   now: number,
 ): LearnedWord[] => {
-  const form = plainForm(word);
-  const earlier = words.find(
-    (other) =>
-      other.word.length === word.length && plainForm(other.word) === form,
-  );
+  const earlier = entryFor(words, word);
   const others = words.filter((other) => other !== earlier);
   if (others.length >= MAX_WORDS)
     others.splice(

@@ -10,7 +10,12 @@ import type { LanguageHost, LanguageSession, TypedWord } from "../language";
 import { isOffensive } from "../offensive";
 import { pressesOf } from "../taps/taps";
 import { createContacts } from "./contacts";
-import { isLearned, type LearnedWord, withUse } from "./learnedWords";
+import {
+  isLearned,
+  type LearnedWord,
+  withoutUses,
+  withUse,
+} from "./learnedWords";
 import { NEW_WORD_COST, packOwnWords } from "./ownLexicon";
 import { createLearningStore } from "./store";
 import { aimOf, withTouch } from "./touchModel";
@@ -64,6 +69,14 @@ export const createProfile = (host: LanguageHost, dictionary: Lexicon) => {
       const used = words.at(-1);
       if (used && isLearned(used) && !typed.spellings.has(used.word))
         typed = pack(words);
+    },
+
+    hasLearned: (word: string) => findWord(typed.lexicon, word) !== NO_NODE,
+
+    discount: (word: string, uses: number) => {
+      store.update(({ words }) => ({ words: withoutUses(words, word, uses) }));
+      const learned = store.current().words.filter(isLearned);
+      if (learned.length < typed.spellings.size) typed = pack(learned);
     },
 
     /** Common words need no help, and a contact's name must go when contacts are switched off. */

@@ -3,12 +3,14 @@
 import { type Context, findWord, type Vocabulary } from "../context";
 import { costOfLetters } from "../dictionary/letterModel";
 import { costAt, isOffered, NO_NODE } from "../dictionary/lexicon";
-import { SENTENCE_START } from "../dictionary/ngrams";
 import { keysOf } from "../keys";
 import type { TypedWord } from "../language";
 import { isOffensive } from "../offensive";
 import type { Reading } from "../readings";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
+import { SWAPPED } from "./mistakes";
+import { missOf, pressesOf } from "./taps";
+import { twinOf } from "./twins";
 
 /** The head start of a word that is in a lexicon. */
 const KNOWN_WORD_LEAD = 2;
@@ -29,14 +31,19 @@ const UNKNOWN_LETTER = 0.7;
 const LETTER_MODEL_WEIGHT = 0.7;
 /** The head start of what is likely a name or an abbreviation. */
 const NAME_LEAD = 5;
-/** A possessive that no lexicon holds costs this more than its owner. */
-const POSSESSIVE = 3;
+/** The further one of a listed word or a name, if no touch missed a centre by more key sizes than this. */
+const CAREFUL_LEAD = 3.5;
+const CAREFUL_MISS = 0.25;
+/** A possessive, or a name's plural, that no lexicon holds costs this more than its stem. */
+const ENDINGS = [
+  { ending: /['’]s$/i, cost: 3 },
+  { ending: /(?<=^[A-Z][a-z]{4,})s$/, cost: 5 },
+];
 
 /** These take intent: `naïve`, `goin'`, `getUser`, `PDFs`. */
 const DELIBERATE = /[^A-Za-z'’]|['’]$|[a-z][A-Z]|^[A-Z]{2,}s$/;
 const NAME = /^[A-Z][a-z]+$/;
 const STRETCH = /(.)\1{2,}/g;
-const POSSESSIVE_ENDING = /['’]s$/i;
 
 const entriesFor = ({ lexicons }: Vocabulary, text: string) =>
   lexicons
@@ -59,15 +66,16 @@ const costAsUnknown = ({ dictionary }: Vocabulary, text: string) =>
   UNKNOWN_LETTER * text.length +
   LETTER_MODEL_WEIGHT * costOfLetters(dictionary.letterCosts, keysOf(text));
 
-const costAsPossessive = (
+const costWithEnding = (
   vocabulary: Vocabulary,
   context: Context,
   text: string,
-) =>
-  POSSESSIVE_ENDING.test(text)
-    ? POSSESSIVE +
-      costAsKnown(entriesFor(vocabulary, text.slice(0, -2)), context)
-    : Infinity;
+) => {
+  const form = ENDINGS.find(({ ending }) => ending.test(text));
+  if (!form) return Infinity;
+  const stem = text.replace(form.ending, "");
+  return form.cost + costAsKnown(entriesFor(vocabulary, stem), context);
+};
 
 /** A word drawn out for effect: `nooo`, `pleeease`. */
 const isStretched = ({ dictionary }: Vocabulary, text: string) => {
@@ -75,16 +83,35 @@ const isStretched = ({ dictionary }: Vocabulary, text: string) => {
   return plain !== text && isOffered(dictionary, findWord(dictionary, plain));
 };
 
-const looksLikeName = (
-  { text, touches }: TypedWord,
+/** The head start of the text over this reading. */
+const leadOver = (
+  typed: TypedWord,
+  entries: Entries,
   context: Context,
   reading: Reading,
 ) => {
-  if (hasCapital(text))
-    return isAllCapitals(text) || context.words.at(-1) !== SENTENCE_START;
+  const { text, touches } = typed;
+  const isWellAimed = touches.some(Boolean) && reading.misfit >= NEAR_MISS;
+  const isListed = entries.some(({ lexicon, word }) =>
+    isOffered(lexicon, word),
+  );
+  const readsAsName = NAME.test(reading.text);
   // Names resemble each other: `rylan` is no mistake for Dylan unless a finger slipped.
-  const isWellAimed = touches.some(Boolean) && reading.misfit > NEAR_MISS;
-  return isWellAimed && NAME.test(reading.text);
+  const isName = hasCapital(text)
+    ? isAllCapitals(text) || !context.startsSentence
+    : isWellAimed && readsAsName && reading.misfit !== SWAPPED;
+  const isCareful = pressesOf(typed).every(
+    (press) => missOf(press) <= CAREFUL_MISS,
+  );
+  const isMeant = isListed || (isName && NAME.test(text) && !readsAsName);
+  // Nothing before it tells `dogs` from `dog's`.
+  const mayBePlural = isListed && reading.text.endsWith("'s");
+  const hasSameKeys = keysOf(reading.text) === keysOf(text);
+  return (
+    (isName ? NAME_LEAD : 0) +
+    (isWellAimed && isCareful && isMeant ? CAREFUL_LEAD : 0) -
+    (hasSameKeys && !mayBePlural ? SAME_KEYS_CREDIT : 0)
+  );
 };
 
 /** The better known the text, the closer to its taps a correction must be. */
@@ -113,6 +140,7 @@ export const shouldReplace = (
   const { text } = typed;
   if (
     DELIBERATE.test(text) ||
+    reading.text === twinOf(text) ||
     isStretched(vocabulary, text) ||
     isOffensive(vocabulary.dictionary, text)
   )
@@ -127,9 +155,7 @@ export const shouldReplace = (
     Math.min(
       asUnknown,
       costAsKnown(entries, context),
-      costAsPossessive(vocabulary, context, text),
-    ) -
-    (looksLikeName(typed, context, reading) ? NAME_LEAD : 0) +
-    (keysOf(reading.text) === keysOf(text) ? SAME_KEYS_CREDIT : 0);
+      costWithEnding(vocabulary, context, text),
+    ) - leadOver(typed, entries, context, reading);
   return reading.cost < costToBeat && isCloseEnough(text, entries, reading);
 };

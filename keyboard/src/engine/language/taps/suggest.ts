@@ -1,7 +1,7 @@
 import { type Context, readContext, type Vocabulary } from "../context";
 import { byCost } from "../cost";
 import { ROOT } from "../dictionary/lexicon";
-import type { Suggestions, TypedWord } from "../language";
+import { NO_SUGGESTIONS, type Suggestions, type TypedWord } from "../language";
 import type { Aim } from "../learning/touchModel";
 import { styleLike } from "../spelling";
 import { shouldReplace } from "./autoCorrection";
@@ -58,7 +58,7 @@ export const suggest = (
   const { dictionary, lexicons } = vocabulary;
   const context = readContext(dictionary, typed.context);
   if (!typed.text)
-    return { words: nextWords(vocabulary, context), correction: null };
+    return { ...NO_SUGGESTIONS, words: nextWords(vocabulary, context) };
 
   const taps = tapsOf(pressesOf(typed), aim);
   const { words, prefixes } = searchTaps(lexicons, taps);
@@ -83,7 +83,8 @@ export const suggest = (
     mayCorrect && best && shouldReplace(vocabulary, context, typed, best)
       ? styled(best)
       : typed.text;
+  const cost = best?.cost ?? Infinity;
   return correction === typed.text
-    ? { words: firstDistinct(offers), correction: null }
-    : { words: firstDistinct([correction, ...offers]), correction };
+    ? { words: firstDistinct(offers), correction: null, cost }
+    : { words: firstDistinct([correction, ...offers]), correction, cost };
 };

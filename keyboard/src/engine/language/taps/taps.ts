@@ -68,13 +68,16 @@ export const pressesOf = ({ text, touches }: TypedWord) =>
     })),
   );
 
+/** From the centre of its key, in key sizes. Infinite with no touch. */
+export const missOf = ({ letter, touch }: Press) =>
+  touch ? keysApart(touch, KEYS[letter] ?? touch) : Infinity;
+
 export const tapsOf = (presses: readonly Press[], aim: Aim): Tap[] => {
   const letters = presses.map(({ letter }) => letter);
 
   return presses.map(({ letter, touch }, index) => {
     const mistakes = REPLACEMENT_COSTS[letter] ?? [];
-    const isOffCentre =
-      touch && keysApart(touch, KEYS[letter] ?? touch) > BULLSEYE;
+    const isOffCentre = touch && missOf({ letter, touch }) > BULLSEYE;
     const slips = isOffCentre ? aim(touch) : null;
     return {
       letter,

@@ -1,14 +1,16 @@
 import { readFileSync } from "node:fs";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
-import { createFakeClipboard } from "@jackdaw/dev/src/fakes/fakeClipboard";
-import { createFakeField } from "@jackdaw/dev/src/fakes/fakeField";
-import { createFakeSessions } from "@jackdaw/dev/src/fakes/fakeSessions";
-import { fieldReporting } from "@jackdaw/dev/src/fakes/fieldReporting";
-import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { createMemoryFolder } from "@jackdaw/dev/src/fakes/memoryFolder";
-import { slicedClipboard, slicedFolder } from "@jackdaw/dev/src/fakes/sliced";
-import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
+import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+import { createFakeClipboard } from "./fakeClipboard";
+import { createFakeField } from "./fakeField";
+import { createFakeSessions } from "./fakeSessions";
+import { fieldReporting, type Reporting } from "./fieldReporting";
+import { createManualClock } from "./manualClock";
+import { createMemoryFolder } from "./memoryFolder";
+import { slicedClipboard, slicedFolder } from "./sliced";
+import { PROSE } from "../keyboard/domField";
 
 const asset = (name: string) =>
   readFileSync(require.resolve(`@jackdaw/keyboard/assets/${name}`));
@@ -17,8 +19,8 @@ const emoji = asset("emoji.json").toString();
 
 /** `|` marks the cursor, and two of them a selection. With none, the cursor is at the end. */
 const parse = (marked: string) => {
-  const [before, ...rest] = marked.split("|");
-  const selected = rest.length === 2 ? rest[0] : "";
+  const [before = "", inner = "", after] = marked.split("|");
+  const selected = after === undefined ? "" : inner;
   return {
     text: marked.replaceAll("|", ""),
     start: before.length,
@@ -26,12 +28,24 @@ const parse = (marked: string) => {
   };
 };
 
+const ignore = () => undefined;
+
+interface PhoneOptions {
+  platform?: KeyboardHost["platform"];
+  reporting?: Reporting;
+  text?: string;
+}
+
+type SessionFacts = Partial<
+  Omit<Session, "traits"> & { traits: Partial<FieldTraits> }
+>;
+
 /** A phone in memory, with one other app in which a field has the focus. */
 export const createFakePhone = ({
   platform = "ios",
   reporting = fieldReporting[platform],
   text = "",
-} = {}) => {
+}: PhoneOptions = {}) => {
   const clock = createManualClock();
   const sessions = createFakeSessions();
   const clipboard = createFakeClipboard();
@@ -58,7 +72,7 @@ export const createFakePhone = ({
     clock,
   );
 
-  const host = {
+  const host: KeyboardHost = {
     platform,
     clock,
     field,
@@ -66,19 +80,19 @@ export const createFakePhone = ({
     onSession: sessions.onSession,
     handoff: slicedFolder(createMemoryFolder<string>()),
     learning: createMemoryFolder<string>(),
-    loadDictionary: async () => dictionary,
-    loadEmoji: async () => emoji,
-    contactNames: async () => [],
+    loadDictionary: () => Promise.resolve(dictionary),
+    loadEmoji: () => Promise.resolve(emoji),
+    contactNames: () => Promise.resolve([]),
     clipboard: slicedClipboard(clipboard, nodeCrypto),
-    pasteAsset: async () => "copied",
-    haptic: jest.fn(),
-    requestRound: async () => undefined,
-    setHeight: jest.fn(),
-    switchKeyboard: jest.fn(),
+    pasteAsset: () => Promise.resolve("copied"),
+    haptic: ignore,
+    requestRound: () => Promise.resolve(),
+    setHeight: ignore,
+    switchKeyboard: ignore,
     openAccessSetting: () => Promise.resolve(true),
-    placeGlobeKey: jest.fn(),
-    reportReady: jest.fn(),
-  } satisfies KeyboardHost;
+    placeGlobeKey: ignore,
+    reportReady: ignore,
+  };
 
   return {
     host,
@@ -92,7 +106,7 @@ export const createFakePhone = ({
       notice();
     },
     copy: clipboard.copy,
-    show: ({ traits = {}, ...facts } = {}) =>
+    show: ({ traits = {}, ...facts }: SessionFacts = {}) =>
       sessions.show({
         hasFullAccess: true,
         isDeviceLocked: false,
