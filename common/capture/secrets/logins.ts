@@ -6,19 +6,18 @@ import { anyOf } from "./words";
 const PLACES = new RegExp(
   anyOf(
     // postgres://app:…@host, but not https://host:8080/@name
-    /:\/\/[\w.%+@-]{0,64}:(?!\d+[/?#])((?:(?!:\/\/)\S){1,128})@[\w[]/,
-    // Without a scheme, `to:ann@example.com` is an e-mail address, so it takes a server's host.
-    /:(?<=(?:^|[\s"'=])(?!mailto|sips?:|npm:)[\w.-]{1,32}:)([^\s:/]{1,128})@(?:localhost|tcp\(|\d+\.\d+\.\d+\.\d|(?!sha\d)[a-z][\w.-]{0,64}(?::\d|\/))/,
-    /\b(?:admin|root):([^\s:/]{1,128})@\w/,
+    /:\/\/(?!user(?:name)?:pass(?:word)?@)[\w.%+@-]{0,64}:(?!\d+\/)((?:(?!:\/\/)\S){1,128})@[\w[]/,
+    // app:…@host, but not to:ann@example.com
+    /:(?<=(?:^|[\s"'=])(?<!member\W+)[a-z][a-z\d_.-]{0,31}:)(?<!(?:mail|mailto|\bto|from|cc|contact|sips?|xmpp|acct|smtp|npm|name|login|\bid):)([^\s:/]{1,128})@(?:localhost|tcp\(|\d+\.\d+\.\d+\.\d|(?!sha\d)[a-z][\w-]{0,63}[.:/]\w)/,
     // curl -u admin:…
-    /curl\b(?:(?!curl)[^]){0,300}? (?:-u ?|--(?:proxy-)?user[ =])["']?[\w.@-]{1,64}:([^\s"']{1,128}|\S{12})/,
+    /curl\b(?:(?!curl)[^]){0,300}? (?:-u ?|--(?:proxy-)?user[ =])["']?[\w.@-]{1,64}:(\S{0,127}[^\s"'])/,
     // mysql -p…, sshpass -p … and docker login -p …
-    /(?:m(?:ysql|ariadb)\w{0,6}(?= -).{0,100}? -p|sshpass -p ?|login(?= ).{0,100}? -p ?)["']?([^\s"']{1,128})/,
+    /(?:m(?:ysql|ariadb)\w{0,6}(?= -).{0,100}? -p|sshpass -p ?|redis-cli(?= ).{0,100}? -a |login(?= ).{0,100}? -p ?)["']?([^\s"']{1,128})/,
     /\b(?:IDENTIFIED BY|identified by|PASSWORD|with password) '([^'\n]{1,128})'/,
     /_PASSWORD['"], ?['"]([^'"\n]{1,128})/,
-    /[Pp]assword>([^<\n]{1,128})<\//,
+    /[Pp]assword(?:>([^<\n]{1,128})<\/|" value="([^"\n]{1,128}))/,
     // The text of a network's QR code
-    /WIFI:(?:[A-Z]:(?:\\.|[^;\\]){0,64};){0,4}P:([^;]{1,128}|;[^;\s]{8})/,
+    /WIFI:(?:[A-Z]:(?:\\.|[^;\\]){0,64};){0,4}P:(?!;[A-Z;]\W)(.{1,128}?);(?:;|[A-Z]:|$)/,
   ),
   "g",
 );

@@ -20,8 +20,11 @@ const CLASSES = [
   { members: /\d/, size: 10 },
 ];
 
-/** Order numbers, licence keys and file names are groups in one case, mostly with one separator. */
-const groupDoubt = (token: string) => {
+/** Forms that are ordinary far more often than the counts, which come from English, can know. */
+const formDoubt = (token: string) => {
+  // A word of any language, as a hashtag or at the end of a sentence
+  if (/^(?:[#@]\w[a-z]+\d{0,4}|\w[a-z]+[!.?]+)$/.test(token)) return 12;
+  // Order numbers and licence keys: groups in one case, mostly with one separator
   if (/[a-z]/.test(token) && /[A-Z]/.test(token)) return 0;
   if (!/^[a-z\d]+(?:(?:[-_.:/]|::)[a-z\d]+)+$/i.test(token)) return 0;
   return new Set(token.match(/[\W_]/g)).size === 1 ? 20 : 8;
@@ -44,6 +47,6 @@ export const randomnessOf = (token: string) => {
   );
   const byChance = token.length * Math.log2(choices);
   return (
-    readAsWriting(model, token).bits - byChance - set.doubt - groupDoubt(token)
+    readAsWriting(model, token).bits - byChance - set.doubt - formDoubt(token)
   );
 };

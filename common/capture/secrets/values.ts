@@ -3,28 +3,41 @@ import { anyOf, CODE_WORDS, GRAMMAR_WORDS, PASSWORD, REMARKS } from "./words";
 
 const SHORTEST_VALUE = 4;
 
-const STAND_IN = new RegExp(
-  `^(?:${anyOf(
-    // Variables and templates
-    /\\?[$#][{(].*|\$[a-z_]+(?:[-:[].*)?|[{<[(].*|%[sv(].*|%\w+%/,
-    // Masks and hints
-    /[\W_x]+|\d{1,2}-\d{1,3}|your\D*|(?:my|the|user)?[_-]?(?:pass|pwd|password|api[_-]?key)/,
-    PASSWORD,
-    // Places where the secret is kept
-    /[~.]{0,2}\/[a-z.]+(?:\/.*)?|\w+:\/\/.*/,
-  )})$`,
-  "i",
+const whole = (...patterns: RegExp[]) =>
+  new RegExp(`^(?:${anyOf(...patterns)})$`, "i");
+
+const STAND_IN = whole(
+  // Variables and templates
+  /\\?[$#][{(].*|\$[a-z_]+(?:[-:[].*)?|[{<[(][\w\s{}<>[\]()%=$.|'!/-]*|%[sv(].*|%\w+%/,
+  // Masks and hints
+  /[\W_x]+|\d{1,2}-\d{1,3}|\d+%|your[\W_]\D*|true|false|null|none/,
+  // Places where the secret is kept
+  /[~.]{0,2}\/[a-z.]+(?:\/.*)?|[a-z]:\\.*|\w+:\/\/.*|[\w.+-]+@[a-z.-]+\.[a-z]{2,3}/,
+);
+const OWN_NAME = whole(
+  PASSWORD,
+  /(?:my|the|your|user|[a-z_]+_)?(?:pass|pwd|password|api[_-]?key)|!secret|required\|.*/,
 );
 
-/** Whether text in a secret's place could be the secret itself. */
+/** Whether text in a place that only a secret can take is the secret itself. */
 export const isFilledIn = (value: string) =>
-  value.length >= SHORTEST_VALUE &&
-  !STAND_IN.test(value) &&
+  value.length >= SHORTEST_VALUE && !STAND_IN.test(value);
+
+/** The same for a place that a remark or a type could take as well. */
+export const isSpelledOut = (value: string) =>
+  isFilledIn(value) &&
+  !OWN_NAME.test(value) &&
   ![GRAMMAR_WORDS, REMARKS, CODE_WORDS].some((words) =>
     words.has(value.toLowerCase()),
   );
 
+/** The same for a place that any word could take. */
+export const looksMadeUp = (value: string) =>
+  /^(?=.*\d)(?=.*[a-z])(?!0x|\d+-[a-z]+$)[\w!@#$%^&*+/-]{7,}=*$/i.test(value) &&
+  isFilledIn(value);
+
 const NAME = /^[!&*@:]{0,2}[a-z_$][\w$]*(?:(?:[?!]?\.|->|::)#?[a-z_$][\w$]*)*/i;
+const FIELD = /^(?:self|this)\b|\w\W+(?:env|value|text|data)\b/i;
 const NAMES_A_SECRET = /pass|pwd|secret|token|key/i;
 
 /** Whether the rest of a line reads as an expression: `getKey()`, `user.password`, `entered,`. */
@@ -37,8 +50,8 @@ export const isExpression = (rest: string) => {
   return (
     /^!?(?:[)}]|[,;]\s*(?:$|\/\/|#|\w+\??[=,:])| [|?&=+{}])/.test(after) ||
     (/^[\s,;]|^$/.test(after) &&
-      (/[.>:]/.test(name) ||
-        (/^[a-z]+[A-Z]|_/.test(name) && NAMES_A_SECRET.test(name))))
+      (FIELD.test(name) ||
+        (/^[a-z]+[A-Z]|[_.>:]/.test(name) && NAMES_A_SECRET.test(name))))
   );
 };
 
@@ -52,6 +65,6 @@ export const isSentence = (words: string[]) =>
     (word) =>
       GRAMMAR_WORDS.has(word.toLowerCase()) ||
       CODE_WORDS.has(word.toLowerCase()) ||
-      /^(?:pass\w*|keys?|char\w*|letters|digits)\W*$/i.test(word) ||
+      /^(?:pass\w*|keys?|secrets?|char\w*|letters|digits)\W*$/i.test(word) ||
       PASSWORD.test(word),
   );

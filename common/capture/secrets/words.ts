@@ -12,7 +12,7 @@ export const GRAMMAR_WORDS = setOf(`
   a about above after again all already also always an another any anything are as at be because been
   before being below between both by can can't cannot click could did do does doesn't don't down each
   either enter even every for from go has have help her here his how i i'll i'm in inside into is isn't
-  it it's its just least like may me more much must my need needs never no not nothing now of off often
+  it it's its just least like may me mine more much must my need needs never no not nothing now of off often
   on once one only or other our out over please pretty probably quite rather really same see she should
   so some something somewhere still tap than that the their them then there these they this to today
   tomorrow too under up use usually very via was we what whatever when where which who why will with
@@ -21,7 +21,7 @@ export const GRAMMAR_WORDS = setOf(`
 
 /** What people say about a password, in the place where it might stand. */
 export const REMARKS = setOf(`
-  absent bad blank broken chosen clear common complex confirm correct default different difficult easy
+  absent awful bad blank broken chosen clear common complex confirm correct default different difficult easy
   empty enough error false fine forgotten given gone good great hard hidden identical important
   incorrect insecure insufficient invalid known login long lost lowercase mandatory max maximum min
   minimum mismatch missing n/a new nil none null numeric okay old optional plaintext present private

@@ -125,6 +125,8 @@ test.each([
   "dass wird sehr kalt",
   "yyyy-MM-dd'T'HH:mm:ss",
   "What?!?!?!?!",
+  "vorbeikommen!",
+  "#bundestagswahl2027",
   "112-4839201-5573842",
   "Order#A1B2C3D4",
   "K7QXM-2HV9R-BW4TD-P8JYC-6FN3G",
