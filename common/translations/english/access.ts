@@ -37,13 +37,15 @@ export const access = {
   },
   autoCapture: {
     offer: "Save copies without opening Jackdaw?",
-    how: "Auto-capture saves your latest copy whenever the keyboard opens, unless it looks like a password",
+    how: "Auto-capture saves your latest copy whenever the keyboard opens, unless it looks like a password.",
+    howIfUnsure:
+      "With Full Access, auto-capture saves your latest copy whenever the keyboard opens.",
     accept: "Turn on auto-capture",
     decline: "No thanks",
     isOn: "Auto-capture is on",
   },
   pasting: {
-    title: "Allow pasting once",
+    title: "Stop the paste prompts",
     message:
       "Auto-capture is on, but iOS will ask about every new copy until you allow pasting for good.",
     first: "Open Jackdaw’s page in Settings",

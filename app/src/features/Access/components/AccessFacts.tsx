@@ -60,7 +60,7 @@ export const AccessFacts = () => {
       </View>
       <View style={styles.lists}>
         <Abilities name="without" icon="check" />
-        <Abilities name="with" icon="key-outline" />
+        <Abilities name="with" icon="lock-outline" />
       </View>
     </View>
   );

@@ -5,7 +5,6 @@ import { useToasts } from "@jackdaw/app/src/common/services/toasts";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { useAutoCapture } from "../services/useAutoCapture";
-import { useNeedsAccessNote } from "../services/useNeedsAccessNote";
 import { useStylesAccess } from "../styles/useStylesAccess";
 import { Heading } from "./Heading";
 import { PasteGuide } from "./PasteGuide";
@@ -17,7 +16,6 @@ export const AutoCaptureOffer = () => {
   const { isEnabled, hasAccess } = useKeyboardSetup();
   const { isUndecided, hasPastePrompt, showsGuide, setShowsGuide, choose } =
     useAutoCapture();
-  const how = useNeedsAccessNote(t("access.autoCapture.how"));
 
   if (showsGuide) return <PasteGuide onClose={() => setShowsGuide(false)} />;
   if (!isUndecided || !isEnabled || hasAccess === false) return null;
@@ -31,7 +29,7 @@ export const AutoCaptureOffer = () => {
       <Heading
         icon="clipboard-plus-outline"
         title={t("access.autoCapture.offer")}
-        body={how}
+        body={t(`access.autoCapture.${hasAccess ? "how" : "howIfUnsure"}`)}
       />
       <View style={styles.choices}>
         <PillButton
