@@ -1,52 +1,18 @@
-import { nativeFolder } from "@jackdaw/app/src/infrastructure/nativeFolder";
 import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
-import { defaultSettings } from "@jackdaw/common/settings/settings";
-import { startEntry } from "./support/entry";
-import { installKeyboardSystem } from "./support/keyboardSystem";
+import { startKeyboard } from "./support/keyboardEntry";
 
 /** The first run compiles React Native. */
 jest.setTimeout(120_000);
 
-const SETTINGS = { ...defaultSettings, androidFullAccess: true };
-
-const startKeyboard = async (platform, facts) => {
-  const system = installKeyboardSystem(platform, facts);
-  await settingsFile.write(nativeFolder(system.native, "handoff"), SETTINGS);
-  system.native.writeFile.mockClear();
-  const screen = await startEntry("@jackdaw/app/src/keyboard");
-  const { act, find } = screen;
-
-  const frame = await find(
-    (props) => props["aria-label"] === "Jackdaw keyboard",
-  );
-  await act(async () =>
-    frame.props.onLayout({ nativeEvent: { layout: { width: 390 } } }),
-  );
-
-  const tap = async (name) => {
-    const key = await find((props) => props["aria-label"] === name);
-    const { props: surface } = await find((props) => props.onResponderStart);
-    const { left, top, width, height } = key.props.style;
-    const [x, y] = [left + width / 2, top + height / 2];
-    const touch = {
-      identifier: 0,
-      pageX: x,
-      pageY: y,
-      locationX: x,
-      locationY: y,
-      timestamp: 0,
-    };
-    const event = { nativeEvent: { ...touch, changedTouches: [touch] } };
-    await act(async () => {
-      surface.onResponderStart(event);
-      surface.onResponderEnd(event);
-    });
-  };
-  const type = async (...names) => {
-    for (const name of names) await tap(name);
-  };
-
-  return { ...system, ...screen, type };
+/** The longest text that has crossed the bridge either way, the dictionary aside. */
+const longestOver = async ({ readDictionary, ...calls }) => {
+  const values = Object.values(calls).flatMap(({ mock }) => [
+    ...mock.calls.flat(),
+    ...mock.results.map(({ value }) => value),
+  ]);
+  return (await Promise.all(values))
+    .filter((value) => typeof value === "string")
+    .reduce((longest, { length }) => Math.max(longest, length), 0);
 };
 
 describe.each(["ios", "android"])(
@@ -63,20 +29,46 @@ describe.each(["ios", "android"])(
       expect(field.text).toBe("hello ");
     });
 
-    test("saves the clipboard and pastes it unchanged", async () => {
-      const { clipboard, field, find, press, act, until } =
+    test("names its keys as the screen reader's touch typing needs", async () => {
+      const { props } = await (await startKeyboard(platform)).named("q");
+      expect(props.role ?? props.accessibilityRole).toBe(
+        platform === "ios" ? "keyboardkey" : "button",
+      );
+    });
+
+    test.each([1, 20_000])(
+      "saves %i lines from the clipboard and pastes them unchanged",
+      async (lines) => {
+        const { native, clipboard, field, find, press, act, until } =
+          await startKeyboard(platform);
+        const text = "gate 50%00 off\0\r\n👩‍💻 ".repeat(lines);
+        Object.assign(clipboard, { text, changeCount: 1 });
+
+        await press("Clips");
+        await press("Save clipboard");
+        const tile = await find(
+          (props) =>
+            props.onLongPress && props["aria-label"]?.startsWith("gate"),
+        );
+        await act(async () => tile.props.onPress({ nativeEvent: {} }));
+
+        await until(() => field.text.length >= text.length);
+        expect(field.text === text).toBe(true);
+        expect(native.releaseHeldText).toHaveBeenCalled();
+        expect(await longestOver(native)).toBeLessThan(50_000);
+      },
+    );
+
+    test("refuses a copy over the limit before any of it crosses the bridge", async () => {
+      const { native, clipboard, press, findText } =
         await startKeyboard(platform);
-      const text = "gate 50%00 off\0\r\n👩‍💻 ";
-      Object.assign(clipboard, { text, changeCount: 1 });
+      Object.assign(clipboard, { text: "a".repeat(6_000_000), changeCount: 1 });
 
       await press("Clips");
       await press("Save clipboard");
-      const tile = await find(
-        (props) => props.onLongPress && props["aria-label"]?.startsWith("gate"),
-      );
-      await act(async () => tile.props.onPress({ nativeEvent: {} }));
+      await findText("Not saved: text can be up to 5 MB");
 
-      expect(await until(() => field.text)).toBe(text);
+      expect(native.readHeldSlice).not.toHaveBeenCalled();
     });
   },
 );

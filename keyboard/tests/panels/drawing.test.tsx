@@ -38,7 +38,7 @@ const draw = async (facts = {}) => {
       pageX: x,
       pageY: y + 48,
     };
-    const [surface] = views(({ props }) => props.onResponderStart);
+    const [surface] = views(({ props }) => props.onTouchMove);
     return run(() =>
       surface.props[handler]({
         nativeEvent: { ...finger, changedTouches: [finger] },
@@ -65,8 +65,8 @@ test("a key press redraws no other key", async () => {
   const drawing = (key) => key.findAll(() => true).map(({ props }) => props);
   const before = keys.map(drawing);
 
-  await touch("onResponderStart", 20, 28);
-  await touch("onResponderEnd", 20, 28);
+  await touch("onTouchStart", 20, 28);
+  await touch("onTouchEnd", 20, 28);
 
   const redrawn = keys.filter((key, index) =>
     drawing(key).some((props, part) => props !== before[index][part]),
@@ -82,7 +82,7 @@ test.each([
   "in a password field: %s, a held letter shows %d times",
   async (isPassword, times) => {
     const { touch, count } = await draw({ traits: { isPassword } });
-    await touch("onResponderStart", 20, 28);
+    await touch("onTouchStart", 20, 28);
     expect(count("q")).toBe(times);
   },
 );

@@ -2,12 +2,18 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { PlacedKey } from "@jackdaw/keyboard/src/engine/layout/board";
 import { isLetterKey } from "@jackdaw/keyboard/src/engine/layout/key";
 import { isSearching, type ViewState } from "@jackdaw/keyboard/src/state/view";
-import { View } from "react-native";
+import { Platform, View, type ViewProps } from "react-native";
 import { useModel, useView } from "../context";
 import { faceOf, gesturesOf } from "./describeKey";
 import { placeAt } from "./frames";
 import { KeyCap } from "./KeyCap";
 import type { Responder } from "./responder";
+
+/** VoiceOver's touch typing works only on keys that say what they are. */
+const KEY_ROLE: ViewProps =
+  Platform.OS === "ios"
+    ? { accessibilityRole: "keyboardkey" }
+    : { role: "button" };
 
 const returnKeyOf = (state: ViewState) =>
   state.session && !isSearching(state)
@@ -38,7 +44,7 @@ export const KeyButton = ({ placed, responder }: Props) => {
   return (
     <View
       accessible
-      role="button"
+      {...KEY_ROLE}
       tabIndex={0}
       aria-label={face.name}
       accessibilityHint={isShift ? t(`keyboard.shift.${shift}`) : undefined}

@@ -1,7 +1,9 @@
 import type { KeyboardModel } from "@jackdaw/keyboard/src/state/createKeyboard";
-import type {
-  GestureResponderEvent,
-  GestureResponderHandlers,
+import {
+  Platform,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  type ViewProps,
 } from "react-native";
 
 /** A browser's click follows its touch or mouse button within this time. */
@@ -17,6 +19,14 @@ export const createResponder = (surface: Surface) => {
   let origin = { x: 0, y: 0 };
   let liftedAt = -Infinity;
 
+  const measure = ({ target, touches, changedTouches }: NativeTouchEvent) => {
+    // Android takes the location of any finger but a gesture's first from a stale origin.
+    if (Platform.OS === "android" && touches.length > 1) return;
+    const own = changedTouches.find((touch) => touch.target === target);
+    if (own)
+      origin = { x: own.pageX - own.locationX, y: own.pageY - own.locationY };
+  };
+
   const feed = (event: GestureResponderEvent, to: Surface["down"]) => {
     for (const touch of event.nativeEvent.changedTouches)
       to(Number(touch.identifier), {
@@ -26,21 +36,38 @@ export const createResponder = (surface: Surface) => {
       });
   };
 
-  const handlers: GestureResponderHandlers = {
-    onStartShouldSetResponder: () => true,
-    onResponderTerminationRequest: () => false,
-    onResponderStart: (event) => {
-      const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-      origin = { x: pageX - locationX, y: pageY - locationY };
-      feed(event, surface.down);
-    },
-    onResponderMove: (event) => feed(event, surface.move),
-    onResponderEnd: (event) => {
-      liftedAt = event.timeStamp;
-      feed(event, surface.up);
-    },
+  const land = (event: GestureResponderEvent) => {
+    measure(event.nativeEvent);
+    // While a key is held, the keys also hear of a finger that lands on the strip.
+    feed(event, (finger, at) => {
+      if (at.y >= 0) surface.down(finger, at);
+    });
+  };
+  const move = (event: GestureResponderEvent) => feed(event, surface.move);
+  const lift = (event: GestureResponderEvent) => {
+    liftedAt = event.timeStamp;
+    feed(event, surface.up);
+  };
+
+  /** A phone's responder is released by the first finger that lifts, and hears no more of the rest. */
+  const onPhones: ViewProps = {
+    onTouchStart: land,
+    onTouchMove: move,
+    onTouchEnd: lift,
+    onTouchCancel: surface.cancel,
+  };
+  /** A browser's keeps them all, and hears the mouse too. */
+  const inBrowsers: ViewProps = {
+    onResponderStart: land,
+    onResponderMove: move,
+    onResponderEnd: lift,
     onResponderRelease: surface.cancel,
     onResponderTerminate: surface.cancel,
+  };
+  const handlers: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    ...(Platform.OS === "web" ? inBrowsers : onPhones),
   };
 
   return {
