@@ -34,8 +34,8 @@ export interface Billing {
   getProduct: () => Promise<Product>;
   /** Answers "none" when the user cancels. */
   buy: () => Promise<Ownership>;
-  /** May ask the user to sign in to the store, so only the Restore button calls it. */
-  restore: () => Promise<Ownership>;
+  /** May ask the user to sign in to the store, so only Restore calls it. Null when they cancel. */
+  restore: () => Promise<Ownership | null>;
   getEntitlement: () => Promise<Ownership>;
   /** The store has news, such as an approved purchase or a refund. */
   onChange: Subscribe;

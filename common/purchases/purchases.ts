@@ -2,8 +2,7 @@ import type { Faults } from "../system/faultLog";
 import type { Billing, Ownership } from "./billing";
 import type { Entitlement } from "./entitlement";
 
-/** "none" is a cancelled purchase, or nothing to restore. */
-export type PurchaseOutcome = Ownership["status"] | "failed";
+export type PurchaseOutcome = Ownership["status"] | "cancelled" | "failed";
 
 /** Keeps the entitlement in step with the device's store. Without a clear answer nothing changes. */
 export const createPurchases = (
@@ -21,7 +20,8 @@ export const createPurchases = (
   };
   const refreshQuietly = () => faults.watch("purchases.store", refresh());
 
-  const accept = async (ownership: Ownership) => {
+  const accept = async (ownership: Ownership | null) => {
+    if (!ownership) return "cancelled";
     latestCheck += 1;
     await entitlement.record(ownership);
     return ownership.status;
@@ -35,7 +35,7 @@ export const createPurchases = (
     buy: () =>
       billing
         .buy()
-        .then((answer) => (answer.status === "none" ? "none" : accept(answer)))
+        .then((answer) => accept(answer.status === "none" ? null : answer))
         .catch(failed),
     restore: () => billing.restore().then(accept).catch(failed),
     /** For each launch and return to the front: a refund made meanwhile may never be announced. */

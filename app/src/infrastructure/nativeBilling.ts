@@ -30,7 +30,11 @@ export const nativeBilling = (faults: Faults): Billing => ({
     return { status: ending === "pending" ? "pending" : "none" };
   },
   restore: async () => {
-    if (Platform.OS === "ios") await billing.signInAndSync();
+    if (
+      Platform.OS === "ios" &&
+      (await billing.signInAndSync()) === "cancelled"
+    )
+      return null;
     return getEntitlement(faults);
   },
   getEntitlement: () => getEntitlement(faults),

@@ -25,7 +25,7 @@ test("a device's own store needs no trust root", async () => {
 });
 
 test.each([
-  ["cancel", "none"],
+  ["cancel", "cancelled"],
   ["refuse", "failed"],
   ["offline", "failed"],
   ["pending", "pending"],

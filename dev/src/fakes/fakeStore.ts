@@ -12,7 +12,7 @@ const SIGNERS = { apple: signAppleProof, google: signGoogleProof };
 
 /** The user's account at the store, which outlives any install. */
 interface StoreAccount {
-  /** How the store behaves. "cancel" and "pending" concern only buying. */
+  /** How the store behaves. "pending" concerns buying, and "cancel" also Apple's sign-in. */
   answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
   status: Ownership["status"];
   purchasedAt: number;
@@ -64,10 +64,13 @@ export const createFakeStore = ({
     if (answer === "pending") account.setState({ status: "pending" });
   };
 
+  const cancelsSignIn = () =>
+    store === "apple" && account.getState().answer === "cancel";
+
   const billing: Billing = {
     getProduct: () => reach().then(() => ({ id: productId, price: "$9.99" })),
     buy: () => reach().then(order).then(ownership),
-    restore: () => reach().then(ownership),
+    restore: () => reach().then(() => (cancelsSignIn() ? null : ownership())),
     getEntitlement: () => reach().then(ownership),
     onChange: (listener) =>
       account.subscribe((now, before) => {

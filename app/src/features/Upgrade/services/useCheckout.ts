@@ -9,7 +9,7 @@ type Action = "buy" | "restore";
 export type CheckoutNote = keyof typeof upgrade.notes;
 
 const NOTES: Record<Action, Partial<Record<PurchaseOutcome, CheckoutNote>>> = {
-  buy: { pending: "pending", none: "cancelled", failed: "notBought" },
+  buy: { pending: "pending", cancelled: "cancelled", failed: "notBought" },
   restore: {
     owned: "restored",
     none: "nothingToRestore",
