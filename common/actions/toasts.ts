@@ -9,6 +9,9 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
+/** A failure whose message is for the user, and which trying again will not mend. */
+export class Explained extends Error {}
+
 type Shown = Record<"news" | "undo", Toast | null>;
 
 export type Toasts = ReturnType<typeof createToasts>;
@@ -46,6 +49,8 @@ export const createToasts = (clock: Clock, onFailure?: () => void) => {
     clear: () => [setNews, setUndo].forEach((set) => set(null)),
     /** Starts the work, and tells the user if it fails. */
     attempt: (work: () => Promise<unknown>, failure?: string) =>
-      void work().catch(() => showFailure(failure)),
+      void work().catch((error: unknown) =>
+        error instanceof Explained ? show(error.message) : showFailure(failure),
+      ),
   };
 };

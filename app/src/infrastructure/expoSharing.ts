@@ -3,13 +3,12 @@ import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { exportName } from "@jackdaw/common/clips/exportName";
 import type { Sharing } from "../common/ports/files";
+import { withinBinderLimit } from "./binderLimit";
 import { assetFile, sharedCopies } from "./expoAssetFolder";
 
 export const expoSharing: Sharing = {
   // expo-sharing takes only files.
-  shareText: async (message) => {
-    await Share.share({ message });
-  },
+  shareText: (message) => withinBinderLimit(message, Share.share({ message })),
   shareAsset: async (asset) => {
     // The other app sees the file's name, and may read it long after the sheet has closed.
     const folder = sharedCopies(asset.assetRef);

@@ -4,6 +4,7 @@ import { device } from "@jackdaw/app/native/modules/device";
 import { escapeText } from "@jackdaw/app/native/modules/device/escapedText";
 import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
 import type { AppClipboard } from "../common/ports/clipboard";
+import { withinBinderLimit } from "./binderLimit";
 import { createPasteControl } from "./nativePasteControl";
 import { incomingFile } from "./pastedFiles";
 
@@ -24,7 +25,8 @@ export const nativeClipboard: AppClipboard = {
     (await device.exportClipboardFiles(MAX_FILE_BYTES)).map(incomingFile),
   writeText: async (text) => {
     // expo-clipboard would drop all that follows a NUL, and on Android would not mark the copy as ours.
-    if (!isIos || text.includes("\0")) await device.copyText(escapeText(text));
+    if (!isIos || text.includes("\0"))
+      await withinBinderLimit(text, device.copyText(escapeText(text)));
     else await Clipboard.setStringAsync(text);
   },
   writeAsset: ({ assetRef, mimeType, fileName }) =>

@@ -25,5 +25,7 @@ export const app = {
     copy: "Copy",
     copied: "Copied",
     copyFailed: "Could not copy. Try again",
+    tooLongForAndroid:
+      "Android passes at most 1 MB between apps. Paste this clip from the keyboard",
   },
 } as const;
