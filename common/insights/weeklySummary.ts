@@ -19,8 +19,14 @@ export interface Summarizer {
 }
 
 const MAX_SOURCES = 60;
-/** The model's window is 4,096 tokens with its answer, and a token is three bytes or more. */
-const MAX_SOURCE_BYTES = 8_000;
+/** The model's window is 4,096 tokens, with its instructions, its answer and room for a wrong count. */
+const MAX_SOURCE_TOKENS = 2_400;
+/** A token is three letters or more of a word, but only one digit, symbol or Chinese character. */
+const TOKEN = / ?[A-Za-z][a-z]{0,2}|[^]/g;
+
+/** The model gets each text quoted, and escaped. */
+const tokensIn = (text: string) =>
+  [...JSON.stringify(text).matchAll(TOKEN)].length;
 
 export type WeeklySummary = typeof weeklySummaries.$inferSelect;
 
@@ -36,10 +42,10 @@ const readSources = async (db: Queries, from: Date, to: Date) => {
   const newest = await textsBefore(db, +to, MAX_SOURCES);
 
   // The span's start is tested here, since in a quiet week SQLite would read all history for it.
-  let bytes = 0;
+  let tokens = 0;
   return newest.filter(({ preview, copiedAt }) => {
-    bytes += new TextEncoder().encode(preview).length;
-    return copiedAt >= +from && bytes <= MAX_SOURCE_BYTES;
+    tokens += tokensIn(preview);
+    return copiedAt >= +from && tokens <= MAX_SOURCE_TOKENS;
   });
 };
 

@@ -61,14 +61,26 @@ test("it is hidden without Pro or a model, and tried again after a failure", asy
   expect((await phone.summary()).text).toBe("About lemon tart");
 });
 
-test("a busy week still fits the model's window", async () => {
-  const phone = await weekAfter(
-    numbered(70).map((text) => text + "会議".repeat(500)),
-  );
-  const { text } = await phone.summary();
-  expect(text).toContain("clip 70");
-  expect(Buffer.byteLength(text)).toBeLessThan(8_200);
-});
+test.each([
+  ["prose", "see you at the station ", 3],
+  ["Japanese", "会議", 1],
+  ["numbers", "4111 2027 0913 ", 1],
+  ["links", "https://x.co/aZ3kQ9?i=7&u=Bq ", 1.3],
+  ["quotes and paths", '"C:\\1\\2" ', 1],
+  ["emoji", "🎉", 1],
+])(
+  "a busy week of %s still fits the model's window",
+  async (_, filler, unitsPerToken) => {
+    const phone = await weekAfter(
+      numbered(70).map((text) => `${text} ${filler.repeat(100)}`),
+    );
+    expect((await phone.summary()).text).toContain("clip 70");
+
+    const prompt = JSON.stringify(phone.summarize.mock.lastCall[0]);
+    expect(prompt.length / unitsPerToken).toBeLessThan(3_500);
+    expect(prompt.length / unitsPerToken).toBeGreaterThan(2_000);
+  },
+);
 
 describe("a clip's text leaves the summary and the disk with it", () => {
   const openOnDisk = async () => {
