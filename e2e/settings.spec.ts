@@ -152,3 +152,19 @@ test("Clear history reaches hidden clips, and keeps pins unless asked", async ({
     phone.app.getByText("Copy something, then tap Paste"),
   ).toBeVisible();
 });
+
+test("About leads to the publisher's privacy policy", async ({
+  context,
+  phone,
+  history,
+}) => {
+  await context.route("https://example.com/**", (route) =>
+    route.fulfill({ body: "" }),
+  );
+  await history.openTab("Settings");
+  await phone.button("About").click();
+
+  const opened = context.waitForEvent("page");
+  await phone.button("Privacy policy").click();
+  await expect(await opened).toHaveURL("https://example.com/jackdaw/privacy");
+});

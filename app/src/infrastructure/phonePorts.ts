@@ -57,6 +57,7 @@ export const createPhonePorts = (): AppPorts => ({
   onShare: incomingShares(faults),
   images: expoImages,
   links: expoLinks,
+  privacyPolicyUrl: publisher.privacyPolicyUrl,
   widgets: nativeWidgets,
   haptic: () => void impactAsync(ImpactFeedbackStyle.Light),
 

@@ -93,6 +93,7 @@ export const settings = {
     title: "About",
     description: "Privacy and credits",
     version: "Jackdaw {{version}}",
+    policy: "Privacy policy",
   },
   privacy: {
     clips: {

@@ -100,6 +100,7 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     onShare: shares.listen,
     images: canvasImages(assets),
     links,
+    privacyPolicyUrl: "https://example.com/jackdaw/privacy",
     widgets,
     haptic: () => undefined,
     cloudPlaces: [

@@ -24,6 +24,7 @@ export interface AppPorts extends CorePorts {
   onShare: OnShare;
   images: Images;
   links: Links;
+  privacyPolicyUrl: string | null;
   widgets: Widgets;
   /** A light tap that confirms an action. */
   haptic: () => void;

@@ -5,12 +5,12 @@ import {
   LoadingState,
 } from "@jackdaw/app/src/common/components/States";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import { useOpenLink } from "@jackdaw/app/src/common/hooks/useOpenLink";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { openableUrl } from "@jackdaw/common/clips/link";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import type { useClip } from "../services/useClip";
-import { useOpenLink } from "../services/useOpenLink";
 import { ContentCard } from "./ContentCard";
 import { FindChips } from "./FindChips";
 import { NameRow } from "./NameRow";

@@ -3,6 +3,7 @@ import type { GlyphName } from "@jackdaw/app/src/common/components/Glyph";
 import { Pill } from "@jackdaw/app/src/common/components/Pill";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
+import { useOpenLink } from "@jackdaw/app/src/common/hooks/useOpenLink";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import type { Find, FindType } from "@jackdaw/common/clips/find";
@@ -11,7 +12,6 @@ import { t } from "@jackdaw/common/translations/translate";
 import { useQuery } from "@tanstack/react-query";
 import { memo } from "react";
 import { View } from "react-native";
-import { useOpenLink } from "../services/useOpenLink";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
 
 const ICONS: Record<FindType, GlyphName> = {

@@ -1,8 +1,12 @@
 import manifest from "@jackdaw/app/package.json";
+import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
 import { Section } from "@jackdaw/app/src/common/components/Section";
+import { useOpenLink } from "@jackdaw/app/src/common/hooks/useOpenLink";
+import { useServices } from "@jackdaw/app/src/common/services/context";
+import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import notices from "@jackdaw/keyboard/assets/notices.json";
@@ -27,6 +31,23 @@ const CREDITS = [
   "icons",
 ] as const;
 
+/** Both stores require this link, and only a publisher can give its address. */
+const PolicyRow = () => {
+  const { privacyPolicyUrl } = useServices().ports;
+  const openLink = useOpenLink();
+  const { mutedText } = usePalette();
+  if (!privacyPolicyUrl) return null;
+
+  return (
+    <Row
+      icon="shield-check-outline"
+      title={t("settings.about.policy")}
+      trailing={<Glyph name="open-in-new" color={mutedText} />}
+      onPress={() => openLink(privacyPolicyUrl)}
+    />
+  );
+};
+
 export const AboutScreen = () => {
   const styles = useStylesSettings();
   return (
@@ -46,6 +67,7 @@ export const AboutScreen = () => {
             description={t(`settings.privacy.${name}.description`)}
           />
         ))}
+        <PolicyRow />
       </Section>
       <Section title={t("settings.sections.credits")}>
         {CREDITS.map((name) => (

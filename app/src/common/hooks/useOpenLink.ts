@@ -1,6 +1,6 @@
-import { useServices } from "@jackdaw/app/src/common/services/context";
-import { useToasts } from "@jackdaw/app/src/common/services/toasts";
 import { t } from "@jackdaw/common/translations/translate";
+import { useServices } from "../services/context";
+import { useToasts } from "../services/toasts";
 
 export const useOpenLink = () => {
   const { links } = useServices().ports;
