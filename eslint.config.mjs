@@ -85,6 +85,50 @@ const outsideKeyboard = [
   heavyweights,
 ];
 
+/** What the types allow, and the Hermes of this React Native does not have. */
+const lacking = { message: "Hermes lacks this." };
+const membersOf = (object, ...properties) =>
+  properties.map((property) => ({ object, property, ...lacking }));
+const withoutGlobals = (...names) => ({
+  "no-restricted-globals": [
+    "error",
+    ...[
+      "Buffer",
+      "crypto",
+      "Iterator",
+      "WebAssembly",
+      "Atomics",
+      "SharedArrayBuffer",
+      ...names,
+    ].map((name) => ({ name, ...lacking })),
+  ],
+});
+const onHermes = {
+  ...withoutGlobals(),
+  "no-restricted-properties": [
+    "error",
+    { property: "toSorted", ...lacking },
+    ...membersOf("Object", "groupBy"),
+    ...membersOf("Map", "groupBy"),
+    ...membersOf("Array", "fromAsync"),
+    {
+      object: "Intl",
+      allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+      ...lacking,
+    },
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector:
+        "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]",
+      message: "Hermes lacks iterator helpers.",
+    },
+  ],
+};
+/** The folders of `common` that the keyboard cannot import, since they need the database. */
+const APP_ONLY = "common/{database,history,sync,purchases,core}/**";
+
 export default defineConfig(
   globalIgnores([
     "**/dist",
@@ -134,6 +178,20 @@ export default defineConfig(
     files: ["{app,desktop,keyboard}/src/**/*.tsx"],
     plugins: { react },
     rules: { "react/jsx-no-literals": "error" },
+  },
+  {
+    files: ["{app,keyboard}/src/**", "{app/native,common}/**/*.ts"],
+    ignores: tests,
+    rules: onHermes,
+  },
+  // Expo adds these to the app. The keyboard does without Expo.
+  {
+    files: [
+      "{keyboard/src,app/src/infrastructure/keyboardHost}/**",
+      "{app/native,common}/**/*.ts",
+    ],
+    ignores: [...tests, APP_ONLY],
+    rules: withoutGlobals("TextDecoder", "structuredClone"),
   },
   forbid("common/**/*.ts", {
     regex: ".",
