@@ -1,5 +1,6 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
+import { spawnSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
 import { parse } from "@ast-grep/napi";
 import {
   declaredModules,
@@ -14,15 +15,7 @@ import {
   stringsIn,
 } from "./support/implementations";
 import { sources } from "./support/sources";
-import { NATIVE_FOLDER } from "./support/syntax";
-
-/** The parser marks what it cannot read as an error, and makes up an empty node for what is missing. */
-const faultyLines = (node) => {
-  const { start, end } = node.range();
-  return node.is("ERROR") || start.index === end.index
-    ? [start.line + 1]
-    : node.children().flatMap(faultyLines);
-};
+import { faultyLines, NATIVE_FOLDER } from "./support/syntax";
 
 const signatures = (members) =>
   members
@@ -42,6 +35,31 @@ describe("syntax", () => {
   ])("broken %s is noticed", (language, code) => {
     expect(faultyLines(parse(language, code).root())).not.toEqual([]);
   });
+});
+
+test.each(
+  readdirSync(NATIVE_FOLDER, { recursive: true }).filter((path) =>
+    path.endsWith(".cpp"),
+  ),
+)("%s compiles against React Native's headers", (path) => {
+  const folderOf = (name) => dirname(require.resolve(`${name}/package.json`));
+  const headers = [
+    join(folderOf("@jackdaw/dev"), "src/hermes/include"),
+    ...["", "jsi", "jsitooling", "callinvoker", "react/nativemodule/core"].map(
+      (folder) => join(folderOf("react-native"), "ReactCommon", folder),
+    ),
+  ];
+  const { status, stderr } = spawnSync(
+    "g++",
+    [
+      ...["-std=c++20", "-fsyntax-only", "-Wall", "-Werror"],
+      ...headers.flatMap((folder) => ["-isystem", folder]),
+      join(NATIVE_FOLDER, path),
+    ],
+    { encoding: "utf8" },
+  );
+
+  expect({ status, stderr }).toEqual({ status: 0, stderr: "" });
 });
 
 test.each(declaredModules)(

@@ -9,3 +9,11 @@ export const parseFile = (language, path) =>
 
 export const allOf = (node, kind, rule = {}) =>
   node.findAll({ rule: { kind, ...rule } });
+
+/** The parser marks what it cannot read as an error, and makes up an empty node for what is missing. */
+export const faultyLines = (node) => {
+  const { start, end } = node.range();
+  return node.is("ERROR") || start.index === end.index
+    ? [start.line + 1]
+    : node.children().flatMap(faultyLines);
+};
