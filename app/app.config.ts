@@ -65,8 +65,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Android 9 brought the calls that switch keyboard.
-    ["expo-build-properties", { android: { minSdkVersion: 28 } }],
+    [
+      "expo-build-properties",
+      {
+        // Android 9 brought the calls that switch keyboard.
+        android: { minSdkVersion: 28 },
+        // Built with Xcode 27, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       "expo-splash-screen",
       {
@@ -84,14 +91,16 @@ const config: ExpoConfig = {
       },
     ],
     "expo-background-task",
+    "./plugins/withBackgroundStart.ts",
     ["@bacons/apple-targets", { root: "./native/targets" }],
     ["./plugins/withAppGroupSetting.ts", appGroup],
-    "./plugins/withKeyboardBundlePhase.ts",
+    "./plugins/withKeyboardTarget.ts",
     "./plugins/withExtensionPods.ts",
     ["./plugins/withShareExtension.ts", { appId, appGroup }],
     ["./plugins/withKeyboardService.ts", appId],
     ["./plugins/withSaveShortcut.ts", appId],
     "./plugins/withoutReplayedLinks.ts",
+    "./plugins/withBackupRules.ts",
   ],
 };
 

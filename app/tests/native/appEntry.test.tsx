@@ -1,8 +1,12 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { startEntry } from "./support/entry";
 import { installPhoneSystem } from "./support/phoneSystem";
 
 /** The first run compiles the whole app. */
 jest.setTimeout(240_000);
+
+const SAMPLE = join(__dirname, "../../../common/tests/samples/handoff-1");
 
 const startApp = async (platform) => {
   const system = installPhoneSystem(platform);
@@ -51,3 +55,26 @@ test.each(["ios", "android"])(
     );
   },
 );
+
+test("on iOS the background round needs no scene, and a save link that then brings one saves once", async () => {
+  const { folders, clipboard, expoClipboard, launch } =
+    installPhoneSystem("ios");
+  const published = () =>
+    [...folders.handoff].filter(([name]) => name.startsWith("snapshot")).join();
+  for (const name of readdirSync(SAMPLE))
+    folders.handoff.set(name, readFileSync(join(SAMPLE, name), "utf8"));
+  const tasks = jest.requireActual("expo-task-manager");
+  const defineTask = jest.spyOn(tasks, "defineTask");
+
+  const app = await startEntry("@jackdaw/app/src/index", async () => {
+    await defineTask.mock.lastCall[1]();
+    expect(published()).toContain("an older capture");
+
+    launch.link = "jackdaw://save";
+    expoClipboard.hasStringAsync = async () => true;
+    Object.assign(clipboard, { text: "gate B12", changeCount: 7 });
+  });
+
+  await app.until(() => published().includes("gate B12"));
+  expect(expoClipboard.getStringAsync).toHaveBeenCalledTimes(1);
+});

@@ -17,13 +17,14 @@ export const freshRuntime = (platform) => {
 };
 
 /** Runs a release entry, and draws the component that it registers, as a native host would. */
-export const startEntry = async (entry) => {
+export const startEntry = async (entry, beforeDrawing) => {
   const { createElement } = jest.requireActual("react");
   const { AppRegistry } = jest.requireActual("react-native");
   const { act, create } = jest.requireActual("react-test-renderer");
   const register = jest.spyOn(AppRegistry, "registerComponent");
 
   jest.requireActual(entry);
+  await beforeDrawing?.();
   const [name, component] = register.mock.lastCall;
   const screen = await act(async () => create(createElement(component())));
   mounted.push(() => act(async () => screen.unmount()));

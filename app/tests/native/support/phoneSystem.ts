@@ -1,4 +1,5 @@
 import { createHash, randomFillSync } from "node:crypto";
+import { join } from "node:path";
 import { escapeText } from "@jackdaw/app/native/modules/device/escapedText";
 import { createCore, moduleDoubles } from "./doubles";
 import { freshRuntime } from "./entry";
@@ -61,6 +62,14 @@ export const installPhoneSystem = (platform) => {
       getStringAsync: jest.fn(async () => clipboard.text),
     },
   );
+  const launch = { link: null };
+  Object.assign(
+    nativeHalfOf(join(require.resolve("expo-linking"), "../ExpoLinking")),
+    {
+      getLinkingURL: () => launch.link,
+      clearInitialURL: () => (launch.link = null),
+    },
+  );
 
-  return { ...ours, expoClipboard, expoSharing, folders, clipboard };
+  return { ...ours, expoClipboard, expoSharing, folders, clipboard, launch };
 };

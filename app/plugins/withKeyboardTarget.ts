@@ -4,7 +4,9 @@ import { name as targetName } from "../native/targets/keyboard/expo-target.confi
 import { targetNamed, withXcodeEdit } from "./withXcodeEdit";
 
 const PHASE_NAME = "Bundle the keyboard";
+const HEADER = "../native/targets/keyboard/SmallHeapRuntime.h";
 
+/** Debug builds embed the bundle too: without Full Access a keyboard cannot reach Metro. */
 const SCRIPT = `set -e
 source "$PROJECT_DIR/.xcode.env"
 if [[ -f "$PROJECT_DIR/.xcode.env.local" ]]; then source "$PROJECT_DIR/.xcode.env.local"; fi
@@ -12,10 +14,15 @@ cd "$PROJECT_DIR/../.."
 "$NODE_BINARY" --import tsx scripts/build/embedKeyboard.ts ios "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"
 `;
 
-/** Debug builds embed the bundle too: without Full Access a keyboard cannot reach Metro. */
-const withKeyboardBundlePhase: ConfigPlugin = (config) =>
+/** Gives the iOS keyboard its JavaScript, and lets its Swift call its C++. */
+const withKeyboardTarget: ConfigPlugin = (config) =>
   withXcodeEdit(config, (project) => {
     const target = targetNamed(project, targetName);
+    const { buildConfigurations } = target.props.buildConfigurationList.props;
+    for (const { props } of buildConfigurations)
+      Object.assign(props.buildSettings, {
+        SWIFT_OBJC_BRIDGING_HEADER: HEADER,
+      });
     // The script reads the whole repository.
     target.setBuildSetting("ENABLE_USER_SCRIPT_SANDBOXING", "NO");
     const phase =
@@ -31,4 +38,4 @@ const withKeyboardBundlePhase: ConfigPlugin = (config) =>
     });
   });
 
-export default withKeyboardBundlePhase;
+export default withKeyboardTarget;
