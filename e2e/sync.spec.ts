@@ -49,7 +49,7 @@ test("a pulled clip reaches the keyboard, and nothing typed reaches the cloud", 
   await phone.button("Paste", tablet).click();
   await expect(rowsOf(phone.app)).toHaveText([/blue door.*Tablet/]);
   await expect
-    .poll(() => filesIn(page, "Phone/handoff"))
+    .poll(() => filesIn(page, "Phone/handoff/archive"))
     .toContain("blue door");
   await keyboard.openOn();
   await expect(keyboard.root).toContainText("blue door");

@@ -30,6 +30,7 @@ const createPhone = () => {
     preferences: { getItem: stored.read, setItem: stored.write },
     assets: createMemoryFolder(),
     handoff: createMemoryFolder(),
+    archive: createMemoryFolder(),
     cloudPlaces: [],
   };
   return { ports, log };

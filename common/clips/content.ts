@@ -20,7 +20,8 @@ export type TextProblem = "empty" | "textTooLarge";
 // and the mark that stands for a picture in formatted text.
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufffc]/u;
 
-const utf8Length = (text: string) => new TextEncoder().encode(text).length;
+export const utf8Length = (text: string) =>
+  new TextEncoder().encode(text).length;
 
 export const textKind = (text: string) => (isLink(text) ? "link" : "text");
 

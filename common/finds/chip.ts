@@ -15,7 +15,11 @@ interface FindChip {
 }
 
 /** What a find's chip shows, and what a tap does. Only a web, e-mail or phone link opens. */
-export const chipOf = ({ type, value, reading = value }: Find): FindChip => {
+export const chipOf = ({
+  type,
+  value,
+  reading = value,
+}: Omit<Find, "start" | "end">): FindChip => {
   const kind = type === "link" ? "link" : "text";
   const address = kind === "link" ? addressToOpen(value) : null;
   return {

@@ -11,6 +11,8 @@ export interface HandoffContext
   extends History, Omit<LibraryContext, "databaseFolder"> {
   /** Shared with the keyboard. */
   folder: TextFolder;
+  /** Its subfolder for the clips themselves. The keyboard never lists it, so it can grow with the history. */
+  archive: TextFolder;
   settings: ReadonlyStore<Settings>;
   onTierChange: Subscribe;
   lifecycle: { isActive: () => boolean; onChange: Subscribe };

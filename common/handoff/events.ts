@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { hashSchema, stampSchema } from "./format";
+import { sharedClipSchema } from "./snapshot";
 
 /** In the year 2109. A later stamp can only be damage, and would leave the history none to follow it. */
 export const LAST_STAMP = 2 ** 42;
@@ -26,6 +27,8 @@ const pinSchema = z.object({
   isPinned: z.boolean(),
   /** From Undo: the place that the pin had. */
   pinnedAt: z.optional(stamp),
+  /** A clip found in the archive, which the tray must show before the app has run. */
+  clip: z.optional(sharedClipSchema),
 });
 
 export const eventSchema = z.discriminatedUnion("type", [

@@ -68,7 +68,9 @@ export const createHandoff = (context: HandoffContext) => {
     if (!isSnapshotStale) return;
     isSnapshotStale = false;
     try {
-      await publisher.publish();
+      const { lacksVolumes, lacksFinds } = await publisher.publish();
+      if (lacksFinds) isSnapshotStale = true;
+      if (lacksVolumes) republish();
     } catch (error) {
       isSnapshotStale = true;
       throw error;

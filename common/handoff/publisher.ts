@@ -3,23 +3,26 @@ import { assetOf } from "../clips/assets";
 import { FREE_CLIPS } from "../clips/tier";
 import type { Queries } from "../database/connection";
 import { pinsAndNewest } from "../history";
+import { longTextNames, openArchive } from "./archive";
 import type { HandoffContext } from "./context";
 import {
+  chunkFile,
   INLINE_TEXT_BYTES,
-  isAttachment,
-  isLongText,
-  longTextFile,
+  isLeftByVersion1,
   NEWEST_CLIPS,
   snapshotFile,
-  snapshotIdFile,
   thumbnailFile,
   type SharedClip,
   type Snapshot,
 } from "./snapshot";
 import { inboxReceipts } from "./tables";
+import { catalogFile } from "./volume";
+import { createVolumeWriter } from "./volumeWriter";
 
 /** More than the free tier shows, so that a delete in the keyboard reveals the next clip. */
 const FREE_WITH_RESERVE = 4 * FREE_CLIPS;
+/** The first volumes of a long history take many rounds, so that nobody waits for all of them. */
+const VOLUMES_MS = 1_000;
 
 const takeSnapshot = async (
   db: Queries,
@@ -30,54 +33,78 @@ const takeSnapshot = async (
     .from(inboxReceipts);
   const newest = await pinsAndNewest(db, {
     limit: isPro ? NEWEST_CLIPS : FREE_WITH_RESERVE,
-    withAssets: isPro,
+    isPro,
     maxTextBytes: INLINE_TEXT_BYTES,
   });
   return { isPro, deviceName, takenThrough: receipts?.latest ?? 0, ...newest };
 };
 
-/** Writes the snapshot and the files beside it, and removes those of clips that have left it. */
-export const createPublisher = ({
-  folder,
-  assets,
-  library,
-  database,
-  crypto,
-  deviceName,
-  isPro,
-  thumbnail,
-  faults,
-}: Omit<
+type PublisherContext = Pick<
   HandoffContext,
-  | "settings"
-  | "onTierChange"
-  | "lifecycle"
-  | "syncProgress"
-  | "saveTypingCounts"
->) => {
+  | "folder"
+  | "archive"
+  | "assets"
+  | "library"
+  | "database"
+  | "clock"
+  | "crypto"
+  | "deviceName"
+  | "isPro"
+  | "thumbnail"
+  | "faults"
+>;
+
+/** Writes the snapshot and the archive, and removes the files of clips that have left them. */
+export const createPublisher = (context: PublisherContext) => {
+  const { folder, assets, database, clock, deviceName, faults } = context;
   let undrawn: SharedClip[] = [];
 
+  /** Tells what is left for a later round. */
   const publish = async () => {
-    const snapshot = await database.read((db) =>
-      takeSnapshot(db, { isPro: isPro(), deviceName }),
+    const isPro = context.isPro();
+    const { clips, ...facts } = await database.read((db) =>
+      takeSnapshot(db, { isPro, deviceName }),
     );
-    const unclaimed = new Set((await folder.list()).filter(isAttachment));
-    const unwritten = snapshot.clips
-      .filter(isLongText)
-      .filter(({ hash }) => !unclaimed.delete(longTextFile(hash).name));
-    undrawn = snapshot.clips
-      .filter(({ kind }) => kind === "image" && snapshot.isPro)
-      .filter(({ hash }) => !unclaimed.delete(thumbnailFile(hash).name));
+    const archive = await openArchive(context);
+    const volumes = createVolumeWriter(database, archive);
+    const images = isPro ? clips.filter(({ kind }) => kind === "image") : [];
+    const thumbnailOf = ({ hash }: SharedClip) => thumbnailFile(hash).name;
+    undrawn = images.filter((image) => !archive.has(thumbnailOf(image)));
 
-    // Removing comes first, so that a full disk cannot keep a deleted text.
-    for (const name of unclaimed) await folder.remove(name);
-    for (const { id, hash } of unwritten) {
-      const clip = await library.get(id);
-      if (clip?.hash === hash && clip.text !== null)
-        await longTextFile(hash).write(folder, clip.text);
+    const sweep = async (ofVolumes: string[]) => {
+      const { chunks = [] } = (await snapshotFile.read(folder)) ?? {};
+      await archive.removeAllBut([
+        catalogFile.name,
+        ...chunks.map((hash) => chunkFile(hash).name),
+        ...longTextNames(clips),
+        ...images.map(thumbnailOf),
+        ...ofVolumes,
+      ]);
+    };
+
+    try {
+      const chunks = (await archive.putClips(clips)).map(({ hash }) => hash);
+      await snapshotFile.update(folder, { ...facts, chunks });
+      for (const name of (await folder.list()).filter(isLeftByVersion1))
+        await folder.remove(name);
+
+      const until = clock.now() + VOLUMES_MS;
+      if (!isPro) await volumes.dropAll();
+      while (isPro && (await volumes.rewriteNext()) && clock.now() < until);
+
+      const { catalog, files, outdatedFiles } = await volumes.current();
+      await catalogFile.update(context.archive, catalog);
+      // Most files of an outdated volume will serve it again, in the round that follows at once.
+      await sweep([...files, ...outdatedFiles]);
+      return {
+        lacksVolumes: !catalog.isComplete,
+        lacksFinds: isPro && clips.some(({ finds }) => !finds),
+      };
+    } catch (error) {
+      // A full disk must not keep a deleted text.
+      await sweep((await volumes.current()).files);
+      throw error;
     }
-    await snapshotFile.write(folder, snapshot);
-    await snapshotIdFile.write(folder, crypto.newId());
   };
 
   /** Slow, so it follows the snapshot and gives way to the next one. */
@@ -90,8 +117,10 @@ export const createPublisher = ({
       // Bytes that are still on their way from the cloud will bring a new snapshot.
       if (!arrived.has(asset.assetRef)) continue;
 
-      const address = await faults.watch("thumbnail.draw", thumbnail(asset));
-      if (address) await thumbnailFile(image.hash).write(folder, address);
+      const drawing = context.thumbnail(asset);
+      const address = await faults.watch("thumbnail.draw", drawing);
+      if (address)
+        await thumbnailFile(image.hash).write(context.archive, address);
     }
   };
 

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { clipKinds, isTextKind } from "../clips/clip";
+import { findTypes } from "../clips/find";
 import { defineFormat, hashSchema, stampSchema } from "./format";
 
 /** How many clips the keyboard holds, pins aside. */
@@ -26,6 +27,11 @@ export const sharedClipSchema = z.object({
   updatedAt: stampSchema,
   pinnedAt: z.nullable(stampSchema),
   pinUpdatedAt: stampSchema,
+  name: z._default(optionalText, null),
+  /** Missing without Pro, and until the app has scanned the clip. */
+  finds: z.optional(
+    z.array(z.object({ type: z.enum(findTypes), value: z.string() })),
+  ),
 });
 
 /** A live clip as the keyboard knows it. There its hash is its identity. */
@@ -40,18 +46,26 @@ const snapshotSchema = z.object({
   latestStamp: stampSchema,
   /** The stamp of the latest inbox event that these clips take account of. */
   takenThrough: stampSchema,
-  clips: z.array(sharedClipSchema),
   hasOlder: z.boolean(),
+  /** The files that hold the pins and the newest clips. */
+  chunks: z._default(z.array(hashSchema), []),
+  /** Version 1 held them here. */
+  clips: z.optional(z.array(sharedClipSchema)),
 });
 
-export type Snapshot = z.infer<typeof snapshotSchema>;
+export type Snapshot = Required<Omit<z.infer<typeof snapshotSchema>, "chunks">>;
 
 export const snapshotFile = defineFormat(snapshotSchema).named("snapshot.json");
 
-const plainText = defineFormat(z.string());
+// The rest is in the archive.
 
-/** Changes just after each snapshot, so that an open keyboard can watch for one cheaply. */
-export const snapshotIdFile = plainText.named("edition.json");
+export const chunkFormat = defineFormat(z.array(sharedClipSchema));
+
+/** Named for its content, so it never changes. */
+export const chunkFile = (hash: string) =>
+  chunkFormat.named(`chunk-${hash}.json`);
+
+const plainText = defineFormat(z.string());
 
 export const longTextFile = (hash: string) =>
   plainText.named(`text-${hash}.json`);
@@ -60,4 +74,6 @@ export const longTextFile = (hash: string) =>
 export const thumbnailFile = (hash: string) =>
   plainText.named(`thumbnail-${hash}.json`);
 
-export const isAttachment = (name: string) => /^(?:text|thumbnail)-/.test(name);
+/** That version had no archive, and kept these beside the snapshot. */
+export const isLeftByVersion1 = (name: string) =>
+  /^(?:text-|thumbnail-|edition\.)/.test(name);

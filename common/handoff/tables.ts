@@ -6,3 +6,15 @@ export const inboxReceipts = sqliteTable(
   { id: text("id").primaryKey(), at: integer("at").notNull() },
   (table) => [index("inbox_receipts_by_stamp").on(table.at)],
 );
+
+/** How the history is divided for the keyboard's search. Empty on a desktop, and without Pro. */
+export const volumes = sqliteTable("volumes", {
+  /** It holds the clips from this rank up to the next volume's. */
+  firstRank: integer("first_rank").primaryKey(),
+  /** To its clips, since it was written. */
+  changes: integer("changes").notNull(),
+  /** Null while it holds no clip. */
+  hash: text("hash"),
+  /** All that it needs in the archive. */
+  files: text("files", { mode: "json" }).$type<string[]>().notNull(),
+});

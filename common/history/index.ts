@@ -2,11 +2,13 @@
 export type { LibraryContext } from "./context";
 export type { ClipEditor } from "./editor";
 export type { ChooseTombstones } from "./erasure";
-export { openHistory, type ClipLibrary, type History } from "./library";
 export {
-  areAllLive,
+  clipsInSpan,
   hiddenForKeyboard,
   pinsAndNewest,
-  textsBefore,
-} from "./selections";
+  sizesInSpan,
+  type RankSpan,
+} from "./forKeyboard";
+export { openHistory, type ClipLibrary, type History } from "./library";
+export { areAllLive, textsBefore } from "./selections";
 export { nextUnscanned, storeFinds } from "./storedFinds";

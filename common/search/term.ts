@@ -42,7 +42,8 @@ const LONGEST_GAP = 3;
 /** With fewer letters, a term that is not as typed must be a whole word: `i'm` is not `image`. */
 const FEWEST_LOOSE_LETTERS = 4;
 
-const escaped = (text: string) => text.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&");
+export const escaped = (text: string) =>
+  text.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&");
 
 /** Gaps at the ends stay as they are, so that `-x` is not every x. */
 export const sourceOf = (text: string) =>

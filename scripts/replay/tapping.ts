@@ -63,6 +63,7 @@ const openField = (language: Language, before: string) => {
         deleteBackward: () => replace(text.slice(-1), ""),
         moveCursor: ignore,
         submit: ignore,
+        requestContext: () => undefined,
         onContext: () => ignore,
       },
     },

@@ -48,6 +48,7 @@ export const createPhonePorts = (): AppPorts => ({
   preferences: AsyncStorage,
   assets: expoAssetFolder,
   handoff: nativeFolder(device, "handoff"),
+  archive: nativeFolder(device, "handoff/archive"),
   faults,
 
   clipboard: nativeClipboard,

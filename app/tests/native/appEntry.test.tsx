@@ -42,9 +42,9 @@ test.each(["ios", "android"])(
 
     await app.copyAndPaste("blue door, second floor");
     await app.until(() =>
-      app.folders.handoff
-        .get("snapshot.json")
-        ?.includes("blue door, second floor"),
+      [...app.folders["handoff/archive"].values()]
+        .join()
+        .includes("blue door, second floor"),
     );
 
     expect(app.name).toBe("main");

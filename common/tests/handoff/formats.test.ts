@@ -70,7 +70,7 @@ describe("the stored sample of version 1, which every release must open", () => 
 test.each([
   ["missing", null, "ready"],
   ["half-written", '{"version":1,"content":{"isP', "unreadable"],
-  ["later", '{"version":2,"content":{}}', "unreadable"],
+  ["later", '{"version":3,"content":{}}', "unreadable"],
 ])(
   "with a %s snapshot the keyboard still saves and shows its own clips",
   async (_, json, status) => {
@@ -89,7 +89,7 @@ test.each([
 test("the app reports and clears away a damaged inbox file, and keeps one from a later release", async () => {
   const phone = await openPhone();
   phone.folder.files.set("inbox-recent-a.json", "{");
-  phone.folder.files.set("inbox-recent-b.json", '{"version":2}');
+  phone.folder.files.set("inbox-recent-b.json", '{"version":3}');
   await phone.inApp();
 
   expect(phone.inboxNames()).toEqual(["inbox-recent-b.json"]);

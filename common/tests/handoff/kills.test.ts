@@ -92,6 +92,7 @@ test("a killed app leaves the tray right, and finishes at its next launch", asyn
     const list = async () => (await phone.folder.list()).reverse();
     const doomed = await phone.startApp({
       folder: intercepted({ ...phone.folder, list }, mayDie),
+      archive: intercepted(phone.archive, mayDie),
       library: { ...phone.library, change },
     });
     doomed.stop();

@@ -30,7 +30,7 @@ test("the snapshot holds the pins and the newest 500, and follows the tier", asy
   const [oldest] = (await phone.library.list({ search: "600" })).clips;
   await phone.library.pin(oldest.id);
   await settled();
-  const { clips, hasOlder } = await snapshotFile.read(phone.folder);
+  const { clips, hasOlder } = (await keyboard.open()).getState();
   expect([clips.length, clips[0].text, hasOlder]).toEqual([
     501,
     "clip 600",
@@ -75,7 +75,7 @@ test("a snapshot that cannot be written holds up no setting, and is tried again"
 
   isFull = false;
   await passSecond(phone);
-  expect((await snapshotFile.read(folder)).clips).toHaveLength(1);
+  expect(previewsIn(await phone.startKeyboard().open())).toEqual(["tea"]);
 });
 
 test("the app hears from the keyboard while in front, and on coming back", async () => {

@@ -34,6 +34,7 @@ const startKeyboard = (ports) => {
     learning: createMemoryFolder(),
     ...ports,
     handoff: { ...slicedFolder(ports.handoff), ...ports.handoff },
+    archive: { ...slicedFolder(ports.archive), ...ports.archive },
     clipboard: slicedClipboard(ports.clipboard, ports.crypto),
   };
   const faults = memoryFaultLog(host.clock);
@@ -67,6 +68,7 @@ export const openPhone = async (
   const device = await openLibrary({ isPro, ...storage });
   const { library, clock, crypto } = device;
   const folder = createMemoryFolder();
+  const archive = createMemoryFolder();
   const clipboard = createFakeClipboard();
   jest.spyOn(clipboard, "readText");
   const settings = createStore(() => ({
@@ -80,6 +82,7 @@ export const openPhone = async (
     const handoff = createHandoff({
       ...device,
       folder,
+      archive,
       settings,
       onTierChange: tierChanges.subscribe,
       lifecycle: {
@@ -107,6 +110,7 @@ export const openPhone = async (
   return {
     ...device,
     folder,
+    archive,
     clipboard,
     settings,
     activity,
@@ -119,7 +123,14 @@ export const openPhone = async (
       app.stop();
     },
     startKeyboard: (ports = {}) =>
-      startKeyboard({ clock, crypto, clipboard, handoff: folder, ...ports }),
+      startKeyboard({
+        clock,
+        crypto,
+        clipboard,
+        handoff: folder,
+        archive,
+        ...ports,
+      }),
     setPro: (value) => {
       device.tier.isPro = value;
       tierChanges.emit();
@@ -132,12 +143,23 @@ export const openPhone = async (
     },
     inboxNames: () =>
       [...folder.files.keys()].filter((name) => name.startsWith("inbox-")),
-    allOnDisk: () => [...folder.files].flat().join("\n"),
+    allOnDisk: () => [...folder.files, ...archive.files].flat().join("\n"),
   };
 };
 
 export const previewsIn = (tray) =>
   tray.getState().clips.map(({ preview }) => preview);
+
+/** Resolves to what the tray finds, once it has searched everything. */
+export const searchIn = (tray, query) =>
+  new Promise((resolve) => {
+    const unsubscribe = tray.subscribe(({ found }, previous) => {
+      if (!found?.isComplete || found === previous.found) return;
+      unsubscribe();
+      resolve(found);
+    });
+    tray.search(query);
+  });
 
 export const clipIn = (tray, start) =>
   tray.getState().clips.find(({ preview }) => preview.startsWith(start));

@@ -11,6 +11,30 @@ export const tray = {
   back: "Back to clips",
   details: "Show the whole clip",
   wholeText: "Whole clip",
+  named: "{{heading}}: {{title}}",
+  finds: "Clip Finds",
+  undoPaste: "Undo paste",
+  editSearch: "Change the search “{{query}}”",
+  parts: {
+    unit: { words: "Words", lines: "Lines" },
+    pickBy: { words: "Pick words", lines: "Pick lines" },
+    tapHint: {
+      words: "Tap words to paste only those",
+      lines: "Tap lines to paste only those",
+    },
+    holdHint: {
+      words: "Hold a word to pick all up to it",
+      lines: "Hold a line to pick all up to it",
+    },
+    extend: "Pick all up to here",
+    clear: "Pick none",
+    paste: {
+      words_one: "Paste {{count}} word",
+      words_other: "Paste {{count, number}} words",
+      lines_one: "Paste {{count}} line",
+      lines_other: "Paste {{count, number}} lines",
+    },
+  },
   previousPage: "Previous page",
   nextPage: "Next page",
   gate: {
@@ -30,12 +54,13 @@ export const tray = {
   unreadable: {
     title: "Your clips could not be read",
     body: "Open Jackdaw once to bring them back here.",
+    clip: "This clip could not be read. Try it from the Jackdaw app",
     banner: "Open Jackdaw once to see all your clips",
   },
   older: {
-    pro: "Older clips are in the Jackdaw app",
-    free: "The latest {{count}} clips show here. Older ones are kept",
-    search: "Search older clips in the Jackdaw app",
+    hidden: "Older clips are not shown",
+    searchable: "Search to find older clips",
+    unpublished: "Open Jackdaw once to search all your clips",
   },
   pasted: {
     copied: "Copied. Hold the text field, then tap Paste",

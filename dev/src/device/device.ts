@@ -34,6 +34,7 @@ const createStorage = (deviceName: string) => ({
   assets: indexedDbFolder(`${deviceName}/assets`),
   preferences: indexedDbFolder<string>(`${deviceName}/preferences`),
   handoff: indexedDbFolder<string>(`${deviceName}/handoff`),
+  archive: indexedDbFolder<string>(`${deviceName}/handoff/archive`),
   deviceOnly: indexedDbFolder<string>(`${deviceName}/deviceOnly`),
   learning: indexedDbFolder<string>(`${deviceName}/learning`),
 });
@@ -92,6 +93,7 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     preferences: { getItem: preferences.read, setItem: preferences.write },
     assets,
     handoff: storage.handoff,
+    archive: storage.archive,
     faults: createFaultLog(storage.deviceOnly, systemClock),
     clipboard: createClipboard(system, assets),
     keyboardSetup: createKeyboardSetup(system),

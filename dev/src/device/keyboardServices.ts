@@ -19,7 +19,7 @@ interface Options {
 /** What the device gives its keyboard. On iOS without Full Access, it refuses what iOS refuses. */
 export const createKeyboardServices = ({
   system,
-  ports: { clock, crypto, clipboard, handoff },
+  ports: { clock, crypto, clipboard, handoff, archive },
   learning,
   onHandoffWritten,
   onRoundRequested,
@@ -50,6 +50,7 @@ export const createKeyboardServices = ({
       },
       SLICE_LENGTH,
     ),
+    archive: slicedFolder(archive, SLICE_LENGTH),
     loadDictionary: async () => (await fetch("/dictionary.bin")).arrayBuffer(),
     loadEmoji: async () => (await fetch("/emoji.json")).text(),
     contactNames: () =>

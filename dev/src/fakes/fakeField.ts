@@ -69,6 +69,7 @@ export const createFakeField = (
         document.splice(to, to, "");
       }),
     submit: () => edit(true, document.submit),
+    requestContext: () => reportLater(context()),
     onContext: reports.subscribe,
   };
 

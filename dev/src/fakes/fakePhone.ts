@@ -79,6 +79,7 @@ export const createFakePhone = ({
     crypto: nodeCrypto,
     onSession: sessions.onSession,
     handoff: slicedFolder(createMemoryFolder<string>()),
+    archive: slicedFolder(createMemoryFolder<string>()),
     learning: createMemoryFolder<string>(),
     loadDictionary: () => Promise.resolve(dictionary),
     loadEmoji: () => Promise.resolve(emoji),

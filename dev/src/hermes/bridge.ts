@@ -9,6 +9,7 @@ export interface Phone {
   /** Two bytes to a character, since the VM reads no files. */
   dictionary: { byteSize: number; characters: string };
   handoff: Record<string, PackedText>;
+  archive: Record<string, PackedText>;
 }
 
 interface Copy {
@@ -37,6 +38,7 @@ const bytesOf = ({ byteSize, characters }: Phone["dictionary"]) => {
 export const installBridge = (phone: Phone) => {
   const folders = {
     handoff: new Map(Object.entries(phone.handoff)),
+    "handoff/archive": new Map(Object.entries(phone.archive)),
     learning: new Map<string, PackedText>(),
     deviceOnly: new Map<string, PackedText>(),
   };

@@ -25,6 +25,21 @@ export const FIELDS: { label: string; hint: string; traits: FieldTraits }[] = [
   },
   { label: "Number", hint: "0", traits: { ...VERBATIM, kind: "number" } },
   {
+    label: "Telephone",
+    hint: "+44 7700 900461",
+    traits: { ...VERBATIM, kind: "phone" },
+  },
+  {
+    label: "One-time code",
+    hint: "123456",
+    traits: {
+      ...VERBATIM,
+      kind: "number",
+      isIncognito: true,
+      isOneTimeCode: true,
+    },
+  },
+  {
     label: "Password",
     hint: "Never saved",
     traits: { ...VERBATIM, isPassword: true },

@@ -6,6 +6,8 @@ export interface FieldTraits {
   isPassword: boolean;
   /** The app asks that nothing be learned, as in a private browser tab. */
   isIncognito: boolean;
+  /** Only iOS says so. On Android such a field is one for a number. */
+  isOneTimeCode?: boolean;
   allowsCorrection: boolean;
   capitalization: "none" | "words" | "sentences" | "characters";
   returnKey: "newline" | "send" | "search" | "go" | "next" | "done";
@@ -37,6 +39,8 @@ export interface TextField {
   moveCursor: (offset: number) => void;
   /** Performs the return key's action, when that is not a new line. */
   submit: () => void;
+  /** Asks for a report, which comes through `onContext`. */
+  requestContext: () => void;
   /** After the app or the user changed the text or the selection, and sometimes after our own edits. */
   onContext: Subscribe<TextContext>;
 }

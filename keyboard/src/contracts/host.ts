@@ -40,6 +40,8 @@ export interface KeyboardHost {
 
   /** Shared with the app. Behind a closed gate, only the settings file may be read. */
   handoff: SlicedFolder;
+  /** Its subfolder, with the clips that the app publishes. */
+  archive: SlicedFolder;
   /** The keyboard's own files. Always writable, and outside backups and sync. */
   learning: TextFolder;
   /** The files in `keyboard/assets`, which ship beside the bundle: `dictionary.bin` and `emoji.json`. */

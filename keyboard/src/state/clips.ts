@@ -4,6 +4,12 @@ import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { Slices } from "@jackdaw/common/system/slices";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "../engine/clips/tray";
+import {
+  codeFor,
+  fillingOf,
+  fitCopy,
+  newestFirst,
+} from "../engine/offers/fieldFit";
 import type { Editing } from "./editing";
 import type { Panels } from "./panels";
 import { isSearching, trayOf, type View } from "./view";
@@ -14,58 +20,79 @@ export const createTrayActions = (
   editing: Editing,
   panels: Panels,
 ) => {
-  const close = () => view.setState({ openHash: null });
-
   const action =
     <Args extends unknown[]>(
       run: (tray: Tray, ...args: Args) => Promise<void>,
     ) =>
     async (...args: Args) => {
       const tray = trayOf(view.getState());
-      close();
+      view.setState({ reading: null });
       if (tray) await run(tray, ...args);
     };
 
+  /** After a paste the keys belong to the field again. */
+  const pasteAction: typeof action = (run) =>
+    action((tray, ...args) => {
+      if (isSearching(view.getState())) panels.finishQuery();
+      return run(tray, ...args);
+    });
+
   /** Nothing that ends after its session may be typed in the next one. */
-  const inserter = (tray: Tray) => async (text: Slices) => {
-    if (trayOf(view.getState()) === tray) await editing.paste(text);
+  const insert = async (tray: Tray, text: Slices, typed?: string) => {
+    if (trayOf(view.getState()) === tray) await editing.paste(text, typed);
   };
 
-  const report = ({ toasts }: Tray, outcome: CaptureOutcome): void =>
-    toasts.show(
+  const fillingFor = (tray: Tray) =>
+    fillingOf(view.getState().session, tray.getState().isPro);
+
+  const pasteClip = async (tray: Tray, clip: SharedClip, typed?: string) => {
+    const result = await tray.paste(clip, (text) => insert(tray, text, typed));
+    if (result !== "inserted") tray.toasts.show(t(`tray.pasted.${result}`));
+  };
+
+  const revealNewest = (tray: Tray) => {
+    const [justSaved = null] = [...tray.getState().clips].sort(newestFirst);
+    view.setState({ justSaved });
+  };
+
+  const report = (tray: Tray, outcome: CaptureOutcome): void => {
+    if (outcome === "saved") revealNewest(tray);
+    tray.toasts.show(
       t(`capture.outcome.${outcome}`),
       outcome === "likelySecret"
         ? { label: t("capture.saveAnyway"), onPress: saveAnyway }
         : undefined,
     );
+  };
 
   const saveAnyway = action(async (tray) =>
     report(tray, await tray.saveAnyway()),
   );
 
   return {
-    open: ({ hash }: SharedClip) => {
-      panels.show("clips");
-      view.setState({ openHash: hash });
-    },
-    close,
     saveAnyway,
 
     saveClipboard: action(async (tray) =>
       report(tray, await tray.saveClipboard()),
     ),
 
-    pasteCopied: action(async (tray) => {
-      const outcome = await tray.pasteCopied(inserter(tray));
-      if (outcome) report(tray, outcome);
+    pasteCopied: pasteAction(async (tray) => {
+      const outcome = await tray.pasteCopied((copy) =>
+        insert(tray, fitCopy(fillingFor(tray), copy)),
+      );
+      // That it was saved shows, since its clip takes the offer's place.
+      if (outcome === "saved") revealNewest(tray);
+      else if (outcome) report(tray, outcome);
     }),
 
-    paste: action(async (tray, clip: SharedClip) => {
-      const pasting = tray.paste(clip, inserter(tray));
-      if (isSearching(view.getState())) panels.setQuery(null);
-      const result = await pasting;
-      if (result !== "inserted") tray.toasts.show(t(`tray.pasted.${result}`));
+    /** Pastes what the field wants of a clip. `typed` found it, and gives way to it. */
+    paste: pasteAction((tray, clip: SharedClip, typed?: string) => {
+      const code = codeFor(fillingFor(tray), clip);
+      return code ? insert(tray, [code], typed) : pasteClip(tray, clip, typed);
     }),
+    pasteWhole: pasteAction(pasteClip),
+    pastePart: pasteAction((tray, text: string) => insert(tray, [text])),
+    undoPaste: () => void editing.edit((typist) => typist.undoPaste()),
 
     togglePin: action(({ togglePin, toasts }, clip: SharedClip) =>
       togglePin(clip, () =>

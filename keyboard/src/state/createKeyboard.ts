@@ -12,8 +12,9 @@ import { createEditing } from "./editing";
 import { createEmojiPicker } from "./emoji";
 import { createKeys } from "./keys";
 import { createPanels } from "./panels";
+import { createReading } from "./reading";
 import { followSessions } from "./sessions";
-import { watchTray } from "./trayWatch";
+import { keepTraySearched, watchTray } from "./trayWatch";
 import { createView, showsKeys } from "./view";
 
 export type KeyboardModel = ReturnType<typeof createKeyboard>;
@@ -45,6 +46,7 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
     const stops = [
       keepBoardPlaced(view),
       watchTray(view, clock),
+      keepTraySearched(view),
       emoji.loadOnDemand(),
       followSessions({
         host,
@@ -65,6 +67,7 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
     surface,
     keys,
     panels,
+    reading: createReading(view, panels),
     emoji,
     clips: createTrayActions(view, editing, panels),
     pick: (suggestion: Suggestion) =>

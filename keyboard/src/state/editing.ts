@@ -16,7 +16,13 @@ export const createEditing = (view: View, clock: Clock) => {
 
   const updateOffer = () => {
     alarm.cancel();
-    if (typist) view.setState({ offer: typist.offer(view.getState().shift) });
+    if (!typist) return;
+    view.setState({
+      offer: typist.offer(view.getState().shift),
+      isFieldEmpty: typist.isFieldEmpty(),
+      typedLine: typist.typedLine(),
+      canUndoPaste: typist.canUndoPaste(),
+    });
   };
 
   const alarm = createAlarm(clock, updateOffer);
@@ -62,11 +68,13 @@ export const createEditing = (view: View, clock: Clock) => {
       return null;
     },
 
-    paste: (text: Slices) =>
+    /** `typed` gives way to the text, if it still stands before the cursor. */
+    paste: (text: Slices, typed?: string) =>
       enqueue(async (isWanted) => {
+        let add: ReturnType<Typist["beginPaste"]> | undefined;
         for await (const slice of text) {
           if (!isWanted()) return;
-          editNow(({ paste }) => paste(slice));
+          editNow(({ beginPaste }) => (add ??= beginPaste(typed))(slice));
         }
       }),
 

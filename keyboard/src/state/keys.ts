@@ -6,7 +6,7 @@ import { lastGrapheme } from "../engine/text/graphemes";
 import { DOUBLE_TAP_MS, type Intents } from "../engine/touch/gesture";
 import type { Editing } from "./editing";
 import type { Panels } from "./panels";
-import { isSearching, type View } from "./view";
+import { isSearching, typedQuery, type View } from "./view";
 
 /** A letter nearly always follows these, so they turn the page back. */
 const BEFORE_LETTERS = [" ", "'"];
@@ -43,8 +43,8 @@ export const createKeys = ({
   };
 
   const type = (plain: string, touch: Point | null = null) => {
-    const { query, shift } = view.getState();
-    const text = shiftKey(plain, shift);
+    const query = typedQuery(view.getState());
+    const text = shiftKey(plain, view.getState().shift);
     shiftTappedAt = -Infinity;
     if (query === null) editing.edit((typist) => typist.type(text, touch));
     else panels.setQuery(query + text);
@@ -52,19 +52,21 @@ export const createKeys = ({
   };
 
   const backspace = () => {
-    const { query } = view.getState();
+    const query = typedQuery(view.getState());
     if (query === null) editing.edit((typist) => typist.backspace());
     else panels.setQuery(query.slice(0, -lastGrapheme(query).length));
+  };
+
+  const enter = () => {
+    if (isSearching(view.getState())) panels.finishQuery();
+    else editing.edit((typist) => typist.enter());
+    view.setState({ page: "letters" });
   };
 
   const commands: Record<Command, (touch: Point | null) => void> = {
     space: (touch) =>
       type(" ", view.getState().page === "letters" ? touch : null),
-    return: () => {
-      if (isSearching(view.getState())) panels.setQuery(null);
-      else editing.edit((typist) => typist.enter());
-      view.setState({ page: "letters" });
-    },
+    return: enter,
     backspace,
     shift: tapShift,
     emoji: () => panels.show("emoji"),
@@ -99,5 +101,5 @@ export const createKeys = ({
     },
   } satisfies Intents;
 
-  return { ...intents, backspace };
+  return { ...intents, backspace, enter };
 };

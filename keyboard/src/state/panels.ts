@@ -1,27 +1,37 @@
 import type { Editing } from "./editing";
-import { trayOf, type Panel, type View } from "./view";
+import { HOME, trayOf, type Panel, type Place, type View } from "./view";
 
 export type Panels = ReturnType<typeof createPanels>;
 
 export const createPanels = (view: View, editing: Editing) => {
-  /** Null ends the search. */
-  const setQuery = (query: string | null) => {
-    view.setState({ query });
+  const moveTo = (place: Partial<Place>) => {
+    view.setState({ ...place, justSaved: null });
     editing.updateShift();
-    const state = view.getState();
-    trayOf(state)?.toasts.dismissNews();
-    trayOf(state)?.search(state.panel === "clips" ? (query ?? "") : "");
+    trayOf(view.getState())?.toasts.dismissNews();
   };
 
+  const endSearch = () => moveTo({ query: null, isTypingQuery: false });
+
   return {
-    setQuery,
-    beginSearch: () => {
-      view.setState({ page: "letters" });
-      setQuery("");
+    moveTo,
+    endSearch,
+    /** Begins a search, or goes on typing the one whose matches show. */
+    beginSearch: () =>
+      moveTo({
+        query: view.getState().query ?? "",
+        isTypingQuery: true,
+        reading: null,
+        page: "letters",
+      }),
+    setQuery: (query: string) => moveTo({ query }),
+    /** Puts the keys away. In the tray the matches stay, as its tiles. */
+    finishQuery: () => {
+      const { panel, query } = view.getState();
+      if (panel === "clips" && query?.trim()) moveTo({ isTypingQuery: false });
+      else endSearch();
     },
     show: (panel: Panel) => {
-      view.setState({ panel, page: "letters", openHash: null });
-      setQuery(null);
+      moveTo({ ...HOME, panel });
       if (panel === "clips") void trayOf(view.getState())?.refresh();
     },
   };

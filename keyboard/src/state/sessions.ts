@@ -5,6 +5,7 @@ import { keyboardHeight } from "../engine/layout/heights";
 import { createCounter } from "../engine/typing/counter";
 import { createTypist } from "../engine/typing/typist";
 import type { Editing } from "./editing";
+import { createPlaceKeeper } from "./turning";
 import { FRESH, type View } from "./view";
 
 interface SessionsContext {
@@ -26,6 +27,7 @@ export const followSessions = ({
   cancelTouch,
 }: SessionsContext) => {
   const counter = createCounter(host, gate.shareTypingCounts);
+  const placeFor = createPlaceKeeper(host.clock);
   const settings = () => gate.getState().settings;
 
   const end = () => {
@@ -53,7 +55,12 @@ export const followSessions = ({
 
   const follow = (session: Session | null) => {
     if (view.getState().session) end();
-    view.setState({ ...FRESH, session, access: gate.getState().access });
+    view.setState((ending) => ({
+      ...FRESH,
+      ...placeFor(ending, session),
+      session,
+      access: gate.getState().access,
+    }));
     if (session) void begin(session);
   };
 

@@ -9,6 +9,17 @@ const showsClips = (state: ViewState) =>
     ? state.offer.kind === "clips"
     : state.panel === "clips" && !isSearching(state);
 
+const clipQuery = ({ panel, query }: ViewState) =>
+  panel === "clips" ? query : null;
+
+/** The query outlives its tray when the phone is turned. */
+export const keepTraySearched = (view: View) =>
+  view.subscribe((state, previous) => {
+    const query = clipQuery(state);
+    if (query !== clipQuery(previous) || state.access !== previous.access)
+      trayOf(state)?.search(query);
+  });
+
 /** A copy can be made, or the app used alongside, while the keyboard stays up. Neither can call us. */
 export const watchTray = (view: View, clock: Clock) => {
   const alarm = createAlarm(clock, () => {

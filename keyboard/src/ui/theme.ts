@@ -1,6 +1,7 @@
 import { palettes, type Palette } from "@jackdaw/common/theme/palette";
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
+import { BAR_HEIGHT } from "../engine/layout/heights";
 
 /** Half the space between two keys, tiles or chips, in points. */
 export const GUTTER = 3;
@@ -24,6 +25,13 @@ export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: "row", alignItems: "center" },
+  /** A row of pills across the keyboard. */
+  bar: {
+    height: BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: GUTTER,
+  },
   centered: { alignItems: "center", justifyContent: "center" },
   pressed: { opacity: 0.6 },
   clipped: { overflow: "hidden" },

@@ -20,6 +20,7 @@ const openRecorded = async (platform = "ios", settings = {}) => {
   const keyboard = phone.startKeyboard({
     platform,
     handoff: intercepted(phone.folder, record),
+    archive: intercepted(phone.archive, record),
     clipboard: intercepted(phone.clipboard, record),
     haptic: () => record("haptic"),
   });
@@ -90,7 +91,6 @@ test("withdrawn access empties the tray at once, and cuts it off from the host",
   show({ hasFullAccess: false });
   expect(tray.getState()).toMatchObject({
     clips: [],
-    newest: [],
     found: null,
   });
 

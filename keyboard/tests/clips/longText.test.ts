@@ -77,7 +77,7 @@ test("a file that was cut short pastes nothing", async () => {
 });
 
 test("its pages make up all of it", async () => {
-  const { tray, saveWith, inApp, folder } = await start();
+  const { tray, saveWith, inApp, archive } = await start();
   await saveWith(tray, NOTES);
   await inApp();
   const [clip] = tray.getState().clips;
@@ -87,7 +87,7 @@ test("its pages make up all of it", async () => {
     pages.push(await tray.pageOf(clip, pages.length));
   expect(pages.length).toBeGreaterThan(1);
   expect(pages.map(({ text }) => text).join("")).toBe(
-    await longTextFile(clip.hash).read(folder),
+    await longTextFile(clip.hash).read(archive),
   );
 });
 

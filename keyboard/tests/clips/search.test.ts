@@ -1,4 +1,10 @@
-import { longText, openPhone } from "@jackdaw/common/tests/support/handoff";
+import { excerpt } from "@jackdaw/common/search/excerpt";
+import {
+  longText,
+  openPhone,
+  searchIn,
+} from "@jackdaw/common/tests/support/handoff";
+import { pause } from "@jackdaw/common/system/tasks";
 import { fileOf } from "@jackdaw/common/tests/support/library";
 import fc from "fast-check";
 
@@ -7,16 +13,11 @@ const start = async (...texts) => {
   await phone.inApp(() => phone.saveAll(...texts));
   const tray = await phone.startKeyboard().open();
 
-  const find = (query) =>
-    new Promise((resolve) => {
-      const unsubscribe = tray.subscribe(({ found }) => {
-        if (!found.isComplete) return;
-        unsubscribe();
-        resolve(found.clips);
-      });
-      tray.search(query);
-    });
-  const lines = async (query) => (await find(query)).map(tray.excerpt);
+  const find = async (query) => (await searchIn(tray, query)).clips;
+  const lines = async (query) =>
+    Array.from((await searchIn(tray, query)).matches.values(), (match) =>
+      excerpt(match.text, match, 30),
+    );
   return { ...phone, tray, find, lines };
 };
 
@@ -30,21 +31,22 @@ test.each([
   expect(await lines(query)).toEqual([text]);
 });
 
-test("answers at once from short texts, then shows the matching part of a long one", async () => {
+test("answers first from short texts, then shows the matching part of a long one", async () => {
   const { tray, lines } = await start(
     "zebra crossing",
     `${"Straße ".repeat(3_000)}/zebra.xml`,
   );
-  tray.search("ebra");
-  expect(tray.getState().found).toMatchObject({
+  const answers = [];
+  tray.subscribe(({ found }) => answers.push(found));
+
+  expect(await lines("ebra")).toEqual([
+    "zebra crossing",
+    expect.stringMatching(/^….{0,20}\/zebra\.xml$/),
+  ]);
+  expect(answers[0]).toMatchObject({
     clips: [{ text: "zebra crossing" }],
     isComplete: false,
   });
-
-  expect(await lines("ebra")).toEqual([
-    expect.stringMatching(/^….{0,20}\/zebra\.xml$/),
-    "zebra crossing",
-  ]);
 });
 
 test("searches long texts to their ends, as the query grows and shrinks", async () => {
@@ -63,9 +65,10 @@ test("results follow the clips, and include file names", async () => {
   tray.search("lemon");
   await inApp(() => library.saveFile(fileOf("lemons.pdf", "application/pdf")));
   await tray.refresh();
-  expect(tray.getState().found.clips.map(tray.excerpt)).toEqual([
-    "lemons.pdf",
-    "lemon tart",
+  while (!tray.getState().found.isComplete) await pause();
+  expect(tray.getState().found.clips).toMatchObject([
+    { text: "lemon tart" },
+    { fileName: "lemons.pdf" },
   ]);
 
   tray.search(" ");

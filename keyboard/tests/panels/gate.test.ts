@@ -1,7 +1,7 @@
 import { snapshotFile } from "@jackdaw/common/handoff/snapshot";
 import { openKeyboard } from "../support/keyboard";
 
-const NEEDS_ACCESS = /^(clipboard|haptic|pasteAsset|handoff)/;
+const NEEDS_ACCESS = /^(clipboard|haptic|pasteAsset|handoff|archive)/;
 
 /** Notes every call on the host, however deep, as `handoff.read settings.json`. */
 const recorded = (target, calls: string[], path = "") =>
@@ -94,16 +94,16 @@ test.each([
 );
 
 test("when access is withdrawn, nothing lingers even for a moment", async () => {
-  const { copy, clips, tray, show, state } = await openKeyboard();
+  const { copy, clips, reading, tray, show, state } = await openKeyboard();
   copy("a copied line");
   await clips.saveClipboard();
-  clips.open(tray().clips[0]);
+  reading.open(tray().clips[0]);
   const saving = clips.saveClipboard();
 
   show({ hasFullAccess: false });
   const closed = {
     access: { status: "noFullAccess" },
-    openHash: null,
+    reading: null,
   };
   expect(state()).toMatchObject(closed);
   await saving;

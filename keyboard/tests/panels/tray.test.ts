@@ -1,3 +1,4 @@
+import { pause } from "@jackdaw/common/system/tasks";
 import { openKeyboard } from "../support/keyboard";
 
 const withClips = async (texts: string[], options = {}) => {
@@ -47,11 +48,12 @@ test("a search is typed on our keys, and nothing of it reaches the field", async
   panels.beginSearch();
   type("⌫⌫brulee cremx⌫e");
   drag(at(" "), at(" ", -60));
+  while (!tray().found?.isComplete) await pause();
   expect(tray().found.clips).toMatchObject([{ text: "Crème brûlée" }]);
 
   keyboard.swipe("world");
   type("\n");
-  expect(state()).toMatchObject({ panel: "clips", query: null });
+  expect(state()).toMatchObject({ panel: "clips", isTypingQuery: false });
   expect([keyboard.text(), keyboard.beforeCursor()]).toEqual([
     "draft",
     "draft",

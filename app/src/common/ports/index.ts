@@ -16,6 +16,8 @@ export interface AppPorts extends CorePorts {
   faults: FaultLog;
   /** Shared with the keyboard. */
   handoff: TextFolder;
+  /** Its subfolder, for the clips that the app publishes. */
+  archive: TextFolder;
 
   clipboard: AppClipboard;
   keyboardSetup: KeyboardSetup;

@@ -37,6 +37,8 @@ export const field: TextField = {
   deleteBackward: () => keyboard.deleteBackward(),
   moveCursor: (offset) => keyboard.moveCursor(offset),
   submit: () => keyboard.submit(),
+  // Both hosts report after every edit, even an empty one.
+  requestContext: () => replaceText("", ""),
   onContext: (listener) =>
     listen("onText", (report) => listener(toContext(report))),
 };

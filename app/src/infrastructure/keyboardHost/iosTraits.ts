@@ -42,6 +42,7 @@ export const iosTraits = (field: IosField): FieldTraits => ({
   isIncognito:
     field.contentType === "oneTimeCode" ||
     field.contentType === "creditCardNumber",
+  isOneTimeCode: field.contentType === "oneTimeCode",
   allowsCorrection: field.autocorrectionType !== NO_AUTOCORRECTION,
   capitalization: CAPITALIZATIONS[field.autocapitalizationType] ?? "none",
   returnKey: RETURN_KEYS[field.returnKeyType] ?? "newline",

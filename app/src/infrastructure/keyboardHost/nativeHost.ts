@@ -20,6 +20,7 @@ export const nativeHost: KeyboardHost = {
   field,
 
   handoff: nativeSlicedFolder("handoff"),
+  archive: nativeSlicedFolder("handoff/archive"),
   learning: nativeFolder(keyboard, "learning"),
   loadDictionary: isIos ? mapDictionary : copyDictionary,
   loadEmoji: () => keyboard.readEmoji(),

@@ -36,6 +36,7 @@ export const moduleDoubles = (platform, behaviours) =>
 export const createCore = () => {
   const folders = {
     handoff: new Map(),
+    "handoff/archive": new Map(),
     deviceOnly: new Map(),
     learning: new Map(),
   };

@@ -4,22 +4,28 @@ import {
   longTextFile,
   type SharedClip,
 } from "@jackdaw/common/handoff/snapshot";
-import { pagesOf, type SlicedFolder } from "@jackdaw/common/system/slices";
+import { pagesOf } from "@jackdaw/common/system/slices";
+import type { Folders } from "./guardedHost";
 
 type TextClip = Pick<SharedClip, "text" | "hash">;
 
-/** The app may move a text from the inbox to its own file at any moment, also during a read. */
-const filesWith = async function* (folder: SlicedFolder, hash: string) {
+/** The app may move a text to the archive at any moment, also during a read. */
+const filesWith = async function* (
+  { handoff, archive }: Folders,
+  hash: string,
+) {
   const published = longTextFile(hash).name;
-  yield published;
-  const names = await folder.list();
-  yield* names.filter((name) => name.startsWith(inboxPrefix.long(hash)));
-  yield published;
+  yield archive.readSlices(published);
+  // In the inbox, or where version 1 kept it.
+  for (const name of await handoff.list())
+    if (name === published || name.startsWith(inboxPrefix.long(hash)))
+      yield handoff.readSlices(name);
+  yield archive.readSlices(published);
 };
 
 /** A clip's text. Throws if its file is gone or damaged, perhaps after some slices. */
 export const slicesOf = async function* (
-  folder: SlicedFolder,
+  folders: Folders,
   { text, hash }: TextClip,
 ) {
   if (text !== null) {
@@ -28,9 +34,9 @@ export const slicesOf = async function* (
   }
 
   let given = 0;
-  for await (const name of filesWith(folder, hash)) {
+  for await (const file of filesWith(folders, hash)) {
     let read = 0;
-    for await (const { slice, isLast } of decodeText(folder.readSlices(name))) {
+    for await (const { slice, isLast } of decodeText(file)) {
       read += slice.length;
       if (read > given) yield slice.slice(given - read);
       given = Math.max(given, read);
@@ -42,22 +48,22 @@ export const slicesOf = async function* (
 
 /** Null past the last page. */
 export const pageOf = async (
-  folder: SlicedFolder,
+  folders: Folders,
   clip: TextClip,
   number: number,
 ) => {
   let passed = 0;
-  for await (const page of pagesOf(slicesOf(folder, clip)))
+  for await (const page of pagesOf(slicesOf(folders, clip)))
     if (passed++ === number) return { ...page, number };
   return null;
 };
 
 /** Reads to the end first, so that a damaged file pastes nothing instead of a part. */
 export const slicesToPaste = async function* (
-  folder: SlicedFolder,
+  folders: Folders,
   clip: TextClip,
 ) {
-  const rehearsal = slicesOf(folder, clip);
+  const rehearsal = slicesOf(folders, clip);
   while (!(await rehearsal.next()).done);
-  yield* slicesOf(folder, clip);
+  yield* slicesOf(folders, clip);
 };

@@ -8,7 +8,7 @@ import {
 import type { Snapshot } from "@jackdaw/common/handoff/snapshot";
 import { eventsIn, type FolderContents } from "./folderReader";
 import type { InboxHost } from "./guardedHost";
-import { overlay } from "./overlay";
+import { overlay, trayClips } from "./overlay";
 
 /** Each recent file costs a read whenever the keyboard opens. */
 const MOST_RECENT_FILES = 16;
@@ -50,7 +50,7 @@ const dropText = async (host: InboxHost, hash: string) => {
 /** An event is older once it bears on no clip that the tray would show, with or without it. */
 const splitByAge = (events: InboxEvent[], published: Snapshot) => {
   const inReach = new Set(
-    [...published.clips, ...overlay(published, events).clips].map(
+    [...published.clips, ...trayClips(overlay(published, events))].map(
       ({ hash }) => hash,
     ),
   );

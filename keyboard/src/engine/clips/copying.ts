@@ -20,6 +20,8 @@ import type { Queue } from "./inboxWriter";
 
 export interface Offers {
   /** The clipboard holds text that Jackdaw has neither saved nor written. */
+  hasUnsavedCopy: boolean;
+  /** The same, until the user types on. */
   offersPaste: boolean;
   /** The text on the clipboard was taken for a secret. */
   offersSaveAnyway: boolean;
@@ -117,8 +119,10 @@ export const createCopying = ({
     const note = await noteOn(description);
     const isUnsaved = !note || note.skipped !== undefined;
     const notSaved = reasonNotSaved(description, note);
+    const hasUnsavedCopy = isReadable(description) && isUnsaved;
     show({
-      offersPaste: isReadable(description) && isUnsaved && !isDismissed,
+      hasUnsavedCopy,
+      offersPaste: hasUnsavedCopy && !isDismissed,
       offersSaveAnyway: notSaved === "likelySecret",
       notSaved,
     });

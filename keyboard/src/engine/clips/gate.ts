@@ -25,7 +25,7 @@ import { workOn } from "./work";
 /** The host without what needs Full Access. Only the gate is handed the whole of it. */
 export type TypingHost = Omit<
   KeyboardHost,
-  "handoff" | "clipboard" | "pasteAsset" | "haptic" | "requestRound"
+  "handoff" | "archive" | "clipboard" | "pasteAsset" | "haptic" | "requestRound"
 > & { faults: Faults };
 
 type Obstacle = "noFullAccess" | "switchedOff" | "locked";
@@ -55,7 +55,8 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   // Outlasts its session, so that a write can finish as the keyboard hides.
   let mayUseFolder = false;
   const permit = { isGranted: () => mayUseFolder, decided: () => decision };
-  const handoff = guardFolder(host, permit);
+  const handoff = guardFolder(host.handoff, permit);
+  const archive = guardFolder(host.archive, permit);
   const requestRound = guardRounds(host, faults, permit);
 
   /** Follows each change to the log, so its own failure cannot go there. */
@@ -86,7 +87,15 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
     mayUseFolder = true;
     const clipboard = guardClipboard(host, { isGranted: isCurrent });
     work.openTray = openTray({
-      host: { clock, crypto, faults, handoff, requestRound, ...clipboard },
+      host: {
+        clock,
+        crypto,
+        faults,
+        handoff,
+        archive,
+        requestRound,
+        ...clipboard,
+      },
       canSave: !isPrivateField(session.traits),
       autoCaptures: settings.autoCaptureOnOpen,
       queues: work.queues,

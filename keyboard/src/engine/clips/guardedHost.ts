@@ -1,17 +1,19 @@
 import { Refusal, type Faults } from "@jackdaw/common/system/faultLog";
-import type { Slices } from "@jackdaw/common/system/slices";
+import type { SlicedFolder, Slices } from "@jackdaw/common/system/slices";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 
 /** What the tray may use. Each call on the folder or clipboard is checked against the gate. */
 export type GuardedHost = Pick<
   KeyboardHost,
-  "clock" | "crypto" | "handoff" | "clipboard" | "pasteAsset"
+  "clock" | "crypto" | "handoff" | "archive" | "clipboard" | "pasteAsset"
 > & { faults: Faults; requestRound: () => void };
 
 export type InboxHost = Pick<
   GuardedHost,
-  "clock" | "crypto" | "faults" | "handoff" | "requestRound"
+  "clock" | "crypto" | "faults" | "handoff" | "archive" | "requestRound"
 >;
+
+export type Folders = Pick<GuardedHost, "handoff" | "archive">;
 
 interface Permit {
   isGranted: () => boolean;
@@ -37,16 +39,16 @@ const guardSlices = async function* (permit: Permit, open: () => Slices) {
 };
 
 export const guardFolder = (
-  { handoff }: KeyboardHost,
+  folder: SlicedFolder,
   permit: Permit,
-): GuardedHost["handoff"] => ({
-  list: guard(permit, handoff.list),
-  read: guard(permit, handoff.read),
-  write: guard(permit, handoff.write),
-  remove: guard(permit, handoff.remove),
-  readSlices: (name) => guardSlices(permit, () => handoff.readSlices(name)),
+): SlicedFolder => ({
+  list: guard(permit, folder.list),
+  read: guard(permit, folder.read),
+  write: guard(permit, folder.write),
+  remove: guard(permit, folder.remove),
+  readSlices: (name) => guardSlices(permit, () => folder.readSlices(name)),
   writeSlices: guard(permit, (name, slices) =>
-    handoff.writeSlices(
+    folder.writeSlices(
       name,
       guardSlices(permit, () => slices),
     ),

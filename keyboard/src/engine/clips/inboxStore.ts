@@ -2,12 +2,14 @@ import type { ClipStore } from "@jackdaw/common/actions/clipActions";
 import type { Outcome } from "@jackdaw/common/clips/changes";
 import { mayPin, mayPinAgain, visibleClips } from "@jackdaw/common/clips/tier";
 import type { PinEvent } from "@jackdaw/common/handoff/events";
+import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import type { FolderContents } from "./folderReader";
 import type { InboxWriter } from "./inboxWriter";
+import { trayClips } from "./overlay";
 
-const clipWith = (hash: string, { current }: FolderContents) =>
-  current.clips.find((clip) => clip.hash === hash);
+const clipIn = (clips: readonly SharedClip[], hash: string) =>
+  clips.find((clip) => clip.hash === hash);
 
 const pinsIn = ({ current }: FolderContents) =>
   current.clips.filter(({ pinnedAt }) => pinnedAt !== null);
@@ -16,10 +18,15 @@ const pinsIn = ({ current }: FolderContents) =>
 export const createInboxStore = (
   inbox: InboxWriter,
   faults: Faults,
+  /** The results of a search, which can be older than the tray's clips. */
+  found: () => readonly SharedClip[],
 ): ClipStore => {
   const { read, about, hold, heldFiles, withdraw } = inbox;
   /** An unpinned clip may leave the snapshot, and Undo then knows it only by this. */
-  const unpins = new Map<string, PinEvent>();
+  const unpins = new Map<string, { clip: SharedClip; at: number }>();
+
+  const clipWith = (hash: string, { current }: FolderContents) =>
+    clipIn(current.clips, hash) ?? clipIn(found(), hash);
 
   const change: InboxWriter["change"] = (work) => {
     const changing = inbox.change(work);
@@ -27,24 +34,30 @@ export const createInboxStore = (
     return changing;
   };
 
+  /** Returns the event's stamp. */
   const addPin = async (
-    pin: Omit<PinEvent, "type" | "id" | "at">,
+    clip: SharedClip,
+    pin: Pick<PinEvent, "isPinned" | "pinnedAt">,
     contents: FolderContents,
   ) => {
+    const isInTray = clipIn(trayClips(contents.current), clip.hash);
     const event: PinEvent = {
       ...pin,
       type: "pin",
-      ...about(pin.hash, contents),
+      ...about(clip.hash, contents),
+      clipId: clip.id,
+      clip: isInTray ? undefined : clip,
     };
     await inbox.add(event);
-    if (!pin.isPinned) unpins.set(pin.hash, event);
+    return event.at;
   };
 
   const unpin = async (hash: string, contents: FolderContents) => {
-    const clip = pinsIn(contents).find((pin) => pin.hash === hash);
-    if (clip)
-      await addPin({ hash, clipId: clip.id, isPinned: false }, contents);
-    return clip !== undefined;
+    const clip = clipIn(pinsIn(contents), hash);
+    if (!clip) return false;
+    const at = await addPin(clip, { isPinned: false }, contents);
+    unpins.set(hash, { clip, at });
+    return true;
   };
 
   const hasRoomFor = (lost: { at: number }, contents: FolderContents) =>
@@ -68,7 +81,7 @@ export const createInboxStore = (
         if (!mayPin(contents.current.isPro, pinsIn(contents).length))
           return "pinLimit";
 
-        await addPin({ hash, clipId: clip.id, isPinned: true }, contents);
+        await addPin(clip, { isPinned: true }, contents);
         return "done";
       }),
 
@@ -86,15 +99,17 @@ export const createInboxStore = (
         if (!unpinned) return "done";
         if (!hasRoomFor(unpinned, contents)) return "pinLimit";
 
-        await addPin({ ...unpinned, isPinned: true, pinnedAt }, contents);
+        await addPin(unpinned.clip, { isPinned: true, pinnedAt }, contents);
         return "done";
       }),
 
     remove: (hashes) =>
       change(async (contents) => {
-        for (const { id: clipId, hash } of contents.current.clips)
-          if (hashes.includes(hash))
+        for (const hash of hashes) {
+          const clipId = clipWith(hash, contents)?.id;
+          if (clipId !== undefined)
             await hold({ type: "delete", ...about(hash, contents), clipId });
+        }
       }),
 
     restore: async (hashes) => {

@@ -37,7 +37,7 @@ export const createInboxWriter = (
   show: (contents: FolderContents) => void,
 ) => {
   const { handoff, clock, crypto, faults } = host;
-  const read = createFolderReader(handoff);
+  const read = createFolderReader(host);
   /** The deletes that Undo can still take back, by the name of their file. */
   const undoable = new Map<string, { event: InboxEvent; cancel: () => void }>();
 

@@ -49,9 +49,11 @@ const clipAfter = (
     return at > (clip?.createdAt ?? 0)
       ? captured(clip, event, deviceName)
       : clip;
-  if (!clip || at <= clip.pinUpdatedAt) return clip;
 
-  return { ...clip, ...withPin(asClip(clip), pinnedAtAfter(event), at), hash };
+  const target = clip ?? event.clip;
+  if (!target || at <= target.pinUpdatedAt) return clip;
+  const pinned = withPin(asClip(target), pinnedAtAfter(event), at);
+  return { ...target, ...pinned, hash };
 };
 
 /** The snapshot that the app would publish after taking these events, in the tray's order. */
@@ -68,9 +70,12 @@ export const overlay = (
     latestStamp = Math.max(latestStamp, event.at);
   }
 
-  const all = visibleClips(true, [...byHash.values()]);
-  const pins = all.filter(({ pinnedAt }) => pinnedAt !== null);
-  const clips = all.slice(0, pins.length + NEWEST_CLIPS);
-  const hasOlder = snapshot.hasOlder || clips.length < all.length;
-  return { ...snapshot, clips, latestStamp, hasOlder };
+  const clips = visibleClips(true, [...byHash.values()]);
+  return { ...snapshot, clips, latestStamp };
+};
+
+/** The pins and the newest clips. Captures push others past the end. */
+export const trayClips = ({ clips }: Snapshot) => {
+  const pins = clips.filter(({ pinnedAt }) => pinnedAt !== null);
+  return clips.slice(0, pins.length + NEWEST_CLIPS);
 };

@@ -6,20 +6,23 @@ import { inboxPrefix } from "@jackdaw/common/handoff/inbox";
 import {
   thumbnailFile,
   type SharedClip,
-  type Snapshot,
 } from "@jackdaw/common/handoff/snapshot";
 import { createStore } from "zustand/vanilla";
+import { createTraySearch, type Found } from "../search/traySearch";
 import { pageOf, slicesToPaste } from "./clipText";
 import { createCopying, type Insert, type Offers } from "./copying";
-import { namesWith, type FolderContents } from "./folderReader";
+import {
+  deletedHashesIn,
+  eventsIn,
+  namesWith,
+  readBeyondTray,
+  type FolderContents,
+} from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
 import { createInboxStore } from "./inboxStore";
 import { createInboxWriter, type Queue } from "./inboxWriter";
 import { createSyncWatch } from "./syncWatch";
-import { createTraySearch, type Found } from "./traySearch";
-
-/** As many as the strip of a tablet can show. */
-const STRIP_CLIPS = 10;
+import { trayClips } from "./overlay";
 
 export interface TrayState extends Offers {
   /** `unreadable`: the app must be opened. What the keyboard saved itself may still show. */
@@ -27,8 +30,6 @@ export interface TrayState extends Offers {
   isPro: boolean;
   /** What the tier shows, pins first. */
   clips: SharedClip[];
-  /** The latest copies, pinned or not. */
-  newest: SharedClip[];
   /** There are more clips than the keyboard shows. */
   hasOlder: boolean;
   found: Found | null;
@@ -40,10 +41,10 @@ const EMPTY: TrayState = {
   status: "loading",
   isPro: false,
   clips: [],
-  newest: [],
   hasOlder: false,
   found: null,
   syncNote: null,
+  hasUnsavedCopy: false,
   offersPaste: false,
   offersSaveAnyway: false,
   notSaved: null,
@@ -61,14 +62,10 @@ export type Tray = ReturnType<typeof openTray>["tray"];
 
 const viewOf = (contents: FolderContents) => {
   const { isPro, clips: held, hasOlder } = contents.current;
-  const clips = visibleClips(isPro, held);
+  const clips = visibleClips(isPro, trayClips(contents.current));
   return {
     isPro,
     clips,
-    newest: clips
-      .filter((clip) => !isLocked(isPro, clip))
-      .sort((a, b) => b.createdAt - a.createdAt)
-      .slice(0, STRIP_CLIPS),
     hasOlder:
       hasOlder ||
       clips.length < held.length ||
@@ -84,11 +81,10 @@ export const openTray = ({
   queues,
 }: TrayContext) => {
   const { setState, ...store } = createStore<TrayState>(() => EMPTY);
-  const { handoff, faults } = host;
+  const { handoff, archive, faults } = host;
   const toasts = createToasts(host.clock);
   let isOpen = true;
-  let query = "";
-  let shown: Snapshot | undefined;
+  let shown: FolderContents | undefined;
 
   const show = (change: Partial<TrayState>) => {
     if (isOpen) setState(change);
@@ -97,18 +93,25 @@ export const openTray = ({
     (await faults.watch("tray.read", reading)) ?? null;
 
   const traySearch = createTraySearch(host, (found) => show({ found }));
-  const search = (text: string) => {
-    query = text;
-    traySearch.search(store.getState().clips, text);
-  };
 
   const inbox = createInboxWriter(host, queues.inbox, (contents) => {
     const status = contents.isUnreadable ? "unreadable" : "ready";
-    if (contents.current === shown && status === store.getState().status)
+    if (
+      contents.current === shown?.current &&
+      status === store.getState().status
+    )
       return;
-    shown = contents.current;
-    show({ status, ...viewOf(contents) });
-    if (query) search(query);
+    shown = contents;
+    const view = viewOf(contents);
+    show({ status, ...view });
+    traySearch.setHoldings({
+      clips: view.clips,
+      deletedHashes: deletedHashesIn(eventsIn(contents.recent)),
+      readRest:
+        view.isPro && view.hasOlder
+          ? () => readBeyondTray(host, contents)
+          : undefined,
+    });
   });
   const checkSync = createSyncWatch(host);
   const load = async () => {
@@ -131,7 +134,7 @@ export const openTray = ({
     const asset = assetOf(clip);
     if (asset) return pasteAsset(asset);
 
-    await insert(slicesToPaste(handoff, clip));
+    await insert(slicesToPaste(host, clip));
     return "inserted";
   };
 
@@ -139,18 +142,25 @@ export const openTray = ({
     ...store,
     ...copying,
     ...createClipActions(
-      createInboxStore(inbox, faults),
+      createInboxStore(
+        inbox,
+        faults,
+        () => store.getState().found?.clips ?? [],
+      ),
       toasts,
       ({ hash }: SharedClip) => hash,
     ),
     toasts,
     canSave,
-    refresh: () => load().then(copying.updateOffers),
-    search,
-    excerpt: traySearch.excerptOf,
+    refresh: () =>
+      load().then(traySearch.followArchive).then(copying.updateOffers),
+    search: traySearch.search,
+    findMore: traySearch.findMore,
     pageOf: (clip: SharedClip, number: number) =>
-      orNull(pageOf(handoff, clip, number)),
-    thumbnailOf: ({ hash }: SharedClip) =>
+      orNull(pageOf(host, clip, number)),
+    thumbnailOf: async ({ hash }: SharedClip) =>
+      (await orNull(thumbnailFile(hash).read(archive))) ??
+      // Where version 1 kept it.
       orNull(thumbnailFile(hash).read(handoff)),
     paste: async (clip: SharedClip, insert: Insert) =>
       (await faults.watch("tray.paste", paste(clip, insert))) ?? "failed",
@@ -158,7 +168,7 @@ export const openTray = ({
 
   const close = () => {
     end();
-    search("");
+    traySearch.search(null);
     show(EMPTY);
     isOpen = false;
     toasts.clear();

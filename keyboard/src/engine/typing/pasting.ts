@@ -1,3 +1,4 @@
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import { isWholeSelection } from "../text/casing";
@@ -9,6 +10,9 @@ import { moveOn, type TypingState } from "./typingState";
 const LONGEST_UNDO = { ios: 4_096, android: 32_768 };
 /** About as much of a paste as a report can vouch for. */
 const SEEN_END = 200;
+
+/** iOS first reports a paste as it was sent. By now the app has had its say. */
+const CHECK_MS = 120;
 
 /** Fields drop or rewrite these, perhaps where no report reaches. */
 const UNSTABLE = /[^\P{Cc}\t\n]/u;
@@ -26,10 +30,18 @@ export interface Paste {
 /** Pastes into the field, and takes the latest paste back until the next key. */
 export const createPasting = (
   typing: TypingState,
-  { platform }: Pick<KeyboardHost, "platform">,
+  {
+    platform,
+    field,
+    clock,
+  }: Pick<KeyboardHost, "platform" | "field" | "clock">,
   traits: FieldTraits,
 ) => {
   const { editor } = typing;
+
+  const check = createAlarm(clock, () => {
+    if (typing.last?.kind === "paste") field.requestContext();
+  });
 
   /** Returns what takes the text, slice by slice. It is never corrected, learned or counted. */
   const beginPaste = (over = "") => {
@@ -42,6 +54,8 @@ export const createPasting = (
       editor.replace(paste.text ? "" : typed, slice);
       if (paste.text.length <= LONGEST_UNDO[platform]) paste.text += slice;
       typing.last = { kind: "paste", paste };
+      check.cancel();
+      check.ringWithin(CHECK_MS);
     };
   };
 
@@ -96,5 +110,6 @@ export const createPasting = (
     canUndoPaste: () => undoable() !== null,
     undoPaste,
     typedLine,
+    isFieldEmpty: editor.isEmpty,
   };
 };

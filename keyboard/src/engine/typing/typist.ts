@@ -116,7 +116,6 @@ export const createTypist = ({
       else submit(typing, returnKey);
     },
     ...pasting,
-    paste: (text: string) => pasting.beginPaste()(text),
     changeCase: (style: CaseStyle) => {
       const { selected } = editor.read();
       if (mayRecase(host.platform, selected))

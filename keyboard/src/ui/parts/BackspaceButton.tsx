@@ -3,10 +3,10 @@ import { repeatWhileHeld } from "@jackdaw/keyboard/src/engine/touch/repeat";
 import { useEffect, useState } from "react";
 import { useModel } from "../context";
 import { allowDoubleTap } from "../touch/DoubleTapGuard";
-import { Pill } from "./Pill";
+import { Pill, type PillProps } from "./Pill";
 
 /** Backspace for the panels that hide the keys. */
-export const BackspaceButton = () => {
+export const BackspaceButton = (props: PillProps) => {
   const { host, keys } = useModel();
   const [isHeld, setHeld] = useState(false);
   useEffect(
@@ -16,6 +16,7 @@ export const BackspaceButton = () => {
 
   return (
     <Pill
+      {...props}
       {...allowDoubleTap}
       icon="backspace"
       aria-label={t("keyboard.key.backspace")}

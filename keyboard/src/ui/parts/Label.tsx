@@ -6,6 +6,7 @@ const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 16 },
   body: { fontSize: 15, lineHeight: 20 },
   note: { fontSize: 14, lineHeight: 18 },
+  name: { fontSize: 14, lineHeight: 18, fontWeight: "600" },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: "600" },
   word: { fontSize: 16, lineHeight: 22 },
   title: { fontSize: 16, lineHeight: 22, fontWeight: "700" },

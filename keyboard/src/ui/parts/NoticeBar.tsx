@@ -13,15 +13,20 @@ const useStyles = themed((colors) => ({
   },
   loud: { backgroundColor: colors.text },
   quiet: { backgroundColor: colors.tint },
-  text: { flex: 1, paddingHorizontal: space(3) },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space(3) },
   action: { height: MIN_TARGET, paddingHorizontal: space(3) },
+  compactText: { paddingHorizontal: space(2), lineHeight: 14 },
+  compactAction: { width: space(16), paddingHorizontal: space(1) },
+  label: { textAlign: "center" },
 }));
 
 interface Props extends Partial<Toast> {
   tone: "loud" | "quiet";
+  /** For a notice that shares the bar with the strip. */
+  isCompact?: boolean;
 }
 
-export const NoticeBar = ({ message, action, tone }: Props) => {
+export const NoticeBar = ({ message, action, tone, isCompact }: Props) => {
   const styles = useStyles();
   const isLoud = tone === "loud";
 
@@ -29,10 +34,10 @@ export const NoticeBar = ({ message, action, tone }: Props) => {
     <View style={[styles.bar, styles[tone]]}>
       {message !== undefined && (
         <Label
-          variant="note"
+          variant={isCompact ? "caption" : "note"}
           color={isLoud ? "background" : "onTint"}
-          numberOfLines={2}
-          style={styles.text}
+          numberOfLines={isCompact ? 3 : 2}
+          style={[styles.text, isCompact && styles.compactText]}
         >
           {message}
         </Label>
@@ -43,11 +48,16 @@ export const NoticeBar = ({ message, action, tone }: Props) => {
           onPress={() => void action.onPress()}
           style={({ pressed }) => [
             styles.action,
+            isCompact && styles.compactAction,
             layout.centered,
             pressed && layout.pressed,
           ]}
         >
-          <Label variant="strong" color={isLoud ? "tint" : "onTint"}>
+          <Label
+            variant={isCompact ? "name" : "strong"}
+            color={isLoud ? "tint" : "onTint"}
+            style={styles.label}
+          >
             {action.label}
           </Label>
         </Pressable>

@@ -18,6 +18,7 @@ const TONES = {
   primary: { ground: "primary", ink: "onPrimary" },
   tinted: { ground: "tint", ink: "onTint" },
   danger: { ground: "key", ink: "danger" },
+  function: { ground: "functionKey", ink: "text" },
   bare: { ground: "keyboard", ink: "text" },
 } satisfies Record<string, Record<"ground" | "ink", keyof Palette>>;
 
@@ -26,6 +27,8 @@ export interface PillProps extends Omit<PressableProps, "children" | "style"> {
   tone?: keyof typeof TONES;
   /** For pills that share a row's width between them. */
   isTight?: boolean;
+  /** Shaped like a key, for what types. */
+  isKey?: boolean;
   style?: StyleProp<ViewStyle>;
   /** With no text the pill is round, and needs an `aria-label`. */
   children?: ReactNode;
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   padded: { paddingHorizontal: space(3) },
+  key: { borderRadius: radius.key },
   text: { flexShrink: 1 },
 });
 
@@ -50,6 +54,7 @@ export const Pill = ({
   icon,
   tone = "plain",
   isTight = false,
+  isKey = false,
   style,
   children,
   ...rest
@@ -66,6 +71,7 @@ export const Pill = ({
             styles.pill,
             layout.centered,
             hasText && !isTight && styles.padded,
+            isKey && styles.key,
             pressed && layout.pressed,
             { backgroundColor: colors[ground] },
           ]}

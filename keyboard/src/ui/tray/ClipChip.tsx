@@ -6,17 +6,32 @@ import { useClipPress } from "./useClipPress";
 
 interface Props {
   clip: SharedClip;
+  /** What was typed to find it, which a tap replaces. */
+  typed?: string;
+  /** What goes into this field in place of the whole clip. */
+  code?: string;
   style: PillProps["style"];
-  /** Drawn in place of the clip's first words. */
+  /** Drawn in place of the clip's name or first words. */
   children?: ReactNode;
 }
 
-export const ClipChip = ({ clip, style, children }: Props) => (
-  <Pill
-    {...useClipPress(clip)}
-    icon={clip.kind === "image" || clip.kind === "file" ? clip.kind : undefined}
-    style={style}
-  >
-    {children ?? titleOf(clip)}
-  </Pill>
-);
+const iconOf = ({ clip: { kind, pinnedAt }, code }: Props) => {
+  if (code) return "code";
+  if (kind === "image" || kind === "file") return kind;
+  return pinnedAt === null ? undefined : "pinned";
+};
+
+export const ClipChip = (props: Props) => {
+  const { clip, typed, code, style, children } = props;
+  const label = code ?? clip.name ?? titleOf(clip);
+  return (
+    <Pill
+      {...useClipPress(clip, typed)}
+      aria-label={label}
+      icon={iconOf(props)}
+      style={style}
+    >
+      {children ?? label}
+    </Pill>
+  );
+};

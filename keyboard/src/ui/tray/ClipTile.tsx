@@ -5,6 +5,7 @@ import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
+import { codeFor } from "@jackdaw/keyboard/src/engine/offers/fieldFit";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { useModel } from "../context";
@@ -12,62 +13,117 @@ import { Icon } from "../parts/Icon";
 import { Label } from "../parts/Label";
 import { GUTTER, layout, themed } from "../theme";
 import { AssetPicture } from "./AssetPicture";
-import { useClipPress } from "./useClipPress";
+import { Marked, useLine } from "./Match";
+import { useClipPress, type Pastable } from "./useClipPress";
+import { useFilling } from "./useFilling";
 
-export const TILE = { minWidth: 176, height: 88 };
+/** Three rows and the edge of a fourth fit on a phone. */
+export const TILE = { minWidth: 176, height: 56 };
+
+/** In points: what the padding and a pin leave no room for. */
+const TILE_MARGINS = space(10);
 
 const useStyles = themed((colors) => ({
   tile: {
     flex: 1,
-    justifyContent: "space-between",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space(1.5),
     margin: GUTTER,
-    paddingHorizontal: space(3),
-    paddingVertical: space(2.5),
+    paddingHorizontal: space(2.5),
     borderRadius: radius.tile,
     backgroundColor: colors.key,
   },
-  pressed: { backgroundColor: colors.tint },
-  content: { flexDirection: "row", gap: space(2) },
-  footer: { flexDirection: "row", alignItems: "center", gap: space(1) },
+  tinted: { backgroundColor: colors.tint },
 }));
+
+/** Reading a copy can raise a prompt, so its text does not show. */
+const CopyFace = () => (
+  <>
+    <Icon name="paste" color="onTint" size={18} />
+    <Label variant="name" color="onTint" style={layout.fill}>
+      {t("tray.pasteCopied")}
+    </Label>
+  </>
+);
+
+interface FaceProps {
+  tray: Tray;
+  clip: SharedClip;
+  heading: string | null;
+  width: number;
+}
+
+const ClipFace = ({ tray, clip, heading, width }: FaceProps) => {
+  const lines = heading ? 1 : 2;
+  const { line, query } = useLine(tray, clip, lines * (width - TILE_MARGINS));
+  return (
+    <>
+      {!isTextKind(clip.kind) && (
+        <AssetPicture key={clip.hash} tray={tray} clip={clip} size={space(9)} />
+      )}
+      <View style={layout.fill}>
+        {heading && (
+          <Label variant="name" numberOfLines={1}>
+            <Marked line={heading} query={query} />
+          </Label>
+        )}
+        <Label
+          variant="note"
+          color={heading ? "mutedText" : "text"}
+          numberOfLines={lines}
+        >
+          <Marked line={line} query={query} />
+        </Label>
+      </View>
+      {clip.pinnedAt !== null && (
+        <Icon name="pinned" color="primary" size={14} />
+      )}
+    </>
+  );
+};
+
+const spokenOf = (clip: SharedClip, heading: string | null, now: number) => {
+  const title = titleOf(clip);
+  return {
+    "aria-label": heading ? t("tray.named", { heading, title }) : title,
+    accessibilityHint:
+      clip.pinnedAt === null
+        ? describeAge(clip.copiedAt, now)
+        : t("clip.pinned"),
+  };
+};
 
 interface Props {
   tray: Tray;
-  clip: SharedClip;
+  item: Pastable;
+  width: number;
 }
 
-export const ClipTile = memo(({ tray, clip }: Props) => {
+/** One component for both kinds, so that a press outlasts a new copy taking its tile's place. */
+export const ClipTile = memo(({ tray, item, width }: Props) => {
   const { host } = useModel();
   const styles = useStyles();
-  const isPinned = clip.pinnedAt !== null;
-  const age = describeAge(clip.copiedAt, host.clock.now());
+  const filling = useFilling(tray);
+  const clip = item === "copied" ? null : item;
+  const heading = clip && (codeFor(filling, clip) ?? clip.name);
 
   return (
     <Pressable
-      {...useClipPress(clip)}
+      {...useClipPress(item)}
+      {...(clip && spokenOf(clip, heading, host.clock.now()))}
       role="button"
-      accessibilityHint={isPinned ? t("clip.pinned") : age}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tile,
+        (pressed || !clip) && styles.tinted,
+        pressed && !clip && layout.pressed,
+      ]}
     >
-      <View style={styles.content}>
-        {!isTextKind(clip.kind) && (
-          <AssetPicture
-            key={clip.hash}
-            tray={tray}
-            clip={clip}
-            size={space(10)}
-          />
-        )}
-        <Label numberOfLines={2} style={layout.fill}>
-          {titleOf(clip)}
-        </Label>
-      </View>
-      <View style={styles.footer}>
-        {isPinned && <Icon name="pinned" color="primary" size={14} />}
-        <Label variant="caption" color="mutedText" numberOfLines={1}>
-          {isPinned ? clip.sourceDevice || t("clip.pinned") : age}
-        </Label>
-      </View>
+      {clip ? (
+        <ClipFace tray={tray} clip={clip} heading={heading} width={width} />
+      ) : (
+        <CopyFace />
+      )}
     </Pressable>
   );
 });

@@ -1,0 +1,66 @@
+import * as z from "zod/mini";
+import { searchable } from "../search/match";
+import { shelfOf } from "../search/results";
+import { vocabularyOf } from "../search/words";
+import { defineFormat, hashSchema } from "./format";
+import type { SharedClip } from "./snapshot";
+
+// The keyboard has no index, and no room for a whole history. It searches one volume at a time.
+
+/** Enough of a hash to tell a million clips apart. */
+const KEY_LENGTH = 12;
+
+export const keyOf = (hash: string) => hash.slice(0, KEY_LENGTH);
+
+// Each part is one string, since Hermes scans a string far faster than it walks an array.
+const volumeSchema = z.object({
+  /** The `searchable` text of each clip, newest first. */
+  lines: z.string(),
+  keys: z.string(),
+  /** A digit for each clip. */
+  shelves: z.string(),
+  vocabulary: z.string(),
+  /** The clips themselves, in the same order. */
+  chunks: z.array(z.object({ hash: hashSchema, count: z.int() })),
+});
+
+/** A stretch of the history, in the form that search takes. */
+export type Volume = z.infer<typeof volumeSchema>;
+export type VolumeText = Pick<Volume, "lines" | "keys" | "shelves">;
+
+export const keyAt = ({ keys }: VolumeText, index: number) =>
+  keys.slice(index * KEY_LENGTH, (index + 1) * KEY_LENGTH);
+
+/** `head` is the start of a long text. */
+export const volumeTextOf = (
+  clips: readonly (SharedClip & { head?: string | null })[],
+): VolumeText => ({
+  lines: clips
+    .map(({ name, text, head, fileName, preview }) =>
+      searchable(name, text ?? head ?? fileName ?? preview)
+        .split("\n")
+        .join("\r"),
+    )
+    .join("\n"),
+  keys: clips.map(({ hash }) => keyOf(hash)).join(""),
+  shelves: clips.map(shelfOf).join(""),
+});
+
+/** The words that a typo may stand for, each between spaces. */
+export const spacedVocabulary = (text: string) =>
+  ` ${vocabularyOf(text).join(" ")} `;
+
+export const volumeFormat = defineFormat(volumeSchema);
+
+/** Named for its content, as a chunk is. */
+export const volumeFile = (hash: string) =>
+  volumeFormat.named(`volume-${hash}.json`);
+
+export const catalogFile = defineFormat(
+  z.object({
+    /** Newest first. */
+    volumes: z.array(hashSchema),
+    /** False while the app has yet to write some. */
+    isComplete: z.boolean(),
+  }),
+).named("catalog.json");

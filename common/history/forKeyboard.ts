@@ -1,0 +1,147 @@
+import { and, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
+import { clipKinds } from "../clips/clip";
+import type { Find } from "../clips/find";
+import { isAmong } from "../database/bulk";
+import type { Queries } from "../database/connection";
+import {
+  isLive,
+  isPinned,
+  isText,
+  isUnpinned,
+  readCounters,
+  summaryColumns,
+  UP_TO_KEYBOARD,
+} from "./rows";
+import { clipFinds, clips } from "./tables";
+
+// What the hand-off reads, each within a turn of its own.
+
+/** In characters, for one clip. A document can have more finds than the keyboard could show. */
+const FINDS_LENGTH = 2_000;
+
+const { deletedAt, syncState, nameUpdatedAt, ...liveColumns } = summaryColumns;
+const liveHash = sql<string>`${clips.hash}`;
+
+const isUpToKeyboard = eq(clips.expiresAt, UP_TO_KEYBOARD);
+
+/** The clips that the keyboard has deleted and may yet restore. */
+export const hiddenForKeyboard = (db: Queries) =>
+  db
+    .select({ id: clips.id, hash: liveHash, at: deletedAt })
+    .from(clips)
+    .where(isUpToKeyboard);
+
+/** A longer text is given as null. */
+const columnsUpTo = (maxTextBytes: number) => {
+  const text: SQL<string | null> =
+    sql`iif(${clips.byteSize} <= ${maxTextBytes}, ${clips.text}, NULL)`.mapWith(
+      clips.text,
+    );
+  const isScanned = clips.isScannedForFinds;
+  return { ...liveColumns, hash: liveHash, text, isScanned };
+};
+
+/** A clip that has not been scanned gets no list, so that it can be told from one with no finds. */
+const withFinds = async <Row extends { id: string; isScanned: boolean }>(
+  db: Queries,
+  rows: Row[],
+) => {
+  const ids = rows.filter(({ isScanned }) => isScanned).map(({ id }) => id);
+  const lists = new Map(
+    ids.map((id) => [id, Array<Pick<Find, "type" | "value">>()]),
+  );
+  const { clipId, type, value } = clipFinds;
+  const found = await db
+    .select({ id: clipId, type, value })
+    .from(clipFinds)
+    .where(isAmong(clipId, ids))
+    .orderBy(sql`${type} <> 'code'`, clipFinds.start);
+
+  for (const { id, ...find } of found) {
+    const list = lists.get(id) ?? [];
+    const length = [...list, find].reduce(
+      (sum, it) => sum + it.value.length,
+      0,
+    );
+    if (length <= FINDS_LENGTH) list.push(find);
+  }
+  return rows.map(({ isScanned, ...row }) => ({
+    ...row,
+    finds: lists.get(row.id),
+  }));
+};
+
+interface NewestRequest {
+  /** How many clips besides the pins. */
+  limit: number;
+  /** Adds images, files and Clip Finds. */
+  isPro: boolean;
+  maxTextBytes: number;
+}
+
+/** Reads only indexes and the rows that it returns, so its cost does not grow with the history. */
+export const pinsAndNewest = async (
+  db: Queries,
+  { limit, isPro, maxTextBytes }: NewestRequest,
+) => {
+  const select = (condition: SQL | undefined) =>
+    db.select(columnsUpTo(maxTextBytes)).from(clips).where(condition);
+
+  const pins = await select(isPinned).orderBy(
+    desc(clips.pinnedAt),
+    desc(clips.rank),
+  );
+  const newest = await select(and(isUnpinned, isPro ? undefined : isText))
+    .orderBy(desc(clips.rank))
+    .limit(limit);
+  // The keyboard hides what it has deleted, and needs it for Undo.
+  const rows = [...pins, ...newest, ...(await select(isUpToKeyboard))];
+
+  return {
+    clips: await withFinds(
+      db,
+      rows.map((row) => ({ ...row, isScanned: isPro && row.isScanned })),
+    ),
+    latestStamp: await readCounters(db, "latestStamp"),
+    hasOlder:
+      (await readCounters(db, ...clipKinds)) > pins.length + newest.length,
+  };
+};
+
+/** A stretch of the history. A rank is a clip's place in it, and is greater for a newer one. */
+export interface RankSpan {
+  from: number;
+  before: number;
+}
+
+const isInSpan = ({ from, before }: RankSpan) =>
+  and(isLive, gte(clips.rank, from), lt(clips.rank, before));
+
+/** The ranks of the span's newest clips, each with about as many bytes as there are to search. */
+export const sizesInSpan = (
+  db: Queries,
+  span: RankSpan,
+  limit: number,
+  maxTextBytes: number,
+) =>
+  db.values<[rank: number, bytes: number]>(sql`
+    SELECT ${clips.rank}, ifnull(length(${clips.name}), 0) +
+      iif(${isText}, min(${clips.byteSize}, ${maxTextBytes}), 1 + length(${clips.preview}))
+    FROM ${clips} WHERE ${isInSpan(span)} ORDER BY ${clips.rank} DESC LIMIT ${limit}`);
+
+/** Newest first. Of a longer text, `head` is the start. */
+export const clipsInSpan = async (
+  db: Queries,
+  span: RankSpan,
+  maxTextBytes: number,
+) => {
+  // SQLite would end the text at a NUL.
+  const head = sql<string | null>`iif(${clips.byteSize} > ${maxTextBytes},
+    substr(replace(${clips.text}, '\\u0000', '\\u0020') ->> '$', 1, ${maxTextBytes}), NULL)`;
+  const rows = await db
+    .select({ ...columnsUpTo(maxTextBytes), head })
+    .from(clips)
+    .where(isInSpan(span))
+    .orderBy(desc(clips.rank));
+  return withFinds(db, rows);
+};

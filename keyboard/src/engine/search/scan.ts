@@ -1,0 +1,127 @@
+import {
+  closeSearchFor,
+  FEW_MATCHES,
+  type Lookup,
+} from "@jackdaw/common/search/close";
+import { searchable } from "@jackdaw/common/search/match";
+import { shelfOf } from "@jackdaw/common/search/results";
+import { searchFor, type Search } from "@jackdaw/common/search/search";
+import type { Faults } from "@jackdaw/common/system/faultLog";
+import { closeContest, exactContest, type Contest } from "./contests";
+import type { Pace } from "./pace";
+import { sieveOf, type Sieve } from "./sieve";
+import { entryOf, type Entry, type Source, type Sources } from "./sources";
+import { gatherVocabulary } from "./vocabulary";
+
+interface ScanContext {
+  sources: Sources;
+  pace: Pace;
+  faults: Faults;
+  /** Called when there may be more to show. */
+  onProgress: () => Promise<void>;
+}
+
+export type Scan = ReturnType<typeof createScan>;
+
+/** Gives what `findAmong` would, with no more than one volume in memory: exact matches, then close ones. */
+export const createScan = (
+  { sources, pace, faults, onProgress }: ScanContext,
+  search: Search,
+  limit: number,
+) => {
+  const exact = exactContest<Entry>(search, limit);
+  let close: Contest<Entry> | undefined;
+  let isPartial = false;
+  const vocabulary = gatherVocabulary(search);
+  const sieves = new Map<Lookup, Sieve>();
+  const hasFew = () => exact.best().length < FEW_MATCHES;
+  /** An exact match is no close one. */
+  const taken = new Set<string>();
+
+  /** False once no older clip can win. */
+  const searchSource = async (contest: Contest<Entry>, source: Source) => {
+    const lookups = contest.lookups(source.lowestShelf);
+    const entered = new Set<number>();
+    for (const lookup of lookups) {
+      await pace.rest();
+      const sieve = sieves.get(lookup) ?? sieveOf(lookup);
+      sieves.set(lookup, sieve);
+      for (const { index, text } of sieve(source.lines, source.vocabulary)) {
+        if (pace.isDue()) await pace.rest();
+        const entry = entered.has(index) ? null : source.entryAt(index);
+        entered.add(index);
+        if (entry && !taken.has(entry.key)) contest.enter(entry, text);
+      }
+    }
+    await pace.rest();
+    if (!close && hasFew()) vocabulary.add(source.vocabulary);
+    return lookups.length > 0;
+  };
+
+  const searchLongTexts = async (contest: Contest<Entry>) => {
+    for (const long of await sources.longTexts()) {
+      const { clip } = long;
+      const searchOne = async () => {
+        // It may be newer than the results so far, and so win on an equal shelf.
+        const lookups = contest.lookups(shelfOf(clip) - 1);
+        const wantsWords = vocabulary.isWanted && hasFew();
+        const known = wantsWords ? await long.vocabulary(pace) : "";
+        if (!close) vocabulary.add(() => known);
+
+        const name = searchable(clip.name);
+        const words = lookups.flatMap(({ terms, spellings }) => {
+          const forms = terms.map((term, at) => [
+            ...(long.lacks(term) && name.search(term.pattern) < 0
+              ? []
+              : [term.text]),
+            ...(spellings?.[at] ?? []).filter((it) =>
+              known.includes(` ${it} `),
+            ),
+          ]);
+          return forms.every(({ length }) => length > 0) ? forms.flat() : [];
+        });
+        if (words.length === 0 || taken.has(entryOf(clip).key)) return;
+
+        const sought = close
+          ? searchFor([...new Set(words)].join(" "))
+          : search;
+        const digest = await long.digestFor(sought, pace);
+        const entry = entryOf(clip, digest || undefined);
+        contest.enter(entry, searchable(clip.name, digest));
+      };
+      await faults.watch("tray.read", searchOne());
+      await onProgress();
+    }
+  };
+
+  const searchAll = async (contest: Contest<Entry>) => {
+    for (const source of sources.shown)
+      if (!(await searchSource(contest, source()))) break;
+    await onProgress();
+
+    for await (const source of sources.older()) {
+      if (!source) isPartial = true;
+      else if (!(await searchSource(contest, source))) break;
+      await onProgress();
+    }
+    await searchLongTexts(contest);
+  };
+
+  const run = async () => {
+    await searchAll(exact);
+    if (!hasFew()) return;
+
+    for (const { item } of exact.best()) taken.add(item.key);
+    close = closeContest(
+      closeSearchFor(search, vocabulary.words, taken.size > 0),
+    );
+    await searchAll(close);
+  };
+
+  return {
+    run,
+    results: () => [...exact.best(), ...(close?.best() ?? [])],
+    /** Some older clips could not be searched. */
+    isPartial: () => isPartial,
+  };
+};

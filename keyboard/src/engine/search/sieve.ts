@@ -1,0 +1,103 @@
+import type { Lookup } from "@jackdaw/common/search/close";
+import { escaped, INSIDE, sourceOf, WHOLE } from "@jackdaw/common/search/term";
+import { isWordEdge, LETTERS } from "@jackdaw/common/search/words";
+
+// Judging every clip would take seconds on Hermes. As the app's index does, the sieve proposes a
+// few, and never misses one that matches.
+
+const WORD_EDGE = `(?:(?<![${LETTERS}])|(?![${LETTERS}]))`;
+
+/** What a line must hold: the pattern, or else one of the words, whole. */
+interface Need {
+  pattern: RegExp;
+  words: readonly string[];
+  /** A guess at how few lines have it. */
+  rarity: number;
+}
+
+/** The edge at the start is tested last. Hermes is five times slower when a pattern begins with it. */
+const patternOf = (source: string, fit: number) => {
+  const end = fit === WHOLE ? WORD_EDGE : "";
+  const start = fit === INSIDE ? "" : `(?<=${WORD_EDGE}${source})`;
+  return new RegExp(source + end + start, "g");
+};
+
+const needsOf = ({ terms, spellings, spread, fit, isLiteral }: Lookup) => {
+  const needs = terms.map(({ text }, at): Need => {
+    const words = spellings?.[at] ?? [];
+    const rarity = text.length - words.length / 8;
+    return { pattern: patternOf(sourceOf(text), fit), words, rarity };
+  });
+  const add = (source: string, fitting: number, rarity: number) =>
+    needs.push({ pattern: patternOf(source, fitting), words: [], rarity });
+
+  const texts = terms.map(({ text }) => text);
+  if (spread === "asTyped") add(texts.map(escaped).join("\\s+"), fit, Infinity);
+  if (spread === "phrase" && terms.every(({ words }) => words.length > 0))
+    add(texts.map(sourceOf).join(`[^${LETTERS}]*?`), fit, Infinity);
+  for (const { typed } of isLiteral ? terms : [])
+    add(escaped(typed), INSIDE, typed.length + 1);
+  return needs.sort((a, b) => b.rarity - a.rarity);
+};
+
+const wordAt = (text: string, word: string, from = 0) => {
+  let at = text.indexOf(word, from);
+  while (
+    at >= 0 &&
+    !(isWordEdge(text, at) && isWordEdge(text, at + word.length))
+  )
+    at = text.indexOf(word, at + 1);
+  return at;
+};
+
+const patternAt = (text: string, pattern: RegExp, from = 0) => {
+  pattern.lastIndex = from;
+  return pattern.exec(text)?.index ?? -1;
+};
+
+const holds = (line: string, { pattern, words }: Need) =>
+  patternAt(line, pattern) >= 0 ||
+  words.some((word) => wordAt(line, word) >= 0);
+
+export interface Proposal {
+  /** Of its line, from 0. */
+  index: number;
+  text: string;
+}
+
+const numbered = (lines: string, byStart: Map<number, string>) => {
+  let [index, reached] = [0, 0];
+  return [...byStart.keys()]
+    .sort((a, b) => a - b)
+    .map((start): Proposal => {
+      for (; reached < start; index++)
+        reached = lines.indexOf("\n", reached) + 1;
+      return { index, text: byStart.get(start) ?? "" };
+    });
+};
+
+export type Sieve = ReturnType<typeof sieveOf>;
+
+/** Returns what gives, in order, the lines of a volume that may meet the lookup. */
+export const sieveOf = (lookup: Lookup) => {
+  const [rarest, ...others] = needsOf(lookup);
+
+  return (lines: string, vocabulary: () => string) => {
+    const kept = new Map<number, string>();
+    const sift = (next: (from: number) => number) => {
+      for (let at = next(0); at >= 0;) {
+        const start = lines.lastIndexOf("\n", at) + 1;
+        const end = lines.indexOf("\n", at);
+        const line = lines.slice(start, end < 0 ? undefined : end);
+        if (others.every((need) => holds(line, need))) kept.set(start, line);
+        at = end < 0 ? -1 : next(end + 1);
+      }
+    };
+
+    if (rarest) sift((from) => patternAt(lines, rarest.pattern, from));
+    for (const word of rarest?.words ?? [])
+      if (vocabulary().includes(word))
+        sift((from) => wordAt(lines, word, from));
+    return numbered(lines, kept);
+  };
+};

@@ -1,0 +1,47 @@
+import { space } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
+import { StyleSheet, View } from "react-native";
+import { useModel, useView } from "../context";
+import { BackspaceButton } from "../parts/BackspaceButton";
+import { Pill } from "../parts/Pill";
+import { layout } from "../theme";
+import { allowDoubleTap } from "../touch/DoubleTapGuard";
+import { UndoPaste } from "./UndoPaste";
+
+const styles = StyleSheet.create({ key: { width: space(15) } });
+
+/** What goes between and after clips, where the thumb knows it from the keys. */
+export const TrayKeys = () => {
+  const { keys } = useModel();
+  const returnKey = useView(
+    ({ session }) => session?.traits.returnKey ?? "newline",
+  );
+  const isNewline = returnKey === "newline";
+
+  return (
+    <View style={layout.bar}>
+      <UndoPaste isKey>{t("tray.undoPaste")}</UndoPaste>
+      <Pill
+        {...allowDoubleTap}
+        isKey
+        isTight
+        tone="function"
+        aria-label={t("keyboard.key.space")}
+        style={layout.fill}
+        onPress={() => keys.type(" ")}
+      >
+        {t("keyboard.key.space")}
+      </Pill>
+      <BackspaceButton isKey tone="function" style={styles.key} />
+      <Pill
+        {...(isNewline && allowDoubleTap)}
+        isKey
+        tone={isNewline ? "function" : "primary"}
+        icon={returnKey}
+        aria-label={t(`keyboard.returnKey.${returnKey}`)}
+        style={styles.key}
+        onPress={keys.enter}
+      />
+    </View>
+  );
+};
