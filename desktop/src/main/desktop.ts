@@ -1,4 +1,5 @@
 import type { Clock } from "@jackdaw/common/system/clock";
+import { createSaver } from "./capture/saver";
 import { watchClipboard } from "./capture/watcher";
 import { bindShortcut } from "./globalShortcut";
 import { loadLoginSwitch } from "./loginSwitch";
@@ -26,7 +27,14 @@ export const startDesktop = async (ports: DesktopPorts) => {
     filePreferences(paths.preferences),
     system,
   );
-  const watcher = watchClipboard({ clipboard, history, settings, clock });
+  const saver = createSaver(history, paths.spool, clock);
+  const watcher = watchClipboard({
+    clipboard,
+    history,
+    saver,
+    settings,
+    clock,
+  });
   const login = await loadLoginSwitch(platform.loginItem(command));
   const picker = createPicker(platform);
   const shortcut = await bindShortcut(platform, settings, picker.open);

@@ -16,6 +16,8 @@ export const prepareDataFolder = (root: string) => {
     assets: folder("assets"),
     /** Copies of pasted files, under their own names. */
     pasted: folder("pasted"),
+    /** Copied texts that the history has yet to take. */
+    spool: folder("spool"),
     preferences: folder("preferences"),
     device: folder("device"),
     instance: folder("instance"),

@@ -5,7 +5,7 @@ import type { CopyOutcome } from "@jackdaw/desktop/src/contracts/messages";
 import type { History } from "../history/history";
 import { FOLDER_TYPE } from "../platform/copiedFiles";
 import type { Offer } from "../platform/platform";
-import type { Backlog } from "./backlog";
+import type { Saver } from "./saver";
 import { couldBePassword, namesOf } from "./sources";
 
 /** What became of one offer. */
@@ -19,8 +19,8 @@ export interface Taken {
 
 /** Takes an offer through the capture rules. `repeatedText` has been through them already. */
 export const takeOffer = async (
-  { core, faults, isPro }: History,
-  backlog: Backlog,
+  { faults, isPro }: History,
+  saver: Saver,
   offer: Offer,
   repeatedText?: string,
 ): Promise<Taken> => {
@@ -30,8 +30,7 @@ export const takeOffer = async (
   const saveText = async (text: string) => {
     const isSuspect = couldBePassword(text, offer);
     findings.isSuspect = isSuspect;
-    if (text !== repeatedText)
-      await backlog.store(text, () => core.saveText(text, { app, isSuspect }));
+    if (text !== repeatedText) await saver.saveText({ text, app, isSuspect });
   };
 
   // The bytes are read while they are still on offer, and only if they can be kept.
@@ -43,8 +42,7 @@ export const takeOffer = async (
     const problem = bytes && fileProblem(isPro(), bytes.length);
     if (problem) return problem;
 
-    if (bytes)
-      await backlog.store(bytes, () => core.saveFile(file, bytes, app));
+    if (bytes) await saver.saveFile(file, bytes, app);
     else
       findings.outcome = file.mimeType === FOLDER_TYPE ? "folder" : "refused";
     return "saved";

@@ -6,7 +6,7 @@ import { createStore } from "zustand/vanilla";
 import type { History } from "../history/history";
 import type { Offer, Outgoing, SystemClipboard } from "../platform/platform";
 import type { Settings } from "../settings";
-import { createBacklog } from "./backlog";
+import type { Saver } from "./saver";
 import { isFromOneOf } from "./sources";
 import { takeOffer, type Taken } from "./takeOffer";
 
@@ -31,6 +31,7 @@ const wasWithheld = (taken: Taken | null) =>
 interface WatcherContext {
   clipboard: SystemClipboard;
   history: History;
+  saver: Saver;
   settings: Settings;
   clock: Clock;
 }
@@ -41,11 +42,11 @@ export type Watcher = ReturnType<typeof watchClipboard>;
 export const watchClipboard = ({
   clipboard,
   history,
+  saver,
   settings,
   clock,
 }: WatcherContext) => {
   const { core, faults } = history;
-  const backlog = createBacklog(clock, faults);
 
   /** Why what is on the clipboard now was not saved. */
   const skipped = createStore<Taken | null>(() => null);
@@ -62,13 +63,13 @@ export const watchClipboard = ({
     if (isPaused) return null;
     if (isFromOneOf(excludedApps, offer.source))
       return { outcome: "excludedApp" };
-    if (!offer.mayBeRepeat) return takeOffer(history, backlog, offer);
+    if (!offer.mayBeRepeat) return takeOffer(history, saver, offer);
 
     // A repeat has lost its marker and its app, so the first verdict stands.
     const first = await before;
     return wasWithheld(first)
       ? first
-      : takeOffer(history, backlog, offer, first?.text);
+      : takeOffer(history, saver, offer, first?.text);
   };
 
   const eraseIfCleared = async (
@@ -82,7 +83,7 @@ export const watchClipboard = ({
     if (!isBlankText && !(await offer.wasCleared())) return;
 
     const { text } = replaced;
-    if (backlog.drop(text) || (await core.eraseCleared(text))) {
+    if (saver.drop(text) || (await core.eraseCleared(text))) {
       erasedText.setState(text);
       forgetting.cancel();
       forgetting.ringWithin(SECOND_THOUGHTS_MS);
@@ -115,12 +116,11 @@ export const watchClipboard = ({
     latest = latestCopy = Promise.resolve({ outcome: "saved" });
     skipped.setState(null);
   };
-  const keep = (text: string) => backlog.store(text, () => core.saveText(text));
 
   return {
     skipped,
     erasedText,
-    waiting: backlog.waiting,
+    waiting: saver.waiting,
     /** Resolves once the latest copy is in the history, if it is to be. */
     catchUp: async () => {
       await clipboard.catchUp();
@@ -133,11 +133,11 @@ export const watchClipboard = ({
       const { outcome, text } = skipped.getState() ?? {};
       if (outcome !== "likelySecret" || text === undefined) return;
       vouch();
-      await keep(text);
+      await saver.saveText({ text });
     },
     saveErased: async () => {
       const text = erasedText.getState();
-      if (text !== null) await keep(text);
+      if (text !== null) await saver.saveText({ text });
       erasedText.setState(null);
     },
     put: (content: Outgoing) => {
@@ -147,7 +147,7 @@ export const watchClipboard = ({
     stop: () => {
       unsubscribe();
       forgetting.stop();
-      return backlog.stop();
+      return saver.stop();
     },
   };
 };

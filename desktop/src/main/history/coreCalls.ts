@@ -21,7 +21,8 @@ export interface CoreEvents {
   stateChanged: (state: CoreState) => void;
 }
 
-interface TextOrigin {
+export interface TextCopy {
+  text: string;
   app?: string;
   /** A clear of the clipboard would give it away as a password. */
   isSuspect?: boolean;
@@ -67,9 +68,11 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     list,
     detail,
     get: library.get,
-    saveText: async (text: string, { app, isSuspect }: TextOrigin = {}) => {
+    saveText: async ({ text, app, isSuspect }: TextCopy) => {
       const { id } = await (isSuspect ? saveSuspect : library.saveText)(text);
       noteApp(id, app);
+      // The first look for finds takes half a second, so it waits for a lull in the copying.
+      core.finds.postpone();
     },
     saveFile: async (
       file: Omit<IncomingFile, "read">,

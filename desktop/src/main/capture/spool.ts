@@ -1,0 +1,54 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import type { Clock } from "@jackdaw/common/system/clock";
+import { parseJson } from "@jackdaw/common/system/json";
+import { v7 as orderedId } from "uuid";
+import * as z from "zod/mini";
+import type { TextCopy } from "../history/coreCalls";
+
+/** A save is usually done well before this, and then its text touches no other file. */
+export const PATIENCE_MS = 20;
+
+const fileSchema = z.object({
+  version: z.literal(1),
+  text: z.string(),
+  isSuspect: z.optional(z.boolean()),
+});
+
+/**
+ * The core can be busy for seconds, as with a first sync. A text that has to wait for it goes into a
+ * file meanwhile, so that a kill does not lose it. This first saves what a kill has left behind.
+ */
+export const withSpool = (
+  folder: string,
+  clock: Clock,
+  save: (copy: TextCopy) => Promise<void>,
+) => {
+  const recover = async (name: string) => {
+    const path = join(folder, name);
+    const copy = parseJson(fileSchema, readFileSync(path, "utf8"));
+    if (copy) await save(copy);
+    rmSync(path);
+  };
+
+  const saveSafely = async (copy: TextCopy) => {
+    const path = join(folder, `${orderedId()}.json`);
+    const { text, isSuspect } = copy;
+    const cancel = clock.after(PATIENCE_MS, () => {
+      try {
+        writeFileSync(path, JSON.stringify({ version: 1, text, isSuspect }));
+      } catch {
+        // The disk is full, and the save reports that itself.
+      }
+    });
+    await save(copy).finally(() => {
+      cancel();
+      rmSync(path, { force: true });
+    });
+  };
+
+  return {
+    save: saveSafely,
+    recovered: Promise.all(readdirSync(folder).sort().map(recover)),
+  };
+};

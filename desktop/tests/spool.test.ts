@@ -1,0 +1,56 @@
+import { cpSync, readdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { numbered } from "@jackdaw/common/tests/support/library";
+import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
+import { PATIENCE_MS, withSpool } from "../src/main/capture/spool";
+import { prepareDataFolder } from "../src/main/paths";
+import { openHeadless } from "./support/headless";
+
+test("copies that wait for a busy core outlive a kill, in order", async () => {
+  const paths = prepareDataFolder(scratchFolder());
+  const clock = createManualClock();
+  const { save } = withSpool(
+    paths.spool,
+    clock,
+    () => new Promise(() => undefined),
+  );
+  for (const text of numbered(40)) void save({ text });
+  clock.advance(PATIENCE_MS);
+
+  const { copy, previews } = await openHeadless({
+    folder: paths.root,
+    isPro: true,
+  });
+  await copy("after the kill");
+  expect(await previews()).toEqual([
+    "after the kill",
+    ...numbered(40).reverse(),
+  ]);
+});
+
+test("a saved text leaves no file, whether its save was quick or slow", async () => {
+  const folder = scratchFolder();
+  const clock = createManualClock();
+  const { save } = withSpool(folder, clock, async () => undefined);
+  await save({ text: "quick" });
+  const slow = save({ text: "slow" });
+  clock.advance(PATIENCE_MS);
+  expect(readdirSync(folder)).toHaveLength(1);
+  await slow;
+  expect(readdirSync(folder)).toEqual([]);
+});
+
+test("the sample of version 1 opens whole, beside a file that was cut short", async () => {
+  const folder = scratchFolder();
+  cpSync(join(__dirname, "samples/spool-1"), folder, { recursive: true });
+  writeFileSync(join(folder, "0.json"), '{"version":1,"te');
+  const save = jest.fn();
+  await withSpool(folder, createManualClock(), save).recovered;
+
+  expect(save.mock.calls.flat()).toMatchObject([
+    { text: "\t a\r\nb\0 Łódź" },
+    { text: "marzipan", isSuspect: true },
+  ]);
+  expect(readdirSync(folder)).toEqual([]);
+});
