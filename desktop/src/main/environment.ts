@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
@@ -43,9 +44,14 @@ export const ownCommand = [
 
 export const displayName = variables.DISPLAY ?? "";
 
-export const waylandSocket = variables.WAYLAND_DISPLAY
-  ? resolve(variables.XDG_RUNTIME_DIR ?? "", variables.WAYLAND_DISPLAY)
-  : null;
+const namedSocket = resolve(
+  variables.XDG_RUNTIME_DIR ?? "",
+  variables.WAYLAND_DISPLAY ?? "",
+);
+
+/** Null outside a Wayland session. A terminal multiplexer can keep the variable from an earlier one. */
+export const waylandSocket =
+  variables.WAYLAND_DISPLAY && existsSync(namedSocket) ? namedSocket : null;
 
 export const configFolder =
   folderAt(variables.XDG_CONFIG_HOME) ?? join(homedir(), ".config");

@@ -27,6 +27,7 @@ export const SWAY_NEEDS = {
 const NOBODY = 65534;
 const A_DAY_MS = "86400000";
 
+/** Resolves to the path of the compositor's socket. */
 export const startSway = async ({
   home,
   start,
@@ -51,13 +52,15 @@ export const startSway = async ({
       if (!name) throw new Error("Sway did not start");
       return name;
     });
+  const socket = await socketLike(/^wayland-\d+$/);
   setVariables({
-    WAYLAND_DISPLAY: await socketLike(/^wayland-\d+$/),
+    WAYLAND_DISPLAY: socket,
     SWAYSOCK: await socketLike(/^sway-ipc/),
   });
   await eventually(() => run("swaymsg", "nop"));
   // Windows get the focus only while the seat has a keyboard.
   start("wtype", ["-k", "Shift_L", "-s", A_DAY_MS]);
+  return join(home, socket);
 };
 
 export const MUTTER_NEEDS = {

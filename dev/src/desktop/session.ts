@@ -1,18 +1,20 @@
 import { execFile, spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { delimiter, join, resolve } from "node:path";
+import { join } from "node:path";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
+import which from "which";
 
 const { PATH = "" }: NodeJS.Dict<string> = process.env;
 
 const POLL_MS = 20;
 /** Generous, so that a busy machine makes a run slow and never wrong. */
 const PATIENCE_MS = 60_000;
+const LONGEST_RUN_MS = 170_000;
 const TIME_TO_END_MS = 10_000;
 
 /** Programs, each with what to install for it. */
@@ -20,10 +22,8 @@ type Needs = Record<string, string>;
 
 /** Says what is missing, if anything is. */
 export const describeMissing = (needs: Needs) => {
-  const isThere = (program: string) =>
-    PATH.split(delimiter).some((path) => existsSync(resolve(path, program)));
   const missing = Object.entries(needs).flatMap(([program, name]) =>
-    isThere(program) ? [] : [name],
+    which.sync(program, { nothrow: true }) ? [] : [name],
   );
   return missing.length > 0
     ? `This needs Linux and more programs. On Debian or Ubuntu, install: ${missing.join(" ")}`
@@ -99,7 +99,7 @@ export const createSession = (needs: Needs = {}) => {
         env,
         cwd: home,
         maxBuffer: Infinity,
-        timeout: PATIENCE_MS,
+        timeout: LONGEST_RUN_MS,
       })
     ).stdout;
 

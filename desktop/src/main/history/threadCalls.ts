@@ -1,7 +1,10 @@
-import type { MessagePort, Worker } from "node:worker_threads";
 import { createBirpc } from "birpc";
 
-export type Port = MessagePort | Worker;
+/** A worker, or the port that a worker has to its parent. */
+export interface Port {
+  postMessage: (message: unknown) => void;
+  on: (event: "message", listener: (message: unknown) => void) => unknown;
+}
 
 const NO_TIMEOUT = -1;
 

@@ -34,7 +34,8 @@ export const openCopier = async (display) => {
   const readers = new Set();
   const targets = await x.atom("TARGETS");
   x.onEvent(({ name, target, requestor }) => {
-    if (name === "SelectionRequest" && target !== targets) readers.add(requestor);
+    if (name === "SelectionRequest" && target !== targets)
+      readers.add(requestor);
   });
   const quitOnceRead = async () => {
     await eventually(() => expect(readers.size).toBeGreaterThan(0));

@@ -14,7 +14,8 @@ const NEEDS = {
   prlimit: "util-linux",
 };
 
-export const describeOnX11 = (name, defineTests) => describeWith(NEEDS, name, defineTests);
+export const describeOnX11 = (name, defineTests) =>
+  describeWith(NEEDS, name, defineTests);
 
 /** A user at an X display of their own. */
 export const openDisplay = async () => {

@@ -1,7 +1,10 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { startJackdaw } from "@jackdaw/dev/src/desktop/jackdawProcess";
-import { createSession, describeMissing } from "@jackdaw/dev/src/desktop/session";
+import {
+  createSession,
+  describeMissing,
+} from "@jackdaw/dev/src/desktop/session";
 
 export const program = require.resolve("@jackdaw/desktop/dist/test/main.mjs");
 
@@ -15,7 +18,8 @@ afterEach(async () => {
 export const describeWith = (needs, name, defineTests) => {
   const missing = describeMissing(needs);
   if (!missing) return describe(name, defineTests);
-  if (process.env.CI) return test(name, () => Promise.reject(new Error(missing)));
+  if (process.env.CI)
+    return test(name, () => Promise.reject(new Error(missing)));
 
   process.stderr.write(`Skipped the tests ${name}. ${missing}\n`);
   return describe.skip(name, defineTests);
@@ -30,11 +34,12 @@ export const openSession = () => {
   return {
     ...session,
     read: (name) => readFileSync(join(session.home, name), "utf8"),
-    startJackdaw: (options = {}) => startJackdaw(session, { program, dataFolder, ...options }),
+    startJackdaw: (options = {}) =>
+      startJackdaw(session, { program, dataFolder, ...options }),
     /** Whether any of Jackdaw's files holds this text. */
     isOnDisk: (text) =>
-      readdirSync(dataFolder, { recursive: true, withFileTypes: true })
-        .filter((entry) => entry.isFile() && !entry.name.endsWith(".tmp"))
-        .some((entry) => readFileSync(join(entry.parentPath, entry.name)).includes(text)),
+      session
+        .run("sh", "-c", 'grep -rlsF -- "$0" "$1"; true', text, dataFolder)
+        .then(Boolean),
   };
 };

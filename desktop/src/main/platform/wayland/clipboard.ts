@@ -64,6 +64,10 @@ export const openClipboard = (
     });
     changed.emit(Promise.resolve(offer));
   });
+  // So that the picker warns of it.
+  wayland.onClose(() =>
+    changed.emit(Promise.reject(new Error("The compositor has hung up"))),
+  );
 
   return {
     onChange: changed.subscribe,

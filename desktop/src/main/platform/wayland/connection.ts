@@ -49,7 +49,8 @@ export const connectToWayland = async (socketPath: string) => {
   };
 
   /** Resolves once the compositor has dealt with all that was sent. False if it has hung up. */
-  const sync = () =>
+  const sync = async () =>
+    socket.isOpen() &&
     new Promise<boolean>((resolve) => {
       const unsubscribe = closed.subscribe(() => resolve(false));
       const callback = newObject({
@@ -103,6 +104,7 @@ export const connectToWayland = async (socketPath: string) => {
     listenTo: (id: number, listeners: Listeners) => objects.set(id, listeners),
     /** The descriptor that came with the event in hand. */
     takeDescriptor: () => descriptors.shift(),
+    onClose: closed.subscribe,
     close: socket.close,
   };
 };

@@ -103,7 +103,7 @@ export const openDataControl = (wayland: Wayland) => {
     send(manager, MANAGER.createSource, [source]);
     for (const format of content.keys()) send(source, SOURCE.offer, [format]);
     send(device, SET_SELECTION[selection], [source]);
-    await wayland.sync();
+    if (!(await wayland.sync())) throw new Error("The compositor has hung up");
   };
 
   return { onSelection: selected.subscribe, read, offer };

@@ -96,13 +96,11 @@ export const openSocket = (path: string, { onData, onClose }: Listeners) => {
   /** A descriptor is handed over: it is closed here once it is on its way. */
   const send = (bytes: Buffer, descriptor?: number) => {
     const control = descriptor === undefined ? null : controlFor(descriptor);
-    const isSent =
-      isOpen && sendmsg(socket, messageOf(bytes, control), MSG_NOSIGNAL) > 0;
+    if (isOpen) sendmsg(socket, messageOf(bytes, control), MSG_NOSIGNAL);
     if (descriptor !== undefined) closeSync(descriptor);
-    if (!isSent) throw new Error("The compositor has hung up");
   };
 
-  return { send, close };
+  return { send, close, isOpen: () => isOpen };
 };
 
 export const openPipe = () => {

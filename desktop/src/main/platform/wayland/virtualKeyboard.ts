@@ -14,6 +14,9 @@ const US_KEYMAP = Buffer.from(`xkb_keymap {
   xkb_symbols { include "pc+us" };
 };\0`);
 
+/** The layout goes with the keyboard, and a busy app may not have looked the key up yet. */
+const LINGER_MS = 1_000;
+
 /** A modifier's bit in that layout, and a key's evdev code. */
 const CHORDS = {
   "Ctrl+V": { modifier: 0b100, key: 47 },
@@ -45,5 +48,5 @@ export const pressChord = async (
     send(keyboard, KEYBOARD.modifiers, [0, 0, 0, 0]);
     return sync();
   };
-  return press().finally(close);
+  return press().finally(() => setTimeout(close, LINGER_MS));
 };

@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createQueue } from "@jackdaw/common/system/tasks";
 import { copiedFiles, copiedPicture } from "../copiedFiles";
 import type { Handle } from "../ffi";
 import type { CopySource, Offer, SystemClipboard } from "../platform";
+import { waitUntil } from "../waitUntil";
 import { holdClipboard, type HeldClipboard } from "./clipboardAccess";
 import {
   formatsOf,
@@ -24,6 +26,8 @@ const sequenceNumber = user32<() => number>(
 const owner = user32<() => Handle>("void *GetClipboardOwner()");
 
 const WM_CLIPBOARDUPDATE = 0x31d;
+/** An app that copies through OLE opens the clipboard a second time, and fails if we hold it then. */
+const OLE_FLUSH_MS = 20;
 
 const currentSource = (): CopySource => {
   const app = programOf(foregroundWindow());
@@ -71,6 +75,7 @@ export const openClipboard = ({
     const types = await hold(listFormats);
     const has = (...formats: string[]) =>
       formats.some((format) => types.includes(format));
+    if (has("DataObject")) await sleep(OLE_FLUSH_MS);
 
     return {
       types,
@@ -83,8 +88,9 @@ export const openClipboard = ({
           ? copiedFiles((await read(readPaths)) ?? [])
           : [copiedPicture("image/png", async () => read(readPng))],
       isReplaced,
-      // Here the clipboard outlives an app that quits.
-      wasCleared: () => types.length === 0,
+      // Some apps empty the clipboard before each new copy.
+      wasCleared: async () =>
+        types.length === 0 && !(await waitUntil(isReplaced)),
     };
   };
 

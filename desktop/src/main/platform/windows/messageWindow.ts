@@ -39,7 +39,7 @@ const PEEK_MS = 10;
 export type MessageWindow = ReturnType<typeof createMessageWindow>;
 
 /** An unseen window that hears from the system. It is top-level, since no other gets broadcasts. */
-export const createMessageWindow = (title = "") => {
+export const createMessageWindow = (title: string) => {
   const handle = create(
     0,
     "STATIC",

@@ -46,13 +46,24 @@ const messageNamed = user32<(name: string) => number>(
 
 /** Explorer broadcasts this when it starts, by when it knows of no earlier icon. */
 const TASKBAR_CREATED = messageNamed("TaskbarCreated");
-const ADD = 0;
-const DELETE = 2;
+const ACTIONS = { add: 0, modify: 1, delete: 2 };
 const HAS_MESSAGE_ICON_AND_TIP = 0b111;
 const ICON_VERSION = 0x30000;
 const WM_APP = 0x8000;
 /** The left button's release, and the right's. */
 const CLICKS = [0x202, 0x205];
+
+/** Acts on a window's icon. False if the taskbar refuses. */
+export const tellTaskbar = (
+  action: keyof typeof ACTIONS,
+  hWnd: Handle,
+  icon = {},
+) =>
+  notifyIcon(ACTIONS[action], {
+    cbSize: koffi.sizeof(NOTIFYICONDATAW),
+    hWnd,
+    ...icon,
+  }) !== 0;
 
 export const showTray = (
   { handle, onMessage }: MessageWindow,
@@ -60,19 +71,17 @@ export const showTray = (
   [first]: TrayMenu,
 ) => {
   const png = readFileSync(iconPath);
-  const data = {
-    cbSize: koffi.sizeof(NOTIFYICONDATAW),
-    hWnd: handle,
+  const icon = {
     uFlags: HAS_MESSAGE_ICON_AND_TIP,
     uCallbackMessage: WM_APP,
     hIcon: createIcon(png, png.length, 1, ICON_VERSION, 0, 0, 0),
     szTip: t("desktop.name"),
   };
 
-  notifyIcon(ADD, data);
-  process.once("exit", () => notifyIcon(DELETE, data));
+  tellTaskbar("add", handle, icon);
+  process.once("exit", () => tellTaskbar("delete", handle));
   onMessage(({ message, lParam }) => {
-    if (message === TASKBAR_CREATED) notifyIcon(ADD, data);
+    if (message === TASKBAR_CREATED) tellTaskbar("add", handle, icon);
     if (message === WM_APP && CLICKS.includes(Number(lParam))) first.run();
   });
 };

@@ -32,12 +32,17 @@ const stroke = (wVk: number, dwFlags = 0) => ({
   type: KEYBOARD,
   ki: { wVk, dwFlags },
 });
-const CTRL_V = [
-  stroke(KEYS.Ctrl),
-  stroke(KEYS.V),
-  stroke(KEYS.V, KEY_UP),
-  stroke(KEYS.Ctrl, KEY_UP),
-];
+
+/** Holds the keys down in order, then lets them go. False if Windows blocks that. */
+export const pressTogether = (keys: number[]) => {
+  const strokes = [
+    ...keys.map((key) => stroke(key)),
+    ...keys.toReversed().map((key) => stroke(key, KEY_UP)),
+  ];
+  return (
+    sendInput(strokes.length, strokes, koffi.sizeof(INPUT)) === strokes.length
+  );
+};
 
 /** The state's sign bit is set while the key is down. */
 export const isKeyHeld = () => PICKING_KEYS.some((key) => keyState(key) < 0);
@@ -48,7 +53,6 @@ export const foregroundTarget = (): PasteTarget | null => {
   return {
     app: programOf(window),
     focus: () => activate(window),
-    pressPaste: () =>
-      sendInput(CTRL_V.length, CTRL_V, koffi.sizeof(INPUT)) === CTRL_V.length,
+    pressPaste: () => pressTogether([KEYS.Ctrl, KEYS.V]),
   };
 };

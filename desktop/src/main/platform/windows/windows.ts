@@ -1,3 +1,4 @@
+import publisher from "@jackdaw/common/publisher.json";
 import { t } from "@jackdaw/common/translations/translate";
 import envPaths from "env-paths";
 import { askProgram } from "../askProgram";
@@ -36,7 +37,7 @@ export const open = async (
   const picker = centreOwnWindow(t("desktop.name"));
   // The window's own answer is no while WebView2, its child, has the keyboard.
   const hasFocus = () => foregroundWindow() === picker;
-  const messages = createMessageWindow();
+  const messages = createMessageWindow(publisher.appId);
   closeOwnConsole();
 
   return {

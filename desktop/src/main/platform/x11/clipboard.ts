@@ -67,12 +67,17 @@ export const openClipboard = async (
     types: readTypes(),
   };
 
-  const isHandedOver = async (state: State, former: State) =>
-    (former.subtype !== SET_BY_APP &&
-      state.timestamp - former.timestamp < HAND_OVER_MS) ||
-    (await ask((reply) => x.client.GetSelectionOwner(manager, reply))) ===
-      state.owner ||
-    (isXWayland && isRemnantOf(await former.types, await state.types));
+  const isHandedOver = async (state: State, former: State) => {
+    const hasJustQuit =
+      former.subtype !== SET_BY_APP &&
+      state.timestamp - former.timestamp < HAND_OVER_MS;
+    if (hasJustQuit) return true;
+    if (isXWayland) return isRemnantOf(await former.types, await state.types);
+    return (
+      state.owner ===
+      (await ask((reply) => x.client.GetSelectionOwner(manager, reply)))
+    );
+  };
 
   // Some apps give the clipboard up just before they quit, or before each new copy.
   const wasCleared = async (state: State, former: State) => {
