@@ -9,6 +9,7 @@ import { createPurchases } from "@jackdaw/common/purchases/purchases";
 import { settingsSchema } from "@jackdaw/common/settings/settings";
 import { progressOf } from "@jackdaw/common/sync/status";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
+import { t } from "@jackdaw/common/translations/translate";
 import * as z from "zod/mini";
 import { createThumbnailer } from "../common/clips/assets";
 import type { AppPorts } from "../common/ports";
@@ -59,6 +60,17 @@ export const createServices = async (ports: AppPorts) => {
     if (settings.getState().haptics) ports.haptic();
   };
 
+  /** The permission can be withdrawn in the system's settings, and iOS's keyboard would not notice. */
+  const followContactsPermission = () =>
+    toasts.attempt(async () => {
+      if (!settings.getState().learnContacts) return;
+      if (await ports.keyboardSetup.mayReadContacts()) return;
+      await settings.update({ learnContacts: false });
+      toasts.show(t("settings.learnContacts.denied"));
+    });
+  const stopFollowing = ports.lifecycle.onChange(followContactsPermission);
+  followContactsPermission();
+
   /** The background task's round: from the keyboard to the cloud, and back. */
   const catchUp = async () => {
     await handoff.refresh();
@@ -69,6 +81,7 @@ export const createServices = async (ports: AppPorts) => {
   };
 
   const stop = () => {
+    stopFollowing();
     handoff.stop();
     purchases.stop();
     return close();

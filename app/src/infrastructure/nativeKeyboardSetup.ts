@@ -1,4 +1,4 @@
-import { requestPermissionsAsync } from "expo-contacts";
+import { getPermissionsAsync, requestPermissionsAsync } from "expo-contacts";
 import { Platform } from "react-native";
 import { device } from "@jackdaw/app/native/modules/device";
 import type { KeyboardSetup } from "../common/ports/keyboardSetup";
@@ -10,4 +10,5 @@ export const nativeKeyboardSetup: KeyboardSetup = {
       ? device.showKeyboardPicker()
       : device.openKeyboardSettings(),
   requestContacts: async () => (await requestPermissionsAsync()).granted,
+  mayReadContacts: async () => (await getPermissionsAsync()).granted,
 };

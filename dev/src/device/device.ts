@@ -59,6 +59,7 @@ const createKeyboardSetup = (system: System): KeyboardSetup => ({
   },
   openSettings: () => Promise.resolve().then(showDevicePanel),
   requestContacts: () => Promise.resolve(system.getState().allowsContacts),
+  mayReadContacts: () => Promise.resolve(system.getState().allowsContacts),
 });
 
 export type Device = ReturnType<typeof createDevice>;

@@ -16,4 +16,6 @@ export interface KeyboardSetup {
   openSettings: (step: SetupStep) => Promise<void>;
   /** Asks for the permission that lets the keyboard read contact names. False when denied. */
   requestContacts: () => Promise<boolean>;
+  /** Whether that permission still stands. It asks the user nothing. */
+  mayReadContacts: () => Promise<boolean>;
 }
