@@ -18,7 +18,11 @@ const inspect = async (path: string) => {
       JSON.stringify({
         kind: textKind(input),
         secret: looksSecret(input),
-        finds: finds.map(({ type, value }) => ({ type, value })),
+        finds: finds.map(({ type, value, reading }) => ({
+          type,
+          value,
+          reading,
+        })),
       }),
     );
   }

@@ -4,9 +4,16 @@ import { previewOf } from "../clips/preview";
 import { t } from "../translations/translate";
 
 const EMAIL = /^[^\s:/@]+@[^\s:/@]+$/;
+/** Any such link but an IP address. */
+const PHONE_NUMBER = /^(?!\d{1,3}(?:\.\d{1,3}){3}(?:\/|$))[\d\s+()./–-]+$/;
+/** As in `+44 (0)20 7946 0958`. */
+const NOT_DIALLED = /(?<=\d ?)\(0\)|[^\d+]/g;
 
-const addressToOpen = (link: string) =>
-  EMAIL.test(link) ? `mailto:${link}` : openableUrl(link.replace(/^\/\//, ""));
+const addressToOpen = (link: string) => {
+  if (EMAIL.test(link)) return `mailto:${link}`;
+  if (PHONE_NUMBER.test(link)) return `tel:${link.replace(NOT_DIALLED, "")}`;
+  return openableUrl(link.replace(/^\/\//, ""));
+};
 
 interface FindChip {
   label: string;

@@ -9,6 +9,7 @@ import {
 import { createAlarm } from "../system/alarm";
 import type { Subscribe } from "../system/signal";
 import { createQueue } from "../system/tasks";
+import { isCalledOff } from "./changes";
 import { mergeFinds, scanText } from "./scan";
 
 /** The rest before each slice of background work, which itself takes about a frame. */
@@ -68,16 +69,22 @@ export const createFinds = ({
   const of = async (clipId: string): Promise<Find[]> => {
     const clip = isPro() ? await library.get(clipId) : null;
     if (!clip?.text) return [];
+    const { text } = clip;
 
     const [ours, systems = []] = await Promise.all([
-      scanText(clip.text, clip.copiedAt),
+      scanText(text, clip.copiedAt),
       detectFinds &&
         faults.watch(
           "finds.detector",
-          detectFinds(clip.text.slice(0, SYSTEM_REACH)),
+          detectFinds(text.slice(0, SYSTEM_REACH)),
         ),
     ]);
-    return mergeFinds(ours, systems);
+    return mergeFinds(
+      ours,
+      systems.filter(
+        (find) => find.type !== "date" || !isCalledOff(text, find),
+      ),
+    );
   };
 
   const subscriptions = [library.onChange(scanSoon), onTierChange(scanSoon)];

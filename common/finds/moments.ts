@@ -1,13 +1,27 @@
 import { casual, type ParsedResult } from "chrono-node/en";
-import { addWeeks } from "date-fns/addWeeks";
 import { format } from "date-fns/format";
 import { startOfDay } from "date-fns/startOfDay";
-import type { Span } from "./patterns";
+import { withoutChanges } from "./changes";
+import {
+  dayOf,
+  nearestDay,
+  tenseAt,
+  type ParsedComponents,
+  type Tense,
+} from "./days";
+import { anyOf, type Span } from "./patterns";
+
+/** With words such as "tomorrow" worked out: `Fri 8 Jan 2027` and `7 pm`. */
+interface When {
+  day: string | null;
+  time: string | null;
+}
 
 /** A day, a time of day or both, as a text mentions it. */
-export interface Moment extends Span {
-  /** With words such as "tomorrow" worked out: `Fri 8 Jan 2027, 7 pm`. */
-  reading: string;
+export interface Moment extends Span, When {
+  until?: When;
+  /** As it is written. Times are never converted. */
+  zone?: string;
   /** Worth showing even with no activity. */
   isDate: boolean;
 }
@@ -35,31 +49,89 @@ const LOOKALIKES = [
 /** `03/04/2027` is in March or in April, by who wrote it. */
 const AMBIGUOUS_DAY = /\b(?:0?[1-9]|1[0-2])([/.-])(?:0?[1-9]|1[0-2])\1\d{2,4}/;
 
-const dayOf = ({ start, text, refDate }: ParsedResult) => {
-  const isWeekday = start.isCertain("weekday") && !start.isCertain("day");
-  const isStated = start.isCertain("day") && /\d/.test(text);
-  if (!isWeekday && !isStated && !RELATIVE_DAY.test(text)) return null;
+const DAY_IN_FIGURES = /\d\d?([/.-])\d\d?\1\d{2,4}/g;
 
-  const isComing =
-    isWeekday && !/last|past/i.test(text) && start.date() < startOfDay(refDate);
-  return (
-    AMBIGUOUS_DAY.exec(text)?.[0] ??
-    format(addWeeks(start.date(), Number(isComing)), "EEE d MMM yyyy")
-  );
+const ZONE_NAME = anyOf(String.raw`
+  (?:UTC|GMT)(?:_?[+-]\d\d?(?::?\d\d)?)? [ECMP][SD]?T A[ECWK][SD]T NZ[SD]T [CEW]ES?T [BHIJK]ST SGT HKT
+  (?:Eastern|Central|Mountain|Pacific)(?:_time|(?!_\w))
+`);
+/** Straight after a time of day. */
+const ZONES = [
+  new RegExp(
+    String.raw`(?<=\d|[ap]\.?m\.?|noon|midnight) ?\(?(${ZONE_NAME})\b`,
+    "i",
+  ),
+  /(?<=\d|[apAP]\.?[mM]\.?|noon) \(?((?:[A-Z]\w+ ){1,3}[Tt]ime)\b/,
+  /T[\d:.]+(Z|[+-]\d\d:?\d\d)\b/,
+];
+/** In characters. */
+const ZONE_REACH = 30;
+
+/** The first day and the last. A day that cannot be worked out stays as it is written. */
+const daysOf = (result: ParsedResult, tense: Tense) => {
+  const { start, end, text, refDate } = result;
+  let from = startOfDay(refDate);
+
+  return [start, end].map((parts) => {
+    if (!parts) return null;
+    const isWeekday = parts.isCertain("weekday") && !parts.isCertain("day");
+    const isStated = parts.isCertain("day") && /\d/.test(text);
+    if (!isWeekday && !isStated && !RELATIVE_DAY.test(text)) return null;
+    if (AMBIGUOUS_DAY.test(text))
+      return text.match(DAY_IN_FIGURES)?.at(parts === start ? 0 : -1) ?? null;
+
+    const isGiven =
+      parts.isCertain("year") || (isWeekday && /last|past|next/i.test(text));
+    if (!isGiven && tense === "unsure")
+      return format(dayOf(parts), isWeekday ? "EEEE" : "d MMM");
+    from = isGiven
+      ? dayOf(parts)
+      : nearestDay(parts, from, parts === start && tense === "past");
+    return format(from, "EEE d MMM yyyy");
+  });
 };
 
-const timeOf = ({ start, text }: ParsedResult) => {
-  if (!start.isCertain("hour")) return null;
+const timeOf = (parts: ParsedComponents, text: string) => {
+  if (!parts.isCertain("hour")) return null;
+  const time = new Date(
+    2000,
+    0,
+    1,
+    parts.get("hour") ?? 0,
+    parts.get("minute") ?? 0,
+  );
   // "Dinner at 7" does not say which seven, so neither do we.
-  const isPlain = !start.isCertain("meridiem") && !/noon|midnight/i.test(text);
+  const isPlain =
+    !parts.isCertain("meridiem") && !/noon|midnight|\d ?[ap]\.?m\b/i.test(text);
   return isPlain
-    ? format(start.date(), "H:mm")
-    : format(start.date(), "h:mm aaa").replace(":00", "");
+    ? format(time, "H:mm")
+    : format(time, "h:mm aaa").replace(":00", "");
+};
+
+const momentOf = (text: string, result: ParsedResult): Moment => {
+  const span = { start: result.index, end: result.index + result.text.length };
+  const [day = null, lastDay = null] = daysOf(result, tenseAt(text, span));
+  const time = timeOf(result.start, result.text);
+  const withZone = text.slice(span.start, span.end + ZONE_REACH);
+  // "Today" alone is said in passing far more often than as a date.
+  const isPassing = !time && /today|tonight|yesterday/i.test(result.text);
+  return {
+    ...span,
+    day,
+    time,
+    until: result.end
+      ? { day: lastDay, time: timeOf(result.end, result.text) }
+      : undefined,
+    zone: ZONES.map((zone) => zone.exec(withZone)).find(
+      (match) => time && match && match.index <= result.text.length,
+    )?.[1],
+    isDate: day !== null && !isPassing,
+  };
 };
 
 const parse = (text: string, copiedAt: number) =>
   HINTS.some((hint) => hint.test(text))
-    ? casual.parse(text, new Date(copiedAt))
+    ? casual.parse(withoutChanges(text), new Date(copiedAt))
     : [];
 
 export const findMoments = (text: string, copiedAt: number): Moment[] =>
@@ -67,17 +139,23 @@ export const findMoments = (text: string, copiedAt: number): Moment[] =>
     .filter(
       (result) => !LOOKALIKES.some((pattern) => pattern.test(result.text)),
     )
-    // As in `main.ts:12:30`
-    .filter(({ index }) => text[index - 1] !== ":")
-    .map((result) => {
-      const [day, time] = [dayOf(result), timeOf(result)];
-      // "Today" alone is said in passing far more often than as a date.
-      const isPassing = !time && /today|tonight|yesterday/i.test(result.text);
-      return {
-        start: result.index,
-        end: result.index + result.text.length,
-        reading: [day, time].filter(Boolean).join(", "),
-        isDate: day !== null && !isPassing,
-      };
-    })
-    .filter(({ reading }) => reading !== "");
+    // As in `main.ts:12:30` and `$15 today`
+    .filter(({ index }) => !/[:$€£#]\d/.test(text.slice(index - 1, index + 1)))
+    .map((result) => momentOf(text, result))
+    .filter(({ day, time }) => day ?? time);
+
+const joined = (parts: (string | null | undefined)[], gap: string) =>
+  parts.filter(Boolean).join(gap);
+
+/** `Fri 8 Jan 2027, 7 pm – 9 pm EST` */
+export const readingOf = ({ day, time, until, zone }: Moment) => {
+  const lastDay = until?.day === day ? null : until?.day;
+  const ends = [
+    joined([day, time], ", "),
+    joined([lastDay, until?.time], ", "),
+  ];
+  return joined(
+    [joined(ends, " – "), zone?.replace(/^Z$|^(?=[+-])/, "UTC")],
+    " ",
+  );
+};

@@ -18,7 +18,13 @@ export const around = (text: string, { start, end }: Span, reach: number) => ({
   after: text.slice(end, end + reach),
 });
 
-const SENTENCE_END = /[.!?;](?:\s|$)|\n/;
+/** Stands in a text for each character that a finder is not to read. */
+export const BLANKED = "\ufffc";
+
+export const CLAUSE_BREAK = /[,;]|\b(?:and|but|then|or|so)\b/i;
+
+/** The full stop in `14 Alder St. on Friday` is the address's. */
+export const SENTENCE_END = /(?!(?<=\ufffc)\. (?:[a-z]|$))[.!?;](?:\s|$)|\n/;
 
 /** The same, but no further than the span's own sentence. */
 export const sentenceAround = (text: string, span: Span, reach: number) => {

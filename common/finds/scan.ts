@@ -4,6 +4,8 @@ import { findAddresses } from "./addresses";
 import { findCodes } from "./codes";
 import { findDates } from "./dates";
 import { findLinks } from "./links";
+import { BLANKED } from "./patterns";
+import { findPhoneNumbers } from "./phoneNumbers";
 
 /** More chips of one type than anyone would look through. */
 const MOST_OF_A_TYPE = 20;
@@ -15,20 +17,31 @@ const LONGEST_LINK = 8_000;
 /** Work between pauses. Half a frame. */
 const STRETCH_MS = 8;
 
-/** In order of trust: the digits in a link or an address are no code. `reach` is in characters. */
+/** In characters. Parsing dates and phone numbers is slower than all the rest together. */
+const SLOW_REACH = 100_000;
+
+/** In order of trust. Each reads only what those before it left, so a link's digits are no code. */
 const FINDERS = [
   { type: "link", find: findLinks, reach: Infinity },
   { type: "address", find: findAddresses, reach: Infinity },
+  { type: "link", find: findPhoneNumbers, reach: SLOW_REACH },
   { type: "code", find: findCodes, reach: Infinity },
-  // Parsing dates is slower than all the rest together.
-  { type: "date", find: findDates, reach: 100_000 },
+  { type: "date", find: findDates, reach: SLOW_REACH },
 ] as const;
 
 const hasRoomFor = (finds: readonly Find[], type: Find["type"]) =>
   finds.filter((find) => find.type === type).length < MOST_OF_A_TYPE;
 
+/** A plan runs from its activity to its date, over any place or link between them. */
+const liesInPlan = (find: Find, plan: Find) =>
+  plan.type === "plan" && find.type !== "plan" && find.type !== "date";
+
 const clash = (a: Find, b: Find) =>
-  (a.start < b.end && b.start < a.end) || a.value === b.value;
+  (a.reading ?? a.value) === (b.reading ?? b.value) ||
+  (a.start < b.end &&
+    b.start < a.end &&
+    !liesInPlan(a, b) &&
+    !liesInPlan(b, a));
 
 /** Adds those of the further finds that neither overlap nor repeat one, in the text's order. */
 export const mergeFinds = (
@@ -52,16 +65,30 @@ const endOfWord = (text: string, at: number) => {
   return rest < LONGEST_LINK ? at + rest : at;
 };
 
+const withoutFinds = (window: string, offset: number, finds: readonly Find[]) =>
+  finds
+    .filter(({ start, end }) => end > offset && start < offset + window.length)
+    .reduce((rest, { start, end }) => {
+      const before = rest.slice(0, Math.max(0, start - offset));
+      const after = rest.slice(end - offset);
+      return before.padEnd(rest.length - after.length, BLANKED) + after;
+    }, window);
+
 const scanWindow = (
   text: string,
   start: number,
+  taken: readonly Find[],
   find: (window: string) => Find[],
 ) => {
   const offset = Math.max(0, start - MARGIN);
   const end = start + WINDOW_LENGTH;
-  return find(text.slice(offset, endOfWord(text, end + MARGIN)))
+  const window = text.slice(offset, endOfWord(text, end + MARGIN));
+  return find(withoutFinds(window, offset, taken))
     .map((found) => ({
       ...found,
+      value: found.value.includes(BLANKED)
+        ? window.slice(found.start, found.end)
+        : found.value,
       start: found.start + offset,
       end: found.end + offset,
     }))
@@ -75,7 +102,9 @@ export const scanText = async (text: string, copiedAt: number) => {
   for (const { type, find, reach } of FINDERS) {
     const end = Math.min(text.length, reach);
     for (let at = 0; at < end && hasRoomFor(finds, type); at += WINDOW_LENGTH) {
-      const found = scanWindow(text, at, (window) => find(window, copiedAt));
+      const found = scanWindow(text, at, finds, (window) =>
+        find(window, copiedAt),
+      );
       finds = mergeFinds(finds, found);
       if (at === 0 || Date.now() - pausedAt < STRETCH_MS) continue;
 

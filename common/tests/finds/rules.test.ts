@@ -62,7 +62,112 @@ test.each([
   expect(await found(text)).toEqual([find]);
 });
 
+describe.each([
+  [
+    "a place or link inside a plan",
+    {
+      "Dinner at 221B Baker Street on Friday at 7pm": [
+        "plan: Dinner, Fri 8 Jan 2027, 7 pm",
+        "address: 221B Baker Street",
+      ],
+      "Party on Friday at 14 Alder St. at 7pm": [
+        "plan: Party, Fri 8 Jan 2027, 7 pm",
+        "address: 14 Alder St",
+      ],
+      "Meeting https://example.com/j/2027-03-04 tomorrow at 10am": [
+        "plan: Meeting, Thu 7 Jan 2027, 10 am",
+        "link: https://example.com/j/2027-03-04",
+      ],
+    },
+  ],
+  [
+    "a missing year or week",
+    {
+      "Wedding on September 18": ["plan: Wedding, Sat 18 Sep 2027"],
+      "Meeting on January 4": ["plan: Meeting, Mon 4 Jan 2027"],
+      "Party on Friday, September 18": ["plan: Party, Fri 18 Sep 2026"],
+      "Ordered on April 20 and will arrive on October 3": [
+        "date: Mon 20 Apr 2026",
+        "date: Sun 3 Oct 2027",
+      ],
+      "Lunch on Friday was great": ["plan: Lunch, Fri 1 Jan 2027"],
+      "Bought tickets for the concert on September 18": [
+        "plan: Concert, 18 Sep",
+      ],
+    },
+  ],
+  [
+    "a day that no longer holds",
+    {
+      "Dentist moved from Monday to Thursday at 4pm": [
+        "plan: Dentist, Thu 7 Jan 2027, 4 pm",
+      ],
+      "Monday's meeting has been rescheduled for Tuesday": [
+        "plan: Meeting, Tue 12 Jan 2027",
+      ],
+      "Friday's dinner moved from 7pm to 8pm": [
+        "plan: Dinner, Fri 8 Jan 2027, 8 pm",
+      ],
+      "Lunch on Tuesday instead of Monday": ["plan: Lunch, Tue 12 Jan 2027"],
+      "The exam was Monday, now Friday": ["plan: Exam, Fri 8 Jan 2027"],
+      "Can't do dinner Friday, how about lunch Sunday at 1pm?": [
+        "plan: Lunch, Sun 10 Jan 2027, 1 pm",
+      ],
+      "Yoga on Monday is cancelled": [],
+      "Cancel by March 2": ["date: Tue 2 Mar 2027"],
+    },
+  ],
+  [
+    "several plans",
+    {
+      "Lunch Monday at 1pm and dinner Tuesday at 7pm": [
+        "plan: Lunch, Mon 11 Jan 2027, 1 pm",
+        "plan: Dinner, Tue 12 Jan 2027, 7 pm",
+      ],
+      "9am yoga, 11am dentist": ["plan: Yoga, 9 am", "plan: Dentist, 11 am"],
+      "Dinner Friday or Saturday": [
+        "plan: Dinner, Fri 8 Jan 2027",
+        "plan: Dinner, Sat 9 Jan 2027",
+      ],
+    },
+  ],
+  [
+    "ranges and zones",
+    {
+      "Hotel booked from Jan 20 to Jan 24": [
+        "plan: Hotel, Wed 20 Jan 2027 – Sun 24 Jan 2027",
+      ],
+      "Closed Dec 24 - Jan 2": ["date: Fri 24 Dec 2027 – Sun 2 Jan 2028"],
+      "Workshop Monday 3-4pm": ["plan: Workshop, Mon 11 Jan 2027, 3 pm – 4 pm"],
+      "Call on Tuesday at 11pm PST": ["plan: Call, Tue 12 Jan 2027, 11 pm PST"],
+      "Due 2027-02-01T23:30:00-08:00": [
+        "date: Mon 1 Feb 2027, 23:30 UTC-08:00",
+      ],
+    },
+  ],
+  [
+    "phone numbers",
+    {
+      "(415) 555-2671 or +44 20 7946 0958": [
+        "link: (415) 555-2671",
+        "link: +44 20 7946 0958",
+      ],
+      "Your code is 482913. Not you? Call 4155552671": [
+        "code: 482913",
+        "link: 4155552671",
+      ],
+      "Call about order 4155552671, ref 415-555-2671": [],
+      "3.1415926535, 4111 1111 1111 1111, 978-3-16-148410-0 and 2125550123": [],
+    },
+  ],
+])("%s", (_, cases) => {
+  test.each(Object.entries(cases))("%j holds %j", async (text, finds) => {
+    expect(await found(text)).toEqual(finds);
+  });
+});
+
 test.each([
+  "Give $15 today",
   "zip code 12345",
   "barcode 12345678",
   "error code 5003",
@@ -121,6 +226,9 @@ test.each([
   ["example.com", "example.com", { open: "https://example.com" }],
   ["ada@example.org", "ada@example.org", { open: "mailto:ada@example.org" }],
   ["ftp://example.com", "ftp://example.com", { copy: "ftp://example.com" }],
+  ["+44 (0)20 7946 0958", "+44 (0)20 7946 0958", { open: "tel:+442079460958" }],
+  ["415.555.2671", "415.555.2671", { open: "tel:4155552671" }],
+  ["192.0.2.1", "192.0.2.1", { copy: "192.0.2.1" }],
   ["code 482 913", "482913", { copy: "482913" }],
   ["tomorrow", "Thu 7 Jan 2027", { copy: "Thu 7 Jan 2027" }],
 ])("the chip for %j", async (text, label, action) => {

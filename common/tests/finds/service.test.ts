@@ -105,3 +105,12 @@ test("the system's detectors add what our rules miss, and may fail", async () =>
   expect(await values()).toEqual(["Damrak 1, AMS", "example.com"]);
   expect(await values()).toEqual(["example.com"]);
 });
+
+test("the system's detectors bring back no day that was called off", async () => {
+  const detectFinds = async () => [
+    { type: "date", value: "Monday", start: 11, end: 17 },
+  ];
+  const { saveAll, finds } = await start({ detectFinds });
+  const [id] = await saveAll("Moved from Monday to Friday");
+  expect(await finds.of(id)).toMatchObject([{ value: "Friday" }]);
+});
