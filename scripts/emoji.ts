@@ -2,6 +2,8 @@ import { writeFile } from "node:fs/promises";
 import { wordsOf } from "@jackdaw/common/search/match";
 import type { EmojiCategory } from "@jackdaw/keyboard/src/engine/emoji/catalog";
 import all from "emojibase-data/en/data.json";
+import ownCodes from "emojibase-data/en/shortcodes/emojibase.json";
+import commonCodes from "emojibase-data/en/shortcodes/github.json";
 
 /** The newest emoji that iOS 16.4 draws. */
 const NEWEST_VERSION = 15;
@@ -19,14 +21,52 @@ const GROUPS: Record<EmojiCategory, number> = {
   flags: 9,
 };
 
-const entryOf = ({ emoji, label, tags = [] }: (typeof all)[number]) => {
+/** The emoji that people use most, roughly in order. Model-labelled. */
+const POPULAR = `
+  😂 ❤️ 🤣 👍 😭 🙏 😘 🥰 😍 😊 🎉 😁 💕 🥺 😅 🔥 ☺️ 🤦 🤷 🙄 😆 🤗 😉 🎂 🤔 👏 🙂 😳 🥳 😎 👌 💜
+  😔 💪 ✨ 💖 👀 😋 😏 😢 👉 💗 😩 💯 🌹 💞 🎈 💙 😃 😡 💐 😜 🙈 🤞 😄 🤤 🙌 🤪 😀 💋 💀 👇 💔 😌
+  💓 🤩 🙃 😬 😱 😴 🤭 😐 😒 😇 🌸 😈 🎶 ✌️ 🎊 🥵 😞 💚 ☀️ 🖤 💰 😚 👑 🎁 💥 🙋 ☹️ 😑 🥴 👈 💩 ✅
+  👋 🤮 😤 🤢 🌟 ❗ 😥 🌈 💛 😝 😫 😲 🔴 🌻 🤯 💃 👊 🤬 🏃 😕 ⚡ ☕ 🍀 💦 ⭐ 🦋 🤨 🌺 🤝 🌷 😠 👎
+  🫶 🥹 🥂 🍻 🍺 🍷 🍕 🐶 🐱 🚗 ✈️ 🏠 📱 ⚽ 🎄 ❄️ 🌧️ 🌙 🥶 🤒 ❌ ❓
+`
+  .trim()
+  .split(/\s+/);
+
+/** Everyday words for an emoji that its tags lack. */
+const MORE_TAGS: Record<string, string> = {
+  "🙏": "thank you",
+  "🇺🇸": "america american",
+  "🇬🇧": "britain british",
+};
+
+type Entry = (typeof all)[number];
+
+/** Its shortcodes of one word: `heart`, `usa`. */
+const nicknamesOf = ({ hexcode }: Entry) =>
+  [...new Set([ownCodes[hexcode], commonCodes[hexcode]].flat())].filter(
+    (code): code is string => /^[a-z]{2,}$/.test(code ?? ""),
+  );
+
+const entryOf = (entry: Entry) => {
+  const { emoji, label, tags = [], skins = [] } = entry;
   const inName = label.toLowerCase().split(" ");
-  const terms = wordsOf([label, ...tags].join(" ").replace(/[:,()“”]/g, " "));
+  const nicknames = nicknamesOf(entry).filter((code) => code !== label);
+  const terms = wordsOf(
+    [label, ...tags, ...nicknames, MORE_TAGS[emoji]]
+      .join(" ")
+      .replace(/[:,()“”-]/g, " "),
+  );
   return [
     // Emojibase adds a variation selector even where Unicode's own list has none.
     emoji.replace(/^(\p{Emoji_Presentation})\ufe0f$/u, "$1"),
     label,
-    terms.filter((term) => !inName.includes(term)).join(" "),
+    [
+      ...terms.filter((term) => !inName.includes(term)),
+      ...nicknames.map((code) => `:${code}:`),
+    ].join(" "),
+    ...skins
+      .filter(({ tone, version }) => tone === 1 && version <= NEWEST_VERSION)
+      .map((skin) => skin.emoji),
   ];
 };
 
@@ -44,5 +84,5 @@ const categories = Object.fromEntries(
 
 void writeFile(
   "keyboard/assets/emoji.json",
-  JSON.stringify({ version: 1, categories }),
+  JSON.stringify({ version: 2, categories, popular: POPULAR }),
 );

@@ -29,6 +29,8 @@ export const keyboard = {
   word: "The word “{{word}}”",
   asTyped: "“{{word}}”",
   correctionHint: "Space puts this word in",
+  forget: "Forget this word",
+  forgotten: "Forgot “{{word}}”",
   changeCase: "Change case",
   case: {
     capitalized: "Capitalized",
@@ -43,6 +45,16 @@ export const keyboard = {
     search: "Search emoji",
     results: "Matching emoji",
     noMatch: "No emoji match",
+    skinTones: "Skin tones",
+    closeSkinTones: "Close skin tones",
+    inTone: "{{name}}: {{tone}} skin tone",
+    tone: {
+      light: "light",
+      mediumLight: "medium-light",
+      medium: "medium",
+      mediumDark: "medium-dark",
+      dark: "dark",
+    },
     categories: "Emoji categories",
     tab: {
       recent: "Recent",

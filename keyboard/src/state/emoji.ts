@@ -6,6 +6,7 @@ import {
   type EmojiCategory,
 } from "../engine/emoji/catalog";
 import { createRecents } from "../engine/emoji/recents";
+import { findInTone, inTone } from "../engine/emoji/skinTones";
 import type { Editing } from "./editing";
 import type { View } from "./view";
 
@@ -13,10 +14,13 @@ export type EmojiTab = EmojiCategory | "recent";
 
 interface EmojiState {
   status: "loading" | "ready" | "failed";
+  /** Each in the skin tone last chosen for it. */
   catalog: Emoji[];
   /** As they stood when the panel opened, so that none moves under a finger. */
   recent: Emoji[];
   tab: EmojiTab;
+  /** The one whose skin tones are on offer. */
+  held: Emoji | null;
 }
 
 const UNLOADED: EmojiState = {
@@ -24,6 +28,7 @@ const UNLOADED: EmojiState = {
   catalog: [],
   recent: [],
   tab: "smileys",
+  held: null,
 };
 
 export const createEmojiPicker = (
@@ -41,19 +46,23 @@ export const createEmojiPicker = (
   };
 
   const load = async () => {
-    const [catalog, used] = await Promise.all([
+    const [plain, stored] = await Promise.all([
       host.faults.watch("keyboard.emoji", loadCatalog()),
-      recents.list(),
+      recents.read(),
     ]);
     const { panel, session } = view.getState();
     if (panel !== "emoji") return;
-    if (!catalog) {
+    if (!plain) {
       setState({ status: "failed" });
       return;
     }
 
-    const recent = (session?.isDeviceLocked ? [] : used).flatMap(
-      (text) => catalog.find((emoji) => emoji.text === text) ?? [],
+    const used = session?.isDeviceLocked ? undefined : stored;
+    const catalog = plain.map((emoji) =>
+      inTone(emoji, used?.tones[emoji.text]),
+    );
+    const recent = (used?.emoji ?? []).flatMap(
+      (text) => findInTone(plain, text) ?? [],
     );
     const tab = recent.length > 0 ? "recent" : "smileys";
     setState({ status: "ready", catalog, recent, tab });
@@ -63,15 +72,27 @@ export const createEmojiPicker = (
     ...store,
     showTab: (tab: EmojiTab) => setState({ tab }),
 
-    pick: ({ text }: Emoji) =>
+    hold: (held: Emoji | null) => setState({ held }),
+
+    pick: (emoji: Emoji) => {
+      const { catalog, held } = store.getState();
+      if (held)
+        setState({
+          held: null,
+          catalog: catalog.map((each) =>
+            each.skins === held.skins ? emoji : each,
+          ),
+        });
       editing.edit((typist) => {
-        typist.type(text, null);
-        if (typist.rules().remembers) void recents.add(text);
-      }),
+        typist.type(emoji.text, null);
+        if (typist.rules().remembers) void recents.add(emoji);
+      });
+    },
 
     /** The list is in memory only while its panel is open. */
     loadOnDemand: () =>
-      view.subscribe(({ panel }, previous) => {
+      view.subscribe(({ panel, query }, previous) => {
+        if (query !== previous.query) setState({ held: null });
         if (panel === previous.panel) return;
         if (panel === "emoji") void load();
         else setState(UNLOADED);

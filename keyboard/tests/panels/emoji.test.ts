@@ -1,4 +1,5 @@
-import { searchEmoji } from "@jackdaw/keyboard/src/engine/emoji/catalog";
+import { searchEmoji } from "@jackdaw/keyboard/src/engine/emoji/search";
+import { skinTonesOf } from "@jackdaw/keyboard/src/engine/emoji/skinTones";
 import { openKeyboard } from "../support/keyboard";
 
 const openPanel = async (options = {}) => {
@@ -16,10 +17,69 @@ test.each([
   ["red heart", "❤️"],
   ["flag france", "🇫🇷"],
   ["pinata", "🪅"],
+  ["heart", "❤️"],
+  ["smile", "😄"],
+  ["usa", "🇺🇸"],
+  ["car", "🚗"],
+  ["love", "❤️"],
+  ["t-shirt", "👕"],
   ["qqq", undefined],
 ])("%j first finds %s", async (query, text) => {
   const { emoji } = await openPanel();
   expect(searchEmoji(emoji.getState().catalog, query)[0]?.text).toBe(text);
+});
+
+test.each([
+  ["laughing", "😂"],
+  ["dogs", "🐶"],
+  ["sad", "😢"],
+])("%j finds %s among the first five", async (query, text) => {
+  const { emoji } = await openPanel();
+  const found = searchEmoji(emoji.getState().catalog, query).slice(0, 5);
+  expect(found.map((each) => each.text)).toContain(text);
+});
+
+test("every skin tone on offer is an emoji that Unicode lists", async () => {
+  const { emoji } = await openPanel();
+  const tones = emoji.getState().catalog.flatMap(skinTonesOf);
+  const listed = new RegExp(String.raw`^\p{RGI_Emoji}$`, "v");
+  expect(tones.length).toBeGreaterThan(1_500);
+  expect(tones.filter(({ text }) => !listed.test(text))).toEqual([]);
+});
+
+test.each([
+  [{}, "👍🏽"],
+  [{ isIncognito: true }, "👍"],
+])(
+  "a skin tone chosen in a field with %j leaves %s in the panel",
+  async (traits, kept) => {
+    const { emoji, text, reopen, tap, settle } = await openPanel({ traits });
+    const thumb = () =>
+      emoji.getState().catalog.find(({ name }) => name === "thumbs up");
+    emoji.hold(thumb());
+    emoji.pick(skinTonesOf(thumb())[3]);
+    emoji.pick(thumb());
+    expect([text(), emoji.getState().held]).toEqual(["👍🏽👍🏽", null]);
+
+    await reopen();
+    tap("emoji");
+    await settle();
+    expect(thumb().text).toBe(kept);
+    expect(emoji.getState().recent).toEqual(
+      traits.isIncognito ? [] : [thumb()],
+    );
+  },
+);
+
+test("recent emoji that were stored without skin tones still show", async () => {
+  const { host, emoji, tap, settle } = await openKeyboard();
+  await host.learning.write(
+    "recent-emoji.json",
+    '{"version":1,"emoji":["🦆"]}',
+  );
+  tap("emoji");
+  await settle();
+  expect(emoji.getState().recent).toMatchObject([{ text: "🦆" }]);
 });
 
 test("the panel next opens on the emoji last used, even without Full Access", async () => {

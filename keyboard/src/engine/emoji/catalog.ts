@@ -1,4 +1,3 @@
-import { hasEveryWord, wordsOf } from "@jackdaw/common/search/match";
 import { parseJson } from "@jackdaw/common/system/json";
 import * as z from "zod/mini";
 
@@ -16,50 +15,42 @@ export const emojiCategories = [
 export type EmojiCategory = (typeof emojiCategories)[number];
 
 const fileSchema = z.object({
-  version: z.literal(1),
-  /** Each entry is the emoji, its name, and further words to find it by. */
+  version: z.literal(2),
+  /** Each entry is the emoji, its name, further words to find it by, and its lightest skin tone. */
   categories: z.record(
     z.enum(emojiCategories),
-    z.array(z.tuple([z.string(), z.string(), z.string()])),
+    z.array(
+      z.tuple([z.string(), z.string(), z.string(), z.optional(z.string())]),
+    ),
   ),
+  /** The most used first. */
+  popular: z.array(z.string()),
 });
 
 export interface Emoji {
   text: string;
   name: string;
-  tags: string;
+  /** Its name and tags, each word between spaces. What people call this very emoji is `:between:` colons. */
+  terms: string;
   category: EmojiCategory;
+  /** Among the most used, from 0. */
+  rank?: number;
+  /** Where it has skin tones: its text with none, and with the lightest. */
+  skins?: { plain: string; lightest: string };
 }
-
-const MAX_RESULTS = 40;
 
 export const parseCatalog = (json: string): Emoji[] | null => {
   const file = parseJson(fileSchema, json);
   if (!file) return null;
+  const ranks = new Map(file.popular.map((text, rank) => [text, rank]));
   return emojiCategories.flatMap((category) =>
-    file.categories[category].map(([text, name, tags]) => ({
+    file.categories[category].map(([text, name, tags, lightest]) => ({
       text,
       name,
-      tags,
+      terms: ` ${name.toLowerCase()} ${tags} `,
       category,
+      rank: ranks.get(text),
+      skins: lightest ? { plain: text, lightest } : undefined,
     })),
   );
-};
-
-/** Each word of the query must begin a word. Exact names come first, then whole words, then the rest. */
-export const searchEmoji = (catalog: readonly Emoji[], query: string) => {
-  const words = wordsOf(query);
-  const starts = words.map((word) => ` ${word}`);
-  const wholes = words.map((word) => ` ${word} `);
-  const nameOf = ({ name }: Emoji) => ` ${name.toLowerCase()} `;
-  const termsOf = (emoji: Emoji) => `${nameOf(emoji)}${emoji.tags} `;
-
-  const found = catalog.filter((emoji) => hasEveryWord(termsOf(emoji), starts));
-  const ranked = new Set([
-    ...found.filter((emoji) => nameOf(emoji).trim() === words.join(" ")),
-    ...found.filter((emoji) => hasEveryWord(nameOf(emoji), wholes)),
-    ...found.filter((emoji) => hasEveryWord(termsOf(emoji), wholes)),
-    ...found,
-  ]);
-  return [...ranked].slice(0, MAX_RESULTS);
 };

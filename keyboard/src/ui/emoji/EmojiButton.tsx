@@ -1,11 +1,14 @@
 import { MIN_TARGET, radius } from "@jackdaw/common/theme/metrics";
+import { t } from "@jackdaw/common/translations/translate";
 import type { Emoji } from "@jackdaw/keyboard/src/engine/emoji/catalog";
+import { spokenNameOf } from "@jackdaw/keyboard/src/engine/emoji/skinTones";
 import { memo, useEffect, useState } from "react";
 import { Image, Pressable } from "react-native";
 import { useModel } from "../context";
 import { Label } from "../parts/Label";
 import { layout, themed } from "../theme";
 import { allowDoubleTap } from "../touch/DoubleTapGuard";
+import { usePressOrHold } from "../touch/usePressOrHold";
 
 const IMAGE_POINTS = 32;
 
@@ -34,16 +37,28 @@ const Glyph = ({ text }: { text: string }) => {
   return uri ? <Image source={{ uri }} style={styles.image} /> : null;
 };
 
-export const EmojiButton = memo(({ emoji }: { emoji: Emoji }) => {
-  const { pick } = useModel().emoji;
+interface Props {
+  emoji: Emoji;
+  /** It is among the skin tones, which holding would only offer again. */
+  isTone?: boolean;
+}
+
+export const EmojiButton = memo(({ emoji, isTone = false }: Props) => {
+  const { pick, hold } = useModel().emoji;
   const styles = useStyles();
+  const offersTones = emoji.skins !== undefined && !isTone;
+  const gestures = usePressOrHold(
+    emoji,
+    pick,
+    offersTones && { label: t("keyboard.emoji.skinTones"), act: hold },
+  );
 
   return (
     <Pressable
-      {...allowDoubleTap}
+      {...gestures}
+      {...(!isTone && allowDoubleTap)}
       role="button"
-      aria-label={emoji.name}
-      onPress={() => pick(emoji)}
+      aria-label={spokenNameOf(emoji)}
       style={({ pressed }) => [
         styles.button,
         layout.centered,

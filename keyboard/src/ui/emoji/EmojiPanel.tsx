@@ -11,6 +11,7 @@ import { BrokenMessage, Loading } from "../parts/Message";
 import { Pill } from "../parts/Pill";
 import { layout } from "../theme";
 import { EmojiButton } from "./EmojiButton";
+import { SkinTones } from "./SkinTones";
 
 const CELL = { minWidth: MIN_TARGET + 1, height: MIN_TARGET };
 
@@ -84,6 +85,7 @@ export const EmojiPanel = () => {
         cell={CELL}
       />
       <Tabs />
+      <SkinTones />
     </>
   );
 };

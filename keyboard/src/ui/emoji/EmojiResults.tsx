@@ -1,5 +1,5 @@
 import { t } from "@jackdaw/common/translations/translate";
-import { searchEmoji } from "@jackdaw/keyboard/src/engine/emoji/catalog";
+import { searchEmoji } from "@jackdaw/keyboard/src/engine/emoji/search";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useModel, useView } from "../context";
@@ -8,6 +8,7 @@ import { Loading } from "../parts/Message";
 import { Remark } from "../parts/Remark";
 import { layout } from "../theme";
 import { EmojiButton } from "./EmojiButton";
+import { SkinTones } from "./SkinTones";
 
 export const EmojiResults = () => {
   const { status, catalog } = useStore(useModel().emoji);
@@ -20,10 +21,13 @@ export const EmojiResults = () => {
       <Remark>{t("keyboard.emoji.noMatch")}</Remark>
     </View>
   ) : (
-    <Carousel key={query} name={t("keyboard.emoji.results")}>
-      {found.map((emoji) => (
-        <EmojiButton key={emoji.text} emoji={emoji} />
-      ))}
-    </Carousel>
+    <>
+      <Carousel key={query} name={t("keyboard.emoji.results")}>
+        {found.map((emoji) => (
+          <EmojiButton key={emoji.text} emoji={emoji} />
+        ))}
+      </Carousel>
+      <SkinTones />
+    </>
   );
 };
