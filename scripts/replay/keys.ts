@@ -4,14 +4,10 @@ import { settingsFile } from "@jackdaw/common/handoff/statusFiles";
 import { defaultSettings } from "@jackdaw/common/settings/settings";
 import { createFakePhone } from "@jackdaw/dev/src/fakes/fakePhone";
 import { createHands } from "@jackdaw/dev/src/samples/hands";
-import { keysOf } from "@jackdaw/keyboard/src/engine/language/keys";
 import { createKeyboard } from "@jackdaw/keyboard/src/state/createKeyboard";
 import * as z from "zod/mini";
 import { readJsonLines } from "../jsonLines";
 import { PHONE_WIDTH } from "./tapping";
-
-const SWIPE = /\{(\p{Script=Latin}[\p{Script=Latin}'’]*)\}/u;
-const ON_A_KEY = /^[ -~\n⇧⌫]$/;
 
 const row = z.object({ keys: z.string() });
 
@@ -29,20 +25,7 @@ const play = async (keys: string, adaptive: boolean) => {
   phone.show({ traits: { capitalization: "sentences" } });
   await setImmediate();
 
-  const type = (character: string) => {
-    const isShifted = keyboard.view.getState().shift !== "off";
-    if (/^[A-Z]$/.test(character) && !isShifted) hands.type("⇧");
-    if (ON_A_KEY.test(character)) hands.type(character.toLowerCase());
-    // As when it is chosen from a held key, or among the emoji.
-    else keyboard.keys.type(character);
-  };
-
-  keys.split(SWIPE).forEach((part, index) => {
-    if (index % 2 === 1) hands.swipe(keysOf(part));
-    else
-      for (const { segment } of new Intl.Segmenter().segment(part))
-        type(segment);
-  });
+  hands.type(keys);
   stop();
   return phone.text().replace(/ +$/, "");
 };

@@ -52,6 +52,11 @@ test.each([
     [{ typed: "recieve" }, { typed: "tomorro5", context: null }],
     ["receive", "tomorro5"],
   ],
+  [
+    "keys",
+    [{ keys: "{thanks},i{will}{call}⇧samx⌫ " }, { keys: "teh Café {1}👍🏽" }],
+    ["Thanks, I will call Sam", "The Café {1}👍🏽"],
+  ],
 ])("%s need no answers", (mode, rows, firsts) => {
   expect(replay(mode, rows)).toEqual({ status: 0, firsts, stderr: "" });
 });

@@ -101,6 +101,7 @@ export const createFakePhone = ({
     sent,
     text: () => state.text,
     beforeCursor: () => state.text.slice(0, state.start),
+    afterCursor: () => state.text.slice(state.end),
     /** As the app or the user would, behind the keyboard's back. */
     setText: (marked: string) => {
       state = parse(marked);

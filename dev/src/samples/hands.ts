@@ -1,3 +1,4 @@
+import { keysOf } from "@jackdaw/keyboard/src/engine/language/keys";
 import type { Point } from "@jackdaw/keyboard/src/engine/language/language";
 import type { Key } from "@jackdaw/keyboard/src/engine/layout/key";
 import type { KeyboardModel } from "@jackdaw/keyboard/src/state/createKeyboard";
@@ -10,6 +11,11 @@ const COMMANDS: Record<string, string> = {
   "⇧": "shift",
 };
 
+const SWIPE = /\{(\p{Script=Latin}[\p{Script=Latin}'’]*)\}/u;
+const ON_A_KEY = /^[ -~\n⇧⌫]$/;
+
+const characters = new Intl.Segmenter();
+
 const FRAME_MS = 16;
 const GAP_MS = 200;
 
@@ -20,7 +26,7 @@ const nameOf = (key: Key) => {
 
 /** Fingers on the keyboard's touch surface. */
 export const createHands = (
-  { view, surface }: KeyboardModel,
+  { view, surface, keys }: KeyboardModel,
   clock: ReturnType<typeof createManualClock>,
 ) => {
   const find = (name: string) =>
@@ -68,20 +74,30 @@ export const createHands = (
 
   const tap = (name: string) => drag(reach(name));
 
-  return {
-    at,
-    drag,
-    tap,
-    /** `⌫` is Backspace and `⇧` is Shift. */
-    type: (text: string, gapMs = GAP_MS) => {
-      for (const character of text) {
-        tap(character);
+  const swipe = (word: string) => {
+    drag(...Array.from(keysOf(word), reach));
+    clock.advance(GAP_MS);
+  };
+
+  const press = (character: string) => {
+    if (/^[A-Z]$/.test(character) && view.getState().shift === "off") tap("⇧");
+    if (ON_A_KEY.test(character)) tap(character.toLowerCase());
+    // As when it is chosen from a held key, or among the emoji.
+    else keys.type(character);
+  };
+
+  /** `{word}` is a swipe, `⌫` is Backspace and `⇧` is Shift. */
+  const type = (text: string, gapMs = GAP_MS) =>
+    text.split(SWIPE).forEach((part, index) => {
+      if (index % 2 === 1) {
+        swipe(part);
+        return;
+      }
+      for (const { segment } of characters.segment(part)) {
+        press(segment);
         clock.advance(gapMs);
       }
-    },
-    swipe: (letters: string) => {
-      drag(...Array.from(letters, reach));
-      clock.advance(GAP_MS);
-    },
-  };
+    });
+
+  return { at, drag, tap, swipe, type };
 };

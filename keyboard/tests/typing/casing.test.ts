@@ -4,6 +4,9 @@ test.each([
   ["uppercase", "straße", "STRASSE"],
   ["capitalized", "don't STOP", "Don't Stop"],
   ["capitalized", "(élan) on the 2nd", "(Élan) On The 2nd"],
+  ["uppercase", "it costs $4.50 today", "IT COSTS $4.50 TODAY"],
+  ["uppercase", "wow!!", "WOW!!"],
+  ["uppercase", '"see example.com." ', '"SEE EXAMPLE.COM." '],
   ["lowercase", "QUIET, Please!", "quiet, please!"],
 ])("%s turns %j into %j", async (style, selected, changed) => {
   const { state, changeCase, text } = await openKeyboard({

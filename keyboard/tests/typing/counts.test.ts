@@ -22,6 +22,16 @@ test("60 words in 2 active minutes reach the app as that", async () => {
   ]);
 });
 
+test.each([
+  ["yes,no,maybe", 3],
+  ["wait...what?no", 3],
+  ["well-known 1,000 10:30 example.com/a", 4],
+])("%j counts as %d words", async (keys, words) => {
+  const keyboard = await openKeyboard();
+  keyboard.type(keys);
+  expect(await handedOver(keyboard)).toMatchObject([{ words }]);
+});
+
 test("a pause of over 5 seconds is not active time", async () => {
   const keyboard = await openKeyboard();
   keyboard.type("a", 5_000);

@@ -78,6 +78,40 @@ test("Shift lasts for a letter, and until further notice after a double tap", as
   expect(text()).toBe("AbCDe");
 });
 
+describe("a held Shift", () => {
+  test.each([50, 600])(
+    "lasts while the other thumb types, %d ms after it landed",
+    async (ms) => {
+      const { surface, at, clock, type, text } = await openKeyboard();
+      surface.down(1, at("⇧"));
+      clock.advance(ms);
+      type("ab");
+      surface.up(1, at("⇧"));
+      type("c");
+      expect(text()).toBe("ABc");
+    },
+  );
+
+  test("still gives its capital when it lifts before the letter", async () => {
+    const { surface, at, type, text } = await openKeyboard();
+    surface.down(1, at("⇧"));
+    surface.down(2, at("a"));
+    surface.up(1, at("⇧"));
+    surface.up(2, at("a"));
+    type("b");
+    expect(text()).toBe("Ab");
+  });
+
+  test("locks when it is held alone", async () => {
+    const { surface, at, clock, type, text } = await openKeyboard();
+    surface.down(1, at("⇧"));
+    clock.advance(600);
+    surface.up(1, at("⇧"));
+    type("ab");
+    expect(text()).toBe("AB");
+  });
+});
+
 test("the globe key switches keyboards", async () => {
   const { tap, host } = await openKeyboard({ needsGlobeKey: true });
   tap("globe");
@@ -85,11 +119,14 @@ test("the globe key switches keyboards", async () => {
 });
 
 describe("the space bar", () => {
-  test("types a space in spite of 9 pt of drift", async () => {
-    const { drag, at, text } = await openKeyboard({ text: "a" });
-    drag(at(" "), at(" ", -9));
-    expect(text()).toBe("a ");
-  });
+  test.each([-9, -18, 20, -23])(
+    "types a space in spite of %d pt of drift",
+    async (drift) => {
+      const { drag, at, text } = await openKeyboard({ text: "a" });
+      drag(at(" "), at(" ", drift));
+      expect(text()).toBe("a ");
+    },
+  );
 
   test.each([
     ["the", "b", 26, "the "],
@@ -137,9 +174,25 @@ describe("on a tablet", () => {
     expect(text()).toBe("1@w");
   });
 
-  test("a swipe that starts downwards is still a swipe", async () => {
-    const { swipe, text } = await openKeyboard(tablet);
-    swipe("was");
-    expect(text()).toBe("was");
+  test.each([
+    [0, 100],
+    [0, 132],
+    [0, 190],
+    [35, 60],
+    [-35, 60],
+    [50, 50],
+  ])("a pull by (%d, %d) is a flick too", async (right, down) => {
+    const { drag, at, text } = await openKeyboard(tablet);
+    for (const key of "wery") drag(at(key), at(key, right, down));
+    expect(text()).toBe("2346");
   });
+
+  test.each(["was", "in", "on", "ok", "the"])(
+    "a swipe of %s, which starts downwards, is still a swipe",
+    async (word) => {
+      const { swipe, text } = await openKeyboard(tablet);
+      swipe(word);
+      expect(text()).toBe(word);
+    },
+  );
 });

@@ -9,7 +9,8 @@ import { hasLetterOrDigit } from "./marks";
 import {
   BLANK,
   isBlank,
-  moving,
+  movingBack,
+  movingOn,
   replacing,
   type Surroundings,
 } from "./surroundings";
@@ -96,9 +97,9 @@ export const createFieldEditor = (
     }
 
     // What seems the end of the text may be only a line break.
-    const offset = direction * (crossed.length || 1);
-    guess(moving(offset));
-    field.moveCursor(offset);
+    const units = crossed.length || 1;
+    guess(isBack ? movingBack(units) : movingOn(crossed));
+    field.moveCursor(direction * units);
     if (crossed) return isWordEdge(read()) ? "wordEdge" : "letter";
     const isUnknown = isBack ? !isAnchored : after === null;
     return isUnknown || selected ? "letter" : null;
@@ -109,7 +110,9 @@ export const createFieldEditor = (
       waitingSteps = [];
       onOutsideChange();
     });
-    waitingSteps.splice(0).forEach(step);
+    // Not at once, since news of a tap elsewhere comes straight after a stale report.
+    if (waitingSteps.length > 0)
+      clock.after(0, () => waitingSteps.splice(0).forEach(step));
   };
 
   /** A sent message leaves its field empty, and the next may begin before the app has said so. */
@@ -131,12 +134,9 @@ export const createFieldEditor = (
     submit,
     insert: (text: string) => void replace("", text),
     /** Moves past text that is known to follow the cursor. */
-    skip: ({ length }: string) => {
-      know((around) => ({
-        ...moving(length)(around),
-        certain: around.certain + length,
-      }));
-      field.moveCursor(length);
+    skip: (text: string) => {
+      know(movingOn(text));
+      field.moveCursor(text.length);
     },
     /** UTF-16 units that we have put in, less those taken out. It places text until the cursor jumps. */
     written: () => written,

@@ -14,6 +14,8 @@ export interface Surroundings {
   after: string | null;
   /** False when `before` may begin in the middle of a word. */
   isAnchored: boolean;
+  /** Nothing at all stands in front of `before`. */
+  isWhole: boolean;
   /** How many units at the end of `before` are certain, and so may be deleted. */
   certain: number;
 }
@@ -26,10 +28,11 @@ export const BLANK: Surroundings = {
   selected: "",
   after: "",
   isAnchored: true,
+  isWhole: true,
   certain: 0,
 };
 
-export const UNKNOWN = { ...BLANK, after: null, isAnchored: false };
+const UNKNOWN = { ...BLANK, after: null, isAnchored: false, isWhole: false };
 
 export const withoutEnd = (text: string, end: string) =>
   text.slice(0, Math.max(0, text.length - end.length));
@@ -41,6 +44,7 @@ export const trimmed = (around: Surroundings): Surroundings =>
         ...around,
         before: around.before.slice(-REMEMBERED),
         isAnchored: false,
+        isWhole: false,
         certain: Math.min(around.certain, REMEMBERED - LONGEST_GRAPHEME),
       };
 
@@ -55,19 +59,32 @@ export const replacing = (removed: string, inserted: string): Change => {
   });
 };
 
-/** By UTF-16 units. Where none are in sight, it is unknown whether any were crossed. */
-export const moving =
-  (offset: number): Change =>
+/** Where none of these UTF-16 units are in sight, it is unknown whether any were crossed. */
+export const movingBack =
+  (units: number): Change =>
   (around) => {
-    const text = around.before + (around.after ?? "");
-    const cursor = around.before.length + offset;
-    if (around.selected) return UNKNOWN;
-    if (cursor < 0) return { ...around, after: null };
-    if (cursor > text.length) return around.after === null ? UNKNOWN : around;
+    const { before, selected, after } = around;
+    if (selected) return UNKNOWN;
+    const passed = before.slice(-units) + (after ?? "");
     return {
       ...around,
-      before: text.slice(0, cursor),
-      after: text.slice(cursor, cursor + REMEMBERED) || null,
+      before: before.slice(0, -units),
+      after: before ? passed.slice(0, REMEMBERED) : null,
+    };
+  };
+
+/** Over this text, or with none over whatever may follow. */
+export const movingOn =
+  (passed: string): Change =>
+  (around) => {
+    const { before, selected, after, certain } = around;
+    if (selected) return UNKNOWN;
+    if (!passed) return after === "" ? around : UNKNOWN;
+    return {
+      ...around,
+      before: before + passed,
+      after: after?.slice(passed.length) || null,
+      certain: certain + passed.length,
     };
   };
 
@@ -90,6 +107,7 @@ export const fromReport = (report: TextContext): Surroundings => {
     selected: report.selected,
     after: report.after ?? "",
     isAnchored: true,
+    isWhole: !report.before,
     certain: report.before?.length ?? 0,
   });
 };
@@ -98,9 +116,13 @@ export const fromReport = (report: TextContext): Surroundings => {
 const isCutFrom = (whole: string, part: string) =>
   whole.endsWith(part) && /(^|[.!?\n]\s*)$/.test(withoutEnd(whole, part));
 
-const endsAlike = ({ before, isAnchored }: Surroundings, reported: string) =>
-  isCutFrom(before, reported) ||
-  (isAnchored ? isCutFrom(reported, before) : reported.endsWith(before));
+const endsAlike = (around: Surroundings, reported: string) => {
+  const { before, isAnchored, isWhole } = around;
+  if (reported === "") return before === "";
+  if (isWhole || reported.length <= before.length)
+    return isCutFrom(before, reported);
+  return isAnchored ? isCutFrom(reported, before) : reported.endsWith(before);
+};
 
 const startsAlike = (known: string, reported: string) =>
   known === "" || reported === ""
@@ -118,6 +140,18 @@ export const agrees = (around: Surroundings, report: TextContext) => {
   );
 };
 
+/** The first of these that a report describes, preferring one that leaves none of it unexplained. */
+export const describedBy = (
+  states: readonly Surroundings[],
+  report: TextContext,
+) => {
+  const agreeing = states.filter((state) => agrees(state, report));
+  return (
+    agreeing.find(({ before }) => before.endsWith(report.before ?? "")) ??
+    agreeing[0]
+  );
+};
+
 /** Adds what an agreeing report knows beyond our belief. */
 export const widened = (
   around: Surroundings,
@@ -131,6 +165,7 @@ export const widened = (
       : reported;
   return {
     ...furthest("before"),
+    isWhole: around.isWhole || reported.isWhole,
     after: furthest("after").after,
     certain: Math.max(around.certain, reported.certain),
   };

@@ -2,6 +2,7 @@ import type { Clock } from "@jackdaw/common/system/clock";
 import type { TextContext } from "@jackdaw/keyboard/src/contracts/field";
 import {
   agrees,
+  describedBy,
   fromReport,
   isSilent,
   trimmed,
@@ -59,17 +60,19 @@ export const createTextTracker = (clock: Clock, initial: TextContext) => {
   const hear = (report: TextContext, onOutsideChange: () => void) => {
     const edits = isSilent(report) ? [] : recentEdits();
     const states = [...edits.map(({ from }) => from), read()];
-    const index = states.findIndex((state) => agrees(state, report));
-    const described = states[index];
+    const described = describedBy(states, report);
     unreported = [];
     lastReport = report;
     isReportBehind = false;
 
     if (described && isRecent(lastEdit.at)) {
       around = widened(described, report);
-      edits.slice(index).forEach(apply);
+      const { before } = around;
+      edits.slice(states.indexOf(described)).forEach(apply);
       isReportBehind = !agrees(around, report);
-      if (!isReportBehind) around = widened(around, report);
+      // The later edits came to nothing, as a step does at the end of the text.
+      if (!isReportBehind && around.before === before)
+        around = widened(around, report);
     } else {
       onOutsideChange();
       around = fromReport(report);
