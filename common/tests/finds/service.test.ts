@@ -1,12 +1,15 @@
+import { cpSync } from "node:fs";
+import { join } from "node:path";
 import { createFinds, scanSlice } from "@jackdaw/common/finds/finds";
 import { clipFinds } from "@jackdaw/common/history/tables";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { settled } from "../support/handoff";
 import { numbered, openLibrary } from "../support/library";
+import { scratchFolder } from "../support/scratch";
 
-const start = async ({ isPro = true, detectFinds } = {}) => {
-  const device = await openLibrary({ isPro });
+const start = async ({ isPro = true, detectFinds, folder } = {}) => {
+  const device = await openLibrary({ isPro, folder });
   const tierChanges = createSignal();
   const clock = createManualClock();
   const timers = jest.spyOn(clock, "after");
@@ -49,6 +52,20 @@ test("clips from before the purchase get finds, which search then covers", async
   expect(await finds.of(id)).toMatchObject([{ value: "482913" }]);
   await runUntilIdle();
   expect(await previews({ search: "482913" })).toEqual(["code 482 913"]);
+});
+
+test("clips that an earlier release scanned are scanned again", async () => {
+  const folder = scratchFolder();
+  cpSync(join(__dirname, "../samples/database-5"), folder, { recursive: true });
+  const { database, runUntilIdle, stored } = await start({ folder });
+  await database.write((db) => db.update(clipFinds).set({ value: "old" }));
+  expect(await stored()).toContain("old");
+
+  await runUntilIdle();
+  expect((await stored()).sort()).toEqual([
+    "482913",
+    "https://example.com/r/88",
+  ]);
 });
 
 test("the scan waits while a search is being typed", async () => {
