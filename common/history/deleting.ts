@@ -28,7 +28,8 @@ import type { ClipWriter } from "./writer";
 const tombstoneColumns = (by: Removal["by"], at: number, now: number) => ({
   ...erasedAt(at),
   removals: sql`json_insert(${clips.removals}, '$[#]', json_object(
-    'textId', ${textId}, 'before', ${at}, 'by', iif(${isLive}, ${by}, 'delete')))`,
+    'textId', ${textId}, 'before', ifnull(${clips.deletedAt}, ${at}),
+    'by', iif(${isLive}, ${by}, 'delete')))`,
   preview: "",
   expiresAt: tombstoneExpiry(now),
 });

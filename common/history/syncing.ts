@@ -21,7 +21,8 @@ const isUnsent = sql`${clips.syncState} <> 'synced'`;
 const changedAt = sql`max(${clips.createdAt}, ${clips.updatedAt}, ${clips.pinUpdatedAt}, ${clips.nameUpdatedAt})`;
 
 interface SendRequest {
-  uploadedAssets: string[];
+  /** Those that are on this device, and not yet in the cloud. */
+  unsentAssets: string[];
   /** Earlier changes are left out. */
   since: number;
   limit: number;
@@ -48,11 +49,11 @@ export const createSyncing = (
     ),
 
   /** Latest change first. A clip waits for its Undo, its hold and its asset's upload. */
-  readyToSend: (db: Queries, { uploadedAssets, since, limit }: SendRequest) => {
+  readyToSend: (db: Queries, { unsentAssets, since, limit }: SendRequest) => {
     const isReady = and(
       isNull(clips.deletedAt),
       or(isNull(clips.heldUntil), isOver(clips.heldUntil, clock.now())),
-      or(isNull(clips.assetRef), isAmong(clips.assetRef, uploadedAssets)),
+      or(isNull(clips.assetRef), not(isAmong(clips.assetRef, unsentAssets))),
     );
     return db
       .select({

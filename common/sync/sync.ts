@@ -67,6 +67,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
       place: place?.kind ?? null,
       skippedFiles: 0,
       lateFiles: 0,
+      isClockWrong: false,
     });
     if (!isOn || !place) {
       status.setState({ phase: isOn ? "localOnly" : "off" });

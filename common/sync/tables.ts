@@ -44,8 +44,10 @@ export const syncUnfinished = sqliteTable("sync_unfinished", {
   name: text("name").primaryKey(),
 });
 
-/** Since when a cloud asset has waited for a clip to refer to it. 0 once one has. */
+/** Cloud assets that wait for a clip to refer to them, or have had one. */
 export const syncStrays = sqliteTable("sync_strays", {
   name: text("name").primaryKey(),
+  /** On how many days it was seen without a clip, and since when the last of them runs. */
+  days: integer("days").notNull().default(0),
   since: integer("since").notNull(),
 });

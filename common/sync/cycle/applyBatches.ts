@@ -2,6 +2,7 @@ import type { StoredClip } from "@jackdaw/common/clips/clip";
 import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
 import type { Queries, Transaction } from "@jackdaw/common/database/connection";
 import type { ClipLibrary } from "@jackdaw/common/history";
+import { pause } from "@jackdaw/common/system/tasks";
 import { eq } from "drizzle-orm";
 import type { Cycle } from "../context";
 import { familyOf, isSameVersion, type Change } from "../merge/change";
@@ -11,6 +12,8 @@ import { byAge, parseFileName, type CloudFile } from "../store/fileNames";
 import { syncCopies, syncFiles } from "../tables";
 import { recordFile } from "./knownFiles";
 import { findPurged } from "./purged";
+
+const CHANGES_PER_FRAME = 100;
 
 type ClipsById = ReadonlyMap<string, StoredClip>;
 type Known = Awaited<ReturnType<typeof readKnown>>;
@@ -139,11 +142,13 @@ const recordCopies = async (
  * Takes in batches that are in the cloud, whether just pulled or just pushed, in one transaction.
  * A clip that has not changed since its push is thereby marked as synced.
  */
-export const applyBatches = (cycle: Cycle, batches: readonly Batch[]) =>
-  cycle.database.write(async (db) => {
-    const changes = batches.flatMap((batch) => batch.changes);
+export const applyBatches = async (cycle: Cycle, batches: readonly Batch[]) => {
+  const changes = batches.flatMap((batch) => batch.changes);
+  await cycle.database.write(async (db) => {
     const known = await readKnown(db, cycle.library, changes);
     const merged = reconcile(known, changes);
     await writeMerged(db, cycle.library, known.rows, merged);
     await recordCopies(db, cycle, batches, known, merged);
   });
+  if (changes.length > CHANGES_PER_FRAME) await pause();
+};

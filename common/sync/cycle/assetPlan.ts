@@ -59,5 +59,6 @@ export const planAssets = async ({
     // Some sync tools keep their copies on one device, where the writer never sees them.
     spareCopies: [...strays, ...torn].filter(isMarkedCopy),
     strays,
+    unfetched: listed.filter((file) => !isKnown(file) && !isUnused(file)),
   };
 };

@@ -33,10 +33,10 @@ const download = async (
 export const moveAssets = async (cycle: Cycle) => {
   const { skipped, clock } = cycle;
   await removeUnfinished(cycle, ["asset"]);
-  const { uploads, downloads, unwanted, erased, spareCopies, strays } =
+  const { uploads, downloads, unwanted, erased, spareCopies, ...unknown } =
     await planAssets(cycle);
   unwanted.forEach(skipped.remove);
-  const abandoned = await abandonedAmong(cycle, strays);
+  const abandoned = await abandonedAmong(cycle, unknown);
 
   const transfers = [
     ...[...erased, ...spareCopies, ...abandoned].map(

@@ -4,7 +4,7 @@ import { stampOf } from "../store/fileNames";
 import { applyBatches } from "./applyBatches";
 import { compactSome } from "./compaction";
 import { knownNames } from "./knownFiles";
-import { sendSome } from "./outbox";
+import { firstBatch, sendSome } from "./outbox";
 import { removeUnfinished, resendLost } from "./repair";
 import { claimAssets } from "./strays";
 
@@ -24,12 +24,14 @@ const applyEach = async (cycle: Cycle, batches: readonly Batch[]) => {
 const pullSome = async (cycle: Cycle, known: ReadonlySet<string>) => {
   const { store, files, skipped, faults } = cycle;
   const { batches, nextToken } = await store.pull(known);
-  if (batches.length > 0) {
-    await claimAssets(
-      cycle,
-      batches.flatMap(({ changes }) => changes),
-    );
-    await applyBatches(cycle, batches).catch(() => applyEach(cycle, batches));
+  await claimAssets(
+    cycle,
+    batches.flatMap(({ changes }) => changes),
+  );
+  // Small files are merged together, since one may explain another. A search waits for one commit.
+  for (const waiting = [...batches]; waiting.length > 0;) {
+    const group = waiting.splice(0, firstBatch(waiting).length);
+    await applyBatches(cycle, group).catch(() => applyEach(cycle, group));
   }
   if (
     !files.list("changes").some((file) => skipped.flawOf(file) === "unapplied")
@@ -51,13 +53,17 @@ export const exchangeSome = async (cycle: Cycle) => {
     await resendLost(cycle);
   }
 
-  const uploadedAssets = cycle.files
-    .list("asset")
-    .filter(({ name }) => known.has(name))
-    .map(({ checksum }) => checksum);
+  const uploaded = new Set(
+    cycle.files
+      .list("asset")
+      .flatMap(({ name, checksum }) => (known.has(name) ? checksum : [])),
+  );
+  const unsentAssets = (await cycle.assets.list()).filter(
+    (name) => !uploaded.has(name),
+  );
   for (let writes = 0; writes < WRITES_PER_PASS; writes += 1) {
     const hasWritten =
-      (await sendSome(cycle, { uploadedAssets, since })) ||
+      (await sendSome(cycle, { unsentAssets, since })) ||
       (isRead && (await compactSome(cycle)));
     if (!hasWritten) return !isRead;
   }

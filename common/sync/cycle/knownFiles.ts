@@ -1,6 +1,6 @@
 import { isAmong } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Cycle } from "../context";
 import type { CloudFile } from "../store/fileNames";
 import { syncCopies, syncFiles, syncUnfinished } from "../tables";
@@ -41,19 +41,13 @@ const isCopyIn = (db: Queries, names: string[]) =>
       .where(isAmong(syncFiles.name, names)),
   );
 
-export const clipsWithCopy = async (
-  db: Queries,
-  condition: SQL | undefined,
-) => {
+export const clipsCurrentIn = async (db: Queries, names: string[]) => {
   const copies = await db
     .select({ id: syncCopies.clipId })
     .from(syncCopies)
-    .where(condition);
+    .where(and(isCopyIn(db, names), eq(syncCopies.isCurrent, true)));
   return copies.map(({ id }) => id);
 };
-
-export const clipsCurrentIn = (db: Queries, names: string[]) =>
-  clipsWithCopy(db, and(isCopyIn(db, names), eq(syncCopies.isCurrent, true)));
 
 /** A clip whose current copy was in one of these files will be sent again. */
 export const forgetFiles = ({ database, library }: Cycle, names: string[]) =>

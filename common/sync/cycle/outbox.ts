@@ -24,7 +24,7 @@ const ENTRY_BYTES = 200;
 /** Sends one file's worth of the latest changes. False when none is waiting. */
 export const sendSome = async (
   cycle: Cycle,
-  which: { uploadedAssets: string[]; since: number },
+  which: { unsentAssets: string[]; since: number },
 ) => {
   const { syncing } = cycle.library;
   const limit = Math.ceil(BATCH_BYTES / ENTRY_BYTES);

@@ -1,32 +1,21 @@
-import {
-  hasStemAmong,
-  isAmong,
-  upsertAll,
-} from "@jackdaw/common/database/bulk";
+import { hasStemAmong, upsertAll } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
 import type { ChooseTombstones } from "@jackdaw/common/history";
 import { timesOf, tombstoneFrom } from "../merge/change";
-import { syncCopies, syncFiles, syncPurged } from "../tables";
-import { clipsWithCopy } from "./knownFiles";
+import { syncFiles, syncPurged } from "../tables";
 
-/** A tombstone stays while it is unsent and the cloud holds its clip. Those that go are noted. */
+/** On a device that syncs, a tombstone stays until it has been sent, and is then noted. */
 export const chooseTombstones: ChooseTombstones = async (db, due) => {
-  const unsent = due
-    .filter(({ syncState }) => syncState !== "synced")
-    .map(({ id }) => id);
-  const needed = new Set(
-    await clipsWithCopy(db, isAmong(syncCopies.clipId, unsent)),
-  );
+  if ((await db.$count(syncFiles)) === 0) return due.map(({ id }) => id);
+
   const purged = due
-    .filter(({ id }) => !needed.has(id))
+    .filter(({ syncState }) => syncState === "synced")
     .map((clip) => ({
       clipId: clip.id,
       deletedAt: clip.updatedAt,
       times: timesOf(clip),
     }));
-
-  if ((await db.$count(syncFiles)) > 0)
-    await upsertAll(db, syncPurged, syncPurged.clipId, purged);
+  await upsertAll(db, syncPurged, syncPurged.clipId, purged);
   return purged.map(({ clipId }) => clipId);
 };
 

@@ -1,12 +1,17 @@
 import type { ClipContent } from "@jackdaw/common/clips/clip";
 import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
-import { subDays } from "date-fns/subDays";
+import { millisecondsInDay } from "date-fns/constants";
 import type { Cycle } from "../context";
 import type { CloudFile } from "../store/fileNames";
 import { syncStrays } from "../tables";
 
-/** An asset that no clip has ever referred to may only be ahead of its clip. */
+/**
+ * An asset that no clip has ever referred to may only be ahead of its clip. Only the days on which
+ * this device looks are counted, since after weeks away its own folder is behind too.
+ */
 const STRAY_DAYS = 30;
+
+const claimed = ({ name }: CloudFile) => ({ name, days: STRAY_DAYS, since: 0 });
 
 /** Notes that these clips' assets have had a clip, so that they go with it even if never downloaded. */
 export const claimAssets = async (
@@ -17,7 +22,7 @@ export const claimAssets = async (
   const rows = files
     .list("asset")
     .filter(({ checksum }) => assetRefs.has(checksum))
-    .map(({ name }) => ({ name, since: 0 }));
+    .map(claimed);
   if (rows.length > 0)
     await database.write((db) =>
       upsertAll(db, syncStrays, syncStrays.name, rows),
@@ -27,24 +32,30 @@ export const claimAssets = async (
 /** Of the assets that no clip refers to, those that no clip is expected for. */
 export const abandonedAmong = async (
   { files, database, clock }: Cycle,
-  strays: readonly CloudFile[],
+  { strays, unfetched }: Record<"strays" | "unfetched", CloudFile[]>,
 ) => {
   const now = clock.now();
   const noted = await database.read((db) => db.select().from(syncStrays));
-  const firstSeen = new Map(noted.map(({ name, since }) => [name, since]));
+  const byName = new Map(noted.map((row) => [row.name, row]));
+  const hasWaited = ({ name }: CloudFile) =>
+    (byName.get(name)?.days ?? 0) >= STRAY_DAYS;
 
-  const gone = [...firstSeen.keys()].filter((name) => !files.has(name));
-  const fresh = strays
-    .filter(({ name }) => !firstSeen.has(name))
-    .map(({ name }) => ({ name, since: now }));
-  if (gone.length + fresh.length > 0)
+  const gone = [...byName.keys()].filter((name) => !files.has(name));
+  const counted = strays.flatMap(({ name }) => {
+    const { days, since } = byName.get(name) ?? { days: 0, since: 0 };
+    return Math.abs(now - since) < millisecondsInDay
+      ? []
+      : { name, days: days + 1, since: now };
+  });
+  const rows = [
+    ...counted,
+    ...unfetched.filter((file) => !hasWaited(file)).map(claimed),
+  ];
+  if (gone.length + rows.length > 0)
     await database.write(async (db) => {
       await db.delete(syncStrays).where(isAmong(syncStrays.name, gone));
-      await upsertAll(db, syncStrays, syncStrays.name, fresh);
+      await upsertAll(db, syncStrays, syncStrays.name, rows);
     });
 
-  const giveUpBefore = subDays(now, STRAY_DAYS).getTime();
-  return strays.filter(
-    ({ name }) => (firstSeen.get(name) ?? now) <= giveUpBefore,
-  );
+  return strays.filter(hasWaited);
 };

@@ -13,7 +13,7 @@ import {
   tombstoneFrom,
   type Change,
 } from "./change";
-import { guessRemovals, isPlainCopy } from "./unrecorded";
+import { guessRemovals, isPlainCopy, type Clues } from "./unrecorded";
 
 /** Release 1.0 sends an edited text on without its tag. */
 const namesTextOf = ({ textId }: Pick<Removal, "textId">, version: Change) =>
@@ -100,11 +100,11 @@ const splitOff = (text: Change): Change => ({
 export const merge = (
   versions: readonly Change[],
   relatives: readonly Change[] = [],
-  unsent?: Change,
+  clues: Clues = {},
 ): [clip: Change, ...splitOff: Change[]] => {
   const texts = versions.filter(({ hash }) => hash !== null);
   const tombstones = versions.filter(({ hash }) => hash === null);
-  const guesses = guessRemovals(versions, unsent);
+  const guesses = guessRemovals(versions, clues);
   const removals = [
     ...versions.flatMap((version) =>
       guesses.has(version) ? [] : version.removals,

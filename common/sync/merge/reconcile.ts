@@ -13,6 +13,7 @@ import {
   type Change,
 } from "./change";
 import { merge } from "./merge";
+import { clearsAmong } from "./unrecorded";
 
 /** What this device has of the clips that some changes touch, of their families and of their twins. */
 export interface Local {
@@ -36,26 +37,17 @@ const groupBy = (
   return groups;
 };
 
+/** `mergeWith` merges the changes into a version of this device's own clip. */
 const receive = (
-  own: StoredClip | undefined,
-  changes: readonly Change[],
-  relatives: readonly Change[],
-  isInCloud: boolean,
+  own: StoredClip,
+  mergeWith: (version: Change) => ReturnType<typeof merge>,
 ): ReturnType<typeof merge> => {
-  if (!own) return merge(changes, relatives);
-
-  const version = toChange(own);
-  const [clip, ...splitOff] = merge(
-    [version, ...changes],
-    relatives,
-    isInCloud ? undefined : version,
-  );
+  const [clip, ...splitOff] = mergeWith(toChange(own));
   const { hash, deletedAt } = own;
   if (hash === null || deletedAt === null) return [clip, ...splitOff];
 
   // A delete that is still within Undo stands against any older copy, and ends when the text is replaced.
-  if (clip.hash !== hash)
-    return receive(deleted(own, deletedAt), changes, relatives, isInCloud);
+  if (clip.hash !== hash) return mergeWith(toChange(deleted(own, deletedAt)));
   return [
     savedAt(clip) < deletedAt ? { ...clip, deletedAt } : clip,
     ...splitOff,
@@ -68,19 +60,36 @@ const mergeFamilies = (
 ) => {
   const families = groupBy([...clips.values(), ...changes], familyOf);
   const arrived = groupBy(changes, ({ id }) => id);
-  const merged = new Map<string, StoredClip>();
+  const clears = clearsAmong(changes);
 
+  const mergeClip = (id: string): ReturnType<typeof merge> => {
+    const own = clips.get(id);
+    const versions = arrived.get(id) ?? [];
+    const relatives = (families.get(familyOf({ id })) ?? []).filter(
+      (other) => other.id !== id,
+    );
+    const first = own ?? versions[0];
+    // As it is for each clip of a first upload or download.
+    if (
+      first &&
+      relatives.length === 0 &&
+      versions.every((other) => isSameVersion(first, other))
+    )
+      return [first];
+
+    if (!own) return merge(versions, relatives, { clears });
+    return receive(own, (version) =>
+      merge([version, ...versions], relatives, {
+        clears,
+        unsent: inCloud.has(id) ? undefined : version,
+      }),
+    );
+  };
+
+  const merged = new Map<string, StoredClip>();
   const due = new Set([...clips.keys(), ...arrived.keys()]);
   for (const id of due) {
-    const relatives = families
-      .get(familyOf({ id }))
-      ?.filter((other) => other.id !== id);
-    const [clip, ...splitOff] = receive(
-      clips.get(id),
-      arrived.get(id) ?? [],
-      relatives ?? [],
-      inCloud.has(id),
-    );
+    const [clip, ...splitOff] = mergeClip(id);
     merged.set(id, { ...clip, syncState: "pending" });
 
     for (const part of splitOff) {

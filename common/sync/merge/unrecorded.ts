@@ -9,16 +9,36 @@ import { byContent, type Change } from "./change";
 export const isPlainCopy = ({ hash, textId, createdAt, updatedAt }: Change) =>
   hash !== null && updatedAt === createdAt && textId === String(createdAt);
 
-const causeOf = (older: Change, newer: Change): Removal["by"] => {
+export interface Clues {
+  /** This device's own version, if its content is in no cloud file. */
+  unsent?: Change;
+  clears?: ReadonlySet<number>;
+}
+
+/** The stamps that several tombstones share, as only a Clear history leaves them. */
+export const clearsAmong = (changes: readonly Change[]) => {
+  const [seen, clears] = [new Set<number>(), new Set<number>()];
+  for (const { hash, removals, updatedAt } of changes)
+    if (hash === null && removals.length === 0)
+      (seen.has(updatedAt) ? clears : seen).add(updatedAt);
+  return clears;
+};
+
+const causeOf = (
+  older: Change,
+  newer: Change,
+  { clears }: Clues,
+): Removal["by"] => {
   if (newer.hash !== null) return "edit";
-  return parseInt(newer.textId) === older.updatedAt + 1 ? "merge" : "delete";
+  if (clears?.has(newer.updatedAt)) return "clear";
+  return newer.updatedAt === older.updatedAt + 1 ? "merge" : "delete";
 };
 
 /**
  * A removal for each version from before the record of the later ones begins. So the latest wins,
  * unless it cannot have replaced that version: a mere copy replaces no edit, and nothing an unsent one.
  */
-export const guessRemovals = (versions: readonly Change[], unsent?: Change) => {
+export const guessRemovals = (versions: readonly Change[], clues: Clues) => {
   const guesses = new Map<Change, Removal>();
   let record: { from: number; of: Change } | undefined;
 
@@ -27,11 +47,11 @@ export const guessRemovals = (versions: readonly Change[], unsent?: Change) => {
     if (
       record &&
       version.updatedAt < record.from &&
-      !(isEdit && (version === unsent || isPlainCopy(record.of)))
+      !(isEdit && (version === clues.unsent || isPlainCopy(record.of)))
     ) {
       guesses.set(
         version,
-        removalOf(version, causeOf(version, record.of), record.from),
+        removalOf(version, causeOf(version, record.of, clues), record.from),
       );
       continue;
     }

@@ -8,7 +8,7 @@ import { decodeChanges, encodeChanges } from "./format";
 
 /** Downloaded side by side. */
 const FILES_AT_ONCE = 8;
-/** A pull is merged and committed as one. In a long history, each commit rewrites most of an index. */
+/** A pull ends once it has this much. */
 const PULL_BYTES = MEBIBYTE / 2;
 
 /** The changes in one file. Its id is that file's name. */

@@ -176,6 +176,17 @@ describe.each(["phone", "tablet"])("when the %s reconnects first", (first) => {
     },
   );
 
+  test("a Clear does not move an earlier delete past a copy that was made in between", async () => {
+    const clips = await outcome(["room 12"], async ({ phone, tablet, ids }) => {
+      await phone.library.remove(ids);
+      await tablet.wait(1_000);
+      await tablet.saveAll("room 12");
+      await phone.wait(2_000);
+      await phone.library.clear({ keepPins: true });
+    });
+    expect(clips).toMatchObject([{ text: "room 12" }]);
+  });
+
   test("two clips can swap their texts", async () => {
     const clips = await outcome(["a", "b"], async ({ phone, ids }) => {
       await phone.library.editText(ids[0], "spare");

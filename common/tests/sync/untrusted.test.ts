@@ -86,6 +86,15 @@ test.each([
   },
 );
 
+test("clips that release 1.0 stamped by a clock 30 years ahead arrive, and new ones still go on top", async () => {
+  const { cloud, phone } = await openPair();
+  const at = Date.UTC(2057, 0);
+  await plant(cloud, fileOf({ ...text, createdAt: at, updatedAt: at }));
+  await syncAll(phone);
+  await phone.saveAll("newer");
+  expect(await phone.previews()).toEqual(["newer", "hello"]);
+});
+
 test("thousands of clips stamped with one future millisecond cannot block later saves", async () => {
   const pair = await openPair();
   const createdAt = pair.phone.clock.now() + 60_000;

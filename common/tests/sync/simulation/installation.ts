@@ -120,6 +120,8 @@ export const install = async ({
           "SELECT 1 FROM clips WHERE sync_state <> 'synced' OR (deleted_at AND hash NOTNULL)",
         )
       ).length === 0,
+    awaitsClip: async () =>
+      (await ask("SELECT 1 FROM sync_strays WHERE days < 30")).length > 0,
     relaunch: async () => {
       await sync.stop();
       sync = await launch();

@@ -35,6 +35,7 @@ export const simulate = async (seed) => {
   const drive = createUnreliableDrive(dice);
   const user = createUser(dice);
   let time = Date.UTC(2027, 0, 6);
+  let hasReinstalled = false;
 
   const join = (original) =>
     install({
@@ -61,6 +62,7 @@ export const simulate = async (seed) => {
     if (!(await device.hasSentAll()) || device.status().phase !== "ready")
       return;
     await device.uninstall();
+    hasReinstalled = true;
     devices[devices.indexOf(device)] = await join();
   };
   const setClock = (device) => (device.skew = dice.pick(SKEWS_MS));
@@ -96,13 +98,6 @@ export const simulate = async (seed) => {
       idle = [...drive.files.keys()].join() === before ? idle + 1 : 1;
     }
   };
-  const checkAll = async () => {
-    const clips = await devices[0].clips();
-    await checkInStep(user.diary, devices, clips);
-    checkNothingLost(user.diary, clips);
-    checkNothingRevived(user.diary, clips);
-    checkCloudHoldsOnly(drive, clips);
-  };
 
   drive.calm();
   // Long enough for every retry, and for the clips of a missing file to be sent again.
@@ -110,8 +105,24 @@ export const simulate = async (seed) => {
     time += ms;
     await settle();
   }
+  // Bytes that a former installation left, and whose clip no device saw, may only be ahead of it.
+  for (
+    let day = 0;
+    hasReinstalled && (await devices[0].awaitsClip());
+    day += 1
+  ) {
+    assert(day < 30, "A stray file is never given up");
+    time += DAY_MS;
+    await devices[0].sync();
+  }
+  if (hasReinstalled) await devices[0].sync();
   devices.push(await join());
   await devices.at(-1).sync();
-  await checkAll();
+
+  const clips = await devices[0].clips();
+  await checkInStep(user.diary, devices, clips);
+  checkNothingLost(user.diary, clips);
+  checkNothingRevived(user.diary, clips);
+  checkCloudHoldsOnly(drive, clips);
   for (const device of devices) await device.uninstall();
 };

@@ -1,0 +1,1 @@
+ALTER TABLE `sync_strays` ADD `days` integer DEFAULT 0 NOT NULL;
