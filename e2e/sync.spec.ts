@@ -101,6 +101,24 @@ test("a refusing cloud pauses sync with its reason, until a retry works", async 
   await expect(rowsOf(phone.app)).not.toContainText("Pending");
 });
 
+test("a reinstall that cannot reach its cloud says so, and opening Settings tries again", async ({
+  phone,
+}) => {
+  await saveSynced(phone, "blue door");
+  await phone.choose("Cloud state", "Unreachable");
+  await phone.reinstall();
+  await phone.button("Skip").click();
+  const banner = phone.button("Any clips in your cloud are not here yet");
+  await expect(banner).toBeVisible();
+
+  await phone.choose("Cloud state", "Working");
+  await openTab(phone.app, "Settings");
+  await expect(phone.app.getByText("Last synced just now")).toBeVisible();
+  await openTab(phone.app, "History");
+  await expect(rowsOf(phone.app)).toHaveText([/blue door/]);
+  await expect(banner).toBeHidden();
+});
+
 test("a wiped cloud keeps the clips here, and is filled again only when asked", async ({
   page,
   phone,

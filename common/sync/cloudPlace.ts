@@ -15,7 +15,7 @@ export interface CloudFolder extends Folder {
   label?: string;
 }
 
-export type CloudTrouble = "unreachable" | "refused" | "full";
+export type CloudTrouble = "unreachable" | "refused" | "full" | "missing";
 
 /** A cloud folder rejects with this when it knows the cause. Any other error counts as unreachable. */
 export class CloudError extends Error {
@@ -29,3 +29,20 @@ export class CloudError extends Error {
 
 export const troubleOf = (error: unknown): CloudTrouble =>
   error instanceof CloudError ? error.trouble : "unreachable";
+
+export const ERRNO_TROUBLES: Record<string, CloudTrouble> = {
+  ENOSPC: "full",
+  EDQUOT: "full",
+  EACCES: "refused",
+  EPERM: "refused",
+  EROFS: "refused",
+  ENOENT: "missing",
+};
+
+/** Throws an error again, as a `CloudError` if its `code` is among these. */
+export const explainedBy =
+  (troubles: Record<string, CloudTrouble>) =>
+  (cause: unknown): never => {
+    const trouble = troubles[(cause as { code?: string }).code ?? ""];
+    throw trouble ? new CloudError(trouble, { cause }) : cause;
+  };

@@ -1,34 +1,15 @@
 import { CloudError, type CloudFolder } from "@jackdaw/common/sync/cloudPlace";
-import { parseJson } from "@jackdaw/common/system/json";
-import * as z from "zod/mini";
-import { requestDrive, type AccessToken } from "./googleDriveRequests";
-
-const APP_FOLDER = "appDataFolder";
-const LIST_QUERY = {
-  spaces: APP_FOLDER,
-  fields: "nextPageToken,files(id,name,size)",
-  // Oldest first, so that a file written between two pages shifts nothing.
-  orderBy: "modifiedTime",
-  pageSize: "1000",
-};
-
-const fileSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  size: z.optional(z.coerce.number()),
-});
-const pageSchema = z.object({
-  files: z.array(fileSchema),
-  nextPageToken: z.optional(z.string()),
-});
-
-type DriveFile = z.infer<typeof fileSchema>;
-
-const parseAnswer = <Body>(schema: z.ZodMiniType<Body>, bytes?: Uint8Array) => {
-  const body = parseJson(schema, new TextDecoder().decode(bytes));
-  if (body === null) throw new CloudError("unreachable");
-  return body;
-};
+import {
+  APP_FOLDER,
+  createDriveListing,
+  fileSchema,
+  type DriveFile,
+} from "./googleDriveListing";
+import {
+  parseAnswer,
+  requestDrive,
+  type AccessToken,
+} from "./googleDriveRequests";
 
 /** Google Drive's hidden folder for this app. A file can be read or removed once it has been listed or written. */
 export const googleDriveFolder = ({
@@ -39,25 +20,11 @@ export const googleDriveFolder = ({
   origin?: string;
 }): CloudFolder => {
   // Drive knows files by id, and lets several share a name.
-  let files: DriveFile[] = [];
-  const named = (name: string) => files.filter((file) => file.name === name);
+  const { files, refresh } = createDriveListing(accessToken, origin);
+  const named = (name: string) =>
+    [...files.values()].filter((file) => file.name === name);
   const urlOf = ({ id }: DriveFile) =>
     `${origin}/drive/v3/files/${encodeURIComponent(id)}`;
-
-  const listFrom = async (pageToken?: string): Promise<DriveFile[]> => {
-    const query = new URLSearchParams({
-      ...LIST_QUERY,
-      ...(pageToken && { pageToken }),
-    });
-    const answer = await requestDrive(
-      accessToken,
-      `${origin}/drive/v3/files?${query}`,
-    );
-    const page = parseAnswer(pageSchema, answer?.body);
-    return page.nextPageToken
-      ? [...page.files, ...(await listFrom(page.nextPageToken))]
-      : page.files;
-  };
 
   /** Resumable, since that takes any size and shows the file only once it is whole. */
   const upload = async (name: string, content: Uint8Array) => {
@@ -89,14 +56,14 @@ export const googleDriveFolder = ({
   const removeAll = async (doomed: DriveFile[]) => {
     for (const file of doomed) {
       await requestDrive(accessToken, urlOf(file), { method: "DELETE" });
-      files = files.filter(({ id }) => id !== file.id);
+      files.delete(file.id);
     }
   };
 
   return {
     list: async () => {
-      files = await listFrom();
-      return [...new Set(files.map(({ name }) => name))];
+      await refresh();
+      return [...new Set([...files.values()].map(({ name }) => name))];
     },
     read: async (name) => {
       const file = named(name).at(-1);
@@ -111,7 +78,7 @@ export const googleDriveFolder = ({
     write: async (name, content) => {
       const replaced = named(name);
       const file = await upload(name, content);
-      files.push(file);
+      files.set(file.id, file);
       await removeAll(replaced);
     },
     remove: (name) => removeAll(named(name)),

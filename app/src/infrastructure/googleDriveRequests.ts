@@ -68,3 +68,12 @@ export const requestDrive = async (
   if (status === 404) return null;
   throw new CloudError(troubleOf(status, new TextDecoder().decode(body)));
 };
+
+export const parseAnswer = <Body>(
+  schema: z.ZodMiniType<Body>,
+  bytes?: Uint8Array,
+) => {
+  const body = parseJson(schema, new TextDecoder().decode(bytes));
+  if (body === null) throw new CloudError("unreachable");
+  return body;
+};

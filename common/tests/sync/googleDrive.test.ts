@@ -55,6 +55,29 @@ test("a full account says so, and keeps the file as it was", async () => {
   expect(await folder.read("a")).toHaveLength(1);
 });
 
+test("after the first listing, a poll asks only what has changed", async () => {
+  for (const name of "abcdefg") drive.add(name, Buffer.alloc(1));
+  await folder.list();
+  const other = googleDriveFolder({ origin: drive.origin, accessToken });
+  for (const name of (await other.list()).slice(1)) await other.remove(name);
+  await other.write("h", new Uint8Array(2));
+
+  expect(await folder.list()).toEqual(["a", "h"]);
+  expect(await folder.read("h")).toHaveLength(2);
+  drive.requests = [];
+  await folder.list();
+  expect(drive.requests).toEqual(["/drive/v3/changes"]);
+});
+
+test("a new token may be another account's, so its folder is listed afresh", async () => {
+  drive.add("mine", Buffer.alloc(1));
+  await folder.list();
+  drive.validToken = "renewed";
+  drive.files = [{ id: "x", name: "theirs", content: Buffer.alloc(1) }];
+
+  expect(await folder.list()).toEqual(["theirs"]);
+});
+
 test("files that share a name count as one: the newest is read, and all are removed", async () => {
   for (const size of [1, 2, 3, 4]) drive.add("a", Buffer.alloc(size));
 

@@ -17,8 +17,10 @@ export const sync = {
     unreachable: "Your cloud can't be reached. Jackdaw will keep trying.",
     refused: "Your cloud refused access. Check that Jackdaw may still use it.",
     full: "There is no space left. Free some up and sync will carry on.",
+    missing:
+      "The folder can't be found. Reconnect its drive, or choose it again.",
     wiped:
-      "Jackdaw's files are gone from your cloud. The clips on this device are safe.",
+      "Your cloud was emptied since this device last synced. The clips on this device are safe.",
     foreign:
       "This is not the cloud that this device synced with before. It may belong to another account.",
   },
@@ -30,8 +32,16 @@ export const sync = {
   skipped_one: "{{count}} cloud file skipped",
   skipped_other: "{{count}} cloud files skipped",
   skippedWhy:
-    "A file may be damaged, still on its way, or from a newer Jackdaw. Everything else syncs as usual.",
+    "A file may be damaged or from a newer Jackdaw. Everything else syncs as usual.",
+  late_one: "{{count}} cloud file is on its way",
+  late_other: "{{count}} cloud files are on their way",
+  lateWhy: "Those clips will show once your cloud has delivered them.",
+  wrongClock: "This device's date is wrong",
+  wrongClockWhy:
+    "Set it right. Until then, times are off and your cloud may refuse to connect.",
   banner: {
+    fetching: "Fetching your synced clips…",
+    notFetched: "Any clips in your cloud are not here yet",
     localOnly: "Clips stay on this device – set up sync",
     wiped: "Sync paused – your cloud was emptied",
     foreign: "Sync paused – this is a different cloud",
@@ -45,7 +55,7 @@ export const sync = {
     },
     googleDrive: {
       title: "Google Drive",
-      reach: "For Android phones and tablets.",
+      reach: "For Android phones and tablets. Tap to choose the account.",
       declined: "Google Drive was not connected",
     },
     folder: {
@@ -54,6 +64,12 @@ export const sync = {
         "The way to join Android, iPhone and desktop with no sign-in. Pick a folder that your file sync already keeps in step.",
       declined: "No folder was chosen",
     },
+  },
+  unavailable: {
+    noPlayServices:
+      "Google Drive needs up-to-date Google Play services. You can choose a folder instead",
+    notRegistered:
+      "This build of Jackdaw is not set up for Google Drive. You can choose a folder instead",
   },
   chosenFolder: "The folder “{{label}}”",
 } as const;

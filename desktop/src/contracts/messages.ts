@@ -40,7 +40,7 @@ export interface Status {
   targetApp?: string;
   /** The desktop lets no app paste into that one. */
   canOnlyCopy: boolean;
-  sync: Pick<SyncStatus, "phase" | "label" | "skippedFiles">;
+  sync: Omit<SyncStatus, "lastSyncedAt">;
   hasSyncFolder: boolean;
   /** The environment names the sync folder, so the user cannot choose one. */
   isSyncFolderFixed: boolean;
@@ -102,6 +102,7 @@ export const requestSchemas = {
   setSyncOn: z.boolean(),
   chooseSyncFolder: nothing,
   acceptSyncStore: nothing,
+  retrySync: nothing,
   copyFaultLog: nothing,
   close: nothing,
   quit: nothing,

@@ -56,6 +56,10 @@ export const startDesktop = async (ports: DesktopPorts) => {
   );
   const releases = [
     shortcut.release,
+    picker.onPaneChange((pane) => {
+      if (pane)
+        void history.faults.watch("picker.request", history.core.retrySync());
+    }),
     ...keepDrawn(parts, page),
     ...followStatus(parts, page.statusChanged),
   ];

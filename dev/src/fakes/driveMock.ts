@@ -18,6 +18,18 @@ interface Upload {
   parents?: string[];
 }
 
+interface StoredFile {
+  id: string;
+  name: string;
+  content: Buffer;
+}
+
+const describe = ({ id, name, content }: StoredFile) => ({
+  id,
+  name,
+  size: `${content.length}`,
+});
+
 const failure = (code: number, reason: string) => ({
   status: code,
   body: { error: { code, errors: [{ reason }] } },
@@ -26,17 +38,21 @@ const failure = (code: number, reason: string) => ({
 /** The calls of Drive's v3 API that we use, as its documentation describes them, on loopback. */
 export const startDriveMock = async () => {
   const drive = {
-    files: [] as { id: string; name: string; content: Buffer }[],
+    files: [] as StoredFile[],
     validToken: "first",
     refusal: null as Parameters<typeof failure> | null,
     quota: Infinity,
+    /** The path of each request so far. */
+    requests: [] as string[],
   };
   const uploads: Upload[] = [];
+  const changedIds: string[] = [];
   let lastId = 0;
 
   const add = (name: string, content: Buffer) => {
     const id = `id-${++lastId}`;
     drive.files.push({ id, name, content });
+    changedIds.push(id);
     return { kind: "drive#file", id, name };
   };
 
@@ -46,12 +62,31 @@ export const startDriveMock = async () => {
     const end = start + PAGE_SIZE;
     const asksForToken = query.get("fields")?.includes("nextPageToken");
     return {
-      files: files.slice(start, end).map(({ id, name, content }) => ({
-        id,
-        name,
-        size: `${content.length}`,
-      })),
+      files: files.slice(start, end).map(describe),
       ...(asksForToken && end < files.length && { nextPageToken: `~!+${end}` }),
+    };
+  };
+
+  const listChanges = (query: URLSearchParams): Answer => {
+    const start = Number(query.get("pageToken") ?? NaN);
+    if (!(start <= changedIds.length)) return failure(400, "invalid");
+
+    const end = Math.min(start + PAGE_SIZE, changedIds.length);
+    const ids =
+      query.get("spaces") === "appDataFolder"
+        ? changedIds.slice(start, end)
+        : [];
+    const changes = ids.map((fileId) => {
+      const file = drive.files.find(({ id }) => id === fileId);
+      return { fileId, removed: !file, file: file && describe(file) };
+    });
+    const token =
+      end < changedIds.length ? "nextPageToken" : "newStartPageToken";
+    return {
+      body: {
+        changes,
+        ...(query.get("fields")?.includes(token) && { [token]: `${end}` }),
+      },
     };
   };
 
@@ -75,6 +110,7 @@ export const startDriveMock = async () => {
   const answer = (request: IncomingMessage, content: Buffer): Answer => {
     const { method, headers } = request;
     const url = new URL(request.url ?? "", origin);
+    drive.requests.push(url.pathname);
     if (headers.authorization !== `Bearer ${drive.validToken}`)
       return failure(401, "authError");
     if (drive.refusal) return failure(...drive.refusal);
@@ -82,6 +118,10 @@ export const startDriveMock = async () => {
       return upload(method, url, content);
     if (url.pathname === "/drive/v3/files")
       return { body: list(url.searchParams) };
+    if (url.pathname === "/drive/v3/changes/startPageToken")
+      return { body: { startPageToken: `${changedIds.length}` } };
+    if (url.pathname === "/drive/v3/changes")
+      return listChanges(url.searchParams);
 
     const file = drive.files.find(
       ({ id }) => url.pathname === `/drive/v3/files/${id}`,
@@ -89,6 +129,7 @@ export const startDriveMock = async () => {
     if (!file) return failure(404, "notFound");
     if (method === "DELETE") {
       drive.files = drive.files.filter((other) => other !== file);
+      changedIds.push(file.id);
       return { status: 204 };
     }
     return url.searchParams.get("alt") === "media"

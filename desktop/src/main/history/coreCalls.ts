@@ -36,10 +36,10 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
   const { entitlement, faults, library, sync, syncFolder } = core;
 
   const state = (): CoreState => {
-    const { phase, label, skippedFiles } = sync.status.getState();
+    const { lastSyncedAt, ...syncStatus } = sync.status.getState();
     return {
       isPro: core.isPro(),
-      sync: { phase, label, skippedFiles },
+      sync: syncStatus,
       hasSyncFolder: syncFolder.path() !== null,
       isSyncFolderFixed: setup.syncFolders.fixed !== null,
       salvagedClips: library.salvageNotice.getState(),
@@ -98,6 +98,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     setSyncFolder: (path: string) =>
       syncFolder.choose(path).then(() => sync.choosePlace("folder")),
     acceptSyncStore: sync.acceptStore,
+    retrySync: () => void sync.retry(),
     close: () =>
       faults
         .watch("database.upkeep", library.tidy().then(library.vacuum))

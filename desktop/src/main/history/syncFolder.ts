@@ -1,5 +1,9 @@
 import { existsSync } from "node:fs";
-import { CloudError, type CloudPlace } from "@jackdaw/common/sync/cloudPlace";
+import {
+  ERRNO_TROUBLES,
+  explainedBy,
+  type CloudPlace,
+} from "@jackdaw/common/sync/cloudPlace";
 import type { Preferences } from "@jackdaw/common/system/ports";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import * as z from "zod/mini";
@@ -17,14 +21,7 @@ const choiceSchema = z.object({
   path: z._default(z.nullable(z.string()), null),
 });
 
-const explain = (cause: unknown) => {
-  const { code = "" } = cause as NodeJS.ErrnoException;
-  if (["ENOSPC", "EDQUOT"].includes(code))
-    throw new CloudError("full", { cause });
-  if (["EACCES", "EPERM", "EROFS"].includes(code))
-    throw new CloudError("refused", { cause });
-  throw cause;
-};
+const explain = explainedBy(ERRNO_TROUBLES);
 
 const cloudFolder = (path: string) => {
   const folder = nodeFolder(path);

@@ -63,6 +63,7 @@ export const createRequests = (
       if (path !== null) await core.setSyncFolder(path);
     },
     acceptSyncStore: core.acceptSyncStore,
+    retrySync: core.retrySync,
     copyFaultLog: () => {
       const release = { version: manifest.version, system: process.platform };
       const text = faultReport(history.state.getState().faults, release);
