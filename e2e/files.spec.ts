@@ -44,7 +44,7 @@ test("a file just over the limit is refused with the limit named", async ({
   await expect(history.rows).toHaveCount(0);
 });
 
-test("an image needs Pro, and a pinned one is locked after a refund", async ({
+test("an image is saved once Pro is bought, and a pinned one is locked after a refund", async ({
   page,
   phone,
   history,
@@ -52,9 +52,9 @@ test("an image needs Pro, and a pinned one is locked after a refund", async ({
   await copyPicture(page);
   await phone.button("Paste").click();
   await phone.button("Buy").click();
+  await phone.copy("the clipboard has moved on");
   await phone.button("Done").click();
 
-  await phone.button("Paste").click();
   await expect(history.rows.locator("img")).toHaveCount(1);
   await history.open(history.rows);
   const picture = phone.app.getByRole("img", { name: "Image" });

@@ -102,11 +102,13 @@ test("Upgrade explains each answer of the store, and only an approval unlocks", 
   }
 
   await phone.press("Decline");
-  await expect(phone.app.getByRole("alert")).toBeHidden();
+  await expect(
+    phone.app.getByText("Your last order was not approved"),
+  ).toBeVisible();
   await phone.button("Buy").click();
   await phone.press("Approve");
   await expect(proHeading(phone.app)).toBeVisible();
-  await expect(phone.app.getByRole("alert")).toBeHidden();
+  await expect(phone.app.getByText("Your purchase is pending")).toBeHidden();
 });
 
 test("a forged proof in the cloud unlocks nothing, and the true one does", async ({

@@ -31,6 +31,8 @@ export interface CaptureResult {
   outcome: CaptureOutcome;
   /** Present if text was read. It may be pasted, saved or not. */
   copy?: Copy;
+  /** With `needsPro`: saves the same files, once the user has Pro. */
+  finish?: () => Promise<CaptureResult[]>;
 }
 
 const FAILED: CaptureResult = { outcome: "failed" };
@@ -50,20 +52,28 @@ export const createCapture = (context: CaptureContext) => {
   const { clipboard, faults, lastCapture, saveFile } = context;
   const texts = createTextCapture(context, objectionTo);
 
+  const saveFiles = async (
+    files: IncomingFile[],
+    changeCount: number,
+  ): Promise<CaptureResult> => {
+    const outcomes: FileOutcome[] = [];
+    for (const file of files) outcomes.push(await saveFile(file));
+    if (outcomes.includes("saved")) await lastCapture.set(changeCount);
+
+    const outcome = outcomes.find((other) => other !== "saved") ?? "saved";
+    const finish = async () => [await saveFiles(files, changeCount)];
+    return outcome === "needsPro" ? { outcome, finish } : { outcome };
+  };
+
   const takeFiles = async (
     content: Content,
     description: ClipboardDescription,
-  ): Promise<CaptureOutcome> => {
+  ): Promise<CaptureResult> => {
     const files = await content.readFiles();
     if (await hasChangedSince(clipboard, description))
-      return "changedWhileReading";
-    if (files.length === 0) return "refused";
-
-    const outcomes: FileOutcome[] = [];
-    for (const file of files) outcomes.push(await saveFile(file));
-    if (outcomes.includes("saved"))
-      await lastCapture.set(description.changeCount);
-    return outcomes.find((outcome) => outcome !== "saved") ?? "saved";
+      return { outcome: "changedWhileReading" };
+    if (files.length === 0) return { outcome: "refused" };
+    return saveFiles(files, description.changeCount);
   };
 
   const read = async (
@@ -75,8 +85,7 @@ export const createCapture = (context: CaptureContext) => {
       return { outcome: "unchanged" };
 
     const copy = await readCopy({ ...clipboard, ...content }, description);
-    if (copy === "needsApp")
-      return { outcome: await takeFiles(content, description) };
+    if (copy === "needsApp") return takeFiles(content, description);
     if (typeof copy === "string") return { outcome: copy };
     return { outcome: await texts.save(copy), copy };
   };

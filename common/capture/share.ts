@@ -51,6 +51,10 @@ export const createShareCapture = (
       if (result.outcome === "saved") saved = result;
       else if (result.outcome !== "empty") refused ??= result;
     }
+    if (refused?.outcome === "needsPro")
+      refused.finish = () =>
+        save({ items: items.filter((item) => typeof item !== "string") });
+
     const told = [saved, refused].filter((result) => result !== undefined);
     return told.length > 0 ? told : [{ outcome: "emptyShare" }];
   };

@@ -1,5 +1,6 @@
 import { p256 } from "@noble/curves/nist.js";
-import { base64urlnopad } from "@scure/base";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { base64, base64urlnopad, hex } from "@scure/base";
 import * as z from "zod/mini";
 import { parseJson } from "../system/json";
 import type { PurchaseTrust, Transaction } from "./billing";
@@ -35,13 +36,19 @@ const transactionSchema = ({ appId, productId }: PurchaseTrust) =>
 const decode = (part: string) =>
   new TextDecoder().decode(base64urlnopad.decode(part));
 
-/** The signer's key, if the chain leads to our root. The root that the proof brings is ignored. */
-const trustedKey = (chain: string[], appleRoot: string, signedAt: Date) => {
-  const [signer, intermediate] = chain.slice(0, 2).map(parseCertificate);
-  const root = parseCertificate(appleRoot);
+/** The signer's key, if the chain ends in the root that we trust. */
+const trustedKey = (
+  chain: [string, string, string],
+  rootSha256: string,
+  signedAt: Date,
+) => {
+  if (hex.encode(sha256(base64.decode(chain[2]))) !== rootSha256) return null;
+
+  const [signer, intermediate, root] = chain.map(parseCertificate);
   const isTrusted =
     signer &&
     intermediate &&
+    root &&
     extensionOf(signer, RECEIPT_SIGNER) &&
     extensionOf(intermediate, APPLE_INTERMEDIATE) &&
     [signer, intermediate, root].every((link) => isValidAt(link, signedAt)) &&
@@ -50,25 +57,32 @@ const trustedKey = (chain: string[], appleRoot: string, signedAt: Date) => {
   return isTrusted ? publicKeyOf(signer) : null;
 };
 
+export const appleId = (originalTransactionId: string) =>
+  `apple:${originalTransactionId}`;
+
 /** Checks StoreKit's signed transaction. Throws on one that is too broken to read. */
 export const verifyAppleProof = (
   jws: string,
   trust: PurchaseTrust,
 ): Transaction | null => {
   const [head = "", body = "", signature = "", ...extra] = jws.split(".");
-  if (trust.appleRoot === null || extra.length > 0) return null;
+  if (extra.length > 0) return null;
 
   const header = parseJson(headerSchema, decode(head));
   const transaction = parseJson(transactionSchema(trust), decode(body));
   if (!header || !transaction) return null;
 
   const { signedDate, originalTransactionId, purchaseDate } = transaction;
-  const key = trustedKey(header.x5c, trust.appleRoot, new Date(signedDate));
+  const key = trustedKey(
+    header.x5c,
+    trust.appleRootSha256,
+    new Date(signedDate),
+  );
   const signed = new TextEncoder().encode(`${head}.${body}`);
   const isSigned =
     key &&
     p256.verify(base64urlnopad.decode(signature), signed, key, { lowS: false });
   return isSigned
-    ? { id: `apple:${originalTransactionId}`, purchasedAt: purchaseDate }
+    ? { id: appleId(originalTransactionId), purchasedAt: purchaseDate }
     : null;
 };

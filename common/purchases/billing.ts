@@ -1,3 +1,4 @@
+import publisher from "../publisher.json";
 import type { Subscribe } from "../system/signal";
 
 /** The store's signed word that Pro was bought, exactly as the store gave it. */
@@ -23,14 +24,16 @@ export interface Product {
   price: string;
 }
 
-/** The store's clear answer. A pending purchase awaits approval or payment. */
+/** A pending purchase awaits approval or payment. "none" is no clear answer: Play also gives it to owners. */
 export type Ownership =
   | { status: "owned"; purchase: Purchase }
   | { status: "pending" }
+  | { status: "refunded"; id: Transaction["id"] }
   | { status: "none" };
 
 /** The app store's own billing. Every call rejects when the store is unreachable or refuses. */
 export interface Billing {
+  store: PurchaseProof["store"];
   getProduct: () => Promise<Product>;
   /** Answers "none" when the user cancels. */
   buy: () => Promise<Ownership>;
@@ -41,12 +44,19 @@ export interface Billing {
   onChange: Subscribe;
 }
 
-/** What a proof is checked against, from the publisher's configuration. Null trusts nothing. */
+/** What a proof is checked against. */
 export interface PurchaseTrust {
   appId: string;
   productId: string;
-  /** Apple's root certificate, as base64 DER. */
-  appleRoot: string | null;
-  /** The app's licensing key from the Play Console, as base64 SubjectPublicKeyInfo. */
+  /** Of the root certificate's DER, in hex. */
+  appleRootSha256: string;
+  /** The app's licensing key from the Play Console, as base64 SubjectPublicKeyInfo. Null trusts nothing. */
   playKey: string | null;
 }
+
+export const publisherTrust: PurchaseTrust = {
+  ...publisher,
+  // Apple Root CA - G3, which is the same for every publisher.
+  appleRootSha256:
+    "63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179",
+};

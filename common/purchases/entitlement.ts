@@ -1,15 +1,17 @@
+import { millisecondsInWeek } from "date-fns/constants";
 import * as z from "zod/mini";
 import type { DeviceNotes } from "../sync/context";
 import type { Clock } from "../system/clock";
 import type { Preferences } from "../system/ports";
 import { loadStoredValue } from "../system/storedValue";
 import { createQueue } from "../system/tasks";
-import type { Ownership, Purchase, PurchaseTrust } from "./billing";
+import type { Billing, Ownership, Purchase, PurchaseTrust } from "./billing";
 import {
   entryOf,
   ledgerSchema,
   noteOf,
   withNotes,
+  withRefunds,
   withStoreWord,
 } from "./ledger";
 import { verifyProof } from "./proof";
@@ -28,14 +30,20 @@ const entitlementSchema = z.object({
   purchasedAt: time,
   lastVerified: time,
   isPending: z._default(z.boolean(), false),
+  /** The last order was pending, and came to nothing. */
+  isDeclined: z._default(z.boolean(), false),
+  /** Since when this device's own store has shown no purchase. */
+  emptySince: time,
+  /** The purchase that it has refunded, whose proof may yet arrive from an earlier installation. */
+  refundedId: z._default(z.nullable(z.string()), null),
   /** The purchase that this device's own store vouches for. */
   held: z._default(z.nullable(heldSchema), null),
   ledger: z._default(ledgerSchema, []),
 });
 
-type Grounds = Pick<
+type Grounds = Omit<
   z.infer<typeof entitlementSchema>,
-  "held" | "ledger" | "isPending"
+  "pro" | "productId" | "purchasedAt" | "lastVerified"
 >;
 
 interface EntitlementContext {
@@ -88,13 +96,30 @@ export const loadEntitlement = async ({
     };
   };
 
-  /** A store knows nothing of other stores and accounts, so it takes back only what it gave. */
-  const lose = ({ held, ledger }: Grounds) => {
-    const entry = held && entryOf(ledger, held.id);
-    if (!entry) return { held: null };
+  const refund = ({ ledger }: Grounds, refundedId: string) => ({
+    held: null,
+    refundedId,
+    ledger: withRefunds(ledger, ({ id }) => id === refundedId, clock.now()),
+  });
 
-    const word = { ...entry, isRefunded: true };
-    return { held: null, ledger: withStoreWord(ledger, word, clock.now()) };
+  /** A store takes back only its own kind of purchase, and only after a week in which no device saw it. */
+  const doubt = (
+    { held, ledger, emptySince }: Grounds,
+    own?: Billing["store"],
+  ) => {
+    const now = clock.now();
+    const since = Math.min(emptySince ?? now, now);
+    const hasLasted = (seenAt: number) =>
+      now - Math.max(since, seenAt) >= millisecondsInWeek;
+    return {
+      emptySince: since,
+      held: own && !hasLasted(since) ? held : null,
+      ledger: withRefunds(
+        ledger,
+        ({ proof, stamp }) => proof.store === own && hasLasted(stamp),
+        now,
+      ),
+    };
   };
 
   const notes: DeviceNotes = {
@@ -103,21 +128,32 @@ export const loadEntitlement = async ({
       return ledger.length > 0 ? noteOf(ledger) : null;
     },
     receive: (others) =>
-      revise(({ ledger: known }) => {
-        const ledger = withNotes(known, others, trust);
-        return ledger === known ? null : { ledger };
+      revise(({ ledger: known, refundedId }) => {
+        const heard = withNotes(known, others, trust);
+        if (heard === known) return null;
+
+        const staleId = entryOf(known, refundedId) ? null : refundedId;
+        return {
+          ledger: withRefunds(heard, ({ id }) => id === staleId, clock.now()),
+        };
       }),
   };
 
   return {
     ...store,
     notes,
-    /** Takes a clear answer from this device's own store. */
-    record: (ownership: Ownership) =>
+    /** Takes an answer from this device's own store. A desktop has none. */
+    record: (answer: Ownership, own?: Billing["store"]) =>
       revise((grounds) => ({
-        isPending: ownership.status === "pending",
-        ...(ownership.status === "owned" && gain(grounds, ownership.purchase)),
-        ...(ownership.status === "none" && lose(grounds)),
+        isPending: answer.status === "pending",
+        isDeclined:
+          (grounds.isPending || grounds.isDeclined) &&
+          (answer.status === "none" || answer.status === "refunded"),
+        emptySince: null,
+        refundedId: null,
+        ...(answer.status === "owned" && gain(grounds, answer.purchase)),
+        ...(answer.status === "refunded" && refund(grounds, answer.id)),
+        ...(answer.status === "none" && doubt(grounds, own)),
       })),
   };
 };

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import * as z from "zod/mini";
 import { nextStamp } from "../clips/changes";
 import { parseJson } from "../system/json";
@@ -35,17 +36,34 @@ const withEntry = (ledger: Ledger, entry: Entry) =>
     .sort((a, b) => b.purchasedAt - a.purchasedAt)
     .slice(0, MAX_ENTRIES);
 
-/** Enters what this device's own store says, after all that it has heard of that purchase. */
+/**
+ * Enters what this device's own store says, after all that it has heard of that purchase. An owner
+ * says so again each day, so that another device's empty answers do not end it.
+ */
 export const withStoreWord = (
   ledger: Ledger,
   word: Omit<Entry, "stamp">,
   now: number,
 ) => {
   const known = entryOf(ledger, word.id);
-  if (known?.isRefunded === word.isRefunded) return ledger;
   const stamp = nextStamp(now, known?.stamp ?? 0);
-  return withEntry(ledger, { ...word, stamp });
+  const isSaid =
+    known?.isRefunded === word.isRefunded &&
+    (word.isRefunded || stamp - known.stamp < millisecondsInDay);
+  return isSaid ? ledger : withEntry(ledger, { ...word, stamp });
 };
+
+export const withRefunds = (
+  ledger: Ledger,
+  isMeant: (entry: Entry) => boolean,
+  now: number,
+) =>
+  ledger
+    .filter(isMeant)
+    .reduce(
+      (all, entry) => withStoreWord(all, { ...entry, isRefunded: true }, now),
+      ledger,
+    );
 
 const isNews = (heard: Entry, known: Entry | undefined) => {
   if (!known) return true;

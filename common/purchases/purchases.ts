@@ -16,14 +16,15 @@ export const createPurchases = (
     const check = ++latestCheck;
     const ownership = await billing.getEntitlement();
     // A slow answer must not undo a purchase or refund that was heard of meanwhile.
-    if (check === latestCheck) await entitlement.record(ownership);
+    if (check === latestCheck)
+      await entitlement.record(ownership, billing.store);
   };
   const refreshQuietly = () => faults.watch("purchases.store", refresh());
 
   const accept = async (ownership: Ownership | null) => {
     if (!ownership) return "cancelled";
     latestCheck += 1;
-    await entitlement.record(ownership);
+    await entitlement.record(ownership, billing.store);
     return ownership.status;
   };
   const failed = (): PurchaseOutcome => {

@@ -1,5 +1,6 @@
 // Compiles the app and the keyboard to Hermes bytecode for both systems, and checks what they hold.
 import { rmSync } from "node:fs";
+import publisher from "@jackdaw/common/publisher.json";
 import {
   bundleApp,
   bundleKeyboard,
@@ -29,3 +30,11 @@ for (const { name, bytes, modules, faults } of results) {
   for (const fault of faults) console.error(`  It ${fault}.`);
   if (faults.length > 0) process.exitCode = 1;
 }
+
+const missing = Object.entries(publisher).flatMap(([key, value]) =>
+  value ? [] : key,
+);
+if (missing.length > 0)
+  console.warn(
+    `\nStill missing in common/publisher.json: ${missing.join(", ")}. See docs/phone-builds.md.`,
+  );

@@ -56,6 +56,10 @@ export const createServices = async (ports: AppPorts) => {
     ports.faults.record("app.action"),
   );
 
+  entitlement.subscribe(({ isDeclined }, before) => {
+    if (isDeclined && !before.isDeclined) toasts.show(t("upgrade.declined"));
+  });
+
   const haptic = () => {
     if (settings.getState().haptics) ports.haptic();
   };
@@ -74,7 +78,8 @@ export const createServices = async (ports: AppPorts) => {
   /** The background task's round: from the keyboard to the cloud, and back. */
   const catchUp = async () => {
     await handoff.refresh();
-    await sync.runOnce();
+    // Play refunds a payment that has cleared unless the app acknowledges it within three days.
+    await Promise.all([sync.runOnce(), purchases.refresh()]);
     await library.tidy();
     await handoff.refresh();
     await library.vacuum();

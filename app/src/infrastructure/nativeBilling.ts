@@ -1,12 +1,28 @@
 import { billing } from "@jackdaw/app/native/modules/billing";
 import { productId } from "@jackdaw/common/publisher.json";
+import { appleId } from "@jackdaw/common/purchases/appleProof";
 import type { Billing, Ownership } from "@jackdaw/common/purchases/billing";
 import type { Faults } from "@jackdaw/common/system/faultLog";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { millisecondsInDay } from "date-fns/constants";
 import { Platform } from "react-native";
+
+/** StoreKit neither lists an order that awaits approval, nor tells of its decline. It lapses in a day. */
+const ORDERED_AT = "orderedAt";
+
+const awaitsApproval = async () =>
+  Math.abs(Date.now() - Number(await AsyncStorage.getItem(ORDERED_AT))) <
+  millisecondsInDay;
 
 const getEntitlement = async (faults: Faults): Promise<Ownership> => {
   const current = await billing.currentPurchase(productId);
+  if ((!current || current.refundedId) && (await awaitsApproval()))
+    return { status: "pending" };
+  await AsyncStorage.removeItem(ORDERED_AT);
+
   if (!current) return { status: "none" };
+  if (current.refundedId)
+    return { status: "refunded", id: appleId(current.refundedId) };
   if (current.isPending) return { status: "pending" };
 
   const { purchasedAt, proof, unacknowledgedToken } = current;
@@ -20,14 +36,17 @@ const getEntitlement = async (faults: Faults): Promise<Ownership> => {
 };
 
 export const nativeBilling = (faults: Faults): Billing => ({
+  store: Platform.OS === "ios" ? "apple" : "google",
   getProduct: async () => ({
     id: productId,
     price: await billing.getPrice(productId),
   }),
   buy: async () => {
     const ending = await billing.checkOut(productId);
-    if (ending === "finished") return getEntitlement(faults);
-    return { status: ending === "pending" ? "pending" : "none" };
+    if (ending === "cancelled") return { status: "none" };
+    if (ending === "pending")
+      await AsyncStorage.setItem(ORDERED_AT, String(Date.now()));
+    return getEntitlement(faults);
   },
   restore: async () => {
     if (

@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { Dimensions, Platform } from "react-native";
 import { device } from "@jackdaw/app/native/modules/device";
 import publisher from "@jackdaw/common/publisher.json";
+import { publisherTrust } from "@jackdaw/common/purchases/billing";
 import { systemClock } from "@jackdaw/common/system/clock";
 import { createFaultLog } from "@jackdaw/common/system/faultLog";
 import type { AppPorts } from "../common/ports";
@@ -64,7 +65,7 @@ export const createPhonePorts = (): AppPorts => ({
 
   cloudPlaces: nativeCloudPlaces,
   billing: nativeBilling(faults),
-  purchaseTrust: publisher,
+  purchaseTrust: publisherTrust,
   summarizer: nativeSummarizer,
   detectFinds: nativeDetector,
 });

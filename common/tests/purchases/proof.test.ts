@@ -1,5 +1,5 @@
 import { createPublicKey, verify, X509Certificate } from "node:crypto";
-import publisher from "@jackdaw/common/publisher.json";
+import { publisherTrust } from "@jackdaw/common/purchases/billing";
 import { verifyProof } from "@jackdaw/common/purchases/proof";
 import impostors from "@jackdaw/dev/src/fakes/impostors.json";
 import testKeys from "@jackdaw/dev/src/fakes/testKeys.json";
@@ -64,9 +64,7 @@ test("Apple does not normalise its signatures, so either half of the curve passe
 test.each([apple, google])(
   "a $store test proof needs the test root",
   (proof) => {
-    const unset = { ...testTrust, appleRoot: null, playKey: null };
-    expect(verifyProof(proof, unset)).toBeNull();
-    expect(verifyProof(proof, publisher)).toBeNull();
+    expect(verifyProof(proof, publisherTrust)).toBeNull();
   },
 );
 
@@ -94,6 +92,10 @@ const { foreignSigner, foreignAuthority } = impostors;
 
 test.each([
   ["brings its own root", [foreignSigner, foreignAuthority, foreignAuthority]],
+  [
+    "ends in our root without coming from it",
+    [foreignSigner, foreignAuthority, root],
+  ],
   ["has a signer from elsewhere", [foreignSigner, intermediate, root]],
   ["has an unmarked signer", [impostors.unmarkedSigner, intermediate, root]],
   ["has an unmarked middle", [signer, impostors.unmarkedIntermediate, root]],

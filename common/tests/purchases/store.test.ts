@@ -1,4 +1,4 @@
-import publisher from "@jackdaw/common/publisher.json";
+import { publisherTrust } from "@jackdaw/common/purchases/billing";
 import { openPhone } from "./devices";
 
 const nextState = ({ entitlement }) =>
@@ -18,7 +18,7 @@ test("a purchase gives Pro, which outlives the launch", async () => {
 });
 
 test("a device's own store needs no trust root", async () => {
-  const phone = await openPhone({ trust: publisher });
+  const phone = await openPhone({ trust: publisherTrust });
   await phone.buy();
   expect(phone.isPro()).toBe(true);
   expect(phone.entitlement.notes.own()).toBeNull();
@@ -77,6 +77,24 @@ test("an approval and a refund arrive by themselves", async () => {
   expect(await nextState(phone)).toMatchObject({
     pro: false,
     purchasedAt: null,
+  });
+});
+
+test("a declined order is remembered until the next one", async () => {
+  const phone = await openPhone();
+  phone.answer("pending");
+  await phone.buy();
+  phone.decline();
+  await phone.refresh();
+  expect((await phone.relaunch()).getState()).toMatchObject({
+    isPending: false,
+    isDeclined: true,
+  });
+
+  await phone.buy();
+  expect(phone.entitlement.getState()).toMatchObject({
+    isPending: true,
+    isDeclined: false,
   });
 });
 

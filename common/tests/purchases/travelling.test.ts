@@ -37,6 +37,65 @@ test.each(["apple", "google"])(
   },
 );
 
+/** Each phone asks its store every day, and they all sync. */
+const passDays = async (days, phones, ...desktops) => {
+  for (let day = 0; day < days; day += 1) {
+    for (const phone of phones) {
+      phone.clock.advance(DAY_MS);
+      await phone.refresh();
+    }
+    for (const device of [...phones, ...desktops]) await device.hear(...phones);
+  }
+};
+
+test("empty answers end Pro only once they have lasted a week", async () => {
+  const [phone, desktop] = [await paidPhone(), await openDesktop()];
+  for (const [answer, days, isPro] of [
+    ["empty", 5, true],
+    ["succeed", 1, true],
+    ["empty", 7, true],
+    ["empty", 1, false],
+    ["succeed", 1, true],
+  ]) {
+    phone.answer(answer);
+    await passDays(days, [phone], desktop);
+    expect([phone.isPro(), desktop.isPro()]).toEqual([isPro, isPro]);
+  }
+});
+
+test("a phone with another account at the same store takes nothing from an owner", async () => {
+  const phones = [await paidPhone(), await openPhone({ store: "google" })];
+  for (let day = 0; day < 10; day += 1) {
+    await passDays(1, phones);
+    expect(phones[1].isPro()).toBe(true);
+  }
+});
+
+test.each([
+  ["says so first", "succeed", [1, 0]],
+  ["says so afterwards", "succeed", [0, 1]],
+  ["only stays empty", "empty", [1, 7]],
+])(
+  "an old proof does not bring refunded Pro back to a new install whose store %s",
+  async (_, answer, [before, after]) => {
+    const deleted = await paidPhone();
+    deleted.stop();
+    deleted.refund();
+    deleted.answer(answer);
+
+    const phone = await openPhone({
+      store: "google",
+      account: deleted.account,
+    });
+    await passDays(before, [phone]);
+    await phone.hear(deleted);
+    await passDays(after, [phone]);
+    const desktop = await openDesktop();
+    await desktop.hear(deleted, phone);
+    expect([phone.isPro(), desktop.isPro()]).toEqual([false, false]);
+  },
+);
+
 test("a note that goes missing is no refund", async () => {
   const desktop = await openDesktop();
   await desktop.hear(await paidPhone());

@@ -37,14 +37,18 @@ export const upgrade = {
   buy: "Buy",
   restore: "Restore",
   done: "Done",
+  declined: "Your order of Pro was not approved",
   notes: {
     pending:
       "Your purchase is pending. Pro unlocks once the store has approved it.",
+    declined: "Your last order was not approved. You were not charged.",
     cancelled: "Purchase cancelled. You were not charged.",
     notBought:
       "The store could not complete the purchase. Check your connection and payment method, then try again.",
     restored: "Your purchase has been restored.",
     nothingToRestore: "This store account has no purchase to restore.",
+    fromElsewhere:
+      "The store did not confirm Pro for this account. It stays on for now, through a purchase made earlier or on another device.",
     notRestored:
       "The store did not answer. Check your connection, then try again.",
   },

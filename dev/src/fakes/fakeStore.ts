@@ -13,7 +13,7 @@ const SIGNERS = { apple: signAppleProof, google: signGoogleProof };
 /** The user's account at the store, which outlives any install. */
 interface StoreAccount {
   /** How the store behaves. "pending" concerns buying, and "cancel" also Apple's sign-in. */
-  answer: "succeed" | "cancel" | "refuse" | "pending" | "offline";
+  answer: "succeed" | "cancel" | "refuse" | "pending" | "empty" | "offline";
   status: Ownership["status"];
   purchasedAt: number;
 }
@@ -41,7 +41,8 @@ export const createFakeStore = ({
   const { productId } = publisher;
   const approve = () =>
     account.setState({ status: "owned", purchasedAt: clock.now() });
-  const refund = () => account.setState({ status: "none" });
+  const decline = () => account.setState({ status: "none" });
+  const refund = () => account.setState({ status: "refunded" });
 
   const reach = () => {
     const { answer } = account.getState();
@@ -51,25 +52,31 @@ export const createFakeStore = ({
   };
 
   const ownership = (): Ownership => {
-    const { status, purchasedAt } = account.getState();
+    const { answer, status, purchasedAt } = account.getState();
+    if (answer === "empty") return { status: "none" };
+    if (status === "refunded") return { status, id: `${store}:${purchasedAt}` };
     if (status !== "owned") return { status };
     const proof = SIGNERS[store](purchasedAt);
     return { status, purchase: { productId, purchasedAt, proof } };
   };
 
-  const order = () => {
+  const order = (): Ownership => {
     const { answer, status } = account.getState();
-    if (status !== "none") return;
+    if (status === "owned" || status === "pending") return ownership();
+    if (answer === "cancel") return { status: "none" };
+
     if (answer === "succeed") approve();
     if (answer === "pending") account.setState({ status: "pending" });
+    return ownership();
   };
 
   const cancelsSignIn = () =>
     store === "apple" && account.getState().answer === "cancel";
 
   const billing: Billing = {
+    store,
     getProduct: () => reach().then(() => ({ id: productId, price: "$9.99" })),
-    buy: () => reach().then(order).then(ownership),
+    buy: () => reach().then(order),
     restore: () => reach().then(() => (cancelsSignIn() ? null : ownership())),
     getEntitlement: () => reach().then(ownership),
     onChange: (listener) =>
@@ -78,5 +85,5 @@ export const createFakeStore = ({
       }),
   };
 
-  return { billing, account, approve, refund };
+  return { billing, account, approve, decline, refund };
 };

@@ -13,7 +13,7 @@ const { apple, google } = testKeys;
 export const testTrust: PurchaseTrust = {
   appId,
   productId,
-  appleRoot: apple.root,
+  appleRootSha256: apple.rootSha256,
   playKey: google.publicKey,
 };
 

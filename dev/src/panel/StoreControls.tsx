@@ -7,6 +7,7 @@ const ANSWERS = {
   cancel: "Cancel",
   refuse: "Refuse",
   pending: "Stay pending",
+  empty: "Empty list",
   offline: "Offline",
 };
 
@@ -14,10 +15,11 @@ const ORDERS = {
   none: "No order",
   pending: "Order awaits approval",
   owned: "Order paid",
+  refunded: "Order refunded",
 };
 
 export const StoreControls = ({ device }: { device: Device }) => {
-  const { account, approve, refund } = device.store;
+  const { account, approve, decline, refund } = device.store;
   const { answer, status } = useStore(account);
 
   return (
@@ -30,7 +32,7 @@ export const StoreControls = ({ device }: { device: Device }) => {
       />
       <Row title={ORDERS[status]}>
         {status === "pending" && <Action label="Approve" onPress={approve} />}
-        {status === "pending" && <Action label="Decline" onPress={refund} />}
+        {status === "pending" && <Action label="Decline" onPress={decline} />}
         {status === "owned" && <Action label="Refund" onPress={refund} />}
       </Row>
     </Group>

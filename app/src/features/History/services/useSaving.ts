@@ -1,5 +1,5 @@
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
-import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import { useOfferPro } from "@jackdaw/app/src/common/hooks/useOfferPro";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
 import type { Capture, CaptureResult } from "@jackdaw/common/capture/capture";
@@ -11,14 +11,18 @@ export const useSaving = (onSaved: () => void) => {
   const { capture, shareCapture, library, haptic, ports } = useServices();
   const { show, attempt } = useToasts();
   const isPro = useIsPro();
-  const navigation = useAppNavigation();
+  const offerPro = useOfferPro();
 
   const report = (
-    { outcome, copy }: CaptureResult,
+    { outcome, copy, finish }: CaptureResult,
     route: Pick<Capture, "saveAnyway"> = capture,
   ) => {
     if (outcome === "needsPro") {
-      navigation.navigate("Upgrade", { limit: "files" });
+      offerPro("files", () =>
+        attempt(async () => {
+          for (const result of (await finish?.()) ?? []) report(result);
+        }, t("capture.outcome.failed")),
+      );
       return;
     }
     if (outcome === "saved") {

@@ -11,10 +11,12 @@ import { useStylesUpgrade } from "../styles/useStylesUpgrade";
 
 const ICONS: Record<CheckoutNote, GlyphName> = {
   pending: "clock-outline",
+  declined: "alert-circle-outline",
   cancelled: "information-outline",
   notBought: "alert-circle-outline",
   restored: "check-circle-outline",
   nothingToRestore: "information-outline",
+  fromElsewhere: "information-outline",
   notRestored: "alert-circle-outline",
 };
 

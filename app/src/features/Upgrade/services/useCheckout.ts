@@ -19,7 +19,7 @@ const NOTES: Record<Action, Partial<Record<PurchaseOutcome, CheckoutNote>>> = {
 
 export const useCheckout = () => {
   const { ports, purchases, entitlement } = useServices();
-  const { pro, isPending } = useStore(entitlement);
+  const { pro, isPending, isDeclined } = useStore(entitlement);
   const { status, variables, data, mutate, reset } = useMutation({
     mutationFn: async (action: Action) =>
       NOTES[action][await purchases[action]()],
@@ -31,9 +31,12 @@ export const useCheckout = () => {
     [ports, reset, status],
   );
 
+  const noteOnOrder = isPending ? "pending" : isDeclined && "declined";
+  const answer = pro && data === "nothingToRestore" ? "fromElsewhere" : data;
+
   return {
     isPro: pro,
-    note: data ?? (isPending && !pro ? "pending" : null),
+    note: answer ?? (!pro && noteOnOrder),
     running: status === "pending" ? variables : null,
     run: mutate,
   } as const;
