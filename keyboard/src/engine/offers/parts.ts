@@ -10,12 +10,11 @@ export interface Part {
   gap: string;
 }
 
-/** Chinese and Japanese leave no spaces, so there each character is a part. */
-const UNSPACED = "\\u3001-\\u9fff\\uff00-\\uffef";
-
 // No part passes 1,000 characters: iOS keeps a picture of each text that it draws.
 const PATTERNS = {
-  words: new RegExp(`[${UNSPACED}]\\p{M}*|[^\\s${UNSPACED}]{1,1000}`, "gu"),
+  // Chinese and Japanese leave no spaces, so there each character is a part.
+  words:
+    /[\u3001-\u9fff\uff00-\uffef]\p{M}*|[^\s\u3001-\u9fff\uff00-\uffef]{1,1000}/gu,
   lines: /\S(?:.{0,999}(?<=\S)(?!\S)|.{0,999})/gu,
 };
 
