@@ -11,6 +11,7 @@ const PATHS = {
   capsLock: mdi.mdiAppleKeyboardCaps,
   backspace: mdi.mdiBackspaceOutline,
   globe: mdi.mdiWeb,
+  hide: mdi.mdiKeyboardCloseOutline,
   newline: mdi.mdiKeyboardReturn,
   send: mdi.mdiSend,
   search: mdi.mdiMagnify,

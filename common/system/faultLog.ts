@@ -32,6 +32,7 @@ export type FaultCode =
   | "keyboard.emoji"
   | "keyboard.learning"
   | "keyboard.round"
+  | "keyboard.replacements"
   | "liveActivity.renew"
   | "picker.request"
   | "preferences.write"

@@ -19,6 +19,7 @@ export const openLanguage = async (
     clock: createManualClock(),
     faults: memoryFaultLog(),
     learning: createMemoryFolder<string>(),
+    textReplacements: () => Promise.resolve([]),
     contactNames: () => Promise.resolve([]),
     ...host,
   });

@@ -21,6 +21,7 @@ const PHONE = {
   hasFullAccess: false,
   isDeviceLocked: false,
   needsGlobeKey: false,
+  needsHideKey: false,
   isDark: false,
   isTablet: false,
   isLandscape: false,

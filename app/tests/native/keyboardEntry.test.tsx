@@ -29,6 +29,20 @@ describe.each(["ios", "android"])(
       expect(field.text).toBe("hello ");
     });
 
+    test("expands the user's text replacements", async () => {
+      const { field, type, act } = await startKeyboard(platform, {
+        prepare: ({ native }) =>
+          native.textReplacements.mockResolvedValue([
+            { shortcut: "omw", phrase: "On my way!" },
+          ]),
+      });
+      await act(() => new Promise(setImmediate));
+
+      await type(..."omw", "Space");
+
+      expect(field.text).toBe("On my way! ");
+    });
+
     test("names its keys as the screen reader's touch typing needs", async () => {
       const { props } = await (await startKeyboard(platform)).named("q");
       expect(props.role ?? props.accessibilityRole).toBe(
@@ -72,6 +86,17 @@ describe.each(["ios", "android"])(
     });
   },
 );
+
+test.each([0, 4])("an iPad can hide keyboard type %i", async (keyboardType) => {
+  const { native, type } = await startKeyboard("ios", {
+    isTablet: true,
+    keyboardType,
+  });
+
+  await type("Hide keyboard");
+
+  expect(native.hideKeyboard).toHaveBeenCalledTimes(1);
+});
 
 test("without Full Access it types, and touches neither the clipboard nor the clips", async () => {
   const { native, field, type, press, findText } = await startKeyboard("ios", {

@@ -7,6 +7,7 @@ export const keyboard = {
     space: "Space",
     globe: "Next keyboard",
     emoji: "Emoji",
+    hide: "Hide keyboard",
   },
   shift: { off: "off", once: "on", locked: "Caps lock" },
   returnKey: {

@@ -53,6 +53,8 @@ export const createKeyboardServices = ({
     archive: slicedFolder(archive, SLICE_LENGTH),
     loadDictionary: async () => (await fetch("/dictionary.bin")).arrayBuffer(),
     loadEmoji: async () => (await fetch("/emoji.json")).text(),
+    textReplacements: () =>
+      Promise.resolve([{ shortcut: "omw", phrase: "On my way!" }]),
     contactNames: () =>
       Promise.resolve(system.getState().allowsContacts ? CONTACTS : []),
     clipboard: slicedClipboard(

@@ -58,6 +58,7 @@ export const installBridge = (phone: Phone) => {
     requestRound: () => answer(ignore),
     replaceText: (_, inserted) => void (counts.inserted += inserted.length),
     dictionaryPath: () => answer(() => "dictionary.bin"),
+    textReplacements: () => answer(() => []),
     randomId: () => `id-${counts.ids++}`,
 
     listFiles: (folder) => answer(() => [...folders[folder].keys()]),

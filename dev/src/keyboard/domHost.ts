@@ -30,6 +30,7 @@ const circumstancesOf = (
     isDeviceLocked: isLocked,
     // Phones draw their own globe under the keyboard.
     needsGlobeKey: isTablet,
+    needsHideKey: isTablet && ports.platform === "ios",
     isDark: darkScheme.matches,
     isTablet,
     isLandscape: dock.clientWidth > innerHeight,
@@ -63,6 +64,11 @@ export const createDomHost = (device: Device) => {
         device.sendLink("jackdaw://full-access");
       }
       return Promise.resolve(true);
+    },
+    // It comes back when a field gets the focus.
+    hideKeyboard: () => {
+      document.querySelector<HTMLElement>(":focus")?.blur();
+      sessions.show(null);
     },
     onSession: sessions.onSession,
     // A page has no motor, sizes the dock by its content, and needs no control over the globe.

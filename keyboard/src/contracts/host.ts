@@ -14,6 +14,11 @@ export interface Frame {
   height: number;
 }
 
+export interface TextReplacement {
+  shortcut: string;
+  phrase: string;
+}
+
 /** A copied text that stays with the host, since JavaScript has no room for a long one. */
 export interface HeldText {
   byteSize: number;
@@ -49,6 +54,8 @@ export interface KeyboardHost {
   loadEmoji: () => Promise<string>;
   /** Names from the user's contacts. Empty without permission. */
   contactNames: () => Promise<string[]>;
+  /** Those that the user has set up in the system's settings. Null when the host cannot ask just now. */
+  textReplacements: () => Promise<TextReplacement[] | null>;
 
   // These four need Full Access.
   clipboard: KeyboardClipboard;
@@ -60,6 +67,7 @@ export interface KeyboardHost {
 
   setHeight: (points: number) => void;
   switchKeyboard: () => void;
+  hideKeyboard: () => void;
   /** Opens Settings on iOS, and the app on Android. False if the system refuses. */
   openAccessSetting: () => Promise<boolean>;
   /** iOS lays its own control over the globe key, which alone can offer the list of keyboards. */

@@ -8,6 +8,8 @@ export interface Session {
   hasFullAccess: boolean;
   isDeviceLocked: boolean;
   needsGlobeKey: boolean;
+  /** An iPad has no other way to put its keyboard away. */
+  needsHideKey: boolean;
   isDark: boolean;
   isTablet: boolean;
   isLandscape: boolean;

@@ -12,7 +12,7 @@ import { isSearching, typedQuery, type View } from "./view";
 const BEFORE_LETTERS = [" ", "'"];
 
 interface KeysContext {
-  host: Pick<TypingHost, "clock" | "switchKeyboard">;
+  host: Pick<TypingHost, "clock" | "switchKeyboard" | "hideKeyboard">;
   view: View;
   editing: Editing;
   panels: Panels;
@@ -71,6 +71,7 @@ export const createKeys = ({
     shift: tapShift,
     emoji: () => panels.show("emoji"),
     globe: () => host.switchKeyboard(),
+    hide: () => host.hideKeyboard(),
   };
 
   const tap = (key: Key, touch: Point | null) => {

@@ -48,6 +48,7 @@ export const openLanguage = async ({ settings = {}, ...overrides } = {}) => {
     learning: createMemoryFolder<string>(),
     loadDictionary: async () => dictionaryFile,
     contactNames: async () => [],
+    textReplacements: async () => [],
     ...overrides,
   };
   const language = createLanguage(host);

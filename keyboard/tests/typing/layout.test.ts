@@ -29,6 +29,11 @@ const boards = fc
     needsGlobeKey: fc.boolean(),
     width: fc.integer({ min: 280, max: 1400 }),
   })
+  .map((screen) => ({
+    ...screen,
+    needsHideKey:
+      screen.isTablet && screen.needsGlobeKey && screen.width >= 600,
+  }))
   .map((screen) =>
     placeKeys(layoutFor(screen), screen.width, keysHeight(screen)),
   );

@@ -25,6 +25,7 @@ export const nativeHost: KeyboardHost = {
   loadDictionary: isIos ? mapDictionary : copyDictionary,
   loadEmoji: () => keyboard.readEmoji(),
   contactNames: () => keyboard.contactNames(),
+  textReplacements: () => keyboard.textReplacements(),
 
   clipboard,
   pasteAsset: async ({ assetRef, mimeType, fileName }) => {
@@ -38,6 +39,7 @@ export const nativeHost: KeyboardHost = {
 
   setHeight: (points) => keyboard.setHeight(points),
   switchKeyboard: () => keyboard.switchKeyboard(),
+  hideKeyboard: () => keyboard.hideKeyboard(),
   openAccessSetting: () => keyboard.openAccessSetting(),
   placeGlobeKey: (frame) => {
     if (!isIos) return;

@@ -16,9 +16,16 @@ const toFacts = (report: FieldReport): Omit<Session, "context"> => {
         ...device,
         traits: iosTraits(report),
         hasFullAccess: report.hasFullAccess,
+        needsHideKey: isTablet,
         isDark: asksForDark(report) ?? isDark,
       }
-    : { ...device, traits: androidTraits(report), hasFullAccess: true, isDark };
+    : {
+        ...device,
+        traits: androidTraits(report),
+        hasFullAccess: true,
+        needsHideKey: false,
+        isDark,
+      };
 };
 
 /** The hosts report whenever something may have changed. Only a real change starts a session. */

@@ -12,6 +12,7 @@ import {
 } from "./language";
 import { createProfile, type Profile } from "./learning/profile";
 import { aimOf } from "./learning/touchModel";
+import { createReplacements } from "./replacements";
 import { isWord } from "./spelling";
 import { decodeSwipe } from "./swipe/decodeSwipe";
 import { isAimedAtSpace } from "./taps/space";
@@ -22,6 +23,7 @@ const anyonesAim = aimOf([]);
 
 export const createLanguage = (host: LanguageHost): Language => {
   const inTurn = createQueue();
+  const replacements = createReplacements(host);
   let loaded: { dictionary: Dictionary; profile: Profile } | undefined;
   let session: LanguageSession | null = null;
 
@@ -55,6 +57,7 @@ export const createLanguage = (host: LanguageHost): Language => {
   return {
     open: (next) => {
       session = next;
+      if (!next.isDeviceLocked) void replacements.refresh();
       return inTurn(async () => {
         loaded ??= await host.faults.watch("keyboard.dictionary", load());
         if (!next.isDeviceLocked) await loaded?.profile.load(next.settings);
@@ -87,5 +90,7 @@ export const createLanguage = (host: LanguageHost): Language => {
     },
     unlearn: (word, uses) => profile()?.discount(word, uses),
     hasLearned: (word) => profile()?.hasLearned(word) ?? false,
+    phraseFor: (shortcut) =>
+      profile() ? replacements.phraseFor(shortcut) : null,
   };
 };

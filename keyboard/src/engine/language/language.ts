@@ -44,7 +44,7 @@ export interface Outcome {
 
 export type LanguageHost = Pick<
   KeyboardHost,
-  "clock" | "learning" | "loadDictionary" | "contactNames"
+  "clock" | "learning" | "loadDictionary" | "contactNames" | "textReplacements"
 > & { faults: Faults };
 
 export interface LanguageSession {
@@ -76,4 +76,6 @@ export interface Language {
   /** Takes this many uses of a word back. */
   unlearn: (word: string, uses: number) => void;
   hasLearned: (word: string) => boolean;
+  /** What the user has set this shortcut to stand for. */
+  phraseFor: (shortcut: string) => string | null;
 }

@@ -1,7 +1,7 @@
 export type Page = "letters" | "numbers" | "symbols";
 
 export type Command =
-  "shift" | "backspace" | "space" | "return" | "globe" | "emoji";
+  "shift" | "backspace" | "space" | "return" | "globe" | "emoji" | "hide";
 
 export interface CharacterKey {
   action: "character";

@@ -5,6 +5,7 @@ import {
   minor,
   spaceRow,
   turnTo,
+  widthOf,
   type Page,
   type Row,
 } from "./key";
@@ -14,6 +15,7 @@ interface LayoutChoice {
   kind: FieldTraits["kind"];
   isTablet: boolean;
   needsGlobeKey: boolean;
+  needsHideKey: boolean;
 }
 
 type ThreeRows = readonly [string, string, string];
@@ -49,6 +51,9 @@ const switches = ({ page, needsGlobeKey }: LayoutChoice) => [
 ];
 
 const EMOJI = command("emoji", 1.25);
+
+const hideKey = ({ needsHideKey }: LayoutChoice, width: number) =>
+  needsHideKey ? [command("hide", width)] : [];
 
 const phone = (choice: LayoutChoice): Row[] => {
   const [top, middle, bottom] = PHONE_PAGES[choice.page];
@@ -88,15 +93,17 @@ const tablet = (choice: LayoutChoice): Row[] => {
     { keys: [...row(0), command("backspace", 1.5)] },
     { indent: 0.5, keys: [...row(1), command("return", 2)] },
     { keys: [modifier(choice.page), ...row(2)] },
-    spaceRow(
-      11.5,
-      switches(choice),
-      mark ? [minor(mark), minor(".com", 1.5), EMOJI] : [EMOJI],
-    ),
+    spaceRow(11.5, switches(choice), [
+      ...(mark ? [minor(mark), minor(".com", 1.5)] : []),
+      EMOJI,
+      ...hideKey(choice, 1.25),
+    ]),
   ];
 };
 
-const numberPad = ({ kind, needsGlobeKey }: LayoutChoice): Row[] => {
+const numberPad = (choice: LayoutChoice): Row[] => {
+  const { kind, needsGlobeKey } = choice;
+  const hide = hideKey(choice, 0.5);
   const [sign, left, right] =
     kind === "phone" ? (["+", "*", "#"] as const) : (["-", ",", "."] as const);
 
@@ -104,7 +111,13 @@ const numberPad = ({ kind, needsGlobeKey }: LayoutChoice): Row[] => {
     [...characters("123"), minor(sign)],
     [...characters("456"), command(needsGlobeKey ? "globe" : "space")],
     [...characters("789"), command("backspace")],
-    [minor(left), ...characters("0"), minor(right), command("return")],
+    [
+      minor(left),
+      ...characters("0"),
+      minor(right),
+      command("return", 1 - widthOf(hide)),
+      ...hide,
+    ],
   ].map((keys) => ({ keys }));
 };
 

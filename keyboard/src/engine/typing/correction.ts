@@ -4,6 +4,7 @@ import type { Suggestions } from "../language/language";
 import { isCode, lastRun } from "../text/words";
 import type { WordAtCursor } from "./draft";
 import type { RecentWord } from "./recentWords";
+import { expandShortcut } from "./shortcuts";
 import { finishWord, followsHyphen, type TypingState } from "./typingState";
 
 /** Fewer letters beside a hyphen or an apostrophe are seldom a whole word: `un-`, `sci-fi`, `'em`. */
@@ -62,6 +63,7 @@ export const reconsider = (typing: TypingState) => {
 
 /** Ends the word at the cursor with this text. It corrects the word, and those that the word explains. */
 export const endWord = (typing: TypingState, ending: string) => {
+  if (expandShortcut(typing, ending)) return;
   const { editor, recent, lessons, language } = typing;
   const typed = correctableWord(typing);
   if (!typed) {

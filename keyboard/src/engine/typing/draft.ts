@@ -57,6 +57,7 @@ export const createDraft = (editor: FieldEditor) => {
   return {
     clear,
     isOwn,
+    isBegun: () => touches.length > 0,
     word,
     add: (text: string, touch: Point | null) => {
       touches.push(...Array<Point | null>(text.length).fill(touch));

@@ -17,6 +17,7 @@ export const rulesFor = (
   return {
     suggests: isProse,
     corrects: isCorrectable && settings.autoCorrect,
+    expands: isCorrectable,
     swipes: isProse && settings.swipe,
     addsPeriod: isCorrectable && settings.periodShortcut,
     capitalization:

@@ -1,8 +1,9 @@
 import { shiftWord, type Shift } from "../text/casing";
 import { assess, correctableWord, reconsider } from "./correction";
+import { expandShortcut, shortcutAt } from "./shortcuts";
 import { leadAt, writeWord } from "./spacing";
 import { swapSwipe } from "./swipes";
-import { finishWord, type TypingState } from "./typingState";
+import { finishWord, moveOn, type TypingState } from "./typingState";
 
 const SLOTS = 3;
 
@@ -21,6 +22,12 @@ export const suggestionsFor = (
 ): Suggestion[] => {
   if (typing.last?.kind === "swipe")
     return typing.last.alternatives.slice(0, SLOTS).map(other);
+  const shortcut = shortcutAt(typing);
+  if (shortcut)
+    return [
+      { word: shortcut.text, role: "typed" },
+      { word: shortcut.phrase, role: "correction" },
+    ];
   const word = typing.draft.word();
   if (!word) return [];
 
@@ -54,6 +61,13 @@ export const pickSuggestion = (
   const { last, editor, draft } = typing;
   if (last?.kind === "swipe") {
     swapSwipe(typing, last, word);
+    return;
+  }
+
+  if (role !== "other" && shortcutAt(typing)) {
+    if (role === "correction") expandShortcut(typing, " ");
+    else editor.insert(" ");
+    moveOn(typing);
     return;
   }
 
