@@ -1,39 +1,21 @@
-import { borrowServices } from "@jackdaw/app/src/app/borrowServices";
-import { createSignal } from "@jackdaw/common/system/signal";
-import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
-import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
 import {
-  createMemoryFolder,
-  memoryFaultLog,
-} from "@jackdaw/dev/src/fakes/memoryFolder";
+  borrowServices,
+  runBackgroundRound,
+} from "@jackdaw/app/src/app/borrowServices";
+import { openPhone, settled } from "@jackdaw/common/tests/support/handoff";
+import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
+import { createSleepingPhone } from "@jackdaw/dev/src/fakes/sleepingPhone";
 
 /** A phone that logs each opening and closing of its database. */
 const createPhone = () => {
   const log = [];
-  const onChange = createSignal().subscribe;
-  const stored = createMemoryFolder();
   const open = async () => {
     const { query, close } = await memoryDatabaseFolder.open();
     log.push("open");
     return { query, close: () => close().then(() => log.push("close")) };
   };
-  const ports = {
-    deviceName: "Phone",
-    clock: createManualClock(),
-    crypto: nodeCrypto,
-    lifecycle: { isActive: () => false, onChange },
-    network: { isOnline: () => true, onChange },
-    billing: { onChange },
-    databaseFolder: { ...memoryDatabaseFolder, open },
-    faults: memoryFaultLog(),
-    preferences: { getItem: stored.read, setItem: stored.write },
-    assets: createMemoryFolder(),
-    handoff: createMemoryFolder(),
-    archive: createMemoryFolder(),
-    cloudPlaces: [],
-  };
-  return { ports, log };
+  const databaseFolder = { ...memoryDatabaseFolder, open };
+  return { ports: createSleepingPhone({ databaseFolder }), log };
 };
 
 test("the app and its background task share one set of services", async () => {
@@ -63,4 +45,23 @@ test("a start that fails halfway is undone, and the next one tries afresh", asyn
   );
   await borrowServices(ports).services;
   expect(log).toEqual(["open", "close", "open"]);
+});
+
+test("a round that waits for the cloud does not hold up the keyboard's next change", async () => {
+  const phone = await openPhone();
+  const ports = createSleepingPhone({
+    handoff: phone.folder,
+    archive: phone.archive,
+    cloudPlaces: [{ kind: "folder", open: () => new Promise(() => undefined) }],
+  });
+  const requestRound = async () => void runBackgroundRound(ports);
+  const tray = await phone.startKeyboard({ requestRound }).open();
+
+  await phone.saveWith(tray, "green tea");
+  await settled();
+
+  const { library } = await borrowServices(ports).services;
+  expect((await library.list()).clips).toMatchObject([
+    { preview: "green tea" },
+  ]);
 });

@@ -38,3 +38,10 @@ export const borrowServices = (ports: AppPorts) => {
   lenders.set(ports, lend);
   return lend();
 };
+
+/** Rounds may overlap, so that a new clip never waits for another round's large file. Never rejects. */
+export const runBackgroundRound = async (ports: AppPorts) => {
+  const { services, release } = borrowServices(ports);
+  const round = services.then(({ catchUp }) => catchUp()).finally(release);
+  await ports.faults.watch("app.background", round);
+};

@@ -1,4 +1,4 @@
-import { createBackgroundRound } from "@jackdaw/app/src/app/backgroundRound";
+import { runBackgroundRound } from "@jackdaw/app/src/app/borrowServices";
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
 import type { Share } from "@jackdaw/common/capture/share";
@@ -118,10 +118,9 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     detectFinds: () => Promise.resolve([]),
   };
 
-  const backgroundRound = createBackgroundRound(ports);
   const runRound = () => {
     sleep.setState({ isRefreshRequested: false });
-    void backgroundRound();
+    void runBackgroundRound(ports);
   };
   const onRoundRequested = () => {
     if (!sleep.getState().isAsleep) return;
