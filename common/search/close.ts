@@ -17,9 +17,13 @@ import { hasDigit, isWordEdge, LETTERS, vocabularyOf } from "./words";
 export const FEW_MATCHES = 10;
 
 const MOST_TERMS = 12;
-/** The slips of one reading may add up to this. Leaving a word out costs more. */
-const MOST_COST = 4 * COSTS.typo;
-const OMISSION_COST = MOST_COST + 1;
+/** The slips of one reading may add up to this. */
+const MOST_COST = 3 * COSTS.typo;
+/** What it costs to leave a word out, and the most that the others may cost then. One word of two says little. */
+const OMISSION = {
+  ofTwo: { cost: MOST_COST + 1, mostOfRest: COSTS.beginning },
+  ofMore: { cost: 2 * COSTS.typo, mostOfRest: COSTS.typo },
+};
 /** What is left of a query must have this many characters. */
 const SHORTEST_REST = 4;
 
@@ -127,9 +131,8 @@ const respelledSearch = (
   );
   const without = (choice: Choice) => choices.filter((it) => it !== choice);
 
-  // One word of two says little, so it must be as typed, and counts only when nothing has both.
   const isPair = terms.length === 2;
-  const mostCostOfRest = isPair ? COSTS.beginning : COSTS.typo;
+  const omission = OMISSION[isPair ? "ofTwo" : "ofMore"];
   // Without its number, a query would find the nearly right ones.
   const omissible = choices.filter(
     (choice) =>
@@ -153,8 +156,8 @@ const respelledSearch = (
       else omitted = choice.term.text;
     }
 
-    if (cost > (omitted ? mostCostOfRest : MOST_COST)) return null;
-    if (omitted) cost += OMISSION_COST;
+    if (cost > (omitted ? omission.mostOfRest : MOST_COST)) return null;
+    if (omitted) cost += omission.cost;
     return { query: words.join(" "), cost, omitted };
   };
 
@@ -163,7 +166,7 @@ const respelledSearch = (
     lookups: [
       lookupsOf(choices, MOST_COST),
       ...omissible.map((choice) =>
-        lookupsOf(without(choice), mostCostOfRest, OMISSION_COST),
+        lookupsOf(without(choice), omission.mostOfRest, omission.cost),
       ),
     ],
   };

@@ -1,15 +1,12 @@
 import { searchable } from "./match";
 import type { Search } from "./search";
-import { FARTHEST_NEAR } from "./spread";
+import { nearnessOf } from "./spread";
 import { bestOccurrence } from "./term";
 
 // In characters.
 const PASSAGE_LENGTH = 4096;
 /** How far to look for a space, so that a passage starts and ends between words. */
 const LONGEST_WORD = 64;
-
-/** Keeps the words of two passages from being near each other. */
-const BETWEEN_PASSAGES = " ".repeat(FARTHEST_NEAR + 1);
 
 const spaceFrom = (text: string, at: number) =>
   at + Math.max(0, text.slice(at, at + LONGEST_WORD).search(/\s/));
@@ -19,10 +16,10 @@ const spaceFrom = (text: string, at: number) =>
  * short text that matches as the whole does, and can be judged and excerpted in its place.
  */
 export const createDigest = (search: Search, goodEnoughGrade = 0) => {
-  const overlap =
-    FARTHEST_NEAR +
-    LONGEST_WORD +
-    search.sequence.reduce((sum, { text }) => sum + text.length, 0);
+  const { characters: reach } = nearnessOf(search.sequence);
+  const overlap = reach + LONGEST_WORD;
+  // It keeps the words of two passages from being near each other.
+  const between = " ".repeat(reach + 1);
   const contest = (scoreOf: (text: string) => number | undefined) => ({
     scoreOf,
     best: { score: Infinity, passage: "", place: 0 },
@@ -41,9 +38,7 @@ export const createDigest = (search: Search, goodEnoughGrade = 0) => {
     const winners = contests
       .map(({ best }) => best)
       .sort((a, b) => a.place - b.place);
-    return [...new Set(winners.map(({ passage }) => passage))].join(
-      BETWEEN_PASSAGES,
-    );
+    return [...new Set(winners.map(({ passage }) => passage))].join(between);
   };
 
   /** The passage is kept with what follows it, so that a match at its end has its context. */

@@ -8,6 +8,7 @@ import {
   type Reading,
 } from "./close";
 import { GRADED_LENGTH, searchFor, type Search } from "./search";
+import type { Span } from "./term";
 import { vocabularyOf } from "./words";
 
 export const MOST_CLOSE_MATCHES = 10;
@@ -37,6 +38,8 @@ export interface Candidate extends Placed {
 
 export interface Result<Item> extends Match, Reading {
   item: Item;
+  /** Where its searchable text earns the grade. */
+  spans: Span[];
 }
 
 export const exactResult = <Item>(
@@ -45,17 +48,31 @@ export const exactResult = <Item>(
   text: string,
 ): Result<Item> | null => {
   const found = judge(text);
-  return found && { item, query, grade: found.grade, cost: 0, isClose: false };
+  return found && { item, query, ...found, cost: 0, isClose: false };
 };
 
-export const closeResult = <Item>(
+/** For each length. The longer a clip, the likelier it holds scattered words by chance. */
+const SCATTER_COSTS = [0, 2, 6];
+
+export const closeResult = <Item extends Placed>(
   { read }: CloseSearch,
   item: Item,
   text: string,
 ): Result<Item> | null => {
   const reading = read(text);
-  const result = reading && exactResult(searchFor(reading.query), item, text);
-  return result && { ...result, ...reading, isClose: true };
+  if (!reading) return null;
+
+  const search = searchFor(reading.query);
+  const result = exactResult(search, item, text);
+  if (!result) return null;
+
+  const isScattered =
+    search.terms.length > 1 &&
+    search.grades[result.grade]?.spread === "anywhere";
+  const doubt = isScattered
+    ? (SCATTER_COSTS[Math.floor(item.shelf / 2)] ?? 0)
+    : 0;
+  return { ...result, ...reading, cost: reading.cost + doubt, isClose: true };
 };
 
 type Graded = Pick<Result<Placed>, "grade" | "item">;
@@ -65,17 +82,15 @@ export const compareExact = (a: Graded, b: Graded) =>
 
 /** The best few. The fewer clips a query finds without some word, the likelier that was the wrong one. */
 export const bestClose = <Item extends Placed>(results: Result<Item>[]) => {
-  const groupOf = ({ cost, omitted }: Reading) => `${cost} ${omitted ?? ""}`;
-  const sizes = new Map<string, number>();
-  for (const group of results.map(groupOf))
-    sizes.set(group, Math.min((sizes.get(group) ?? 0) + 1, MOST_CLOSE_MATCHES));
-  const crowdOf = (result: Reading) => sizes.get(groupOf(result)) ?? 0;
+  const crowds = new Map<string | undefined, number>();
+  for (const { omitted } of results) {
+    if (omitted) crowds.set(omitted, (crowds.get(omitted) ?? 0) + 1);
+  }
+  const doubtOf = ({ cost, omitted }: Reading) =>
+    cost + Math.log2(Math.min(crowds.get(omitted) ?? 1, MOST_CLOSE_MATCHES));
 
   return [...results]
-    .sort(
-      (a, b) =>
-        a.cost - b.cost || crowdOf(a) - crowdOf(b) || compareExact(a, b),
-    )
+    .sort((a, b) => doubtOf(a) - doubtOf(b) || compareExact(a, b))
     .slice(0, MOST_CLOSE_MATCHES);
 };
 

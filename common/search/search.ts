@@ -1,6 +1,6 @@
 // What matches a query exactly, and how well. App, keyboard and picker all ask here.
 import { fold } from "./match";
-import { findAnywhere, findNear, phraseFinder } from "./spread";
+import { drawNear, findAnywhere, nearnessOf, phraseFinder } from "./spread";
 import { BEGINNING, INSIDE, termOf, WHOLE, type Span, type Term } from "./term";
 import { withoutGaps } from "./words";
 
@@ -57,15 +57,7 @@ const buildSearch = (query: string) => {
   const punctuated = terms.filter(isPunctuated);
   const grades = gradesFor(sequence);
   const findPhrase = phraseFinder(sequence);
-  const phrase = sequence.map(({ text }) => text).join(" ");
-  const isAsTyped = (found: string) => found.replace(/\s+/g, " ") === phrase;
-
-  const finders = {
-    asTyped: (text: string, fit: number) => findPhrase(text, fit, isAsTyped),
-    phrase: findPhrase,
-    near: (text: string, fit: number) => findNear(text, terms, fit),
-    anywhere: (text: string, fit: number) => findAnywhere(text, terms, fit),
-  };
+  const nearness = nearnessOf(sequence);
 
   /**
    * Takes a `searchable` text. Null unless every term occurs in it. Otherwise the place in `grades`
@@ -76,15 +68,35 @@ const buildSearch = (query: string) => {
     if (!anyhow) return null;
 
     const opening = text.slice(0, GRADED_LENGTH);
+    const find = ({ spread, fit }: Grade) => {
+      if (fit === INSIDE) return anyhow;
+      if (spread === "asTyped" || spread === "phrase")
+        return findPhrase(
+          opening,
+          fit,
+          anyhow[0]?.start ?? 0,
+          spread === "asTyped",
+        );
+
+      const found = findAnywhere(opening, terms, fit, anyhow);
+      return found && spread === "near"
+        ? drawNear(opening, found, fit, nearness)
+        : found;
+    };
+
     const isLiteral = punctuated.every(({ typed }) => text.includes(typed));
-    let spans: Span[] = anyhow;
-    const grade = grades.findIndex(({ spread, fit, isLiteral: mustBe }) => {
-      if (mustBe && !isLiteral) return false;
-      const found = fit === INSIDE ? anyhow : finders[spread](opening, fit);
-      spans = found ?? spans;
-      return found;
-    });
-    return { grade, spans };
+    // So it is with most long texts, and one pass then spares those for five grades.
+    const isScattered =
+      !find({ spread: "near", fit: BEGINNING }) &&
+      find({ spread: "anywhere", fit: BEGINNING });
+    for (const next of grades) {
+      const isOpen =
+        (isLiteral || !next.isLiteral) &&
+        (!isScattered || next.spread === "anywhere");
+      const spans = isOpen && find(next);
+      if (spans) return { grade: grades.indexOf(next), spans };
+    }
+    return null;
   };
 
   return { query, sequence, terms, grades, judge };

@@ -4,7 +4,8 @@ import { stemmer } from "stemmer";
 /** How far each kind of slip takes a word from the one that was typed. */
 export const COSTS = {
   beginning: 1,
-  ending: 2,
+  plural: 2,
+  ending: 3,
   typo: 3,
   /** A word that some clip holds was probably meant as it stands. */
   typoInKnownWord: 5,
@@ -20,6 +21,8 @@ export interface Spelling {
   word: string;
   cost: number;
 }
+
+const singular = (word: string) => word.replace(/(?:ie|e|y)?s?$/, "");
 
 const letterBits = (word: string) => {
   let bits = 0;
@@ -56,7 +59,8 @@ export const spellingsOf = (
   const root = stem.slice(0, Math.max(2, stem.length - 1));
 
   const costOf = (word: string) => {
-    if (word.startsWith(root) && stemmer(word) === stem) return COSTS.ending;
+    if (word.startsWith(root) && stemmer(word) === stem)
+      return singular(word) === singular(typed) ? COSTS.plural : COSTS.ending;
 
     const most = word[0] === typed[0] ? allowed : Math.min(allowed, 1);
     // Lengths and sets of letters rule out nearly every word, far faster than its distance would.

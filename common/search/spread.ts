@@ -6,6 +6,7 @@ import {
   readsAs,
   sourceOf,
   WHOLE,
+  type Occurrence,
   type Span,
   type Term,
 } from "./term";
@@ -13,47 +14,57 @@ import { isWordEdge, LETTERS, wordsIn } from "./words";
 
 /** A line break, its indent and some markup still leave a phrase whole. */
 const BETWEEN_TERMS = `[^${LETTERS}]{0,24}`;
-/** In characters. Terms further apart are never near, however few words lie between. */
-export const FARTHEST_NEAR = 200;
 
-/** How many words may lie between the first and the last of terms that are near each other. */
-export const nearnessOf = (terms: readonly Term[]) =>
-  terms.flatMap(({ words }) => words).length + 2;
+/** How much may lie between the first and the last of terms that are near each other. */
+export const nearnessOf = (terms: readonly Term[]) => ({
+  words: terms.flatMap(({ words }) => words).length + 2,
+  characters: terms.reduce((sum, { text }) => sum + 2 * text.length, 200),
+});
 
+/** The first occurrence of each term that has this fit, given any that are known to come before. */
 export const findAnywhere = (
   text: string,
   terms: readonly Term[],
   fit: number,
+  earliest: readonly Occurrence[] = [],
 ) => {
-  const spans: (Span & { term: Term })[] = [];
+  const occurrences: Occurrence[] = [];
   for (const term of terms) {
-    const found = nextOccurrence(text, term, fit);
+    const known = earliest[occurrences.length];
+    const found =
+      known && known.fit <= fit && known.end <= text.length
+        ? known
+        : nextOccurrence(text, term, fit, known?.start);
     if (!found) return null;
-    spans.push({ start: found.start, end: found.end, term });
+    occurrences.push(found);
   }
-  return spans;
+  return occurrences;
 };
 
 /** Moves the hindmost term on to its next occurrence, until all are near or one has no more. */
-export const findNear = (text: string, terms: readonly Term[], fit: number) => {
-  const spans = findAnywhere(text, terms, fit);
-  const nearness = nearnessOf(terms);
-  while (spans) {
-    const first = spans.reduce((a, b) => (b.end < a.end ? b : a));
-    const last = spans.reduce((a, b) => (b.start > a.start ? b : a));
+export const drawNear = (
+  text: string,
+  occurrences: Occurrence[],
+  fit: number,
+  nearness: ReturnType<typeof nearnessOf>,
+) => {
+  for (;;) {
+    const first = occurrences.reduce((a, b) => (b.end < a.end ? b : a));
+    const last = occurrences.reduce((a, b) => (b.start > a.start ? b : a));
     if (
-      last.start - first.end <= FARTHEST_NEAR &&
-      wordsIn(text.slice(first.end, last.start)).length <= nearness
+      last.start - first.end <= nearness.characters &&
+      wordsIn(text.slice(first.end, last.start)).length <= nearness.words
     )
-      return spans;
+      return occurrences;
 
-    const from = Math.max(first.start + 1, last.start - 2 * FARTHEST_NEAR);
+    const from = Math.max(
+      first.start + 1,
+      last.start - 2 * nearness.characters,
+    );
     const next = nextOccurrence(text, first.term, fit, from);
-    if (!next) break;
-    first.start = next.start;
-    first.end = next.end;
+    if (!next) return null;
+    occurrences[occurrences.indexOf(first)] = next;
   }
-  return null;
 };
 
 /** Finds the terms in this order, with no word between them. */
@@ -79,12 +90,14 @@ export const phraseFinder = (terms: readonly Term[]) => {
     return isWhole ? WHOLE : BEGINNING;
   };
 
-  return (text: string, fit: number, isWanted?: (found: string) => boolean) => {
+  const typed = words.join(" ");
+  return (text: string, fit: number, from: number, mustBeAsTyped: boolean) => {
     const fitAt = (span: Span) =>
-      isWanted?.(text.slice(span.start, span.end)) === false
+      mustBeAsTyped &&
+      wordsIn(text.slice(span.start, span.end)).join(" ") !== typed
         ? null
         : fitIn(text, span);
-    const found = nextFitting(text, pattern, fitAt, fit);
+    const found = nextFitting(text, pattern, fitAt, fit, from);
     return found && [found];
   };
 };

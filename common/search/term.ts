@@ -19,6 +19,7 @@ export interface Span {
 
 export interface Occurrence extends Span {
   fit: number;
+  term: Term;
 }
 
 /** One word of a query, folded. */
@@ -33,12 +34,9 @@ export interface Term {
 }
 
 const WRAPPING = /^["'([]+|^[+#](?=\d\d)|["')\].,;:!?]+$/g;
-/** Either a gap between two other characters, or one character. */
-const INNER_GAP_OR_CHARACTER = new RegExp(
-  `([^${GAPS}])([${GAPS}]*)(?=[^${GAPS}])|[^]`,
-  "g",
-);
-const LONGEST_GAP = 3;
+/** A character with the gap that leads to the next, or else one character. */
+const STEP = new RegExp(`([^${GAPS}])[${GAPS}]*(?=[^${GAPS}])|[^]`, "g");
+const WIDE_GAP = new RegExp(`[${GAPS}]{4}`);
 /** With fewer letters, a term that is not as typed must be a whole word: `i'm` is not `image`. */
 const FEWEST_LOOSE_LETTERS = 4;
 
@@ -47,12 +45,8 @@ export const escaped = (text: string) =>
 
 /** Gaps at the ends stay as they are, so that `-x` is not every x. */
 export const sourceOf = (text: string) =>
-  text.replace(
-    INNER_GAP_OR_CHARACTER,
-    (all, character?: string, gap: string = "") =>
-      character === undefined
-        ? escaped(all)
-        : `${escaped(character)}[${GAPS}]{0,${Math.max(LONGEST_GAP, gap.length)}}`,
+  text.replace(STEP, (step, character?: string) =>
+    character ? `${escaped(character)}[${GAPS}]*` : escaped(step),
   );
 
 export const termOf = (typed: string): Term => {
@@ -84,6 +78,8 @@ const fitOf = (text: string, { start, end }: Span, term: Term) => {
   const asWord = isWhole ? WHOLE : BEGINNING;
   if (found === term.text) return begins ? asWord : INSIDE;
 
+  if (WIDE_GAP.test(found)) return null;
+
   const isNumber = /\d\D*\d/.test(found);
   if (!begins) return isNumber ? INSIDE : null;
 
@@ -101,8 +97,8 @@ export const nextFitting = (
   pattern: RegExp,
   fitAt: (span: Span) => number | null,
   worstFit: number,
-  from = 0,
-): Occurrence | null => {
+  from: number,
+) => {
   pattern.lastIndex = from;
   for (let found = pattern.exec(text); found; found = pattern.exec(text)) {
     const start = found.index;
@@ -119,14 +115,11 @@ export const nextOccurrence = (
   term: Term,
   worstFit: number,
   from = 0,
-) =>
-  nextFitting(
-    text,
-    term.pattern,
-    (span) => fitOf(text, span, term),
-    worstFit,
-    from,
-  );
+): Occurrence | null => {
+  const fitAt = (span: Span) => fitOf(text, span, term);
+  const found = nextFitting(text, term.pattern, fitAt, worstFit, from);
+  return found && { start: found.start, end: found.end, fit: found.fit, term };
+};
 
 /** The first of those that fit best. */
 export const bestOccurrence = (text: string, term: Term) => {

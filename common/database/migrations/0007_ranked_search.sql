@@ -27,7 +27,7 @@ CREATE VIRTUAL TABLE search_words USING fts5(
 --> statement-breakpoint
 -- Trigrams, for the insides of words and for numbers in any grouping.
 CREATE VIRTUAL TABLE search_letters USING fts5(
-  tokens, content = '', detail = none, columnsize = 0, tokenize = 'trigram case_sensitive 1'
+  tokens, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1'
 );
 --> statement-breakpoint
 INSERT INTO search_words (search_words, rank) VALUES ('secure-delete', 1);

@@ -7,8 +7,9 @@ import type { ClipFilter } from "../filter";
 import { filterTags, markTags } from "./tags";
 import { compoundToken, spaced } from "./tokens";
 
-/** A long query looks up only this many of its trigrams. */
-const MOST_GRAMS = 24;
+/** A long query looks up only this many of its terms and marks, and of each term's letters. */
+const MOST_TERMS = 8;
+const MOST_LETTERS = 16;
 /** Of all the ways to spell each term, only this many are looked for near each other. */
 const MOST_READINGS = 12;
 
@@ -17,13 +18,11 @@ const quoted = (token: string) => `"${token.replaceAll('"', '""')}"`;
 const all = (parts: string[]) => `(${[...new Set(parts)].join(" AND ")})`;
 const any = (parts: string[]) => `(${[...new Set(parts)].join(" OR ")})`;
 
-const gramsOf = ({ text }: Term) => {
-  const letters = Array.from(withoutGaps(text));
-  if (letters.length === 1) return letters.map(spaced);
-  if (letters.length === 2) return [letters.join(" ")];
-  return letters
-    .slice(2)
-    .map((_, start) => letters.slice(start, start + 3).join(""));
+const lettersOf = ({ text }: Term) => {
+  const letters = Array.from(withoutGaps(text)).slice(0, MOST_LETTERS);
+  return letters.length < 2
+    ? letters.map(spaced)
+    : letters.join(letters.length === 2 ? " " : "");
 };
 
 const marksOf = ({ typed, text }: Term, isLiteral?: boolean) => {
@@ -66,7 +65,7 @@ const wordsExpression = ({ terms, spellings, spread, fit }: Lookup) => {
           .slice(0, MOST_READINGS),
       [""],
     )
-    .map((reading) => `NEAR(${reading}, ${nearnessOf(terms)})`);
+    .map((reading) => `NEAR(${reading}, ${nearnessOf(terms).words})`);
   return any([
     ...(spread === "near" ? near : [phrase(allWords)]),
     // The index does not know where a compound stands.
@@ -86,8 +85,8 @@ export const expressionOf = (lookup: Lookup, filter: ClipFilter) => {
     expression: all([
       ...(isForWords
         ? [wordsExpression(lookup)]
-        : terms.flatMap(gramsOf).slice(0, MOST_GRAMS).map(quoted)),
-      ...markTags(marks).slice(0, MOST_GRAMS).map(tagged),
+        : terms.flatMap(lettersOf).slice(0, MOST_TERMS).map(quoted)),
+      ...markTags(marks).slice(0, MOST_TERMS).map(tagged),
       ...filterTags(filter).map((tags) => any(tags.map(tagged))),
     ]),
   };

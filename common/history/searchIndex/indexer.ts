@@ -17,7 +17,7 @@ const readProgress = async (db: Queries) => {
   const waiting = await db.$count(searchUnindexed);
   if (waiting < BATCH_CLIPS) return null;
   const share = 1 - waiting / (await readCounters(db, ...clipKinds));
-  return Math.max(0, Math.floor(share * 100) / 100);
+  return Math.max(0, Math.floor(share * 100));
 };
 
 export type SearchIndex = ReturnType<typeof createSearchIndex>;
@@ -45,7 +45,7 @@ export const createSearchIndex = (database: Database) => {
   };
 
   return {
-    /** The share of clips that are indexed, while many are not. Otherwise null. */
+    /** The percentage of clips that are indexed, while many are not. Otherwise null. */
     progress,
     /** Resolves once a search would see every change made so far. */
     catchUp: () => inTurn(emptyQueue),

@@ -1,13 +1,14 @@
-import type { ListedClip } from "@jackdaw/common/clips/query";
+import type { ListedClip, Match } from "@jackdaw/common/clips/query";
 import { isAmong } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
 import { excerpt } from "@jackdaw/common/search/excerpt";
+import { merged } from "@jackdaw/common/search/highlight";
 import { searchable } from "@jackdaw/common/search/match";
 import type { Placed, Result } from "@jackdaw/common/search/results";
 import { searchFor } from "@jackdaw/common/search/search";
+import type { Span } from "@jackdaw/common/search/term";
 import { summaryColumns } from "../rows";
 import { clips } from "../tables";
-import { ranksOf } from "./entries";
 
 const byRank = <Row extends { rank: number }>(rows: Row[]) =>
   new Map(rows.map((row) => [row.rank, row]));
@@ -18,9 +19,25 @@ const readTexts = (db: Queries, ranks: number[]) =>
     .from(clips)
     .where(isAmong(clips.rank, ranks));
 
-const showsItsMatch = ({ name, preview, match }: Required<ListedClip>) =>
-  (searchFor(match.query).judge(searchable(name, preview))?.grade ??
-    Infinity) <= match.grade;
+/** In characters. Folding moves a match by less than this in most texts. */
+const DRIFT = 400;
+
+const earnsGrade = (
+  { query, grade }: Match,
+  name: string | null,
+  text: string,
+) =>
+  (searchFor(query).judge(searchable(name, text))?.grade ?? Infinity) <= grade;
+
+const around = (text: string, spans: Span[]) =>
+  merged(
+    spans.map(({ start, end }) => ({
+      start: Math.max(0, start - DRIFT),
+      end: end + DRIFT,
+    })),
+  )
+    .map(({ start, end }) => text.slice(start, end))
+    .join(" ");
 
 /** The rows of these results, each with a preview that shows its match. A text is read only if need be. */
 export const rowsOf = async (db: Queries, results: Result<Placed>[]) => {
@@ -35,15 +52,21 @@ export const rowsOf = async (db: Queries, results: Result<Placed>[]) => {
         ),
       ),
   );
-  const rows = results.flatMap(({ item, query, grade, isClose }) => {
-    const summary = summaries.get(item.rank);
-    return summary ? { ...summary, match: { query, grade, isClose } } : [];
+  const found = results.flatMap(({ item, spans, query, grade, isClose }) => {
+    const clip = summaries.get(item.rank);
+    return clip ? { clip, spans, match: { query, grade, isClose } } : [];
   });
 
-  const deep = ranksOf(rows.filter((row) => !showsItsMatch(row)));
+  const deep = found
+    .filter(({ clip, match }) => !earnsGrade(match, clip.name, clip.preview))
+    .map(({ clip }) => clip.rank);
   const texts = byRank(deep.length > 0 ? await readTexts(db, deep) : []);
-  return rows.map((row): ListedClip => {
-    const text = texts.get(row.rank)?.text;
-    return text ? { ...row, preview: excerpt(text, row.match) } : row;
+  return found.map(({ clip, spans, match }): ListedClip => {
+    const text = texts.get(clip.rank)?.text;
+    if (!text) return { ...clip, match };
+
+    const part = around(text, spans);
+    const shown = earnsGrade(match, clip.name, part) ? part : text;
+    return { ...clip, match, preview: excerpt(shown, match) };
   });
 };

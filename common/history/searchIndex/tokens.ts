@@ -16,8 +16,8 @@ import { markTags } from "./tags";
 /** As much text as a phone works through in about one frame. */
 const PIECE_LENGTH = 65_536;
 
-/** Megabytes would keep the database busy for seconds, so only their distinct trigrams go in. */
-const LONGEST_INDEXED_WHOLE = 262_144;
+/** In characters. A longer text repeats its pairs of letters so often that listing them is shorter. */
+const LONGEST_SPACED_WHOLE = 500;
 
 // A row id rises with the shelf and falls with the rank, so FTS5 gives clips of one grade in the
 // order of results, and nothing is sorted. It is too large for a JavaScript number.
@@ -44,17 +44,23 @@ export const mapPieces = async <Part>(
   return parts;
 };
 
-const distinctTrigrams = async (text: string) => {
-  const trigrams = new Set<string>();
-  let [first, second] = ["", ""];
+const spacedPairs = async (text: string) => {
+  if (text.length <= LONGEST_SPACED_WHOLE) return spaced(text);
+
+  const followers = new Map<string, Set<string>>();
+  let last = new Set<string>();
   await mapPieces(text, (piece) => {
-    for (const third of piece) {
-      trigrams.add(first + second + third);
-      first = second;
-      second = third;
+    for (const letter of piece) {
+      last.add(letter);
+      last = followers.get(letter) ?? new Set();
+      if (last.size === 0) followers.set(letter, last);
     }
   });
-  return [...trigrams].join("\n");
+  return [...followers]
+    .flatMap(([letter, next]) =>
+      [...next].map((other) => spaced(letter + other)),
+    )
+    .join("");
 };
 
 export const tokensOf = async ({ text, tags }: SearchEntry) => {
@@ -62,15 +68,11 @@ export const tokensOf = async ({ text, tags }: SearchEntry) => {
     tags + [...new Set((await mapPieces(text, markTags)).flat())].join("");
   const opening = text.slice(0, GRADED_LENGTH);
   const compounds = [...new Set(compoundsIn(opening))].map(compoundToken);
-  const unbroken = (await mapPieces(text, withoutGaps)).join("");
-  const letters =
-    unbroken.length > LONGEST_INDEXED_WHOLE
-      ? await distinctTrigrams(unbroken)
-      : unbroken;
+  const letters = (await mapPieces(text, withoutGaps)).join("");
 
   return {
     words: wordsIn(opening).concat(compounds).join(" ") + spaced(allTags),
-    letters: `${letters}\n${spaced(letters + allTags)}`,
+    letters: `${letters}\n${await spacedPairs(letters)}${spaced(allTags)}`,
     vocabulary: vocabularyOf(opening),
   };
 };

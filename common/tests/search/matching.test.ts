@@ -13,7 +13,7 @@ test.each([
     "red door",
     [
       "the red door",
-      "red, door",
+      "reddoor",
       "red doorbell",
       "a door in red",
       "doors, reddish",
