@@ -1,6 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { putFile } from "./support/folders";
-import { expect, openTab, test } from "./support/history";
+import { detailsOf, expect, openTab, test } from "./support/history";
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`axe finds nothing serious on any screen of the app, ${colorScheme}`, async ({
@@ -37,7 +37,10 @@ for (const colorScheme of ["light", "dark"] as const) {
     await app.getByRole("alert").waitFor();
     await app.getByLabel("Search clips").fill("482913");
     await audit(app.getByText("1 clip", { exact: true }));
-    await button("Details").click();
+    await button("Select").click();
+    await audit(button("Select all"));
+    await button("Stop selecting").click();
+    await detailsOf(app).click();
     await audit(button("Code: 482913"));
     await button("Edit text").click();
     await audit(button("Save"));

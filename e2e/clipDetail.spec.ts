@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { expect, test } from "./support/history";
+import { detailsOf, expect, test } from "./support/history";
 
 test("acceptance 9: a paid user sees link and code chips", async ({
   page,
@@ -93,12 +93,12 @@ test("a tablet shows the detail beside History, within reach of the keys", async
   await page.setViewportSize({ width: 1024, height: 768 });
   await history.save("https://example.com/menu", "ftp://example.com/file");
 
-  await phone.button("Details", history.row("menu")).press("Enter");
+  await detailsOf(history.row("menu")).press("Enter");
   await expect(phone.button("Open link")).toBeVisible();
   await phone.button("Pin").press("Enter");
   await expect(history.rows).toHaveText([/menu/, /ftp/]);
 
-  await phone.button("Details", history.row("ftp")).press("Enter");
+  await detailsOf(history.row("ftp")).press("Enter");
   await expect(phone.button("Pin")).toBeVisible();
   await expect(phone.button("Open link")).toHaveCount(0);
   await phone.button("Delete").press("Enter");

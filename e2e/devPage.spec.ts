@@ -1,6 +1,6 @@
 import { driveKeyboard } from "@jackdaw/dev/scripts/keyboard";
 import { drivePhone } from "@jackdaw/dev/scripts/phone";
-import { openTab, rowsOf } from "./support/history";
+import { detailsOf, openTab, rowsOf } from "./support/history";
 import { expect, test } from "./support/test";
 
 test("a clip survives a reload unchanged", async ({ page, phone }) => {
@@ -70,7 +70,7 @@ test("with sync off, saving, typing and buying make no request beyond the page's
   await phone.paste("https://example.com/lemon-tart");
   await expect(rowsOf(phone.app)).toHaveText([/lemon-tart/]);
   await phone.buyPro();
-  await phone.button("Details").click();
+  await detailsOf(phone.app).click();
   const message = await keyboard.openOn("Message");
   await keyboard.type("hello ");
   await expect(message).toHaveValue(/hello /i);

@@ -129,3 +129,36 @@ test("ages stay fresh while the list is open, and a toast leaves by itself", asy
   await expect(history.rows).toHaveText([/2 hours ago/]);
   await expect(history.toast).toHaveCount(0);
 });
+
+test("three of many pins show until all are asked for, and a hold offers to edit", async ({
+  page,
+  phone,
+  history,
+}) => {
+  await phone.buyPro();
+  await history.save("alder", "birch", "cedar", "damson", "example.com");
+  for (const text of ["alder", "birch", "cedar", "damson"]) {
+    await history.swipe(history.row(text), PIN);
+    await expect(history.rows.first()).toContainText(text);
+  }
+  await expect(history.rows).toHaveText([
+    /damson/,
+    /cedar/,
+    /birch/,
+    /example/,
+  ]);
+  await expect(
+    phone.app.getByRole("button", { name: /^Link example.com/ }),
+  ).toBeVisible();
+  await expect(phone.button("Details of example.com")).toBeVisible();
+
+  await phone.button("Show all").press("Enter");
+  await history.row("alder").getByText("alder").hover();
+  await page.mouse.down();
+  await expect(phone.button("Share")).toBeVisible();
+  await page.mouse.up();
+  await phone.button("Edit text").press("Enter");
+  await expect(
+    phone.app.getByRole("textbox", { name: "Clip text" }),
+  ).toHaveValue("alder");
+});

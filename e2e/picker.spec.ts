@@ -27,6 +27,26 @@ test("typing searches, arrows move and Return pastes", async ({
   await expect.poll(() => platform.isShown).toBe(false);
 });
 
+test("the best match comes first, and close ones under their heading", async ({
+  page,
+  openPicker,
+}) => {
+  const { rows, preview } = await openPicker([
+    "lemon tart",
+    "starter",
+    "tort law",
+  ]);
+  await page.keyboard.type("tart");
+  await expect(
+    page.getByRole("rowgroup", { name: "Close matches" }),
+  ).toContainText("tort law");
+  await expect(rows).toHaveText(["lemon tart", "starter", "tort law"]);
+
+  await page.keyboard.press("ArrowDown");
+  await page.keyboard.press("ArrowDown");
+  await expect(preview.locator("mark")).toHaveText("tort");
+});
+
 test("an empty list says why, and markup is drawn as text", async ({
   page,
   openPicker,

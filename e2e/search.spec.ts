@@ -1,4 +1,5 @@
 import { expect, test } from "./support/history";
+import { stopTime } from "./support/time";
 
 test("search finds text as it is written, and marks the right letters", async ({
   phone,
@@ -86,4 +87,77 @@ test("chips narrow by kind and by pin, and a save ends the search", async ({
   await phone.paste("coffee");
   await expect(history.rows).toHaveCount(4);
   await expect(history.search).toHaveValue("");
+});
+
+test("When and Device narrow an empty query, and its results are copied or deleted together", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const { app, button } = phone;
+  const choose = async (chip, name) => {
+    await button(chip).click();
+    await app.getByRole("radio", { name }).press("Enter");
+  };
+  await phone.loadSamples(26);
+  await phone.buyPro();
+  await expect(history.rows).toHaveCount(26);
+  await history.save("alder", "birch", "cedar");
+
+  await button("Select").click();
+  for (const text of ["alder", "cedar"])
+    await history.row(text).getByRole("checkbox").check();
+  await button("Copy").click();
+  await expect.poll(phone.readClipboard).toBe("cedar\nalder");
+
+  await history.search.focus();
+  await choose("When", "Last 7 days");
+  await choose("Device", "Tablet");
+  await expect(app.getByText("5 clips")).toBeVisible();
+  await stopTime(page);
+  await button("Select").click();
+  await button("Select all").press("Enter");
+  await expect(app.getByText("5 selected")).toBeVisible();
+  await button("Delete").click();
+  await expect(app.getByText("No clips match")).toBeVisible();
+  await button("Undo").click();
+  await expect(history.rows).toHaveText(Array(5).fill(/Tablet/));
+});
+
+test("a result shows why it matched, and opens at its first match", async ({
+  page,
+  phone,
+  history,
+}) => {
+  const { app, button } = phone;
+  const filler = "Nothing much happens on this line.\n".repeat(300);
+  await page.setViewportSize({ width: 360, height: 740 });
+  await history.save(
+    "MEETING MOVED WEDNESDAY MORNING OKAPI ROOM",
+    "https://example.org/field-guides/forest-animals/central-africa/okapi",
+    `${filler}an okapi\n${filler}a second okapi\n${filler}`,
+  );
+
+  await history.search.fill("okpai");
+  await expect(app.getByText("Close matches")).toBeVisible();
+  const marks = history.rows.getByTestId("match");
+  await expect(marks).toHaveText(Array(3).fill(/^okapi$/i));
+  for (const mark of await marks.all())
+    await expect(mark).toBeInViewport({ ratio: 1 });
+
+  await history.open(history.row("an okapi"));
+  const current = app.locator("#current-match");
+  for (const [place, next] of [
+    [1, "Next"],
+    [2, "Next"],
+    [1, "Previous"],
+    [2, "Previous"],
+  ]) {
+    await expect(app.getByText(`Match ${place} of 2`)).toBeVisible();
+    await expect(current).toBeInViewport({ ratio: 1 });
+    await expect(current.locator("..")).toContainText(
+      place === 1 ? "an okapi" : "second",
+    );
+    await button(`${next} match`).click();
+  }
 });

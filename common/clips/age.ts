@@ -1,28 +1,30 @@
 import {
-  millisecondsInDay,
-  millisecondsInHour,
+  daysInWeek,
+  daysInYear,
   millisecondsInMinute,
-  millisecondsInSecond,
-  millisecondsInWeek,
-  secondsInMonth,
-  secondsInYear,
+  minutesInHour,
+  monthsInYear,
 } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { t } from "../translations/translate";
 
+/** From how many days each unit is used, and how many it has. */
 const UNITS = [
-  ["years", secondsInYear * millisecondsInSecond],
-  ["months", secondsInMonth * millisecondsInSecond],
-  ["weeks", millisecondsInWeek],
-  ["days", millisecondsInDay],
-  ["hours", millisecondsInHour],
-  ["minutes", millisecondsInMinute],
+  ["years", 350, daysInYear],
+  ["months", 28, daysInYear / monthsInYear],
+  ["weeks", daysInWeek, daysInWeek],
+  ["days", 1, 1],
 ] as const;
 
-/** "12 min ago". A time from a clock that runs fast reads "just now", never as the future. */
+/** "12 min ago", and "yesterday" by the calendar. A time from a clock that runs fast reads "just now". */
 export const describeAge = (time: number, now: number) => {
-  const elapsed = now - time;
-  const unit = UNITS.find(([, length]) => elapsed >= length);
+  const minutes = Math.floor((now - time) / millisecondsInMinute);
+  if (minutes < 1) return t("clip.age.now");
+  if (minutes < minutesInHour) return t("clip.age.minutes", { count: minutes });
+
+  const days = differenceInCalendarDays(now, time);
+  const unit = UNITS.find(([, from]) => days >= from);
   return unit
-    ? t(`clip.age.${unit[0]}`, { count: Math.floor(elapsed / unit[1]) })
-    : t("clip.age.now");
+    ? t(`clip.age.${unit[0]}`, { count: Math.round(days / unit[2]) })
+    : t("clip.age.hours", { count: Math.floor(minutes / minutesInHour) });
 };

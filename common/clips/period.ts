@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { millisecondsInHour } from "date-fns/constants";
 import { startOfDay } from "date-fns/startOfDay";
+import { t } from "../translations/translate";
 
 /** A number is the start of a month. Days are those of the calendar, and today is one of the last 7. */
 export type When =
@@ -11,6 +12,14 @@ export type When =
   | "last30Days"
   | "olderThan30Days"
   | number;
+
+export const describeWhen = (when: When) =>
+  typeof when === "number"
+    ? new Date(when).toLocaleDateString(undefined, {
+        month: "long",
+        year: "numeric",
+      })
+    : t(`clip.when.${when}`);
 
 /** The end is exclusive. */
 export const periodOf = (when: When, now: number) => {

@@ -15,6 +15,8 @@ export interface ClipQuery {
 export type Cursor =
   { pinnedAt: number | null; rank: number } | { shown: number };
 
+export const PAST_PINS = { pinnedAt: null, rank: Number.MAX_SAFE_INTEGER };
+
 export interface PageRequest {
   after?: Cursor | null;
   limit?: number;
@@ -34,12 +36,22 @@ export interface ListedClip extends ClipSummary {
   match?: Match;
 }
 
+/** The heading that a row stands under. */
+export const sectionOf = (
+  { match, pinnedAt }: ListedClip,
+  isNarrowed = false,
+) => {
+  if (match?.isClose) return "closeMatches";
+  if (match ?? isNarrowed) return "results";
+  return pinnedAt === null ? "recent" : "pinned";
+};
+
 export interface ClipPage {
   clips: ListedClip[];
   next: Cursor | null;
 }
 
-/** A search stops counting just past this, and any greater count reads "999+". */
+/** A search or filter stops counting just past this, and any greater count reads "999+". */
 export const MOST_COUNTED = 999;
 
 export interface ClipCounts {
@@ -58,7 +70,7 @@ export const counted = (count: number, isSearch: boolean) => ({
 });
 
 /** The free tier's note on what it keeps but does not show, if there is any such clip. */
-export const describeHidden = ({ hidden }: ClipCounts, isSearch: boolean) =>
+export const describeHidden = (hidden: number, isSearch: boolean) =>
   hidden > 0
     ? t(
         isSearch ? "history.hiddenMatches" : "history.hidden",

@@ -52,3 +52,15 @@ export const upsertAll = async <Table extends SQLiteTable>(
     SELECT ${sql.raw(picks)} FROM json_each(${JSON.stringify(values)}) WHERE true
     ON CONFLICT (${sql.identifier(key.name)}) DO UPDATE SET ${sql.join(assignments, sql`, `)}`);
 };
+
+/** The rows that `isAmong` found, in the order in which they were asked for. */
+export const inOrderOf = <Row, Field extends keyof Row>(
+  values: readonly Row[Field][],
+  field: Field,
+  rows: readonly Row[],
+) => {
+  const byValue = new Map(rows.map((row) => [row[field], row]));
+  return values
+    .map((value) => byValue.get(value))
+    .filter((row) => row !== undefined);
+};

@@ -8,10 +8,12 @@ import {
 } from "../clips/changes";
 import type { Removal } from "../clips/clip";
 import { HOLD_MS } from "../clips/limits";
+import type { When } from "../clips/period";
 import { mayPinAgain } from "../clips/tier";
 import { isAmong } from "../database/bulk";
 import type { Transaction } from "../database/connection";
 import type { LibraryContext } from "./context";
+import { filterOf, passes } from "./filter";
 import {
   isLive,
   isPinned,
@@ -23,6 +25,11 @@ import {
 } from "./rows";
 import { clips } from "./tables";
 import type { ClipWriter } from "./writer";
+
+export interface Clearing {
+  keepPins: boolean;
+  when?: When;
+}
 
 /** What `deleted` does, for any number of rows. A hidden clip was deleted on its own. */
 const tombstoneColumns = (by: Removal["by"], at: number, now: number) => ({
@@ -94,7 +101,7 @@ export const createDeleting = (
     if (clip && at > touchedAt(clip)) await write(deleted(clip, at));
   },
 
-  clear: async ({ keepPins }: { keepPins: boolean }) =>
+  clear: async ({ keepPins, when }: Clearing) =>
     update(
       tombstoneColumns(
         keepPins ? "clear" : "delete",
@@ -103,6 +110,7 @@ export const createDeleting = (
       ),
       and(
         isNotNull(clips.hash),
+        passes(filterOf({ when }, clock.now())),
         keepPins ? not(sql`(${isPinned})`) : undefined,
       ),
     ),

@@ -14,6 +14,7 @@ import {
   type LibraryContext,
   type LibraryEvents,
 } from "./context";
+import type { Clearing } from "./deleting";
 import { createClipEditor, type ClipEditor } from "./editor";
 import type { ChooseTombstones } from "./erasure";
 import { createClipReader } from "./reader";
@@ -110,8 +111,7 @@ const createClipLibrary = (
     restore: (ids: string[]) => change((editor) => editor.restore(ids)),
     prolongUndo: () => change((editor) => editor.prolongUndo()),
     erase: (id: string) => change((editor) => editor.erase(id)),
-    clear: (options: { keepPins: boolean }) =>
-      change((editor) => editor.clear(options)),
+    clear: (options: Clearing) => change((editor) => editor.clear(options)),
     /** For changes that must commit together with rows in the caller's own tables. */
     editorIn,
     syncing: createSyncing(context, events),

@@ -7,6 +7,7 @@ import {
   type Cursor,
 } from "../clips/query";
 import { FREE_CLIPS } from "../clips/tier";
+import { inOrderOf, isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import { findAmong } from "../search/results";
 import type { Search } from "../search/search";
@@ -34,9 +35,13 @@ const isFreeRecent = sql`${clips.rank} IN (
   WHERE ${isUnpinned} AND ${isText}
   ORDER BY rank DESC LIMIT ${FREE_CLIPS})`;
 
+const isFree = sql`(${clips.rank} IN (SELECT rank FROM ${clips} WHERE ${isPinned}) OR ${isFreeRecent})`;
+
 /** The clips that one query finds for one tier. */
 export interface Listing {
   page: (after: Cursor | null, limit: number) => Promise<ClipPage>;
+  /** Of all its clips, in order. Close matches count only where there are no others. */
+  ids: () => Promise<string[]>;
   /** Of those that the free tier shows. */
   countFree: () => Promise<number>;
   /** Whatever the tier. It may stop at the limit. */
@@ -82,9 +87,15 @@ export const browsing = (
         next: last ? { pinnedAt: last.pinnedAt, rank: last.rank } : null,
       };
     },
-    countFree: async () =>
-      (await db.$count(clips, and(isPinned, fits))) +
-      (await db.$count(clips, and(isFreeRecent, fits))),
+    ids: async () => {
+      const rows = await db
+        .select({ id: clips.id })
+        .from(clips)
+        .where(and(fits, isPro ? isLive : isFree))
+        .orderBy(desc(clips.pinnedAt), desc(clips.rank));
+      return rows.map(({ id }) => id);
+    },
+    countFree: () => db.$count(clips, and(isFree, fits)),
     countAll: async (limit) => {
       const { kind, ...others } = filter;
       if (!Object.values(others).some(Boolean))
@@ -104,25 +115,35 @@ export const searching = (
   search: Search,
 ): Listing => {
   const candidates = candidatesIn(db, filter);
-  const readFree = async () => [
-    ...(await candidates.where(isPinned)),
-    ...(await candidates.where(isFreeRecent)),
-  ];
+  const find = async (limit: number) =>
+    isPro
+      ? findBest(db, candidates, search, limit)
+      : findAmong(search, await candidates.where(isFree));
 
   return {
     page: async (after, limit) => {
       const start = after && "shown" in after ? after.shown : 0;
       const shown = start + limit;
-      const results = isPro
-        ? await findBest(db, candidates, search, shown + 1)
-        : findAmong(search, await readFree());
+      const results = await find(shown + 1);
       return {
         clips: await rowsOf(db, results.slice(start, shown)),
         next: results.length > shown ? { shown } : null,
       };
     },
+    ids: async () => {
+      const results = await find(Number.MAX_SAFE_INTEGER);
+      const ranks = results
+        .filter(({ isClose }) => isClose === results[0]?.isClose)
+        .map(({ item }) => item.rank);
+      const rows = await db
+        .select({ id: clips.id, rank: clips.rank })
+        .from(clips)
+        .where(isAmong(clips.rank, ranks));
+      return inOrderOf(ranks, "rank", rows).map(({ id }) => id);
+    },
     countFree: async () =>
-      (await readFree()).filter(({ text }) => search.judge(text)).length,
+      (await candidates.where(isFree)).filter(({ text }) => search.judge(text))
+        .length,
     countAll: (limit) => countMatches(candidates, search, limit),
   };
 };

@@ -2,7 +2,7 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { and, eq, gt, lt, max, min } from "drizzle-orm";
 import type { Clip, ClipSummary } from "../clips/clip";
 import type { ClipQuery, PageRequest } from "../clips/query";
-import { isAmong } from "../database/bulk";
+import { inOrderOf, isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
 import { isBlank, searchFor } from "../search/search";
@@ -15,6 +15,8 @@ import type { SearchIndex } from "./searchIndex/indexer";
 import { clips } from "./tables";
 
 const PAGE_SIZE = 50;
+
+const isLiveAmong = (ids: string[]) => and(isAmong(clips.id, ids), isLive);
 
 // Both hop through an index from one value to the next, and so read no clip.
 
@@ -73,6 +75,7 @@ export const createClipReader = (
     ) => ask(query, ({ page }) => page(after, limit)),
     count: (query: ClipQuery = {}) =>
       ask(query, (listing) => countsOf(listing, isPro())),
+    idsOf: (query: ClipQuery) => ask(query, ({ ids }) => ids()),
     /** The names of the devices that clips came from. */
     devices: () => database.read((db) => readDevices(db)),
     /** The start of each month in which a clip was copied, latest first. */
@@ -86,16 +89,23 @@ export const createClipReader = (
       );
       return clip ?? null;
     },
-    /** In the order given. A clip that is gone, or has no text, is left out. */
-    textsOf: async (ids: string[]) => {
+    // These two keep the order given, and leave out any clip that is gone.
+    summariesOf: async (ids: string[]) => {
+      const { id, kind, preview, pinnedAt, byteSize } = clips;
       const rows = await database.read((db) =>
         db
-          .select({ id: clips.id, text: clips.text })
+          .select({ id, kind, preview, pinnedAt, byteSize })
           .from(clips)
-          .where(and(isAmong(clips.id, ids), isLive)),
+          .where(isLiveAmong(ids)),
       );
-      const texts = new Map(rows.map(({ id, text }) => [id, text]));
-      return ids.flatMap((id) => texts.get(id) ?? []);
+      return inOrderOf(ids, "id", rows);
+    },
+    textsOf: async (ids: string[]) => {
+      const { id, text } = clips;
+      const rows = await database.read((db) =>
+        db.select({ id, text }).from(clips).where(isLiveAmong(ids)),
+      );
+      return inOrderOf(ids, "id", rows).flatMap((row) => row.text ?? []);
     },
   };
 };

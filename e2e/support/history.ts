@@ -4,6 +4,8 @@ export { expect };
 
 export const rowsOf = (app) =>
   app.getByRole("list", { name: "Clip history" }).getByRole("listitem");
+export const detailsOf = (row) =>
+  row.getByRole("button", { name: /^Details of / });
 export const openTab = (app, name) => app.getByRole("tab", { name }).click();
 
 const driveHistory = (page, phone) => {
@@ -17,7 +19,7 @@ const driveHistory = (page, phone) => {
     row,
     toast,
     search: app.getByRole("textbox", { name: "Search clips" }),
-    open: (target) => button("Details", target).click(),
+    open: (target) => detailsOf(target).click(),
     openTab: (name) => openTab(app, name),
     /** Saves new texts in order, so the last ends on top. */
     save: async (...texts) => {

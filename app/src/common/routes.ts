@@ -17,7 +17,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ClipDetail: { id: string };
+  /** The clip opens at the first match of `search`. */
+  ClipDetail: { id: string; search?: string };
   EditClip: { id: string; text: string };
   NameClip: { id: string; name: string | null };
   PinOrder: undefined;

@@ -33,14 +33,19 @@ test.each([
 });
 
 test.each([
-  [-3600, "just now"],
-  [59, "just now"],
-  [12 * 60, "12 min ago"],
-  [3600, "1 hour ago"],
-  [30 * 3600, "yesterday"],
-  [15 * 86_400, "2 weeks ago"],
-])("%i seconds old reads %s", (seconds, words) => {
-  expect(describeAge(0, seconds * 1000)).toBe(words);
+  ["03-21T10:00", "just now"],
+  ["03-21T08:59:01", "just now"],
+  ["03-21T08:48", "12 min ago"],
+  ["03-21T00:00", "9 hours ago"],
+  ["03-20T23:00", "yesterday"],
+  ["03-20T00:00", "yesterday"],
+  ["03-19T23:00", "2 days ago"],
+  ["03-06T09:00", "2 weeks ago"],
+  ["03-01T09:00", "3 weeks ago"],
+  ["01-25T09:00", "2 months ago"],
+])("at nine on 21 March, %s reads %s", (time, words) => {
+  const at = (moment) => new Date(`2027-${moment}`).getTime();
+  expect(describeAge(at(time), at("03-21T09:00"))).toBe(words);
 });
 
 test("a preview is one short line of whole characters", () => {

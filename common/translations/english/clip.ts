@@ -18,8 +18,17 @@ export const clip = {
   search: "Search clips",
   noMatch: "No clips match",
   closeMatches: "Close matches",
+  results: "Best matches",
+  recent: "Recent",
   indexing:
-    "Updating search: {{share, number(style: percent)}}. Some results may be missing.",
+    "Updating search, {{percent, number}}%. Close matches may be missing.",
+  when: {
+    lastHour: "Last hour",
+    today: "Today",
+    last7Days: "Last 7 days",
+    last30Days: "Last 30 days",
+    olderThan30Days: "Older than 30 days",
+  },
   pinned: "Pinned",
   pin: "Pin",
   unpin: "Unpin",

@@ -19,6 +19,11 @@ export const clipDetail = {
   shareFailed: "Could not share. Try again",
   openFailed: "No app could open this link",
   tooLongToEdit: "Clips of up to {{limit, number}} characters can be edited",
+  match: {
+    place: "Match {{place, number}} of {{amount}}",
+    previous: "Previous match",
+    next: "Next match",
+  },
   none: {
     title: "No clip is open",
     message: "Tap the arrow on a clip to see all of it here.",

@@ -83,7 +83,8 @@ export const settings = {
     title: "Clear history",
     question: "Clear history?",
     message:
-      "This erases your clips, older ones too, here and on every device that syncs. It cannot be undone.",
+      "This erases the clips, hidden ones too, here and on every device that syncs. It cannot be undone.",
+    everything: "Everything",
     keepPins: "Keep pinned clips",
     confirm: "Clear",
     done: "History cleared",

@@ -2,16 +2,16 @@
 import type { NamingOutcome } from "@jackdaw/common/actions/naming";
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { Outcome } from "@jackdaw/common/clips/changes";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import type { ClipCounts } from "@jackdaw/common/clips/query";
+import type { ListedClip } from "@jackdaw/common/clips/query";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
 import type { Fault } from "@jackdaw/common/system/faultLog";
 import * as z from "zod/mini";
 import { shortcutSchema, type Shortcut, type System } from "./shortcut";
 
 export interface Listing {
-  rows: ClipSummary[];
-  counts: ClipCounts;
+  rows: ListedClip[];
+  /** How many more Pro would show. */
+  hidden: number;
   hasMore: boolean;
 }
 
@@ -52,6 +52,8 @@ export interface Status {
   waitingCopies: number;
   /** How many clips came back from a damaged history, until the user has read of it. */
   salvagedClips: number | null;
+  /** The percentage of clips that are indexed, while many are not. */
+  indexing: number | null;
   faults: Fault[];
 }
 

@@ -1,4 +1,5 @@
-import type { ClipKind } from "@jackdaw/common/clips/clip";
+import { isTextKind, type ClipKind } from "@jackdaw/common/clips/clip";
+import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import type { GlyphName } from "../components/Glyph";
 
@@ -17,10 +18,19 @@ export interface ActionLook {
 
 export const actionLooks = (
   isPinned: boolean,
-): Record<"togglePin" | "remove", ActionLook> => ({
+): Record<
+  "togglePin" | "edit" | "share" | "remove" | "select",
+  ActionLook
+> => ({
   togglePin: {
     label: t(isPinned ? "clip.unpin" : "clip.pin"),
     icon: isPinned ? "pin-off-outline" : "pin-outline",
+  },
+  edit: { label: t("clipDetail.edit"), icon: "pencil-outline" },
+  share: { label: t("clipDetail.share"), icon: "share-variant-outline" },
+  select: {
+    label: t("history.selection.start"),
+    icon: "checkbox-multiple-marked-outline",
   },
   remove: {
     label: t("clip.delete"),
@@ -28,3 +38,11 @@ export const actionLooks = (
     isDestructive: true,
   },
 });
+
+/** What a row's menu and the open clip both offer. */
+export const actionsFor = (isPro: boolean, clip: { kind: ClipKind }) =>
+  (["togglePin", "edit", "share", "remove"] as const).filter(
+    (name) =>
+      (name !== "edit" || isTextKind(clip.kind)) &&
+      (name !== "share" || !isLocked(isPro, clip)),
+  );

@@ -7,11 +7,11 @@ export const useCopy = () => {
   const { capture, haptic } = useServices();
   const { show, attempt } = useToasts();
 
-  return (write: () => Promise<void>) =>
+  return (write: () => Promise<void>, news: string = t("app.clip.copied")) =>
     attempt(async () => {
       await write();
       await capture.ignoreCurrent();
       haptic();
-      show(t("app.clip.copied"));
+      show(news);
     }, t("app.clip.copyFailed"));
 };

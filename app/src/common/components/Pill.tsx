@@ -9,17 +9,19 @@ interface PillProps extends PressableProps {
   label: string;
   /** When given, the chip is one that can be switched on and off. */
   isOn?: boolean;
+  opensMenu?: boolean;
 }
 
 /** A chip whose target is taller than its picture, which Paper's own is not. */
-export const Pill = ({ icon, label, isOn, ...props }: PillProps) => {
+export const Pill = ({ icon, label, isOn, opensMenu, ...props }: PillProps) => {
   const styles = useStyles();
   const palette = usePalette();
   const color = isOn ? palette.onPrimary : palette.onTint;
+  const isSwitch = isOn !== undefined && !opensMenu;
   return (
     <Pressable
-      role={isOn === undefined ? "button" : "checkbox"}
-      aria-checked={isOn}
+      role={isSwitch ? "checkbox" : "button"}
+      aria-checked={isSwitch ? isOn : undefined}
       {...props}
       style={styles.target}
     >
@@ -35,6 +37,7 @@ export const Pill = ({ icon, label, isOn, ...props }: PillProps) => {
           >
             {label}
           </Text>
+          {opensMenu && <Glyph name="chevron-down" color={color} size={16} />}
         </View>
       )}
     </Pressable>

@@ -13,6 +13,7 @@ export type CoreState = Pick<
   | "hasSyncFolder"
   | "isSyncFolderFixed"
   | "salvagedClips"
+  | "indexing"
   | "faults"
 >;
 
@@ -43,6 +44,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
       hasSyncFolder: syncFolder.path() !== null,
       isSyncFolderFixed: setup.syncFolders.fixed !== null,
       salvagedClips: library.salvageNotice.getState(),
+      indexing: library.indexing.getState(),
       faults: faults.getState(),
     };
   };
@@ -56,8 +58,8 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
       { search },
       { limit: pins + limit },
     );
-    const counts = await library.count({ search });
-    return { rows: clips, hasMore: next !== null, counts };
+    const hidden = core.isPro() ? 0 : (await library.count({ search })).hidden;
+    return { rows: clips, hasMore: next !== null, hidden };
   };
 
   const { saveSuspect, eraseCleared } = createTimedClear(core);
@@ -113,7 +115,13 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
     told = state();
     events.stateChanged(told);
   };
-  for (const store of [entitlement, sync.status, library.salvageNotice, faults])
+  for (const store of [
+    entitlement,
+    sync.status,
+    library.salvageNotice,
+    library.indexing,
+    faults,
+  ])
     store.subscribe(tellIfChanged);
 
   return calls;

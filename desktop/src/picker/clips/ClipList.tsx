@@ -1,3 +1,4 @@
+import { sectionOf } from "@jackdaw/common/clips/query";
 import { t } from "@jackdaw/common/translations/translate";
 import { useLayoutEffect, type UIEvent } from "react";
 import { loadMore, useList } from "../state/list";
@@ -36,18 +37,13 @@ export const ClipList = () => {
 
   if (!listing?.rows.length) return <NoRows />;
 
-  const { rows, query, at } = listing;
+  const { rows, at } = listing;
   const firstRows = rows.slice(0, ROW_KEYS.length);
-  const groups = [
-    {
-      title: t("clip.pinned"),
-      rows: rows.filter((row) => row.pinnedAt !== null),
-    },
-    {
-      title: t("history.recent"),
-      rows: rows.filter((row) => row.pinnedAt === null),
-    },
-  ].filter((group) => group.rows.length > 0);
+  const sections = new Set(rows.map((row) => sectionOf(row)));
+  const groups = [...sections].map((section) => ({
+    title: t(`clip.${section}`),
+    rows: rows.filter((row) => sectionOf(row) === section),
+  }));
 
   return (
     <div
@@ -65,7 +61,6 @@ export const ClipList = () => {
               <ClipRow
                 key={row.id}
                 row={row}
-                query={query.search}
                 now={at}
                 isHighlighted={row.id === highlightedId}
                 keys={ROW_KEYS[firstRows.indexOf(row)]}

@@ -1,7 +1,8 @@
 import { describeAge } from "@jackdaw/common/clips/age";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { titleOf } from "@jackdaw/common/clips/preview";
+import type { ListedClip } from "@jackdaw/common/clips/query";
 import { isLocked } from "@jackdaw/common/clips/tier";
+import { excerpt } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
 import {
   mdiEyeOutline,
@@ -17,9 +18,18 @@ import { highlightRow } from "../state/list";
 import { attempt, useShell } from "../state/shell";
 import { Tile } from "./Tile";
 
+/** How many letters a line shows beside the row's buttons. */
+const ROOM = 30;
+
+const Line = ({ text, match }: Pick<ListedClip, "match"> & { text: string }) =>
+  match ? (
+    <Marked text={excerpt(text, match, ROOM)} query={match.query} />
+  ) : (
+    text
+  );
+
 interface Props {
-  row: ClipSummary;
-  query: string;
+  row: ListedClip;
   now: number;
   isHighlighted: boolean;
   /** The keys that paste this row. */
@@ -27,7 +37,7 @@ interface Props {
 }
 
 export const ClipRow = memo((props: Props) => {
-  const { row, query, now, isHighlighted, keys } = props;
+  const { row, now, isHighlighted, keys } = props;
   const needsPro = useShell(
     ({ status }) => status !== null && isLocked(status.isPro, row),
   );
@@ -46,13 +56,13 @@ export const ClipRow = memo((props: Props) => {
         <Tile row={row} needsPro={needsPro} />
         <div className="lines">
           <p dir="auto" className={row.name === null ? undefined : "name"}>
-            <Marked text={row.name ?? titleOf(row)} query={query} />
+            <Line text={row.name ?? titleOf(row)} match={row.match} />
           </p>
           <small dir="auto">
             {row.name === null || needsPro ? (
               details.join(" · ")
             ) : (
-              <Marked text={titleOf(row)} query={query} />
+              <Line text={titleOf(row)} match={row.match} />
             )}
           </small>
         </div>

@@ -1,4 +1,5 @@
 import { describeHidden } from "@jackdaw/common/clips/query";
+import { isBlank } from "@jackdaw/common/search/search";
 import { t } from "@jackdaw/common/translations/translate";
 import { mdiCogOutline, mdiLockOutline } from "@mdi/js";
 import type { MouseEvent } from "react";
@@ -24,7 +25,7 @@ const keepFocusInField = (event: MouseEvent) => {
 const HiddenClips = () => {
   const listing = useList((list) => list.listing);
   const note =
-    listing && describeHidden(listing.counts, listing.words.length > 0);
+    listing && describeHidden(listing.hidden, !isBlank(listing.query.search));
   return (
     note && (
       <Banner icon={mdiLockOutline} text={t("desktop.list.unlock", { note })} />

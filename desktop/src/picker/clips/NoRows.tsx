@@ -1,3 +1,4 @@
+import { isBlank } from "@jackdaw/common/search/search";
 import { t } from "@jackdaw/common/translations/translate";
 import {
   mdiAlertCircleOutline,
@@ -45,11 +46,11 @@ export const NoRows = () => {
         title={t("desktop.list.loading")}
       />
     );
-  if (listing.counts.hidden > 0)
+  if (listing.hidden > 0)
     return (
       <Message icon={mdiLockOutline} title={t("desktop.list.onlyOlder")} />
     );
-  if (listing.words.length > 0)
+  if (!isBlank(listing.query.search))
     return (
       <Message icon={mdiMagnify} title={t("clip.noMatch")}>
         {t("history.noMatchHint")}

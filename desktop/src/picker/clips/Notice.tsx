@@ -11,6 +11,7 @@ import {
   mdiClipboardOffOutline,
   mdiCloudOffOutline,
   mdiKeyboardOutline,
+  mdiMagnify,
   mdiPause,
 } from "@mdi/js";
 import { Banner, type BannerProps } from "../parts/Banner";
@@ -90,6 +91,12 @@ export const Notice = () => {
   return (
     <>
       {notice && <Banner {...notice} />}
+      {status && status.indexing !== null && (
+        <Banner
+          icon={mdiMagnify}
+          text={t("clip.indexing", { percent: status.indexing })}
+        />
+      )}
       {status?.hasErasedText && (
         <Banner
           icon={mdiClipboardOffOutline}

@@ -1,5 +1,4 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { wordsOf } from "@jackdaw/common/search/match";
 import { createQueue, createRerun } from "@jackdaw/common/system/tasks";
 import type { Listing } from "@jackdaw/desktop/src/contracts/messages";
 import { create } from "zustand";
@@ -18,7 +17,7 @@ interface Query {
 interface List {
   query: Query;
   /** The latest answer, with what was asked and when. */
-  listing: (Listing & { query: Query; words: string[]; at: number }) | null;
+  listing: (Listing & { query: Query; at: number }) | null;
   hasFailed: boolean;
   highlightedId: string | undefined;
 }
@@ -66,7 +65,6 @@ const load = async () => {
     listing: {
       ...listing,
       query,
-      words: wordsOf(query.search),
       at: Date.now(),
     },
     hasFailed: false,

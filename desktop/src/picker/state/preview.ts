@@ -13,7 +13,7 @@ const load = async (part?: number) => {
   const { highlightedId: id, listing } = useList.getState();
   if (id === undefined || !listing) return null;
 
-  const { search } = listing.query;
+  const search = listing.rows.find((row) => row.id === id)?.match?.query ?? "";
   const shown = usePreview.getState();
   const isSame = shown?.id === id && shown.search === search;
   const detail = await main

@@ -15,7 +15,12 @@ import { ContentCard } from "./ContentCard";
 import { FindChips } from "./FindChips";
 import { NameRow } from "./NameRow";
 
-export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
+interface ClipBodyProps {
+  query: ReturnType<typeof useClip>;
+  search?: string;
+}
+
+export const ClipBody = ({ query, search = "" }: ClipBodyProps) => {
   const navigation = useAppNavigation();
   const isPro = useIsPro();
   const openLink = useOpenLink();
@@ -43,7 +48,7 @@ export const ClipBody = ({ query }: { query: ReturnType<typeof useClip> }) => {
   return (
     <>
       <NameRow clip={clip} />
-      <ContentCard clip={clip} />
+      <ContentCard clip={clip} search={search} />
       {url !== null && (
         <PillButton
           mode="contained-tonal"

@@ -4,6 +4,7 @@ import {
 } from "@jackdaw/app/src/common/components/Screen";
 import { ScreenHeader } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { EmptyState } from "@jackdaw/app/src/common/components/States";
+import type { StackRoutes } from "@jackdaw/app/src/common/routes";
 import { t } from "@jackdaw/common/translations/translate";
 import { useClip } from "../services/useClip";
 import { ClipActions } from "./ClipActions";
@@ -17,14 +18,14 @@ const NoClip = () => (
   />
 );
 
-const SelectedClip = ({ id }: { id: string }) => {
+const OpenClip = ({ id, search }: StackRoutes["ClipDetail"]) => {
   const query = useClip(id);
   if (query.data === null) return <NoClip />;
   return (
     <>
       <ScreenHeader title={t("clipDetail.title")} />
-      <ScrollColumn>
-        <ClipBody query={query} />
+      <ScrollColumn key={id}>
+        <ClipBody query={query} search={search} />
       </ScrollColumn>
       {query.data && (
         <Footer>
@@ -36,5 +37,5 @@ const SelectedClip = ({ id }: { id: string }) => {
 };
 
 /** The detail as it stands beside History on a wide screen. */
-export const ClipPane = ({ id }: { id: string | null }) =>
-  id === null ? <NoClip /> : <SelectedClip id={id} />;
+export const ClipPane = ({ clip }: { clip?: StackRoutes["ClipDetail"] }) =>
+  clip ? <OpenClip {...clip} /> : <NoClip />;

@@ -6,24 +6,19 @@ import { assetOf } from "@jackdaw/common/clips/assets";
 import { titleOf } from "@jackdaw/common/clips/preview";
 import { t } from "@jackdaw/common/translations/translate";
 import { allowDoubleTap } from "@jackdaw/keyboard/src/ui/touch/DoubleTapGuard";
+import { Fragment } from "react";
 import { Text } from "react-native-paper";
 import { factsOf, isLong } from "../services/facts";
 import type { WholeClip } from "../services/useClip";
 import { useStylesClipDetail } from "../styles/useStylesClipDetail";
+import { ClipText } from "./ClipText";
 import { ImagePreview } from "./ImagePreview";
-import { LongText } from "./LongText";
 
-const Content = ({ clip }: { clip: WholeClip }) => {
-  const styles = useStylesClipDetail();
-  if (clip.text !== null)
-    return isLong(clip.text) ? (
-      <LongText text={clip.text} />
-    ) : (
-      <Text selectable style={styles.text}>
-        {clip.text}
-      </Text>
-    );
+/** More than this may reach below a small screen, where a match would be out of sight. */
+const fitsAtAGlance = (text: string) =>
+  text.length <= 120 && text.split("\n").length <= 3;
 
+const Asset = ({ clip }: { clip: WholeClip }) => {
   const asset = assetOf(clip);
   return asset && clip.kind === "image" ? (
     <ImagePreview asset={asset} />
@@ -36,13 +31,28 @@ const Content = ({ clip }: { clip: WholeClip }) => {
   );
 };
 
-export const ContentCard = ({ clip }: { clip: WholeClip }) => {
+export const ContentCard = ({
+  clip,
+  search,
+}: {
+  clip: WholeClip;
+  search: string;
+}) => {
   const styles = useStylesClipDetail();
   const now = useNow();
-  const fillsScreen = clip.kind === "image" || isLong(clip.text ?? "");
+  const { text } = clip;
+  const scrolls =
+    text !== null && (search ? !fitsAtAGlance(text) : isLong(text));
+  const fillsScreen = clip.kind === "image" || scrolls;
   return (
     <Card {...allowDoubleTap} padded style={fillsScreen && styles.tallCard}>
-      <Content key={clip.hash} clip={clip} />
+      <Fragment key={[clip.hash, search].join()}>
+        {text === null ? (
+          <Asset clip={clip} />
+        ) : (
+          <ClipText text={text} search={search} scrolls={scrolls} />
+        )}
+      </Fragment>
       <Text variant="bodySmall" style={styles.facts}>
         {factsOf(clip, now)}
       </Text>

@@ -22,7 +22,7 @@ export const ClipDetailScreen = ({
       title={t("clipDetail.title")}
       footer={query.data && <ClipActions clip={query.data} />}
     >
-      <ClipBody query={query} />
+      <ClipBody query={query} search={route.params.search} />
     </SubScreen>
   );
 };

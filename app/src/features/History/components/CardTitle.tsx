@@ -1,8 +1,11 @@
 import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import { SectionTitle } from "@jackdaw/app/src/common/components/SectionTitle";
 import { useServices } from "@jackdaw/app/src/common/services/context";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { counted } from "@jackdaw/common/clips/query";
+import {
+  counted,
+  sectionOf,
+  type ListedClip,
+} from "@jackdaw/common/clips/query";
 import { t } from "@jackdaw/common/translations/translate";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { HistoryAnswer } from "../services/answer";
@@ -16,30 +19,29 @@ const useResultCount = ({ query, items, hasMore }: HistoryAnswer) => {
     enabled: hasMore,
     placeholderData: keepPreviousData,
   });
-  return hasMore && data ? data.visible : items.length;
+  return hasMore && data
+    ? data.visible
+    : items.filter(({ clip }) => !clip.match?.isClose).length;
 };
 
 // A list may hold nothing but its items, so these titles are not marked as headings.
 
 const ResultCount = ({ answer }: { answer: HistoryAnswer }) => (
   <SectionTitle role="none">
-    {t(
-      "history.results",
-      counted(useResultCount(answer), answer.words.length > 0),
-    )}
+    {t("history.results", counted(useResultCount(answer), true))}
   </SectionTitle>
 );
 
 interface CardTitleProps {
   answer: HistoryAnswer;
-  firstClip: ClipSummary;
+  firstClip: ListedClip;
 }
 
-export const CardTitle = ({ answer, firstClip }: CardTitleProps) =>
-  answer.isNarrowed ? (
+export const CardTitle = ({ answer, firstClip }: CardTitleProps) => {
+  const section = sectionOf(firstClip, answer.isNarrowed);
+  return section === "results" ? (
     <ResultCount answer={answer} />
   ) : (
-    <SectionTitle role="none">
-      {t(firstClip.pinnedAt === null ? "history.recent" : "clip.pinned")}
-    </SectionTitle>
+    <SectionTitle role="none">{t(`clip.${section}`)}</SectionTitle>
   );
+};

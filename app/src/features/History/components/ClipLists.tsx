@@ -67,13 +67,11 @@ export const EndlessList = ({
     role="list"
     aria-label={t("history.list")}
     data={answer.items}
-    drawDistance={
-      DRAW_AHEAD[answer.words.length > 0 ? "searching" : "browsing"]
-    }
+    drawDistance={DRAW_AHEAD[answer.isNarrowed ? "searching" : "browsing"]}
     keyExtractor={keyOf}
     renderItem={renderItem}
     onEndReached={onEndReached}
-    onEndReachedThreshold={1}
+    onEndReachedThreshold={answer.isNarrowed ? 0.25 : 1}
     {...scrolling}
   />
 );

@@ -1,31 +1,35 @@
-import { actionLooks } from "@jackdaw/app/src/common/clips/appearance";
+import {
+  actionLooks,
+  actionsFor,
+} from "@jackdaw/app/src/common/clips/appearance";
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { AppDialog } from "@jackdaw/app/src/common/components/AppDialog";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { Section } from "@jackdaw/app/src/common/components/Section";
+import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { titleOf } from "@jackdaw/common/clips/preview";
+import { shortTitleOf } from "@jackdaw/common/clips/preview";
 import { t } from "@jackdaw/common/translations/translate";
-import { SWIPES } from "../services/useRowGestures";
 
-/** What a swipe does, for those who would rather press and hold. */
-export const ClipMenu = ({
-  clip,
-  onClose,
-}: {
+interface ClipMenuProps {
   clip: ClipSummary;
+  onSelect: (clip: ClipSummary) => void;
   onClose: () => void;
-}) => {
-  const actions = useClipActions();
+}
+
+/** What a long press on a row offers. */
+export const ClipMenu = ({ clip, onSelect, onClose }: ClipMenuProps) => {
+  const actions = { ...useClipActions(), select: onSelect };
   const looks = actionLooks(clip.pinnedAt !== null);
+  const names = [...actionsFor(useIsPro(), clip), "select" as const];
   return (
     <AppDialog
-      title={t(`clip.kind.${clip.kind}`)}
-      message={titleOf(clip)}
+      title={clip.name ?? t(`clip.kind.${clip.kind}`)}
+      message={shortTitleOf(clip)}
       onDismiss={onClose}
     >
       <Section>
-        {Object.values(SWIPES).map((name) => (
+        {names.map((name) => (
           <Row
             key={name}
             title={looks[name].label}

@@ -5,13 +5,10 @@ import type { PressEvent } from "@jackdaw/keyboard/src/ui/touch/useLanding";
 import { memo } from "react";
 import useLatestCallback from "use-latest-callback";
 import type { RowAction } from "../services/useRowGestures";
-import { ShownClipContext } from "./RowContent";
+import { ShownClipContext, type ShownClip } from "./RowContent";
 import { RowFrame, type RowLook } from "./RowFrame";
 
-interface ClipRowProps extends RowLook {
-  clip: ClipSummary;
-  words: readonly string[];
-  now: number;
+interface ClipRowProps extends RowLook, Omit<ShownClip, "isLocked"> {
   onLand: (clip: ClipSummary) => boolean;
   onPress: (action: RowAction, event: PressEvent, shown: ClipSummary) => void;
 }
@@ -21,7 +18,7 @@ interface ClipRowProps extends RowLook {
  * by context, so the frame and its buttons are not drawn again.
  */
 export const ClipRow = memo(
-  ({ clip, words, now, onLand, onPress, ...look }: ClipRowProps) => {
+  ({ clip, room, now, onLand, onPress, ...look }: ClipRowProps) => {
     const locked = isLocked(useIsPro(), clip);
     const land = useLatestCallback(() => onLand(clip));
     const press = useLatestCallback((action: RowAction, event: PressEvent) =>
@@ -29,7 +26,7 @@ export const ClipRow = memo(
     );
 
     return (
-      <ShownClipContext value={{ clip, isLocked: locked, words, now }}>
+      <ShownClipContext value={{ clip, isLocked: locked, room, now }}>
         <RowFrame
           {...look}
           isLocked={locked}

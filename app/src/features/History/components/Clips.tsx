@@ -1,53 +1,74 @@
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
+import type { StackRoutes } from "@jackdaw/app/src/common/routes";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { useStore } from "zustand";
 import type { HistoryAnswer, HistoryItem } from "../services/answer";
+import type { SearchStore } from "../services/searchStore";
 import { useRestart } from "../services/useRestart";
 import { useRowGestures } from "../services/useRowGestures";
 import { CardTitle } from "./CardTitle";
 import { EndlessList, ShortList } from "./ClipLists";
 import { ClipMenu } from "./ClipMenu";
 import { ClipRow } from "./ClipRow";
+import { roomOf } from "./RowContent";
 
-export interface Selection {
+export interface PaneProps {
+  search: SearchStore;
   /** The clip that shows beside the list. */
-  selectedId: string | null;
-  onOpen: (id: string) => void;
+  openId: string | undefined;
+  onOpen: (clip: StackRoutes["ClipDetail"]) => void;
 }
 
-interface ClipsProps extends Selection {
+interface ClipsProps extends PaneProps {
   answer: HistoryAnswer;
-  round: number;
+  width: number;
   onEndReached: () => void;
 }
 
 /** Draws one answer. A new query starts from the top. */
 export const Clips = memo(
-  ({ answer, round, selectedId, onOpen, onEndReached }: ClipsProps) => {
+  ({ answer, width, search, openId, onOpen, onEndReached }: ClipsProps) => {
     const now = useNow();
+    const room = roomOf(width, useWindowDimensions().fontScale);
     const [held, setHeld] = useState<ClipSummary | null>(null);
+    const selected = useStore(search, (state) => state.selected);
+    const round = useStore(search, (state) => state.round);
     const { key, onScroll } = useRestart(answer.query, round);
-    const { land, press, swipe } = useRowGestures({
-      open: ({ id }) => onOpen(id),
-      showMenu: setHeld,
-    });
+    const { toggleSelected, togglePins } = search.getState();
+
+    const select = ({ id }: ClipSummary) =>
+      toggleSelected(
+        id,
+        answer.items.map(({ clip }) => clip.id),
+      );
+    const { land, press, swipe } = useRowGestures(
+      {
+        open: ({ id, match }) => onOpen({ id, search: match?.query }),
+        showMenu: setHeld,
+        select,
+      },
+      selected === null,
+    );
 
     const renderItem = ({ item }: { item: HistoryItem }) => (
       <>
         {item.opensCard && <CardTitle answer={answer} firstClip={item.clip} />}
         <ClipRow
           {...item}
-          words={answer.words}
+          room={room}
           now={now}
-          isSelected={item.clip.id === selectedId}
+          isOpen={item.clip.id === openId}
+          isSelected={selected?.has(item.clip.id)}
           direction={
             item.clip.id === swipe.shown?.id ? swipe.shown.direction : null
           }
           swipeOffset={swipe.offset}
           onLand={land}
           onPress={press}
+          onTogglePins={togglePins}
         />
       </>
     );
@@ -69,7 +90,13 @@ export const Clips = memo(
             )}
           </View>
         </GestureDetector>
-        {held && <ClipMenu clip={held} onClose={() => setHeld(null)} />}
+        {held && (
+          <ClipMenu
+            clip={held}
+            onSelect={select}
+            onClose={() => setHeld(null)}
+          />
+        )}
       </>
     );
   },

@@ -5,6 +5,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
+import { MenuChips } from "./MenuChips";
 
 export const FilterChips = ({ search }: { search: SearchStore }) => {
   const chosen = useStore(search, ({ query }) => query.kind);
@@ -21,6 +22,7 @@ export const FilterChips = ({ search }: { search: SearchStore }) => {
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
+      <MenuChips search={search} />
       <Pill
         label={t("clip.pinned")}
         isOn={pinnedOnly}

@@ -1,3 +1,4 @@
+import { actionLooks } from "@jackdaw/app/src/common/clips/appearance";
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import {
   HeaderButton,
@@ -8,51 +9,81 @@ import { FaultBanner } from "@jackdaw/app/src/features/Settings";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
+import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
+import type { PaneProps } from "./Clips";
 import { FilterChips } from "./FilterChips";
+import { IndexingNote } from "./IndexingNote";
 import { PasteButton } from "./PasteButton";
 import { PinOrderButton } from "./PinOrderButton";
-import { Results, type ResultsProps } from "./Results";
+import { Results } from "./Results";
 import { SearchField } from "./SearchField";
+import { SelectionActions, SelectionHeader } from "./SelectionBars";
 
-export const HistoryPane = ({ search, ...selection }: ResultsProps) => {
+const Header = ({ search }: Pick<PaneProps, "search">) => {
   const styles = useStylesHistoryScreen();
-  const isSearching = useStore(search, ({ isOpen }) => isOpen);
-  const showNewest = search.getState().end;
+  const { end: showNewest, select } = search.getState();
   const { addFile } = useSaving(showNewest);
+  return (
+    <ScreenHeader
+      title={t("app.tabs.History")}
+      leading={<Mark size={space(8)} />}
+      trailing={
+        <View style={styles.headerButtons}>
+          <PinOrderButton />
+          <HeaderButton
+            {...actionLooks(false).select}
+            onPress={() => select([])}
+          />
+          <HeaderButton
+            icon="paperclip"
+            label={t("history.addFile")}
+            onPress={addFile}
+          />
+        </View>
+      }
+    />
+  );
+};
+
+export const HistoryPane = (props: PaneProps) => {
+  const { search } = props;
+  const styles = useStylesHistoryScreen();
+  const [width, setWidth] = useState(0);
+  const isSearching = useStore(search, ({ isOpen }) => isOpen);
+  const isSelecting = useStore(search, ({ selected }) => selected !== null);
+  const showNewest = search.getState().end;
 
   return (
-    <ToastArea>
-      <ScreenHeader
-        title={t("app.tabs.History")}
-        leading={<Mark size={space(8)} />}
-        trailing={
-          <>
-            <PinOrderButton />
-            <HeaderButton
-              icon="paperclip"
-              label={t("history.addFile")}
-              onPress={addFile}
-            />
-          </>
-        }
-      />
-      <View style={styles.toolbar}>
-        <SearchField search={search} />
-        <PasteButton onSaved={showNewest} />
-      </View>
-      {isSearching ? (
-        <FilterChips search={search} />
-      ) : (
-        <View style={styles.banner}>
-          <FaultBanner />
-          <SyncBanner />
+    <View
+      style={styles.list}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <ToastArea>
+        {isSelecting ? (
+          <SelectionHeader search={search} />
+        ) : (
+          <Header search={search} />
+        )}
+        <View style={styles.toolbar}>
+          <SearchField search={search} />
+          <PasteButton onSaved={showNewest} />
         </View>
-      )}
-      <Results search={search} {...selection} />
-    </ToastArea>
+        {isSearching ? (
+          <FilterChips search={search} />
+        ) : (
+          <View style={styles.banner}>
+            <FaultBanner />
+            <SyncBanner />
+          </View>
+        )}
+        <IndexingNote />
+        <Results {...props} width={width} />
+      </ToastArea>
+      {isSelecting && <SelectionActions search={search} />}
+    </View>
   );
 };

@@ -1,8 +1,6 @@
 import { HeaderButton } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
-import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
-import { StyleSheet, View } from "react-native";
 import { useFirstPins } from "../services/usePinOrder";
 
 /** Shows once there is a second pin. */
@@ -11,14 +9,10 @@ export const PinOrderButton = () => {
   if (!useFirstPins(1).data?.next) return null;
 
   return (
-    <View style={styles.button}>
-      <HeaderButton
-        icon="swap-vertical"
-        label={t("pinOrder.title")}
-        onPress={() => navigation.navigate("PinOrder")}
-      />
-    </View>
+    <HeaderButton
+      icon="swap-vertical"
+      label={t("pinOrder.title")}
+      onPress={() => navigation.navigate("PinOrder")}
+    />
   );
 };
-
-const styles = StyleSheet.create({ button: { marginEnd: space(1) } });

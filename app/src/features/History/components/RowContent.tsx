@@ -1,4 +1,5 @@
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
+import { Marked } from "@jackdaw/app/src/common/components/Marked";
 import { createRequiredContext } from "@jackdaw/app/src/common/hooks/createRequiredContext";
 import {
   makeStyles,
@@ -6,21 +7,35 @@ import {
 } from "@jackdaw/app/src/common/theme/makeStyles";
 import { useIsSyncing } from "@jackdaw/app/src/features/Sync";
 import { describeAge } from "@jackdaw/common/clips/age";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { titleOf } from "@jackdaw/common/clips/preview";
-import { highlight } from "@jackdaw/common/search/excerpt";
+import { shortTitleOf, titleOf } from "@jackdaw/common/clips/preview";
+import type { ListedClip } from "@jackdaw/common/clips/query";
+import { excerpt } from "@jackdaw/common/search/excerpt";
 import { t } from "@jackdaw/common/translations/translate";
-import { Text, View } from "react-native";
+import { Pressable, Text, View, type PressableProps } from "react-native";
 import { ClipTile } from "./ClipTile";
 
 const SEPARATOR = " · ";
 const NO_BREAK_SPACE = "\u00a0";
 
-interface ShownClip {
-  clip: ClipSummary;
+// In points.
+/** What margins, tile and chevron take of a list's width. */
+const FRAME_WIDTH = 142;
+/** An average letter of a preview, with its share of what the ends of lines waste. */
+const LETTER_WIDTH = 9.5;
+/** With very large text, a result takes more lines rather than show fewer letters than this. */
+const LEAST_ROOM = 28;
+
+/** How many letters two lines of a row hold. */
+export const roomOf = (listWidth: number, fontScale: number) =>
+  Math.max(
+    LEAST_ROOM,
+    Math.floor((2 * (listWidth - FRAME_WIDTH)) / (LETTER_WIDTH * fontScale)),
+  );
+
+export interface ShownClip {
+  clip: ListedClip;
   isLocked: boolean;
-  /** The words that are searched for. */
-  words: readonly string[];
+  room: number;
   now: number;
 }
 
@@ -28,32 +43,41 @@ const [ShownClipContext, useShownClip] =
   createRequiredContext<ShownClip>("ShownClip");
 export { ShownClipContext };
 
-/** A row's tile and preview, and where and when the clip was copied. */
+/** A row's tile, name and preview, and where and when the clip was copied. */
 export const RowContent = () => {
-  const { clip, isLocked, words, now } = useShownClip();
+  const { clip, isLocked, room, now } = useShownClip();
+  const { name, match } = clip;
   const styles = useStyles();
   const { mutedText } = usePalette();
   const isPending = useIsSyncing() && clip.syncState !== "synced";
   const facts = [clip.sourceDevice, describeAge(clip.copiedAt, now)];
   // Search results share one card, so there a pin has to say that it is one.
-  if (words.length > 0 && clip.pinnedAt !== null)
-    facts.unshift(t("clip.pinned"));
+  if (match && clip.pinnedAt !== null) facts.unshift(t("clip.pinned"));
+
+  // A result is cut around its match and never by a count of lines, so that the match always shows.
+  const lines = name === null ? 2 : 1;
+  const fitted = (text: string) =>
+    match
+      ? {
+          children: (
+            <Marked
+              text={excerpt(text, match, (room * lines) / 2)}
+              query={match.query}
+            />
+          ),
+        }
+      : { children: text, numberOfLines: lines };
 
   return (
     <>
-      <ClipTile clip={clip} isLocked={isLocked} />
+      <View role="img" aria-label={t(`clip.kind.${clip.kind}`)}>
+        <ClipTile clip={clip} isLocked={isLocked} />
+      </View>
       <View style={styles.words}>
-        <Text numberOfLines={2} style={styles.preview}>
-          {highlight(titleOf(clip), words).map(({ text, isMatch }, index) =>
-            isMatch ? (
-              <Text key={index} testID="match" style={styles.match}>
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        {name !== null && (
+          <Text style={[styles.preview, styles.name]} {...fitted(name)} />
+        )}
+        <Text style={styles.preview} {...fitted(titleOf(clip))} />
         <Text style={styles.facts}>
           {facts.join(SEPARATOR)}
           {isPending && (
@@ -70,13 +94,21 @@ export const RowContent = () => {
   );
 };
 
+export const DetailsButton = (props: PressableProps) => {
+  const { clip } = useShownClip();
+  const name = clip.name ?? shortTitleOf(clip);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("history.details", { name })}
+      {...props}
+    />
+  );
+};
+
 const useStyles = makeStyles((palette) => ({
   words: { flex: 1 },
   preview: { color: palette.text, fontSize: 16, lineHeight: 22 },
-  match: {
-    backgroundColor: palette.tint,
-    color: palette.onTint,
-    fontWeight: "700",
-  },
+  name: { fontWeight: "600" },
   facts: { color: palette.mutedText, fontSize: 13, lineHeight: 18 },
 }));

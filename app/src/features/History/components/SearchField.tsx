@@ -2,15 +2,13 @@ import { Field } from "@jackdaw/app/src/common/components/Field";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { BUTTON_HEIGHT } from "@jackdaw/app/src/common/components/PillButton";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
+import { LONGEST_QUERY } from "@jackdaw/common/search/search";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "react-native-paper";
 import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
-
-/** A whole pasted document would make a slow query, and its start finds the same clip. */
-const LONGEST_QUERY = 500;
 
 const Input = ({ search }: { search: SearchStore }) => {
   const { isOpen, query, open, narrow } = useStore(search);

@@ -2,6 +2,7 @@ import { SafeFrame } from "@jackdaw/app/src/common/components/SafeFrame";
 import { useIsWide } from "@jackdaw/app/src/common/hooks/useIsWide";
 import {
   useAppNavigation,
+  type StackRoutes,
   type TabRoutes,
 } from "@jackdaw/app/src/common/routes";
 import { ClipPane } from "@jackdaw/app/src/features/ClipDetail";
@@ -18,9 +19,10 @@ export const HistoryScreen = ({
   const styles = useStylesHistoryScreen();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [opened, setOpened] = useState<StackRoutes["ClipDetail"]>();
   const openScreen = useCallback(
-    (id: string) => navigation.navigate("ClipDetail", { id }),
+    (clip: StackRoutes["ClipDetail"]) =>
+      navigation.navigate("ClipDetail", clip),
     [navigation],
   );
 
@@ -33,16 +35,14 @@ export const HistoryScreen = ({
   return (
     <SafeFrame>
       <View style={styles.panes}>
-        <View style={styles.list}>
-          <HistoryPane
-            search={search}
-            selectedId={isWide ? selectedId : null}
-            onOpen={isWide ? setSelectedId : openScreen}
-          />
-        </View>
+        <HistoryPane
+          search={search}
+          openId={isWide ? opened?.id : undefined}
+          onOpen={isWide ? setOpened : openScreen}
+        />
         {isWide && (
           <View style={styles.detail}>
-            <ClipPane id={selectedId} />
+            <ClipPane clip={opened} />
           </View>
         )}
       </View>

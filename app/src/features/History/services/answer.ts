@@ -1,43 +1,52 @@
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { describeHidden } from "@jackdaw/common/clips/query";
-import { wordsOf } from "@jackdaw/common/search/match";
+import {
+  describeHidden,
+  sectionOf,
+  type ListedClip,
+} from "@jackdaw/common/clips/query";
 import type { HistoryPage } from "./page";
 
 /** A clip with its place in a card. */
 export interface HistoryItem {
-  clip: ClipSummary;
+  clip: ListedClip;
   opensCard: boolean;
   closesCard: boolean;
+  /** The last of many pins has a button under it. */
+  pinsButton: "showAll" | "showFewer" | null;
 }
 
 export type HistoryAnswer = NonNullable<ReturnType<typeof answerOf>>;
 
 /** All that the list draws. It comes from one query, so rows, highlights and banner always agree. */
 export const answerOf = ({ pages }: { pages: HistoryPage[] }) => {
-  const last = pages.at(-1);
-  if (!last) return null;
+  const [first] = pages;
+  if (!first) return null;
 
-  const { query, isShort, freeCounts, next } = last;
-  const words = wordsOf(query.search ?? "");
-  const isSearch = words.length > 0;
-  const isNarrowed = isSearch || Boolean(query.kind ?? query.pinnedOnly);
-  const clips = pages.flatMap((page) => page.clips);
-
-  const shareCard = (clip: ClipSummary, neighbour?: ClipSummary) =>
-    neighbour !== undefined &&
-    (isNarrowed || (clip.pinnedAt === null) === (neighbour.pinnedAt === null));
+  const { query, isNarrowed, isShort, hasManyPins, hidesPins, freeCounts } =
+    first;
+  // A clip that moves while the pages are read can be on two of them.
+  const clips = [
+    ...new Map(
+      pages.flatMap((page) => page.clips).map((clip) => [clip.id, clip]),
+    ).values(),
+  ];
+  const sections = clips.map((clip) => sectionOf(clip, isNarrowed));
+  const pinsButton = hidesPins ? "showAll" : "showFewer";
 
   return {
     query,
-    words,
     isNarrowed,
     isShort,
-    hasMore: next !== null,
-    items: clips.map((clip, index): HistoryItem => ({
-      clip,
-      opensCard: !shareCard(clip, clips[index - 1]),
-      closesCard: !shareCard(clip, clips[index + 1]),
-    })),
-    lockedMessage: freeCounts && describeHidden(freeCounts, isSearch),
+    hasMore: pages.at(-1)?.next !== null,
+    items: clips.map((clip, index): HistoryItem => {
+      const closesCard = sections[index] !== sections[index + 1];
+      const endsPins = closesCard && clip.pinnedAt !== null;
+      return {
+        clip,
+        opensCard: sections[index] !== sections[index - 1],
+        closesCard,
+        pinsButton: hasManyPins && endsPins ? pinsButton : null,
+      };
+    }),
+    lockedMessage: freeCounts && describeHidden(freeCounts.hidden, isNarrowed),
   };
 };

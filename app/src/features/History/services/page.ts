@@ -1,32 +1,64 @@
-import type { ClipQuery, Cursor } from "@jackdaw/common/clips/query";
+import {
+  PAST_PINS,
+  type ClipQuery,
+  type Cursor,
+} from "@jackdaw/common/clips/query";
 import type { ClipLibrary } from "@jackdaw/common/history";
+import { isBlank } from "@jackdaw/common/search/search";
 
 // In clips.
 /** A history this short is drawn whole, as the free tier's is, so buying Pro only adds rows to it. */
 const SHORT_HISTORY = 40;
 /** A screenful, so that a search answers quickly. */
-const FIRST_PAGE = 30;
+export const FIRST_PAGE = 20;
 /** Large, since every page that was scrolled past is read again after a change. */
 const LATER_PAGE = 200;
+/** More would push a newly saved clip off a small screen. */
+const FEW_PINS = 3;
 
 const limitOf = (isShort: boolean, after: Cursor | null) => {
   if (isShort) return Number.MAX_SAFE_INTEGER;
   return after ? LATER_PAGE : FIRST_PAGE;
 };
 
+export const isFiltered = ({ search, ...filters }: ClipQuery) =>
+  Object.values(filters).some(Boolean);
+
+interface HistoryView {
+  query: ClipQuery;
+  isPro: boolean;
+  showsAllPins: boolean;
+}
+
 export type HistoryPage = Awaited<ReturnType<typeof readPage>>;
 
 export const readPage = async (
   library: ClipLibrary,
-  isPro: boolean,
-  query: ClipQuery,
+  { query, isPro, showsAllPins }: HistoryView,
   after: Cursor | null,
 ) => {
   const isShort = !isPro || (await library.count()).visible <= SHORT_HISTORY;
+  const isNarrowed = !isBlank(query.search) || isFiltered(query);
+  const pins =
+    isNarrowed || after
+      ? []
+      : (await library.list({ pinnedOnly: true }, { limit: FEW_PINS + 1 }))
+          .clips;
+  const hasManyPins = pins.length > FEW_PINS;
+  const hidesPins = hasManyPins && !showsAllPins;
+  const { clips, next } = await library.list(query, {
+    after: hidesPins ? PAST_PINS : after,
+    limit: limitOf(isShort, after),
+  });
+
   return {
-    ...(await library.list(query, { after, limit: limitOf(isShort, after) })),
+    clips: hidesPins ? [...pins.slice(0, FEW_PINS), ...clips] : clips,
+    next,
     query,
+    isNarrowed,
     isShort,
+    hasManyPins,
+    hidesPins,
     /** Null with Pro, which hides nothing. */
     freeCounts: isPro ? null : await library.count(query),
   };

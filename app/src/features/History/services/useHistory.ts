@@ -8,9 +8,9 @@ import { answerOf } from "./answer";
 import { readPage } from "./page";
 
 /** The last answer stays on screen until the next is whole, and only the newest query is ever answered. */
-export const useHistory = (query: ClipQuery) => {
+export const useHistory = (query: ClipQuery, showsAllPins: boolean) => {
   const { library, finds } = useServices();
-  const isPro = useIsPro();
+  const view = { query, showsAllPins, isPro: useIsPro() };
   useEffect(() => finds.postpone(), [finds, query]);
 
   const {
@@ -21,8 +21,8 @@ export const useHistory = (query: ClipQuery) => {
     fetchNextPage,
     refetch,
   } = useInfiniteQuery({
-    queryKey: [...LISTS_KEY, query, isPro],
-    queryFn: ({ pageParam }) => readPage(library, isPro, query, pageParam),
+    queryKey: [...LISTS_KEY, view],
+    queryFn: ({ pageParam }) => readPage(library, view, pageParam),
     initialPageParam: null as Cursor | null,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,

@@ -1,7 +1,7 @@
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
-import type { ClipSummary } from "@jackdaw/common/clips/clip";
+import type { ListedClip } from "@jackdaw/common/clips/query";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import {
   useLanding,
@@ -10,24 +10,30 @@ import {
 import useLatestCallback from "use-latest-callback";
 import { useSwipe } from "./useSwipe";
 
-export type RowAction = "copy" | "togglePin" | "remove" | "open" | "showMenu";
+type ListAction = "open" | "showMenu" | "select";
+export type RowAction = "copy" | "togglePin" | "remove" | ListAction;
 
 export const SWIPES = { right: "togglePin", left: "remove" } as const;
 
 /** What fingers do to a list. Each gesture acts on the clip that was under the finger when it landed. */
 export const useRowGestures = (
-  own: Record<"open" | "showMenu", (clip: ClipSummary) => void>,
+  own: Record<ListAction, (clip: ListedClip) => void>,
+  maySwipe: boolean,
 ) => {
   const navigation = useAppNavigation();
   const isPro = useIsPro();
   const actions = { ...useClipActions(), ...own };
-  const { land, take, meantBy } = useLanding<ClipSummary>();
+  const { land, take, meantBy } = useLanding<ListedClip>();
 
-  const swipe = useSwipe(take, (clip, direction) =>
+  const takeToSwipe = () => {
+    const clip = take();
+    return maySwipe ? clip : null;
+  };
+  const swipe = useSwipe(takeToSwipe, (clip, direction) =>
     actions[SWIPES[direction]](clip),
   );
   const press = useLatestCallback(
-    (action: RowAction, event: PressEvent, shown: ClipSummary) => {
+    (action: RowAction, event: PressEvent, shown: ListedClip) => {
       const clip = meantBy(event, shown);
       if (!clip) return;
 

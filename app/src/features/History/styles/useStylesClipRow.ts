@@ -22,7 +22,7 @@ export const useStylesClipRow = makeStyles((palette) => ({
     marginBottom: space(4),
   },
   row: { backgroundColor: palette.surface, flexDirection: "row" },
-  selected: {
+  open: {
     backgroundColor: palette.background,
     boxShadow: `inset 3px 0 0 ${palette.primary}`,
   },
@@ -41,5 +41,15 @@ export const useStylesClipRow = makeStyles((palette) => ({
     outlineOffset: -2,
     width: MIN_TARGET,
   },
+  pinsButton: {
+    alignItems: "center",
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
+    borderTopWidth: 1,
+    justifyContent: "center",
+    minHeight: MIN_TARGET,
+    outlineOffset: -2,
+  },
+  pinsLabel: { color: palette.primary, fontSize: 15, fontWeight: "600" },
   pressed: { opacity: 0.6 },
 }));

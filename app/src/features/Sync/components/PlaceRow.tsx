@@ -1,11 +1,7 @@
-import {
-  Glyph,
-  type GlyphName,
-} from "@jackdaw/app/src/common/components/Glyph";
-import { Row } from "@jackdaw/app/src/common/components/Row";
+import type { GlyphName } from "@jackdaw/app/src/common/components/Glyph";
+import { RadioRow } from "@jackdaw/app/src/common/components/RadioRow";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { useToasts } from "@jackdaw/app/src/common/services/toasts";
-import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import type { CloudPlace } from "@jackdaw/common/sync/cloudPlace";
 import { t } from "@jackdaw/common/translations/translate";
 import { useSyncStatus } from "../services/useSyncStatus";
@@ -20,7 +16,6 @@ const ICONS: Record<CloudPlace["kind"], GlyphName> = {
 export const PlaceRow = ({ kind }: Pick<CloudPlace, "kind">) => {
   const { sync } = useServices();
   const { attempt, show } = useToasts();
-  const { primary, mutedText } = usePalette();
   const isChosen = useSyncStatus(
     ({ place, phase }) => place === kind && phase !== "localOnly",
   );
@@ -31,9 +26,8 @@ export const PlaceRow = ({ kind }: Pick<CloudPlace, "kind">) => {
   };
 
   return (
-    <Row
-      role="radio"
-      aria-checked={isChosen}
+    <RadioRow
+      isChosen={isChosen}
       icon={ICONS[kind]}
       title={
         label === null
@@ -41,12 +35,6 @@ export const PlaceRow = ({ kind }: Pick<CloudPlace, "kind">) => {
           : t("sync.chosenFolder", { label })
       }
       description={t(`sync.place.${kind}.reach`)}
-      trailing={
-        <Glyph
-          name={isChosen ? "radiobox-marked" : "radiobox-blank"}
-          color={isChosen ? primary : mutedText}
-        />
-      }
       onPress={() => attempt(choose)}
     />
   );

@@ -1,0 +1,78 @@
+import { cpSync } from "node:fs";
+import { join } from "node:path";
+import { connectBetterSqlite } from "@jackdaw/desktop/src/main/storage/betterSqlite";
+import { addHistory } from "@jackdaw/dev/src/samples/history";
+import { sql } from "drizzle-orm";
+import { numbered, openLibrary } from "../support/library";
+import { scratchFolder } from "../support/scratch";
+
+/** The sample of database 5, under 1,500 newer clips with entries as that release wrote them. */
+const releasedHistory = async () => {
+  const folder = scratchFolder();
+  cpSync(join(__dirname, "../samples/database-5"), folder, { recursive: true });
+  const { query, close } = await connectBetterSqlite(join(folder, "clips.db"));
+  await query(
+    `INSERT INTO clips (rank, id, kind, byte_size, hash, source_device, created_at, updated_at,
+      pin_updated_at, sync_state, copied_at, preview, text)
+    SELECT at * 1024, text, 'text', 9, text, 'Phone', at, at, 0, 'synced', at, text, json_quote(text)
+    FROM (SELECT value AS text, key + 1 + (SELECT max(created_at) FROM clips) AS at FROM json_each(?))`,
+    [JSON.stringify(numbered(1_500))],
+  );
+  await query(
+    `INSERT INTO search_entries SELECT rank, kind, replace(preview, ' ', char(10)) FROM clips WHERE id = hash`,
+    [],
+  );
+  await query(
+    `DELETE FROM search_queue WHERE rank IN (SELECT rank FROM clips WHERE id = hash)`,
+    [],
+  );
+  await close();
+  return folder;
+};
+
+test("a released history is searched whole while it is indexed anew, also across a restart", async () => {
+  const folder = await releasedHistory();
+  const first = await openLibrary({ folder });
+  expect(await first.previews({ search: "lodz" })).toEqual([
+    "Crème brûlée in Łódź",
+  ]);
+  first.library.indexing.subscribe(first.library.stop);
+  await first.library.indexAll();
+  expect(first.library.indexing.getState()).toBe(33);
+  await first.database.close();
+
+  const { library, database, previews } = await openLibrary({ folder });
+  expect(await previews({ search: "lodz" })).toHaveLength(1);
+  expect(await library.idsOf({ search: "clip" })).toHaveLength(1_500);
+  await library.remove(["clip 7", "clip 1500"]);
+  const shares = [];
+  library.indexing.subscribe((share) => shares.push(share));
+  await library.indexAll();
+
+  expect(shares).toEqual([66, null]);
+  expect(await library.idsOf({ search: "clip" })).toHaveLength(1_498);
+  expect(await previews({ search: "creme bruule" })).toHaveLength(1);
+  const tables = await database.read((db) =>
+    db.values(sql`SELECT name FROM sqlite_schema`),
+  );
+  expect(tables.join()).not.toContain("search_grams");
+});
+
+test("after a mass deletion, and its Undo, search is right at every step", async () => {
+  const device = await openLibrary();
+  const { library } = device;
+  await addHistory(device, [...numbered(400), "lemon tart"]);
+  const ids = await library.idsOf({ search: "clip 3" });
+  const found = async () => [
+    (await library.count({ search: "clip" })).visible,
+    await device.previews({ search: "lemon" }),
+  ];
+
+  await library.remove(ids);
+  await library.tidy();
+  expect(await found()).toEqual([400 - ids.length, ["lemon tart"]]);
+  await library.restore(ids);
+  expect(await found()).toEqual([400, ["lemon tart"]]);
+  await library.indexAll();
+  expect(await found()).toEqual([400, ["lemon tart"]]);
+});
