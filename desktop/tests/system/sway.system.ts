@@ -10,6 +10,10 @@ const NEEDS = {
   foot: "foot",
   mousepad: "mousepad",
 };
+const SECRET = {
+  "text/plain": Buffer.from("hush"),
+  "x-kde-passwordManagerHint": Buffer.from("secret"),
+};
 const AWKWARD = "\t <b>Crème</b> brûlée  \nשלום 👩‍💻 $(date) \\n\n";
 
 const focusedIn = (node) =>
@@ -111,10 +115,7 @@ describeWith(NEEDS, "under sway", () => {
       await openSway();
     const wayland = await connectToWayland(socket);
     const asked = jest.spyOn(wayland, "takeDescriptor");
-    await openDataControl(wayland).offer("clipboard", {
-      "text/plain": Buffer.from("hush"),
-      "x-kde-passwordManagerHint": Buffer.from("secret"),
-    });
+    await openDataControl(wayland).offer("clipboard", SECRET);
     await openPicker();
 
     const vault = await openTerminal("org.keepassxc.KeePassXC");
@@ -130,6 +131,19 @@ describeWith(NEEDS, "under sway", () => {
     await end(vault);
     await save("blue door");
     expect(jackdaw.texts()).toEqual(["blue door"]);
+  });
+
+  test("an app that empties the clipboard between a secret and its next copy has that saved", async () => {
+    const { socket, jackdaw, openTerminal } = await openSway();
+    await openTerminal("notes");
+    const { offer } = openDataControl(await connectToWayland(socket));
+    for (const formats of [
+      SECRET,
+      {},
+      { "text/plain": Buffer.from("blue door") },
+    ])
+      await offer("clipboard", formats);
+    await eventually(() => expect(jackdaw.texts()).toEqual(["blue door"]));
   });
 
   test("a timed clear erases its token, and an app that quits does not", async () => {

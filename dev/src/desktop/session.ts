@@ -73,6 +73,7 @@ export const createSession = (needs: Needs = {}) => {
     NODE_ENV: "production",
     HOME: home,
     XDG_RUNTIME_DIR: home,
+    TMPDIR: home,
     LANG: "C.UTF-8",
     DBUS_SESSION_BUS_ADDRESS: "disabled:",
     DBUS_SYSTEM_BUS_ADDRESS: "disabled:",

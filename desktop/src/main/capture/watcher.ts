@@ -83,7 +83,8 @@ export const watchClipboard = ({
     if (!isBlankText && !(await offer.wasCleared())) return;
 
     const { text } = replaced;
-    if (saver.drop(text) || (await core.eraseCleared(text))) {
+    const wasWaiting = saver.drop(text);
+    if ((await core.eraseCleared(text)) || wasWaiting) {
       erasedText.setState(text);
       forgetting.cancel();
       forgetting.ringWithin(SECOND_THOUGHTS_MS);

@@ -16,7 +16,9 @@ const hasRoomForLogIndex = (connection: Sqlite.Database) => {
     connection.pragma("user_version");
     return true;
   } catch (error) {
-    return (error as NodeJS.ErrnoException).code !== "SQLITE_IOERR_SHMSIZE";
+    return !(error as NodeJS.ErrnoException).code?.startsWith(
+      "SQLITE_IOERR_SHM",
+    );
   }
 };
 

@@ -1,6 +1,6 @@
 import { isProtected } from "@jackdaw/common/capture/markers";
 import { createSignal } from "@jackdaw/common/system/signal";
-import { isBrowser } from "../appKinds";
+import { isTerminal } from "../appKinds";
 import { formatsOf } from "../linux/formats";
 import { HAND_OVER_MS, offerOf } from "../linux/selection";
 import type { Offer, SystemClipboard } from "../platform";
@@ -41,7 +41,8 @@ export const openClipboard = (
   const isHandedOver = (state: State, gap: State, copy: State) => {
     if (gap === copy || state.at - gap.at > HAND_OVER_MS) return false;
     if (copy.window && !toplevels.isOpen(copy.window)) return true;
-    return isProtected(copy) && !isBrowser(state.window?.app);
+    // A command-line tool has no window to close.
+    return isTerminal(copy.window?.app) && isProtected(copy);
   };
 
   control.onSelection((types) => {
