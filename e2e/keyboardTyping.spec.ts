@@ -5,6 +5,14 @@ import { expect } from "./support/test";
 const centresOf = (keyboard, word: string) =>
   Promise.all(Array.from(word, (letter) => centreOf(keyboard.key(letter))));
 
+/** Keeps the mouse down on one thing until another shows. */
+const holdUntil = async (held, shown) => {
+  await held.hover();
+  await held.page().mouse.down();
+  await shown.waitFor();
+  await held.page().mouse.up();
+};
+
 test("acceptance 10: UPPERCASE changes the selected text", async ({
   keyboard,
 }) => {
@@ -62,7 +70,7 @@ test("sliding on the space bar moves the cursor, and a held Backspace repeats", 
   await expect(message).toHaveValue("n tea");
 });
 
-test("an emoji is found, and is then among the recent ones", async ({
+test("an emoji is found, takes a skin tone, and is then among the recent ones", async ({
   keyboard,
 }) => {
   const message = await keyboard.openOn();
@@ -70,14 +78,16 @@ test("an emoji is found, and is then among the recent ones", async ({
   await keyboard.root.getByRole("tab", { name: "Food and drink" }).click();
   await keyboard.button("lemon").click();
   await keyboard.button("Search emoji").click();
-  await keyboard.type("duck");
-  await keyboard.button("duck").click();
-  await expect(message).toHaveValue("🍋🦆");
+  await keyboard.type("thumb");
+  const toned = keyboard.button("thumbs up: medium skin tone");
+  await holdUntil(keyboard.button("thumbs up"), toned);
+  await toned.click();
+  await expect(message).toHaveValue("🍋👍🏽");
 
   await keyboard.button("Keys").click();
   await keyboard.button("Emoji").click();
   await expect(keyboard.root.getByRole("list", { name: "Recent" })).toHaveText(
-    "🦆🍋",
+    "👍🏽🍋",
   );
 });
 
@@ -161,6 +171,36 @@ test.describe("on a phone's touch screen", () => {
     }
     await send("touchEnd", held);
     await expect(message).toHaveValue("The quick brown fox");
+  });
+});
+
+test.describe("on the narrowest phone", () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test("no suggestion is cut short, and holding a learned one forgets it", async ({
+    keyboard,
+  }) => {
+    const message = await keyboard.openOn();
+    const words = keyboard.root.getByRole("group", { name: "Suggestions" });
+    await message.fill("misunderst");
+    const long = words.getByText(/misunderst/);
+    await expect(long).toHaveCount(3);
+    expect(
+      await long.evaluateAll((labels) =>
+        labels.filter((label) => label.scrollWidth > label.clientWidth),
+      ),
+    ).toEqual([]);
+
+    await message.fill("so ");
+    await keyboard.type("teh ");
+    await keyboard.button("Backspace").click();
+    await keyboard.type("teh teh");
+    await holdUntil(
+      keyboard.button("teh"),
+      keyboard.root.getByText("Forgot “teh”"),
+    );
+    await keyboard.type(" ");
+    await expect(message).toHaveValue("so teh teh the ");
   });
 });
 

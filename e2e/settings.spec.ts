@@ -37,6 +37,9 @@ test("every switch outlives a launch, and contacts need permission", async ({
   for (const [name, wasOn] of Object.entries(DEFAULTS))
     await expect(toggle(name)).toBeChecked({ checked: !wasOn });
 
+  await phone.setSwitch("Allow contacts", false);
+  await expect(toggle("Learn from contacts")).not.toBeChecked();
+
   await phone.copy("from the Lock Screen");
   await phone.press("Quick save");
   await expect(history.rows).toHaveText([/from the Lock Screen/]);
