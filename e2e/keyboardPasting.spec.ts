@@ -115,7 +115,7 @@ test("at 320 px, a field gets its sort of clip, and parts of a clip are pasted",
 
   const notes = await keyboard.openOn("Notes");
   await button("Clips").click();
-  await keyboard.hold(tile("Home"));
+  await keyboard.hold(tile("Home:"));
   await expectWhole(button("Unpin"), button("Paste"), button("Pick words"));
   await part("United States").click();
   await part("14 Alder Row").click();

@@ -57,7 +57,8 @@ export const openArchive = async ({
     json: string,
   ) => {
     const hash = await crypto.sha256(json);
-    await put(fileOf(hash).name, json);
+    // A file with no percent sign crosses a phone's bridge as it is.
+    await put(fileOf(hash).name, json.replaceAll("%", "\\u0025"));
     return hash;
   };
 

@@ -59,12 +59,18 @@ export const exactContest = <Item extends Placed>(
 };
 
 export const closeContest = <Item extends Placed>(
+  search: Search,
   close: CloseSearch,
 ): Contest<Item> => {
   /** The best of each cost, with each word left out. Their numbers count too. */
   const groups = new Map<string, Result<Item>[]>();
   let best: Result<Item>[] | undefined;
   const bestNow = () => (best ??= bestClose([...groups.values()].flat()));
+
+  /** A lookup for just what was typed would find only the exact matches again. */
+  const goesFurther = ({ terms, spellings = [] }: Lookup) =>
+    spellings.some(({ length }) => length > 0) ||
+    search.terms.some((term) => !terms.includes(term));
 
   /** The list of lookups that leaves out the same word, or none. */
   const listOf = ({ omitted }: Result<Item>) =>
@@ -96,10 +102,12 @@ export const closeContest = <Item extends Placed>(
       best = undefined;
     },
     lookups: (shelf) =>
-      close.lookups.flatMap((list) => {
-        const ceiling = ceilingOf(list, shelf);
-        return list.findLast(({ cost }) => cost <= ceiling) ?? [];
-      }),
+      close.lookups
+        .flatMap((list) => {
+          const ceiling = ceilingOf(list, shelf);
+          return list.findLast(({ cost }) => cost <= ceiling) ?? [];
+        })
+        .filter(goesFurther),
     best: bestNow,
   };
 };

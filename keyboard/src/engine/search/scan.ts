@@ -1,15 +1,11 @@
-import {
-  closeSearchFor,
-  FEW_MATCHES,
-  type Lookup,
-} from "@jackdaw/common/search/close";
+import { closeSearchFor, FEW_MATCHES } from "@jackdaw/common/search/close";
 import { searchable } from "@jackdaw/common/search/match";
 import { shelfOf } from "@jackdaw/common/search/results";
 import { searchFor, type Search } from "@jackdaw/common/search/search";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import { closeContest, exactContest, type Contest } from "./contests";
 import type { Pace } from "./pace";
-import { sieveOf, type Sieve } from "./sieve";
+import { sift } from "./sieve";
 import { entryOf, type Entry, type Source, type Sources } from "./sources";
 import { gatherVocabulary } from "./vocabulary";
 
@@ -32,8 +28,7 @@ export const createScan = (
   const exact = exactContest<Entry>(search, limit);
   let close: Contest<Entry> | undefined;
   let isPartial = false;
-  const vocabulary = gatherVocabulary(search);
-  const sieves = new Map<Lookup, Sieve>();
+  const vocabulary = gatherVocabulary(search, sources.spellings);
   const hasFew = () => exact.best().length < FEW_MATCHES;
   /** An exact match is no close one. */
   const taken = new Set<string>();
@@ -41,17 +36,11 @@ export const createScan = (
   /** False once no older clip can win. */
   const searchSource = async (contest: Contest<Entry>, source: Source) => {
     const lookups = contest.lookups(source.lowestShelf);
-    const entered = new Set<number>();
-    for (const lookup of lookups) {
-      await pace.rest();
-      const sieve = sieves.get(lookup) ?? sieveOf(lookup);
-      sieves.set(lookup, sieve);
-      for (const { index, text } of sieve(source.lines, source.vocabulary)) {
-        if (pace.isDue()) await pace.rest();
-        const entry = entered.has(index) ? null : source.entryAt(index);
-        entered.add(index);
-        if (entry && !taken.has(entry.key)) contest.enter(entry, text);
-      }
+    await pace.rest();
+    for (const { index, text } of sift(source, lookups)) {
+      if (pace.isDue()) await pace.rest();
+      const entry = source.entryAt(index);
+      if (entry && !taken.has(entry.key)) contest.enter(entry, text);
     }
     await pace.rest();
     if (!close && hasFew()) vocabulary.add(source.vocabulary);
@@ -113,7 +102,8 @@ export const createScan = (
 
     for (const { item } of exact.best()) taken.add(item.key);
     close = closeContest(
-      closeSearchFor(search, vocabulary.words, taken.size > 0),
+      search,
+      closeSearchFor(search, vocabulary.finish(), taken.size > 0),
     );
     await searchAll(close);
   };

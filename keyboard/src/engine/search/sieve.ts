@@ -1,6 +1,7 @@
 import type { Lookup } from "@jackdaw/common/search/close";
 import { escaped, INSIDE, sourceOf, WHOLE } from "@jackdaw/common/search/term";
 import { isWordEdge, LETTERS } from "@jackdaw/common/search/words";
+import type { Source } from "./sources";
 
 // Judging every clip would take seconds on Hermes. As the app's index does, the sieve proposes a
 // few, and never misses one that matches.
@@ -59,7 +60,7 @@ const holds = (line: string, { pattern, words }: Need) =>
   patternAt(line, pattern) >= 0 ||
   words.some((word) => wordAt(line, word) >= 0);
 
-export interface Proposal {
+interface Proposal {
   /** Of its line, from 0. */
   index: number;
   text: string;
@@ -76,28 +77,48 @@ const numbered = (lines: string, byStart: Map<number, string>) => {
     });
 };
 
-export type Sieve = ReturnType<typeof sieveOf>;
+const known = new WeakMap<Lookup, Need[]>();
 
-/** Returns what gives, in order, the lines of a volume that may meet the lookup. */
-export const sieveOf = (lookup: Lookup) => {
-  const [rarest, ...others] = needsOf(lookup);
+/** Lookups that share their rarest need share the pass for it. */
+const passesFor = (lookups: readonly Lookup[]) => {
+  const passes = new Map<string, { rarest: Need; rests: Need[][] }>();
+  for (const lookup of lookups) {
+    const needs = known.get(lookup) ?? needsOf(lookup);
+    known.set(lookup, needs);
+    const [rarest, ...rest] = needs;
+    if (!rarest) continue;
 
-  return (lines: string, vocabulary: () => string) => {
-    const kept = new Map<number, string>();
-    const sift = (next: (from: number) => number) => {
-      for (let at = next(0); at >= 0;) {
-        const start = lines.lastIndexOf("\n", at) + 1;
-        const end = lines.indexOf("\n", at);
-        const line = lines.slice(start, end < 0 ? undefined : end);
-        if (others.every((need) => holds(line, need))) kept.set(start, line);
-        at = end < 0 ? -1 : next(end + 1);
-      }
-    };
+    const key = [rarest.pattern.source, ...rarest.words].join(" ");
+    passes.set(key, {
+      rarest,
+      rests: [rest, ...(passes.get(key)?.rests ?? [])],
+    });
+  }
+  return [...passes.values()];
+};
 
-    if (rarest) sift((from) => patternAt(lines, rarest.pattern, from));
-    for (const word of rarest?.words ?? [])
-      if (vocabulary().includes(word))
-        sift((from) => wordAt(lines, word, from));
-    return numbered(lines, kept);
+/** The lines that may meet one of the lookups, in order. */
+export const sift = (
+  { lines, vocabulary }: Pick<Source, "lines" | "vocabulary">,
+  lookups: readonly Lookup[],
+) => {
+  const kept = new Map<number, string>();
+  const pass = (rests: Need[][], next: (from: number) => number) => {
+    for (let at = next(0); at >= 0;) {
+      const start = lines.lastIndexOf("\n", at) + 1;
+      const end = lines.indexOf("\n", at);
+      const line = lines.slice(start, end < 0 ? undefined : end);
+      if (rests.some((rest) => rest.every((need) => holds(line, need))))
+        kept.set(start, line);
+      at = end < 0 ? -1 : next(end + 1);
+    }
   };
+
+  for (const { rarest, rests } of passesFor(lookups)) {
+    pass(rests, (from) => patternAt(lines, rarest.pattern, from));
+    for (const word of rarest.words)
+      if (vocabulary().includes(word))
+        pass(rests, (from) => wordAt(lines, word, from));
+  }
+  return numbered(lines, kept);
 };

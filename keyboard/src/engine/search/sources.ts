@@ -187,6 +187,7 @@ export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
     /** Until they have been read, these are known by their first words. */
     unread: shownLong.map(({ clip }) => entryOf(clip)),
     older,
+    spellings: new Map<string, string[]>(),
     longTexts: async () => (await rest()).longTexts,
   };
 };

@@ -176,8 +176,9 @@ export const createTraySearch = (
       if (!search || !holdings.readRest) return;
       const reading = archive.read(catalogFile.name);
       const latest = await faults.watch("tray.read", reading);
-      if (latest !== catalog) start(() => [...shown]);
-      catalog = latest;
+      if (latest === catalog) return;
+      [catalog, sources] = [latest, undefined];
+      start(() => [...shown]);
     },
   };
 };
