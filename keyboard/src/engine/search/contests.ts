@@ -19,8 +19,8 @@ export interface Contest<Item> {
   best: () => Result<Item>[];
 }
 
-/** The sieve cannot tell terms that are near each other from those that are not. */
-const LOOSENESS = { asTyped: 0, phrase: 1, near: 2, anywhere: 2 };
+/** The sieve tells only a phrase from scattered terms. */
+const LOOSENESS = { asTyped: 0, phrase: 0, near: 1, anywhere: 1 };
 
 const covers = (loose: Grade, strict: Grade) =>
   loose.fit >= strict.fit &&
@@ -62,44 +62,37 @@ export const closeContest = <Item extends Placed>(
   search: Search,
   close: CloseSearch,
 ): Contest<Item> => {
-  /** The best of each cost, with each word left out. Their numbers count too. */
-  const groups = new Map<string, Result<Item>[]>();
-  let best: Result<Item>[] | undefined;
-  const bestNow = () => (best ??= bestClose([...groups.values()].flat()));
+  /** The best that lack each word, or none. How many there are counts too. */
+  const groups = new Map<string | undefined, Result<Item>[]>();
 
   /** A lookup for just what was typed would find only the exact matches again. */
   const goesFurther = ({ terms, spellings = [] }: Lookup) =>
     spellings.some(({ length }) => length > 0) ||
     search.terms.some((term) => !terms.includes(term));
 
-  /** The list of lookups that leaves out the same word, or none. */
-  const listOf = ({ omitted }: Result<Item>) =>
+  const listWithout = (omitted: string | undefined) =>
     close.lookups.find(([first]) =>
       first?.terms.every(({ text }) => text !== omitted),
     );
 
-  /** The highest cost at which a clip from this list can still win. */
+  /** The highest cost at which a clip from this list of lookups can still win. */
   const ceilingOf = (list: Lookup[], shelf: number) => {
-    let ceiling = bestNow()[MOST_CLOSE_MATCHES - 1]?.cost ?? Infinity;
-    for (const group of groups.values()) {
-      const last = group[MOST_CLOSE_MATCHES - 1];
-      if (!last || listOf(last) !== list) continue;
-      // One word earns a better grade only at a lower cost.
-      const hasBestGrade = last.grade === 0 || /^\p{L}+$/u.test(last.query);
-      if (hasBestGrade && last.item.shelf <= shelf)
-        ceiling = Math.min(ceiling, last.cost - 1);
-    }
-    return ceiling;
+    const [, group] =
+      [...groups].find(([it]) => listWithout(it) === list) ?? [];
+    const last = group?.[MOST_CLOSE_MATCHES - 1];
+    if (!last) return Infinity;
+
+    // One word earns a better grade only at a lower cost.
+    const hasBestGrade = last.grade === 0 || /^\p{L}+$/u.test(last.query);
+    return last.cost - Number(hasBestGrade && last.item.shelf <= shelf);
   };
 
   return {
     enter: (item, text) => {
       const result = closeResult(close, item, text);
       if (!result) return;
-      const key = `${result.cost} ${result.omitted ?? ""}`;
-      const group = [...(groups.get(key) ?? []), result].sort(compareExact);
-      groups.set(key, group.slice(0, MOST_CLOSE_MATCHES));
-      best = undefined;
+      const { omitted } = result;
+      groups.set(omitted, bestClose([...(groups.get(omitted) ?? []), result]));
     },
     lookups: (shelf) =>
       close.lookups
@@ -108,6 +101,6 @@ export const closeContest = <Item extends Placed>(
           return list.findLast(({ cost }) => cost <= ceiling) ?? [];
         })
         .filter(goesFurther),
-    best: bestNow,
+    best: () => bestClose([...groups.values()].flat()),
   };
 };

@@ -33,8 +33,8 @@ const needsOf = ({ terms, spellings, spread, fit, isLiteral }: Lookup) => {
     needs.push({ pattern: patternOf(source, fitting), words: [], rarity });
 
   const texts = terms.map(({ text }) => text);
-  if (spread === "asTyped") add(texts.map(escaped).join("\\s+"), fit, Infinity);
-  if (spread === "phrase" && terms.every(({ words }) => words.length > 0))
+  const isPhrase = spread === "asTyped" || spread === "phrase";
+  if (isPhrase && terms.every(({ words }) => words.length > 0))
     add(texts.map(sourceOf).join(`[^${LETTERS}]*?`), fit, Infinity);
   for (const { typed } of isLiteral ? terms : [])
     add(escaped(typed), INSIDE, typed.length + 1);
