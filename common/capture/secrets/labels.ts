@@ -14,14 +14,14 @@ const SURE_NAMES = anyOf(
   /p(?:s?wd|(?<![a-z]p)(?:\/?w|sk))/,
   // "Pass" also ends other words, and means a ticket or a round.
   /pass(?<=(?:wi-?fi |db|user|admin|smtp)pass)/,
-  /(?<![a-z]|(?:ing|day|ski|bus|rail|season|mountain|first|second|third|last|final|next|this|each|one|single|tests?|to|--)[ -])pass(?=["'*]{0,2} ?[:=])/,
+  /pass(?=["'*]{0,2} ?[:=])(?<!(?:[a-z]|(?:ing|day|ski|bus|rail|season|mountain|first|second|third|last|final|next|this|each|one|single|tests?|to|--)[ -])pass)/,
   /key(?<=(?:api|access|account|encryption|network|private|secret|security|shared|wi-?fi|wpa2?)[ _-]?key)/,
   /secret(?<=(?:[_.-]|api ?|app ?|client ?|jwt)secret)/,
   /token(?<=(?:access|api|auth|refresh)[ _-]?token)/,
 );
 /** These have harmless meanings too, so their value has to look the part. */
 const VAGUE_NAMES =
-  /pass(?:code)?|secret|token|bearer|authorization: basic|(?<=_)(?<!public_)key(?==\S{16})/;
+  /pass(?:code)?|secret|token|bearer|authorization: basic|key(?==\S{16})(?<=(?<!public)_key)/;
 
 /** `: `, `" => `, `: string = ` */
 const SIGN =
@@ -38,7 +38,7 @@ const PURPOSE =
 const START = /(?=[pkwmcshlştba][aswoeöiu/][sdkncytfaw\W]|[п密パ비])/;
 
 const LABEL = new RegExp(
-  `${START.source}(?<!\\b1)(${SURE_NAMES}|(${VAGUE_NAMES.source}))(?:${PURPOSE.source})?` +
+  `${START.source}(${SURE_NAMES}|(${VAGUE_NAMES.source}))(?:${PURPOSE.source})?` +
     `(?:(${SIGN.source})|(${VERB.source})|${GAP.source})`,
   "gi",
 );
@@ -49,7 +49,8 @@ const LEAD = 40;
 
 /** A meeting's password is sent to all who may join. */
 const INVITATION = /(?:meeting|webinar)[ -](?:id|number|password)|[?&]pwd=/i;
-const ONE_TIME = /one[- ]time $|动态$/i;
+/** A one-time password is a code, and 1Password an app. */
+const OTHER_THING = /(?:one[- ]time |动态|\b1)$/i;
 const IN_LINK = /[?&#/~][\w.;-]*$/;
 const DECLARATION = /\b(?:const|let|var|val|self|this|if|not)[ .]+[\w$]*$/;
 /** Any password, as in "a good password is …" or "if the password is …". */
@@ -139,7 +140,7 @@ export const labelsSecret = (text: string) => {
 
     const signsLink =
       sign === "=" && IN_LINK.test(lead) && !PASSWORD.test(whole);
-    if (signsLink || ONE_TIME.test(lead)) continue;
+    if (signsLink || OTHER_THING.test(lead)) continue;
     if (
       givesValue({
         lead,

@@ -10,7 +10,7 @@ const SYMBOL_SETS = [
   { symbols: "!@#$%^&*", doubt: 7 },
   { symbols: "-_.:!", doubt: 13 },
   { symbols: "!@.-_*", doubt: 13 },
-  { symbols: "!@#$%^&*()-_=+?", doubt: 13 },
+  { symbols: "!@#$%^&*()-_=+?", doubt: 11 },
   { symbols: "!\"#$%&'()*+,-./:;<=>?@[\\]^_`{|}~", doubt: 13 },
 ];
 
@@ -27,7 +27,10 @@ const formDoubt = (token: string) => {
   // Order numbers and licence keys: groups in one case, mostly with one separator
   if (/[a-z]/.test(token) && /[A-Z]/.test(token)) return 0;
   if (!/^[a-z\d]+(?:(?:[-_.:/]|::)[a-z\d]+)+$/i.test(token)) return 0;
-  return new Set(token.match(/[\W_]/g)).size === 1 ? 20 : 8;
+  const isRegular =
+    new Set(token.match(/[\W_]/g)).size === 1 &&
+    token.split(/[\W_]+/).every((group) => group.length > 1);
+  return isRegular ? 18 : 6;
 };
 
 /**
