@@ -39,9 +39,14 @@ export const tray = {
   nextPage: "Next page",
   gate: {
     title: "Turn on Full Access to see your clips",
-    noFullAccess:
-      "Settings › General › Keyboard › Keyboards › Jackdaw › Allow Full Access",
-    switchedOff: "Open Jackdaw › Settings › Full Access",
+    privacy:
+      "This keyboard makes no network request, and what you type stays on this device.",
+    ios: {
+      open: "Open Settings",
+      then: "Then Jackdaw › Keyboards › Allow Full Access",
+    },
+    android: { open: "Open Jackdaw", then: "Then tap Turn on" },
+    refused: "That did not open. The Jackdaw app shows the way",
     lockedTitle: "Unlock your device to see your clips",
     locked: "They stay hidden while the screen is locked.",
   },

@@ -1,3 +1,4 @@
+import type { Toast } from "@jackdaw/common/actions/toasts";
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
@@ -55,14 +56,17 @@ export const createTrayActions = (
     view.setState({ justSaved });
   };
 
-  const report = (tray: Tray, outcome: CaptureOutcome): void => {
-    if (outcome === "saved") revealNewest(tray);
-    tray.toasts.show(
-      t(`capture.outcome.${outcome}`),
+  const noticeOf = (outcome: CaptureOutcome): Toast => ({
+    message: t(`capture.outcome.${outcome}`),
+    action:
       outcome === "likelySecret"
         ? { label: t("capture.saveAnyway"), onPress: saveAnyway }
         : undefined,
-    );
+  });
+
+  const report = ({ toasts }: Tray, outcome: CaptureOutcome) => {
+    const { message, action } = noticeOf(outcome);
+    toasts.show(message, action);
   };
 
   const saveAnyway = action(async (tray) =>
@@ -70,6 +74,7 @@ export const createTrayActions = (
   );
 
   return {
+    noticeOf,
     saveAnyway,
 
     saveClipboard: action(async (tray) =>

@@ -38,7 +38,7 @@ describe("Paste copied text", () => {
     expect(await tray.saveAnyway()).toBe("protected");
     expect(tray.getState()).toMatchObject({
       offersPaste: false,
-      offersSaveAnyway: false,
+      notSaved: "protected",
     });
     expect(clipboard.readText).not.toHaveBeenCalled();
   });
@@ -167,11 +167,11 @@ describe("auto-capture", () => {
     clipboard.copy(PASSWORD);
     await open();
     const tray = await open();
-    expect(tray.getState().offersSaveAnyway).toBe(true);
+    expect(tray.getState().notSaved).toBe("likelySecret");
 
     expect(await tray.saveAnyway()).toBe("saved");
     expect(previewsIn(tray)).toEqual([PASSWORD]);
-    expect(tray.getState().offersSaveAnyway).toBe(false);
+    expect(tray.getState().notSaved).toBeNull();
   });
 
   test("Save anyway does not pardon a newer secret", async () => {

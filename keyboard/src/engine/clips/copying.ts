@@ -23,8 +23,8 @@ export interface Offers {
   hasUnsavedCopy: boolean;
   /** The same, until the user types on. */
   offersPaste: boolean;
-  /** The text on the clipboard was taken for a secret. */
-  offersSaveAnyway: boolean;
+  /** There is a copy to offer or to explain, and the user has not typed on since it appeared. */
+  hasNewCopy: boolean;
   /** Why the copy on the clipboard was turned down, for as long as it is there. */
   notSaved: CaptureOutcome | null;
 }
@@ -117,13 +117,13 @@ export const createCopying = ({
     seenCount = description.changeCount;
 
     const note = await noteOn(description);
-    const isUnsaved = !note || note.skipped !== undefined;
+    const hasUnsavedCopy =
+      isReadable(description) && (!note || note.skipped !== undefined);
     const notSaved = reasonNotSaved(description, note);
-    const hasUnsavedCopy = isReadable(description) && isUnsaved;
     show({
       hasUnsavedCopy,
       offersPaste: hasUnsavedCopy && !isDismissed,
-      offersSaveAnyway: notSaved === "likelySecret",
+      hasNewCopy: (hasUnsavedCopy || notSaved !== null) && !isDismissed,
       notSaved,
     });
   };
@@ -223,7 +223,7 @@ export const createCopying = ({
     updateOffers: watchClipboard,
     /** Stops offering this copy. The next one is offered again. */
     dismissPaste: () => {
-      if (!isDismissed) show({ offersPaste: false });
+      if (!isDismissed) show({ offersPaste: false, hasNewCopy: false });
       isDismissed = true;
     },
     saveClipboard: () => save(texts.save),

@@ -46,7 +46,7 @@ const EMPTY: TrayState = {
   syncNote: null,
   hasUnsavedCopy: false,
   offersPaste: false,
-  offersSaveAnyway: false,
+  hasNewCopy: false,
   notSaved: null,
 };
 

@@ -1,3 +1,4 @@
+import type { Toast } from "@jackdaw/common/actions/toasts";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { ActivityIndicator, View } from "react-native";
@@ -8,12 +9,13 @@ import { Label } from "./Label";
 import { Pill } from "./Pill";
 
 const useStyles = themed((colors) => ({
-  message: { gap: space(2), paddingHorizontal: space(6) },
+  message: { gap: space(2), paddingHorizontal: space(3) },
   badge: {
     padding: space(2),
     borderRadius: radius.tile,
     backgroundColor: colors.tint,
   },
+  actions: { flexDirection: "row" },
   action: { minWidth: space(36) },
   text: { maxWidth: 480, textAlign: "center" },
 }));
@@ -22,10 +24,13 @@ interface Props {
   icon: IconName;
   title: string;
   body: string;
+  /** Takes the place of "Keep typing" as the main button. */
+  action?: Toast["action"];
+  caption?: string;
 }
 
 /** Fills a panel that has nothing to list, and leads back to the keys. */
-export const Message = ({ icon, title, body }: Props) => {
+export const Message = ({ icon, title, body, action, caption }: Props) => {
   const { panels } = useModel();
   const styles = useStyles();
   const isLow = useView(
@@ -48,13 +53,29 @@ export const Message = ({ icon, title, body }: Props) => {
       <Label variant="note" color="mutedText" style={styles.text}>
         {body}
       </Label>
-      <Pill
-        tone="primary"
-        style={styles.action}
-        onPress={() => panels.show("keys")}
-      >
-        {t("keyboard.keepTyping")}
-      </Pill>
+      <View style={styles.actions}>
+        <Pill
+          tone={action ? "plain" : "primary"}
+          style={styles.action}
+          onPress={() => panels.show("keys")}
+        >
+          {t("keyboard.keepTyping")}
+        </Pill>
+        {action && (
+          <Pill
+            tone="primary"
+            style={styles.action}
+            onPress={() => void action.onPress()}
+          >
+            {action.label}
+          </Pill>
+        )}
+      </View>
+      {caption && (
+        <Label variant="caption" color="mutedText" style={styles.text}>
+          {caption}
+        </Label>
+      )}
     </View>
   );
 };

@@ -6,17 +6,23 @@ import {
 } from "@jackdaw/keyboard/src/engine/offers/fieldFit";
 import type { TypedPin } from "@jackdaw/keyboard/src/engine/offers/typedPin";
 import { useMemo } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useModel, useView } from "../context";
 import { Carousel } from "../parts/Carousel";
+import { NoticeBar } from "../parts/NoticeBar";
 import { Pill } from "../parts/Pill";
 import { Remark } from "../parts/Remark";
+import { GUTTER } from "../theme";
 import { ClipChip } from "../tray/ClipChip";
 import { useFilling } from "../tray/useFilling";
+import { useNotSaved } from "../tray/useNotSaved";
 
 /** A clip takes at most this share of the strip, and this many points. */
 const CHIP_SHARE = 0.34;
 const WIDEST_CHIP = 240;
+/** It fits beside the Paste button on the narrowest phone. */
+const NOTICE_STYLE = { maxWidth: 188, marginHorizontal: GUTTER };
 
 interface Props {
   tray: Tray;
@@ -30,6 +36,7 @@ export const ClipOffers = ({ tray, pin }: Props) => {
   const clips = useStore(tray, (state) => state.clips);
   const offersPaste = useStore(tray, (state) => state.offersPaste);
   const hasNews = useStore(tray.toasts, ({ news }) => news !== null);
+  const notSaved = useNotSaved(tray);
   const filling = useFilling(tray);
   const isEmpty = useView((state) => state.isFieldEmpty);
   // Addresses and numbers often differ only at their ends.
@@ -45,12 +52,21 @@ export const ClipOffers = ({ tray, pin }: Props) => {
       {offersPaste && (
         <Pill
           tone="tinted"
-          icon="paste"
+          icon={notSaved ? undefined : "paste"}
           aria-label={t("tray.pasteCopied")}
           onPress={() => void actions.pasteCopied()}
         >
-          {t(filling.kind === "text" ? "tray.pasteCopied" : "tray.paste")}
+          {t(
+            filling.kind === "text" && !notSaved
+              ? "tray.pasteCopied"
+              : "tray.paste",
+          )}
         </Pill>
+      )}
+      {notSaved && (
+        <View role="status" style={NOTICE_STYLE}>
+          <NoticeBar {...notSaved} tone="quiet" isCompact />
+        </View>
       )}
       {pin && <ClipChip {...pin} style={{ maxWidth }} />}
       {offered
@@ -63,9 +79,11 @@ export const ClipOffers = ({ tray, pin }: Props) => {
             style={{ maxWidth }}
           />
         ))}
-      {isReady && !offersPaste && !hasNews && offered.length === 0 && (
-        <Remark>{t("tray.empty.strip")}</Remark>
-      )}
+      {isReady &&
+        !offersPaste &&
+        !notSaved &&
+        !hasNews &&
+        offered.length === 0 && <Remark>{t("tray.empty.strip")}</Remark>}
     </Carousel>
   );
 };

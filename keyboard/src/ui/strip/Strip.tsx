@@ -12,12 +12,12 @@ const ClipsOrText = ({ tray }: { tray: Tray }) => {
   const kind = useView(({ offer }) => offer.kind);
   const typedLine = useView((state) => state.typedLine);
   const clips = useStore(tray, (state) => state.clips);
-  const offersPaste = useStore(tray, (state) => state.offersPaste);
+  const hasNewCopy = useStore(tray, (state) => state.hasNewCopy);
   // Three words would not fit beside it, and clips can scroll.
   const hasNews = useStore(tray.toasts, ({ news }) => news !== null);
   const pin = findTypedPin(typedLine, clips);
 
-  return kind === "clips" || hasNews || (kind === "words" && offersPaste) ? (
+  return kind === "clips" || hasNews || (kind === "words" && hasNewCopy) ? (
     <>
       <ClipOffers tray={tray} pin={pin} />
       <UndoPaste />

@@ -2,13 +2,15 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "@jackdaw/keyboard/src/engine/clips/tray";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useModel, useView } from "../context";
+import { useView } from "../context";
 import { Loading, Message } from "../parts/Message";
 import { NoticeBar } from "../parts/NoticeBar";
 import { ClipDetail, useOpenClip } from "../reading/ClipDetail";
 import { GUTTER, layout } from "../theme";
+import { ClosedTray } from "./ClosedTray";
 import { Tiles } from "./Tiles";
 import { TrayKeys } from "./TrayKeys";
+import { useNotSaved } from "./useNotSaved";
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: 2 * GUTTER, marginVertical: GUTTER },
@@ -20,28 +22,20 @@ interface Props {
 
 /** What stays true for as long as the tray is open. */
 const Banner = ({ tray }: Props) => {
-  const { saveAnyway } = useModel().clips;
-  const { status, clips, offersSaveAnyway } = useStore(tray);
-  const isInSnackbar = useStore(
-    tray.toasts,
-    ({ news }) => news?.action?.onPress === saveAnyway,
+  const isPartial = useStore(
+    tray,
+    ({ status, clips }) => status === "unreadable" && clips.length > 0,
   );
+  const notice =
+    useNotSaved(tray) ??
+    (isPartial && { message: t("tray.unreadable.banner") });
 
-  if (offersSaveAnyway && !isInSnackbar)
-    return (
-      <View style={styles.banner}>
-        <NoticeBar
-          tone="quiet"
-          message={t("capture.outcome.likelySecret")}
-          action={{ label: t("capture.saveAnyway"), onPress: saveAnyway }}
-        />
-      </View>
-    );
-  if (status !== "unreadable" || clips.length === 0) return null;
   return (
-    <View style={styles.banner}>
-      <NoticeBar tone="quiet" message={t("tray.unreadable.banner")} />
-    </View>
+    notice && (
+      <View style={styles.banner}>
+        <NoticeBar tone="quiet" {...notice} />
+      </View>
+    )
   );
 };
 
@@ -64,16 +58,13 @@ export const TrayPanel = () => {
   const access = useView((state) => state.access);
   if (access.status === "open") return <OpenTray tray={access.tray} />;
   if (access.status === "checking") return <Loading />;
+  if (access.status !== "locked") return <ClosedTray />;
 
   return (
     <Message
       icon="lock"
-      title={t(
-        access.status === "locked"
-          ? "tray.gate.lockedTitle"
-          : "tray.gate.title",
-      )}
-      body={t(`tray.gate.${access.status}`)}
+      title={t("tray.gate.lockedTitle")}
+      body={t("tray.gate.locked")}
     />
   );
 };
