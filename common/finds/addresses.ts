@@ -63,9 +63,12 @@ const ADDRESS = new RegExp(
 );
 
 /** The common street forms of North America and western Europe, each on one line. */
-export const findAddresses = (text: string): Find[] =>
-  [...text.matchAll(ADDRESS)].map((match) => ({
+export const findAddresses = (text: string): Find[] => {
+  // `matchAll` would first copy the pattern, which takes longer than a search.
+  if (text.search(ADDRESS) < 0) return [];
+  return [...text.matchAll(ADDRESS)].map((match) => ({
     type: "address",
     value: match[0].replace(/,? ?\r?\n/g, ", "),
     ...spanOf(match),
   }));
+};

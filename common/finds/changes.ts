@@ -31,9 +31,9 @@ const pattern = (source: string) => new RegExp(source, "i");
 const UP_TO_DAY = raw`(?:(?!\b(?:to|until|till|by|before|after|now|how about)\b)[^:–—])*$`;
 const BEFORE_OLD_DAY = [
   pattern(
-    raw`\b(?:instead of|rather than|(?<!why )not|originally(?: \w+ for)?|previously|(?<=\()was)(?: on| at)? $`,
+    raw`\b(?:instead of|rather than|(?<!why )not|originally(?: \w+ for)?|previously|(?<=\(|^ )was)(?: on| at)? $`,
   ),
-  pattern(raw`\b${REFUSAL}\b${UP_TO_DAY}`),
+  pattern(raw`\b${REFUSAL}\b:?${UP_TO_DAY}`),
   pattern(raw`\b${MOVED}\b.*\bfrom $`),
 ];
 const IS_CANCELLED = pattern(raw`^(?:\S* ){1,5}${CANCELLED}\b`);
@@ -41,6 +41,8 @@ const IS_MOVED = pattern(
   raw`^(?:\S* ){1,5}(?=\w+(?:ed|es|ing|ght)\b)${MOVED}\b`,
 );
 const MOVES_IT = pattern(raw`\b${MOVED}\b${UP_TO_DAY}`);
+const SAYS_MOVED = pattern(raw`\b${MOVED}\b`);
+const ARROW = /^ ?(?:[-=]>|→)/;
 const TO = /^(?:\S* ){1,3}(?:to|until|till)\b/i;
 /** `…, now` and `… is now`, straight before the new day. */
 const IS_NOW = pattern(
@@ -62,6 +64,7 @@ export const isMoved = (text: string, span: Span) => {
   return (
     IS_MOVED.test(after) ||
     IS_NOW.test(rest) ||
+    (SAYS_MOVED.test(before) && ARROW.test(after)) ||
     (MOVES_IT.test(before) && TO.test(after))
   );
 };

@@ -18,10 +18,11 @@ const ACTIVITY_WORD = anyOf(`
   demo presentation conference workshop webinar class lecture lesson exam rehearsal practice
   dentist doctor vet check-?up haircut gym yoga training tennis football swim(?:ming)? hike
   movie film cinema concert gig theat(?:re|er) festival flight train trip visit
-  table_for reservation booking hotel pick[_-]?up drop[_-]?off check[_-]in deadline see_you
+  table_for reservation booking hotel vacation graduation anniversary funeral
+  pick[_-]?up drop[_-]?off check[_-]in check-out deadline see_you
 `);
 const NO_PART = anyOf(
-  "is was has will moved changed rescheduled postponed pushed delayed booked instead",
+  "is was has will moved changed rescheduled postponed pushed delayed booked instead not",
 );
 /** The activity with the few words that complete it: "Dinner at Café Lumière". */
 const ACTIVITY = new RegExp(

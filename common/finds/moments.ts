@@ -46,10 +46,16 @@ const LOOKALIKES = [
   // Fractions, scores and versions: any figures but a whole date of our own era
   /^(?:on )?(?!(?:19|20)\d\d(\D)\d+\1|\d+(\D)\d+\2(?:19|20)\d\d$|\d+\/\d+\/\d\d$)[\d/.-]+$/,
 ];
+/** Up to a moment's first character, where that is part of `main.ts:12:30`, `$15` or `Mon-Fri`. */
+const FRAGMENT = /[:$€£#]\d$|\b(?:mon|tue|wed|thu|fri|sat|sun) ?[-–] ?[a-z]$/i;
 /** `03/04/2027` is in March or in April, by who wrote it. */
 const AMBIGUOUS_DAY = /\b(?:0?[1-9]|1[0-2])([/.-])(?:0?[1-9]|1[0-2])\1\d{2,4}/;
 
 const DAY_IN_FIGURES = /\d\d?([/.-])\d\d?\1\d{2,4}/g;
+
+/** The number in `Room 12 tomorrow` is no hour. */
+const TIME_OF_DAY =
+  /(?:\bat|\bfrom|@) ?\d|\d[:.]\d\d|\d ?[ap]\.?m?\b|noon|night|clock|morning|evening/i;
 
 const ZONE_NAME = anyOf(String.raw`
   (?:UTC|GMT)(?:_?[+-]\d\d?(?::?\d\d)?)? [ECMP][SD]?T A[ECWK][SD]T NZ[SD]T [CEW]ES?T [BHIJK]ST SGT HKT
@@ -92,7 +98,7 @@ const daysOf = (result: ParsedResult, tense: Tense) => {
 };
 
 const timeOf = (parts: ParsedComponents, text: string) => {
-  if (!parts.isCertain("hour")) return null;
+  if (!parts.isCertain("hour") || !TIME_OF_DAY.test(text)) return null;
   const time = new Date(
     2000,
     0,
@@ -139,8 +145,7 @@ export const findMoments = (text: string, copiedAt: number): Moment[] =>
     .filter(
       (result) => !LOOKALIKES.some((pattern) => pattern.test(result.text)),
     )
-    // As in `main.ts:12:30` and `$15 today`
-    .filter(({ index }) => !/[:$€£#]\d/.test(text.slice(index - 1, index + 1)))
+    .filter(({ index }) => !FRAGMENT.test(text.slice(0, index + 1).slice(-20)))
     .map((result) => momentOf(text, result))
     .filter(({ day, time }) => day ?? time);
 

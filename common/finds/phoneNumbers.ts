@@ -4,7 +4,7 @@ import {
   type NumberFound,
 } from "libphonenumber-js/min";
 import type { Find } from "../clips/find";
-import { anyOf, around } from "./patterns";
+import { anyOf, around, spanOf, type Span } from "./patterns";
 
 /** A number with no country code is read as one of the device's own country, or of these two. */
 const COUNTRIES = [
@@ -17,7 +17,7 @@ const COUNTRIES = [
 
 /** Seven digits or more, and no part of a word, an amount or a time. The library reads only these. */
 const DIGITS =
-  /(?<![\w$€£¥#=/+]|\w-|\d[.,:])[+(]{0,2}\d(?:[ \xa0()./–-]{0,3}\d){6,40}(?![\w%=]|-\w|[.,:]\d)/g;
+  /(?<![\w$€£¥#=/+]|\w-|\d[.,:])[+(]{0,2}\d(?:[ \xa0()./–-]{0,3}\d){6,200}(?![\w%=]|-\w|[.,:]\d)/g;
 
 const PHONE = anyOf(`
   call dial ring text (?:tele)?phone tel mob(?:ile)? cell fax whatsapp reach contact
@@ -36,6 +36,8 @@ const LABEL = new RegExp(
 const LABEL_REACH = 40;
 /** Fewer digits are as often a date or a code. */
 const FULL_LENGTH = 9;
+/** More digits in a row than two numbers have are a table. */
+const LONGEST_RUN = 26;
 
 const digitsOf = (text: string) => text.replace(/\D/g, "");
 
@@ -44,29 +46,35 @@ const isDiallable = (written: string, { number }: NumberFound) =>
   written.includes("+") ||
   digitsOf(written).endsWith(digitsOf(number.formatNational()));
 
-const isMeantAsPhone = (text: string, find: Find) => {
-  const label = LABEL.exec(around(text, find, LABEL_REACH).before);
-  if (find.value.includes("+") || label?.[1]) return true;
-  const isGrouped = /[^\d.]|\..*\./.test(find.value);
-  return (
-    digitsOf(find.value).length >= FULL_LENGTH &&
-    !label &&
-    (isGrouped || find.value === text.trim())
-  );
+const isMeantAsPhone = (text: string, span: Span) => {
+  const written = text.slice(span.start, span.end);
+  const { length } = digitsOf(written);
+  if (length > LONGEST_RUN) return false;
+  const label = LABEL.exec(around(text, span, LABEL_REACH).before);
+  if (written.includes("+") || label?.[1]) return true;
+  const isGrouped = /[^\d.]|\..*\./.test(written);
+  return length >= FULL_LENGTH && !label && (isGrouped || written === text.trim());
+};
+
+const numbersIn = (run: string) => {
+  for (const country of COUNTRIES) {
+    const numbers = findPhoneNumbersInText(run, country).filter((found) =>
+      isDiallable(run.slice(found.startsAt, found.endsAt), found),
+    );
+    if (numbers.length > 0) return numbers;
+  }
+  return [];
 };
 
 /** Phone numbers, as links and as they are written. */
 export const findPhoneNumbers = (text: string): Find[] =>
   [...text.matchAll(DIGITS)]
+    .filter((run) => isMeantAsPhone(text, spanOf(run)))
     .flatMap(({ 0: run, index }) =>
-      COUNTRIES.flatMap((country) =>
-        findPhoneNumbersInText(run, country),
-      ).flatMap((found): Find[] => {
-        const value = run.slice(found.startsAt, found.endsAt);
-        const start = index + found.startsAt;
-        return isDiallable(value, found)
-          ? [{ type: "link", value, start, end: start + value.length }]
-          : [];
-      }),
-    )
-    .filter((find) => isMeantAsPhone(text, find));
+      numbersIn(run).map(({ startsAt, endsAt }) => ({
+        type: "link",
+        value: run.slice(startsAt, endsAt),
+        start: index + startsAt,
+        end: index + endsAt,
+      })),
+    );

@@ -41,6 +41,7 @@ test.each([
   ["Hauptstraße 12, 10115 Berlin", "address: Hauptstraße 12, 10115 Berlin"],
   ["im at 12 main street now", "address: 12 main street"],
   ["10 Alder Street. OK then", "address: 10 Alder Street"],
+  ["Room 12 tomorrow", "date: Thu 7 Jan 2027"],
   ["Due tomorrow", "date: Thu 7 Jan 2027"],
   ["Due Monday", "date: Mon 11 Jan 2027"],
   ["Sent last Friday", "date: Fri 1 Jan 2027"],
@@ -168,6 +169,7 @@ describe.each([
 
 test.each([
   "Give $15 today",
+  "Open Mon-Fri 9am-5pm",
   "zip code 12345",
   "barcode 12345678",
   "error code 5003",

@@ -1,4 +1,5 @@
 // How each mark joins its neighbours: whether it ends a word, and where it takes a space.
+import { anyOf } from "@jackdaw/common/finds/patterns";
 
 /** The sides on which a space belongs. A `paired` mark opens and closes by turns. */
 type Spaces = "before" | "after" | "both" | "neither" | "paired";
@@ -22,19 +23,27 @@ const MARKS: { marks: RegExp; spaces: Spaces; endsWord: boolean }[] = [
   { marks: /./, spaces: "both", endsWord: false },
 ];
 
-const ADDRESS_ENDING =
-  /^(com?|org|net|edu|gov|io|pdf|txt|jpe?g|png|docx|xlsx|csv|html|js)$/i;
+/** Of sites and files. Those that often begin a sentence, such as `it` and `me`, are left out. */
+const ADDRESS_ENDING = new RegExp(
+  `^${anyOf(`
+    com? org net edu gov info biz io ai app dev tv xyz ly uk eu ca au nz de fr nl es ch jp cn ru br
+    pdf txt md docx? xlsx? pptx? csv json xml html? css [jt]s py jpe?g png gif svg mp[34] zip exe
+  `)}$`,
+  "i",
+);
 
 /** Neighbours that belong together, whatever their marks would do apart. */
 const BOUND: [left: RegExp, right: RegExp][] = [
   // tomorrow's, o'clock
   [/[\p{L}\p{N}]['’]$/u, /^(s|t|d|m|ll?|re?|ve?)(?!\p{L})/iu],
   [/\b[dloy]['’]$/i, /^/],
-  // google.com, john.smith@, www.google, @example.shop
+  // i.e., google.com, john.smith@, www.google, @example.shop
+  [/\bi\.$/i, /^e$/i],
   [/\w\.$/, ADDRESS_ENDING],
   [/\w\.$/, /^[a-z]\w*[@/]/i],
   [/(\bwww|(\w@|\/\/)[\w-]+)\.$/i, /^/],
-  // +44, <3, <=, C#
+  // 1,000, +44, <3, <=, C#
+  [/\d,$/, /^\d/],
   [/[+<>]$/, /^\d/],
   [/[&+=<>|]$/, /^[&+=<>|]/],
   [/(^|\s)[A-Fb-f]$/, /^[+#]/],

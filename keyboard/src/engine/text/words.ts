@@ -9,19 +9,20 @@ const OPENERS = /^[("“‘«[¿¡*']+/;
 const CODE =
   /[@#/\\_=`]|[\p{L}\p{N}][.:][\p{L}\p{N}]|\d,\d|\p{L}\d|\d\p{L}|^(\.|[-:;]+)\p{L}/u;
 
-const SENTENCE_END = /[.!?\n]/;
+const EARLIER_SENTENCES = /^.*[.!?\n]/s;
+const EVERY_EMOJI = new RegExp(EMOJI, `${EMOJI.flags}g`);
 const SENTENCE_START = /(^\s*|\n\s*|[.!?][)"”’']*\s+)[("“‘'¿¡]*$/;
 /** `U.S.`, `e.g.` and `Ph.D.`, the short forms that no name follows, and an ellipsis. */
 const ABBREVIATION =
-  /(\b(([a-z]|ph)\.[a-z]|etc|vs|approx|appt|dept|esp|incl|inc|ltd|corp|[js]r|ave|blvd)|\.\.)\.[)"”’']* +[("“‘']*$/i;
+  /((?<![a-z])(([a-z]|ph)\.[a-z]|etc|vs|approx|appt|dept|esp|incl|inc|ltd|corp|[js]r|ave|blvd)|\.\.)\.[)"”’']* +[("“‘']*$/i;
 
 /** The characters that end the text, back to a space. */
-export const lastRun = (text: string) => text.split(/\s/).pop() ?? "";
+export const lastRun = (text: string) => text.slice(text.lastIndexOf(" ") + 1).split(/\s/).pop() ?? "";
 
 export const firstRun = (text: string) => text.split(/\s/, 1)[0] ?? "";
 
 export const lastSentence = (text: string) =>
-  text.split(SENTENCE_END).pop() ?? "";
+  text.replace(EARLIER_SENTENCES, "");
 
 /** An address, a number or a name in a program. Its marks part no words. */
 export const isCode = (run: string) => CODE.test(run);
@@ -59,7 +60,7 @@ export const startsWithCapital = (
     case "words":
       return lastToken(before) === "";
     case "sentences": {
-      const prose = before.split(EMOJI).join("");
+      const prose = before.replace(EVERY_EMOJI, "");
       return SENTENCE_START.test(prose) && !ABBREVIATION.test(prose);
     }
   }

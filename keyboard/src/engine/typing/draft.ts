@@ -69,13 +69,10 @@ export const createDraft = (editor: FieldEditor) => {
     dropPrefix: () => {
       if (restOfWord(editor.read().after ?? "")) clear();
     },
-    /** The marks that were typed since the last word or space. */
-    marks: () => {
+    /** What was typed since the last word was finished, its ending included. */
+    typed: () => {
       const { before, certain } = editor.read();
-      const own = before.slice(
-        before.length - Math.min(touches.length, certain),
-      );
-      return own.split(/[\p{L}\p{M}\p{N}\s]/u).pop() ?? "";
+      return before.slice(before.length - Math.min(touches.length, certain));
     },
   };
 };

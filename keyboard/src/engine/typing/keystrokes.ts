@@ -4,6 +4,7 @@ import type { Point } from "../language/language";
 import { isAllCapitals } from "../language/spelling";
 import { lastGrapheme } from "../text/graphemes";
 import { EMOJI, endsWord, hasLetterOrDigit } from "../text/marks";
+import { isCode } from "../text/words";
 import {
   correctableWord,
   endWord,
@@ -38,6 +39,16 @@ const meantText = (typing: TypingState, hit: string, touch: Point | null) => {
     : nearestKey(touch);
 };
 
+/** The marks after a word that is tapped among swipes are spaced too, but for those of an address. */
+const endJointWord = (typing: TypingState, mark: string) => {
+  typing.joint = null;
+  const word = typing.editor.token() ?? "";
+  const mayBeAddress = isCode(word) || (/[.:-]/.test(mark) && word !== "i");
+  if (mayBeAddress || !mark.trim()) return;
+  endWord(typing, "");
+  typing.joint = { typed: "", shown: "", isEager: false };
+};
+
 /** `touch` is given only for a tap on a letter or the space bar. */
 export const typeText = (
   typing: TypingState,
@@ -54,7 +65,7 @@ export const typeText = (
   typing.last = null;
   const isEnding = endsWord(text);
   if (isEnding && hasLetterOrDigit(typing.joint?.typed ?? ""))
-    typing.joint = null;
+    endJointWord(typing, text);
 
   if (!extendJoint(typing, text)) {
     if (isEnding) endWord(typing, text);

@@ -1,4 +1,4 @@
-// Whoever taps a word taps its spaces too. Around a swiped or picked one, the keyboard puts them.
+// Whoever taps every word taps the spaces too. Around a swiped or picked one, the keyboard puts them.
 import { gapBetween, hasLetterOrDigit, spaced } from "../text/marks";
 import { withoutEnd } from "../text/surroundings";
 import type { Joint, TypingState } from "./typingState";
@@ -18,7 +18,7 @@ const openJoint = ({ joint, editor }: TypingState) =>
 
 /** The marks that stand between the last word and one that is swiped or picked now. */
 export const leadAt = (typing: TypingState): Joint => {
-  const marks = typing.draft.marks();
+  const marks = typing.draft.typed().replace(/^.*[\p{L}\p{N}\s]\p{M}*/su, "");
   return openJoint(typing) ?? { typed: marks, shown: marks, isEager: false };
 };
 

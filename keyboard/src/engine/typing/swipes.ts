@@ -1,6 +1,7 @@
 import type { Point } from "../language/language";
 import { shiftWord, type Shift } from "../text/casing";
 import { withoutEnd } from "../text/surroundings";
+import { startsWithCapital } from "../text/words";
 import { endWord, reconsider } from "./correction";
 import { contextOfWord, leadAt, writeWord } from "./spacing";
 import type { Swipe, TypingState } from "./typingState";
@@ -10,6 +11,16 @@ const writeSwipe = (typing: TypingState, swipe: Swipe) => {
   if (shown === null) return;
   typing.last = { ...swipe, lead: { ...swipe.lead, shown } };
   reconsider(typing);
+};
+
+/** `I` and `a` cannot be swiped. Only the swipe after `Sam.i` shows that to be no address. */
+const partLoneLetter = ({ editor, draft, rules }: TypingState) => {
+  const { before } = editor.read();
+  const letter = /(?:\w[,;!?]|(?:\w\w|\d)\.)([ia])$/.exec(before)?.[1];
+  if (!letter || draft.typed().length < 2) return;
+  const context = `${withoutEnd(before, letter)} `;
+  const isCapital = startsWithCapital(rules().capitalization, context);
+  editor.replace(letter, ` ${isCapital ? letter.toUpperCase() : letter}`);
 };
 
 /** Returns whether the path made a word. */
@@ -23,6 +34,7 @@ export const typeSwipe = (typing: TypingState, path: Point[], shift: Shift) => {
   );
   if (!text) return false;
 
+  partLoneLetter(typing);
   const lead = { ...leadAt(typing), isEager: false };
   endWord(typing, "");
   writeSwipe(typing, {

@@ -7,7 +7,7 @@ import type { Paste } from "./pasting";
 import type { RecentWord, RecentWords } from "./recentWords";
 import type { Rules } from "./rules";
 
-/** What follows a swiped or picked word. The keyboard spaces it, until a word or a space ends it. */
+/** What follows a swiped or picked word. The keyboard spaces it, until the user taps a space. */
 export interface Joint {
   typed: string;
   /** As it stands in the field. */

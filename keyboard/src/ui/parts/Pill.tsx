@@ -25,8 +25,8 @@ const TONES = {
 export interface PillProps extends Omit<PressableProps, "children" | "style"> {
   icon?: IconName;
   tone?: keyof typeof TONES;
-  /** For pills that share a row's width between them. */
-  isTight?: boolean;
+  /** Points to each side of the text. Pills that share a row's width need fewer. */
+  inset?: number;
   /** Shaped like a key, for what types. */
   isKey?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
     gap: space(1),
     borderRadius: radius.pill,
   },
-  padded: { paddingHorizontal: space(3) },
   key: { borderRadius: radius.key },
   text: { flexShrink: 1 },
 });
@@ -53,7 +52,7 @@ const styles = StyleSheet.create({
 export const Pill = ({
   icon,
   tone = "plain",
-  isTight = false,
+  inset = space(3),
   isKey = false,
   style,
   children,
@@ -70,7 +69,7 @@ export const Pill = ({
           style={[
             styles.pill,
             layout.centered,
-            hasText && !isTight && styles.padded,
+            hasText && { paddingHorizontal: inset },
             isKey && styles.key,
             pressed && layout.pressed,
             { backgroundColor: colors[ground] },

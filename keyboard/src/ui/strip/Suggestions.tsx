@@ -1,3 +1,4 @@
+import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import type { TypedPin } from "@jackdaw/keyboard/src/engine/offers/typedPin";
 import type { Suggestion } from "@jackdaw/keyboard/src/engine/typing/suggestions";
@@ -41,7 +42,7 @@ const Word = ({ suggestion, minWidth, onForget }: WordProps) => {
       accessibilityHint={
         role === "correction" ? t("keyboard.correctionHint") : undefined
       }
-      isTight
+      inset={space(1)}
       style={{ flexGrow: 1, minWidth }}
     >
       {role === "typed" ? t("keyboard.asTyped", { word }) : word}

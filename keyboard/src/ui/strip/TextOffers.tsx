@@ -19,7 +19,7 @@ const CaseBar = () => {
       {caseStyles.map((style) => (
         <Pill
           key={style}
-          isTight
+          inset={0}
           style={styles.slot}
           onPress={() => changeCase(style)}
         >

@@ -24,7 +24,7 @@ export const TrayKeys = () => {
       <Pill
         {...allowDoubleTap}
         isKey
-        isTight
+        inset={0}
         tone="function"
         aria-label={t("keyboard.key.space")}
         style={layout.fill}

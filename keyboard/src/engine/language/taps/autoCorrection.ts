@@ -83,6 +83,9 @@ const isStretched = ({ dictionary }: Vocabulary, text: string) => {
   return plain !== text && isOffered(dictionary, findWord(dictionary, plain));
 };
 
+const isCareful = (typed: TypedWord) =>
+  pressesOf(typed).every((press) => missOf(press) <= CAREFUL_MISS);
+
 /** The head start of the text over this reading. */
 const leadOver = (
   typed: TypedWord,
@@ -100,16 +103,13 @@ const leadOver = (
   const isName = hasCapital(text)
     ? isAllCapitals(text) || !context.startsSentence
     : isWellAimed && readsAsName && reading.misfit !== SWAPPED;
-  const isCareful = pressesOf(typed).every(
-    (press) => missOf(press) <= CAREFUL_MISS,
-  );
   const isMeant = isListed || (isName && NAME.test(text) && !readsAsName);
   // Nothing before it tells `dogs` from `dog's`.
   const mayBePlural = isListed && reading.text.endsWith("'s");
   const hasSameKeys = keysOf(reading.text) === keysOf(text);
   return (
     (isName ? NAME_LEAD : 0) +
-    (isWellAimed && isCareful && isMeant ? CAREFUL_LEAD : 0) -
+    (isWellAimed && isMeant && isCareful(typed) ? CAREFUL_LEAD : 0) -
     (hasSameKeys && !mayBePlural ? SAME_KEYS_CREDIT : 0)
   );
 };
