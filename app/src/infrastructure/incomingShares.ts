@@ -1,4 +1,4 @@
-import { Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import * as Linking from "expo-linking";
 import {
   clearSharedPayloads,
@@ -14,20 +14,28 @@ import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import { createRerun } from "@jackdaw/common/system/tasks";
 import type { OnShare, SaveShare } from "../common/ports/files";
+import { expoCrypto } from "./expoCrypto";
 import { incomingFile } from "./pastedFiles";
 
-const toItem = ({
-  shareType,
-  value,
-  mimeType = "application/octet-stream",
-}: SharePayload): SharedItem => {
+/** Clearing a share deletes its files, and a free user may yet buy Pro to save them. */
+const keep = (file: File, folder: Directory) => {
+  if (file.exists && file.size <= MAX_FILE_BYTES)
+    file.moveSync(new File(folder, expoCrypto.newId()));
+  return file.uri;
+};
+
+const toItem = (
+  { shareType, value, mimeType = "application/octet-stream" }: SharePayload,
+  folder: Directory,
+): SharedItem => {
   if (shareType === "text" || shareType === "url") return value;
 
   // The extension makes up a name for an image that has none.
   const { name, base } = Paths.parse(value);
   const fileName = isUuid(name) ? null : base;
-  return () =>
-    Promise.resolve(incomingFile({ uri: value, mimeType, fileName }));
+  const uri = keep(new File(value), folder);
+  const file = incomingFile({ uri, mimeType, fileName });
+  return () => Promise.resolve(file);
 };
 
 /** Never the resolved payloads: to resolve a link, expo-sharing would visit it. */
@@ -35,10 +43,12 @@ const takeFromExtension = async (save: SaveShare) => {
   const payloads = getSharedPayloads();
   if (payloads.length === 0) return;
 
-  await save({ items: payloads.map(toItem) });
-  // A share that has come meanwhile would be cleared too.
-  if (JSON.stringify(getSharedPayloads()) === JSON.stringify(payloads))
-    clearSharedPayloads();
+  const folder = new Directory(Paths.cache, "received");
+  if (folder.exists) folder.delete();
+  folder.create();
+  const items = payloads.map((payload) => toItem(payload, folder));
+  clearSharedPayloads();
+  await save({ items });
 };
 
 const takeFromActivity = async (save: SaveShare) => {

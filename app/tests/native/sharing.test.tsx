@@ -65,7 +65,7 @@ describe("Save to Jackdaw", () => {
     return file.uri;
   };
 
-  test("on iOS each share arrives once, also one made while the last is being saved", async () => {
+  test("on iOS each share arrives once, also one made during a save, and its files outlast the clearing", async () => {
     const { expoSharing } = installPhoneSystem("ios");
     const unnamed = "0B0E7A52-6C1D-4E0F-9A3B-5D2C8F1E4A77.png";
     let stored = [
@@ -81,8 +81,13 @@ describe("Save to Jackdaw", () => {
         mimeType: "text/plain",
       },
     ];
-    expoSharing.getSharedPayloads.mockImplementation(() => stored);
-    expoSharing.clearSharedPayloads.mockImplementation(() => (stored = []));
+    expoSharing.getSharedPayloads.mockImplementation(() => [...stored]);
+    expoSharing.clearSharedPayloads.mockImplementation(() => {
+      const { File } = jest.requireActual("expo-file-system");
+      for (const { value } of stored.splice(0))
+        if (value.startsWith("file:") && new File(value).exists)
+          new File(value).delete();
+    });
 
     const { received, comeToFront } = listen(() => {
       if (received.length === 1) stored = [{ shareType: "text", value: "tea" }];
