@@ -39,6 +39,11 @@ export const actionLooks = (
   },
 });
 
+export const namingLook = (name: string | null): ActionLook =>
+  name === null
+    ? { label: t("naming.add"), icon: "tag-plus-outline" }
+    : { label: t("naming.change"), icon: "tag-outline" };
+
 /** What a row's menu and the open clip both offer. */
 export const actionsFor = (isPro: boolean, clip: { kind: ClipKind }) =>
   (["togglePin", "edit", "share", "remove"] as const).filter(

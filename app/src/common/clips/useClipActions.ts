@@ -46,6 +46,8 @@ export const useClipActions = () => {
   return {
     copy: (clip: ClipSummary) => copy(() => writeToClipboard(clip)),
     edit: (clip: ClipSummary) => toasts.attempt(() => edit(clip)),
+    rename: ({ id, name }: ClipSummary) =>
+      navigation.navigate("NameClip", { id, name }),
     share: (clip: ClipSummary) =>
       toasts.attempt(() => share(clip), t("clipDetail.shareFailed")),
     togglePin: (clip: ClipSummary) =>

@@ -1,18 +1,19 @@
+import { namingLook } from "@jackdaw/app/src/common/clips/appearance";
+import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { Row } from "@jackdaw/app/src/common/components/Row";
 import { Section } from "@jackdaw/app/src/common/components/Section";
-import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
-import { t } from "@jackdaw/common/translations/translate";
 
-export const NameRow = ({ clip: { id, name } }: { clip: ClipSummary }) => {
-  const navigation = useAppNavigation();
+export const NameRow = ({ clip }: { clip: ClipSummary }) => {
+  const { rename } = useClipActions();
+  const { icon, label } = namingLook(clip.name);
   return (
     <Section>
       <Row
-        icon={name === null ? "tag-plus-outline" : "tag-outline"}
-        title={name ?? t("naming.add")}
-        description={name === null ? undefined : t("naming.change")}
-        onPress={() => navigation.navigate("NameClip", { id, name })}
+        icon={icon}
+        title={clip.name ?? label}
+        description={clip.name === null ? undefined : label}
+        onPress={() => rename(clip)}
       />
     </Section>
   );

@@ -1,6 +1,7 @@
 import {
   actionLooks,
   actionsFor,
+  namingLook,
 } from "@jackdaw/app/src/common/clips/appearance";
 import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { AppDialog } from "@jackdaw/app/src/common/components/AppDialog";
@@ -20,12 +21,15 @@ interface ClipMenuProps {
 /** What a long press on a row offers. */
 export const ClipMenu = ({ clip, onSelect, onClose }: ClipMenuProps) => {
   const actions = { ...useClipActions(), select: onSelect };
-  const looks = actionLooks(clip.pinnedAt !== null);
-  const names = [...actionsFor(useIsPro(), clip), "select" as const];
+  const looks = {
+    ...actionLooks(clip.pinnedAt !== null),
+    rename: namingLook(clip.name),
+  };
+  const names = ["rename", ...actionsFor(useIsPro(), clip), "select"] as const;
   return (
     <AppDialog
       title={clip.name ?? t(`clip.kind.${clip.kind}`)}
-      message={shortTitleOf(clip)}
+      message={shortTitleOf({ ...clip, name: null })}
       onDismiss={onClose}
     >
       <Section>
