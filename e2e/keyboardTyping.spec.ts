@@ -221,4 +221,17 @@ test.describe("on a tablet", () => {
     }
     await expect(message).toHaveValue("12&");
   });
+
+  test("a shortcut expands, and the hide key puts the keys away", async ({
+    keyboard,
+  }) => {
+    const message = await keyboard.openOn();
+    await keyboard.type("omw ");
+    await expect(message).toHaveValue("On my way! ");
+
+    await keyboard.button("Hide keyboard").click();
+    await expect(keyboard.root).toBeHidden();
+    await message.click();
+    await expect(keyboard.root).toBeVisible();
+  });
 });

@@ -13,6 +13,7 @@ export const createEditing = (view: View, clock: Clock) => {
   let typist: Typist | null = null;
   const inTurn = createQueue();
   let queued = 0;
+  let fieldsLeft = 0;
 
   const updateOffer = () => {
     alarm.cancel();
@@ -47,12 +48,12 @@ export const createEditing = (view: View, clock: Clock) => {
     return result;
   };
 
-  /** What waits its turn must not go on into a later session, whose field did not ask for it. */
+  /** What waits its turn must not go on into another field, which did not ask for it. */
   const enqueue = (work: (isWanted: () => boolean) => unknown) => {
-    const asker = typist;
+    const askedAt = fieldsLeft;
     queued += 1;
     return inTurn(async () => {
-      await work(() => typist === asker);
+      await work(() => fieldsLeft === askedAt);
     }).finally(() => (queued -= 1));
   };
 
@@ -85,6 +86,10 @@ export const createEditing = (view: View, clock: Clock) => {
       // A mere echo must not undo a tap on Shift.
       if (typist.wantsCapital() !== wantedCapital) updateShift();
       updateOfferSoon();
+    },
+
+    leaveField: () => {
+      fieldsLeft += 1;
     },
 
     handOver: (next: Typist | null) => {

@@ -5,7 +5,7 @@ import { keyboardHeight } from "../engine/layout/heights";
 import { createCounter } from "../engine/typing/counter";
 import { createTypist } from "../engine/typing/typist";
 import type { Editing } from "./editing";
-import { createPlaceKeeper } from "./turning";
+import { createPlaceKeeper, isSameField } from "./turning";
 import { FRESH, type View } from "./view";
 
 interface SessionsContext {
@@ -54,7 +54,10 @@ export const followSessions = ({
   };
 
   const follow = (session: Session | null) => {
-    if (view.getState().session) end();
+    const last = view.getState().session;
+    if (last) end();
+    // A long paste goes on while the phone turns.
+    if (!last || !session || !isSameField(last, session)) editing.leaveField();
     view.setState((ending) => ({
       ...FRESH,
       ...placeFor(ending, session),

@@ -11,7 +11,7 @@ const looksAlike = (a: Session, b: Session) =>
   a.isTablet === b.isTablet &&
   a.isDark === b.isDark;
 
-const isSameField = (a: Session, b: Session) =>
+export const isSameField = (a: Session, b: Session) =>
   shallow(a.traits, b.traits) &&
   a.hasFullAccess === b.hasFullAccess &&
   a.isDeviceLocked === b.isDeviceLocked;

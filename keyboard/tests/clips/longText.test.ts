@@ -158,6 +158,13 @@ describe("during a long paste", () => {
     expect(text().split(NOTES)).toEqual(["", "ok world", ""]);
   });
 
+  test("turning the phone cuts nothing off", async () => {
+    const { show, settle, text } = await startPasting();
+    show({ isLandscape: true });
+    await settle();
+    expect(text() === NOTES).toBe(true);
+  });
+
   test("a new field gets none of the rest", async () => {
     const { type, reopen, text } = await startPasting();
     const { length } = text();

@@ -54,7 +54,7 @@ export const pageOf = async (
 ) => {
   let passed = 0;
   for await (const page of pagesOf(slicesOf(folders, clip)))
-    if (passed++ === number) return { ...page, number };
+    if (passed++ === number) return page;
   return null;
 };
 
