@@ -1,6 +1,6 @@
 import { PREVIEW_LENGTH } from "../clips/preview";
 import { createDigest } from "./digest";
-import { highlight as highlightQuery, merged, unfold } from "./highlight";
+import { merged, unfold } from "./highlight";
 import { decodeEscapes, fold } from "./match";
 import { piecesOf } from "./pieces";
 import { searchFor, type Search } from "./search";
@@ -116,11 +116,9 @@ const digestOf = (text: string, search: Search, grade?: number) => {
  */
 export const excerpt = (
   text: string,
-  match: { query: string; grade?: number } | readonly string[],
+  { query, grade }: { query: string; grade?: number },
   room = PREVIEW_LENGTH,
 ) => {
-  const { query, grade } =
-    "query" in match ? match : { query: match.join(" "), grade: 0 };
   const search = searchFor(query);
   const line = digestOf(text, search, grade)
     .replace(/[\s\p{Cc}]+/gu, " ")
@@ -132,6 +130,3 @@ export const excerpt = (
     decoded && decoded.count > asWritten.count ? decoded : asWritten;
   return shorten(shown.line, mostTelling(shown.line, shown.spans, room), room);
 };
-
-export const highlight = (line: string, words: readonly string[]) =>
-  highlightQuery(line, words.join(" "));

@@ -95,6 +95,3 @@ export const searchable = (...texts: Texts) => fold(withDecoded(...texts));
 export const wordsOf = (text: string): string[] => [
   ...new Set(fold(text).match(/\S+/g)),
 ];
-
-export const hasEveryWord = (foldedText: string, words: readonly string[]) =>
-  words.every((word) => foldedText.includes(word));
