@@ -130,8 +130,9 @@ test("a result shows why it matched, and opens at its first match", async ({
   history,
 }) => {
   const { app, button } = phone;
-  const filler = "Nothing much happens on this line.\n".repeat(300);
-  await page.setViewportSize({ width: 360, height: 740 });
+  const filler =
+    "The meeting went on and nothing much happened that day. ".repeat(150);
+  await page.setViewportSize({ width: 320, height: 640 });
   await history.save(
     "MEETING MOVED WEDNESDAY MORNING OKAPI ROOM",
     "https://example.org/field-guides/forest-animals/central-africa/okapi",

@@ -1,5 +1,5 @@
 import { writeFile } from "node:fs/promises";
-import { wordsOf } from "@jackdaw/common/search/match";
+import { wordsOf } from "@jackdaw/common/search/fold";
 import type { EmojiCategory } from "@jackdaw/keyboard/src/engine/emoji/catalog";
 import all from "emojibase-data/en/data.json";
 import ownCodes from "emojibase-data/en/shortcodes/emojibase.json";

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { searchable } from "../search/match";
+import { searchable } from "../search/fold";
 import { shelfOf } from "../search/results";
 import { vocabularyOf } from "../search/words";
 import { defineFormat, hashSchema } from "./format";

@@ -91,10 +91,10 @@ export const createClipReader = (
     },
     // These two keep the order given, and leave out any clip that is gone.
     summariesOf: async (ids: string[]) => {
-      const { id, kind, preview, pinnedAt, byteSize } = clips;
+      const { id, kind, name, preview, pinnedAt, byteSize } = clips;
       const rows = await database.read((db) =>
         db
-          .select({ id, kind, preview, pinnedAt, byteSize })
+          .select({ id, kind, name, preview, pinnedAt, byteSize })
           .from(clips)
           .where(isLiveAmong(ids)),
       );

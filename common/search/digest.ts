@@ -1,4 +1,4 @@
-import { searchable } from "./match";
+import { searchable } from "./fold";
 import type { Search } from "./search";
 import { nearnessOf } from "./spread";
 import { bestOccurrence } from "./term";

@@ -1,7 +1,7 @@
 import { PREVIEW_LENGTH } from "../clips/preview";
 import { createDigest } from "./digest";
+import { decodeEscapes, fold } from "./fold";
 import { merged, unfold } from "./highlight";
-import { decodeEscapes, fold } from "./match";
 import { piecesOf } from "./pieces";
 import { searchFor, type Search } from "./search";
 import { bestOccurrence, type Span } from "./term";
@@ -9,7 +9,7 @@ import { bestOccurrence, type Span } from "./term";
 const ELLIPSIS = "…";
 // In Latin letters.
 /** What is kept before a match that lies deep. */
-const LONGEST_LEAD = 20;
+const LONGEST_LEAD = 40;
 /** What is left after a match, for the rest of its word. */
 const SHORTEST_TAIL = 6;
 

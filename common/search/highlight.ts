@@ -1,5 +1,5 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { decodeEscapes, fold } from "./match";
+import { decodeEscapes, fold } from "./fold";
 import { searchFor } from "./search";
 import { INSIDE, nextOccurrence, type Span, type Term } from "./term";
 

@@ -1,5 +1,5 @@
 // What matches a query exactly, and how well. App, keyboard and picker all ask here.
-import { fold } from "./match";
+import { fold } from "./fold";
 import { drawNear, findAnywhere, nearnessOf, phraseFinder } from "./spread";
 import { BEGINNING, INSIDE, termOf, WHOLE, type Span, type Term } from "./term";
 import { withoutGaps } from "./words";

@@ -9,6 +9,7 @@ export const COSTS = {
   typo: 3,
   /** A word that some clip holds was probably meant as it stands. */
   typoInKnownWord: 5,
+  typoInBeginning: 7,
 };
 
 /** More would slow the lookup, and the further ones are seldom meant. */
@@ -16,6 +17,9 @@ const MOST_SPELLINGS = 24;
 
 /** The fewest letters that allow one typo, two and three. Other words vouch for a wilder guess. */
 const TYPOS_FROM = { alone: [4, 8], amongOthers: [3, 4, 7] };
+
+/** The fewest letters that may be the mistyped beginning of a word. */
+const SHORTEST_BEGINNING = 5;
 
 export interface Spelling {
   word: string;
@@ -58,11 +62,9 @@ export const spellingsOf = (
   const stem = stemmer(typed);
   const root = stem.slice(0, Math.max(2, stem.length - 1));
 
-  const costOf = (word: string) => {
-    if (word.startsWith(root) && stemmer(word) === stem)
-      return singular(word) === singular(typed) ? COSTS.plural : COSTS.ending;
+  const mayBeUnfinished = !isKnown && typed.length >= SHORTEST_BEGINNING;
 
-    const most = word[0] === typed[0] ? allowed : Math.min(allowed, 1);
+  const typosIn = (word: string, most: number) => {
     // Lengths and sets of letters rule out nearly every word, far faster than its distance would.
     if (Math.abs(word.length - typed.length) > most) return null;
     const other = letterBits(word);
@@ -70,8 +72,23 @@ export const spellingsOf = (
       return null;
 
     const typos = editDistance(typed, word).steps;
-    if (typos > most) return null;
-    return typos * (isKnown ? COSTS.typoInKnownWord : COSTS.typo);
+    return typos > most ? null : typos;
+  };
+
+  const costOf = (word: string) => {
+    if (word.startsWith(root) && stemmer(word) === stem)
+      return singular(word) === singular(typed) ? COSTS.plural : COSTS.ending;
+
+    const startsAlike = word[0] === typed[0];
+    const typos = typosIn(word, startsAlike ? allowed : Math.min(allowed, 1));
+    if (typos) return typos * (isKnown ? COSTS.typoInKnownWord : COSTS.typo);
+
+    const isUnfinished =
+      mayBeUnfinished &&
+      word.startsWith(typed.slice(0, 2)) &&
+      !word.startsWith(typed) &&
+      [0, 1].some((more) => typosIn(word.slice(0, typed.length + more), 1));
+    return isUnfinished ? COSTS.typoInBeginning : null;
   };
 
   const spellings: Spelling[] = [];

@@ -4,5 +4,7 @@ declare namespace NodeJS {
     HERMES?: string;
     PAGE_URL?: string;
     PORT?: string;
+    TEXTS?: string;
+    TYPOS?: string;
   }
 }

@@ -1,7 +1,7 @@
 // Keeps each clip's entry in step with it. That is quick, so a search can wait for it.
 import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
 import type { Queries, Turns } from "@jackdaw/common/database/connection";
-import { fold, withDecoded } from "@jackdaw/common/search/match";
+import { fold, withDecoded } from "@jackdaw/common/search/fold";
 import { shelfOf } from "@jackdaw/common/search/results";
 import { pause } from "@jackdaw/common/system/tasks";
 import { and, eq, lte, sql } from "drizzle-orm";

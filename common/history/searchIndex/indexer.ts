@@ -7,7 +7,10 @@ import { createStore } from "zustand/vanilla";
 import { readCounters } from "../rows";
 import { searchUnindexed } from "../tables";
 import { addBatch, removeBatch } from "./batches";
-import { BATCH_CLIPS, emptyQueue } from "./entries";
+import { emptyQueue } from "./entries";
+
+/** Fewer clips are indexed before anyone could read of it. */
+const MANY = 1_000;
 
 /** Dropping the index of database 5 takes too long for a migration, which holds up the opening. */
 const dropFormerIndex = (db: Queries) =>
@@ -15,7 +18,7 @@ const dropFormerIndex = (db: Queries) =>
 
 const readProgress = async (db: Queries) => {
   const waiting = await db.$count(searchUnindexed);
-  if (waiting < BATCH_CLIPS) return null;
+  if (waiting < MANY) return null;
   const share = 1 - waiting / (await readCounters(db, ...clipKinds));
   return Math.max(0, Math.floor(share * 100));
 };

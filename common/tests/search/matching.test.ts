@@ -1,5 +1,5 @@
 import { createDigest } from "@jackdaw/common/search/digest";
-import { fold, searchable } from "@jackdaw/common/search/match";
+import { fold, searchable } from "@jackdaw/common/search/fold";
 import { piecesOf } from "@jackdaw/common/search/pieces";
 import { searchFor } from "@jackdaw/common/search/search";
 import fc from "fast-check";
@@ -59,6 +59,7 @@ test.each([
   ["elthorp train ticket", "Print the Elthorp ticket"],
   ["elthorp train tickets", "Print the Elthorp ticket"],
   ["elthorp train", "Print the Elthorp ticket"],
+  ["restur", "restaurant booking for Friday"],
   ["invoices", "Invoice for March"],
   ["cities", "city map"],
   ["booked", "booking"],

@@ -6,7 +6,7 @@ import { sql } from "drizzle-orm";
 import { numbered, openLibrary } from "../support/library";
 import { scratchFolder } from "../support/scratch";
 
-/** The sample of database 5, under 1,500 newer clips with entries as that release wrote them. */
+/** The sample of database 5, under 2,000 newer clips with entries as that release wrote them. */
 const releasedHistory = async () => {
   const folder = scratchFolder();
   cpSync(join(__dirname, "../samples/database-5"), folder, { recursive: true });
@@ -16,7 +16,7 @@ const releasedHistory = async () => {
       pin_updated_at, sync_state, copied_at, preview, text)
     SELECT at * 1024, text, 'text', 9, text, 'Phone', at, at, 0, 'synced', at, text, json_quote(text)
     FROM (SELECT value AS text, key + 1 + (SELECT max(created_at) FROM clips) AS at FROM json_each(?))`,
-    [JSON.stringify(numbered(1_500))],
+    [JSON.stringify(numbered(2_000))],
   );
   await query(
     `INSERT INTO search_entries SELECT rank, kind, replace(preview, ' ', char(10)) FROM clips WHERE id = hash`,
@@ -38,19 +38,19 @@ test("a released history is searched whole while it is indexed anew, also across
   ]);
   first.library.indexing.subscribe(first.library.stop);
   await first.library.indexAll();
-  expect(first.library.indexing.getState()).toBe(33);
+  expect(first.library.indexing.getState()).toBe(24);
   await first.database.close();
 
   const { library, database, previews } = await openLibrary({ folder });
   expect(await previews({ search: "lodz" })).toHaveLength(1);
-  expect(await library.idsOf({ search: "clip" })).toHaveLength(1_500);
-  await library.remove(["clip 7", "clip 1500"]);
+  expect(await library.idsOf({ search: "clip" })).toHaveLength(2_000);
+  await library.remove(["clip 7", "clip 2000"]);
   const shares = [];
   library.indexing.subscribe((share) => shares.push(share));
   await library.indexAll();
 
-  expect(shares).toEqual([66, null]);
-  expect(await library.idsOf({ search: "clip" })).toHaveLength(1_498);
+  expect(shares).toEqual([49, null]);
+  expect(await library.idsOf({ search: "clip" })).toHaveLength(1_998);
   expect(await previews({ search: "creme bruule" })).toHaveLength(1);
   const tables = await database.read((db) =>
     db.values(sql`SELECT name FROM sqlite_schema`),

@@ -1,5 +1,5 @@
+import { searchable } from "@jackdaw/common/search/fold";
 import { highlight } from "@jackdaw/common/search/highlight";
-import { searchable } from "@jackdaw/common/search/match";
 import { findAmong, shelfOf } from "@jackdaw/common/search/results";
 import { searchFor } from "@jackdaw/common/search/search";
 import fc from "fast-check";

@@ -21,7 +21,7 @@ export const clip = {
   results: "Best matches",
   recent: "Recent",
   indexing:
-    "Updating search, {{percent, number}}%. Close matches may be missing.",
+    "Updating search, {{percent, number}}%. Some matches may be missing.",
   when: {
     lastHour: "Last hour",
     today: "Today",

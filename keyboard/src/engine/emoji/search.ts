@@ -1,4 +1,4 @@
-import { wordsOf } from "@jackdaw/common/search/match";
+import { wordsOf } from "@jackdaw/common/search/fold";
 import { stemmer } from "stemmer";
 import type { Emoji } from "./catalog";
 

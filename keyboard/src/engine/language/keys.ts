@@ -1,4 +1,4 @@
-import { fold } from "@jackdaw/common/search/match";
+import { fold } from "@jackdaw/common/search/fold";
 import type { Point } from "./language";
 
 export type Position = Pick<Point, "x" | "y">;

@@ -1,6 +1,6 @@
 import { isTextKind } from "@jackdaw/common/clips/clip";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
-import { fold } from "@jackdaw/common/search/match";
+import { fold } from "@jackdaw/common/search/fold";
 
 // In characters.
 /** Nobody types more of a pin than this to find it. */

@@ -1,6 +1,6 @@
 import { spacedVocabulary } from "@jackdaw/common/handoff/volume";
 import { createDigest } from "@jackdaw/common/search/digest";
-import { searchable } from "@jackdaw/common/search/match";
+import { searchable } from "@jackdaw/common/search/fold";
 import { piecesOf } from "@jackdaw/common/search/pieces";
 import { GRADED_LENGTH, type Search } from "@jackdaw/common/search/search";
 import type { Term } from "@jackdaw/common/search/term";

@@ -1,5 +1,5 @@
 import { closeSearchFor, FEW_MATCHES } from "@jackdaw/common/search/close";
-import { searchable } from "@jackdaw/common/search/match";
+import { searchable } from "@jackdaw/common/search/fold";
 import { shelfOf } from "@jackdaw/common/search/results";
 import { searchFor, type Search } from "@jackdaw/common/search/search";
 import type { Faults } from "@jackdaw/common/system/faultLog";

@@ -1,7 +1,7 @@
 import type { Match } from "@jackdaw/common/clips/query";
 import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { catalogFile } from "@jackdaw/common/handoff/volume";
-import { searchable } from "@jackdaw/common/search/match";
+import { searchable } from "@jackdaw/common/search/fold";
 import {
   compareExact,
   exactResult,

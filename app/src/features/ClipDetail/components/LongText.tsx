@@ -21,17 +21,22 @@ interface LongTextProps {
 export const LongText = ({ passages, search, current }: LongTextProps) => {
   const styles = useStylesClipDetail();
   const list = useRef<FlashListRef<string>>(null);
+  const target = useRef({ index: 0, viewOffset: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
   const [width, setWidth] = useState(0);
   const [reached, setReached] = useState<MatchPlace>();
   const goal = isLoaded && width > 0 && current !== reached && current;
 
-  const scrollTo = (place: MatchPlace, { nativeEvent }: LayoutChangeEvent) => {
+  const scrollTo = async (
+    place: MatchPlace,
+    { nativeEvent }: LayoutChangeEvent,
+  ) => {
     setReached(place);
-    void list.current?.scrollToIndex({
-      index: place.passage,
-      viewOffset: nativeEvent.layout.height - MATCH_DEPTH,
-    });
+    const viewOffset = nativeEvent.layout.height - MATCH_DEPTH;
+    target.current = { index: place.passage, viewOffset };
+    // The first jump goes by guessed heights, and has the passages around the match measured.
+    await list.current?.scrollToIndex(target.current);
+    await list.current?.scrollToIndex(target.current);
   };
 
   return (
@@ -62,7 +67,7 @@ export const LongText = ({ passages, search, current }: LongTextProps) => {
         <Text
           key={`${goal.passage} ${goal.index}`}
           aria-hidden
-          onLayout={(event) => scrollTo(goal, event)}
+          onLayout={(event) => void scrollTo(goal, event)}
           style={[styles.text, styles.unseen, { width }]}
         >
           <Marked

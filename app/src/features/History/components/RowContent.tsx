@@ -54,8 +54,9 @@ export const RowContent = () => {
   // Search results share one card, so there a pin has to say that it is one.
   if (match && clip.pinnedAt !== null) facts.unshift(t("clip.pinned"));
 
+  // Pins stand above the newest clip, and must leave it in sight.
+  const lines = name === null && (match ?? clip.pinnedAt === null) ? 2 : 1;
   // A result is cut around its match and never by a count of lines, so that the match always shows.
-  const lines = name === null ? 2 : 1;
   const fitted = (text: string) =>
     match
       ? {
@@ -96,7 +97,7 @@ export const RowContent = () => {
 
 export const DetailsButton = (props: PressableProps) => {
   const { clip } = useShownClip();
-  const name = clip.name ?? shortTitleOf(clip);
+  const name = shortTitleOf(clip);
   return (
     <Pressable
       role="button"
