@@ -1,11 +1,23 @@
-import { cpSync, readdirSync, writeFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { numbered } from "@jackdaw/common/tests/support/library";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
+import { eventually } from "@jackdaw/dev/src/desktop/session";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { PATIENCE_MS, withSpool } from "../src/main/capture/spool";
 import { prepareDataFolder } from "../src/main/paths";
 import { openHeadless } from "./support/headless";
+
+const expectSpooled = (folder, texts) =>
+  eventually(() =>
+    expect(
+      readdirSync(folder)
+        .sort()
+        .map(
+          (name) => JSON.parse(readFileSync(join(folder, name), "utf8")).text,
+        ),
+    ).toEqual(texts),
+  );
 
 test("copies that wait for a busy core outlive a kill, in order", async () => {
   const paths = prepareDataFolder(scratchFolder());
@@ -17,6 +29,7 @@ test("copies that wait for a busy core outlive a kill, in order", async () => {
   );
   for (const text of numbered(40)) void save({ text });
   clock.advance(PATIENCE_MS);
+  await expectSpooled(paths.spool, numbered(40));
 
   const { copy, previews } = await openHeadless({
     folder: paths.root,
@@ -32,13 +45,18 @@ test("copies that wait for a busy core outlive a kill, in order", async () => {
 test("a saved text leaves no file, whether its save was quick or slow", async () => {
   const folder = scratchFolder();
   const clock = createManualClock();
-  const { save } = withSpool(folder, clock, async () => undefined);
+  let finish;
+  const saves = [
+    Promise.resolve(),
+    new Promise((resolve) => (finish = resolve)),
+  ];
+  const { save } = withSpool(folder, clock, () => saves.shift());
   await save({ text: "quick" });
-  const slow = save({ text: "slow" });
+  void save({ text: "slow" });
   clock.advance(PATIENCE_MS);
-  expect(readdirSync(folder)).toHaveLength(1);
-  await slow;
-  expect(readdirSync(folder)).toEqual([]);
+  await expectSpooled(folder, ["slow"]);
+  finish();
+  await expectSpooled(folder, []);
 });
 
 test("the sample of version 1 opens whole, beside a file that was cut short", async () => {

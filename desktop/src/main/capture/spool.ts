@@ -1,4 +1,5 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
+import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Clock } from "@jackdaw/common/system/clock";
 import { parseJson } from "@jackdaw/common/system/json";
@@ -28,23 +29,27 @@ export const withSpool = (
     const path = join(folder, name);
     const copy = parseJson(fileSchema, readFileSync(path, "utf8"));
     if (copy) await save(copy);
-    rmSync(path);
+    await rm(path);
+  };
+
+  // Whatever keeps this from working, such as a full disk, is the save's to report.
+  const spoolDuring = async (
+    saving: Promise<void>,
+    { text, isSuspect }: TextCopy,
+  ) => {
+    const path = join(folder, `${orderedId()}.json`);
+    const content = JSON.stringify({ version: 1, text, isSuspect });
+    await Promise.allSettled([saving, writeFile(path, content)]);
+    await rm(path).catch(() => undefined);
   };
 
   const saveSafely = async (copy: TextCopy) => {
-    const path = join(folder, `${orderedId()}.json`);
-    const { text, isSuspect } = copy;
-    const cancel = clock.after(PATIENCE_MS, () => {
-      try {
-        writeFileSync(path, JSON.stringify({ version: 1, text, isSuspect }));
-      } catch {
-        // The disk is full, and the save reports that itself.
-      }
-    });
-    await save(copy).finally(() => {
-      cancel();
-      rmSync(path, { force: true });
-    });
+    const saving = save(copy);
+    const cancel = clock.after(
+      PATIENCE_MS,
+      () => void spoolDuring(saving, copy),
+    );
+    await saving.finally(cancel);
   };
 
   return {
