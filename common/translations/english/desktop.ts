@@ -41,6 +41,8 @@ export const desktop = {
   excluded: {
     title: "Apps to never save from",
     hint: "To add one, open the picker from that app and come here. Known password managers are always left out.",
+    unknown:
+      "This desktop does not tell Jackdaw which app you were in. To leave its copies out, pause capture.",
     listed: "Never saved from",
     current: "The app you were just in",
     add: "Never save from this app",

@@ -13,8 +13,6 @@ interface Save {
   run: () => Promise<unknown>;
 }
 
-export type Backlog = ReturnType<typeof createBacklog>;
-
 /** Holds the copies that could not be stored, as on a full disk, and keeps trying them in order. */
 export const createBacklog = (clock: Clock, faults: Faults) => {
   const waiting = createStore<Save[]>(() => []);

@@ -6,13 +6,14 @@ import { attempt } from "../state/shell";
 import { Setting } from "./Setting";
 
 export const ExcludedApps = ({ status }: { status: Status }) => {
-  const { excludedApps, targetApp } = status;
+  const { excludedApps, targetApp, canOnlyCopy } = status;
+  const isAppHidden = canOnlyCopy && !targetApp;
 
   return (
     <div className="card">
       <Setting
         title={t("desktop.excluded.title")}
-        detail={t("desktop.excluded.hint")}
+        detail={t(`desktop.excluded.${isAppHidden ? "unknown" : "hint"}`)}
       />
       {excludedApps.map((app) => (
         <Setting key={app} title={app} detail={t("desktop.excluded.listed")}>
