@@ -1,19 +1,21 @@
 import {
   findPhoneNumbersInText,
   isSupportedCountry,
+  type CountryCode,
   type NumberFound,
 } from "libphonenumber-js/min";
 import type { Find } from "../clips/find";
 import { anyOf, around, spanOf, type Span } from "./patterns";
 
+let countries: CountryCode[] | undefined;
+
 /** A number with no country code is read as one of the device's own country, or of these two. */
-const COUNTRIES = [
-  ...new Set([
-    ...new Intl.DateTimeFormat().resolvedOptions().locale.split("-"),
-    "US",
-    "GB",
-  ]),
-].filter((code) => isSupportedCountry(code));
+const likelyCountries = () => {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  return [...new Set([...locale.split("-"), "US", "GB"])].filter((code) =>
+    isSupportedCountry(code),
+  );
+};
 
 /** Seven digits or more, and no part of a word, an amount or a time. The library reads only these. */
 const DIGITS =
@@ -53,11 +55,14 @@ const isMeantAsPhone = (text: string, span: Span) => {
   const label = LABEL.exec(around(text, span, LABEL_REACH).before);
   if (written.includes("+") || label?.[1]) return true;
   const isGrouped = /[^\d.]|\..*\./.test(written);
-  return length >= FULL_LENGTH && !label && (isGrouped || written === text.trim());
+  return (
+    length >= FULL_LENGTH && !label && (isGrouped || written === text.trim())
+  );
 };
 
 const numbersIn = (run: string) => {
-  for (const country of COUNTRIES) {
+  countries ??= likelyCountries();
+  for (const country of countries) {
     const numbers = findPhoneNumbersInText(run, country).filter((found) =>
       isDiallable(run.slice(found.startsAt, found.endsAt), found),
     );

@@ -20,6 +20,7 @@ test.each([
   "Write to teh-smith@example.com ",
   "Ich komme morgen und bringe dir das brot mit ",
   "Die kinder spielen im garten ",
+  "But 'tis what the rain'll do ",
   "Danke!",
   "On mange une pizza ce soir ",
   "No se donde esta mi perro.",

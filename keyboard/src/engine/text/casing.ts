@@ -10,7 +10,7 @@ export type CaseStyle = (typeof caseStyles)[number];
 const SAFE_IOS_SELECTION = 200;
 /** A sentence or a line ends and the text goes on, as it does not in `$4.50` or `wow!!`. */
 const INNER_ENDING =
-  /[\n\r\u2028\u2029]|[.!?…]\p{P}*\s+\S|[!?。！？]\p{P}*[^\p{P}\s]|\p{Ll}\.\p{Lu}/u;
+  /[\n\r\u2028\u2029]|[.!?…][^\w\s]*\s+\S|[!?]\W*\w|[。！？]+[^。！？」』\s]|[a-z]\.[A-Z]/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 
 export const recase = (text: string, style: CaseStyle) => {

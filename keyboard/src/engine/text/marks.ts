@@ -4,6 +4,9 @@ import { anyOf } from "@jackdaw/common/finds/patterns";
 /** The sides on which a space belongs. A `paired` mark opens and closes by turns. */
 type Spaces = "before" | "after" | "both" | "neither" | "paired";
 
+/** For patterns. Near enough to `\p{L}` and its marks, which take 5 KB of bytecode at each use. */
+export const LETTERS = "a-zA-Z\\u00c0-\\u1fff\\u3040-\\ud7ff";
+
 /** Any code point of an emoji, but for a keycap's digit. */
 export const EMOJI = /\p{Extended_Pictographic}|(?![\d#*])\p{Emoji_Component}/u;
 
@@ -35,7 +38,7 @@ const ADDRESS_ENDING = new RegExp(
 /** Neighbours that belong together, whatever their marks would do apart. */
 const BOUND: [left: RegExp, right: RegExp][] = [
   // tomorrow's, o'clock
-  [/[\p{L}\p{N}]['’]$/u, /^(s|t|d|m|ll?|re?|ve?)(?!\p{L})/iu],
+  [new RegExp(`[0-9${LETTERS}]['’]$`), /^(s|t|d|m|ll?|re?|ve?)\b/i],
   [/\b[dloy]['’]$/i, /^/],
   // i.e., google.com, john.smith@, www.google, @example.shop
   [/\bi\.$/i, /^e$/i],
@@ -51,6 +54,7 @@ const BOUND: [left: RegExp, right: RegExp][] = [
   [/ [:;]-?$/, /^[(DP]$/],
 ];
 
+const APOSTROPHES = new RegExp(`(?<=[${LETTERS}])['’](?=[${LETTERS}])`, "g");
 const SMILEY = /^[:;]-?(\)|[(DP]$)/;
 const WHERE_QUOTES_OPEN = /(^|[\s([{“‘«„])["'*`]*$/;
 /** An apostrophe after these is the word's own: `the dogs'`, `goin'`. */
@@ -64,9 +68,7 @@ export const endsWord = (mark: string) => rowOf(mark)?.endsWord ?? false;
 
 /** Whether the text ends inside a pair of this mark. */
 export const isOpen = (mark: string, text: string) => {
-  const line = text
-    .slice(text.lastIndexOf("\n") + 1)
-    .replace(/(?<=\p{L})['’](?=\p{L})/gu, "");
+  const line = text.slice(text.lastIndexOf("\n") + 1).replace(APOSTROPHES, "");
   if (mark === "’") return /‘[^’]*$/.test(line);
   const at = line.lastIndexOf(mark);
   return (
@@ -118,6 +120,6 @@ export const spaced = (before: string, text: string): string => {
     return gap + first + spaced(before + gap + first, text.slice(first.length));
 
   // The full stop brought a capital, and has turned out to end no sentence.
-  const isInAddress = !gap && before.endsWith(".") && !/^.\p{Lu}/u.test(text);
+  const isInAddress = !gap && before.endsWith(".") && !/^.[A-Z]/.test(text);
   return gap + (isInAddress ? text.replace(first, first.toLowerCase()) : text);
 };

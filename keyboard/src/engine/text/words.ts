@@ -1,13 +1,21 @@
 import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
-import { EMOJI, endsWord } from "./marks";
+import { EMOJI, endsWord, LETTERS } from "./marks";
 
-const PLAIN_WORD = /^\p{L}[\p{L}\p{M}'’]*$/u;
-const WORD = /\p{L}(?:['’]?[\p{L}\p{M}])*/gu;
-const REST_OF_WORD = /^(?:['’]?[\p{L}\p{M}])*/u;
+const LETTER = `[${LETTERS}]`;
+const PLAIN_WORD = new RegExp(`^${LETTER}[${LETTERS}'’]*$`);
+const WORD = new RegExp(`${LETTER}(?:['’]?${LETTER})*`, "g");
+const REST_OF_WORD = new RegExp(`^(?:['’]?${LETTER})*`);
 const OPENERS = /^[("“‘«[¿¡*']+/;
 /** `@name`, `example.com`, `1,000`, `v2-beta`, `.profile`, `--help` */
-const CODE =
-  /[@#/\\_=`]|[\p{L}\p{N}][.:][\p{L}\p{N}]|\d,\d|\p{L}\d|\d\p{L}|^(\.|[-:;]+)\p{L}/u;
+const CODE = new RegExp(
+  [
+    "[@#/\\\\_=`]",
+    `[0-9${LETTERS}][.:][0-9${LETTERS}]`,
+    "\\d,\\d",
+    `${LETTER}\\d|\\d${LETTER}`,
+    `^(?:\\.|[-:;]+)${LETTER}`,
+  ].join("|"),
+);
 
 const EARLIER_SENTENCES = /^.*[.!?\n]/s;
 const EVERY_EMOJI = new RegExp(EMOJI, `${EMOJI.flags}g`);
@@ -17,7 +25,11 @@ const ABBREVIATION =
   /((?<![a-z])(([a-z]|ph)\.[a-z]|etc|vs|approx|appt|dept|esp|incl|inc|ltd|corp|[js]r|ave|blvd)|\.\.)\.[)"”’']* +[("“‘']*$/i;
 
 /** The characters that end the text, back to a space. */
-export const lastRun = (text: string) => text.slice(text.lastIndexOf(" ") + 1).split(/\s/).pop() ?? "";
+export const lastRun = (text: string) =>
+  text
+    .slice(text.lastIndexOf(" ") + 1)
+    .split(/\s/)
+    .pop() ?? "";
 
 export const firstRun = (text: string) => text.split(/\s/, 1)[0] ?? "";
 

@@ -20,7 +20,7 @@ export const correctableWord = ({ draft, rules, lessons }: TypingState) => {
 const fitsCompound = (part: string, correction: string) =>
   part.length >= SHORTEST_PART &&
   keysOf(correction) !== keysOf(part) &&
-  !correction.includes(" ");
+  !/[ ']/.test(correction);
 
 /** What a correctable word becomes if it ends so, and the odds that its sentence is not English. */
 export const assess = (
@@ -107,6 +107,6 @@ export const spareCode = (typing: TypingState) => {
   const run = lastRun(typing.editor.read().before);
   if (!isCode(run)) return;
   // In `teh,2nd` the word is no part of the code.
-  const code = run.split(/[^\p{L}\p{N}.:@/_=-]/u).pop() ?? "";
+  const code = run.split(/[^\w.:@/=-]/).pop() ?? "";
   for (const word of typing.recent.within(code)) takeBack(typing, word);
 };

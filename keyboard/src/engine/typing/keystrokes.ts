@@ -15,17 +15,15 @@ import { extendJoint, shortenJoint } from "./spacing";
 import { removeSwipe } from "./swipes";
 import { finishWord, moveOn, type TypingState } from "./typingState";
 
-const TAKES_PERIOD = /[\p{L}\p{N})\]"”'’%]/u;
+const takesPeriod = (ending: string) =>
+  hasLetterOrDigit(ending) || /[)\]"”'’%]/.test(ending) || EMOJI.test(ending);
 
 /** Turns a second space into the end of a sentence. Returns whether it did. */
 const addPeriod = ({ last, rules, editor }: TypingState) => {
   const isOwnSpace = last?.kind === "space" || last?.kind === "correction";
   if (!isOwnSpace || !rules().addsPeriod) return false;
   const ending = lastGrapheme(editor.read().before.slice(0, -1));
-  return (
-    (TAKES_PERIOD.test(ending) || EMOJI.test(ending)) &&
-    editor.replace(" ", ". ")
-  );
+  return takesPeriod(ending) && editor.replace(" ", ". ");
 };
 
 /** Along the top edge of the space bar, the word so far tells a space from a letter. */

@@ -1,6 +1,7 @@
 import { isEnglish, isForeign, withEvidence } from "../language/foreign";
 import type { Language, TypedWord } from "../language/language";
 import type { FieldEditor } from "../text/fieldEditor";
+import { LETTERS } from "../text/marks";
 import { withoutEnd } from "../text/surroundings";
 import { lastSentence, wordsIn } from "../text/words";
 
@@ -9,7 +10,8 @@ const KEPT = 50;
 /** Enough to tell a sentence's language. */
 const UNTAPPED_WEIGHED = 5;
 
-const NEXT_WORDS = /^ ([\p{L}'’]+(?: [\p{L}'’]+)?)\P{L}*$/u;
+const WORD = `[${LETTERS}'’]+`;
+const NEXT_WORDS = new RegExp(`^ (${WORD}(?: ${WORD})?)[^${LETTERS}]*$`);
 
 export interface RecentWord {
   typed: TypedWord;

@@ -1,11 +1,13 @@
 // Whoever taps every word taps the spaces too. Around a swiped or picked one, the keyboard puts them.
-import { gapBetween, hasLetterOrDigit, spaced } from "../text/marks";
+import { gapBetween, hasLetterOrDigit, LETTERS, spaced } from "../text/marks";
 import { withoutEnd } from "../text/surroundings";
 import type { Joint, TypingState } from "./typingState";
 
 // These stand in for what has yet to come. After an apostrophe, a letter goes on with the word.
 const ANY_WORD = "word";
 const ANY_LETTER = "s";
+
+const UP_TO_MARKS = new RegExp(`^.*[\\s\\d${LETTERS}]`, "s");
 
 const textBefore = ({ editor }: TypingState, { shown }: Joint) =>
   withoutEnd(editor.read().before, shown);
@@ -18,7 +20,7 @@ const openJoint = ({ joint, editor }: TypingState) =>
 
 /** The marks that stand between the last word and one that is swiped or picked now. */
 export const leadAt = (typing: TypingState): Joint => {
-  const marks = typing.draft.typed().replace(/^.*[\p{L}\p{N}\s]\p{M}*/su, "");
+  const marks = typing.draft.typed().replace(UP_TO_MARKS, "");
   return openJoint(typing) ?? { typed: marks, shown: marks, isEager: false };
 };
 

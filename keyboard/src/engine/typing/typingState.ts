@@ -1,5 +1,6 @@
 import type { Language, Outcome, TypedWord } from "../language/language";
 import type { FieldEditor } from "../text/fieldEditor";
+import { hasLetterOrDigit } from "../text/marks";
 import type { Counter } from "./counter";
 import type { Draft } from "./draft";
 import type { Lessons } from "./lessons";
@@ -46,7 +47,7 @@ export interface TypingState {
 }
 
 export const followsHyphen = ({ context }: TypedWord) =>
-  /[\p{L}\p{N}]-$/u.test(context.slice(-2));
+  context.endsWith("-") && hasLetterOrDigit(context.slice(-2));
 
 /** Whether the user made the word at the cursor, and has not yet moved on from it. */
 export const isUnfinished = ({ last, draft }: TypingState) =>

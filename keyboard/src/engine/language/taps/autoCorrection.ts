@@ -32,11 +32,12 @@ const LETTER_MODEL_WEIGHT = 0.7;
 /** The head start of what is likely a name or an abbreviation. */
 const NAME_LEAD = 5;
 /** The further one of a listed word or a name, if no touch missed a centre by more key sizes than this. */
-const CAREFUL_LEAD = 3.5;
+const CAREFUL_LEAD = 5;
 const CAREFUL_MISS = 0.25;
-/** A possessive, or a name's plural, that no lexicon holds costs this more than its stem. */
+/** A possessive, a contraction or a name's plural that no lexicon holds costs this more than its stem. */
 const ENDINGS = [
   { ending: /['’]s$/i, cost: 3 },
+  { ending: /(?<=\w{3})['’](?:d|ll|ve)$/i, cost: 5 },
   { ending: /(?<=^[A-Z][a-z]{4,})s$/, cost: 5 },
 ];
 
