@@ -4,6 +4,7 @@ import { join } from "node:path";
 import {
   EDGE,
   LONGEST_CONTEXT,
+  pack,
   type Chain,
 } from "@jackdaw/common/capture/secrets/chain";
 import { isWord } from "@jackdaw/common/capture/secrets/pieces";
@@ -21,8 +22,8 @@ const MODEL_PATH = join(
   "../common/capture/secrets/writingModel.json",
 );
 
-/** Only the commonest contexts get a row, since the keyboard has to hold them all. */
-const ROWS = { outlines: 300, words: 700 };
+/** Only the most telling contexts get a row, since the keyboard has to hold them all. */
+const ROWS = { outlines: 170, words: 400 };
 /** The share of each chance that a shorter context decides, so that unseen writing stays cheap. */
 const DOUBT = 0.15;
 const WIKIPEDIA_WORDS = 60_000;
@@ -57,11 +58,26 @@ const count = (texts: string[], rows: number): Chain => {
       .map((halfBits) => Math.min(Math.round(halfBits), 35).toString(36))
       .join("");
 
-  const commonest = [...totals].sort(([, a], [, b]) => b - a).slice(0, rows);
+  /** The bits that a context saves, over all its sightings, against the next shorter one. */
+  const worthOf = (context: string) =>
+    alphabet.reduce(
+      (sum, character) =>
+        sum +
+        (sightings.get(context + character) ?? 0) *
+          Math.log2(
+            chance(context, character) / chance(context.slice(1), character),
+          ),
+      context ? 0 : Infinity,
+    );
+
+  const kept = [...totals.keys()]
+    .map((context) => ({ context, worth: worthOf(context) }))
+    .sort((a, b) => b.worth - a.worth)
+    .slice(0, rows);
   return {
     alphabet: alphabet.join(""),
     rows: Object.fromEntries(
-      commonest.map(([context]) => [context, rowOf(context)]),
+      kept.map(({ context }) => [context, rowOf(context)]),
     ),
   };
 };
@@ -111,7 +127,6 @@ const firstGuess = {
   outlines: { alphabet, rows: { "": row } },
   words: countWords([]),
 };
-writeFileSync(
-  MODEL_PATH,
-  `${JSON.stringify(recount(recount(firstGuess)), null, 2)}\n`,
-);
+const { outlines, words } = recount(recount(firstGuess));
+const stored = { outlines: pack(outlines), words: pack(words) };
+writeFileSync(MODEL_PATH, `${JSON.stringify(stored, null, 2)}\n`);

@@ -9,6 +9,16 @@ export interface Chain {
 export const EDGE = " ";
 export const LONGEST_CONTEXT = 3;
 
+// A chain is stored as one string, which takes a third less bytecode than an object.
+export const pack = ({ alphabet, rows }: Chain) =>
+  [alphabet, ...Object.entries(rows).map((row) => row.join("\t"))].join("\n");
+
+export const unpack = (packed: string): Chain => {
+  const [alphabet = "", ...lines] = packed.split("\n");
+  const rows = lines.map((line) => line.split("\t") as [string, string]);
+  return { alphabet, rows: Object.fromEntries(rows) };
+};
+
 const rowAfter = (chain: Chain, context: string): string =>
   chain.rows[context] ?? rowAfter(chain, context.slice(1));
 

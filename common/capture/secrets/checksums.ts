@@ -1,14 +1,20 @@
 // Secrets that carry a checksum, which tells them from other numbers and words.
 import { validateMnemonic } from "@scure/bip39";
 import { wordlist } from "@scure/bip39/wordlists/english.js";
-import cards from "card-validator";
+import cardTypesOf from "credit-card-type";
+import passesLuhn from "fast-luhn";
 
 /** An IBAN is written in fours too, so it is passed over whole. */
 const IBAN_OR_CARD =
   /\b(?:[A-Z]{2}\d\d(?: [A-Z\d]{4}){3,8}|(?<![-+./=#]|\d{3} )(\d{15,16}|\d{4}([ \xa0-])(?:\d{6}\2\d{4,5}|\d{4}\2\d{4}\2\d{4}(?:\2\d{3}$)?))\b(?![-.]\w| \d{4}))/g;
 
-const isCardNumber = (number: string) =>
-  cards.number(number, { luhnValidateUnionPay: true }).isValid;
+const isCardNumber = (number: string) => {
+  const digits = number.replace(/\D/g, "");
+  return (
+    passesLuhn(digits) &&
+    cardTypesOf(digits).some(({ lengths }) => lengths.includes(digits.length))
+  );
+};
 
 export const holdsCardNumber = (note: string) =>
   [...note.matchAll(IBAN_OR_CARD)].some(

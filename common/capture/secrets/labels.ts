@@ -34,7 +34,7 @@ const GAP =
 const PURPOSE =
   / (?:for|to|of|on) [^\n:=,]{1,40}?(?=:| is\b)| \([\w .]{1,30}\)/;
 
-/** The first three letters of every name. Hermes rules these out three times as fast as the names. */
+/** The first three letters of every name. Hermes rules these out far faster than the names. */
 const START = /(?=[pkwmcshlştba][aswoeöiu/][sdkncytfaw\W]|[п密パ비])/;
 
 const LABEL = new RegExp(

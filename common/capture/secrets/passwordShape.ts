@@ -1,6 +1,5 @@
-import { randomnessOf } from "./randomness";
+import { model, randomnessOf } from "./randomness";
 import { wordBits } from "./writing";
-import model from "./writingModel.json";
 
 /** Shorter mixes of letters and digits are mostly the ids of videos and short links. */
 const CANDIDATE =
@@ -38,6 +37,8 @@ const ORDINARY_FORMS = [
   /^(?:0x[\da-fA-F]+|(?:sha|SHA)\d+[-:][\w+/=]+|Qm\w{44}|[13][^\W_0OIl]{33})$/,
   // Network address or code
   /^(?:(?:[\da-f]{0,4}:){4,7}[\da-f]{1,4}(?:[%/]\w+)?|WIFI:.+;)$/,
+  // Network name with its band
+  /^[\w.-]+[-_](?:2\.4|24?|5)G(?:Hz)?(?:[-_][\w.-]+)?$/,
   // An id that names its kind, such as cus_…
   /^(?:[a-z]{3,12}[_-]|(?:ch|pi|pm|in)_)(?:[a-zA-Z\d]{14}|[a-zA-Z\d]{22,29})$/,
   // Spreadsheet formula
@@ -58,8 +59,8 @@ const isPassphrase = (token: string) =>
 
 /** Four groups of four letters, as Google and Apple give them to other apps. */
 const APP_PASSWORD = /^[a-z]{4}([ \xa0-])[a-z]{4}\1[a-z]{4}\1[a-z]{4}$/;
-/** Four such words cost about 55 bits, and four drawn by chance about 135. */
-const APP_PASSWORD_BITS = 95;
+/** Four such words cost about 70 bits, and four drawn by chance about 115. */
+const APP_PASSWORD_BITS = 92;
 
 const isAppPassword = (text: string) =>
   APP_PASSWORD.test(text) &&

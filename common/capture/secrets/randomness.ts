@@ -1,12 +1,18 @@
+import { unpack } from "./chain";
 import { readAsWriting } from "./writing";
-import model from "./writingModel.json";
+import stored from "./writingModel.json";
+
+export const model = {
+  outlines: unpack(stored.outlines),
+  words: unpack(stored.words),
+};
 
 /**
  * The symbols that generators draw from; the first set that fits counts. `doubt` is how far
  * chance must beat writing, in bits. It is least where ordinary tokens are rarest.
  */
 const SYMBOL_SETS = [
-  { symbols: "", doubt: 18 },
+  { symbols: "", doubt: 19 },
   { symbols: "!@#$%^&*", doubt: 7 },
   { symbols: "-_.:!", doubt: 13 },
   { symbols: "!@.-_*", doubt: 13 },
@@ -26,7 +32,8 @@ const formDoubt = (token: string) => {
   if (/^(?:[#@]\w[a-z]+\d{0,4}|\w[a-z]+[!.?]+)$/.test(token)) return 12;
   // Order numbers and licence keys: groups in one case, mostly with one separator
   if (/[a-z]/.test(token) && /[A-Z]/.test(token)) return 0;
-  if (!/^[a-z\d]+(?:(?:[-_.:/]|::)[a-z\d]+)+$/i.test(token)) return 0;
+  if (!/^[a-z\d]+(?:(?:[-_.:/]|::|#(?=\d{4}))[a-z\d]+)+$/i.test(token))
+    return 0;
   const isRegular =
     new Set(token.match(/[\W_]/g)).size === 1 &&
     token.split(/[\W_]+/).every((group) => group.length > 1);
