@@ -65,12 +65,10 @@ export const createHandoff = (context: HandoffContext) => {
   };
 
   const publishIfStale = async () => {
-    if (!isSnapshotStale) return;
+    if (!isSnapshotStale && !(await publisher.lacksFinds())) return;
     isSnapshotStale = false;
     try {
-      const { lacksVolumes, lacksFinds } = await publisher.publish();
-      if (lacksFinds) isSnapshotStale = true;
-      if (lacksVolumes) republish();
+      if (!(await publisher.publish())) republish();
     } catch (error) {
       isSnapshotStale = true;
       throw error;

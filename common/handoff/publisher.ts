@@ -2,7 +2,7 @@ import { max } from "drizzle-orm";
 import { assetOf } from "../clips/assets";
 import { FREE_CLIPS } from "../clips/tier";
 import type { Queries } from "../database/connection";
-import { pinsAndNewest } from "../history";
+import { isAnyScanned, pinsAndNewest } from "../history";
 import { longTextNames, openArchive } from "./archive";
 import type { HandoffContext } from "./context";
 import {
@@ -17,7 +17,7 @@ import {
 } from "./snapshot";
 import { inboxReceipts } from "./tables";
 import { catalogFile } from "./volume";
-import { createVolumeWriter } from "./volumeWriter";
+import { createVolumeWriter, hasOutdatedVolume } from "./volumeWriter";
 
 /** More than the free tier shows, so that a delete in the keyboard reveals the next clip. */
 const FREE_WITH_RESERVE = 4 * FREE_CLIPS;
@@ -58,8 +58,9 @@ type PublisherContext = Pick<
 export const createPublisher = (context: PublisherContext) => {
   const { folder, assets, database, clock, deviceName, faults } = context;
   let undrawn: SharedClip[] = [];
+  let unscannedIds: string[] = [];
 
-  /** Tells what is left for a later round. */
+  /** False if some volumes are left for another round. */
   const publish = async () => {
     const isPro = context.isPro();
     const { clips, ...facts } = await database.read((db) =>
@@ -70,6 +71,9 @@ export const createPublisher = (context: PublisherContext) => {
     const images = isPro ? clips.filter(({ kind }) => kind === "image") : [];
     const thumbnailOf = ({ hash }: SharedClip) => thumbnailFile(hash).name;
     undrawn = images.filter((image) => !archive.has(thumbnailOf(image)));
+    unscannedIds = clips
+      .filter(({ finds }) => isPro && !finds)
+      .map(({ id }) => id);
 
     const sweep = async (ofVolumes: string[]) => {
       const { chunks = [] } = (await snapshotFile.read(folder)) ?? {};
@@ -96,16 +100,20 @@ export const createPublisher = (context: PublisherContext) => {
       await catalogFile.update(context.archive, catalog);
       // Most files of an outdated volume will serve it again, in the round that follows at once.
       await sweep([...files, ...outdatedFiles]);
-      return {
-        lacksVolumes: !catalog.isComplete,
-        lacksFinds: isPro && clips.some(({ finds }) => !finds),
-      };
+      return catalog.isComplete;
     } catch (error) {
       // A full disk must not keep a deleted text.
       await sweep((await volumes.current()).files);
       throw error;
     }
   };
+
+  /** Clip Finds are stored a while after their clips, and nothing announces them. */
+  const lacksFinds = () =>
+    database.read(
+      async (db) =>
+        (await hasOutdatedVolume(db)) || isAnyScanned(db, unscannedIds),
+    );
 
   /** Slow, so it follows the snapshot and gives way to the next one. */
   const drawThumbnails = async (mustYield: () => boolean) => {
@@ -124,5 +132,5 @@ export const createPublisher = (context: PublisherContext) => {
     }
   };
 
-  return { publish, drawThumbnails };
+  return { publish, lacksFinds, drawThumbnails };
 };

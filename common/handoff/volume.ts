@@ -20,8 +20,8 @@ const volumeSchema = z.object({
   /** A digit for each clip. */
   shelves: z.string(),
   vocabulary: z.string(),
-  /** The clips themselves, in the same order. */
-  chunks: z.array(z.object({ hash: hashSchema, count: z.int() })),
+  /** Where the clips themselves are, in the same order: `HASH:COUNT` for each chunk. */
+  chunks: z.string(),
 });
 
 /** A stretch of the history, in the form that search takes. */
@@ -30,6 +30,19 @@ export type VolumeText = Pick<Volume, "lines" | "keys" | "shelves">;
 
 export const keyAt = ({ keys }: VolumeText, index: number) =>
   keys.slice(index * KEY_LENGTH, (index + 1) * KEY_LENGTH);
+
+export const chunkListOf = (chunks: { hash: string; count: number }[]) =>
+  chunks.map(({ hash, count }) => `${hash}:${count}`).join(" ");
+
+/** The chunk that holds a volume's clip, and the clip's place in it. */
+export const placeIn = (chunks: Volume["chunks"], index: number) => {
+  let place = index;
+  for (const [, hash = "", count] of chunks.matchAll(/([\da-f]{64}):(\d+)/g)) {
+    if (place < Number(count)) return { hash, place };
+    place -= Number(count);
+  }
+  return null;
+};
 
 /** `head` is the start of a long text. */
 export const volumeTextOf = (

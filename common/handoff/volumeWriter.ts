@@ -1,10 +1,12 @@
 import { and, desc, eq, gt, sql } from "drizzle-orm";
+import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
 import { clipsInSpan, sizesInSpan, type RankSpan } from "../history";
 import { longTextNames, type Archive } from "./archive";
 import { chunkFile, INLINE_TEXT_BYTES } from "./snapshot";
 import { volumes } from "./tables";
 import {
+  chunkListOf,
   spacedVocabulary,
   volumeFile,
   volumeFormat,
@@ -33,6 +35,9 @@ const firstRankToWrite = async (database: Database, span: RankSpan) => {
   return span.from;
 };
 
+export const hasOutdatedVolume = async (db: Queries) =>
+  (await db.$count(volumes, gt(volumes.changes, 0))) > 0;
+
 /** Keeps the volumes in step with the history. Triggers count each change against the volume that it falls in. */
 export const createVolumeWriter = (database: Database, archive: Archive) => {
   const list = () =>
@@ -53,7 +58,11 @@ export const createVolumeWriter = (database: Database, archive: Archive) => {
     const chunks = await archive.putClips(clips);
     const text = volumeTextOf(found);
     const vocabulary = spacedVocabulary(text.lines);
-    const json = volumeFormat.encode({ ...text, vocabulary, chunks });
+    const json = volumeFormat.encode({
+      ...text,
+      vocabulary,
+      chunks: chunkListOf(chunks),
+    });
     const hash = await archive.putHashed(volumeFile, json);
     const files = [
       volumeFile(hash).name,

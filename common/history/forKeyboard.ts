@@ -71,6 +71,12 @@ const withFinds = async <Row extends { id: string; isScanned: boolean }>(
   }));
 };
 
+export const isAnyScanned = async (db: Queries, ids: string[]) =>
+  (await db.$count(
+    clips,
+    and(isAmong(clips.id, ids), eq(clips.isScannedForFinds, true)),
+  )) > 0;
+
 interface NewestRequest {
   /** How many clips besides the pins. */
   limit: number;

@@ -5,6 +5,7 @@ export type { ChooseTombstones } from "./erasure";
 export {
   clipsInSpan,
   hiddenForKeyboard,
+  isAnyScanned,
   pinsAndNewest,
   sizesInSpan,
   type RankSpan,

@@ -13,7 +13,9 @@ const paragraphs = (count) =>
 const archived = async (archive) => {
   const clips = [];
   for (const volume of (await catalogFile.read(archive)).volumes)
-    for (const { hash } of (await volumeFile(volume).read(archive)).chunks)
+    for (const hash of (await volumeFile(volume).read(archive)).chunks.match(
+      /\w{64}/g,
+    ))
       clips.push(...(await chunkFile(hash).read(archive)));
   return clips;
 };

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import fc from "fast-check";
 import {
   clipIn,
@@ -7,26 +7,35 @@ import {
   openPhone,
   pastedFrom,
   previewsIn,
+  searchIn,
 } from "../support/handoff";
 import { numbered } from "../support/library";
 
-const SAMPLE = join(__dirname, "../samples/handoff-1");
-const NAMES = readdirSync(SAMPLE);
+/** By their paths in the folder. */
+const filesOf = (version) => {
+  const sample = join(__dirname, `../samples/handoff-${version}`);
+  return readdirSync(sample, { recursive: true })
+    .filter((path) => path.endsWith(".json"))
+    .map((path) => [path, readFileSync(join(sample, path), "utf8")]);
+};
+const LATEST = new Map(filesOf(2));
 
 const ONE_LOSS = { code: "inbox.damaged", count: 1, isOngoing: true };
 
-const openSample = async () => {
+const openSample = async (files) => {
   const phone = await openPhone();
-  for (const name of NAMES)
-    phone.folder.files.set(name, readFileSync(join(SAMPLE, name), "utf8"));
+  for (const [path, json] of files) {
+    const folder = path.startsWith("archive") ? phone.archive : phone.folder;
+    folder.files.set(basename(path), json);
+  }
   await phone.saveAll("blue door", "to be deleted");
   phone.clock.advance(3_600_000);
   return phone;
 };
 
-describe("the stored sample of version 1, which every release must open", () => {
+describe.each([1, 2])("the stored sample of version %d", (version) => {
   test("in the keyboard", async () => {
-    const { gate, open } = (await openSample()).startKeyboard();
+    const { gate, open } = (await openSample(filesOf(version))).startKeyboard();
     const tray = await open();
 
     expect(gate.getState().settings.swipe).toBe(false);
@@ -46,7 +55,7 @@ describe("the stored sample of version 1, which every release must open", () => 
   });
 
   test("in the app", async () => {
-    const phone = await openSample();
+    const phone = await openSample(filesOf(version));
     const saveTypingCounts = jest.fn();
     const app = await phone.startApp({ saveTypingCounts });
     const { clips } = await phone.library.list();
@@ -65,6 +74,16 @@ describe("the stored sample of version 1, which every release must open", () => 
     expect(await app.lastCapture.get()).toBe(2);
     expect(phone.faults.getState()).toEqual([]);
   });
+});
+
+test("the sample of version 2 also has names, finds and older clips", async () => {
+  const tray = await (await openSample(LATEST)).startKeyboard().open();
+  expect(clipIn(tray, "example.com")).toMatchObject({
+    name: "Lemon tart",
+    finds: [{ type: "link", value: "https://example.com/tart" }],
+  });
+  const { clips } = await searchIn(tray, "boilre");
+  expect(await pastedFrom(tray, clips[0])).toBe(longText("100% boiler"));
 });
 
 test.each([
@@ -136,16 +155,19 @@ test("no damage to a file stops a new clip from reaching History and the tray", 
     fc.nat().map((cut) => (json) => json.slice(0, cut % json.length)),
     { weight: 4, arbitrary: fc.tuple(fc.nat(), hostile).map(replaceValue) },
   );
-  const damages = fc.array(fc.tuple(fc.constantFrom(...NAMES), damage), {
-    minLength: 1,
-  });
+  const damages = fc.array(
+    fc.tuple(fc.constantFrom(...LATEST.keys()), damage),
+    {
+      minLength: 1,
+    },
+  );
 
   await fc.assert(
     fc.asyncProperty(damages, async (chosen) => {
-      const phone = await openSample();
-      const { files } = phone.folder;
+      const files = new Map(LATEST);
       for (const [name, harm] of new Map(chosen))
         files.set(name, harm(files.get(name)));
+      const phone = await openSample(files);
 
       const keyboard = phone.startKeyboard();
       await phone.saveWith(await keyboard.open(), "tea");

@@ -9,7 +9,8 @@ import { GUTTER } from "./theme";
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GUTTER, pointerEvents: "box-none" },
-  yielding: { flexShrink: 1, maxWidth: 320 },
+  // Three lines of this hold any message, and the narrowest strip keeps room for a clip.
+  narrow: { maxWidth: 164 },
   spaced: { marginHorizontal: GUTTER },
   overPanel: {
     position: "absolute",
@@ -18,7 +19,7 @@ const styles = StyleSheet.create({
     bottom: BAR_HEIGHT,
     justifyContent: "center",
   },
-  wide: { flex: 1, maxWidth: 560 },
+  wide: { flexShrink: 1, maxWidth: 560 },
 });
 
 /** iOS has no live regions. */
@@ -49,7 +50,7 @@ export const Notices = ({ toasts, place }: Props) => {
       aria-live="polite"
       style={[
         styles.row,
-        isInBar ? styles.yielding : styles.overPanel,
+        !isInBar && styles.overPanel,
         isInBar && (news ?? undo) && styles.spaced,
       ]}
     >
@@ -57,7 +58,7 @@ export const Notices = ({ toasts, place }: Props) => {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          style={isInBar ? styles.yielding : styles.wide}
+          style={isInBar ? styles.narrow : styles.wide}
           onPress={toasts.dismissNews}
         >
           <NoticeBar {...news} tone="loud" isCompact={isInBar} />

@@ -6,6 +6,9 @@ import { BAR_HEIGHT } from "../engine/layout/heights";
 /** Half the space between two keys, tiles or chips, in points. */
 export const GUTTER = 3;
 
+/** A keyboard of fewer points than this shortens its labels. */
+export const NARROW = 380;
+
 export const SchemeContext = createContext<keyof typeof palettes>("light");
 
 export const usePalette = () => palettes[use(SchemeContext)];

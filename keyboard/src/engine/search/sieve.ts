@@ -117,7 +117,7 @@ export const sift = (
   for (const { rarest, rests } of passesFor(lookups)) {
     pass(rests, (from) => patternAt(lines, rarest.pattern, from));
     for (const word of rarest.words)
-      if (vocabulary().includes(word))
+      if (wordAt(vocabulary(), word) >= 0)
         pass(rests, (from) => wordAt(lines, word, from));
   }
   return numbered(lines, kept);

@@ -8,6 +8,7 @@ import {
   catalogFile,
   keyAt,
   keyOf,
+  placeIn,
   spacedVocabulary,
   volumeFile,
   volumeTextOf,
@@ -97,10 +98,9 @@ const loadHit = async (
   chunks: Volume["chunks"],
   at: number,
 ) => {
-  let index = at;
-  const chunk = chunks.find(({ count }) => (index -= count) < 0);
+  const chunk = placeIn(chunks, at);
   const clips = chunk && (await readOrDiscard(host, chunkFile(chunk.hash)));
-  const clip = clips?.at(index);
+  const clip = chunk && clips?.[chunk.place];
   if (!clip) return null;
 
   const start = isLongText(clip) ? await pageOf(host, clip, 0) : null;

@@ -28,7 +28,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.key,
   },
-  name: { paddingHorizontal: space(2) + GUTTER, paddingTop: space(1.5) },
+  name: { paddingHorizontal: space(2) + GUTTER, paddingVertical: space(1) },
   asset: { padding: space(3), gap: space(4) },
 }));
 

@@ -28,8 +28,9 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: space(2),
     paddingVertical: space(1),
     borderRadius: radius.key,
+    backgroundColor: colors.keyboard,
   },
-  word: { alignItems: "center", backgroundColor: colors.keyboard },
+  word: { alignItems: "center" },
   picked: { backgroundColor: colors.primary },
 }));
 

@@ -34,6 +34,8 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.key,
   },
+  pin: { position: "absolute", top: space(1), right: space(1) },
+  besidePin: { marginRight: space(1) },
   tinted: { backgroundColor: colors.tint },
 }));
 
@@ -55,6 +57,8 @@ interface FaceProps {
 }
 
 const ClipFace = ({ tray, clip, heading, width }: FaceProps) => {
+  const styles = useStyles();
+  const isPinned = clip.pinnedAt !== null;
   const lines = heading ? 1 : 2;
   const { line, query } = useLine(tray, clip, lines * (width - TILE_MARGINS));
   return (
@@ -62,7 +66,7 @@ const ClipFace = ({ tray, clip, heading, width }: FaceProps) => {
       {!isTextKind(clip.kind) && (
         <AssetPicture key={clip.hash} tray={tray} clip={clip} size={space(9)} />
       )}
-      <View style={layout.fill}>
+      <View style={[layout.fill, isPinned && styles.besidePin]}>
         {heading && (
           <Label variant="name" numberOfLines={1}>
             <Marked line={heading} query={query} />
@@ -76,8 +80,10 @@ const ClipFace = ({ tray, clip, heading, width }: FaceProps) => {
           <Marked line={line} query={query} />
         </Label>
       </View>
-      {clip.pinnedAt !== null && (
-        <Icon name="pinned" color="primary" size={14} />
+      {isPinned && (
+        <View style={styles.pin}>
+          <Icon name="pinned" color="primary" size={12} />
+        </View>
       )}
     </>
   );

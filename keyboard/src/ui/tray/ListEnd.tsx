@@ -23,8 +23,11 @@ export const OlderClips = ({ tray }: Props) => {
   return note && <Remark>{t(`tray.older.${note}`)}</Remark>;
 };
 
+const isStillLooking = ({ status, found }: TrayState) =>
+  status === "loading" || found?.isComplete === false;
+
 export const NoMatch = ({ tray }: Props) =>
-  useStore(tray, ({ found }) => found?.isComplete === false) ? (
+  useStore(tray, isStillLooking) ? (
     <Loading />
   ) : (
     <View aria-live="polite" style={[layout.fill, layout.centered]}>

@@ -10,16 +10,14 @@ import { Pill } from "../parts/Pill";
 import { useOpenClip } from "../reading/ClipDetail";
 import { ReadingBar } from "../reading/ReadingBar";
 import { SearchBar } from "../SearchBar";
+import { NARROW } from "../theme";
 
 const styles = StyleSheet.create({
   title: { flex: 1, marginLeft: space(1) },
 });
 
-/** From this many points, the title and a note fit above each other. */
-const ROOM_FOR_BOTH = 380;
-
 const Title = ({ note }: { note?: string | null }) => {
-  const hasRoom = useView(({ width }) => width >= ROOM_FOR_BOTH);
+  const hasRoom = useView(({ width }) => width >= NARROW);
   return (
     <View style={styles.title}>
       {(!note || hasRoom) && <Label variant="strong">{t("tray.title")}</Label>}

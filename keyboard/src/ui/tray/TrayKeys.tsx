@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { useModel, useView } from "../context";
 import { BackspaceButton } from "../parts/BackspaceButton";
 import { Pill } from "../parts/Pill";
-import { layout } from "../theme";
+import { layout, NARROW } from "../theme";
 import { allowDoubleTap } from "../touch/DoubleTapGuard";
 import { UndoPaste } from "./UndoPaste";
 
-const styles = StyleSheet.create({ key: { width: space(15) } });
+const styles = StyleSheet.create({ key: { width: space(14) } });
 
 /** What goes between and after clips, where the thumb knows it from the keys. */
 export const TrayKeys = () => {
@@ -16,11 +16,14 @@ export const TrayKeys = () => {
   const returnKey = useView(
     ({ session }) => session?.traits.returnKey ?? "newline",
   );
+  const isNarrow = useView(({ width }) => width < NARROW);
   const isNewline = returnKey === "newline";
 
   return (
     <View style={layout.bar}>
-      <UndoPaste isKey>{t("tray.undoPaste")}</UndoPaste>
+      <UndoPaste isKey>
+        {t(isNarrow ? "clip.undo" : "tray.undoPaste")}
+      </UndoPaste>
       <Pill
         {...allowDoubleTap}
         isKey
