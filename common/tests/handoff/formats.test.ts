@@ -41,7 +41,10 @@ describe.each([1, 2])("the stored sample of version %d", (version) => {
     expect(gate.getState().settings.swipe).toBe(false);
     expect(
       await Promise.all(
-        tray.getState().clips.map((clip) => pastedFrom(tray, clip)),
+        tray
+          .getState()
+          .clips.slice(-6)
+          .map((clip) => pastedFrom(tray, clip)),
       ),
     ).toEqual([
       "blue door",
@@ -73,11 +76,13 @@ describe.each([1, 2])("the stored sample of version %d", (version) => {
     expect(app.keyboard.getState().seenAt).toBe(Date.UTC(2027, 0, 6, 12, 2));
     expect(await app.lastCapture.get()).toBe(2);
     expect(phone.faults.getState()).toEqual([]);
+    expect(phone.allOnDisk()).not.toMatch(/letter|cat\.png|edition/);
   });
 });
 
 test("the sample of version 2 also has names, finds and older clips", async () => {
   const tray = await (await openSample(LATEST)).startKeyboard().open();
+  expect(previewsIn(tray)[0]).toBe("an old pin");
   expect(clipIn(tray, "example.com")).toMatchObject({
     name: "Lemon tart",
     finds: [{ type: "link", value: "https://example.com/tart" }],
