@@ -105,7 +105,7 @@ test("the tray is searched on our own keys, which type nothing into the field", 
   await expect(keyboard.root).toContainText("Clip saved");
 
   await keyboard.button("Search clips").click();
-  await keyboard.type("lodz creme7");
+  await keyboard.type("dzx");
   await expect(keyboard.root).toContainText("No clips match");
   await expect(keyboard.root).toContainText("Older clips are not shown");
   await keyboard.button("Backspace").click();

@@ -22,6 +22,8 @@ export const test = base.extend<{ phone: ReturnType<typeof drivePhone> }>({
     const phone = drivePhone(page);
     await page.goto("/");
     await phone.app.waitFor();
+    // The browser's clipboard outlives a test.
+    await phone.copy("");
     await use(phone);
   },
 });

@@ -9,6 +9,7 @@ import {
   type Result,
 } from "@jackdaw/common/search/results";
 import type { Grade, Search } from "@jackdaw/common/search/search";
+import { vocabularyOf } from "@jackdaw/common/search/words";
 
 /** Keeps the best results of a scan from new to old, and knows what an older clip needs to join them. */
 export interface Contest<Item> {
@@ -83,7 +84,8 @@ export const closeContest = <Item extends Placed>(
     if (!last) return Infinity;
 
     // One word earns a better grade only at a lower cost.
-    const hasBestGrade = last.grade === 0 || /^\p{L}+$/u.test(last.query);
+    const hasBestGrade =
+      last.grade === 0 || vocabularyOf(last.query)[0] === last.query;
     return last.cost - Number(hasBestGrade && last.item.shelf <= shelf);
   };
 

@@ -2,6 +2,7 @@ import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import { isWholeSelection } from "../text/casing";
+import { hasLetterOrDigit } from "../text/marks";
 import type { Surroundings } from "../text/surroundings";
 import { moveOn, type TypingState } from "./typingState";
 
@@ -94,7 +95,7 @@ export const createPasting = (
   /** The end of the line that is being typed, as far as a paste could replace it. */
   const typedLine = () => {
     const { before, selected, after, certain, isAnchored } = editor.read();
-    const isInsideWord = /^[\p{L}\p{N}]/u.test(after ?? "");
+    const isInsideWord = hasLetterOrDigit(after?.[0] ?? "");
     if (traits.isPassword || typing.last?.kind === "paste") return "";
     if (selected || isInsideWord) return "";
 

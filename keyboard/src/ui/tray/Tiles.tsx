@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { useView } from "../context";
 import { Grid } from "../parts/Grid";
 import { Loading, Message } from "../parts/Message";
+import { Remark } from "../parts/Remark";
 import { ClipTile, TILE } from "./ClipTile";
 import { NoMatch, OlderClips } from "./ListEnd";
 
@@ -24,9 +25,15 @@ interface Props {
   tray: Tray;
 }
 
-const NoClips = ({ tray }: Props) => {
+const NoClips = ({ tray, isBrief }: Props & { isBrief?: boolean }) => {
   const status = useStore(tray, (state) => state.status);
   if (status === "loading") return <Loading />;
+  if (isBrief)
+    return (
+      <Remark>
+        {t(status === "ready" ? "tray.empty.title" : "tray.unreadable.banner")}
+      </Remark>
+    );
 
   return status === "unreadable" ? (
     <Message
@@ -74,7 +81,11 @@ export const Tiles = ({ tray }: Props) => {
       onEndReached={tray.findMore}
       footer={
         <View style={styles.footer}>
-          <OlderClips tray={tray} />
+          {clips.length > 0 ? (
+            <OlderClips tray={tray} />
+          ) : (
+            <NoClips tray={tray} isBrief />
+          )}
         </View>
       }
     />
