@@ -21,7 +21,7 @@ test("acceptance 2: the free tier shows 25 of 26 clips and counts the rest", asy
   await expect(history.rows).toHaveCount(25);
 });
 
-test("acceptance 3: a fourth pin opens Upgrade and the clip stays unpinned", async ({
+test("acceptance 3: a fourth pin opens Upgrade and the clip stays unpinned until Pro is bought", async ({
   phone,
   history,
 }) => {
@@ -39,6 +39,11 @@ test("acceptance 3: a fourth pin opens Upgrade and the clip stays unpinned", asy
   await expect(phone.app.getByRole("list")).toHaveText(
     /Pinned.*cedar.*birch.*alder.*Recent.*damson/,
   );
+
+  await history.swipe(history.row("damson"), PIN);
+  await phone.button("Buy").click();
+  await phone.button("Done").click();
+  await expect(history.rows).toHaveText([/damson/, /cedar/, /birch/, /alder/]);
 });
 
 test("Undo gives a deleted clip its pin and place back, and no swipe copies", async ({

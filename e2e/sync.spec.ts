@@ -108,7 +108,9 @@ test("a reinstall that cannot reach its cloud says so, and opening Settings trie
   await phone.choose("Cloud state", "Unreachable");
   await phone.reinstall();
   await phone.button("Skip").click();
-  const banner = phone.button("Any clips in your cloud are not here yet");
+  const banner = phone.button(
+    "Not synced yet – any clips in your cloud will follow",
+  );
   await expect(banner).toBeVisible();
 
   await phone.choose("Cloud state", "Working");

@@ -14,6 +14,9 @@ import {
 } from "./rows";
 import { clips } from "./tables";
 
+/** A Clear history can leave more than a phone has memory for. */
+const TOMBSTONES_AT_ONCE = 1_000;
+
 /** Of the tombstones whose time is up, the ids of those that may go. It runs in the purge's transaction. */
 export type ChooseTombstones = (
   db: Queries,
@@ -42,14 +45,17 @@ export const purgeTombstones = async (
   choose: ChooseTombstones,
 ) => {
   const isDue = and(lte(clips.expiresAt, now), not(isUnerased));
-  const due = await selectClips(db, isDue);
-  if (due.length === 0) return;
+  for (;;) {
+    const due = await selectClips(db, isDue).limit(TOMBSTONES_AT_ONCE);
+    if (due.length === 0) return;
 
-  await db.delete(clips).where(isAmong(clips.id, await choose(db, due)));
-  await db
-    .update(clips)
-    .set({ expiresAt: now + millisecondsInHour })
-    .where(isDue);
+    await db.delete(clips).where(isAmong(clips.id, await choose(db, due)));
+    const ids = due.map(({ id }) => id);
+    await db
+      .update(clips)
+      .set({ expiresAt: now + millisecondsInHour })
+      .where(isAmong(clips.id, ids));
+  }
 };
 
 export const nextExpiry = async (db: Queries, now: number) => {

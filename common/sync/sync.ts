@@ -102,9 +102,10 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
   const choosePlace = async (kind: CloudPlace["kind"]) => {
     if (!(await placeOf(kind)?.connect())) return false;
 
+    const consent = kind === status.getState().place ? "none" : "place";
     await saved.update({ place: kind, isOn: true });
     // The user sees which folder they pick, but not whose account is signed in.
-    await restart(kind === "folder" ? "store" : "place");
+    await restart(kind === "folder" ? "store" : consent);
     return true;
   };
 

@@ -26,8 +26,19 @@ export const iCloudFolder = (
     }
   };
 
+  // iCloud goes on listing a file for a moment after its removal.
+  let removed: string[] = [];
+
   return {
-    ...onDevice,
+    list: async () => {
+      const names = await onDevice.list();
+      removed = removed.filter((name) => names.includes(name));
+      return names.filter((name) => !removed.includes(name));
+    },
+    remove: async (name) => {
+      await onDevice.remove(name);
+      removed.push(name);
+    },
     // A file of our own that is still waiting to go up does not count as being there.
     read: (name) =>
       within(DOWNLOAD_MS, async () => {
@@ -36,6 +47,7 @@ export const iCloudFolder = (
       }),
     write: async (name, bytes) => {
       await onDevice.write(name, bytes);
+      removed = removed.filter((other) => other !== name);
       const patienceMs = UPLOAD_MS + bytes.length / SLOWEST_BYTES_PER_MS;
       const isUploaded = await within(patienceMs, () => isInICloud(name)).catch(
         async (error: unknown) => {

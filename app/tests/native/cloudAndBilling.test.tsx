@@ -65,6 +65,10 @@ describe("iCloud", () => {
 
     setTimeout(() => cloud.readFile.mockResolvedValue(BYTES), 3_000);
     expect(await outcomeAfter(4_000, folder.read("a"))).toBe(BYTES);
+
+    cloud.listFiles.mockResolvedValue(["a", "b"]);
+    await folder.remove("a");
+    expect(await folder.list()).toEqual(["b"]);
   });
 });
 
@@ -134,10 +138,10 @@ test("the background round acknowledges a payment that has cleared meanwhile", a
   const { createPhonePorts } = jest.requireActual(
     "@jackdaw/app/src/infrastructure/phonePorts",
   );
-  const { createBackgroundRound } = jest.requireActual(
-    "@jackdaw/app/src/app/backgroundRound",
+  const { runBackgroundRound } = jest.requireActual(
+    "@jackdaw/app/src/app/borrowServices",
   );
 
-  await createBackgroundRound(createPhonePorts())();
+  await runBackgroundRound(createPhonePorts());
   expect(JackdawBilling.acknowledge).toHaveBeenCalledWith("slow");
 }, 120_000);

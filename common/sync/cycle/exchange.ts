@@ -53,17 +53,14 @@ export const exchangeSome = async (cycle: Cycle) => {
     await resendLost(cycle);
   }
 
-  const uploaded = new Set(
+  const uploadedAssets = new Set(
     cycle.files
       .list("asset")
       .flatMap(({ name, checksum }) => (known.has(name) ? checksum : [])),
   );
-  const unsentAssets = (await cycle.assets.list()).filter(
-    (name) => !uploaded.has(name),
-  );
   for (let writes = 0; writes < WRITES_PER_PASS; writes += 1) {
     const hasWritten =
-      (await sendSome(cycle, { unsentAssets, since })) ||
+      (await sendSome(cycle, uploadedAssets, since)) ||
       (isRead && (await compactSome(cycle)));
     if (!hasWritten) return !isRead;
   }

@@ -24,14 +24,18 @@ const ENTRY_BYTES = 200;
 /** Sends one file's worth of the latest changes. False when none is waiting. */
 export const sendSome = async (
   cycle: Cycle,
-  which: { unsentAssets: string[]; since: number },
+  uploadedAssets: ReadonlySet<string>,
+  since: number,
 ) => {
   const { syncing } = cycle.library;
   const limit = Math.ceil(BATCH_BYTES / ENTRY_BYTES);
   const clips = await cycle.database.read(async (db) => {
-    const waiting = (await syncing.readyToSend(db, { ...which, limit })).map(
-      ({ id, textBytes }) => ({ id, byteSize: textBytes + ENTRY_BYTES }),
+    const unsentAssets = (await cycle.assets.list()).filter(
+      (name) => !uploadedAssets.has(name),
     );
+    const waiting = (
+      await syncing.readyToSend(db, { unsentAssets, since, limit })
+    ).map(({ id, textBytes }) => ({ id, byteSize: textBytes + ENTRY_BYTES }));
     const ids = firstBatch(waiting).map(({ id }) => id);
     return ids.length > 0 ? syncing.find(db, ids) : [];
   });

@@ -1,4 +1,4 @@
-import { removalOf, savedAt } from "@jackdaw/common/clips/changes";
+import { removalOf, savedAt, touchedAt } from "@jackdaw/common/clips/changes";
 import type { Removal } from "@jackdaw/common/clips/clip";
 import {
   byContent,
@@ -121,6 +121,7 @@ export const merge = (
       ),
   ];
 
+  // A plain copy's text id may be unknown to the others, so any later removal is taken to mean it.
   const removalsOf = (text: Change) =>
     removals
       .filter((removal) => namesTextOf(removal, text) || isPlainCopy(text))
@@ -131,7 +132,7 @@ export const merge = (
       .filter((text) =>
         isSpared(text, tombstones, [
           ...removalsOf(text),
-          ...removals.filter(({ before }) => before > text.updatedAt),
+          ...removals.filter(({ before }) => before > touchedAt(text)),
         ]),
       )
       .sort((a, b) => byContent(b, a))
@@ -140,6 +141,7 @@ export const merge = (
 
   const standing = texts.filter((text) => removalsOf(text).length === 0);
   const kept = distinctTexts(standing.length > 0 ? standing : spare());
+  // Two devices may have typed the same text, which goes on under one of its ids.
   const duplicates = standing.filter(
     (text) => !kept.some((other) => namesTextOf(other, text)),
   );

@@ -69,7 +69,7 @@ const mergeFamilies = (
       (other) => other.id !== id,
     );
     const first = own ?? versions[0];
-    // As it is for each clip of a first upload or download.
+    // Nothing to merge, as for each clip of a first upload or download.
     if (
       first &&
       relatives.length === 0 &&

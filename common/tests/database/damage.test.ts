@@ -22,6 +22,8 @@ const makeHistory = async () => {
   const { library, database } = device;
   const ids = await device.saveAll(...TEXTS);
   await library.pin(ids[3]);
+  await library.setName(ids[4], "Fourth");
+  await library.editText(ids[5], "note5x edited");
   await library.saveFile(fileOf("Lease.pdf", "application/pdf"));
   await syncAll(device);
   await library.tidy();
@@ -64,14 +66,7 @@ const damagedCopy = (damage) => {
 
 const filling = (page, value) => (bytes) =>
   bytes.fill(value, (page - 1) * PAGE, page * PAGE);
-const essence = ({ id, text, fileName, assetRef, createdAt, pinnedAt }) => ({
-  id,
-  text,
-  fileName,
-  assetRef,
-  createdAt,
-  pinnedAt,
-});
+const essence = ({ syncState, ...clip }) => clip;
 
 test.each([
   ["zeroed", 0],

@@ -209,3 +209,16 @@ test("rows that SQLite has moved about leave no trace either, and the file shrin
   await library.tidy();
   expect(size()).toBeLessThan(fullSize / 2);
 });
+
+test("an old name is in no byte of the database", async () => {
+  const folder = scratchFolder();
+  const { library, saveAll } = await openDevice(createCloud(), { folder });
+  const [id] = await saveAll("blue door");
+  await library.setName(id, MARKER);
+  await library.indexAll();
+  expect(filesWithMarker(folder)).not.toEqual([]);
+
+  await library.setName(id, "Home");
+  await library.tidy();
+  expect(filesWithMarker(folder)).toEqual([]);
+});

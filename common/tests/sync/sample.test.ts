@@ -1,16 +1,20 @@
-// The sample is a cloud folder as format 1 wrote it. Every later release must open it unchanged.
+// Each sample is a cloud folder as a release wrote it. Every later release must open it unchanged.
 import { cpSync } from "node:fs";
 import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { nodeFolder } from "@jackdaw/desktop/src/main/storage/nodeFolder";
 import { cloudAt, openDevice, syncAll } from "./support/devices";
 
-test("a new device opens the stored sample whole", async () => {
+const openSample = async (name) => {
   const path = scratchFolder();
-  cpSync(join(__dirname, "../samples/cloud-1"), path, { recursive: true });
+  cpSync(join(__dirname, "../samples", name), path, { recursive: true });
   const device = await openDevice(cloudAt(nodeFolder(path)));
   await syncAll(device);
+  return device;
+};
 
+test("a new device opens the sample of release 1.0 whole", async () => {
+  const device = await openSample("cloud-1");
   const rows = await device.rows();
   expect(rows).toMatchObject([
     {
@@ -27,4 +31,13 @@ test("a new device opens the stored sample whole", async () => {
   expect(String(await device.assets.read(rows[4].assetRef))).toBe("%PDF-1.7");
   expect(device.notes.heard).toEqual([["a note from the phone"]]);
   expect(device.status()).toMatchObject({ phase: "ready", skippedFiles: 0 });
+});
+
+test("and the one with names and removals, whose conflicts it settles", async () => {
+  const { library } = await openSample("cloud-1-extended");
+  expect((await library.list()).clips).toMatchObject([
+    { preview: "keys", pinnedAt: expect.any(Number) },
+    { preview: "milk" },
+    { preview: "milk, eggs", name: "Shopping" },
+  ]);
 });

@@ -116,7 +116,8 @@ export const desktop = {
     chooseFolder: "Choose…",
     folderDialog: "Choose a folder for Jackdaw to sync through",
     clear: "Clear history",
-    clearHint: "Deletes your clips here and on synced devices.",
+    clearHint:
+      "Deletes the clips on this computer, and their copies wherever you sync.",
     clearStart: "Clear…",
     clearWarning: "This cannot be undone.",
     keepPins: "Keep pins",

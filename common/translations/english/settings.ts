@@ -83,7 +83,7 @@ export const settings = {
     title: "Clear history",
     question: "Clear history?",
     message:
-      "This erases the clips, hidden ones too, here and on every device that syncs. It cannot be undone.",
+      "This erases the clips on this device, hidden ones too, and their copies wherever you sync. Clips that have not arrived here yet stay. It cannot be undone.",
     everything: "Everything",
     keepPins: "Keep pinned clips",
     confirm: "Clear",

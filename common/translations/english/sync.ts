@@ -41,7 +41,7 @@ export const sync = {
     "Set it right. Until then, times are off and your cloud may refuse to connect.",
   banner: {
     fetching: "Fetching your synced clips…",
-    notFetched: "Any clips in your cloud are not here yet",
+    notFetched: "Not synced yet – any clips in your cloud will follow",
     localOnly: "Clips stay on this device – set up sync",
     wiped: "Sync paused – your cloud was emptied",
     foreign: "Sync paused – this is a different cloud",

@@ -1,6 +1,7 @@
 import { assetOf } from "@jackdaw/common/clips/assets";
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { t } from "@jackdaw/common/translations/translate";
+import { useOfferPro } from "../hooks/useOfferPro";
 import { useAppNavigation } from "../routes";
 import { useServices } from "../services/context";
 import { useCopy } from "./useCopy";
@@ -14,7 +15,12 @@ export const useClipActions = () => {
   const { clipboard, sharing } = ports;
   const copy = useCopy();
   const navigation = useAppNavigation();
-  const offerPro = () => navigation.navigate("Upgrade", { limit: "pins" });
+  const offerPro = useOfferPro();
+
+  const togglePin = (clip: ClipSummary): void =>
+    void clipActions.togglePin(clip, () =>
+      offerPro("pins", () => togglePin(clip)),
+    );
 
   const textOf = async ({ id }: ClipSummary) => {
     const [text] = await library.textsOf([id]);
@@ -50,8 +56,7 @@ export const useClipActions = () => {
       navigation.navigate("NameClip", { id, name }),
     share: (clip: ClipSummary) =>
       toasts.attempt(() => share(clip), t("clipDetail.shareFailed")),
-    togglePin: (clip: ClipSummary) =>
-      void clipActions.togglePin(clip, offerPro),
+    togglePin,
     remove: (clip: ClipSummary) => void clipActions.remove([clip]),
   };
 };

@@ -147,3 +147,7 @@ export const openFiles = (folder, clock = createManualClock()) =>
     faults: memoryFaultLog(clock),
     beforeWrite: async () => undefined,
   });
+
+/** Leaves a file with a valid name and checksum, so that it gets as far as the parser. */
+export const plant = async ({ folder }, content, kind = "changes") =>
+  (await openFiles(folder)).write(kind, Buffer.from(content));

@@ -18,7 +18,7 @@ const NOTES: Record<Action, Partial<Record<PurchaseOutcome, CheckoutNote>>> = {
 };
 
 export const useCheckout = () => {
-  const { ports, purchases, entitlement } = useServices();
+  const { ports, purchases, entitlement, toasts } = useServices();
   const { pro, isPending, isDeclined } = useStore(entitlement);
   const { status, variables, data, mutate, reset } = useMutation({
     mutationFn: async (action: Action) =>
@@ -30,6 +30,11 @@ export const useCheckout = () => {
     () => (status === "success" ? ports.billing.onChange(reset) : undefined),
     [ports, reset, status],
   );
+
+  // This screen has a note of its own for that news.
+  useEffect(() => {
+    if (isDeclined) toasts.dismissNews();
+  }, [isDeclined, toasts]);
 
   const noteOnOrder = isPending ? "pending" : isDeclined && "declined";
   const answer = pro && data === "nothingToRestore" ? "fromElsewhere" : data;
