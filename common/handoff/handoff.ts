@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
 import type { Settings } from "../settings/settings";
 import { readFaults, type Fault } from "../system/faultLog";
 import { createRerun } from "../system/tasks";
@@ -11,7 +10,6 @@ import {
   settingsFile,
   syncFile,
   typingCountsFile,
-  type SyncProgress,
 } from "./statusFiles";
 import { takeInbox } from "./takeInbox";
 
@@ -31,7 +29,6 @@ export const createHandoff = (context: HandoffContext) => {
 
   let isSnapshotStale = true;
   let sentSettings: Settings | null = null;
-  let sentProgress: SyncProgress | null = null;
   let takenCounts: string | null = null;
   let cancelWatch: (() => void) | undefined;
   let isStopped = false;
@@ -43,10 +40,8 @@ export const createHandoff = (context: HandoffContext) => {
   };
 
   const sendSyncProgress = async () => {
-    const current = context.syncProgress();
-    if (!current || shallow(current, sentProgress)) return;
-    await syncFile.write(folder, current);
-    sentProgress = current;
+    const progress = context.syncProgress();
+    if (progress) await syncFile.update(folder, progress);
   };
 
   const takeStatus = async () => {
