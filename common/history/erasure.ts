@@ -1,5 +1,5 @@
 import { millisecondsInHour } from "date-fns/constants";
-import { and, gt, lte, min, ne, not } from "drizzle-orm";
+import { and, gt, lt, lte, min, not } from "drizzle-orm";
 import { deleted } from "../clips/changes";
 import type { StoredClip } from "../clips/clip";
 import { isAmong } from "../database/bulk";
@@ -30,7 +30,7 @@ export const eraseLapsed = async (db: Queries, now: number) => {
     and(
       isHidden,
       isOver(clips.expiresAt, now),
-      ne(clips.expiresAt, UP_TO_KEYBOARD),
+      lt(clips.expiresAt, UP_TO_KEYBOARD),
     ),
   );
   const tombstones = lapsed.map((clip) => deleted(clip, clip.deletedAt ?? now));

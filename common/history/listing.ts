@@ -55,11 +55,11 @@ export const browsing = (
   filter: ClipFilter,
 ): Listing => {
   const fits = passes(filter);
-  const select = (...conditions: SQL[]) =>
+  const select = (...conditions: (SQL | undefined)[]) =>
     db
       .select({ ...summaryColumns, rank: clips.rank })
       .from(clips)
-      .where(and(fits, ...conditions));
+      .where(and(...conditions));
 
   return {
     page: async (after, limit) => {
@@ -69,12 +69,15 @@ export const browsing = (
         ? []
         : await select(
             isPinned,
+            // Spelled so that SQLite reads the few pins, and not every clip of a device.
+            fits && sql`(${fits}) IS TRUE`,
             sql`(${clips.pinnedAt}, ${clips.rank}) < (${pinnedAt}, ${rank})`,
           )
             .orderBy(desc(clips.pinnedAt), desc(clips.rank))
             .limit(limit);
       const others = await select(
         isPro ? isUnpinned : isFreeRecent,
+        fits,
         lt(clips.rank, isPastPins ? rank : START.rank),
       )
         .orderBy(desc(clips.rank))

@@ -80,11 +80,11 @@ const fitOf = (text: string, { start, end }: Span, term: Term) => {
 
   if (WIDE_GAP.test(found)) return null;
 
-  const isNumber = /\d\D*\d/.test(found);
+  const { length } = withoutGaps(found);
+  const isNumber = length > 2 ? hasDigit(found) : /\d\D*\d/.test(found);
   if (!begins) return isNumber ? INSIDE : null;
 
-  const isShort = withoutGaps(found).length < FEWEST_LOOSE_LETTERS;
-  if (isShort && !isWhole && !isNumber) return null;
+  if (length < FEWEST_LOOSE_LETTERS && !isWhole && !isNumber) return null;
   if (readsAs(found, term.words, isWhole)) return asWord;
 
   const joinsWords = /\s/.test(found) && !hasDigit(found);

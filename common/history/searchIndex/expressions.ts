@@ -4,7 +4,7 @@ import { nearnessOf } from "@jackdaw/common/search/spread";
 import { INSIDE, WHOLE, type Term } from "@jackdaw/common/search/term";
 import { withoutGaps, wordsIn } from "@jackdaw/common/search/words";
 import type { ClipFilter } from "../filter";
-import { filterTags, markTags } from "./tags";
+import { filterTags, HUGE_TAG, markTags } from "./tags";
 import { compoundToken, spaced } from "./tokens";
 
 /** A long query looks up only this many of its terms and marks, and of each term's letters. */
@@ -15,14 +15,21 @@ const MOST_READINGS = 12;
 
 // Every token is quoted, and so is never syntax.
 const quoted = (token: string) => `"${token.replaceAll('"', '""')}"`;
+const alone = (character: string) => quoted(spaced(character));
 const all = (parts: string[]) => `(${[...new Set(parts)].join(" AND ")})`;
 const any = (parts: string[]) => `(${[...new Set(parts)].join(" OR ")})`;
 
-const lettersOf = ({ text }: Term) => {
+const lettersExpression = ({ text }: Term) => {
   const letters = Array.from(withoutGaps(text)).slice(0, MOST_LETTERS);
-  return letters.length < 2
-    ? letters.map(spaced)
-    : letters.join(letters.length === 2 ? " " : "");
+  if (letters.length < 2) return letters.map(alone);
+  if (letters.length === 2) return quoted(letters.join(" "));
+
+  const whole = letters.join("");
+  const trigrams = [
+    ...(whole.match(/.../gu) ?? []),
+    letters.slice(-3).join(""),
+  ];
+  return any([quoted(whole), all([alone(HUGE_TAG), ...trigrams.map(quoted)])]);
 };
 
 const marksOf = ({ typed, text }: Term, isLiteral?: boolean) => {
@@ -79,15 +86,14 @@ export const expressionOf = (lookup: Lookup, filter: ClipFilter) => {
   const isForWords =
     fit < INSIDE && terms.some(({ words }) => words.length > 0);
   const marks = terms.map((term) => marksOf(term, isLiteral)).join("");
-  const tagged = (tag: string) => quoted(spaced(tag));
   return {
     table: isForWords ? "search_words" : "search_letters",
     expression: all([
       ...(isForWords
         ? [wordsExpression(lookup)]
-        : terms.flatMap(lettersOf).slice(0, MOST_TERMS).map(quoted)),
-      ...markTags(marks).slice(0, MOST_TERMS).map(tagged),
-      ...filterTags(filter).map((tags) => any(tags.map(tagged))),
+        : terms.flatMap(lettersExpression).slice(0, MOST_TERMS)),
+      ...markTags(marks).slice(0, MOST_TERMS).map(alone),
+      ...filterTags(filter).map((tags) => any(tags.map(alone))),
     ]),
   };
 };

@@ -22,6 +22,9 @@ const tagOf = (fact: string) =>
 const weekOf = (time: number) => Math.floor(time / millisecondsInWeek);
 const weekTag = (week: number) => tagOf(`week ${week}`);
 
+/** Of a text so long that the index holds its trigrams in no order. */
+export const HUGE_TAG = tagOf("huge");
+
 export const markTags = (text: string) => marksIn(text).map(tagOf);
 
 export const clipTags = (

@@ -11,13 +11,16 @@ import {
 import { pause } from "@jackdaw/common/system/tasks";
 import { sql, type SQL } from "drizzle-orm";
 import type { SearchEntry } from "../tables";
-import { markTags } from "./tags";
+import { HUGE_TAG, markTags } from "./tags";
 
 /** As much text as a phone works through in about one frame. */
 const PIECE_LENGTH = 65_536;
 
 /** In characters. A longer text repeats its pairs of letters so often that listing them is shorter. */
 const LONGEST_SPACED_WHOLE = 500;
+
+/** Megabytes would keep the database busy for seconds, so only their distinct trigrams go in. */
+const LONGEST_INDEXED_WHOLE = 262_144;
 
 // A row id rises with the shelf and falls with the rank, so FTS5 gives clips of one grade in the
 // order of results, and nothing is sorted. It is too large for a JavaScript number.
@@ -63,16 +66,37 @@ const spacedPairs = async (text: string) => {
     .join("");
 };
 
+const distinctTrigrams = async (text: string) => {
+  const trigrams = new Set<string>();
+  let [first, second] = ["", ""];
+  await mapPieces(text, (piece) => {
+    for (const third of piece) {
+      trigrams.add(first + second + third);
+      first = second;
+      second = third;
+    }
+  });
+  return [...trigrams].join("\n");
+};
+
+const letterTokens = async (text: string) => {
+  const all = (await mapPieces(text, withoutGaps)).join("");
+  const letters =
+    all.length > LONGEST_INDEXED_WHOLE
+      ? HUGE_TAG + (await distinctTrigrams(all))
+      : all;
+  return `${letters}\n${await spacedPairs(letters)}`;
+};
+
 export const tokensOf = async ({ text, tags }: SearchEntry) => {
-  const allTags =
-    tags + [...new Set((await mapPieces(text, markTags)).flat())].join("");
+  const marks = new Set((await mapPieces(text, markTags)).flat());
+  const allTags = spaced(tags + [...marks].join(""));
   const opening = text.slice(0, GRADED_LENGTH);
   const compounds = [...new Set(compoundsIn(opening))].map(compoundToken);
-  const letters = (await mapPieces(text, withoutGaps)).join("");
 
   return {
-    words: wordsIn(opening).concat(compounds).join(" ") + spaced(allTags),
-    letters: `${letters}\n${await spacedPairs(letters)}${spaced(allTags)}`,
+    words: wordsIn(opening).concat(compounds).join(" ") + allTags,
+    letters: (await letterTokens(text)) + allTags,
     vocabulary: vocabularyOf(opening),
   };
 };
