@@ -243,6 +243,23 @@ test("the selected clip shows whole, and a long one opens at its match", async (
   await expect(preview).toContainText("the end");
 });
 
+test("a phone number in the selected clip opens the dialler", async ({
+  page,
+  openPicker,
+}) => {
+  const { platform, button } = await openPicker(
+    ["See example.com/hours or call +44 20 7946 0958", "newer"],
+    { isPro: true },
+  );
+  // The clip's finds come from the background scan.
+  await expect(async () => {
+    await page.keyboard.press("ArrowUp");
+    await page.keyboard.press("ArrowDown");
+    await button("+44 20 7946 0958").click({ timeout: 500 });
+  }).toPass();
+  await expect.poll(() => platform.openedLinks).toEqual(["tel:+442079460958"]);
+});
+
 test("the selection starts on the very last copy, however many pins there are, and Ctrl+2 pastes a row", async ({
   page,
   openPicker,

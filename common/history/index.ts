@@ -12,4 +12,4 @@ export {
 } from "./forKeyboard";
 export { openHistory, type ClipLibrary, type History } from "./library";
 export { areAllLive, textsBefore } from "./selections";
-export { nextUnscanned, storeFinds } from "./storedFinds";
+export { nextUnscanned, storedLinks, storeFinds } from "./storedFinds";

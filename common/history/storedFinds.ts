@@ -1,4 +1,4 @@
-import { and, desc, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import type { Find } from "../clips/find";
 import { isAmong, upsertAll } from "../database/bulk";
 import type { Queries } from "../database/connection";
@@ -59,4 +59,13 @@ export const storeFinds = async (db: Queries, scanned: ScannedClip[]) => {
     );
   await db.delete(clipFinds).where(isAmong(clipFinds.clipId, unchanged));
   await upsertAll(db, clipFinds, clipFinds.id, rows);
+};
+
+export const storedLinks = async (db: Queries, clipId: string) => {
+  const links = await db
+    .select({ value: clipFinds.value })
+    .from(clipFinds)
+    .where(and(eq(clipFinds.clipId, clipId), eq(clipFinds.type, "link")))
+    .orderBy(clipFinds.start);
+  return links.map(({ value }) => value);
 };

@@ -32,6 +32,8 @@ export const desktop = {
     previous: "Previous part",
     next: "Next part",
     source: "Copied in {{app}}",
+    links: "Links and phone numbers",
+    notOpened: "No app on this computer opens that",
   },
   skipped: {
     excludedApp: "Not saved: it was copied in an app that you never save from",

@@ -2,6 +2,7 @@
 import type { NamingOutcome } from "@jackdaw/common/actions/naming";
 import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { Outcome } from "@jackdaw/common/clips/changes";
+import { openableUrl } from "@jackdaw/common/clips/link";
 import type { ListedClip } from "@jackdaw/common/clips/query";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
 import type { Fault } from "@jackdaw/common/system/faultLog";
@@ -20,6 +21,8 @@ export interface Detail {
   passages: string[];
   part: number;
   parts: number;
+  /** Its web, e-mail and phone links, with Pro. */
+  links: string[];
   /** Where it was copied, if that was on this device since Jackdaw started. */
   app?: string;
 }
@@ -82,6 +85,7 @@ export const requestSchemas = {
     size: z.enum(["tile", "preview"]),
   }),
   paste: clipId,
+  openLink: z.string().check(z.refine((url) => openableUrl(url) === url)),
   pin: clipId,
   unpin: clipId,
   restorePin: z.object({ id: clipId, pinnedAt: z.int() }),
@@ -117,6 +121,8 @@ interface Answers {
   /** A data URL, or null for a picture that cannot be drawn. */
   picture: string | null;
   paste: PasteObstacle | "pasted" | "gone" | "needsPro" | "notHereYet";
+  /** False when no app opens it. */
+  openLink: boolean;
   pin: Outcome;
   unpin: { isNowHidden: boolean };
   restorePin: Outcome;

@@ -91,6 +91,7 @@ export const createFakePlatform = (
     isShown: false,
     loginCommand: null as string[] | null,
     focused: createTarget(),
+    openedLinks: [] as string[],
     folderToChoose: null as string | null,
     /** One is let go each time that the program looks. */
     heldKeys: [] as string[],
@@ -125,6 +126,7 @@ export const createFakePlatform = (
       isOn: () => controls.loginCommand === command,
       set: (isOn) => (controls.loginCommand = isOn ? command : null),
     }),
+    openLink: (url) => Promise.resolve(controls.openedLinks.push(url) > 0),
     chooseFolder: () => Promise.resolve(controls.folderToChoose),
     showTray: () => undefined,
   } satisfies Platform);

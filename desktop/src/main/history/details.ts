@@ -1,4 +1,4 @@
-import type { History } from "@jackdaw/common/history";
+import { storedLinks, type History } from "@jackdaw/common/history";
 import { matchesIn } from "@jackdaw/common/search/highlight";
 import { passagesOf } from "@jackdaw/common/search/pieces";
 import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
@@ -14,7 +14,11 @@ const partOfFirstMatch = (passages: string[], search: string) => {
 };
 
 /** What the picker shows of the selected clip, beside the list. */
-export const createDetails = ({ library }: History) => {
+export const createDetails = ({
+  library,
+  database,
+  isPro,
+}: History & { isPro: () => boolean }) => {
   /** The app of each copy since the start, by its asset or else its clip's id. It is never stored. */
   const apps = new Map<string, string | undefined>();
 
@@ -29,6 +33,7 @@ export const createDetails = ({ library }: History) => {
       passages: passages.slice(start, start + PASSAGES_PER_PART),
       part: shown,
       parts: Math.ceil(passages.length / PASSAGES_PER_PART),
+      links: isPro() ? await database.read((db) => storedLinks(db, id)) : [],
       app: apps.get(clip.assetRef ?? id),
     };
   };

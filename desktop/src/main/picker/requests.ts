@@ -35,6 +35,7 @@ export const createRequests = (
       await watcher.put(content);
       return picker.paste(content);
     },
+    openLink: platform.openLink,
     pin: core.pin,
     unpin: core.unpin,
     restorePin: core.restorePin,

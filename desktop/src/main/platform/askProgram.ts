@@ -7,3 +7,10 @@ export const askProgram = (program: string, args: string[]) =>
     ({ stdout }) => stdout.replace(/\r?\n$/, "") || null,
     () => null,
   );
+
+/** Whether a program could be started, and ended well. */
+export const runProgram = (program: string, args: string[]) =>
+  promisify(execFile)(program, args).then(
+    () => true,
+    () => false,
+  );

@@ -96,6 +96,8 @@ export interface Platform {
   loginItem: (command: string[]) => LoginItem;
   /** Null when the user cancels. */
   chooseFolder: (title: string) => Promise<string | null>;
+  /** In the browser, mail app or dialler. False when there is none. */
+  openLink: (url: string) => Promise<boolean>;
   /** Does nothing on a desktop that has no tray. */
   showTray: (iconPath: string, menu: TrayMenu) => void;
 }

@@ -1,11 +1,12 @@
 import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { isLocked } from "@jackdaw/common/clips/tier";
+import { chipOf } from "@jackdaw/common/finds/chip";
 import { t } from "@jackdaw/common/translations/translate";
 import type { Detail } from "@jackdaw/desktop/src/contracts/messages";
 import { mdiChevronLeft, mdiChevronRight } from "@mdi/js";
 import { IconButton } from "../parts/Icon";
 import { Marked } from "../parts/Marked";
-import { excludeApp } from "../state/actions";
+import { excludeApp, openLink } from "../state/actions";
 import { useList } from "../state/list";
 import { showPart, usePreview } from "../state/preview";
 import { attempt, useShell } from "../state/shell";
@@ -87,6 +88,29 @@ const Parts = ({ part, parts }: Detail) => (
   </div>
 );
 
+const Links = ({ links }: Detail) => {
+  const chips = links.flatMap((value) => {
+    const { label, action } = chipOf({ type: "link", value });
+    return "open" in action ? { label, url: action.open } : [];
+  });
+  if (chips.length === 0) return null;
+
+  return (
+    <div className="links" role="group" aria-label={t("desktop.preview.links")}>
+      {chips.map(({ label, url }, index) => (
+        <button
+          key={index}
+          className="pill"
+          title={url}
+          onClick={() => attempt(openLink(url))}
+        >
+          {label}
+        </button>
+      ))}
+    </div>
+  );
+};
+
 const Source = ({ app }: { app: string }) => {
   const isExcluded = useShell(({ status }) =>
     status?.excludedApps.includes(app),
@@ -122,6 +146,7 @@ export const Preview = () => {
             passages={shown.passages}
             query={shown.search}
           />
+          <Links {...shown} />
           {shown.parts > 1 && <Parts {...shown} />}
           {shown.app && <Source app={shown.app} />}
         </>

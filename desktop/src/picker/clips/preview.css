@@ -54,6 +54,23 @@
   }
 }
 
+.links {
+  display: flex;
+  flex: none;
+  flex-wrap: wrap;
+  gap: 8px;
+  max-height: 32%;
+  padding: 8px 16px;
+  overflow-y: auto;
+
+  & button {
+    max-width: 100%;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
+
 .bar {
   display: flex;
   align-items: center;

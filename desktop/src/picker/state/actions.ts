@@ -28,3 +28,7 @@ export const excludeApp = async (app: string) => {
   await main.setExcluded({ app, isExcluded: true });
   toasts.show(t("desktop.excluded.added", { app }));
 };
+
+export const openLink = async (url: string) => {
+  if (!(await main.openLink(url))) toasts.show(t("desktop.preview.notOpened"));
+};

@@ -4,6 +4,7 @@ import {
   displayName,
   waylandSocket,
 } from "@jackdaw/desktop/src/main/environment";
+import { runProgram } from "../askProgram";
 import { autostartEntry } from "../loginFile";
 import { createPickerWindow } from "../pickerWindow";
 import type { PasteTarget, Platform } from "../platform";
@@ -52,6 +53,7 @@ export const open = async (
       (waylandSocket === null ? null : OUT_OF_REACH),
     hasGlobalShortcuts: waylandSocket === null,
     loginItem: (command) => autostartEntry(configFolder, command),
+    openLink: (url) => runProgram("xdg-open", [url]),
     chooseFolder: (title) => window.awakeDuring(chooseFolder(title)),
     showTray,
   };

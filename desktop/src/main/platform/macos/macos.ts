@@ -1,6 +1,6 @@
 import { homedir } from "node:os";
 import { systemClock } from "@jackdaw/common/system/clock";
-import { askProgram } from "../askProgram";
+import { askProgram, runProgram } from "../askProgram";
 import { launchAgent } from "../loginFile";
 import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
@@ -41,6 +41,7 @@ export const open = async (
     hasGlobalShortcuts: true,
     registerShortcut: createHotKeys(),
     loginItem: (command) => launchAgent(homedir(), command),
+    openLink: (url) => runProgram("open", [url]),
     chooseFolder: (title) =>
       askProgram("osascript", ["-e", CHOOSE_FOLDER, title]),
     showTray,

@@ -1,7 +1,7 @@
 import publisher from "@jackdaw/common/publisher.json";
 import { t } from "@jackdaw/common/translations/translate";
 import envPaths from "env-paths";
-import { askProgram } from "../askProgram";
+import { askProgram, runProgram } from "../askProgram";
 import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
 import type { WebView } from "../webView";
@@ -50,6 +50,8 @@ export const open = async (
     hasGlobalShortcuts: true,
     registerShortcut: createHotKeys(messages),
     loginItem: runValue,
+    openLink: (url) =>
+      runProgram("rundll32", ["url.dll,FileProtocolHandler", url]),
     chooseFolder: (title) =>
       askProgram("powershell.exe", [
         "-NoProfile",
