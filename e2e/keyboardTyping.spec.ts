@@ -33,6 +33,17 @@ test("a typo is corrected, and Backspace undoes that", async ({ keyboard }) => {
   await expect(message).toHaveValue("Teh,");
 });
 
+test("a tap back into a half-written message leaves correction on", async ({
+  keyboard,
+}) => {
+  const message = await keyboard.openOn();
+  await message.fill("See you ");
+  await message.press("Home");
+  await keyboard.openOn();
+  await keyboard.type("tomorow ");
+  await expect(message).toHaveValue("See you tomorrow ");
+});
+
 test("a sentence is swiped and sent", async ({ page, keyboard }) => {
   const message = await keyboard.openOn();
   await keyboard.type("hell");

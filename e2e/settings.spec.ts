@@ -29,6 +29,7 @@ test("every switch outlives a launch, and contacts need permission", async ({
   await phone.setSwitch("Allow contacts", true);
   for (const [name, wasOn] of Object.entries(DEFAULTS)) {
     await toggle(name).click();
+    if (name === "Auto-capture on open") await phone.button("Later").click();
     await expect(toggle(name)).toBeChecked({ checked: !wasOn });
   }
 
