@@ -1,3 +1,4 @@
+import { wordlist as commonWords } from "@scure/bip39/wordlists/english.js";
 import { model, randomnessOf } from "./randomness";
 import { wordBits } from "./writing";
 
@@ -62,10 +63,13 @@ const APP_PASSWORD = /^[a-z]{4}([ \xa0-])[a-z]{4}\1[a-z]{4}\1[a-z]{4}$/;
 /** Four such words cost about 70 bits, and four drawn by chance about 115. */
 const APP_PASSWORD_BITS = 92;
 
-const isAppPassword = (text: string) =>
-  APP_PASSWORD.test(text) &&
-  text.split(/\W/).reduce((sum, group) => sum + wordBits(model, group), 0) >
-    APP_PASSWORD_BITS;
+const isAppPassword = (text: string) => {
+  if (!APP_PASSWORD.test(text)) return false;
+  const groups = text.split(/\W/);
+  const bits = groups.reduce((sum, group) => sum + wordBits(model, group), 0);
+  const words = groups.filter((group) => commonWords.includes(group));
+  return bits > APP_PASSWORD_BITS && words.length < 2;
+};
 
 /** Whether a text on its own is most likely a password. */
 export const isPasswordShaped = (text: string) => {

@@ -122,6 +122,7 @@ test.each([
   "DIGIFIBRA-x7Kp",
   "forms.gle/Xk7Qp9Lm2Zt4Rb8A6",
   "come home very soon",
+  "milk eggs rice tofu",
   "dass wird sehr kalt",
   "yyyy-MM-dd'T'HH:mm:ss",
   "What?!?!?!?!",
