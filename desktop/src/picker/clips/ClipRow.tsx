@@ -19,7 +19,7 @@ import { attempt, useShell } from "../state/shell";
 import { Tile } from "./Tile";
 
 /** How many letters a line shows beside the row's buttons. */
-const ROOM = 30;
+const ROOM = 26;
 
 const Line = ({ text, match }: Pick<ListedClip, "match"> & { text: string }) =>
   match ? (

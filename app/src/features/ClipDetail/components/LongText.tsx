@@ -21,22 +21,18 @@ interface LongTextProps {
 export const LongText = ({ passages, search, current }: LongTextProps) => {
   const styles = useStylesClipDetail();
   const list = useRef<FlashListRef<string>>(null);
-  const target = useRef({ index: 0, viewOffset: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
   const [width, setWidth] = useState(0);
   const [reached, setReached] = useState<MatchPlace>();
   const goal = isLoaded && width > 0 && current !== reached && current;
 
-  const scrollTo = async (
-    place: MatchPlace,
-    { nativeEvent }: LayoutChangeEvent,
-  ) => {
+  const scrollTo = (place: MatchPlace, { nativeEvent }: LayoutChangeEvent) => {
     setReached(place);
-    const viewOffset = nativeEvent.layout.height - MATCH_DEPTH;
-    target.current = { index: place.passage, viewOffset };
-    // The first jump goes by guessed heights, and has the passages around the match measured.
-    await list.current?.scrollToIndex(target.current);
-    await list.current?.scrollToIndex(target.current);
+    void list.current?.scrollToIndex({
+      index: place.passage,
+      viewOffset: nativeEvent.layout.height - MATCH_DEPTH,
+      animated: false,
+    });
   };
 
   return (
@@ -67,7 +63,7 @@ export const LongText = ({ passages, search, current }: LongTextProps) => {
         <Text
           key={`${goal.passage} ${goal.index}`}
           aria-hidden
-          onLayout={(event) => void scrollTo(goal, event)}
+          onLayout={(event) => scrollTo(goal, event)}
           style={[styles.text, styles.unseen, { width }]}
         >
           <Marked

@@ -21,7 +21,7 @@ const NO_BREAK_SPACE = "\u00a0";
 /** What margins, tile and chevron take of a list's width. */
 const FRAME_WIDTH = 142;
 /** An average letter of a preview, with its share of what the ends of lines waste. */
-const LETTER_WIDTH = 9.5;
+const LETTER_WIDTH = 10.5;
 /** With very large text, a result takes more lines rather than show fewer letters than this. */
 const LEAST_ROOM = 28;
 
