@@ -59,8 +59,7 @@ test.each(["ios", "android"])(
 test("on iOS the background round needs no scene, and a save link that then brings one saves once", async () => {
   const { folders, clipboard, expoClipboard, launch } =
     installPhoneSystem("ios");
-  const published = () =>
-    [...folders.handoff].filter(([name]) => name.startsWith("snapshot")).join();
+  const published = () => [...folders["handoff/archive"].values()].join();
   for (const name of readdirSync(SAMPLE))
     folders.handoff.set(name, readFileSync(join(SAMPLE, name), "utf8"));
   const tasks = jest.requireActual("expo-task-manager");
