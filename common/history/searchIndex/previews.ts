@@ -1,3 +1,4 @@
+import { PREVIEW_LENGTH } from "@jackdaw/common/clips/preview";
 import type { ListedClip, Match } from "@jackdaw/common/clips/query";
 import { isAmong } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
@@ -21,6 +22,9 @@ const readTexts = (db: Queries, ranks: number[]) =>
 
 /** In characters. Folding moves a match by less than this in most texts. */
 const DRIFT = 400;
+
+/** A match that ends later in a preview would have nothing after it. */
+const OPENING = PREVIEW_LENGTH - 40;
 
 const earnsGrade = (
   { query, grade }: Match,
@@ -58,7 +62,10 @@ export const rowsOf = async (db: Queries, results: Result<Placed>[]) => {
   });
 
   const deep = found
-    .filter(({ clip, match }) => !earnsGrade(match, clip.name, clip.preview))
+    .filter(
+      ({ clip, match }) =>
+        !earnsGrade(match, clip.name, clip.preview.slice(0, OPENING)),
+    )
     .map(({ clip }) => clip.rank);
   const texts = byRank(deep.length > 0 ? await readTexts(db, deep) : []);
   return found.map(({ clip, spans, match }): ListedClip => {

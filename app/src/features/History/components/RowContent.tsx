@@ -17,6 +17,9 @@ import { ClipTile } from "./ClipTile";
 const SEPARATOR = " · ";
 const NO_BREAK_SPACE = "\u00a0";
 
+/** Or a long link would leave it alone on the first line. */
+const joinEllipsis = (line: string) => line.replace(/^…/, "…\u2060");
+
 // In points.
 /** What margins, tile and chevron take of a list's width. */
 const FRAME_WIDTH = 142;
@@ -62,7 +65,7 @@ export const RowContent = () => {
       ? {
           children: (
             <Marked
-              text={excerpt(text, match, (room * lines) / 2)}
+              text={joinEllipsis(excerpt(text, match, (room * lines) / 2))}
               query={match.query}
             />
           ),
