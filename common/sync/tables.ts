@@ -44,10 +44,10 @@ export const syncUnfinished = sqliteTable("sync_unfinished", {
   name: text("name").primaryKey(),
 });
 
-/** Cloud assets that wait for a clip to refer to them, or have had one. */
+/** Half-written change files, and cloud assets that wait for their clip or have had one. */
 export const syncStrays = sqliteTable("sync_strays", {
   name: text("name").primaryKey(),
-  /** On how many days it was seen without a clip, and since when the last of them runs. */
+  /** On how many days it was seen waiting, and since when the last of them runs. */
   days: integer("days").notNull().default(0),
   since: integer("since").notNull(),
 });

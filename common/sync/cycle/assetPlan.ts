@@ -58,7 +58,7 @@ export const planAssets = async ({
     erased: listed.filter((file) => isKnown(file) && isUnused(file)),
     // Some sync tools keep their copies on one device, where the writer never sees them.
     spareCopies: [...strays, ...torn].filter(isMarkedCopy),
-    strays,
+    strays: [...strays, ...torn],
     unfetched: listed.filter((file) => !isKnown(file) && !isUnused(file)),
   };
 };

@@ -6,8 +6,8 @@ import type { CloudFile } from "../store/fileNames";
 import { syncStrays } from "../tables";
 
 /**
- * An asset that no clip has ever referred to may only be ahead of its clip. Only the days on which
- * this device looks are counted, since after weeks away its own folder is behind too.
+ * An asset that no clip has ever referred to may only be ahead of its clip, and a half-written file on
+ * its way. Only the days on which this device looks count, since after weeks away its folder is behind too.
  */
 const STRAY_DAYS = 30;
 
@@ -29,7 +29,7 @@ export const claimAssets = async (
     );
 };
 
-/** Of the assets that no clip refers to, those that no clip is expected for. */
+/** The strays that are no longer waited for. */
 export const abandonedAmong = async (
   { files, database, clock }: Cycle,
   { strays, unfetched }: Record<"strays" | "unfetched", CloudFile[]>,

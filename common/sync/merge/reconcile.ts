@@ -16,7 +16,7 @@ import { merge } from "./merge";
 import { clearsAmong } from "./unrecorded";
 
 /** What this device has of the clips that some changes touch, of their families and of their twins. */
-export interface Local {
+interface Local {
   clips: ReadonlyMap<string, StoredClip>;
   /** The clips whose present content is in some cloud file. */
   inCloud: ReadonlySet<string>;

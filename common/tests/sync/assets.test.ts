@@ -101,7 +101,7 @@ test("an asset with the wrong bytes is never stored, and a lost one is uploaded 
   expect(tablet.assets.files).toEqual(phone.assets.files);
 });
 
-test("another device's file that reads as torn here is never removed, and nor is its asset", async () => {
+test("another device's file that reads as torn here outlasts months away, and so does its asset", async () => {
   const { cloud, phone, tablet } = await openWithUnsentFile();
   await syncAll(phone);
   cloud.files.set(cloud.names("changes")[0], new Uint8Array(1));

@@ -120,8 +120,12 @@ export const install = async ({
           "SELECT 1 FROM clips WHERE sync_state <> 'synced' OR (deleted_at AND hash NOTNULL)",
         )
       ).length === 0,
-    awaitsClip: async () =>
-      (await ask("SELECT 1 FROM sync_strays WHERE days < 30")).length > 0,
+    hasStrays: async () =>
+      (
+        await ask(
+          "SELECT 1 FROM sync_strays WHERE days < 30 AND name NOT IN (SELECT name FROM sync_files)",
+        )
+      ).length > 0,
     relaunch: async () => {
       await sync.stop();
       sync = await launch();

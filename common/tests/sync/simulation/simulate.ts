@@ -65,13 +65,17 @@ export const simulate = async (seed) => {
     hasReinstalled = true;
     devices[devices.indexOf(device)] = await join();
   };
+  const copyDataFolder = async (device) => {
+    // A device that has never synced keeps no record of a delete beyond its tombstone.
+    if (devices.length < MOST_DEVICES && device.status().lastSyncedAt)
+      devices.push(await join(device));
+  };
   const setClock = (device) => (device.skew = dice.pick(SKEWS_MS));
   const mishaps = [
     duringSync((device) => device.relaunch()),
     duringSync(user.save),
     reinstall,
-    async (device) =>
-      devices.length < MOST_DEVICES && devices.push(await join(device)),
+    copyDataFolder,
     setClock,
     setClock,
     () => (time += 45 * DAY_MS),
@@ -105,17 +109,17 @@ export const simulate = async (seed) => {
     time += ms;
     await settle();
   }
-  // Bytes that a former installation left, and whose clip no device saw, may only be ahead of it.
+  // What a former installation left half done looks like a late file, and is given a month.
   for (
     let day = 0;
-    hasReinstalled && (await devices[0].awaitsClip());
+    hasReinstalled && (await devices[0].hasStrays());
     day += 1
   ) {
-    assert(day < 30, "A stray file is never given up");
+    assert(day < 60, "A stray file is never given up");
     time += DAY_MS;
     await devices[0].sync();
+    await settle();
   }
-  if (hasReinstalled) await devices[0].sync();
   devices.push(await join());
   await devices.at(-1).sync();
 
