@@ -166,7 +166,7 @@ for (const hasTouch of [false, true])
       await button("Keys").click();
       await finger.doubleTap(button("Undo"));
       await button("Clips").click();
-      await expect(tiles).toHaveText([/DE89/, /blue door/]);
+      await expect(tiles).toHaveText([/copied text/, /DE89/, /blue door/]);
       await expect(field).toHaveValue("");
     });
 

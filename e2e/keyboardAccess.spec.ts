@@ -16,7 +16,7 @@ for (const colorScheme of ["light", "dark"] as const)
     for (const steps of [
       ["Paste copied text"],
       ["T", "e", "h", "The"],
-      ["Clips", "Keep typing"],
+      ["Clips", "Save clipboard"],
       ["Save clipboard", "lemon tart"],
       ["Search clips", "t", "lemon tart"],
       ["Emoji", "grinning face"],

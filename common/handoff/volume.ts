@@ -44,15 +44,16 @@ export const placeIn = (chunks: Volume["chunks"], index: number) => {
   return null;
 };
 
+/** Search takes either line break for the same thing. */
+export const asOneLine = (text: string) => text.split("\n").join("\r");
+
 /** `head` is the start of a long text. */
 export const volumeTextOf = (
   clips: readonly (SharedClip & { head?: string | null })[],
 ): VolumeText => ({
   lines: clips
     .map(({ name, text, head, fileName, preview }) =>
-      searchable(name, text ?? head ?? fileName ?? preview)
-        .split("\n")
-        .join("\r"),
+      asOneLine(searchable(name, text ?? head ?? fileName ?? preview)),
     )
     .join("\n"),
   keys: clips.map(({ hash }) => keyOf(hash)).join(""),

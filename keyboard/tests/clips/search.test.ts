@@ -60,6 +60,13 @@ test("searches long texts to their ends, as the query grows and shrinks", async 
   expect(await find("he")).toHaveLength(2);
 });
 
+test("a match deep in a long text ranks as in the app", async () => {
+  const filler = "word ".repeat(60_000);
+  const { find, library } = await start(`heron ${filler}`, `${filler}heron`);
+  const { clips } = await library.list({ search: "heron" });
+  expect(await find("heron")).toMatchObject(clips.map(({ id }) => ({ id })));
+});
+
 test("results follow the clips, and include file names", async () => {
   const { tray, inApp, library } = await start("lemon tart");
   tray.search("lemon");

@@ -1,47 +1,99 @@
-import { spacedVocabulary } from "@jackdaw/common/handoff/volume";
+import { asOneLine, spacedVocabulary } from "@jackdaw/common/handoff/volume";
 import { createDigest } from "@jackdaw/common/search/digest";
 import { searchable } from "@jackdaw/common/search/fold";
 import { piecesOf } from "@jackdaw/common/search/pieces";
-import { GRADED_LENGTH, type Search } from "@jackdaw/common/search/search";
+import {
+  GRADED_LENGTH,
+  searchFor,
+  type Search,
+} from "@jackdaw/common/search/search";
 import type { Term } from "@jackdaw/common/search/term";
-import { withoutGaps } from "@jackdaw/common/search/words";
-import { windowsOf, type Slices } from "@jackdaw/common/system/slices";
+import {
+  WINDOW_OVERLAP,
+  windowsOf,
+  type Slices,
+} from "@jackdaw/common/system/slices";
+import { exactContest } from "./contests";
 import type { Pace } from "./pace";
+import { narrows, sift } from "./sieve";
 
 /** In characters: as much as a phone digests in a few milliseconds. */
 const PIECE_LENGTH = 4_096;
+
+const ANY_PLACE = { shelf: 0, rank: 0 };
+
+/** How well the windows so far have matched the query, and each of its terms. */
+const keepRecords = (search: Search) => {
+  const parts = search.terms.map(({ typed }) => searchFor(typed));
+  const contests = (parts.length > 1 ? [search, ...parts] : [search]).map(
+    (it) => exactContest(it, 1),
+  );
+
+  const areBeatenBy = (text: string) => {
+    const source = { lines: asOneLine(text), vocabulary: () => "" };
+    const won = contests.filter(({ lookups, enter, best }) => {
+      const [record] = best();
+      if (sift(source, lookups(0)).length > 0) enter(ANY_PLACE, text);
+      return best()[0] !== record;
+    });
+    return won.length > 0;
+  };
+  const haveEveryTerm = () =>
+    contests.slice(-parts.length).every(({ best }) => best().length > 0);
+
+  return { areBeatenBy, haveEveryTerm };
+};
 
 export type LongSearch = ReturnType<typeof createLongSearch>;
 
 /** Searches one long text, a window at a time, and keeps none of it. */
 export const createLongSearch = (read: () => Slices) => {
-  /** Each key makes a word longer, and what a text lacks it cannot have with more letters. */
-  const absent: string[] = [];
-  const lacks = ({ text }: Term) =>
-    absent.some((start) => text.startsWith(start));
+  /** How many windows from the start lack each word. */
+  const absences = new Map<string, number>();
+  const absenceOf = (term: Term) =>
+    Math.max(
+      0,
+      ...Array.from(absences, ([word, count]) =>
+        narrows(term, word) ? count : 0,
+      ),
+    );
+  const noteAbsence = (terms: Term[], count: number) => {
+    for (const term of terms)
+      absences.set(term.text, Math.max(count, absenceOf(term)));
+  };
   let vocabulary: string | undefined;
 
-  /** The passages that match best, as one short text. */
+  /** The passages that match best, as one short text, and whether some lie too deep to be graded. */
   const digestFor = async (search: Search, pace: Pace) => {
     const digest = createDigest(search);
-    const unseen = new Set(search.terms);
-    for await (const window of windowsOf(read())) {
-      await pace.rest();
-      const text = searchable(window);
-      const seen = search.terms.filter(
-        ({ pattern }) => text.search(pattern) >= 0,
-      );
-      for (const term of seen) unseen.delete(term);
-      if (seen.length === 0) continue;
+    const records = keepRecords(search);
+    const skipped = Math.min(...search.terms.map(absenceOf));
+    let unseen = search.terms;
+    let [passed, depth, isDeep] = [0, 0, false];
 
+    const isSettledBy = async (window: string) => {
+      const text = searchable(window);
+      unseen = unseen.filter(({ pattern }) => text.search(pattern) < 0);
+      noteAbsence(unseen, passed);
+      if (!records.areBeatenBy(text)) return false;
+
+      isDeep = depth > GRADED_LENGTH;
       for (const piece of piecesOf(`${window}\n`, PIECE_LENGTH)) {
         await pace.rest();
-        if (digest.add(piece)) return digest.finish();
+        if (digest.add(piece)) return true;
       }
+      return false;
+    };
+
+    for await (const window of windowsOf(read())) {
+      await pace.rest();
+      const hasBestGrade = depth > GRADED_LENGTH && records.haveEveryTerm();
+      if (hasBestGrade || (passed++ >= skipped && (await isSettledBy(window))))
+        return { text: digest.finish(), isDeep };
+      depth += window.length - WINDOW_OVERLAP;
     }
-    for (const { text } of unseen)
-      if (text === withoutGaps(text)) absent.push(text);
-    return digest.finish();
+    noteAbsence(unseen, Infinity);
+    return { text: digest.finish(), isDeep };
   };
 
   const readVocabulary = async (pace: Pace) => {
@@ -57,7 +109,7 @@ export const createLongSearch = (read: () => Slices) => {
   };
 
   return {
-    lacks,
+    lacks: (term: Term) => absenceOf(term) === Infinity,
     digestFor,
     vocabulary: async (pace: Pace) =>
       (vocabulary ??= await readVocabulary(pace)),

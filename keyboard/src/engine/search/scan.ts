@@ -1,11 +1,19 @@
-import { closeSearchFor, FEW_MATCHES } from "@jackdaw/common/search/close";
+import {
+  closeSearchFor,
+  FEW_MATCHES,
+  type Lookup,
+} from "@jackdaw/common/search/close";
 import { searchable } from "@jackdaw/common/search/fold";
 import { shelfOf } from "@jackdaw/common/search/results";
-import { searchFor, type Search } from "@jackdaw/common/search/search";
+import {
+  GRADED_LENGTH,
+  searchFor,
+  type Search,
+} from "@jackdaw/common/search/search";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import { closeContest, exactContest, type Contest } from "./contests";
 import type { Pace } from "./pace";
-import { sift } from "./sieve";
+import { narrows, sift } from "./sieve";
 import { entryOf, type Entry, type Source, type Sources } from "./sources";
 import { gatherVocabulary } from "./vocabulary";
 
@@ -33,11 +41,27 @@ export const createScan = (
   /** An exact match is no close one. */
   const taken = new Set<string>();
 
+  /** A source that had no line for one query has none for a narrower one. */
+  const propose = (source: Source, lookups: Lookup[]) => {
+    if (close) return sift(source, lookups);
+    const earlier = sources.fruitless.get(source.id);
+    if (
+      earlier?.every((was) => search.terms.some((it) => narrows(it, was.text)))
+    )
+      return [];
+
+    const proposals = sift(source, lookups);
+    const takesAnyMatch = exact.best().length < limit;
+    if (takesAnyMatch && proposals.length === 0)
+      sources.fruitless.set(source.id, search.terms);
+    return proposals;
+  };
+
   /** False once no older clip can win. */
   const searchSource = async (contest: Contest<Entry>, source: Source) => {
     const lookups = contest.lookups(source.lowestShelf);
     await pace.rest();
-    for (const { index, text } of sift(source, lookups)) {
+    for (const { index, text } of propose(source, lookups)) {
       if (pace.isDue()) await pace.rest();
       const entry = source.entryAt(index);
       if (entry && !taken.has(entry.key)) contest.enter(entry, text);
@@ -74,9 +98,12 @@ export const createScan = (
         const sought = close
           ? searchFor([...new Set(words)].join(" "))
           : search;
-        const digest = await long.digestFor(sought, pace);
-        const entry = entryOf(clip, digest || undefined);
-        contest.enter(entry, searchable(clip.name, digest));
+        const { text, isDeep } = await long.digestFor(sought, pace);
+        const depth = "\n".repeat(isDeep ? GRADED_LENGTH : 1);
+        contest.enter(
+          entryOf(clip, text || undefined),
+          name + depth + searchable(text),
+        );
       };
       await faults.watch("tray.read", searchOne());
       await onProgress();

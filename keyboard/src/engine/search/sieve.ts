@@ -1,6 +1,12 @@
 import type { Lookup } from "@jackdaw/common/search/close";
-import { escaped, INSIDE, sourceOf, WHOLE } from "@jackdaw/common/search/term";
-import { isWordEdge, LETTERS } from "@jackdaw/common/search/words";
+import {
+  escaped,
+  INSIDE,
+  sourceOf,
+  WHOLE,
+  type Term,
+} from "@jackdaw/common/search/term";
+import { isWordEdge, LETTERS, withoutGaps } from "@jackdaw/common/search/words";
 import type { Source } from "./sources";
 
 // Judging every clip would take seconds on Hermes. As the app's index does, the sieve proposes a
@@ -76,6 +82,10 @@ const numbered = (lines: string, byStart: Map<number, string>) => {
       return { index, text: byStart.get(start) ?? "" };
     });
 };
+
+/** Whether every text that holds the term also holds this word, as when a key has made the word longer. */
+export const narrows = ({ text }: Term, word: string) =>
+  text.startsWith(word) && word === withoutGaps(word);
 
 const known = new WeakMap<Lookup, Need[]>();
 

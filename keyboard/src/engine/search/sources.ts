@@ -15,6 +15,7 @@ import {
   type Volume,
 } from "@jackdaw/common/handoff/volume";
 import { shelfOf, type Placed } from "@jackdaw/common/search/results";
+import type { Term } from "@jackdaw/common/search/term";
 import { pageOf, slicesOf } from "../clips/clipText";
 import { readOrDiscard } from "../clips/folderReader";
 import type { InboxHost } from "../clips/guardedHost";
@@ -38,6 +39,7 @@ export interface Entry extends Placed {
 
 /** Some clips that are searched in one step. */
 export interface Source {
+  id: string;
   lines: string;
   lowestShelf: number;
   vocabulary: () => string;
@@ -80,8 +82,9 @@ const sourcesOf = (unordered: readonly SharedClip[]) => {
   while (all.length > 0) {
     const clips = all.splice(0, CLIPS_AT_ONCE);
     const make = (): Source => {
-      const { lines } = volumeTextOf(clips);
+      const { lines, keys } = volumeTextOf(clips);
       return {
+        id: keys,
         lines,
         lowestShelf: Math.min(...clips.map(shelfOf)),
         vocabulary: once(() => spacedVocabulary(lines)),
@@ -161,6 +164,7 @@ export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
       const first = passed;
       passed += volume.shelves.length;
       yield {
+        id: hashes[next - 1] ?? "",
         lines: volume.lines,
         // Every pin is in the tray.
         lowestShelf: 1,
@@ -187,6 +191,8 @@ export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
     /** Until they have been read, these are known by their first words. */
     unread: shownLong.map(({ clip }) => entryOf(clip)),
     older,
+    /** For each source, terms that no line of it holds together. */
+    fruitless: new Map<string, Term[]>(),
     spellings: new Map<string, string[]>(),
     longTexts: async () => (await rest()).longTexts,
   };
