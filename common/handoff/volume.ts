@@ -26,7 +26,7 @@ const volumeSchema = z.object({
 
 /** A stretch of the history, in the form that search takes. */
 export type Volume = z.infer<typeof volumeSchema>;
-export type VolumeText = Pick<Volume, "lines" | "keys" | "shelves">;
+type VolumeText = Pick<Volume, "lines" | "keys" | "shelves">;
 
 export const keyAt = ({ keys }: VolumeText, index: number) =>
   keys.slice(index * KEY_LENGTH, (index + 1) * KEY_LENGTH);

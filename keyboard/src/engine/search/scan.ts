@@ -25,8 +25,6 @@ interface ScanContext {
   onProgress: () => Promise<void>;
 }
 
-export type Scan = ReturnType<typeof createScan>;
-
 /** Gives what `findAmong` would, with no more than one volume in memory: exact matches, then close ones. */
 export const createScan = (
   { sources, pace, faults, onProgress }: ScanContext,
