@@ -105,7 +105,7 @@ export const loadEntitlement = async ({
   /** A store takes back only its own kind of purchase, and only after a week in which no device saw it. */
   const doubt = (
     { held, ledger, emptySince }: Grounds,
-    own?: Billing["store"],
+    own: Billing["store"],
   ) => {
     const now = clock.now();
     const since = Math.min(emptySince ?? now, now);
@@ -113,7 +113,7 @@ export const loadEntitlement = async ({
       now - Math.max(since, seenAt) >= millisecondsInWeek;
     return {
       emptySince: since,
-      held: own && !hasLasted(since) ? held : null,
+      held: hasLasted(since) ? null : held,
       ledger: withRefunds(
         ledger,
         ({ proof, stamp }) => proof.store === own && hasLasted(stamp),
@@ -121,6 +121,12 @@ export const loadEntitlement = async ({
       ),
     };
   };
+
+  /** A program without a store can hold a purchase only from a test build that ran on the same data. */
+  const disown = ({ held, ledger }: Grounds) => ({
+    held: null,
+    ledger: ledger.filter(({ id }) => id !== held?.id),
+  });
 
   const notes: DeviceNotes = {
     own: () => {
@@ -153,7 +159,8 @@ export const loadEntitlement = async ({
         refundedId: null,
         ...(answer.status === "owned" && gain(grounds, answer.purchase)),
         ...(answer.status === "refunded" && refund(grounds, answer.id)),
-        ...(answer.status === "none" && doubt(grounds, own)),
+        ...(answer.status === "none" &&
+          (own ? doubt(grounds, own) : disown(grounds))),
       })),
   };
 };

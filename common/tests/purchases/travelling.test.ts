@@ -103,6 +103,21 @@ test("a note that goes missing is no refund", async () => {
   expect((await desktop.relaunch()).getState().pro).toBe(true);
 });
 
+test("the desktop drops the test purchase of its dev build, and keeps a phone's", async () => {
+  const desktop = await openDesktop();
+  const { billing } = await paidPhone("apple");
+  const runDevThenRelease = async () => {
+    await desktop.entitlement.record(await billing.getEntitlement());
+    expect(desktop.isPro()).toBe(true);
+    await desktop.entitlement.record({ status: "none" });
+    return desktop.isPro();
+  };
+  expect(await runDevThenRelease()).toBe(false);
+
+  await desktop.hear(await paidPhone());
+  expect(await runDevThenRelease()).toBe(true);
+});
+
 test("a store that never sold Pro cannot take it away", async () => {
   const iPhone = await paidPhone("apple");
   const android = await openPhone({ store: "google" });
