@@ -83,8 +83,10 @@ test("a pinned reply, a space, a fresh copy and Send take five taps", async ({
   // The sixth tile would lie under the notice.
   await keyboard.copy("#10483");
   await button("Save clipboard").click();
-  await expect(keyboard.root).toContainText("Clip saved");
-  await expectWhole(tile("#10483"));
+  const notice = await keyboard.root.getByText("Clip saved").boundingBox();
+  await expect(tile("#10483")).toBeInViewport({ ratio: 1 });
+  const { y, height } = await tile("#10483").boundingBox();
+  expect(y + height).toBeLessThan(notice.y);
 
   await tile("#10482").click();
   await button("Undo paste").click();

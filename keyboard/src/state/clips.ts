@@ -64,9 +64,10 @@ export const createTrayActions = (
         : undefined,
   });
 
-  const report = ({ toasts }: Tray, outcome: CaptureOutcome) => {
+  const report = (tray: Tray, outcome: CaptureOutcome) => {
+    if (outcome === "saved") revealNewest(tray);
     const { message, action } = noticeOf(outcome);
-    toasts.show(message, action);
+    tray.toasts.show(message, action);
   };
 
   const saveAnyway = action(async (tray) =>

@@ -118,7 +118,7 @@ export const Grid = <Item,>({
       })}
       ListFooterComponent={footer && <View role="listitem">{footer}</View>}
       onEndReached={onEndReached}
-      initialNumToRender={Math.ceil(room / height)}
+      initialNumToRender={Math.round((room - BAR_HEIGHT) / height)}
       maxToRenderPerBatch={Math.ceil(room / height)}
       windowSize={11}
       keyboardShouldPersistTaps="always"
