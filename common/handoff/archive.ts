@@ -62,11 +62,10 @@ export const openArchive = async ({
     return hash;
   };
 
-  const putLongText = async ({ id, hash }: SharedClip) => {
+  const putLongText = async ({ hash }: SharedClip) => {
     const file = longTextFile(hash);
-    const clip = present.has(file.name) ? null : await library.get(id);
-    if (clip?.hash === hash && clip.text !== null)
-      await put(file.name, file.encode(clip.text));
+    const text = present.has(file.name) ? null : await library.textWith(hash);
+    if (text) await put(file.name, file.encode(text));
   };
 
   const putClips = async (clips: readonly SharedClip[]) => {

@@ -7,8 +7,6 @@ export const LAST_STAMP = 2 ** 42;
 
 const stamp = stampSchema.check(z.lte(LAST_STAMP));
 const about = { id: z.string(), at: stamp, hash: hashSchema };
-/** Finds the clip if its text, and so its hash, has been edited since. */
-const clipId = z.string();
 
 const captureSchema = z.object({
   type: z.literal("capture"),
@@ -23,7 +21,8 @@ const captureSchema = z.object({
 const pinSchema = z.object({
   type: z.literal("pin"),
   ...about,
-  clipId,
+  /** Finds the clip if its text, and so its hash, has been edited since. */
+  clipId: z.string(),
   isPinned: z.boolean(),
   /** From Undo: the place that the pin had. */
   pinnedAt: z.optional(stamp),
@@ -34,7 +33,7 @@ const pinSchema = z.object({
 export const eventSchema = z.discriminatedUnion("type", [
   captureSchema,
   pinSchema,
-  z.object({ type: z.literal("delete"), ...about, clipId }),
+  z.object({ type: z.literal("delete"), ...about }),
 ]);
 
 /** Something that the user did in the keyboard. */

@@ -1,6 +1,5 @@
 import { max } from "drizzle-orm";
 import { assetOf } from "../clips/assets";
-import { FREE_CLIPS } from "../clips/tier";
 import type { Queries } from "../database/connection";
 import { isAnyScanned, pinsAndNewest } from "../history";
 import { longTextNames, openArchive } from "./archive";
@@ -9,7 +8,7 @@ import {
   chunkFile,
   INLINE_TEXT_BYTES,
   isLeftByVersion1,
-  NEWEST_CLIPS,
+  publishedCount,
   snapshotFile,
   thumbnailFile,
   type SharedClip,
@@ -19,8 +18,6 @@ import { inboxReceipts } from "./tables";
 import { catalogFile } from "./volume";
 import { createVolumeWriter, hasOutdatedVolume } from "./volumeWriter";
 
-/** More than the free tier shows, so that a delete in the keyboard reveals the next clip. */
-const FREE_WITH_RESERVE = 4 * FREE_CLIPS;
 /** The first volumes of a long history take many rounds, so that nobody waits for all of them. */
 const VOLUMES_MS = 1_000;
 
@@ -32,7 +29,7 @@ const takeSnapshot = async (
     .select({ latest: max(inboxReceipts.at) })
     .from(inboxReceipts);
   const newest = await pinsAndNewest(db, {
-    limit: isPro ? NEWEST_CLIPS : FREE_WITH_RESERVE,
+    limit: publishedCount(isPro),
     isPro,
     maxTextBytes: INLINE_TEXT_BYTES,
   });

@@ -1,10 +1,14 @@
 import * as z from "zod/mini";
 import { clipKinds, isTextKind } from "../clips/clip";
 import { findTypes } from "../clips/find";
+import { FREE_CLIPS, isLocked } from "../clips/tier";
 import { defineFormat, hashSchema, stampSchema } from "./format";
 
 /** How many clips the keyboard holds, pins aside. */
 export const NEWEST_CLIPS = 500;
+/** Without Pro it is more than shows, so that a delete in the keyboard reveals the next clip. */
+export const publishedCount = (isPro: boolean) =>
+  isPro ? NEWEST_CLIPS : 4 * FREE_CLIPS;
 /** A longer text has a file of its own, which is read only to paste or search it. */
 export const INLINE_TEXT_BYTES = 1024;
 
@@ -54,6 +58,12 @@ const snapshotSchema = z.object({
 });
 
 export type Snapshot = Required<Omit<z.infer<typeof snapshotSchema>, "chunks">>;
+
+/** Whether the app would leave this unpinned clip out. */
+export const isBeyond = ({ isPro, clips }: Snapshot, clip: SharedClip) =>
+  isLocked(isPro, clip) ||
+  clips.filter(({ createdAt }) => createdAt >= clip.createdAt).length >=
+    publishedCount(isPro);
 
 export const snapshotFile = defineFormat(snapshotSchema).named("snapshot.json");
 

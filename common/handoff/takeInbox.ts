@@ -46,10 +46,12 @@ const apply = async (
   const deletes = events.filter((event) => event.type === "delete");
   const captures = events.filter((event) => event.type === "capture");
   const pins = events.filter((event) => event.type === "pin");
-  const idOf = async ({ hash, clipId }: { hash: string; clipId: string }) =>
-    (await editor.withHash(hash))?.id ?? clipId;
 
-  for (const event of deletes) await editor.erase(await idOf(event), event.at);
+  // Only the very text that the user saw goes, and no edit of it.
+  for (const { hash, at } of deletes) {
+    const clip = await editor.withHash(hash);
+    if (clip) await editor.erase(clip.id, at);
+  }
 
   const copies = [];
   for (const { id, at, text } of captures)
@@ -57,8 +59,10 @@ const apply = async (
       copies.push({ id, at, content: await textContent(text, crypto) });
   await editor.saveAll(copies);
 
-  for (const event of pins)
-    await editor.setPin(await idOf(event), pinnedAtAfter(event), event.at);
+  for (const event of pins) {
+    const id = (await editor.withHash(event.hash))?.id ?? event.clipId;
+    await editor.setPin(id, pinnedAtAfter(event), event.at);
+  }
 };
 
 const deletesIn = (files: InboxFile[]) =>

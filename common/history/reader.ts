@@ -89,6 +89,13 @@ export const createClipReader = (
       );
       return clip ?? null;
     },
+    /** Also of a deleted clip, for as long as Undo can restore it. */
+    textWith: async (hash: string) => {
+      const [clip] = await database.read((db) =>
+        db.select({ text: clips.text }).from(clips).where(eq(clips.hash, hash)),
+      );
+      return clip?.text;
+    },
     // These two keep the order given, and leave out any clip that is gone.
     summariesOf: async (ids: string[]) => {
       const { id, kind, name, preview, pinnedAt, byteSize } = clips;

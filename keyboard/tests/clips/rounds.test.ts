@@ -61,6 +61,8 @@ test("each change asks, also with sync off, and a delete asks again once it is f
     () => saveWith(tray, "lemon tart"),
     () => tray.togglePin(clipIn(tray, "lemon tart")),
     () => tray.remove([clipIn(tray, "blue door")]),
+    tray.undo,
+    () => tray.remove([clipIn(tray, "blue door")]),
     () => clock.advance(HOLD_MS),
     () => tray.remove([clipIn(tray, "green tea")]),
     hide,

@@ -135,6 +135,26 @@ describe("delete", () => {
     expect(await previews()).toHaveLength(1);
   });
 
+  test("is undone whole, though the app first met the long text as deleted", async () => {
+    const { tray, saveWith, inApp } = await start();
+    await saveWith(tray, longText("a"));
+    await tray.remove([clipIn(tray, "a")]);
+    await inApp();
+    await tray.undo();
+    expect(await pastedFrom(tray)).toBe(longText("a"));
+  });
+
+  test("spares an edit that the tray never showed", async () => {
+    const phone = await start(["room 12"]);
+    const clip = clipIn(phone.tray, "room");
+    await phone.library.editText(clip.id, "room 14");
+    phone.clock.advance(1_000);
+    await phone.tray.remove([clip]);
+    await phone.hide();
+    await phone.inApp();
+    expect(await phone.previews()).toEqual(["room 14"]);
+  });
+
   test("is final as soon as the keyboard hides", async () => {
     const { tray, hide, inApp, previews } = await start(["a", "b"]);
     await tray.remove([clipIn(tray, "a")]);
@@ -143,6 +163,22 @@ describe("delete", () => {
     expect(await previews()).toEqual(["b"]);
   });
 });
+
+test.each([
+  ["deleted", ({ erase }, id) => erase(id), ["b"]],
+  ["edited", ({ editText }, id) => editText(id, "c"), ["c", "b"]],
+])(
+  "undoing an unpin brings back no text that was %s meanwhile",
+  async (_, change, expected) => {
+    const { tray, inApp, library } = await start(["a", "b"]);
+    await tray.togglePin(clipIn(tray, "a"));
+    await tray.togglePin(clipIn(tray, "a"));
+    await inApp();
+    await inApp(() => change(library, clipIn(tray, "a").id));
+    await tray.undo();
+    expect(previewsIn(tray)).toEqual(expected);
+  },
+);
 
 test("with the app closed the inbox stays small, forgets what is deleted and loses nothing", async () => {
   const { tray, saveWith, open, inApp, inboxNames, allOnDisk, previews } =

@@ -2,7 +2,7 @@ import type { ClipStore } from "@jackdaw/common/actions/clipActions";
 import type { Outcome } from "@jackdaw/common/clips/changes";
 import { mayPin, mayPinAgain, visibleClips } from "@jackdaw/common/clips/tier";
 import type { PinEvent } from "@jackdaw/common/handoff/events";
-import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { isBeyond, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import type { FolderContents } from "./folderReader";
 import type { InboxWriter } from "./inboxWriter";
@@ -13,6 +13,12 @@ const clipIn = (clips: readonly SharedClip[], hash: string) =>
 
 const pinsIn = ({ current }: FolderContents) =>
   current.clips.filter(({ pinnedAt }) => pinnedAt !== null);
+
+/** A clip may have been edited or deleted since it was seen, or be too old for the snapshot. */
+const asItIsNow = (seen: SharedClip, { current, published }: FolderContents) =>
+  clipIn(current.clips, seen.hash) ??
+  current.clips.find(({ id }) => id === seen.id) ??
+  ([current, published].some((it) => isBeyond(it, seen)) ? seen : undefined);
 
 /** Pins and deletes as events in the inbox. Here a clip's hash serves as its id. */
 export const createInboxStore = (
@@ -56,7 +62,7 @@ export const createInboxStore = (
     const clip = clipIn(pinsIn(contents), hash);
     if (!clip) return false;
     const at = await addPin(clip, { isPinned: false }, contents);
-    unpins.set(hash, { clip, at });
+    unpins.set(hash, { clip: { ...clip, pinnedAt: null }, at });
     return true;
   };
 
@@ -97,19 +103,19 @@ export const createInboxStore = (
       change(async (contents) => {
         const unpinned = unpins.get(hash);
         if (!unpinned) return "done";
+        const clip = asItIsNow(unpinned.clip, contents);
+        if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
         if (!hasRoomFor(unpinned, contents)) return "pinLimit";
 
-        await addPin(unpinned.clip, { isPinned: true, pinnedAt }, contents);
+        await addPin(clip, { isPinned: true, pinnedAt }, contents);
         return "done";
       }),
 
     remove: (hashes) =>
       change(async (contents) => {
-        for (const hash of hashes) {
-          const clipId = clipWith(hash, contents)?.id;
-          if (clipId !== undefined)
-            await hold({ type: "delete", ...about(hash, contents), clipId });
-        }
+        for (const hash of hashes)
+          if (clipWith(hash, contents))
+            await hold({ type: "delete", ...about(hash, contents) });
       }),
 
     restore: async (hashes) => {

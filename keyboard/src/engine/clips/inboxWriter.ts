@@ -128,6 +128,7 @@ export const createInboxWriter = (
   const withdraw = async (name: string) => {
     await handoff.remove(name);
     endUndo(name);
+    host.requestRound();
   };
 
   return {
