@@ -1,7 +1,11 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { numbered } from "@jackdaw/common/tests/support/library";
-import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
+import { fileOf, numbered } from "@jackdaw/common/tests/support/library";
+import {
+  filesWithMarker,
+  MARKER,
+  scratchFolder,
+} from "@jackdaw/common/tests/support/scratch";
 import { eventually } from "@jackdaw/dev/src/desktop/session";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { PATIENCE_MS, withSpool } from "../src/main/capture/spool";
@@ -57,6 +61,35 @@ test("a saved text leaves no file, whether its save was quick or slow", async ()
   await expectSpooled(folder, ["slow"]);
   finish();
   await expectSpooled(folder, []);
+});
+
+test("copies that were spooled, named or pasted, and then cleared, are in no byte of the data folder", async () => {
+  const { root, spool } = prepareDataFolder(scratchFolder());
+  const left = { version: 1, text: `left by a kill ${MARKER}` };
+  writeFileSync(join(spool, "0.json"), JSON.stringify(left));
+  writeFileSync(join(spool, "1.json"), JSON.stringify(left).slice(0, -1));
+  const { history, clock, platform, ask, copy, rows, stop } =
+    await openHeadless({ folder: root, isPro: true });
+
+  await copy({ files: [fileOf(`${MARKER}.pdf`, "application/pdf")] });
+  await platform.press();
+  const [{ id }] = await rows();
+  await ask.setName({ id, name: MARKER });
+  await ask.paste(id);
+
+  await expectSpooled(spool, []);
+  const text = `kept waiting ${MARKER}`;
+  const saving = withSpool(spool, clock, async (waiting) => {
+    await expectSpooled(spool, [text]);
+    await history.core.saveText(waiting);
+  }).save({ text });
+  clock.advance(PATIENCE_MS);
+  await saving;
+  expect(await rows()).toHaveLength(3);
+
+  await ask.clear({ keepPins: false });
+  await stop();
+  expect(filesWithMarker(root)).toEqual([]);
 });
 
 test("the sample of version 1 opens whole, beside a file that was cut short", async () => {

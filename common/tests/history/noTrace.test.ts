@@ -1,7 +1,6 @@
 import {
   cpSync,
   mkdirSync,
-  readdirSync,
   readFileSync,
   statSync,
   utimesSync,
@@ -10,29 +9,25 @@ import {
 import files from "node:fs/promises";
 import { join } from "node:path";
 import { inspect } from "node:util";
+import { createShareCapture } from "@jackdaw/common/capture/share";
 import { HOLD_MS } from "@jackdaw/common/clips/limits";
+import { scanSlice } from "@jackdaw/common/finds/finds";
+import { createWeeklySummary } from "@jackdaw/common/insights/weeklySummary";
 import { betterSqliteFolder } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { nodeFolder } from "@jackdaw/desktop/src/main/storage/nodeFolder";
 import { addHistory } from "@jackdaw/dev/src/samples/history";
+import { createCopyListener } from "@jackdaw/keyboard/src/engine/clips/everyCopy";
 import { clipIn, longText, openPhone, settled } from "../support/handoff";
 import { fileOf } from "../support/library";
-import { scratchFolder } from "../support/scratch";
+import { filesWithMarker, MARKER, scratchFolder } from "../support/scratch";
 import {
   cloudAt,
   createCloud,
+  DAY_MS,
   openDevice,
   syncAll,
   withSync,
 } from "../sync/support/devices";
-
-// In lower case, as the index holds it.
-const MARKER = "quokka7zephyr";
-
-const filesWithMarker = (root) =>
-  readdirSync(root, { recursive: true }).filter((name) => {
-    const path = join(root, name);
-    return statSync(path).isFile() && readFileSync(path).includes(MARKER);
-  });
 
 /** Leaves behind the draft of each file that the work writes, as a kill at that step would. */
 const withKills = async (work) => {
@@ -76,6 +71,18 @@ const refusing = (folder) => ({
   },
 });
 
+/** Works out all that follows from the clips: their index, their finds and the week's summary. */
+const deriveAll = async (phone) => {
+  await phone.library.indexAll();
+  while (await scanSlice(phone.database));
+  const summarizer = {
+    isAvailable: async () => true,
+    summarize: async (texts) => texts.join(),
+  };
+  const clock = { now: () => phone.clock.now() + 7 * DAY_MS };
+  return createWeeklySummary({ ...phone, clock, summarizer })();
+};
+
 test("a text that came by every route, and was deleted, is in no byte that Jackdaw wrote or printed", async () => {
   const printed = ["log", "warn", "error"].map((level) =>
     jest.spyOn(console, level),
@@ -90,18 +97,36 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
     databaseFolder: refusing(betterSqliteFolder(made(name))),
     assets: nodeFolder(made(`${name}/assets`)),
   });
-  const phone = await withSync(cloud, await openPhone({}, storage("phone")));
+  const settings = { androidFullAccess: true, saveEveryCopy: true };
+  const phone = await withSync(
+    cloud,
+    await openPhone(settings, storage("phone")),
+  );
   const laptop = await openDevice(cloud, storage("laptop"));
   const { library } = phone;
 
-  const [edited] = await phone.saveAll(
+  const [edited, named] = await phone.saveAll(
     "room 12",
+    "blue door",
     `pasted ${MARKER}`,
     `https://example.com/${MARKER}`,
   );
   await library.editText(edited, `edited ${MARKER}`);
+  await library.setName(named, `named ${MARKER}`);
+  await createShareCapture({ ...phone, ...library }).save({
+    items: [
+      `shared ${MARKER}`,
+      async () => fileOf(`${MARKER}.pdf`, "application/pdf"),
+    ],
+  });
   await laptop.saveAll(`copied ${MARKER}`);
-  const keyboard = phone.startKeyboard();
+  await phone.inApp();
+  const keyboard = phone.startKeyboard({ platform: "android" });
+  phone.clipboard.copy(`heard ${MARKER}`);
+  await createCopyListener(keyboard.host)({
+    traits: {},
+    isDeviceLocked: false,
+  });
   const tray = await keyboard.open();
   await phone.saveWith(
     tray,
@@ -124,6 +149,7 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
       join(root, `laptop/clips.db.unreadable-1${part}`),
     );
   const app = await phone.startApp();
+  const summary = await deriveAll(phone);
   await app.refresh();
   await withKills(() =>
     nodeFolder(join(root, "cloud")).write("draft", Buffer.from(MARKER)),
@@ -131,7 +157,17 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
   await files.rm(join(root, "cloud/draft"));
 
   expect(String(errors)).toContain("no such function");
-  expect(phone.allOnDisk()).toContain(MARKER);
+  expect(summary.text).toContain(MARKER);
+  for (const route of [
+    "pasted",
+    "edited",
+    "named",
+    "shared",
+    "copied",
+    "heard",
+    "captured",
+  ])
+    expect(phone.allOnDisk()).toContain(`${route} ${MARKER}`);
   for (const place of [
     /^phone\/clips/,
     /^laptop\/assets/,
@@ -155,7 +191,8 @@ test("a text that came by every route, and was deleted, is in no byte that Jackd
   expect(filesWithMarker(root)).toEqual([]);
   const elsewhere = [
     phone.allOnDisk(),
-    phone.faults.getState(),
+    keyboard.host.learning.files,
+    [phone, laptop, keyboard].map(({ faults }) => faults.getState()),
     errors,
     printed.map((spy) => spy.mock.calls),
   ];

@@ -1,4 +1,10 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -14,3 +20,15 @@ export const scratchFolder = () => {
   made.push(path);
   return path;
 };
+
+/** In lower case, as the index holds it. */
+export const MARKER = "quokka7zephyr";
+
+export const filesWithMarker = (root) =>
+  readdirSync(root, { recursive: true }).filter((name) => {
+    const path = join(root, name);
+    return (
+      name.includes(MARKER) ||
+      (statSync(path).isFile() && readFileSync(path).includes(MARKER))
+    );
+  });
