@@ -64,10 +64,16 @@ const mostTelling = (line: string, spans: Span[], room: number): Span[] => {
   );
 };
 
-const shorten = (line: string, spans: Span[], room: number) => {
+const shorten = (
+  line: string,
+  spans: Span[],
+  room: number,
+  fullRoom: number,
+) => {
   const end = spans.at(-1)?.end ?? 0;
   const tail = line.slice(end);
-  const withTail = (head: string) => head + startOf(tail, room - widthOf(head));
+  const withTail = (head: string) =>
+    head + startOf(tail, fullRoom - widthOf(head));
   const opening = line.slice(0, end + SHORTEST_TAIL);
   if (opening.length <= room && widthOf(opening) <= room)
     return withTail(line.slice(0, end));
@@ -111,13 +117,15 @@ const digestOf = (text: string, search: Search, grade?: number) => {
 };
 
 /**
- * One line that shows why a text matches, about as wide as `room` Latin letters. A long text is read
- * only until it has earned its grade, if that is known.
+ * One line that shows why a text matches within about `room` Latin letters. What follows the last
+ * match may run on by the share `overrun` of that. A long text is read only until it has earned its
+ * grade, if that is known.
  */
 export const excerpt = (
   text: string,
   { query, grade }: { query: string; grade?: number },
   room = PREVIEW_LENGTH,
+  overrun = 0,
 ) => {
   const search = searchFor(query);
   const line = digestOf(text, search, grade)
@@ -128,5 +136,6 @@ export const excerpt = (
     asWritten.count < Infinity && spansIn(decodeEscapes(line), search);
   const shown =
     decoded && decoded.count > asWritten.count ? decoded : asWritten;
-  return shorten(shown.line, mostTelling(shown.line, shown.spans, room), room);
+  const spans = mostTelling(shown.line, shown.spans, room);
+  return shorten(shown.line, spans, room, Math.floor(room * (1 + overrun)));
 };

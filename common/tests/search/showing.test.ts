@@ -37,6 +37,12 @@ test("words that are far apart all show, and the rarer one when only one fits", 
   expect(shown(text, "meeting okapi", 10)).toContain("[okapi]");
 });
 
+test("only what follows the match may overrun the room", () => {
+  const text = "Breakfast at Café Lumière, Monday at 5:00";
+  expect(excerpt(text, { query: "cafe" }, 30, 0.5)).toBe(text);
+  expect(excerpt(text, { query: "monday" }, 30, 0.5)).toMatch(/^….*at 5:00$/);
+});
+
 test("an escaped word is marked where it stands", () => {
   expect(marked("/wiki/Caf%C3%A9_Central", "café")).toBe(
     "/wiki/[Caf%C3%A9]_Central",

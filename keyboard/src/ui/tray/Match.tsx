@@ -10,6 +10,8 @@ import { themed } from "../theme";
 
 /** In points: a Latin letter of a tile or chip, with some to spare for bold ones and for wrapping. */
 const LETTER_WIDTH = 8;
+/** Of the room. The text after a match fills the label, which cuts it. */
+const OVERRUN = 0.75;
 
 const useStyles = themed((colors) => ({
   match: { fontWeight: "700", color: colors.onTint },
@@ -22,7 +24,7 @@ export const useLine = (tray: Tray, clip: SharedClip, points: number) => {
   const line = useMemo(() => {
     const room = Math.floor(points / LETTER_WIDTH);
     const shown = text.replace(/^\s*https?:\/\//i, "");
-    return text && excerpt(shown, { query, grade }, room);
+    return text && excerpt(shown, { query, grade }, room, OVERRUN);
   }, [text, query, grade, points]);
   return { line: line || titleOf(clip), query };
 };

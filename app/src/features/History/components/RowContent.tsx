@@ -28,6 +28,9 @@ const LETTER_WIDTH = 10.5;
 /** With very large text, a result takes more lines rather than show fewer letters than this. */
 const LEAST_ROOM = 28;
 
+/** Of the room. Ordinary words are narrower than it allows for, so the text after a match runs on. */
+const OVERRUN = 0.25;
+
 /** How many letters two lines of a row hold. */
 export const roomOf = (listWidth: number, fontScale: number) =>
   Math.max(
@@ -65,7 +68,9 @@ export const RowContent = () => {
       ? {
           children: (
             <Marked
-              text={joinEllipsis(excerpt(text, match, (room * lines) / 2))}
+              text={joinEllipsis(
+                excerpt(text, match, (room * lines) / 2, OVERRUN),
+              )}
               query={match.query}
             />
           ),
