@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import type { FieldTraits, TextContext } from "./field";
 
 /** One opening of the keyboard on one field. Any change to these facts starts a new session. */
@@ -14,3 +15,13 @@ export interface Session {
   isTablet: boolean;
   isLandscape: boolean;
 }
+
+export const looksAlike = (a: Session, b: Session) =>
+  a.isLandscape === b.isLandscape &&
+  a.isTablet === b.isTablet &&
+  a.isDark === b.isDark;
+
+export const isSameField = (a: Session, b: Session) =>
+  shallow(a.traits, b.traits) &&
+  a.hasFullAccess === b.hasFullAccess &&
+  a.isDeviceLocked === b.isDeviceLocked;

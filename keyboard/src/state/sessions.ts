@@ -1,11 +1,11 @@
-import type { Session } from "../contracts/session";
+import { isSameField, type Session } from "../contracts/session";
 import type { Gate, TypingHost } from "../engine/clips/gate";
 import type { Language } from "../engine/language/language";
 import { keyboardHeight } from "../engine/layout/heights";
 import { createCounter } from "../engine/typing/counter";
 import { createTypist } from "../engine/typing/typist";
 import type { Editing } from "./editing";
-import { createPlaceKeeper, isSameField } from "./turning";
+import { createPlaceKeeper } from "./turning";
 import { FRESH, type View } from "./view";
 
 interface SessionsContext {

@@ -12,7 +12,7 @@ const showsClips = (state: ViewState) =>
 const clipQuery = ({ panel, query }: ViewState) =>
   panel === "clips" ? query : null;
 
-/** The query outlives its tray when the phone is turned. */
+/** The query outlives its tray when Android hides the keyboard to turn it. */
 export const keepTraySearched = (view: View) =>
   view.subscribe((state, previous) => {
     const query = clipQuery(state);

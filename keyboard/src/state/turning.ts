@@ -1,20 +1,9 @@
 import type { Clock } from "@jackdaw/common/system/clock";
-import { shallow } from "zustand/vanilla/shallow";
-import type { Session } from "../contracts/session";
+import { isSameField, looksAlike, type Session } from "../contracts/session";
 import { HOME, type Place, type ViewState } from "./view";
 
 /** Android rebuilds an app's screen to turn it, and meanwhile may hide and show the keyboard. */
 const TURN_MS = 2_000;
-
-const looksAlike = (a: Session, b: Session) =>
-  a.isLandscape === b.isLandscape &&
-  a.isTablet === b.isTablet &&
-  a.isDark === b.isDark;
-
-export const isSameField = (a: Session, b: Session) =>
-  shallow(a.traits, b.traits) &&
-  a.hasFullAccess === b.hasFullAccess &&
-  a.isDeviceLocked === b.isDeviceLocked;
 
 /**
  * Returns where each new session begins. Turning the phone starts one too, and must keep the

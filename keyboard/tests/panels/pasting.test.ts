@@ -181,3 +181,17 @@ describe("a search that is under way", () => {
     expect(await afterwards(happening)).toEqual([null, "mon"]);
   });
 });
+
+test("a delete can still be undone after a turn", async () => {
+  const keyboard = await openKeyboard();
+  const tray = () => keyboard.state().access.tray;
+  keyboard.copy("blue door");
+  await keyboard.clips.saveClipboard();
+  await keyboard.clips.remove(tray().getState().clips[0]);
+  expect(tray().getState().clips).toEqual([]);
+
+  keyboard.show({ isLandscape: true });
+  await keyboard.settle();
+  await tray().toasts.getState().undo.action.onPress();
+  expect(tray().getState().clips).toMatchObject([{ text: "blue door" }]);
+});

@@ -16,7 +16,11 @@ import {
 import { createRerun } from "@jackdaw/common/system/tasks";
 import { isPrivateField } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
-import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+import {
+  isSameField,
+  looksAlike,
+  type Session,
+} from "@jackdaw/keyboard/src/contracts/session";
 import { createStore } from "zustand/vanilla";
 import { guardClipboard, guardFolder, guardRounds } from "./guardedHost";
 import { openTray, type Tray } from "./tray";
@@ -50,6 +54,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   }>(() => ({ settings: defaultSettings, access: { status: "checking" } }));
   const work = workOn(host);
 
+  let shown: Session | null = null;
   let opening = 0;
   let decision = Promise.resolve();
   // Outlasts its session, so that a write can finish as the keyboard hides.
@@ -108,6 +113,15 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   };
 
   const follow = (session: Session | null) => {
+    const hasTurned =
+      shown &&
+      session &&
+      isSameField(shown, session) &&
+      !looksAlike(shown, session);
+    shown = session;
+    // The tray stays open, and with it the offer to undo.
+    if (hasTurned) return;
+
     // First, while the tray may still look at the clipboard.
     work.openTray?.close();
     work.openTray = undefined;
