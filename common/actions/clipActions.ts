@@ -64,9 +64,11 @@ export const createClipActions = <Item extends Target>(
 
   const offerUndo = async (offered: Change[]) => {
     const button = { label: t("clip.undo"), onPress: undo };
+    const hasDeleted = offered.some(({ kind }) => kind === "deleted");
+    const gist = t(hasDeleted ? "clip.gist.deleted" : "clip.gist.unpinned");
     changes = offered;
     toasts.setUndo(
-      offered[0] ? { message: describe(offered), action: button } : null,
+      offered[0] ? { message: describe(offered), gist, action: button } : null,
     );
     await store.prolongUndo();
   };

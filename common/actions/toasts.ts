@@ -6,6 +6,8 @@ import { t } from "../translations/translate";
 
 export interface Toast {
   message: string;
+  /** The message in one word, for where only the action has room. */
+  gist?: string;
   action?: { label: string; onPress: () => unknown };
 }
 

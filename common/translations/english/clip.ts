@@ -45,6 +45,7 @@ export const clip = {
     movedToOlder_other:
       "{{count}} clips unpinned and moved to your older clips",
   },
+  gist: { deleted: "Deleted", unpinned: "Unpinned" },
   notUndone: {
     gone: "Too late to undo: already erased",
     pinLimit: "Not pinned again: your pins are all in use",

@@ -9,9 +9,7 @@ import { GUTTER } from "./theme";
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GUTTER, pointerEvents: "box-none" },
-  // Three lines of this hold any message, and the narrowest strip keeps room for a clip.
-  narrow: { maxWidth: 164 },
-  spaced: { marginHorizontal: GUTTER },
+  spaced: { flexShrink: 1, marginHorizontal: GUTTER },
   overPanel: {
     position: "absolute",
     left: 2 * GUTTER,
@@ -19,7 +17,7 @@ const styles = StyleSheet.create({
     bottom: BAR_HEIGHT,
     justifyContent: "center",
   },
-  wide: { flexShrink: 1, maxWidth: 560 },
+  message: { flexShrink: 1, maxWidth: 560 },
 });
 
 /** iOS has no live regions. */
@@ -58,16 +56,16 @@ export const Notices = ({ toasts, place }: Props) => {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          style={isInBar ? styles.narrow : styles.wide}
+          style={styles.message}
           onPress={toasts.dismissNews}
         >
           <NoticeBar {...news} tone="loud" isCompact={isInBar} />
         </Pressable>
       )}
       {undo && (
-        <View style={!isUndoShort && styles.wide}>
+        <View style={!isUndoShort && styles.message}>
           <NoticeBar
-            message={isUndoShort ? undefined : undo.message}
+            {...(isUndoShort ? { gist: undo.gist } : { message: undo.message })}
             action={undo.action}
             tone="loud"
             isCompact={isInBar}

@@ -1,8 +1,12 @@
 import type { Toast } from "@jackdaw/common/actions/toasts";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { Pressable, View } from "react-native";
+import { useView } from "../context";
 import { layout, themed } from "../theme";
 import { Label } from "./Label";
+
+/** In points. Three lines of this hold any message, and it fits beside a button on the narrowest phone. */
+const COMPACT_WIDTH = 188;
 
 const useStyles = themed((colors) => ({
   bar: {
@@ -26,16 +30,24 @@ interface Props extends Partial<Toast> {
   isCompact?: boolean;
 }
 
-export const NoticeBar = ({ message, action, tone, isCompact }: Props) => {
+export const NoticeBar = ({
+  message,
+  gist,
+  action,
+  tone,
+  isCompact,
+}: Props) => {
   const styles = useStyles();
   const isLoud = tone === "loud";
+  const ink = isLoud ? "background" : "onTint";
+  const maxWidth = useView(({ width }) => Math.max(COMPACT_WIDTH, width / 2));
 
   return (
-    <View style={[styles.bar, styles[tone]]}>
+    <View style={[styles.bar, styles[tone], isCompact && { maxWidth }]}>
       {message !== undefined && (
         <Label
           variant={isCompact ? "caption" : "note"}
-          color={isLoud ? "background" : "onTint"}
+          color={ink}
           numberOfLines={isCompact ? 3 : 2}
           style={[styles.text, isCompact && styles.compactText]}
         >
@@ -45,6 +57,8 @@ export const NoticeBar = ({ message, action, tone, isCompact }: Props) => {
       {action && (
         <Pressable
           role="button"
+          aria-label={action.label}
+          accessibilityHint={gist}
           onPress={() => void action.onPress()}
           style={({ pressed }) => [
             styles.action,
@@ -53,6 +67,11 @@ export const NoticeBar = ({ message, action, tone, isCompact }: Props) => {
             pressed && layout.pressed,
           ]}
         >
+          {gist && (
+            <Label variant="caption" color={ink}>
+              {gist}
+            </Label>
+          )}
           <Label
             variant={isCompact ? "name" : "strong"}
             color={isLoud ? "tint" : "onTint"}

@@ -19,10 +19,9 @@ import { useFilling } from "../tray/useFilling";
 import { useNotSaved } from "../tray/useNotSaved";
 
 /** A clip takes at most this share of the strip, and this many points. */
-const CHIP_SHARE = 0.34;
+const CHIP_SHARE = 0.38;
 const WIDEST_CHIP = 240;
-/** It fits beside the Paste button on the narrowest phone. */
-const NOTICE_STYLE = { maxWidth: 188, marginHorizontal: GUTTER };
+const NOTICE_STYLE = { marginHorizontal: GUTTER };
 
 interface Props {
   tray: Tray;

@@ -21,9 +21,13 @@ export const TrayKeys = () => {
 
   return (
     <View style={layout.bar}>
-      <UndoPaste isKey>
-        {t(isNarrow ? "clip.undo" : "tray.undoPaste")}
-      </UndoPaste>
+      {isNarrow ? (
+        <UndoPaste isKey style={styles.key} />
+      ) : (
+        <UndoPaste isKey inset={space(2)}>
+          {t("tray.undoPaste")}
+        </UndoPaste>
+      )}
       <Pill
         {...allowDoubleTap}
         isKey

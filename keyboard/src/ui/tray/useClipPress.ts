@@ -11,11 +11,10 @@ export const useClipPress = (item: Pastable, typed?: string) => {
   const { clips, reading } = useModel();
   const paste = (meant: Pastable) =>
     meant === "copied" ? clips.pasteCopied() : clips.paste(meant, typed);
-  const open = (meant: Pastable) => meant !== "copied" && reading.open(meant);
+  const open = (meant: Pastable) =>
+    meant === "copied" ? paste(meant) : reading.open(meant);
 
-  return usePressOrHold(
-    item,
-    paste,
-    item !== "copied" && { label: t("tray.details"), act: open },
-  );
+  // A copy takes holds too, since it can arrive in the place of a clip that is being held.
+  const label = t(item === "copied" ? "tray.paste" : "tray.details");
+  return usePressOrHold(item, paste, { label, act: open });
 };
