@@ -2,15 +2,28 @@ import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { t } from "@jackdaw/common/translations/translate";
-import { View } from "react-native";
+import { DOUBLE_TAP_MS } from "@jackdaw/keyboard/src/engine/touch/gesture";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStylesAccess } from "../styles/useStylesAccess";
+
+/** A double tap in the keyboard can open this screen, and its second half is no consent. */
+const useIsNew = () => {
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isNew;
+};
 
 /** Goes under `AccessFacts`, so that nobody meets the system's warning unprepared. */
 export const GrantButton = () => {
   const styles = useStylesAccess();
   const { platform } = useServices().ports;
   const { grantAccess } = useKeyboardSetup();
+  const isNew = useIsNew();
   return (
     <View style={styles.stack}>
       {platform === "ios" && (
@@ -21,6 +34,7 @@ export const GrantButton = () => {
       <PillButton onPress={grantAccess}>
         {t(`access.${platform}.grant`)}
       </PillButton>
+      {isNew && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 };
