@@ -52,7 +52,7 @@
 
 .fields label {
   display: grid;
-  grid-template-columns: 96px minmax(0, 1fr);
+  grid-template-columns: 104px minmax(0, 1fr);
   align-items: baseline;
   padding-left: 16px;
 }

@@ -30,3 +30,19 @@ export const createPhoneTouch = (): DOMAttributes<HTMLElement> => {
     },
   };
 };
+
+/** Handlers that keep the finger which held a menu open from choosing in it as it lifts. */
+export const createHoldGuard = (): DOMAttributes<HTMLElement> => {
+  let dialog: Element | null = null;
+  const dialogIn = ({ currentTarget }: SyntheticEvent) =>
+    currentTarget.querySelector("[role=dialog]");
+
+  return {
+    onTouchStartCapture: (event) => {
+      dialog = dialogIn(event);
+    },
+    onTouchEndCapture: (event) => {
+      if (dialogIn(event) !== dialog && event.cancelable) prevent(event);
+    },
+  };
+};

@@ -6,10 +6,13 @@ import type { Device } from "../device/device";
 import { Dock } from "../keyboard/Dock";
 import { PROSE } from "../keyboard/domField";
 import { OtherApp } from "../keyboard/OtherApp";
+import { createHoldGuard } from "../keyboard/phoneTouch";
 import { useTryField } from "../keyboard/useTryField";
 import { DevicePanel } from "../panel/DevicePanel";
 import { layout, showApp } from "./layout";
 import { Notice } from "./Notice";
+
+const holdGuard = createHoldGuard();
 
 /** Goes under the app, in the section that is named for its device. */
 const AppDock = ({ device }: { device: Device }) => {
@@ -70,7 +73,7 @@ const SidePane = ({ device }: { device: Device }) => {
 
 export const Panes = ({ device }: { device: Device }) => (
   <div className="page">
-    <main className="devices">
+    <main className="devices" {...holdGuard}>
       <section className="device" aria-label={device.name}>
         <AppUnlessAsleep device={device} />
         <AppDock device={device} />
