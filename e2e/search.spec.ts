@@ -104,6 +104,7 @@ test("When and Device narrow an empty query, and its results are copied or delet
   await expect(history.rows).toHaveCount(26);
   await history.save("alder", "birch", "cedar");
 
+  await history.search.focus();
   await button("Select").click();
   for (const text of ["alder", "cedar"])
     await history.row(text).getByRole("checkbox").check();

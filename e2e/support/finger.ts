@@ -1,5 +1,6 @@
 import { centreOf } from "@jackdaw/dev/scripts/keyboard";
 import { DOUBLE_TAP_MS } from "@jackdaw/keyboard/src/engine/touch/gesture";
+import { LONG_PRESS_MS } from "./time";
 
 /** Long enough for the first tap's result to be drawn. */
 const TAP_GAP_MS = 120;
@@ -23,8 +24,8 @@ const byTouch = async (page) => {
   };
 };
 
-/** Keeps two taps a double tap on a slow machine. The handle's function lets the time run on. */
-const holdDoubleTapTime = (page) =>
+/** Keeps a gesture what it is on a slow machine. The handle's function lets its time run on. */
+const holdTime = (page, gestureMs) =>
   page.evaluateHandle((heldDelay) => {
     const start = setTimeout;
     const held = [];
@@ -34,7 +35,7 @@ const holdDoubleTapTime = (page) =>
       window.setTimeout = start;
       held.forEach((task) => task());
     };
-  }, DOUBLE_TAP_MS);
+  }, gestureMs);
 
 /** Unlike a locator's click, it hits whatever is at the spot by then. */
 export const createFinger = async (page, hasTouch) => {
@@ -57,9 +58,16 @@ export const createFinger = async (page, hasTouch) => {
       }
       await page.waitForTimeout(REST_MS);
     },
+    hold: async (target, meanwhile) => {
+      const release = await holdTime(page, LONG_PRESS_MS);
+      await land(target);
+      await meanwhile();
+      await release.evaluate((run) => run());
+      await up();
+    },
     doubleTap: async (target) => {
       await land(target);
-      const release = await holdDoubleTapTime(page);
+      const release = await holdTime(page, DOUBLE_TAP_MS);
       await up();
       await page.waitForTimeout(TAP_GAP_MS);
       await down(spot);

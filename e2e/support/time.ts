@@ -1,6 +1,6 @@
 import { READING_MS, UNDO_MS } from "@jackdaw/common/clips/limits";
 
-const LONG_PRESS_MS = 500;
+export const LONG_PRESS_MS = 500;
 
 const dropTimers = (delays) => {
   const start = setTimeout;

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { Glyph, type GlyphProps } from "../common/components/Glyph";
-import { IsWideContext } from "../common/hooks/useIsWide";
+import { IsWideContext } from "../common/hooks/screenSize";
 import { themes } from "../common/theme/themes";
 
 const PAPER_SETTINGS = { icon: (props: GlyphProps) => <Glyph {...props} /> };

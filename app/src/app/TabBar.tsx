@@ -4,6 +4,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Pressable, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Glyph } from "../common/components/Glyph";
+import { useIsLow } from "../common/hooks/screenSize";
 import { makeStyles, usePalette } from "../common/theme/makeStyles";
 
 const TABS = [
@@ -19,6 +20,7 @@ const TABS = [
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles();
   const palette = usePalette();
+  const isLow = useIsLow();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -31,12 +33,16 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
             role="tab"
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, isLow && styles.lowTab]}
           >
             {({ pressed }) => (
               <>
                 <View
-                  style={[styles.pill, (isActive || pressed) && styles.lit]}
+                  style={[
+                    styles.pill,
+                    isLow && styles.lowPill,
+                    (isActive || pressed) && styles.lit,
+                  ]}
                 >
                   <Glyph name={isActive ? activeIcon : icon} color={color} />
                 </View>
@@ -71,11 +77,17 @@ const useStyles = makeStyles((palette) => ({
     maxWidth: space(42),
     paddingVertical: space(2),
   },
+  lowTab: {
+    flexDirection: "row",
+    justifyContent: "center",
+    paddingVertical: space(1.5),
+  },
   pill: {
     borderRadius: radius.card,
     overflow: "hidden",
     paddingHorizontal: space(4.5),
     paddingVertical: space(1),
   },
+  lowPill: { paddingHorizontal: space(2) },
   lit: { backgroundColor: palette.tint },
 }));

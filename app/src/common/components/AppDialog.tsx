@@ -49,20 +49,18 @@ export const AppDialog = ({
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="titleLarge" numberOfLines={3}>
-            {title}
-          </Text>
-          {message !== undefined && (
-            <Text variant="bodyLarge" style={styles.message}>
-              {message}
+        <View role="dialog" aria-label={title} style={styles.frame}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" variant="titleLarge" numberOfLines={3}>
+              {title}
             </Text>
-          )}
-          {children}
+            {message !== undefined && (
+              <Text variant="bodyLarge" style={styles.message}>
+                {message}
+              </Text>
+            )}
+            {children}
+          </ScrollView>
           <View style={styles.buttons}>
             <FocusedButton label={dismissLabel} onPress={onDismiss} />
             {confirm && (
@@ -75,7 +73,7 @@ export const AppDialog = ({
               </PillButton>
             )}
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -89,17 +87,14 @@ const useStyles = makeStyles((palette) => ({
     maxWidth: space(100),
     width: "88%",
   },
-  content: {
-    gap: space(3),
-    paddingBottom: space(3),
-    paddingHorizontal: space(6),
-  },
+  frame: { flexShrink: 1 },
+  content: { gap: space(3), paddingHorizontal: space(6) },
   message: { color: palette.mutedText },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",
     gap: space(2),
     justifyContent: "flex-end",
-    marginEnd: -space(3),
+    padding: space(3),
   },
 }));

@@ -1,6 +1,7 @@
 import { space } from "@jackdaw/common/theme/metrics";
 import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useIsLow } from "../hooks/screenSize";
 import { SafeFrame } from "./SafeFrame";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ToastArea } from "./ToastArea";
@@ -25,7 +26,9 @@ export const ScrollColumn = ({ children, scrollRef }: ScrollColumnProps) => (
 );
 
 export const Footer = ({ children }: { children: ReactNode }) => (
-  <View style={[styles.column, styles.footer]}>{children}</View>
+  <View style={[styles.column, styles.footer, useIsLow() && styles.low]}>
+    {children}
+  </View>
 );
 
 export interface ScreenProps extends ScreenHeaderProps, ScrollColumnProps {
@@ -55,4 +58,5 @@ const styles = StyleSheet.create({
   column: { alignSelf: "center", maxWidth: READING_WIDTH, width: "100%" },
   content: { flexGrow: 1, gap: space(5), padding: space(4), paddingTop: 0 },
   footer: { gap: space(3), padding: space(4), paddingTop: space(2) },
+  low: { gap: space(2), paddingBottom: space(2) },
 });

@@ -3,6 +3,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Text } from "react-native-paper";
+import { useIsLow } from "../hooks/screenSize";
 import { usePalette } from "../theme/makeStyles";
 import type { GlyphName } from "./Glyph";
 
@@ -22,6 +23,10 @@ export const HeaderButton = ({ icon, label, onPress }: HeaderButtonProps) => (
   />
 );
 
+export const HeaderBar = ({ children }: { children: ReactNode }) => (
+  <View style={[styles.header, useIsLow() && styles.low]}>{children}</View>
+);
+
 export interface ScreenHeaderProps {
   title: string;
   /** Draws a Back button. */
@@ -36,7 +41,7 @@ export const ScreenHeader = ({
   leading,
   trailing,
 }: ScreenHeaderProps) => (
-  <View style={styles.header}>
+  <HeaderBar>
     {onBack && (
       <HeaderButton icon="arrow-left" label={t("app.back")} onPress={onBack} />
     )}
@@ -50,7 +55,7 @@ export const ScreenHeader = ({
       {title}
     </Text>
     {trailing}
-  </View>
+  </HeaderBar>
 );
 
 const styles = StyleSheet.create({
@@ -61,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: space(16),
     paddingHorizontal: space(4),
   },
+  low: { minHeight: space(12) },
   title: { flex: 1 },
   // The icon, and not its larger target, lines up with the content below.
   button: { height: MIN_TARGET, margin: -space(2), width: MIN_TARGET },

@@ -2,6 +2,7 @@ import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
+import { useIsLow } from "../hooks/screenSize";
 import { makeStyles } from "../theme/makeStyles";
 import type { GlyphName } from "./Glyph";
 import { IconTile } from "./IconTile";
@@ -27,9 +28,10 @@ export const EmptyState = ({
   action,
 }: EmptyStateProps) => {
   const styles = useStyles();
+  const isLow = useIsLow();
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} size={space(16)} />
+      {!isLow && <IconTile icon={icon} size={space(16)} />}
       <Text variant="titleMedium" style={styles.title}>
         {title}
       </Text>

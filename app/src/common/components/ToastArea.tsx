@@ -2,7 +2,7 @@ import type { Toast } from "@jackdaw/common/actions/toasts";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useStore } from "zustand";
 import { useToasts } from "../services/toasts";
@@ -20,15 +20,24 @@ const ToastBar = ({ message, action }: Toast) => (
   </Snackbar>
 );
 
-/** Undo is the lower one, so that news never moves its button. */
+/** A tap puts news away. Undo is the lower one, so that news never moves its button. */
 const CurrentToasts = () => {
-  const { news, undo } = useStore(useToasts());
+  const toasts = useToasts();
+  const { news, undo } = useStore(toasts);
   const isFocused = useIsFocused();
   if (!isFocused || !(news ?? undo)) return null;
 
   return (
     <View role="alert" style={styles.stack}>
-      {news && <ToastBar {...news} />}
+      {news && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={toasts.dismissNews}
+        >
+          <ToastBar {...news} />
+        </Pressable>
+      )}
       {undo && <ToastBar {...undo} />}
     </View>
   );
@@ -45,7 +54,9 @@ export const ToastArea = ({ children }: { children: ReactNode }) => (
 const styles = StyleSheet.create({
   area: { flex: 1 },
   stack: {
+    alignSelf: "center",
     bottom: space(1),
+    maxWidth: space(128),
     pointerEvents: "box-none",
     position: "absolute",
     width: "100%",
@@ -56,11 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(4),
     position: "relative",
   },
-  toast: {
-    borderRadius: radius.key,
-    marginTop: 0,
-    maxWidth: space(120),
-    width: "100%",
-  },
+  toast: { borderRadius: radius.key, marginTop: 0, width: "100%" },
   action: { minHeight: MIN_TARGET },
 });

@@ -47,7 +47,7 @@ export const ClipBody = ({ query, search = "" }: ClipBodyProps) => {
   const url = clip.kind === "link" ? openableUrl(clip.text ?? "") : null;
   return (
     <>
-      <NameRow clip={clip} />
+      {clip.name !== null && <NameRow clip={clip} />}
       <ContentCard clip={clip} search={search} />
       {url !== null && (
         <PillButton
@@ -59,6 +59,7 @@ export const ClipBody = ({ query, search = "" }: ClipBodyProps) => {
         </PillButton>
       )}
       <FindChips clip={clip} />
+      {clip.name === null && <NameRow clip={clip} />}
     </>
   );
 };

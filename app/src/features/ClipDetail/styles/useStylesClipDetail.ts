@@ -28,4 +28,8 @@ export const useStylesClipDetail = makeStyles((palette) => ({
     paddingHorizontal: space(1),
     paddingVertical: space(3),
   },
+  lowTile: { minWidth: "15%" },
+  lowTarget: { gap: 0, paddingVertical: space(1) },
+  copyBelow: { marginTop: space(1), width: "100%" },
+  copyBeside: { alignSelf: "center", flexGrow: 2 },
 }));

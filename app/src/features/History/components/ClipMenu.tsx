@@ -25,7 +25,7 @@ export const ClipMenu = ({ clip, onSelect, onClose }: ClipMenuProps) => {
     ...actionLooks(clip.pinnedAt !== null),
     rename: namingLook(clip.name),
   };
-  const names = ["rename", ...actionsFor(useIsPro(), clip), "select"] as const;
+  const names = ["select", "rename", ...actionsFor(useIsPro(), clip)] as const;
   return (
     <AppDialog
       title={clip.name ?? t(`clip.kind.${clip.kind}`)}

@@ -5,6 +5,7 @@ import {
   ScreenHeader,
 } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
+import { useIsLow } from "@jackdaw/app/src/common/hooks/screenSize";
 import { FaultBanner } from "@jackdaw/app/src/features/Settings";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
@@ -26,6 +27,7 @@ import { SelectionActions, SelectionHeader } from "./SelectionBars";
 const Header = ({ search }: Pick<PaneProps, "search">) => {
   const styles = useStylesHistoryScreen();
   const { end: showNewest, select } = search.getState();
+  const isSearching = useStore(search, ({ isOpen }) => isOpen);
   const { addFile } = useSaving(showNewest);
   return (
     <ScreenHeader
@@ -33,11 +35,14 @@ const Header = ({ search }: Pick<PaneProps, "search">) => {
       leading={<Mark size={space(8)} />}
       trailing={
         <View style={styles.headerButtons}>
-          <PinOrderButton />
-          <HeaderButton
-            {...actionLooks(false).select}
-            onPress={() => select([])}
-          />
+          {isSearching ? (
+            <HeaderButton
+              {...actionLooks(false).select}
+              onPress={() => select([])}
+            />
+          ) : (
+            <PinOrderButton />
+          )}
           <HeaderButton
             icon="paperclip"
             label={t("history.addFile")}
@@ -49,13 +54,41 @@ const Header = ({ search }: Pick<PaneProps, "search">) => {
   );
 };
 
+const Toolbar = ({ search }: Pick<PaneProps, "search">) => {
+  const styles = useStylesHistoryScreen();
+  const isSearching = useStore(search, ({ isOpen }) => isOpen);
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <SearchField search={search} />
+        <PasteButton onSaved={search.getState().end} />
+      </View>
+      {isSearching ? (
+        <FilterChips search={search} />
+      ) : (
+        <View style={styles.banner}>
+          <FaultBanner />
+          <SyncBanner />
+        </View>
+      )}
+    </>
+  );
+};
+
 export const HistoryPane = (props: PaneProps) => {
   const { search } = props;
   const styles = useStylesHistoryScreen();
   const [width, setWidth] = useState(0);
   const isSearching = useStore(search, ({ isOpen }) => isOpen);
   const isSelecting = useStore(search, ({ selected }) => selected !== null);
-  const showNewest = search.getState().end;
+  // A low screen keeps only the bar that is in use.
+  const isLow = useIsLow();
+  const header =
+    isLow && isSearching ? (
+      <View style={styles.noHeader} />
+    ) : (
+      <Header search={search} />
+    );
 
   return (
     <View
@@ -63,23 +96,8 @@ export const HistoryPane = (props: PaneProps) => {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <ToastArea>
-        {isSelecting ? (
-          <SelectionHeader search={search} />
-        ) : (
-          <Header search={search} />
-        )}
-        <View style={styles.toolbar}>
-          <SearchField search={search} />
-          <PasteButton onSaved={showNewest} />
-        </View>
-        {isSearching ? (
-          <FilterChips search={search} />
-        ) : (
-          <View style={styles.banner}>
-            <FaultBanner />
-            <SyncBanner />
-          </View>
-        )}
+        {isSelecting ? <SelectionHeader search={search} /> : header}
+        {!(isLow && isSelecting) && <Toolbar search={search} />}
         <IndexingNote />
         <Results {...props} width={width} />
       </ToastArea>

@@ -56,10 +56,10 @@ const styles = StyleSheet.create({
   input: {
     borderRadius: radius.pill,
     minHeight: BUTTON_HEIGHT,
-    paddingStart: MIN_TARGET,
+    paddingStart: space(10),
   },
   beforeClear: { paddingEnd: MIN_TARGET },
-  magnifier: { pointerEvents: "none", position: "absolute", start: space(3.5) },
+  magnifier: { pointerEvents: "none", position: "absolute", start: space(3) },
   clear: {
     end: 2,
     height: MIN_TARGET,

@@ -1,5 +1,8 @@
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
-import { HeaderButton } from "@jackdaw/app/src/common/components/ScreenHeader";
+import {
+  HeaderBar,
+  HeaderButton,
+} from "@jackdaw/app/src/common/components/ScreenHeader";
 import {
   makeStyles,
   usePalette,
@@ -35,7 +38,7 @@ export const SelectionHeader = ({ search }: { search: SearchStore }) => {
   );
 
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <HeaderButton
         icon="close"
         label={t("history.selection.cancel")}
@@ -52,7 +55,7 @@ export const SelectionHeader = ({ search }: { search: SearchStore }) => {
       <PillButton compact mode="text" onPress={selectAll}>
         {t("history.selection.all")}
       </PillButton>
-    </View>
+    </HeaderBar>
   );
 };
 
@@ -81,13 +84,6 @@ export const SelectionActions = ({ search }: { search: SearchStore }) => {
 };
 
 const useStyles = makeStyles((palette) => ({
-  header: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: space(3),
-    minHeight: space(16),
-    paddingHorizontal: space(4),
-  },
   wide: { flex: 1 },
   actions: {
     borderColor: palette.border,

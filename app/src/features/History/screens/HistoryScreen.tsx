@@ -1,5 +1,5 @@
 import { SafeFrame } from "@jackdaw/app/src/common/components/SafeFrame";
-import { useIsWide } from "@jackdaw/app/src/common/hooks/useIsWide";
+import { useIsWide } from "@jackdaw/app/src/common/hooks/screenSize";
 import {
   useAppNavigation,
   type StackRoutes,

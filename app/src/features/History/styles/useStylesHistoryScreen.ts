@@ -12,6 +12,7 @@ export const useStylesHistoryScreen = makeStyles((palette) => ({
   list: { flex: 4 },
   detail: { borderColor: palette.border, borderStartWidth: 1, flex: 5 },
   headerButtons: { flexDirection: "row", gap: space(4) },
+  noHeader: { height: space(2) },
   banner: { gap: space(2), paddingHorizontal: space(4) },
   toolbar: {
     alignItems: "center",

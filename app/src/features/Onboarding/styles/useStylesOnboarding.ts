@@ -3,7 +3,7 @@ import { makeStyles } from "@jackdaw/app/src/common/theme/makeStyles";
 import { radius, space } from "@jackdaw/common/theme/metrics";
 
 export const useStylesOnboarding = makeStyles((palette) => ({
-  skip: { alignSelf: "flex-end", margin: space(2) },
+  skip: { marginEnd: -space(3.5), marginStart: "auto" },
   column: {
     alignSelf: "center",
     flexGrow: 1,
@@ -12,8 +12,7 @@ export const useStylesOnboarding = makeStyles((palette) => ({
     width: "100%",
   },
   hero: { alignItems: "center", gap: space(2) },
-  title: { textAlign: "center" },
-  underMark: { marginTop: space(3) },
+  title: { marginTop: space(3), textAlign: "center" },
   tagline: {
     color: palette.mutedText,
     maxWidth: space(70),

@@ -1,6 +1,7 @@
 import { Mark } from "@jackdaw/app/src/common/components/Mark";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
 import { SubScreen } from "@jackdaw/app/src/common/components/SubScreen";
+import { useIsLow } from "@jackdaw/app/src/common/hooks/screenSize";
 import type { ScreenProps } from "@jackdaw/app/src/common/routes";
 import { FREE_PINS } from "@jackdaw/common/clips/tier";
 import { space } from "@jackdaw/common/theme/metrics";
@@ -18,6 +19,7 @@ export const UpgradeScreen = ({
   navigation,
 }: ScreenProps<"Upgrade">) => {
   const styles = useStylesUpgrade();
+  const isLow = useIsLow();
   const { isPro, note, running, run } = useCheckout();
   const pitch = route.params
     ? t(`upgrade.limits.${route.params.limit}`, { pinLimit: String(FREE_PINS) })
@@ -37,22 +39,26 @@ export const UpgradeScreen = ({
   const footer = (
     <View style={styles.checkout}>
       {note && <StoreNote note={note} />}
-      {!isPro && <Price />}
-      {isPro ? (
-        <PillButton onPress={() => navigation.goBack()}>
-          {t("upgrade.done")}
-        </PillButton>
-      ) : (
-        storeButton("buy")
-      )}
-      {storeButton("restore")}
+      <View style={[styles.checkout, isLow && styles.inOneRow]}>
+        {!isPro && <Price />}
+        <View style={styles.mainButton}>
+          {isPro ? (
+            <PillButton onPress={() => navigation.goBack()}>
+              {t("upgrade.done")}
+            </PillButton>
+          ) : (
+            storeButton("buy")
+          )}
+        </View>
+        {storeButton("restore")}
+      </View>
     </View>
   );
 
   return (
     <SubScreen title={t("upgrade.title")} footer={footer}>
       <View aria-live="polite" style={styles.hero}>
-        <Mark size={space(16)} />
+        {!isLow && <Mark size={space(16)} />}
         <Text role="heading" aria-level={2} variant="headlineMedium">
           {t(isPro ? "upgrade.active" : "upgrade.product")}
         </Text>
