@@ -15,9 +15,11 @@ import {
 } from "./change";
 import { guessRemovals, isPlainCopy, type Clues } from "./unrecorded";
 
-/** Release 1.0 sends an edited text on without its tag. */
+/** Release 1.0 keeps no text ids. For a text that has passed through it, `updatedAt` stands in. */
 const namesTextOf = ({ textId }: Pick<Removal, "textId">, version: Change) =>
-  textId === version.textId || textId.startsWith(`${version.textId}-`);
+  textId === version.textId ||
+  textId === String(version.updatedAt) ||
+  textId.startsWith(`${version.textId}-`);
 
 /** A clip that its pin has spared from a Clear is stamped after it, and stays when it is unpinned. */
 const isEarlyEnough = (version: Change, { before, by }: Removal) =>

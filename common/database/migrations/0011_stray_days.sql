@@ -1,1 +1,0 @@
-ALTER TABLE `sync_strays` ADD `days` integer DEFAULT 0 NOT NULL;
