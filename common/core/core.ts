@@ -4,7 +4,7 @@ import { openHistory, type LibraryContext } from "../history";
 import type { PurchaseTrust } from "../purchases/billing";
 import { loadEntitlement } from "../purchases/entitlement";
 import type { SyncPorts } from "../sync/context";
-import { chooseTombstones } from "../sync/cycle/purged";
+import { purgeRecord } from "../sync/cycle/purged";
 import { createSync } from "../sync/sync";
 import type { Subscribe } from "../system/signal";
 
@@ -23,7 +23,7 @@ export const openCore = async (ports: CorePorts) => {
       if (now.pro !== before.pro) listener();
     });
 
-  const history = await openHistory({ ...ports, isPro }, chooseTombstones);
+  const history = await openHistory({ ...ports, isPro }, purgeRecord);
   const closeHistory = () => {
     history.library.stop();
     return history.database.close();

@@ -17,11 +17,12 @@ import { clips } from "./tables";
 /** A Clear history can leave more than a phone has memory for. */
 const TOMBSTONES_AT_ONCE = 1_000;
 
-/** Of the tombstones whose time is up, the ids of those that may go. It runs in the purge's transaction. */
-export type ChooseTombstones = (
-  db: Queries,
-  due: StoredClip[],
-) => Promise<string[]>;
+/** What sync remembers of purged tombstones. Each call joins the caller's transaction. */
+export interface PurgeRecord {
+  /** Of the tombstones whose time is up, the ids of those that may go. */
+  choose: (db: Queries, due: StoredClip[]) => Promise<string[]>;
+  find: (db: Queries, ids: string[]) => Promise<{ id: string }[]>;
+}
 
 /** Turns the deleted clips whose Undo has lapsed into tombstones. Returns how many. */
 export const eraseLapsed = async (db: Queries, now: number) => {
@@ -42,7 +43,7 @@ export const eraseLapsed = async (db: Queries, now: number) => {
 export const purgeTombstones = async (
   db: Queries,
   now: number,
-  choose: ChooseTombstones,
+  { choose }: PurgeRecord,
 ) => {
   const isDue = and(lte(clips.expiresAt, now), not(isUnerased));
   for (;;) {

@@ -1,7 +1,7 @@
 // All that the rest of Jackdaw may use of the history. Its tables stay behind this.
 export type { LibraryContext } from "./context";
 export type { ClipEditor } from "./editor";
-export type { ChooseTombstones } from "./erasure";
+export type { PurgeRecord } from "./erasure";
 export {
   clipsInSpan,
   hiddenForKeyboard,

@@ -16,7 +16,7 @@ import {
 } from "./context";
 import type { Clearing } from "./deleting";
 import { createClipEditor, type ClipEditor } from "./editor";
-import type { ChooseTombstones } from "./erasure";
+import type { PurgeRecord } from "./erasure";
 import { createClipReader } from "./reader";
 import { salvage, salvageNoticeOf } from "./salvage";
 import { createSearchIndex } from "./searchIndex/indexer";
@@ -35,7 +35,7 @@ const createClipLibrary = (
   context: LibraryContext,
   database: Database,
   events: LibraryEvents,
-  chooseTombstones: ChooseTombstones,
+  purgeRecord: PurgeRecord,
 ) => {
   const { assets, crypto, isPro } = context;
   const index = createSearchIndex(database);
@@ -44,7 +44,7 @@ const createClipLibrary = (
     database,
     index,
     events,
-    chooseTombstones,
+    purgeRecord,
   });
 
   const editorIn = (db: Transaction) => createClipEditor(db, context, events);
@@ -129,17 +129,12 @@ const createClipLibrary = (
 /** One device's clip history. A call that writes rejects, and changes nothing, if the write fails. */
 export const openHistory = async (
   context: LibraryContext,
-  chooseTombstones: ChooseTombstones,
+  purgeRecord: PurgeRecord,
 ): Promise<History> => {
   const events = createLibraryEvents();
   const database = await openDatabase(context.databaseFolder, (db) =>
-    salvage(db, context, events),
+    salvage(db, { ...context, purgeRecord }, events),
   );
-  const library = createClipLibrary(
-    context,
-    database,
-    events,
-    chooseTombstones,
-  );
+  const library = createClipLibrary(context, database, events, purgeRecord);
   return { library, database };
 };

@@ -13,6 +13,7 @@ import { parseJson } from "../system/json";
 import type { Crypto } from "../system/ports";
 import type { LibraryContext, LibraryEvents } from "./context";
 import { createClipEditor, type ClipEditor } from "./editor";
+import type { PurgeRecord } from "./erasure";
 import { LAST_RANKED_TIME } from "./rows";
 import { salvages } from "./tables";
 
@@ -20,6 +21,10 @@ import { salvages } from "./tables";
 const MAX_ROW_BYTES = 7 * MAX_TEXT_BYTES;
 /** About what a row takes besides its text. */
 const ROW_BYTES = 500;
+
+interface SalvageContext extends LibraryContext {
+  purgeRecord: PurgeRecord;
+}
 
 const stamp = z.int().check(z.lte(LAST_RANKED_TIME));
 const optionalText = z.nullable(z.string());
@@ -91,7 +96,7 @@ const salvageFile = async (
   db: Queries,
   name: string,
   { addMissing }: ClipEditor,
-  { databaseFolder, crypto }: LibraryContext,
+  { databaseFolder, crypto, purgeRecord }: SalvageContext,
 ) => {
   // Migrations only append to the table, so a shorter row has the first of these columns.
   const columns = (
@@ -99,6 +104,13 @@ const salvageFile = async (
   ).flat();
   const pageSize = await pragma(db, "page_size");
   const pages = await openPages(databaseFolder, name, pageSize);
+
+  // Release 1.0 set files aside unread, so a clip may have come back by sync and been deleted long ago.
+  const addUnlessPurged = async (clips: StoredClip[]) => {
+    const ids = clips.map(({ id }) => id);
+    const purged = (await purgeRecord.find(db, ids)).map(({ id }) => id);
+    return addMissing(clips.filter(({ id }) => !purged.includes(id)));
+  };
 
   const batch: StoredClip[] = [];
   let [batchBytes, count] = [0, 0];
@@ -112,9 +124,9 @@ const salvageFile = async (
     batchBytes += ROW_BYTES + (clip.text?.length ?? 0);
     if (batchBytes < MEBIBYTE) return;
     batchBytes = 0;
-    count += await addMissing(batch.splice(0));
+    count += await addUnlessPurged(batch.splice(0));
   });
-  return count + (await addMissing(batch));
+  return count + (await addUnlessPurged(batch));
 };
 
 const untoldCount = async (db: Queries) => {
@@ -128,7 +140,7 @@ const untoldCount = async (db: Queries) => {
 /** Takes over the readable clips of each set-aside database, once. Triggers rebuild all the rest. */
 export const salvage = async (
   db: Transaction,
-  context: LibraryContext,
+  context: SalvageContext,
   events: LibraryEvents,
 ) => {
   const editor = createClipEditor(db, context, events);

@@ -7,7 +7,7 @@ import {
   eraseLapsed,
   nextExpiry,
   purgeTombstones,
-  type ChooseTombstones,
+  type PurgeRecord,
 } from "./erasure";
 import { readCounters } from "./rows";
 import { isVacuumQuick, scrub, vacuumIfDue } from "./scrubbing";
@@ -25,12 +25,12 @@ interface UpkeepContext extends LibraryContext {
   database: Database;
   index: SearchIndex;
   events: LibraryEvents;
-  chooseTombstones: ChooseTombstones;
+  purgeRecord: PurgeRecord;
 }
 
 /** The work that follows changes: indexing, erasing once Undo lapses, and purging tombstones. */
 export const createUpkeep = (context: UpkeepContext) => {
-  const { database, index, events, clock, faults, chooseTombstones } = context;
+  const { database, index, events, clock, faults, purgeRecord } = context;
 
   const vacuum = () => database.read(vacuumIfDue);
   const quietAlarm = createAlarm(
@@ -42,7 +42,7 @@ export const createUpkeep = (context: UpkeepContext) => {
     const now = clock.now();
     await database.write(async (db) => {
       if (await eraseLapsed(db, now)) db.afterCommit(events.clips.emit);
-      await purgeTombstones(db, now, chooseTombstones);
+      await purgeTombstones(db, now, purgeRecord);
     });
 
     // Counted before indexing, so that the scrub covers only words that have left the index.

@@ -1,11 +1,11 @@
 import { hasStemAmong, upsertAll } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import type { ChooseTombstones } from "@jackdaw/common/history";
+import type { PurgeRecord } from "@jackdaw/common/history";
 import { timesOf, tombstoneFrom } from "../merge/change";
 import { syncFiles, syncPurged } from "../tables";
 
 /** On a device that syncs, a tombstone stays until it has been sent, and is then noted. */
-export const chooseTombstones: ChooseTombstones = async (db, due) => {
+const choose: PurgeRecord["choose"] = async (db, due) => {
   if ((await db.$count(syncFiles)) === 0) return due.map(({ id }) => id);
 
   const purged = due
@@ -43,3 +43,5 @@ export const findPurged = async (db: Queries, families: string[]) => {
     ),
   );
 };
+
+export const purgeRecord: PurgeRecord = { choose, find: findPurged };

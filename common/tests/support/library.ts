@@ -1,5 +1,5 @@
 import { openHistory } from "@jackdaw/common/history";
-import { chooseTombstones } from "@jackdaw/common/sync/cycle/purged";
+import { purgeRecord } from "@jackdaw/common/sync/cycle/purged";
 import { betterSqliteFolder } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
@@ -28,7 +28,7 @@ export const openLibrary = async ({
     deviceName,
     isPro: () => tier.isPro,
   };
-  const context = { ...ports, ...(await openHistory(ports, chooseTombstones)) };
+  const context = { ...ports, ...(await openHistory(ports, purgeRecord)) };
   const { library } = context;
 
   const saveAll = async (...texts) => {

@@ -1,5 +1,5 @@
 import { openHistory } from "@jackdaw/common/history";
-import { chooseTombstones } from "@jackdaw/common/sync/cycle/purged";
+import { purgeRecord } from "@jackdaw/common/sync/cycle/purged";
 import { createKeptStore } from "../browser/keptStore";
 import type { Device } from "../device/device";
 import { sampleTexts } from "../samples/clips";
@@ -29,7 +29,7 @@ export const relaunch = (errand: Errand = { kind: "none" }) => {
 const addSamples = async ({ ports }: Device, count: number) => {
   const history = await openHistory(
     { ...ports, isPro: () => true },
-    chooseTombstones,
+    purgeRecord,
   );
   history.library.stop();
   await addHistory({ ...ports, ...history }, sampleTexts(count));

@@ -1,6 +1,6 @@
 import { openHistory } from "@jackdaw/common/history";
 import { eraseLapsed, purgeTombstones } from "@jackdaw/common/history/erasure";
-import { chooseTombstones } from "@jackdaw/common/sync/cycle/purged";
+import { purgeRecord } from "@jackdaw/common/sync/cycle/purged";
 import { createSync } from "@jackdaw/common/sync/sync";
 import { reportingTo } from "@jackdaw/common/system/faultLog";
 import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
@@ -71,7 +71,7 @@ export const install = async ({
   const ask = (statement, ...values) => driver.query(statement, values);
   const device = { skew: 0, assets: ports.assets, preferences, faults, ask };
 
-  const { library, database } = await openHistory(ports, chooseTombstones);
+  const { library, database } = await openHistory(ports, purgeRecord);
   await reset();
   const launch = () => createSync({ ...ports, library, database });
   let sync = await launch();
@@ -85,7 +85,7 @@ export const install = async ({
     if (due.length > 0)
       await database.write(async (db) => {
         await eraseLapsed(db, time);
-        await purgeTombstones(db, time, chooseTombstones);
+        await purgeTombstones(db, time, purgeRecord);
       });
     const inUse = (await ask("SELECT asset_ref FROM clips")).flat();
     for (const name of ports.assets.files.keys())
