@@ -135,6 +135,17 @@ test("older clips reach the folder only with Pro, and leave it with a refund", a
   }
 });
 
+test("a search ends even if the archive cannot be read", async () => {
+  const { startKeyboard, archive } = await start(["heron"]);
+  const read = (name) =>
+    name === "catalog.json" ? Promise.reject(new Error()) : archive.read(name);
+  const tray = await startKeyboard({ archive: { ...archive, read } }).open();
+  expect(await searchIn(tray, "clip 500")).toMatchObject({
+    clips: [{ text: "clip 500" }],
+    isPartial: true,
+  });
+});
+
 test("damaged files are owned up to, and the app writes them anew", async () => {
   const { archive, open, inApp } = await start(["heron"]);
   for (const name of archive.files.keys())

@@ -134,7 +134,11 @@ export const createScan = (
   };
 
   return {
-    run,
+    /** A search that cannot read on ends with what it has. */
+    run: async () => {
+      const ending = run().then(() => true);
+      if (!(await faults.watch("tray.read", ending))) isPartial = true;
+    },
     results: () => [...exact.best(), ...(close?.best() ?? [])],
     /** Some older clips could not be searched. */
     isPartial: () => isPartial,
