@@ -114,20 +114,25 @@ const expiryOf = ({ deletedAt, hash }: Clip, now: number) => {
 export const tombstoneExpiry = (deletedAt: number) =>
   addDays(deletedAt, TOMBSTONE_DAYS).getTime();
 
-/** Inserts or replaces whole clips by id, in order, and works out the columns that follow from them. */
+export type LocalTimes = Pick<
+  typeof clips.$inferSelect,
+  "copiedAt" | "expiresAt" | "heldUntil"
+>;
+
+/** Inserts or replaces whole clips by id, in order, and works out the columns that they lack. */
 export const writeClips = async (
   db: Queries,
-  incoming: readonly StoredClip[],
+  incoming: readonly (StoredClip & Partial<LocalTimes>)[],
   now: number,
 ) => {
   if (incoming.length === 0) return;
 
   const rankOf = await createRanker(db, incoming);
   const rows = incoming.map((clip) => ({
-    ...clip,
-    rank: rankOf(clip),
     copiedAt: Math.min(clip.createdAt, now),
     expiresAt: expiryOf(clip, now),
+    ...clip,
+    rank: rankOf(clip),
     preview: previewOf(clip),
   }));
 

@@ -14,7 +14,7 @@ import type { Crypto } from "../system/ports";
 import type { LibraryContext, LibraryEvents } from "./context";
 import { createClipEditor, type ClipEditor } from "./editor";
 import type { PurgeRecord } from "./erasure";
-import { LAST_RANKED_TIME } from "./rows";
+import { LAST_RANKED_TIME, type LocalTimes } from "./rows";
 import { salvages } from "./tables";
 
 /** JSON spells a control character in six bytes. */
@@ -42,6 +42,9 @@ const rowSchema = z.object({
   deleted_at: z.nullable(stamp),
   pinned_at: z.nullable(stamp),
   pin_updated_at: stamp,
+  copied_at: stamp,
+  expires_at: z.nullable(z.int()),
+  held_until: z.nullable(z.int()),
   text: optionalText,
   name: z._default(optionalText, null),
   name_updated_at: z._default(stamp, 0),
@@ -68,11 +71,11 @@ const contentOf = (row: z.infer<typeof rowSchema>, crypto: Crypto) => {
 const clipOf = async (
   fields: object,
   crypto: Crypto,
-): Promise<StoredClip | null> => {
+): Promise<(StoredClip & LocalTimes) | null> => {
   const { data: row } = rowSchema.safeParse(fields);
   if (!row) return null;
 
-  const clip: StoredClip = {
+  const clip: StoredClip & LocalTimes = {
     id: row.id,
     sourceDevice: row.source_device,
     createdAt: row.created_at,
@@ -80,6 +83,9 @@ const clipOf = async (
     deletedAt: row.deleted_at,
     pinnedAt: row.pinned_at,
     pinUpdatedAt: row.pin_updated_at,
+    copiedAt: row.copied_at,
+    expiresAt: row.expires_at,
+    heldUntil: row.held_until,
     name: row.name,
     nameUpdatedAt: row.name_updated_at,
     textId: row.text_id ?? String(row.updated_at),

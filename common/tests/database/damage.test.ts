@@ -126,9 +126,21 @@ test("a file that is cut short gives its clips back, once, and goes at the next 
   expect(readdirSync(copy.folder).join()).not.toContain("unreadable");
 });
 
-test("clips that are only in the log come back too", async () => {
+test("clips that are only in the log come back too, with every column that is not worked out anew", async () => {
   const source = scratchFolder();
-  await (await openLibrary({ folder: source })).saveAll("in the log");
+  const { library, database, clock, saveAll } = await openLibrary({
+    folder: source,
+  });
+  const [id, hidden] = await saveAll("room 12", "deleted in the keyboard");
+  await library.pin(id);
+  await library.setName(id, "Hotel");
+  await library.editText(id, "room 14");
+  await library.saveFile(fileOf("Lease.pdf", "application/pdf"));
+  await library.saveText("marzipan", { heldUntil: clock.now() + 60_000 });
+  const { hash, createdAt } = await library.get(hidden);
+  await database.write((db) =>
+    library.editorIn(db).hideForKeyboard(hash, createdAt + 1),
+  );
   const folder = scratchFolder();
   for (const part of ["", "-wal"])
     cpSync(
@@ -136,9 +148,12 @@ test("clips that are only in the log come back too", async () => {
       join(folder, `clips.db.unreadable-1${part}`),
     );
 
-  expect(await (await openLibrary({ folder })).previews()).toEqual([
-    "in the log",
-  ]);
+  const readRows = (db) => db.values(sql`SELECT * FROM clips`);
+  const rows = await database.read(readRows);
+  const isFilled = (_, column) => rows.some((row) => row[column] !== null);
+  expect(rows[0].every(isFilled)).toBe(true);
+  const salvaged = await openLibrary({ folder });
+  expect(await salvaged.database.read(readRows)).toEqual(rows);
 });
 
 test("a repair that is cut short is finished at the next opening", async () => {
