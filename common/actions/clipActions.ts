@@ -1,16 +1,19 @@
 import type { Outcome } from "../clips/changes";
 import type { ClipSummary } from "../clips/clip";
 import { shortTitleOf } from "../clips/preview";
+import type { PinsBefore } from "../clips/tier";
 import { t } from "../translations/translate";
 import type { Toasts } from "./toasts";
 
 /** Where changes go: the history, or the keyboard's inbox. */
 export interface ClipStore {
   pin: (id: string) => Promise<Outcome>;
-  unpin: (id: string) => Promise<{ isNowHidden: boolean }>;
-  restorePin: (pin: { id: string; pinnedAt: number }) => Promise<Outcome>;
-  remove: (ids: string[]) => Promise<unknown>;
-  restore: (ids: string[]) => Promise<Outcome>;
+  unpin: (id: string) => Promise<PinsBefore & { isNowHidden: boolean }>;
+  restorePin: (
+    pin: PinsBefore & { id: string; pinnedAt: number },
+  ) => Promise<Outcome>;
+  remove: (ids: string[]) => Promise<PinsBefore>;
+  restore: (clips: PinsBefore & { ids: string[] }) => Promise<Outcome>;
   /** Starts anew the time in which deleted clips can be restored. */
   prolongUndo: () => Promise<unknown>;
 }
@@ -88,9 +91,10 @@ export const createClipActions = <Item extends Target>(
   };
 
   const unpin = async (clip: Item, pinnedAt: number) => {
-    const { isNowHidden } = await store.unpin(idOf(clip));
+    const id = idOf(clip);
+    const { isNowHidden, pinCount } = await store.unpin(id);
     const kind = isNowHidden ? "movedToOlder" : "unpinned";
-    const takeBack = () => store.restorePin({ id: idOf(clip), pinnedAt });
+    const takeBack = () => store.restorePin({ id, pinnedAt, pinCount });
     await offerUndo([{ kind, clips: [clip], takeBack }, ...changes]);
   };
 
@@ -101,8 +105,9 @@ export const createClipActions = <Item extends Target>(
         : unpin(clip, clip.pinnedAt),
     ),
     remove: action(async (clips: readonly Item[]) => {
-      await store.remove(clips.map(idOf));
-      const takeBack = () => store.restore(clips.map(idOf));
+      const ids = clips.map(idOf);
+      const { pinCount } = await store.remove(ids);
+      const takeBack = () => store.restore({ ids, pinCount });
       await offerUndo([{ kind: "deleted", clips, takeBack }, ...changes]);
     }),
     undo,

@@ -10,14 +10,17 @@ type Placed = Pick<Clip, "kind" | "createdAt" | "pinnedAt">;
 export const mayPin = (isPro: boolean, pinCount: number) =>
   isPro || pinCount < FREE_PINS;
 
-/** Undo gives a pin back, even one kept from before a refund, unless a later pin took its room. */
+/** How many pins there were before a change that Undo can take back. */
+export interface PinsBefore {
+  pinCount: number;
+}
+
+/** Undo may return to as many pins as there were, even if those were kept from before a refund. */
 export const mayPinAgain = (
   isPro: boolean,
-  pins: readonly Pick<Clip, "pinnedAt">[],
-  lostAt: number,
-) =>
-  mayPin(isPro, pins.length) ||
-  pins.every(({ pinnedAt }) => (pinnedAt ?? 0) < lostAt);
+  pinCount: number,
+  before: PinsBefore,
+) => mayPin(isPro, pinCount) || pinCount < before.pinCount;
 
 /** Why an image or file of this size cannot be saved. */
 export const fileProblem = (isPro: boolean, byteSize: number) => {

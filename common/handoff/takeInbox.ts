@@ -77,7 +77,9 @@ const restoreUndone = async (
     (clip) =>
       !deletes.some(({ hash, at }) => hash === clip.hash && at === clip.at),
   );
-  if (undone.length > 0) await library.restore(undone.map(({ id }) => id));
+  const ids = undone.map(({ id }) => id);
+  // The keyboard has already applied the limit on pins.
+  if (ids.length > 0) await library.restore({ ids, pinCount: Infinity });
 };
 
 /** Commits the keyboard's events, each exactly once. Returns the files that are now spent. */

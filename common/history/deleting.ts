@@ -9,7 +9,7 @@ import {
 import type { Removal } from "../clips/clip";
 import { HOLD_MS } from "../clips/limits";
 import type { When } from "../clips/period";
-import { mayPinAgain } from "../clips/tier";
+import { mayPinAgain, type PinsBefore } from "../clips/tier";
 import { isAmong } from "../database/bulk";
 import type { Transaction } from "../database/connection";
 import type { LibraryContext } from "./context";
@@ -45,14 +45,17 @@ const tombstoneColumns = (by: Removal["by"], at: number, now: number) => ({
 export const createDeleting = (
   db: Transaction,
   { clock, isPro }: LibraryContext,
-  { stamp, findUnerased, withHash, pins, write, update }: ClipWriter,
+  { stamp, findUnerased, withHash, countPins, write, update }: ClipWriter,
 ) => ({
   /** Hides the clips at once. Their content stays until Undo lapses. */
-  remove: async (ids: string[]) =>
-    update(
+  remove: async (ids: string[]): Promise<PinsBefore> => {
+    const pinCount = await countPins();
+    await update(
       { deletedAt: await stamp(), expiresAt: clock.now() + HOLD_MS },
       and(isAmong(clips.id, ids), isLive),
-    ),
+    );
+    return { pinCount };
+  },
 
   /** Hides a clip whose Undo is the keyboard's. It stays so until it is erased or restored. */
   hideForKeyboard: async (hash: string, at: number) => {
@@ -73,7 +76,10 @@ export const createDeleting = (
   },
 
   /** A clip whose pin has been given to another meanwhile comes back unpinned. */
-  restore: async (ids: string[]): Promise<Outcome> => {
+  restore: async ({
+    ids,
+    ...before
+  }: PinsBefore & { ids: string[] }): Promise<Outcome> => {
     const isKept = and(isAmong(clips.id, ids), isUnerased);
     const isHidden = and(isKept, isNotNull(clips.deletedAt));
     let outcome: Outcome =
@@ -82,11 +88,11 @@ export const createDeleting = (
     const limitedPins = isPro()
       ? []
       : await selectClips(db, and(isHidden, isNotNull(clips.pinnedAt))).orderBy(
-          desc(clips.deletedAt),
+          desc(clips.pinnedAt),
         );
-    for (const { deletedAt, ...rest } of limitedPins) {
-      const clip = { ...rest, deletedAt: null };
-      const hasRoom = mayPinAgain(false, await pins(), deletedAt ?? 0);
+    for (const hidden of limitedPins) {
+      const clip = { ...hidden, deletedAt: null };
+      const hasRoom = mayPinAgain(false, await countPins(), before);
       await write(hasRoom ? clip : withPin(clip, null, await stamp()));
       if (!hasRoom) outcome = "pinLimit";
     }

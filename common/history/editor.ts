@@ -12,13 +12,13 @@ import {
 } from "../clips/changes";
 import type { ClipContent, StoredClip } from "../clips/clip";
 import { placesAfterMove } from "../clips/pinOrder";
-import { mayPin, mayPinAgain } from "../clips/tier";
+import { mayPin, mayPinAgain, type PinsBefore } from "../clips/tier";
 import { isAmong } from "../database/bulk";
 import type { Transaction } from "../database/connection";
 import type { LibraryContext, LibraryEvents } from "./context";
 import { createDeleting } from "./deleting";
 import { isHiddenWithoutPro } from "./listing";
-import { isPinned, selectClips } from "./rows";
+import { selectClips } from "./rows";
 import { clips } from "./tables";
 import { createClipWriter } from "./writer";
 
@@ -44,7 +44,8 @@ export const createClipEditor = (
 ) => {
   const { crypto, deviceName, isPro } = context;
   const writer = createClipWriter(db, context, events);
-  const { stamp, findLive, withHash, pins, write, writeAll } = writer;
+  const { stamp, findLive, withHash, pins, countPins, write, writeAll } =
+    writer;
 
   /** Stores many copies in one write. Returns the clips that already had their contents. */
   const saveAll = async (copies: readonly StampedCopy[]) => {
@@ -108,7 +109,7 @@ export const createClipEditor = (
   const pin = async (id: string): Promise<Outcome> => {
     const clip = await findLive(id);
     if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
-    if (!mayPin(isPro(), await db.$count(clips, isPinned))) return "pinLimit";
+    if (!mayPin(isPro(), await countPins())) return "pinLimit";
 
     const at = await stamp();
     await write(withPin(clip, at, at));
@@ -116,19 +117,24 @@ export const createClipEditor = (
   };
 
   /** Gives a pin its place back. */
-  const restorePin = async (id: string, pinnedAt: number): Promise<Outcome> => {
+  const restorePin = async ({
+    id,
+    pinnedAt,
+    ...before
+  }: PinsBefore & { id: string; pinnedAt: number }): Promise<Outcome> => {
     const clip = await findLive(id);
     if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
-    if (!mayPinAgain(isPro(), await pins(), clip.pinUpdatedAt))
-      return "pinLimit";
+    if (!mayPinAgain(isPro(), await countPins(), before)) return "pinLimit";
 
     await write(withPin(clip, pinnedAt, await stamp()));
     return "done";
   };
 
   const unpin = async (id: string) => {
+    const pinCount = await countPins();
     await setPin(id, null);
-    return { isNowHidden: !isPro() && (await isHiddenWithoutPro(db, id)) };
+    const isNowHidden = !isPro() && (await isHiddenWithoutPro(db, id));
+    return { pinCount, isNowHidden };
   };
 
   const movePin = async (id: string, afterId: string | null) => {

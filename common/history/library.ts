@@ -102,13 +102,14 @@ const createClipLibrary = (
     setName,
     pin: (id: string) => change((editor) => editor.pin(id)),
     unpin: (id: string) => change((editor) => editor.unpin(id)),
-    restorePin: ({ id, pinnedAt }: { id: string; pinnedAt: number }) =>
-      change((editor) => editor.restorePin(id, pinnedAt)),
+    restorePin: (...args: Parameters<ClipEditor["restorePin"]>) =>
+      change((editor) => editor.restorePin(...args)),
     /** Puts a pin straight after another, or first. `gone` if either is no longer pinned. */
     movePin: (id: string, afterId: string | null) =>
       change((editor) => editor.movePin(id, afterId)),
     remove: (ids: string[]) => change((editor) => editor.remove(ids)),
-    restore: (ids: string[]) => change((editor) => editor.restore(ids)),
+    restore: (...args: Parameters<ClipEditor["restore"]>) =>
+      change((editor) => editor.restore(...args)),
     prolongUndo: () => change((editor) => editor.prolongUndo()),
     erase: (id: string) => change((editor) => editor.erase(id)),
     clear: (options: Clearing) => change((editor) => editor.clear(options)),

@@ -34,6 +34,7 @@ export const createClipWriter = (
     findLive: (id: string) => find(eq(clips.id, id), isLive),
     findUnerased: (id: string) => find(eq(clips.id, id), isNotNull(clips.hash)),
     withHash: (hash: string) => find(eq(clips.hash, hash)),
+    countPins: () => db.$count(clips, isPinned),
     /** In the order that they are shown. */
     pins: () =>
       db

@@ -124,6 +124,22 @@ describe.each([
     },
   );
 
+  test.each(["remove", "togglePin"])(
+    "undoing %s gives no fourth pin, wherever the third has been moved",
+    async (action) => {
+      const { phone, ...user } = await start([..."abcd"], 3);
+      await user[action]("a");
+      await user.togglePin("d");
+      await phone.inApp(async () => {
+        const [d, , b] = (await phone.library.list()).clips;
+        await phone.library.movePin(d.id, b.id);
+      });
+      await user.undo();
+
+      expect(await user.list()).toEqual(["c*", "b*", "d*", "a"]);
+    },
+  );
+
   test("pinning a clip again leaves nothing to undo", async () => {
     const { togglePin, offer } = await start(["a"], 1);
     await togglePin("a");

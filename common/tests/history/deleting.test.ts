@@ -26,13 +26,13 @@ test("Undo restores id, pin and place, until it lapses", async () => {
   await library.remove([one]);
   expect(await previews({ search: "one" })).toEqual([]);
   await letPass(device, UNDO_MS);
-  expect(await library.restore([one])).toBe("done");
+  expect(await library.restore({ ids: [one] })).toBe("done");
   expect(await library.list()).toEqual(before);
   expect(await previews({ search: "one" })).toEqual(["one"]);
 
   await library.remove([one]);
   await letPass(device, 2 * UNDO_MS);
-  expect(await library.restore([one])).toBe("gone");
+  expect(await library.restore({ ids: [one] })).toBe("gone");
 });
 
 test.each([0, 2 * UNDO_MS])(

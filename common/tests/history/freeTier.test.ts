@@ -36,7 +36,7 @@ test("unpinning an old clip says that it is hidden, and Undo gives its place bac
   await saveAll(...numbered(25));
   const { pinnedAt } = await library.get(first);
 
-  expect(await library.unpin(first)).toEqual({ isNowHidden: true });
+  expect(await library.unpin(first)).toMatchObject({ isNowHidden: true });
   await library.restorePin({ id: first, pinnedAt });
   expect(await previews({ pinnedOnly: true })).toEqual(["second", "first"]);
 });

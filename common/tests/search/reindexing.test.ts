@@ -71,7 +71,7 @@ test("after a mass deletion, and its Undo, search is right at every step", async
   await library.remove(ids);
   await library.tidy();
   expect(await found()).toEqual([400 - ids.length, ["lemon tart"]]);
-  await library.restore(ids);
+  await library.restore({ ids });
   expect(await found()).toEqual([400, ["lemon tart"]]);
   await library.indexAll();
   expect(await found()).toEqual([400, ["lemon tart"]]);

@@ -4,6 +4,7 @@ import type { CaptureOutcome } from "@jackdaw/common/capture/capture";
 import type { Outcome } from "@jackdaw/common/clips/changes";
 import { openableUrl } from "@jackdaw/common/clips/link";
 import type { ListedClip } from "@jackdaw/common/clips/query";
+import type { PinsBefore } from "@jackdaw/common/clips/tier";
 import type { SyncStatus } from "@jackdaw/common/sync/status";
 import type { Fault } from "@jackdaw/common/system/faultLog";
 import * as z from "zod/mini";
@@ -88,10 +89,10 @@ export const requestSchemas = {
   openLink: z.string().check(z.refine((url) => openableUrl(url) === url)),
   pin: clipId,
   unpin: clipId,
-  restorePin: z.object({ id: clipId, pinnedAt: z.int() }),
+  restorePin: z.object({ id: clipId, pinnedAt: z.int(), pinCount: z.int() }),
   setName: z.object({ id: clipId, name: z.string() }),
   remove: z.array(clipId),
-  restore: z.array(clipId),
+  restore: z.object({ ids: z.array(clipId), pinCount: z.int() }),
   prolongUndo: nothing,
   clear: z.object({ keepPins: z.boolean() }),
   dismissSalvageNotice: nothing,
@@ -124,9 +125,10 @@ interface Answers {
   /** False when no app opens it. */
   openLink: boolean;
   pin: Outcome;
-  unpin: { isNowHidden: boolean };
+  unpin: PinsBefore & { isNowHidden: boolean };
   restorePin: Outcome;
   setName: NamingOutcome;
+  remove: PinsBefore;
   restore: Outcome;
   /** False when another app has the shortcut. */
   setShortcut: boolean;

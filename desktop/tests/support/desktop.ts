@@ -47,7 +47,7 @@ export const openDesktop = async (
     );
     for (let round = 0; round < 2; round += 1) {
       await new Promise(setImmediate);
-      await history.core.restore(["no such clip"]);
+      await history.core.restore({ ids: ["no such clip"] });
     }
   };
 

@@ -67,7 +67,7 @@ export const createUser = (dice) => {
   const removeAndUndo = async (device, clip) => {
     await remove(device, clip);
     await device.sync();
-    await device.library.restore([clip.id]);
+    await device.library.restore({ ids: [clip.id] });
     const restored = (await device.clips()).find(({ id }) => id === clip.id);
     if (restored?.text === clip.text) diary.pop();
   };

@@ -1,6 +1,11 @@
 import type { ClipStore } from "@jackdaw/common/actions/clipActions";
 import type { Outcome } from "@jackdaw/common/clips/changes";
-import { mayPin, mayPinAgain, visibleClips } from "@jackdaw/common/clips/tier";
+import {
+  mayPin,
+  mayPinAgain,
+  visibleClips,
+  type PinsBefore,
+} from "@jackdaw/common/clips/tier";
 import type { PinEvent } from "@jackdaw/common/handoff/events";
 import { isBeyond, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import type { Faults } from "@jackdaw/common/system/faultLog";
@@ -29,7 +34,7 @@ export const createInboxStore = (
 ): ClipStore => {
   const { read, about, hold, heldFiles, withdraw } = inbox;
   /** An unpinned clip may leave the snapshot, and Undo then knows it only by this. */
-  const unpins = new Map<string, { clip: SharedClip; at: number }>();
+  const unpinned = new Map<string, SharedClip>();
 
   const clipWith = (hash: string, { current }: FolderContents) =>
     clipIn(current.clips, hash) ?? clipIn(found(), hash);
@@ -40,42 +45,39 @@ export const createInboxStore = (
     return changing;
   };
 
-  /** Returns the event's stamp. */
   const addPin = async (
     clip: SharedClip,
     pin: Pick<PinEvent, "isPinned" | "pinnedAt">,
     contents: FolderContents,
   ) => {
     const isInTray = clipIn(trayClips(contents.current), clip.hash);
-    const event: PinEvent = {
+    await inbox.add({
       ...pin,
       type: "pin",
       ...about(clip.hash, contents),
       clipId: clip.id,
       clip: isInTray ? undefined : clip,
-    };
-    await inbox.add(event);
-    return event.at;
+    });
   };
 
   const unpin = async (hash: string, contents: FolderContents) => {
     const clip = clipIn(pinsIn(contents), hash);
     if (!clip) return false;
-    const at = await addPin(clip, { isPinned: false }, contents);
-    unpins.set(hash, { clip: { ...clip, pinnedAt: null }, at });
+    await addPin(clip, { isPinned: false }, contents);
+    unpinned.set(hash, { ...clip, pinnedAt: null });
     return true;
   };
 
-  const hasRoomFor = (lost: { at: number }, contents: FolderContents) =>
-    mayPinAgain(contents.current.isPro, pinsIn(contents), lost.at);
+  const hasRoomFor = (before: PinsBefore, contents: FolderContents) =>
+    mayPinAgain(contents.current.isPro, pinsIn(contents).length, before);
 
-  const restore = (hash: string) =>
+  const restore = (hash: string, before: PinsBefore) =>
     change(async (contents): Promise<Outcome> => {
       const held = heldFiles(contents).find(({ event }) => event.hash === hash);
       if (!held) return clipWith(hash, contents) ? "done" : "gone";
 
       await withdraw(held.name);
-      if (hasRoomFor(held.event, contents)) return "done";
+      if (hasRoomFor(before, contents)) return "done";
       return (await unpin(hash, await read())) ? "pinLimit" : "done";
     });
 
@@ -96,16 +98,18 @@ export const createInboxStore = (
         await unpin(hash, contents);
         const { isPro, clips } = (await read()).current;
         const shown = visibleClips(isPro, clips);
-        return { isNowHidden: shown.every((clip) => clip.hash !== hash) };
+        return {
+          pinCount: pinsIn(contents).length,
+          isNowHidden: shown.every((clip) => clip.hash !== hash),
+        };
       }),
 
-    restorePin: ({ id: hash, pinnedAt }) =>
+    restorePin: ({ id: hash, pinnedAt, ...before }) =>
       change(async (contents) => {
-        const unpinned = unpins.get(hash);
-        if (!unpinned) return "done";
-        const clip = asItIsNow(unpinned.clip, contents);
+        const seen = unpinned.get(hash);
+        const clip = seen && asItIsNow(seen, contents);
         if (clip?.pinnedAt !== null) return clip ? "done" : "gone";
-        if (!hasRoomFor(unpinned, contents)) return "pinLimit";
+        if (!hasRoomFor(before, contents)) return "pinLimit";
 
         await addPin(clip, { isPinned: true, pinnedAt }, contents);
         return "done";
@@ -116,10 +120,11 @@ export const createInboxStore = (
         for (const hash of hashes)
           if (clipWith(hash, contents))
             await hold({ type: "delete", ...about(hash, contents) });
+        return { pinCount: pinsIn(contents).length };
       }),
 
-    restore: async (hashes) => {
-      const outcomes = await Promise.all(hashes.map(restore));
+    restore: async ({ ids, ...before }) => {
+      const outcomes = await Promise.all(ids.map((id) => restore(id, before)));
       return outcomes.find((outcome) => outcome !== "done") ?? "done";
     },
 
