@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 const PACKAGES = join(__dirname, "../node_modules");
@@ -47,3 +47,10 @@ export const tokensIn = (texts: string[], shortest: number) =>
   [...new Set(texts.flatMap((text) => text.split(/\s+/)))].filter(
     (token) => token.length >= shortest && /^[!-~]{1,128}$/.test(token),
   );
+
+/** Real text that holds no secret: the READMEs of the installed packages. */
+export const readReadmes = () =>
+  readdirSync(PACKAGES)
+    .map((name) => join(PACKAGES, name, "README.md"))
+    .filter(existsSync)
+    .map((path) => readFileSync(path, "utf8"));

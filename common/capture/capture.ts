@@ -9,7 +9,6 @@ import {
 import {
   createTextCapture,
   objectionTo,
-  type LastCapture,
   type TextCaptureContext,
   type TextOutcome,
 } from "./textCapture";
@@ -20,7 +19,7 @@ export type CaptureOutcome =
   | TextOutcome
   | FileOutcome
   | ReadProblem
-  /** Automatic capture only: this clipboard was dealt with before. */
+  /** Keyboard only: auto-capture has dealt with this clipboard before. */
   | "unchanged"
   /** Share sheet only: the other app sent nothing that can be a clip. */
   | "emptyShare"
@@ -39,7 +38,6 @@ const FAILED: CaptureResult = { outcome: "failed" };
 
 export interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
-  lastCapture: LastCapture;
   saveFile: (file: IncomingFile) => Promise<FileOutcome>;
 }
 
@@ -76,28 +74,18 @@ export const createCapture = (context: CaptureContext) => {
     return saveFiles(files, description.changeCount);
   };
 
-  const read = async (
-    content: Content,
-    changeCountToSkip?: LastCapture["get"],
-  ): Promise<CaptureResult> => {
+  const read = async (content: Content): Promise<CaptureResult> => {
     const description = await clipboard.describe();
-    if (description.changeCount === (await changeCountToSkip?.()))
-      return { outcome: "unchanged" };
-
     const copy = await readCopy({ ...clipboard, ...content }, description);
     if (copy === "needsApp") return takeFiles(content, description);
     if (typeof copy === "string") return { outcome: copy };
     return { outcome: await texts.save(copy), copy };
   };
 
-  const take: typeof read = async (...source) =>
-    (await faults.watch("clipboard.read", read(...source))) ?? FAILED;
-
   return {
-    /** A save that the user asked for. A system paste control hands its content in. */
-    save: (content: Content = clipboard) => take(content),
-    /** A save that nobody asked for. An unchanged clipboard is not read. */
-    saveIfChanged: () => take(clipboard, lastCapture.get),
+    /** A system paste control hands its content in. */
+    save: async (content: Content = clipboard): Promise<CaptureResult> =>
+      (await faults.watch("clipboard.read", read(content))) ?? FAILED,
     saveAnyway: async (copy: Copy): Promise<CaptureResult> => ({
       outcome: await texts.saveAnyway(copy),
       copy,

@@ -4,14 +4,9 @@ import { windowsOf, type Slices } from "../system/slices";
 import type { Copy } from "./reading";
 import { looksSecret } from "./secretShape";
 
-/** The change count of the clipboard that Jackdaw last saved, or wrote itself. */
-export interface LastCapture {
-  get: () => number | null | Promise<number | null>;
-  set: (changeCount: number) => Promise<void>;
-}
-
 export interface TextCaptureContext<Text = string> {
-  lastCapture: Pick<LastCapture, "set">;
+  /** Notes the clipboard that Jackdaw last saved, or wrote itself. */
+  lastCapture: { set: (changeCount: number) => Promise<void> };
   saveText: (text: Text) => Promise<unknown>;
   faults: Faults;
 }

@@ -1,4 +1,5 @@
 import { isTextKind, type Clip } from "./clip";
+import type { IncomingFile } from "./content";
 import { MAX_FILE_BYTES } from "./limits";
 
 export const FREE_CLIPS = 25;
@@ -22,10 +23,14 @@ export const mayPinAgain = (
   before: PinsBefore,
 ) => mayPin(isPro, pinCount) || pinCount < before.pinCount;
 
-/** Why an image or file of this size cannot be saved. */
-export const fileProblem = (isPro: boolean, byteSize: number) => {
+/** The bytes of an image or file, or why it cannot be saved. */
+export const readIfAllowed = async (isPro: boolean, file: IncomingFile) => {
   if (!isPro) return "needsPro";
-  return byteSize > MAX_FILE_BYTES ? "fileTooLarge" : null;
+  if (file.byteSize > MAX_FILE_BYTES) return "fileTooLarge";
+
+  // Some providers announce no size, or a wrong one.
+  const bytes = await file.read();
+  return bytes.length > MAX_FILE_BYTES ? "fileTooLarge" : bytes;
 };
 
 /** Without Pro, a pinned image or file shows as a row that can only be unpinned or deleted. */

@@ -5,10 +5,13 @@ import type { Queries } from "./connection";
 // Lists travel as one JSON parameter. The statement is then the same for any number of items, so it
 // is quick to build, crosses a bridge once and never meets SQLite's limit on parameters.
 
-export const isAmong = (
-  column: SQLiteColumn,
-  values: readonly (string | number)[],
-) => sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+type Values = readonly (string | number)[];
+
+export const selectEach = (values: Values) =>
+  sql`SELECT value FROM json_each(${JSON.stringify(values)})`;
+
+export const isAmong = (column: SQLiteColumn, values: Values) =>
+  sql`${column} IN (${selectEach(values)})`;
 
 /** True of a value that is one of these, alone or followed by `_` and more. It uses the column's index. */
 export const hasStemAmong = (
@@ -63,4 +66,14 @@ export const inOrderOf = <Row, Field extends keyof Row>(
   return values
     .map((value) => byValue.get(value))
     .filter((row) => row !== undefined);
+};
+
+/** The first rows, as far as the one that brings them to this size. */
+export const rowsUpTo = <Row extends { bytes: number }>(
+  size: number,
+  rows: Row[],
+) => {
+  let total = 0;
+  const last = rows.findIndex(({ bytes }) => (total += bytes) >= size);
+  return last < 0 ? rows : rows.slice(0, last + 1);
 };

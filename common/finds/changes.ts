@@ -1,11 +1,5 @@
 // Texts often name a day only to say that it no longer holds.
-import {
-  anyOf,
-  BLANKED,
-  CLAUSE_BREAK,
-  sentenceAround,
-  type Span,
-} from "./patterns";
+import { anyOf, BLANKED, clauseAround, type Span } from "./patterns";
 
 const { raw } = String;
 
@@ -49,18 +43,9 @@ const IS_NOW = pattern(
   raw`^[^\d]{0,30}\bnow (?:on |at )?(?=\d|\w+day|tomorrow|\w+ \d)`,
 );
 
-const clausesAround = (text: string, span: Span) => {
-  const { before, after } = sentenceAround(text, span, REACH);
-  return {
-    before: before.split(CLAUSE_BREAK).at(-1) ?? "",
-    after: after.split(CLAUSE_BREAK)[0] ?? "",
-    rest: after,
-  };
-};
-
 /** Whether the next day or time in the text takes the place of this one. */
 export const isMoved = (text: string, span: Span) => {
-  const { before, after, rest } = clausesAround(text, span);
+  const { before, after, rest } = clauseAround(text, span, REACH);
   return (
     IS_MOVED.test(after) ||
     IS_NOW.test(rest) ||
@@ -70,7 +55,7 @@ export const isMoved = (text: string, span: Span) => {
 };
 
 export const isCalledOff = (text: string, span: Span) => {
-  const { before, after } = clausesAround(text, span);
+  const { before, after } = clauseAround(text, span, REACH);
   return (
     BEFORE_OLD_DAY.some((words) => words.test(before)) ||
     IS_CANCELLED.test(after) ||

@@ -2,7 +2,7 @@
 import type { ParsedResult } from "chrono-node/en";
 import { addWeeks } from "date-fns/addWeeks";
 import { subDays } from "date-fns/subDays";
-import { anyOf, CLAUSE_BREAK, sentenceAround, type Span } from "./patterns";
+import { anyOf, clauseAround, type Span } from "./patterns";
 
 export type ParsedComponents = ParsedResult["start"];
 export type Tense = "past" | "coming" | "unsure";
@@ -28,15 +28,13 @@ const COMING = new RegExp(
 const OTHER_EVENT = /\b(?:for|to|about|that)\b|\S:/i;
 
 export const tenseAt = (text: string, span: Span): Tense => {
-  const sentence = sentenceAround(text, span, REACH);
-  const before = sentence.before.split(CLAUSE_BREAK).at(-1) ?? "";
+  const { before, after } = clauseAround(text, span, REACH);
   if (/\b(?:last|past) $/i.test(before)) return "past";
   if (COMING.test(before)) return "coming";
   const between = PAST.exec(before)?.[1];
   if (between !== undefined)
     return OTHER_EVENT.test(between) ? "unsure" : "past";
 
-  const after = sentence.after.split(CLAUSE_BREAK)[0] ?? "";
   return /^(?:['’]s \w+)? (?:was|went)\b/.test(after) && !COMING.test(after)
     ? "past"
     : "coming";

@@ -26,11 +26,21 @@ export const CLAUSE_BREAK = /[,;]|\b(?:and|but|then|or|so)\b/i;
 /** The full stop in `14 Alder St. on Friday` is the address's. */
 export const SENTENCE_END = /(?!(?<=\ufffc)\. (?:[a-z]|$))[.!?;](?:\s|$)|\n/;
 
-/** The same, but no further than the span's own sentence. */
+/** No further than the span's own sentence. */
 export const sentenceAround = (text: string, span: Span, reach: number) => {
   const { before, after } = around(text, span, reach);
   return {
     before: before.split(SENTENCE_END).at(-1) ?? "",
     after: after.split(SENTENCE_END)[0] ?? "",
+  };
+};
+
+/** No further than its own clause. `rest` runs on to the end of the sentence. */
+export const clauseAround = (text: string, span: Span, reach: number) => {
+  const { before, after } = sentenceAround(text, span, reach);
+  return {
+    before: before.split(CLAUSE_BREAK).at(-1) ?? "",
+    after: after.split(CLAUSE_BREAK)[0] ?? "",
+    rest: after,
   };
 };

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { Settings } from "../settings/settings";
+import { createAlarm } from "../system/alarm";
 import { readFaults, type Fault } from "../system/faultLog";
 import { createRerun } from "../system/tasks";
 import type { HandoffContext } from "./context";
@@ -30,7 +31,6 @@ export const createHandoff = (context: HandoffContext) => {
   let isSnapshotStale = true;
   let sentSettings: Settings | null = null;
   let takenCounts: string | null = null;
-  let cancelWatch: (() => void) | undefined;
   let isStopped = false;
 
   const sendSettings = async () => {
@@ -81,11 +81,7 @@ export const createHandoff = (context: HandoffContext) => {
     await publisher.drawThumbnails(() => isStopped || rounds.isAskedAgain());
   };
 
-  const watch = () => {
-    cancelWatch?.();
-    if (!isStopped && lifecycle.isActive())
-      cancelWatch = clock.after(WATCH_MS, () => void refresh());
-  };
+  const alarm = createAlarm(clock, () => void refresh());
 
   const rounds = createRerun(async () => {
     if (isStopped) return;
@@ -94,7 +90,8 @@ export const createHandoff = (context: HandoffContext) => {
       faults.watch("handoff.status", takeStatus()),
       faults.watch("handoff.snapshot", exchangeClips()),
     ]);
-    watch();
+    alarm.cancel();
+    if (lifecycle.isActive()) alarm.ringWithin(WATCH_MS);
   });
   /** Never rejects: a step that fails leaves its work for the next round. */
   const refresh = rounds.run;
@@ -119,7 +116,7 @@ export const createHandoff = (context: HandoffContext) => {
 
   const stop = () => {
     isStopped = true;
-    cancelWatch?.();
+    alarm.stop();
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 

@@ -1,5 +1,4 @@
 import * as z from "zod/mini";
-import type { LastCapture } from "../capture/textCapture";
 import type { TextFolder } from "../system/ports";
 import { defineFormat } from "./format";
 
@@ -18,7 +17,7 @@ export type LastCaptureNote = z.infer<typeof lastCaptureSchema>;
 export const lastCaptureFile =
   defineFormat(lastCaptureSchema).named("last-capture.json");
 
-export const sharedLastCapture = (folder: TextFolder): LastCapture => ({
+export const sharedLastCapture = (folder: TextFolder) => ({
   get: async () => (await lastCaptureFile.read(folder))?.changeCount ?? null,
-  set: (changeCount) => lastCaptureFile.write(folder, { changeCount }),
+  set: (changeCount: number) => lastCaptureFile.write(folder, { changeCount }),
 });

@@ -6,7 +6,7 @@ import {
 } from "../clips/content";
 import { MAX_NAME_LENGTH } from "../clips/limits";
 import { oneLine } from "../clips/preview";
-import { fileProblem } from "../clips/tier";
+import { readIfAllowed } from "../clips/tier";
 import type { Transaction } from "../database/connection";
 import { openDatabase, type Database } from "../database/database";
 import {
@@ -62,12 +62,8 @@ const createClipLibrary = (
   };
 
   const saveFile = async (file: IncomingFile) => {
-    const announcedProblem = fileProblem(isPro(), file.byteSize);
-    if (announcedProblem) return announcedProblem;
-    const bytes = await file.read();
-    // Some providers announce no size, or a wrong one.
-    const problem = fileProblem(isPro(), bytes.length);
-    if (problem) return problem;
+    const bytes = await readIfAllowed(isPro(), file);
+    if (typeof bytes === "string") return bytes;
 
     const content = await fileContent(file, bytes, crypto);
     await change(async (editor) => {

@@ -152,3 +152,9 @@ export const readCounters = async (db: Queries, ...names: CounterName[]) => {
     .where(inArray(counters.name, names));
   return Number(row?.total);
 };
+
+export const ranksOf = (rows: { rank: number }[]) =>
+  rows.map(({ rank }) => rank);
+
+export const byRank = <Row extends { rank: number }>(rows: Row[]) =>
+  new Map(rows.map((row) => [row.rank, row]));

@@ -1,7 +1,8 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 import type { Find } from "../clips/find";
-import { isAmong, upsertAll } from "../database/bulk";
+import { isAmong, rowsUpTo, upsertAll } from "../database/bulk";
 import type { Queries } from "../database/connection";
+import { ranksOf } from "./rows";
 import { clipFinds, clips } from "./tables";
 
 const SLICE_CLIPS = 25;
@@ -13,16 +14,13 @@ const isUnscanned = sql`NOT ${clips.isScannedForFinds}`;
 /** The newest clips that have not been scanned: a few short ones, or as far as one long one. */
 export const nextUnscanned = async (db: Queries) => {
   const waiting = await db
-    .select({ rank: clips.rank, byteSize: clips.byteSize })
+    .select({ rank: clips.rank, bytes: clips.byteSize })
     .from(clips)
     .where(isUnscanned)
     .orderBy(desc(clips.rank))
     .limit(SLICE_CLIPS);
 
-  let total = 0;
-  const ranks = waiting
-    .filter(({ byteSize }) => (total += byteSize) - byteSize < SLICE_BYTES)
-    .map(({ rank }) => rank);
+  const ranks = ranksOf(rowsUpTo(SLICE_BYTES, waiting));
   const { id, hash, text, copiedAt } = clips;
   return db
     .select({ id, hash, text, copiedAt })

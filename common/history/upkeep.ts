@@ -52,8 +52,7 @@ export const createUpkeep = (context: UpkeepContext) => {
       await database.read((db) => scrub(db, context, erasures));
       if (await database.read(isVacuumQuick)) await vacuum();
     }
-    quietAlarm.cancel();
-    quietAlarm.ringWithin(QUIET_MS);
+    quietAlarm.ringAfter(QUIET_MS);
 
     const expiresAt = await database.read((db) => nextExpiry(db, now));
     alarm.ringWithin(Math.min(expiresAt - clock.now(), LONGEST_WAIT_MS));

@@ -1,9 +1,8 @@
 import { isAmong, upsertAll } from "../database/bulk";
 import { createSignal } from "../system/signal";
-import { reportOf, type TypingReport } from "./report";
+import { daysOfWeek, reportOf, type TypingReport } from "./report";
 import { typingStats } from "./tables";
 import type { TypingStat } from "./typingStat";
-import { daysOfWeek } from "./week";
 import { createWeeklySummary, type SummaryContext } from "./weeklySummary";
 
 type Today = Omit<TypingReport["today"], "swipeShare">;

@@ -1,5 +1,12 @@
-import { INTERVAL_EDGES_MS, type TypingStat } from "./typingStat";
-import { dayOf, daysOfWeek } from "./week";
+import { addDays } from "date-fns/addDays";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { dayOf, INTERVAL_EDGES_MS, type TypingStat } from "./typingStat";
+
+/** Monday to Sunday of the week that a time falls in. */
+export const daysOfWeek = (time: number) =>
+  Array.from({ length: 7 }, (_, offset) =>
+    dayOf(addDays(startOfISOWeek(time), offset)),
+  );
 
 const sum = (stats: TypingStat[], count: (stat: TypingStat) => number) =>
   stats.reduce((total, stat) => total + count(stat), 0);

@@ -1,3 +1,4 @@
+import { formatISO } from "date-fns/formatISO";
 import * as z from "zod/mini";
 
 /** A longer gap between keys is a pause, and not active time. */
@@ -23,7 +24,6 @@ const count = z.int().check(z.nonnegative());
 
 /** How the user typed on one day. It holds counts, and never what was typed. */
 export const typingStatSchema = z.object({
-  /** The local day, as `2027-01-31`. */
   day: z.iso.date(),
   words: count,
   activeSeconds: count,
@@ -33,3 +33,7 @@ export const typingStatSchema = z.object({
 });
 
 export type TypingStat = z.infer<typeof typingStatSchema>;
+
+/** The local day, as `2027-01-31`. */
+export const dayOf = (time: number | Date) =>
+  formatISO(time, { representation: "date" });

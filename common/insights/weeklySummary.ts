@@ -9,7 +9,7 @@ import {
 } from "../history";
 import { createQueue } from "../system/tasks";
 import { summarySources, weeklySummaries } from "./tables";
-import { dayOf } from "./week";
+import { dayOf } from "./typingStat";
 
 /** The system's on-device model. */
 export interface Summarizer {

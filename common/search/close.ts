@@ -1,7 +1,7 @@
 // A close match is a clip that matches another reading of the query: with a typo mended, another
 // ending, or one word left out.
 import { findPhoneNumber, LINE_DIGITS, phoneNumberOf } from "./phoneNumbers";
-import { GRADED_LENGTH, type Grade, type Search } from "./search";
+import { GRADED_LENGTH, type Lookup, type Search } from "./search";
 import { COSTS, spellingsOf, type Spelling } from "./spellings";
 import {
   BEGINNING,
@@ -32,12 +32,6 @@ export interface Reading {
   query: string;
   cost: number;
   omitted?: string;
-}
-
-/** What an index is asked for: each term at this grade, or else one of its spellings, whole. */
-export interface Lookup extends Grade {
-  terms: readonly Term[];
-  spellings?: string[][];
 }
 
 interface CloseLookup extends Lookup {

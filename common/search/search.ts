@@ -17,6 +17,9 @@ export interface Grade {
   isLiteral?: boolean;
 }
 
+export const isPhrase = (spread: Grade["spread"]) =>
+  spread === "asTyped" || spread === "phrase";
+
 /** Best first. */
 const GRADES: Grade[] = [
   { spread: "asTyped", fit: WHOLE },
@@ -70,7 +73,7 @@ const buildSearch = (query: string) => {
     const opening = text.slice(0, GRADED_LENGTH);
     const find = ({ spread, fit }: Grade) => {
       if (fit === INSIDE) return anyhow;
-      if (spread === "asTyped" || spread === "phrase")
+      if (isPhrase(spread))
         return findPhrase(
           opening,
           fit,
@@ -117,3 +120,13 @@ export const searchFor = (query: string) => {
 };
 
 export const isBlank = (query = "") => searchFor(query).terms.length === 0;
+
+/** What an index is asked for: each term at this grade, or else one of its spellings, whole. */
+export interface Lookup extends Grade {
+  terms: readonly Term[];
+  spellings?: string[][];
+}
+
+/** One for each grade. */
+export const exactLookups = ({ grades, sequence }: Search): Lookup[] =>
+  grades.map((grade) => ({ ...grade, terms: sequence }));

@@ -15,6 +15,9 @@ export interface CloudFolder extends Folder {
   label?: string;
 }
 
+/** A transfer that is slower than this has stalled. */
+export const SLOWEST_BYTES_PER_MS = 16;
+
 export type CloudTrouble = "unreachable" | "refused" | "full" | "missing";
 
 /** A cloud folder rejects with this when it knows the cause. Any other error counts as unreachable. */
@@ -39,10 +42,13 @@ export const ERRNO_TROUBLES: Record<string, CloudTrouble> = {
   ENOENT: "missing",
 };
 
+export const codeOf = (error: unknown) =>
+  (error as { code?: string }).code ?? "";
+
 /** Throws an error again, as a `CloudError` if its `code` is among these. */
 export const explainedBy =
   (troubles: Record<string, CloudTrouble>) =>
   (cause: unknown): never => {
-    const trouble = troubles[(cause as { code?: string }).code ?? ""];
+    const trouble = troubles[codeOf(cause)];
     throw trouble ? new CloudError(trouble, { cause }) : cause;
   };

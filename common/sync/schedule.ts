@@ -23,10 +23,8 @@ export const createSchedule = (
     failures = (await cycle()) ? 0 : failures + 1;
     isBackingOff = failures > 0;
 
-    if (isBackingOff) {
-      alarm.cancel();
-      alarm.ringWithin(backoffMs(failures));
-    } else if (isInUse()) alarm.ringWithin(POLL_MS);
+    if (isBackingOff) alarm.ringAfter(backoffMs(failures));
+    else if (isInUse()) alarm.ringWithin(POLL_MS);
   });
 
   const runSoon = () => {

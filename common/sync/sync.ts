@@ -36,6 +36,8 @@ const savedSchema = z.object({
   markers: z._default(z.record(z.string(), z.string()), {}),
 });
 
+const NO_WARNINGS = { skippedFiles: 0, lateFiles: 0, isClockWrong: false };
+
 export const createSync = async (context: SyncContext): Promise<Sync> => {
   const { cloudPlaces, faults, library, network, preferences } = context;
   const saved = await loadStoredValue(preferences, "sync", savedSchema);
@@ -46,9 +48,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
     place: null,
     label: null,
     lastSyncedAt: saved.getState().lastSyncedAt,
-    skippedFiles: 0,
-    lateFiles: 0,
-    isClockWrong: false,
+    ...NO_WARNINGS,
   }));
   const inTurn = createQueue();
   let connection: Connection | null = null;
@@ -63,12 +63,7 @@ export const createSync = async (context: SyncContext): Promise<Sync> => {
   const connect = (consent: Consent) => {
     const { isOn, place: kind } = saved.getState();
     const place = placeOf(kind) ?? cloudPlaces[0];
-    status.setState({
-      place: place?.kind ?? null,
-      skippedFiles: 0,
-      lateFiles: 0,
-      isClockWrong: false,
-    });
+    status.setState({ place: place?.kind ?? null, ...NO_WARNINGS });
     if (!isOn || !place) {
       status.setState({ phase: isOn ? "localOnly" : "off" });
       return;

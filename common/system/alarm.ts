@@ -1,6 +1,6 @@
 import type { Clock } from "./clock";
 
-/** One timer that many callers can ask for. The earliest request stands. */
+/** One timer that many callers can ask for. */
 export const createAlarm = (clock: Clock, task: () => void) => {
   let timer: { dueAt: number; cancel: () => void } | null = null;
   let isStopped = false;
@@ -15,12 +15,19 @@ export const createAlarm = (clock: Clock, task: () => void) => {
     task();
   };
 
-  const ringWithin = (delayMs: number) => {
-    const dueAt = clock.now() + delayMs;
-    if (isStopped || (timer && timer.dueAt <= dueAt)) return;
-
+  /** Replaces any earlier request. */
+  const ringAfter = (delayMs: number) => {
+    if (isStopped) return;
     cancel();
-    timer = { dueAt, cancel: clock.after(delayMs, ring) };
+    timer = {
+      dueAt: clock.now() + delayMs,
+      cancel: clock.after(delayMs, ring),
+    };
+  };
+
+  /** A request that is due sooner stands. */
+  const ringWithin = (delayMs: number) => {
+    if (!timer || timer.dueAt > clock.now() + delayMs) ringAfter(delayMs);
   };
 
   const stop = () => {
@@ -28,5 +35,5 @@ export const createAlarm = (clock: Clock, task: () => void) => {
     cancel();
   };
 
-  return { ringWithin, cancel, stop };
+  return { ringAfter, ringWithin, cancel, stop };
 };

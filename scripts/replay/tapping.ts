@@ -1,4 +1,5 @@
 import { defaultSettings } from "@jackdaw/common/settings/settings";
+import { UPRIGHT_PHONE } from "@jackdaw/dev/src/fakes/fakePhone";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import { PROSE } from "@jackdaw/dev/src/keyboard/domField";
 import {
@@ -17,18 +18,8 @@ import { createTypist } from "@jackdaw/keyboard/src/engine/typing/typist";
 export const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 216;
 
-const PHONE = {
-  hasFullAccess: false,
-  isDeviceLocked: false,
-  needsGlobeKey: false,
-  needsHideKey: false,
-  isDark: false,
-  isTablet: false,
-  isLandscape: false,
-};
-
 const board = placeKeys(
-  layoutFor({ ...PHONE, page: "letters", kind: "text" }),
+  layoutFor({ ...UPRIGHT_PHONE, page: "letters", kind: "text" }),
   PHONE_WIDTH,
   PHONE_HEIGHT,
 );
@@ -52,7 +43,7 @@ const openField = (language: Language, before: string) => {
     settings: () => defaultSettings,
     counter: { key: ignore, word: ignore, correction: ignore },
     session: {
-      ...PHONE,
+      ...UPRIGHT_PHONE,
       traits: PROSE,
       context: { before, selected: "", after: "", hasText: before !== "" },
     },
@@ -64,7 +55,7 @@ const openField = (language: Language, before: string) => {
         deleteBackward: () => replace(text.slice(-1), ""),
         moveCursor: ignore,
         submit: ignore,
-        requestContext: () => undefined,
+        requestContext: ignore,
         onContext: () => ignore,
       },
     },

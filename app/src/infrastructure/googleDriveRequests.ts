@@ -1,10 +1,13 @@
-import { CloudError, type CloudTrouble } from "@jackdaw/common/sync/cloudPlace";
+import {
+  CloudError,
+  SLOWEST_BYTES_PER_MS,
+  type CloudTrouble,
+} from "@jackdaw/common/sync/cloudPlace";
 import { parseJson } from "@jackdaw/common/system/json";
 import * as z from "zod/mini";
 
 /** A request gets this long, and more for each byte that it moves. */
 const BASE_TIMEOUT_MS = 30_000;
-const SLOWEST_BYTES_PER_MS = 16;
 
 /** Given a token that Drive has just rejected, it must fetch a new one. */
 export type AccessToken = (rejected?: string) => Promise<string>;

@@ -1,4 +1,7 @@
-import { CloudError } from "@jackdaw/common/sync/cloudPlace";
+import {
+  CloudError,
+  SLOWEST_BYTES_PER_MS,
+} from "@jackdaw/common/sync/cloudPlace";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { Folder } from "@jackdaw/common/system/ports";
 
@@ -7,7 +10,6 @@ const POLL_MS = 250;
 const DOWNLOAD_MS = 10_000;
 /** An upload gets this long, and more for each byte. */
 const UPLOAD_MS = 60_000;
-const SLOWEST_BYTES_PER_MS = 16;
 
 /** iCloud moves files in its own time. This waits, so that a write is an upload and a read a download. */
 export const iCloudFolder = (

@@ -1,8 +1,8 @@
-import { Platform } from "react-native";
 import { cloud, type NativePlace } from "@jackdaw/app/native/modules/cloud";
 import { Explained } from "@jackdaw/common/actions/toasts";
 import {
   CloudError,
+  codeOf,
   ERRNO_TROUBLES,
   explainedBy,
   type CloudPlace,
@@ -10,6 +10,7 @@ import {
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { Folder } from "@jackdaw/common/system/ports";
 import { t } from "@jackdaw/common/translations/translate";
+import { Platform } from "react-native";
 import { googleDriveFolder } from "./googleDriveFolder";
 import { iCloudFolder } from "./iCloudFolder";
 
@@ -29,8 +30,6 @@ const GMS = {
   developerError: "GMS_10",
   cancelled: "GMS_16",
 };
-
-const codeOf = (error: unknown) => (error as { code?: string }).code;
 
 const explain = explainedBy({
   ...ERRNO_TROUBLES,
@@ -61,7 +60,7 @@ const NOT_YET = [
 
 const isInICloud = (name: string) =>
   cloud.isInICloud(name).catch((error: unknown) => {
-    if (NOT_YET.includes(codeOf(error) ?? "")) return false;
+    if (NOT_YET.includes(codeOf(error))) return false;
     throw error;
   });
 

@@ -1,7 +1,4 @@
-import {
-  followLinks,
-  isSaveLink,
-} from "@jackdaw/app/src/features/History/services/saveLink";
+import { followLinks } from "@jackdaw/app/src/features/History/services/saveLink";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createLinks } from "@jackdaw/dev/src/device/links";
 import fc from "fast-check";
@@ -26,6 +23,12 @@ const launch = (url) => {
     changed.emit();
   };
   return { send: links.send, setActive, save, stop };
+};
+
+const isSaveLink = (url) => {
+  const { setActive, save } = launch(url);
+  setActive(true);
+  return save.mock.calls.length > 0;
 };
 
 test("a link that launches the app waits for focus, and saves once", () => {

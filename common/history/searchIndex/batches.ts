@@ -1,14 +1,15 @@
 // Puts entries into the FTS5 tables and takes retired ones out, one short turn at a time.
-import { isAmong } from "@jackdaw/common/database/bulk";
+import { isAmong, rowsUpTo } from "@jackdaw/common/database/bulk";
 import type { Queries, Turns } from "@jackdaw/common/database/connection";
 import { desc, eq, sql } from "drizzle-orm";
+import { ranksOf } from "../rows";
 import {
   searchEntries,
   searchRetired,
   searchUnindexed,
   type SearchEntry,
 } from "../tables";
-import { BATCH_CLIPS, oneBatchOf, prepareEntries, ranksOf } from "./entries";
+import { BATCH_BYTES, BATCH_CLIPS, prepareEntries } from "./entries";
 import { rowIdOf, tokensOf } from "./tokens";
 import { addWords, clearWords, dropUnusedWords } from "./vocabulary";
 
@@ -54,7 +55,9 @@ const readUnindexed = (db: Queries) =>
 
 /** Newest first. False if there was nothing to add. */
 export const addBatch = async (database: Turns) => {
-  const ranks = ranksOf(oneBatchOf(await database.read(readUnindexed)));
+  const ranks = ranksOf(
+    rowsUpTo(BATCH_BYTES, await database.read(readUnindexed)),
+  );
   if (ranks.length === 0) return false;
 
   // An earlier release may have left these entries in another form.
@@ -106,7 +109,10 @@ export const removeBatch = async (database: Turns) => {
     return true;
   }
 
-  const isInBatch = isAmong(searchRetired.rank, ranksOf(oneBatchOf(waiting)));
+  const isInBatch = isAmong(
+    searchRetired.rank,
+    ranksOf(rowsUpTo(BATCH_BYTES, waiting)),
+  );
   const { give, words } = await prepareTokens(
     await database.read((db) =>
       db.select().from(searchRetired).where(isInBatch),

@@ -1,7 +1,7 @@
+import { selectEach } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import type { Lookup } from "@jackdaw/common/search/close";
 import type { Candidate } from "@jackdaw/common/search/results";
-import type { Search } from "@jackdaw/common/search/search";
+import type { Lookup, Search } from "@jackdaw/common/search/search";
 import { sql, type SQL } from "drizzle-orm";
 import { passes, type ClipFilter } from "../filter";
 import { clips, searchEntries, searchUnindexed } from "../tables";
@@ -71,7 +71,7 @@ export const candidatesIn = (db: Queries, filter: ClipFilter) => {
       const rank = rankOf(sql`hit.rowid`);
       return read(
         sql`${sql.raw(table)}(${expression}) AS hit ${entryAt(rank)}
-          WHERE ${rank} NOT IN (SELECT value FROM json_each(${JSON.stringify([...except])}))
+          WHERE ${rank} NOT IN (${selectEach([...except])})
           ORDER BY hit.rowid LIMIT ${limit}`,
         surelyMatching &&
           sql`iif(${holdsTerms(surelyMatching)}, '', entry.text)`,

@@ -1,11 +1,16 @@
 // Keeps each clip's entry in step with it. That is quick, so a search can wait for it.
-import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
+import {
+  isAmong,
+  rowsUpTo,
+  selectEach,
+  upsertAll,
+} from "@jackdaw/common/database/bulk";
 import type { Queries, Turns } from "@jackdaw/common/database/connection";
 import { fold, withDecoded } from "@jackdaw/common/search/fold";
 import { shelfOf } from "@jackdaw/common/search/results";
 import { pause } from "@jackdaw/common/system/tasks";
 import { and, eq, lte, sql } from "drizzle-orm";
-import { isLive, summaryColumns } from "../rows";
+import { byRank, isLive, ranksOf, summaryColumns } from "../rows";
 import {
   clips,
   searchEntries,
@@ -17,18 +22,9 @@ import {
 import { clipTags } from "./tags";
 import { mapPieces } from "./tokens";
 
+// As much as makes one short turn on the database.
 export const BATCH_CLIPS = 500;
-const BATCH_BYTES = 256 * 1024;
-
-/** As many rows as make one short turn on the database. */
-export const oneBatchOf = <Row extends { bytes: number }>(rows: Row[]) => {
-  let total = 0;
-  const last = rows.findIndex(({ bytes }) => (total += bytes) >= BATCH_BYTES);
-  return last < 0 ? rows : rows.slice(0, last + 1);
-};
-
-export const ranksOf = (rows: { rank: number }[]) =>
-  rows.map(({ rank }) => rank);
+export const BATCH_BYTES = 256 * 1024;
 
 export const hasQueued = async (db: Queries) =>
   (await db.$count(searchQueue)) > 0;
@@ -53,9 +49,9 @@ const entriesFor = async (database: Turns, ranks: number[]) => {
 };
 
 const except = (entries: SearchEntry[], others: SearchEntry[]) => {
-  const byRank = new Map(others.map((other) => [other.rank, other]));
+  const known = byRank(others);
   return entries.filter(({ rank, shelf, tags, text }) => {
-    const other = byRank.get(rank);
+    const other = known.get(rank);
     return other?.text !== text || other.tags !== tags || other.shelf !== shelf;
   });
 };
@@ -72,7 +68,7 @@ const replace = async (db: Queries, stale: number[], fresh: SearchEntry[]) => {
   await db.delete(searchUnindexed).where(isAmong(searchUnindexed.rank, stale));
   await upsertAll(db, searchEntries, searchEntries.rank, fresh);
   await db.run(
-    sql`INSERT INTO ${searchUnindexed} SELECT value FROM json_each(${JSON.stringify(ranksOf(fresh))})`,
+    sql`INSERT INTO ${searchUnindexed} ${selectEach(ranksOf(fresh))}`,
   );
 };
 
@@ -101,7 +97,7 @@ const readQueue = (db: Queries) =>
 
 export const emptyQueue = async (database: Turns) => {
   for (let round = 0; ; round += 1) {
-    const batch = oneBatchOf(await database.read(readQueue));
+    const batch = rowsUpTo(BATCH_BYTES, await database.read(readQueue));
     const last = batch.at(-1);
     if (!last) return;
 

@@ -1,5 +1,5 @@
 // A lookup in FTS5's query language. It may find too many clips, but never too few.
-import type { Lookup } from "@jackdaw/common/search/close";
+import type { Lookup } from "@jackdaw/common/search/search";
 import { nearnessOf } from "@jackdaw/common/search/spread";
 import { INSIDE, WHOLE, type Term } from "@jackdaw/common/search/term";
 import { withoutGaps, wordsIn } from "@jackdaw/common/search/words";

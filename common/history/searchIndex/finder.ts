@@ -5,7 +5,6 @@ import {
   closeSearchFor,
   FEW_MATCHES,
   wordsToRespell,
-  type Lookup,
 } from "@jackdaw/common/search/close";
 import {
   bestClose,
@@ -18,7 +17,11 @@ import {
   type Placed,
   type Result,
 } from "@jackdaw/common/search/results";
-import type { Search } from "@jackdaw/common/search/search";
+import {
+  exactLookups,
+  type Lookup,
+  type Search,
+} from "@jackdaw/common/search/search";
 import { BEGINNING, INSIDE } from "@jackdaw/common/search/term";
 import type { Candidates } from "./candidates";
 import { wordsLike } from "./vocabulary";
@@ -59,10 +62,7 @@ const findExact = async (
     exactResult(search, placed, text),
   );
   add(unindexed);
-  const lookups = search.grades.map((grade) => ({
-    ...grade,
-    terms: search.sequence,
-  }));
+  const lookups = exactLookups(search);
 
   /** How many places of the page a clip from here on could still take. */
   const roomAfter = (grade: number, item: Placed) =>

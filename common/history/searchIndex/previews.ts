@@ -8,11 +8,8 @@ import { merged } from "@jackdaw/common/search/highlight";
 import type { Placed, Result } from "@jackdaw/common/search/results";
 import { searchFor } from "@jackdaw/common/search/search";
 import type { Span } from "@jackdaw/common/search/term";
-import { summaryColumns } from "../rows";
+import { byRank, summaryColumns } from "../rows";
 import { clips } from "../tables";
-
-const byRank = <Row extends { rank: number }>(rows: Row[]) =>
-  new Map(rows.map((row) => [row.rank, row]));
 
 const readTexts = (db: Queries, ranks: number[]) =>
   db

@@ -1,10 +1,10 @@
 // The words of all indexed clips, among which close matches look for what was meant.
+import { selectEach } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
 import { tailsOf } from "@jackdaw/common/search/spellings";
 import { sql } from "drizzle-orm";
 
-const each = (words: string[]) =>
-  sql`SELECT value FROM json_each(${JSON.stringify([...new Set(words)])})`;
+const each = (words: string[]) => selectEach([...new Set(words)]);
 
 export const addWords = (db: Queries, words: string[]) =>
   db.run(sql`INSERT OR IGNORE INTO search_vocabulary ${each(words)}`);

@@ -53,7 +53,6 @@ export const desktop = {
   },
   list: {
     loading: "Loading your clips…",
-    retry: "Try again",
     empty: "Nothing copied yet",
     emptyHint: "Copy something in any app, and it appears here.",
     locked: "Needs Pro",
@@ -66,7 +65,6 @@ export const desktop = {
     copy: "Copy",
     scroll: "Scroll clip",
     close: "Close",
-    back: "Back",
   },
   paste: {
     noWindow: "Copied. There is no window to paste into.",
@@ -117,14 +115,11 @@ export const desktop = {
     folderHint: "Any folder that your cloud drive keeps in step.",
     chooseFolder: "Choose…",
     folderDialog: "Choose a folder for Jackdaw to sync through",
-    clear: "Clear history",
     clearHint:
       "Deletes the clips on this computer, and their copies wherever you sync.",
     clearStart: "Clear…",
     clearWarning: "This cannot be undone.",
     keepPins: "Keep pins",
-    cancel: "Cancel",
-    cleared: "History cleared",
     pro: "Jackdaw Pro is active",
     proHint: "Full history, images, files and unlimited pins.",
     free: "Jackdaw Pro is not active",

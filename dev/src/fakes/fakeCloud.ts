@@ -80,3 +80,10 @@ export const createFakeCloud = ({
 
   return { controls, placeFor, wipe };
 };
+
+/** A chosen folder that is always in reach. */
+export const folderPlace = (folder: Folder): CloudPlace => ({
+  kind: "folder",
+  open: () => Promise.resolve(folder),
+  connect: () => Promise.resolve(true),
+});

@@ -28,6 +28,16 @@ const parse = (marked: string) => {
   };
 };
 
+export const UPRIGHT_PHONE = {
+  hasFullAccess: true,
+  isDeviceLocked: false,
+  needsGlobeKey: false,
+  needsHideKey: false,
+  isDark: false,
+  isTablet: false,
+  isLandscape: false,
+};
+
 const ignore = () => undefined;
 
 interface PhoneOptions {
@@ -112,13 +122,7 @@ export const createFakePhone = ({
     copy: clipboard.copy,
     show: ({ traits = {}, ...facts }: SessionFacts = {}) =>
       sessions.show({
-        hasFullAccess: true,
-        isDeviceLocked: false,
-        needsGlobeKey: false,
-        needsHideKey: false,
-        isDark: false,
-        isTablet: false,
-        isLandscape: false,
+        ...UPRIGHT_PHONE,
         ...facts,
         traits: { ...PROSE, capitalization: "none", ...traits },
         context: begin(),

@@ -1,11 +1,25 @@
+import { createCopyListener } from "@jackdaw/keyboard/src/engine/clips/everyCopy";
 import { createStore } from "zustand";
-import { watchClipboard } from "../browser/clipboardWatch";
+import { latest, watchClipboard } from "../browser/clipboardWatch";
 import { holdLock } from "../browser/webLock";
-import { announceCopies } from "../device/copies";
 import { createDevice, type Device } from "../device/device";
+import { PROSE } from "../keyboard/domField";
 import { runErrand } from "./errands";
 import { followHardwareKeys } from "./hardwareKeys";
 import type { NoticeText } from "./Notice";
+
+/** Tells the current keyboard of each copy, as Android does, for as long as the page lives. */
+const announceCopies = ({ system, keyboard }: Device) => {
+  const hear = createCopyListener(keyboard);
+
+  latest.subscribe((copy, before) => {
+    const { isKeyboardEnabled, isKeyboardCurrent, isLocked } =
+      system.getState();
+    const isNew = copy.changeCount !== before.changeCount;
+    if (isNew && isKeyboardEnabled && isKeyboardCurrent)
+      void hear({ traits: PROSE, isDeviceLocked: isLocked });
+  });
+};
 
 /** Switches the phone on. Until it runs, a notice may say what it waits for. */
 export const launch = () => {

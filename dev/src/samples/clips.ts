@@ -1,3 +1,4 @@
+import { capitalize } from "@jackdaw/keyboard/src/engine/language/spelling";
 import { createDice, type Dice } from "./dice";
 
 const list = (items: string) => items.split("|");
@@ -33,18 +34,16 @@ const SYLLABLES = list(
   "al|der|bri|mor|ven|ash|tor|lin|wick|ham|ford|sel|kir|by|dun|el|mar|ton|os|ley|fen|gar|holt|ing|quar|ry|stan|thorp|ul|wyn|zen|pre|cot|nor|bex|jar",
 );
 
-const capitalized = (text: string) =>
-  text.charAt(0).toUpperCase() + text.slice(1);
 const several = (count: number, make: () => string) =>
   Array.from({ length: count }, make);
 const slug = (text: string) => text.toLowerCase().replaceAll(" ", "-");
 
 /** Made-up place names give a history the long tail of rare words that real ones have. */
 const place = ({ between, pick }: Dice) =>
-  capitalized(several(between(2, 3), () => pick(SYLLABLES)).join(""));
+  capitalize(several(between(2, 3), () => pick(SYLLABLES)).join(""));
 
 const errand = (dice: Dice) =>
-  `${capitalized(dice.pick(VERBS))} the ${place(dice)} ${dice.pick(THINGS)} ${dice.pick(WHENS)}.`;
+  `${capitalize(dice.pick(VERBS))} the ${place(dice)} ${dice.pick(THINGS)} ${dice.pick(WHENS)}.`;
 
 const paragraph = (dice: Dice, sentences: number) =>
   several(sentences, () => errand(dice)).join(" ");

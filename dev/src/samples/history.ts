@@ -3,7 +3,7 @@ import { textContent } from "@jackdaw/common/clips/content";
 import type { History, LibraryContext } from "@jackdaw/common/history";
 
 const DEVICES = ["Phone", "Desktop", "Phone", "Tablet", "Desktop"];
-const GAP_MS = 23 * 60_000;
+export const GAP_MS = 23 * 60_000;
 const BATCH = 2_000;
 
 /** Fills a library as if the texts had been copied over time, the first of them most recently. */

@@ -1,3 +1,4 @@
+import { capitalize } from "@jackdaw/keyboard/src/engine/language/spelling";
 import { createDice, type Dice } from "./dice";
 import { ALPHANUMERIC, DIGITS, draw, LOWER, UPPER } from "./passwords";
 
@@ -65,7 +66,7 @@ const fill = (dice: Dice, template: string) =>
     return (
       {
         w: word,
-        W: word.charAt(0).toUpperCase() + word.slice(1),
+        W: capitalize(word),
         U: word.toUpperCase(),
         r: dice.pick(ROUTERS),
       }[slot] ?? draw(dice, ALPHABETS[slot] ?? "", Number(length))

@@ -1,5 +1,5 @@
-import type { TypingStat } from "@jackdaw/common/insights/typingStat";
-import { dayOf, daysOfWeek } from "@jackdaw/common/insights/week";
+import { daysOfWeek } from "@jackdaw/common/insights/report";
+import { dayOf, type TypingStat } from "@jackdaw/common/insights/typingStat";
 import { createDice } from "./dice";
 
 /** For each word, how many of its gaps between keys fall in each bucket. */

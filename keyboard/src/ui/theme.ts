@@ -1,6 +1,7 @@
 import { palettes, type Palette } from "@jackdaw/common/theme/palette";
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
+import type { Frame } from "../contracts/host";
 import { BAR_HEIGHT } from "../engine/layout/heights";
 
 /** Half the space between two keys, tiles or chips, in points. */
@@ -40,3 +41,6 @@ export const layout = StyleSheet.create({
   clipped: { overflow: "hidden" },
   hidden: { display: "none" },
 });
+
+export const placeAt = ({ x, y, width, height }: Frame) =>
+  ({ position: "absolute", left: x, top: y, width, height }) as const;

@@ -1,6 +1,6 @@
 import { createCapture } from "@jackdaw/common/capture/capture";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
-import { fileProblem } from "@jackdaw/common/clips/tier";
+import { readIfAllowed } from "@jackdaw/common/clips/tier";
 import type { CopyOutcome } from "@jackdaw/desktop/src/contracts/messages";
 import type { History } from "../history/history";
 import { FOLDER_TYPE } from "../platform/copiedFiles";
@@ -35,12 +35,10 @@ export const takeOffer = async (
 
   // The bytes are read while they are still on offer, and only if they can be kept.
   const saveFile = async ({ read, ...file }: IncomingFile) => {
-    const announcedProblem = fileProblem(isPro(), file.byteSize);
-    if (announcedProblem) return announcedProblem;
-
-    const bytes = await read().catch(() => null);
-    const problem = bytes && fileProblem(isPro(), bytes.length);
-    if (problem) return problem;
+    const bytes = await readIfAllowed(isPro(), { ...file, read }).catch(
+      () => null,
+    );
+    if (typeof bytes === "string") return bytes;
 
     if (bytes) await saver.saveFile(file, bytes, app);
     else
@@ -61,7 +59,7 @@ export const takeOffer = async (
       readFiles: async () => (offer.isReplaced() ? [] : offer.readFiles()),
     },
     // Only changes are reported, so there is no unchanged clipboard to tell apart.
-    lastCapture: { get: () => null, set: () => Promise.resolve() },
+    lastCapture: { set: () => Promise.resolve() },
     saveText,
     saveFile,
     faults,

@@ -17,7 +17,6 @@ const CATCH_UP_MS = 3_000;
 
 const NOTHING_TO_TELL = new Set<CopyOutcome>([
   "saved",
-  "unchanged",
   "empty",
   "changedWhileReading",
 ]);
@@ -86,8 +85,7 @@ export const watchClipboard = ({
     const wasWaiting = saver.drop(text);
     if ((await core.eraseCleared(text)) || wasWaiting) {
       erasedText.setState(text);
-      forgetting.cancel();
-      forgetting.ringWithin(SECOND_THOUGHTS_MS);
+      forgetting.ringAfter(SECOND_THOUGHTS_MS);
     }
   };
 

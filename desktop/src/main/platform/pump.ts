@@ -1,3 +1,4 @@
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 
 const BUSY_TURN_MS = 1;
@@ -11,19 +12,14 @@ export const createPump = (
   restingTurnMs: () => number,
 ) => {
   let busyTurnsLeft = 0;
-  let cancel: (() => void) | undefined;
 
-  const schedule = () => {
-    cancel?.();
-    cancel = clock.after(
-      busyTurnsLeft > 0 ? BUSY_TURN_MS : restingTurnMs(),
-      () => {
-        busyTurnsLeft -= 1;
-        schedule();
-        turn();
-      },
-    );
-  };
+  const alarm = createAlarm(clock, () => {
+    busyTurnsLeft -= 1;
+    schedule();
+    turn();
+  });
+  const schedule = () =>
+    alarm.ringAfter(busyTurnsLeft > 0 ? BUSY_TURN_MS : restingTurnMs());
 
   const hurry = () => {
     const wasResting = busyTurnsLeft <= 0;

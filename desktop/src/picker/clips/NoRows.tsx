@@ -35,7 +35,7 @@ export const NoRows = () => {
     return (
       <Message icon={mdiAlertCircleOutline} title={t("history.failed")}>
         <button className="pill" onClick={refresh}>
-          {t("desktop.list.retry")}
+          {t("app.retry")}
         </button>
       </Message>
     );

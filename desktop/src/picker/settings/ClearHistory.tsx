@@ -10,7 +10,7 @@ const Question = ({ onAnswered }: { onAnswered: () => void }) => {
   const clear = async () => {
     onAnswered();
     await main.clear({ keepPins });
-    toasts.show(t("desktop.settings.cleared"));
+    toasts.show(t("settings.clear.done"));
   };
 
   return (
@@ -24,7 +24,7 @@ const Question = ({ onAnswered }: { onAnswered: () => void }) => {
         {t("desktop.settings.keepPins")}
       </label>
       <button className="pill danger" onClick={() => attempt(clear())}>
-        {t("desktop.settings.clear")}
+        {t("settings.clear.title")}
       </button>
     </>
   );
@@ -36,12 +36,12 @@ export const ClearHistory = () => {
   // Cancel takes the place of the button that asked, so a double click clears nothing.
   return (
     <Setting
-      title={t("desktop.settings.clear")}
+      title={t("settings.clear.title")}
       detail={t(`desktop.settings.${isAsking ? "clearWarning" : "clearHint"}`)}
     >
       {isAsking && <Question onAnswered={() => setAsking(false)} />}
       <button className="pill" onClick={() => setAsking(!isAsking)}>
-        {t(`desktop.settings.${isAsking ? "cancel" : "clearStart"}`)}
+        {t(isAsking ? "app.cancel" : "desktop.settings.clearStart")}
       </button>
     </Setting>
   );

@@ -27,7 +27,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
       <header>
         <IconButton
           icon={mdiArrowLeft}
-          label={t("desktop.hint.back")}
+          label={t("app.back")}
           onClick={goBack}
           autoFocus
         />
@@ -58,7 +58,7 @@ export const SettingsPane = ({ status }: { status: Status }) => {
         <ExcludedApps status={status} />
         <FaultLog log={status.faults} />
       </div>
-      <Hints hints={{ Esc: t("desktop.hint.back") }} />
+      <Hints hints={{ Esc: t("app.back") }} />
     </div>
   );
 };

@@ -14,6 +14,7 @@ import { pressTogether } from "@jackdaw/desktop/src/main/platform/windows/pasteT
 import {
   activate,
   foregroundWindow,
+  messageNamed,
   user32,
 } from "@jackdaw/desktop/src/main/platform/windows/user32";
 import { channelsToStarter } from "./channels";
@@ -25,9 +26,6 @@ const findIn = user32<
 const send = user32<
   (window: Handle, message: number, room: number, text: Buffer | null) => number
 >("intptr_t SendMessageW(void *, uint, uintptr_t, void *)");
-const messageNamed = user32<(name: string) => number>(
-  "uint RegisterWindowMessageW(str16)",
-);
 
 const WM_GETTEXT = 0xd;
 const EVERY_WINDOW = 0xffffn;

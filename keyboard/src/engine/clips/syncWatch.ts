@@ -4,11 +4,11 @@ import {
   type SyncProgress,
 } from "@jackdaw/common/handoff/statusFiles";
 import { t } from "@jackdaw/common/translations/translate";
+import { millisecondsInMinute } from "date-fns/constants";
 import type { InboxHost } from "./guardedHost";
 
-const MINUTE_MS = 60_000;
 /** Sync that is no further behind than this needs no mention. */
-const FRESH_MS = 5 * MINUTE_MS;
+const FRESH_MS = 5 * millisecondsInMinute;
 
 const noteOn = ({ isOn, syncedAt }: SyncProgress, now: number) => {
   if (!isOn) return null;
@@ -32,7 +32,10 @@ export const createSyncWatch = ({
   return async () => {
     const progress = await syncFile.read(handoff);
     const now = clock.now();
-    if (progress?.isOn !== false && Math.abs(now - askedAt) >= MINUTE_MS) {
+    if (
+      progress?.isOn !== false &&
+      Math.abs(now - askedAt) >= millisecondsInMinute
+    ) {
       askedAt = now;
       requestRound();
     }

@@ -1,4 +1,4 @@
-import type { CloseSearch, Lookup } from "@jackdaw/common/search/close";
+import type { CloseSearch } from "@jackdaw/common/search/close";
 import {
   bestClose,
   closeResult,
@@ -8,7 +8,13 @@ import {
   type Placed,
   type Result,
 } from "@jackdaw/common/search/results";
-import type { Grade, Search } from "@jackdaw/common/search/search";
+import {
+  exactLookups,
+  isPhrase,
+  type Grade,
+  type Lookup,
+  type Search,
+} from "@jackdaw/common/search/search";
 import { vocabularyOf } from "@jackdaw/common/search/words";
 
 /** Keeps the best results of a scan from new to old, and knows what an older clip needs to join them. */
@@ -21,21 +27,16 @@ export interface Contest<Item> {
 }
 
 /** The sieve tells only a phrase from scattered terms. */
-const LOOSENESS = { asTyped: 0, phrase: 0, near: 1, anywhere: 1 };
-
 const covers = (loose: Grade, strict: Grade) =>
   loose.fit >= strict.fit &&
-  LOOSENESS[loose.spread] >= LOOSENESS[strict.spread] &&
+  (isPhrase(strict.spread) || !isPhrase(loose.spread)) &&
   (strict.isLiteral ?? !loose.isLiteral);
 
 export const exactContest = <Item extends Placed>(
   search: Search,
   limit: number,
 ): Contest<Item> => {
-  const graded = search.grades.map((grade) => ({
-    ...grade,
-    terms: search.sequence,
-  }));
+  const graded = exactLookups(search);
   const results: Result<Item>[] = [];
 
   return {

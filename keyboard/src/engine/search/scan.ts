@@ -1,13 +1,10 @@
-import {
-  closeSearchFor,
-  FEW_MATCHES,
-  type Lookup,
-} from "@jackdaw/common/search/close";
+import { closeSearchFor, FEW_MATCHES } from "@jackdaw/common/search/close";
 import { searchable } from "@jackdaw/common/search/fold";
 import { shelfOf } from "@jackdaw/common/search/results";
 import {
   GRADED_LENGTH,
   searchFor,
+  type Lookup,
   type Search,
 } from "@jackdaw/common/search/search";
 import type { Faults } from "@jackdaw/common/system/faultLog";

@@ -1,4 +1,4 @@
-import type { Lookup } from "@jackdaw/common/search/close";
+import { isPhrase, type Lookup } from "@jackdaw/common/search/search";
 import {
   escaped,
   INSIDE,
@@ -39,8 +39,7 @@ const needsOf = ({ terms, spellings, spread, fit, isLiteral }: Lookup) => {
     needs.push({ pattern: patternOf(source, fitting), words: [], rarity });
 
   const texts = terms.map(({ text }) => text);
-  const isPhrase = spread === "asTyped" || spread === "phrase";
-  if (isPhrase && terms.every(({ words }) => words.length > 0))
+  if (isPhrase(spread) && terms.every(({ words }) => words.length > 0))
     add(texts.map(sourceOf).join(`[^${LETTERS}]*?`), fit, Infinity);
   for (const { typed } of isLiteral ? terms : [])
     add(escaped(typed), INSIDE, typed.length + 1);

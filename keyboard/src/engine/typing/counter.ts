@@ -1,15 +1,16 @@
 import {
+  dayOf,
   INTERVAL_EDGES_MS,
   PAUSE_MS,
   typingStatSchema,
   type TypingStat,
 } from "@jackdaw/common/insights/typingStat";
+import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { TextFolder } from "@jackdaw/common/system/ports";
 import { createQueue } from "@jackdaw/common/system/tasks";
-import { formatISO } from "date-fns/formatISO";
 import * as z from "zod/mini";
 
 const FILE = "typing-counts.json";
@@ -63,7 +64,7 @@ export const createCounter = (
   const inTurn = createQueue();
   let unstored: TypingStat[] = [];
   let lastKeyAt = -Infinity;
-  let cancelRest: (() => void) | undefined;
+  const alarm = createAlarm(clock, () => void flush());
 
   const store = async () => {
     const storing = unstored;
@@ -84,7 +85,7 @@ export const createCounter = (
 
   /** Stores the counts and hands them to the app. What cannot be stored waits for the next try. */
   const flush = () => {
-    cancelRest?.();
+    alarm.cancel();
     return inTurn(async () => {
       const days = await store();
       if (days.length === 0) return;
@@ -98,10 +99,9 @@ export const createCounter = (
   };
 
   const record = (counts: Partial<TypingStat>) => {
-    const today = formatISO(clock.now(), { representation: "date" });
+    const today = dayOf(clock.now());
     unstored = totalByDay([...unstored, { ...emptyDay(today), ...counts }]);
-    cancelRest?.();
-    cancelRest = clock.after(REST_MS, () => void flush());
+    alarm.ringAfter(REST_MS);
   };
 
   return {

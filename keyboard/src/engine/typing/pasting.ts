@@ -55,8 +55,7 @@ export const createPasting = (
       editor.replace(paste.text ? "" : typed, slice);
       if (paste.text.length <= LONGEST_UNDO[platform]) paste.text += slice;
       typing.last = { kind: "paste", paste };
-      check.cancel();
-      check.ringWithin(CHECK_MS);
+      check.ringAfter(CHECK_MS);
     };
   };
 

@@ -9,8 +9,7 @@ import { shiftKey } from "@jackdaw/keyboard/src/engine/text/casing";
 import { StyleSheet, View } from "react-native";
 import { useView } from "../context";
 import { Label } from "../parts/Label";
-import { GUTTER, layout, themed } from "../theme";
-import { placeAt } from "./frames";
+import { GUTTER, layout, placeAt, themed } from "../theme";
 import { Trail } from "./Trail";
 
 const useStyles = themed((colors) => ({

@@ -4,8 +4,8 @@ import { isLetterKey } from "@jackdaw/keyboard/src/engine/layout/key";
 import { isSearching, type ViewState } from "@jackdaw/keyboard/src/state/view";
 import { Platform, View, type ViewProps } from "react-native";
 import { useModel, useView } from "../context";
+import { placeAt } from "../theme";
 import { faceOf, gesturesOf } from "./describeKey";
-import { placeAt } from "./frames";
 import { KeyCap } from "./KeyCap";
 import type { Responder } from "./responder";
 

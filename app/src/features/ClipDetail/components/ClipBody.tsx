@@ -1,4 +1,8 @@
+import { namingLook } from "@jackdaw/app/src/common/clips/appearance";
+import { useClipActions } from "@jackdaw/app/src/common/clips/useClipActions";
 import { PillButton } from "@jackdaw/app/src/common/components/PillButton";
+import { Row } from "@jackdaw/app/src/common/components/Row";
+import { Section } from "@jackdaw/app/src/common/components/Section";
 import {
   EmptyState,
   ErrorState,
@@ -7,13 +11,28 @@ import {
 import { useIsPro } from "@jackdaw/app/src/common/hooks/useIsPro";
 import { useOpenLink } from "@jackdaw/app/src/common/hooks/useOpenLink";
 import { useAppNavigation } from "@jackdaw/app/src/common/routes";
+import type { ClipSummary } from "@jackdaw/common/clips/clip";
 import { openableUrl } from "@jackdaw/common/clips/link";
 import { isLocked } from "@jackdaw/common/clips/tier";
 import { t } from "@jackdaw/common/translations/translate";
 import type { useClip } from "../services/useClip";
 import { ContentCard } from "./ContentCard";
 import { FindChips } from "./FindChips";
-import { NameRow } from "./NameRow";
+
+const NameRow = ({ clip }: { clip: ClipSummary }) => {
+  const { rename } = useClipActions();
+  const { icon, label } = namingLook(clip.name);
+  return (
+    <Section>
+      <Row
+        icon={icon}
+        title={clip.name ?? label}
+        description={clip.name === null ? undefined : label}
+        onPress={() => rename(clip)}
+      />
+    </Section>
+  );
+};
 
 interface ClipBodyProps {
   query: ReturnType<typeof useClip>;

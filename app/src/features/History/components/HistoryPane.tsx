@@ -6,6 +6,7 @@ import {
 } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { ToastArea } from "@jackdaw/app/src/common/components/ToastArea";
 import { useIsLow } from "@jackdaw/app/src/common/hooks/screenSize";
+import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { FaultBanner } from "@jackdaw/app/src/features/Settings";
 import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
@@ -13,16 +14,30 @@ import { t } from "@jackdaw/common/translations/translate";
 import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { useFirstPins } from "../services/usePinOrder";
 import { useSaving } from "../services/useSaving";
 import { useStylesHistoryScreen } from "../styles/useStylesHistoryScreen";
 import type { PaneProps } from "./Clips";
 import { FilterChips } from "./FilterChips";
 import { IndexingNote } from "./IndexingNote";
 import { PasteButton } from "./PasteButton";
-import { PinOrderButton } from "./PinOrderButton";
 import { Results } from "./Results";
 import { SearchField } from "./SearchField";
 import { SelectionActions, SelectionHeader } from "./SelectionBars";
+
+/** Shows once there is a second pin. */
+const PinOrderButton = () => {
+  const navigation = useAppNavigation();
+  if (!useFirstPins(1).data?.next) return null;
+
+  return (
+    <HeaderButton
+      icon="swap-vertical"
+      label={t("pinOrder.title")}
+      onPress={() => navigation.navigate("PinOrder")}
+    />
+  );
+};
 
 const Header = ({ search }: Pick<PaneProps, "search">) => {
   const styles = useStylesHistoryScreen();

@@ -1,7 +1,7 @@
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 
 /** Any app or web page can open a link, so none takes input or changes a setting. */
-export const isSaveLink = (url: string) => /^jackdaw:\/\/save\/?$/i.test(url);
+const SAVE_LINK = /^jackdaw:\/\/save\/?$/i;
 
 /** Android's closed tray opens this. */
 const FULL_ACCESS_LINK = "jackdaw://full-access";
@@ -22,7 +22,7 @@ export const followLinks = (
   const stopLifecycle = lifecycle.onChange(saveIfReady);
   const stopLinks = links.onIncoming((url) => {
     if (url === FULL_ACCESS_LINK) showFullAccess();
-    isAsked ||= isSaveLink(url);
+    isAsked ||= SAVE_LINK.test(url);
     saveIfReady();
   });
   return () => {

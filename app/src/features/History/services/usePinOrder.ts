@@ -26,12 +26,8 @@ export const usePinOrder = () => {
   const { data, isError, refetch } = useFirstPins(limit);
   const pins = data?.clips;
 
-  const store = async (
-    pin: ClipSummary,
-    toIndex: number,
-    order: ClipSummary[],
-  ) => {
-    const above = order.filter(({ id }) => id !== pin.id)[toIndex - 1];
+  const store = async (pin: ClipSummary, toIndex: number) => {
+    const above = pins?.filter(({ id }) => id !== pin.id)[toIndex - 1];
     if ((await library.movePin(pin.id, above?.id ?? null)) === "gone")
       toasts.show(t("pinOrder.changed"));
     else
@@ -47,7 +43,7 @@ export const usePinOrder = () => {
     showMore: data?.next && (() => setLimit(limit + PINS_AT_A_TIME)),
     failedMoves,
     move: (pin: ClipSummary, toIndex: number) =>
-      void store(pin, toIndex, pins ?? []).catch(() => {
+      void store(pin, toIndex).catch(() => {
         toasts.showFailure();
         setFailedMoves((count) => count + 1);
       }),

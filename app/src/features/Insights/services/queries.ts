@@ -1,6 +1,6 @@
 import { useNow } from "@jackdaw/app/src/common/hooks/useNow";
 import { useServices } from "@jackdaw/app/src/common/services/context";
-import { dayOf } from "@jackdaw/common/insights/week";
+import { dayOf } from "@jackdaw/common/insights/typingStat";
 import type { Subscribe } from "@jackdaw/common/system/signal";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";

@@ -4,7 +4,7 @@ import koffi from "koffi";
 import { library, type Handle } from "../ffi";
 import type { TrayMenu } from "../platform";
 import type { MessageWindow } from "./messageWindow";
-import { user32 } from "./user32";
+import { messageNamed, user32 } from "./user32";
 
 const NOTIFYICONDATAW = koffi.struct("NOTIFYICONDATAW", {
   cbSize: "uint32",
@@ -39,9 +39,6 @@ const createIcon = user32<
   ) => Handle
 >(
   "void *CreateIconFromResourceEx(void *, uint32, int, uint32, int, int, uint)",
-);
-const messageNamed = user32<(name: string) => number>(
-  "uint RegisterWindowMessageW(str16)",
 );
 
 /** Explorer broadcasts this when it starts, by when it knows of no earlier icon. */

@@ -3,6 +3,9 @@ import { waitUntil } from "../waitUntil";
 
 export const user32 = library("user32.dll");
 
+export const messageNamed = user32<(name: string) => number>(
+  "uint RegisterWindowMessageW(str16)",
+);
 export const foregroundWindow = user32<() => Handle>(
   "void *GetForegroundWindow()",
 );
