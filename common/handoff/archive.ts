@@ -38,7 +38,7 @@ export const longTextNames = (clips: readonly SharedClip[]) =>
 
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
-/** The app's side of the archive, for one round. A file there is named for its content, and so is written once. */
+/** The app's side of the archive, for one publishing. A file there is named for its content, and so is written once. */
 export const openArchive = async ({
   archive: folder,
   library,

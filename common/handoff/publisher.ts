@@ -4,22 +4,13 @@ import type { Queries } from "../database/connection";
 import { isAnyScanned, pinsAndNewest } from "../history";
 import { longTextNames, openArchive } from "./archive";
 import type { HandoffContext } from "./context";
-import {
-  chunkFile,
-  INLINE_TEXT_BYTES,
-  isLeftByVersion1,
-  publishedCount,
-  snapshotFile,
-  thumbnailFile,
-  type SharedClip,
-  type Snapshot,
-} from "./snapshot";
+import { catalogFile } from "./searchFile";
+import { createSearchFileWriter, hasOutdatedSearchFile } from "./searchFileWriter";
+import { chunkFile, INLINE_TEXT_BYTES, isLeftByVersion1, publishedCount, snapshotFile, thumbnailFile, type SharedClip, type Snapshot } from "./snapshot";
 import { inboxReceipts } from "./tables";
-import { catalogFile } from "./volume";
-import { createVolumeWriter, hasOutdatedVolume } from "./volumeWriter";
 
-/** The first volumes of a long history take many rounds, so that nobody waits for all of them. */
-const VOLUMES_MS = 1_000;
+/** A long history's first search files are published in parts, so that nobody waits for all of them. */
+const SEARCH_FILES_MS = 1_000;
 
 const takeSnapshot = async (
   db: Queries,
@@ -57,14 +48,14 @@ export const createPublisher = (context: PublisherContext) => {
   let undrawn: SharedClip[] = [];
   let unscannedIds: string[] = [];
 
-  /** False if some volumes are left for another round. */
+  /** False if some search files are left for the next call. */
   const publish = async () => {
     const isPro = context.isPro();
     const { clips, ...facts } = await database.read((db) =>
       takeSnapshot(db, { isPro, deviceName }),
     );
     const archive = await openArchive(context);
-    const volumes = createVolumeWriter(database, archive);
+    const searchFiles = createSearchFileWriter(database, archive);
     const images = isPro ? clips.filter(({ kind }) => kind === "image") : [];
     const thumbnailOf = ({ hash }: SharedClip) => thumbnailFile(hash).name;
     undrawn = images.filter((image) => !archive.has(thumbnailOf(image)));
@@ -72,14 +63,14 @@ export const createPublisher = (context: PublisherContext) => {
       .filter(({ finds }) => isPro && !finds)
       .map(({ id }) => id);
 
-    const sweep = async (ofVolumes: string[]) => {
+    const sweep = async (ofSearchFiles: string[]) => {
       const { chunks = [] } = (await snapshotFile.read(folder)) ?? {};
       await archive.removeAllBut([
         catalogFile.name,
         ...chunks.map((hash) => chunkFile(hash).name),
         ...longTextNames(clips),
         ...images.map(thumbnailOf),
-        ...ofVolumes,
+        ...ofSearchFiles,
       ]);
     };
 
@@ -89,18 +80,18 @@ export const createPublisher = (context: PublisherContext) => {
       for (const name of (await folder.list()).filter(isLeftByVersion1))
         await folder.remove(name);
 
-      const until = clock.now() + VOLUMES_MS;
-      if (!isPro) await volumes.dropAll();
-      while (isPro && (await volumes.rewriteNext()) && clock.now() < until);
+      const until = clock.now() + SEARCH_FILES_MS;
+      if (!isPro) await searchFiles.dropAll();
+      while (isPro && (await searchFiles.rewriteNext()) && clock.now() < until);
 
-      const { catalog, files, outdatedFiles } = await volumes.current();
+      const { catalog, files, outdatedFiles } = await searchFiles.current();
       await catalogFile.update(context.archive, catalog);
-      // Most files of an outdated volume will serve it again, in the round that follows at once.
+      // Most chunks of an outdated search file will serve it again, in the call that follows at once.
       await sweep([...files, ...outdatedFiles]);
       return catalog.isComplete;
     } catch (error) {
       // A full disk must not keep a deleted text.
-      await sweep((await volumes.current()).files);
+      await sweep((await searchFiles.current()).files);
       throw error;
     }
   };
@@ -109,7 +100,7 @@ export const createPublisher = (context: PublisherContext) => {
   const lacksFinds = () =>
     database.read(
       async (db) =>
-        (await hasOutdatedVolume(db)) || isAnyScanned(db, unscannedIds),
+        (await hasOutdatedSearchFile(db)) || isAnyScanned(db, unscannedIds),
     );
 
   /** Slow, so it follows the snapshot and gives way to the next one. */

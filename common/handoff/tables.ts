@@ -8,8 +8,8 @@ export const inboxReceipts = sqliteTable(
 );
 
 /** How the history is divided for the keyboard's search. Empty on a desktop, and without Pro. */
-export const volumes = sqliteTable("volumes", {
-  /** It holds the clips from this rank up to the next volume's. */
+export const searchFiles = sqliteTable("search_files", {
+  /** It holds the clips from this rank up to the next search file's. */
   firstRank: integer("first_rank").primaryKey(),
   /** To its clips, since it was written. */
   changes: integer("changes").notNull(),

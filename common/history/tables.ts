@@ -109,7 +109,7 @@ const entryColumns = () => ({
   tags: text("tags").notNull(),
   /** The clip's `searchable` text. */
   text: text("text").notNull(),
-  shelf: integer("shelf").notNull().default(1),
+  priority: integer("priority").notNull().default(1),
 });
 
 /**

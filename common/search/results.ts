@@ -16,8 +16,8 @@ export const MOST_CLOSE_MATCHES = 10;
 /** In bytes: up to a few sentences, and up to a page. Anything longer is a document. */
 const LENGTHS = [400, 4_000];
 
-/** Among clips that match equally well, a lower shelf comes first: short ones, and of those the pins. */
-export const shelfOf = ({
+/** Orders the clips that match equally well, from 0: short ones first, and of those the pins. */
+export const priorityOf = ({
   kind,
   byteSize,
   pinnedAt,
@@ -26,7 +26,7 @@ export const shelfOf = ({
   Number(pinnedAt === null);
 
 export interface Placed {
-  shelf: number;
+  priority: number;
   /** Greater for a newer clip. */
   rank: number;
 }
@@ -70,7 +70,7 @@ export const closeResult = <Item extends Placed>(
     search.terms.length > 1 &&
     search.grades[result.grade]?.spread === "anywhere";
   const doubt = isScattered
-    ? (SCATTER_COSTS[Math.floor(item.shelf / 2)] ?? 0)
+    ? (SCATTER_COSTS[Math.floor(item.priority / 2)] ?? 0)
     : 0;
   return { ...result, ...reading, cost: reading.cost + doubt, isClose: true };
 };
@@ -78,7 +78,7 @@ export const closeResult = <Item extends Placed>(
 type Graded = Pick<Result<Placed>, "grade" | "item">;
 
 export const compareExact = (a: Graded, b: Graded) =>
-  a.grade - b.grade || a.item.shelf - b.item.shelf || b.item.rank - a.item.rank;
+  a.grade - b.grade || a.item.priority - b.item.priority || b.item.rank - a.item.rank;
 
 /** The best few. The fewer clips a query finds without some word, the likelier that was the wrong one. */
 export const bestClose = <Item extends Placed>(results: Result<Item>[]) => {

@@ -38,7 +38,7 @@ const countBits = (bits: number): number =>
   bits === 0 ? 0 : 1 + countBits(bits & (bits - 1));
 
 /** Of the spellings that start with another letter than the word does, all that follows that letter. */
-export const tailsOf = (word: string) => [
+export const pastFirstLetter = (word: string) => [
   word,
   word.slice(1),
   word.slice(2),
@@ -47,7 +47,7 @@ export const tailsOf = (word: string) => [
 
 /**
  * The words of a vocabulary that may have been meant, likeliest first. Each starts with the typed
- * word's letter, or else has one of its `tailsOf`.
+ * word's letter, or else goes on as in `pastFirstLetter`.
  */
 export const spellingsOf = (
   typed: string,

@@ -78,14 +78,14 @@ CREATE TABLE `search_retired` (
 	`rank` integer PRIMARY KEY NOT NULL,
 	`tags` text NOT NULL,
 	`text` text NOT NULL,
-	`shelf` integer DEFAULT 1 NOT NULL
+	`priority` integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `search_unindexed` (
 	`rank` integer PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
-ALTER TABLE `search_entries` ADD `shelf` integer DEFAULT 1 NOT NULL;
+ALTER TABLE `search_entries` ADD `priority` integer DEFAULT 1 NOT NULL;
 --> statement-breakpoint
 CREATE INDEX `clips_by_device` ON `clips` (`source_device`) WHERE deleted_at IS NULL;
 --> statement-breakpoint
@@ -114,7 +114,7 @@ INSERT INTO search_letters (search_letters, rank) VALUES ('secure-delete', 1);
 --> statement-breakpoint
 CREATE TABLE search_vocabulary (word text PRIMARY KEY NOT NULL) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX search_vocabulary_by_tail ON search_vocabulary (substr(word, 2));
+CREATE INDEX search_vocabulary_past_first_letter ON search_vocabulary (substr(word, 2));
 --> statement-breakpoint
 -- A code is now found in its clip's text, whatever gaps that has.
 DROP TRIGGER find_added;
@@ -128,36 +128,36 @@ END;
 
 -- THE KEYBOARD'S ARCHIVE
 
-CREATE TABLE `volumes` (
+CREATE TABLE `search_files` (
 	`first_rank` integer PRIMARY KEY NOT NULL,
 	`changes` integer NOT NULL,
 	`hash` text,
 	`files` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TRIGGER volume_gained_clip AFTER INSERT ON clips WHEN new.deleted_at IS NULL BEGIN
-  UPDATE volumes SET changes = changes + 1
-  WHERE first_rank = (SELECT max(first_rank) FROM volumes WHERE first_rank <= new.rank);
+CREATE TRIGGER search_file_gained_clip AFTER INSERT ON clips WHEN new.deleted_at IS NULL BEGIN
+  UPDATE search_files SET changes = changes + 1
+  WHERE first_rank = (SELECT max(first_rank) FROM search_files WHERE first_rank <= new.rank);
 END;
 --> statement-breakpoint
-CREATE TRIGGER volume_lost_clip AFTER DELETE ON clips WHEN old.deleted_at IS NULL BEGIN
-  UPDATE volumes SET changes = changes + 1
-  WHERE first_rank = (SELECT max(first_rank) FROM volumes WHERE first_rank <= old.rank);
+CREATE TRIGGER search_file_lost_clip AFTER DELETE ON clips WHEN old.deleted_at IS NULL BEGIN
+  UPDATE search_files SET changes = changes + 1
+  WHERE first_rank = (SELECT max(first_rank) FROM search_files WHERE first_rank <= old.rank);
 END;
 --> statement-breakpoint
-CREATE TRIGGER volume_clip_changed AFTER UPDATE OF rank, hash, file_name, name, pinned_at, deleted_at ON clips
+CREATE TRIGGER search_file_clip_changed AFTER UPDATE OF rank, hash, file_name, name, pinned_at, deleted_at ON clips
 WHEN (old.rank, old.hash, old.file_name, old.name, old.pinned_at IS NULL, old.deleted_at IS NULL)
   IS NOT (new.rank, new.hash, new.file_name, new.name, new.pinned_at IS NULL, new.deleted_at IS NULL)
 BEGIN
-  UPDATE volumes SET changes = changes + 1 WHERE first_rank IN (
-    (SELECT max(first_rank) FROM volumes WHERE first_rank <= old.rank),
-    (SELECT max(first_rank) FROM volumes WHERE first_rank <= new.rank)
+  UPDATE search_files SET changes = changes + 1 WHERE first_rank IN (
+    (SELECT max(first_rank) FROM search_files WHERE first_rank <= old.rank),
+    (SELECT max(first_rank) FROM search_files WHERE first_rank <= new.rank)
   );
 END;
 --> statement-breakpoint
--- Clips are scanned from new to old, so a volume is rewritten once, when its last clip has its finds.
-CREATE TRIGGER volume_scanned AFTER UPDATE OF is_scanned_for_finds ON clips WHEN new.is_scanned_for_finds BEGIN
-  UPDATE volumes SET changes = changes + 1
-  WHERE first_rank = (SELECT max(first_rank) FROM volumes WHERE first_rank <= new.rank)
+-- Clips are scanned from new to old, so a search file is rewritten once, when its last clip has its finds.
+CREATE TRIGGER search_file_scanned AFTER UPDATE OF is_scanned_for_finds ON clips WHEN new.is_scanned_for_finds BEGIN
+  UPDATE search_files SET changes = changes + 1
+  WHERE first_rank = (SELECT max(first_rank) FROM search_files WHERE first_rank <= new.rank)
     AND first_rank > ifnull((SELECT max(rank) FROM clips WHERE NOT is_scanned_for_finds AND rank < new.rank), -1);
 END;

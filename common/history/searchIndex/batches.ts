@@ -25,13 +25,13 @@ const prepareTokens = async (entries: SearchEntry[]) => {
   // FTS5 writes a new segment whenever a row id is lower than the last.
   const rows = await Promise.all(
     [...entries]
-      .sort((a, b) => a.shelf - b.shelf || b.rank - a.rank)
+      .sort((a, b) => a.priority - b.priority || b.rank - a.rank)
       .map(async (entry) => ({ ...entry, ...(await tokensOf(entry)) })),
   );
 
   const give = async (db: Queries, command: "delete" | null) => {
     for (const name of TABLES) {
-      const values = rows.map((row) => [row.shelf, row.rank, row[name]]);
+      const values = rows.map((row) => [row.priority, row.rank, row[name]]);
       await db.run(sql`
         INSERT INTO ${tableOf(name)} (${tableOf(name)}, rowid, tokens)
         SELECT ${command}, ${rowIdOf(sql`value ->> 0`, sql`value ->> 1`)}, value ->> 2

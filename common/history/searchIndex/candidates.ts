@@ -31,11 +31,11 @@ export const candidatesIn = (db: Queries, filter: ClipFilter) => {
 
   const read = async (source: SQL, text = sql`entry.text`) => {
     const rows = await db.values<[number, number, string]>(
-      sql`SELECT entry.rank, entry.shelf, ${text} FROM ${source}`,
+      sql`SELECT entry.rank, entry.priority, ${text} FROM ${source}`,
     );
-    return rows.map(([rank, shelf, text]): Candidate => ({
+    return rows.map(([rank, priority, text]): Candidate => ({
       rank,
-      shelf,
+      priority,
       text,
     }));
   };

@@ -7,7 +7,7 @@ import {
 } from "@jackdaw/common/database/bulk";
 import type { Queries, Turns } from "@jackdaw/common/database/connection";
 import { fold, withDecoded } from "@jackdaw/common/search/fold";
-import { shelfOf } from "@jackdaw/common/search/results";
+import { priorityOf } from "@jackdaw/common/search/results";
 import { pause } from "@jackdaw/common/system/tasks";
 import { and, eq, lte, sql } from "drizzle-orm";
 import { byRank, isLive, ranksOf, summaryColumns } from "../rows";
@@ -40,7 +40,7 @@ const entriesFor = async (database: Turns, ranks: number[]) => {
     const text = withDecoded(clip.name, clip.text ?? clip.fileName);
     return {
       rank: clip.rank,
-      shelf: shelfOf(clip),
+      priority: priorityOf(clip),
       tags: clipTags(clip).join(""),
       text: (await mapPieces(text, fold)).join(""),
     };
@@ -50,9 +50,9 @@ const entriesFor = async (database: Turns, ranks: number[]) => {
 
 const except = (entries: SearchEntry[], others: SearchEntry[]) => {
   const known = byRank(others);
-  return entries.filter(({ rank, shelf, tags, text }) => {
+  return entries.filter(({ rank, priority, tags, text }) => {
     const other = known.get(rank);
-    return other?.text !== text || other.tags !== tags || other.shelf !== shelf;
+    return other?.text !== text || other.tags !== tags || other.priority !== priority;
   });
 };
 

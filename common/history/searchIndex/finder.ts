@@ -26,7 +26,7 @@ import { BEGINNING, INSIDE } from "@jackdaw/common/search/term";
 import type { Candidates } from "./candidates";
 import { wordsLike } from "./vocabulary";
 
-const FIRST_PLACE: Placed = { shelf: -Infinity, rank: 0 };
+const FIRST_PLACE: Placed = { priority: -Infinity, rank: 0 };
 
 /** Judges each clip once, however many lookups propose it. */
 const createTally = (

@@ -22,10 +22,10 @@ const LONGEST_SPACED_WHOLE = 500;
 /** Megabytes would keep the database busy for seconds, so only their distinct trigrams go in. */
 const LONGEST_INDEXED_WHOLE = 262_144;
 
-// A row id rises with the shelf and falls with the rank, so FTS5 gives clips of one grade in the
+// A row id rises with the priority and falls with the rank, so FTS5 gives clips of one grade in the
 // order of results, and nothing is sorted. It is too large for a JavaScript number.
-export const rowIdOf = (shelf: SQL, rank: SQL) =>
-  sql`((${shelf}) + 1 << 53) - (${rank})`;
+export const rowIdOf = (priority: SQL, rank: SQL) =>
+  sql`((${priority}) + 1 << 53) - (${rank})`;
 export const rankOf = (rowId: SQL) => sql`(-${rowId} & (1 << 53) - 1)`;
 
 /** In " a b c ", the trigram " a " stands for `a`, and "a b" for `ab`. */

@@ -1,7 +1,7 @@
 // The words of all indexed clips, among which close matches look for what was meant.
 import { selectEach } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import { tailsOf } from "@jackdaw/common/search/spellings";
+import { pastFirstLetter } from "@jackdaw/common/search/spellings";
 import { sql } from "drizzle-orm";
 
 const each = (words: string[]) => selectEach([...new Set(words)]);
@@ -24,6 +24,6 @@ export const wordsLike = async (db: Queries, typed: string[]) => {
       SELECT word FROM (${each(typed.map((word) => word.charAt(0)))}) CROSS JOIN search_vocabulary
       WHERE word >= value AND word < char(unicode(value) + 1)
       UNION ALL
-      SELECT word FROM search_vocabulary WHERE substr(word, 2) IN (${each(typed.flatMap(tailsOf))}))`);
+      SELECT word FROM search_vocabulary WHERE substr(word, 2) IN (${each(typed.flatMap(pastFirstLetter))}))`);
   return row?.[0]?.split(" ") ?? [];
 };

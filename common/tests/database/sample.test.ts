@@ -2,7 +2,7 @@
 import { cpSync, existsSync } from "node:fs";
 import { join } from "node:path";
 import migrations from "@jackdaw/common/database/migrations/statements.json";
-import { inboxReceipts, volumes } from "@jackdaw/common/handoff/tables";
+import { inboxReceipts, searchFiles } from "@jackdaw/common/handoff/tables";
 import { selectClips } from "@jackdaw/common/history/rows";
 import { typingStats, weeklySummaries } from "@jackdaw/common/insights/tables";
 import { syncCopies, syncPurged } from "@jackdaw/common/sync/tables";
@@ -71,7 +71,7 @@ describe.each([
   });
 });
 
-test("version 6 also keeps names, the order of pins, removals and volumes", async () => {
+test("version 6 also keeps names, the order of pins, removals and search files", async () => {
   const { database, library, previews } = await openSample(6);
   const rowsOf = (table) => database.read((db) => db.select().from(table));
   const clips = await database.read((db) => selectClips(db, undefined));
@@ -88,5 +88,5 @@ test("version 6 also keeps names, the order of pins, removals and volumes", asyn
   expect(await rowsOf(syncPurged)).toMatchObject([
     { times: { removals: [{ by: "delete" }] } },
   ]);
-  expect(await rowsOf(volumes)).toMatchObject([{ hash: expect.any(String) }]);
+  expect(await rowsOf(searchFiles)).toMatchObject([{ hash: expect.any(String) }]);
 });

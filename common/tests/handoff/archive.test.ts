@@ -1,6 +1,6 @@
 import { scanSlice } from "@jackdaw/common/finds/finds";
+import { catalogFile, searchFile } from "@jackdaw/common/handoff/searchFile";
 import { chunkFile } from "@jackdaw/common/handoff/snapshot";
-import { catalogFile, volumeFile } from "@jackdaw/common/handoff/volume";
 import { addHistory } from "@jackdaw/dev/src/samples/history";
 import fc from "fast-check";
 import { intercepted, longText, openPhone, settled } from "../support/handoff";
@@ -12,8 +12,8 @@ const paragraphs = (count) =>
 
 const archived = async (archive) => {
   const clips = [];
-  for (const volume of (await catalogFile.read(archive)).volumes)
-    for (const hash of (await volumeFile(volume).read(archive)).chunks.match(
+  for (const file of (await catalogFile.read(archive)).searchFiles)
+    for (const hash of (await searchFile(file).read(archive)).chunks.match(
       /\w{64}/g,
     ))
       clips.push(...(await chunkFile(hash).read(archive)));
@@ -42,7 +42,7 @@ test("saving one clip, new or old, rewrites at most 512 KB", async () => {
   }
 });
 
-test("the volumes hold just the history, whatever changes while they are written", async () => {
+test("the search files hold just the history, whatever changes while they are written", async () => {
   const actions = {
     copyAgain: ({ saveText }, { text }) => saveText(text),
     save: ({ saveText }, { text }) => saveText(text.toUpperCase()),
@@ -70,7 +70,7 @@ test("the volumes hold just the history, whatever changes while they are written
       };
       const archive = intercepted(
         phone.archive,
-        (_, name) => name?.startsWith("volume") && takeStep(),
+        (_, name) => name?.startsWith("search") && takeStep(),
       );
       await phone.startApp({ archive });
       while (steps.length > 0) await takeStep().then(settled);

@@ -1,6 +1,6 @@
 import { searchable } from "@jackdaw/common/search/fold";
 import { highlight } from "@jackdaw/common/search/highlight";
-import { findAmong, shelfOf } from "@jackdaw/common/search/results";
+import { findAmong, priorityOf } from "@jackdaw/common/search/results";
 import { searchFor } from "@jackdaw/common/search/search";
 import fc from "fast-check";
 
@@ -14,8 +14,8 @@ export const find = (query, newestFirst) => {
   const candidates = newestFirst.map((given, age) => {
     const { text = given, pinnedAt = null } = given;
     const byteSize = Buffer.byteLength(text);
-    const shelf = shelfOf({ kind: "text", byteSize, pinnedAt });
-    return { written: text, text: searchable(text), shelf, rank: -age };
+    const priority = priorityOf({ kind: "text", byteSize, pinnedAt });
+    return { written: text, text: searchable(text), priority, rank: -age };
   });
   return findAmong(searchFor(query), candidates).map(
     ({ item, isClose }) => (isClose ? "~" : "") + item.written,

@@ -21,8 +21,8 @@ import { vocabularyOf } from "@jackdaw/common/search/words";
 export interface Contest<Item> {
   /** Takes a clip with its `searchable` text. */
   enter: (item: Item, text: string) => void;
-  /** An older clip, on this shelf or a higher one, can win only by one of these. */
-  lookups: (shelf: number) => Lookup[];
+  /** An older clip, of this priority or a worse one, can win only by one of these. */
+  lookups: (priority: number) => Lookup[];
   best: () => Result<Item>[];
 }
 
@@ -47,10 +47,10 @@ export const exactContest = <Item extends Placed>(
       results.splice(at + 1, 0, result);
       results.splice(limit);
     },
-    lookups: (shelf) => {
+    lookups: (priority) => {
       const last = results[limit - 1];
       const open = last
-        ? graded.slice(0, last.grade + Number(shelf < last.item.shelf))
+        ? graded.slice(0, last.grade + Number(priority < last.item.priority))
         : graded;
       return open.filter(
         (grade, at) => !open.slice(at + 1).some((it) => covers(it, grade)),
@@ -78,7 +78,7 @@ export const closeContest = <Item extends Placed>(
     );
 
   /** The highest cost at which a clip from this list of lookups can still win. */
-  const ceilingOf = (list: Lookup[], shelf: number) => {
+  const ceilingOf = (list: Lookup[], priority: number) => {
     const [, group] =
       [...groups].find(([it]) => listWithout(it) === list) ?? [];
     const last = group?.[MOST_CLOSE_MATCHES - 1];
@@ -87,7 +87,7 @@ export const closeContest = <Item extends Placed>(
     // One word earns a better grade only at a lower cost.
     const hasBestGrade =
       last.grade === 0 || vocabularyOf(last.query)[0] === last.query;
-    return last.cost - Number(hasBestGrade && last.item.shelf <= shelf);
+    return last.cost - Number(hasBestGrade && last.item.priority <= priority);
   };
 
   return {
@@ -97,10 +97,10 @@ export const closeContest = <Item extends Placed>(
       const { omitted } = result;
       groups.set(omitted, bestClose([...(groups.get(omitted) ?? []), result]));
     },
-    lookups: (shelf) =>
+    lookups: (priority) =>
       close.lookups
         .flatMap((list) => {
-          const ceiling = ceilingOf(list, shelf);
+          const ceiling = ceilingOf(list, priority);
           return list.findLast(({ cost }) => cost <= ceiling) ?? [];
         })
         .filter(goesFurther),

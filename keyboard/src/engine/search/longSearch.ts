@@ -1,18 +1,10 @@
-import { asOneLine, spacedVocabulary } from "@jackdaw/common/handoff/volume";
+import { asOneLine, spacedVocabulary } from "@jackdaw/common/handoff/searchFile";
 import { createDigest } from "@jackdaw/common/search/digest";
 import { searchable } from "@jackdaw/common/search/fold";
 import { piecesOf } from "@jackdaw/common/search/pieces";
-import {
-  GRADED_LENGTH,
-  searchFor,
-  type Search,
-} from "@jackdaw/common/search/search";
+import { GRADED_LENGTH, searchFor, type Search } from "@jackdaw/common/search/search";
 import type { Term } from "@jackdaw/common/search/term";
-import {
-  WINDOW_OVERLAP,
-  windowsOf,
-  type Slices,
-} from "@jackdaw/common/system/slices";
+import { WINDOW_OVERLAP, windowsOf, type Slices } from "@jackdaw/common/system/slices";
 import { exactContest } from "./contests";
 import type { Pace } from "./pace";
 import { narrows, sift } from "./sieve";
@@ -20,7 +12,7 @@ import { narrows, sift } from "./sieve";
 /** In characters: as much as a phone digests in a few milliseconds. */
 const PIECE_LENGTH = 4_096;
 
-const ANY_PLACE = { shelf: 0, rank: 0 };
+const ANY_PLACE = { priority: 0, rank: 0 };
 
 /** How well the windows so far have matched the query, and each of its terms. */
 const keepRecords = (search: Search) => {

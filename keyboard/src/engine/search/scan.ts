@@ -1,6 +1,6 @@
 import { closeSearchFor, FEW_MATCHES } from "@jackdaw/common/search/close";
 import { searchable } from "@jackdaw/common/search/fold";
-import { shelfOf } from "@jackdaw/common/search/results";
+import { priorityOf } from "@jackdaw/common/search/results";
 import {
   GRADED_LENGTH,
   searchFor,
@@ -22,7 +22,7 @@ interface ScanContext {
   onProgress: () => Promise<void>;
 }
 
-/** Gives what `findAmong` would, with no more than one volume in memory: exact matches, then close ones. */
+/** Gives what `findAmong` would, with no more than one search file in memory: exact matches, then close ones. */
 export const createScan = (
   { sources, pace, faults, onProgress }: ScanContext,
   search: Search,
@@ -54,7 +54,7 @@ export const createScan = (
 
   /** False once no older clip can win. */
   const searchSource = async (contest: Contest<Entry>, source: Source) => {
-    const lookups = contest.lookups(source.lowestShelf);
+    const lookups = contest.lookups(source.bestPriority);
     await pace.rest();
     for (const { index, text } of propose(source, lookups)) {
       if (pace.isDue()) await pace.rest();
@@ -70,8 +70,8 @@ export const createScan = (
     for (const long of await sources.longTexts()) {
       const { clip } = long;
       const searchOne = async () => {
-        // It may be newer than the results so far, and so win on an equal shelf.
-        const lookups = contest.lookups(shelfOf(clip) - 1);
+        // It may be newer than the results so far, and so win at equal priority.
+        const lookups = contest.lookups(priorityOf(clip) - 1);
         const wantsWords = vocabulary.isWanted && hasFew();
         const known = wantsWords ? await long.vocabulary(pace) : "";
         if (!close) vocabulary.add(() => known);

@@ -1,20 +1,6 @@
-import {
-  chunkFile,
-  INLINE_TEXT_BYTES,
-  isLongText,
-  type SharedClip,
-} from "@jackdaw/common/handoff/snapshot";
-import {
-  catalogFile,
-  keyAt,
-  keyOf,
-  placeIn,
-  spacedVocabulary,
-  volumeFile,
-  volumeTextOf,
-  type Volume,
-} from "@jackdaw/common/handoff/volume";
-import { shelfOf, type Placed } from "@jackdaw/common/search/results";
+import { catalogFile, keyAt, keyOf, placeIn, spacedVocabulary, searchFile, searchTextOf, type SearchFile } from "@jackdaw/common/handoff/searchFile";
+import { chunkFile, INLINE_TEXT_BYTES, isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
+import { priorityOf, type Placed } from "@jackdaw/common/search/results";
 import type { Term } from "@jackdaw/common/search/term";
 import { pageOf, slicesOf } from "../clips/clipText";
 import { readOrDiscard } from "../clips/folderReader";
@@ -41,7 +27,7 @@ export interface Entry extends Placed {
 export interface Source {
   id: string;
   lines: string;
-  lowestShelf: number;
+  bestPriority: number;
   vocabulary: () => string;
   /** Null for a clip that another source knows better. */
   entryAt: (index: number) => Entry | null;
@@ -63,7 +49,7 @@ const once = <Value>(make: () => Value) => {
 
 export const entryOf = (clip: SharedClip, text?: string): Entry => ({
   key: keyOf(clip.hash),
-  shelf: shelfOf(clip),
+  priority: priorityOf(clip),
   rank: clip.createdAt,
   hit: { clip, text: text ?? clip.text ?? clip.fileName ?? clip.preview },
 });
@@ -82,11 +68,11 @@ const sourcesOf = (unordered: readonly SharedClip[]) => {
   while (all.length > 0) {
     const clips = all.splice(0, CLIPS_AT_ONCE);
     const make = (): Source => {
-      const { lines, keys } = volumeTextOf(clips);
+      const { lines, keys } = searchTextOf(clips);
       return {
         id: keys,
         lines,
-        lowestShelf: Math.min(...clips.map(shelfOf)),
+        bestPriority: Math.min(...clips.map(priorityOf)),
         vocabulary: once(() => spacedVocabulary(lines)),
         entryAt: (index) => (clips[index] ? entryOf(clips[index]) : null),
       };
@@ -98,7 +84,7 @@ const sourcesOf = (unordered: readonly SharedClip[]) => {
 
 const loadHit = async (
   host: InboxHost,
-  chunks: Volume["chunks"],
+  chunks: SearchFile["chunks"],
   at: number,
 ) => {
   const chunk = placeIn(chunks, at);
@@ -110,7 +96,7 @@ const loadHit = async (
   return entryOf(clip, start?.text.slice(0, INLINE_TEXT_BYTES)).hit ?? null;
 };
 
-/** Apart from its volume, so that a result does not keep all of that in memory. */
+/** Apart from its search file, so that a result does not keep all of that in memory. */
 const loaderOf =
   (...place: Parameters<typeof loadHit>) =>
   () =>
@@ -147,34 +133,34 @@ export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
     const catalog = await catalogFile.read(host.archive);
     if (!catalog?.isComplete) yield null;
 
-    const hashes = catalog?.volumes ?? [];
+    const hashes = catalog?.searchFiles ?? [];
     const read = (hash?: string) =>
       hash &&
-      host.faults.watch("tray.read", readOrDiscard(host, volumeFile(hash)));
+      host.faults.watch("tray.read", readOrDiscard(host, searchFile(hash)));
     let [coming, passed] = [read(hashes[0]), 0];
     for (let next = 1; next <= hashes.length; next++) {
-      const volume = await coming;
+      const file = await coming;
       // The host reads one while we search another.
       coming = read(hashes[next]);
-      if (!volume) {
+      if (!file) {
         yield null;
         continue;
       }
 
       const first = passed;
-      passed += volume.shelves.length;
+      passed += file.priorities.length;
       yield {
         id: hashes[next - 1] ?? "",
-        lines: volume.lines,
+        lines: file.lines,
         // Every pin is in the tray.
-        lowestShelf: 1,
-        vocabulary: () => volume.vocabulary,
+        bestPriority: 1,
+        vocabulary: () => file.vocabulary,
         entryAt: (index: number) => {
-          const key = keyAt(volume, index);
+          const key = keyAt(file, index);
           if (known.has(key)) return null;
-          const shelf = Number(volume.shelves[index]);
-          const load = loaderOf(host, volume.chunks, index);
-          return { key, shelf, rank: -(first + index), load };
+          const priority = Number(file.priorities[index]);
+          const load = loaderOf(host, file.chunks, index);
+          return { key, priority, rank: -(first + index), load };
         },
       } satisfies Source;
     }

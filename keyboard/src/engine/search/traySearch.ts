@@ -1,24 +1,13 @@
 import type { Match } from "@jackdaw/common/clips/query";
+import { catalogFile } from "@jackdaw/common/handoff/searchFile";
 import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
-import { catalogFile } from "@jackdaw/common/handoff/volume";
 import { searchable } from "@jackdaw/common/search/fold";
-import {
-  compareExact,
-  exactResult,
-  type Result,
-} from "@jackdaw/common/search/results";
+import { compareExact, exactResult, type Result } from "@jackdaw/common/search/results";
 import { isBlank, searchFor, type Search } from "@jackdaw/common/search/search";
 import type { InboxHost } from "../clips/guardedHost";
 import { createPace, type Pace } from "./pace";
 import { createScan } from "./scan";
-import {
-  entryOf,
-  openSources,
-  type Entry,
-  type Hit,
-  type Holdings,
-  type Sources,
-} from "./sources";
+import { entryOf, openSources, type Entry, type Hit, type Holdings, type Sources } from "./sources";
 
 /** Results at first. Scrolling to their end asks for twice as many. */
 const FIRST_LIMIT = 24;
@@ -171,7 +160,7 @@ export const createTraySearch = (
       [holdings, sources] = [latest, undefined];
       start(() => shown.flatMap((result) => revised(result, latest)));
     },
-    /** The app writes the volumes after the snapshot, and takes a while over the first ones. */
+    /** The app writes the search files after the snapshot, and takes a while over the first ones. */
     followArchive: async () => {
       if (!search || !holdings.readRest) return;
       const reading = archive.read(catalogFile.name);

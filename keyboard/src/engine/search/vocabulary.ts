@@ -1,6 +1,6 @@
 import { wordsToRespell } from "@jackdaw/common/search/close";
 import type { Search } from "@jackdaw/common/search/search";
-import { spellingsOf, tailsOf } from "@jackdaw/common/search/spellings";
+import { spellingsOf, pastFirstLetter } from "@jackdaw/common/search/spellings";
 
 /**
  * Gathers, from one source after another, the few words that a query's typos may stand for. `known`
@@ -16,7 +16,7 @@ export const gatherVocabulary = (
     .map((typed) => ({
       typed,
       pattern: new RegExp(
-        ` (?:${typed.charAt(0)}[^ ]*|[^ ](?:${tailsOf(typed).join("|")}))(?= )`,
+        ` (?:${typed.charAt(0)}[^ ]*|[^ ](?:${pastFirstLetter(typed).join("|")}))(?= )`,
         "g",
       ),
       seen: new Set<string>(),

@@ -3,46 +3,40 @@ import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
 import { clipsInSpan, sizesInSpan, type RankSpan } from "../history";
 import { longTextNames, type Archive } from "./archive";
+import { chunkListOf, spacedVocabulary, searchFile, searchFileFormat, searchTextOf } from "./searchFile";
 import { chunkFile, INLINE_TEXT_BYTES } from "./snapshot";
-import { volumes } from "./tables";
-import {
-  chunkListOf,
-  spacedVocabulary,
-  volumeFile,
-  volumeFormat,
-  volumeTextOf,
-} from "./volume";
+import { searchFiles } from "./tables";
 
 // In bytes.
-/** Copying an old clip again rewrites two volumes. */
-const VOLUME_BYTES = 96 * 1024;
-/** What a volume holds for a clip besides its text. */
+/** Copying an old clip again rewrites two search files. */
+const SEARCH_FILE_BYTES = 96 * 1024;
+/** What a search file holds for a clip besides its text. */
 const CLIP_OVERHEAD = 16;
 
-type Row = typeof volumes.$inferSelect;
+type Row = typeof searchFiles.$inferSelect;
 
-/** Where the newest part of a span begins. A span that is too large gives up half a volume, which leaves room to grow. */
+/** Where the newest part of a span begins. A span that is too large gives up half a file, which leaves room to grow. */
 const firstRankToWrite = async (database: Database, span: RankSpan) => {
   const sizes = await database.read((db) =>
-    sizesInSpan(db, span, VOLUME_BYTES / CLIP_OVERHEAD, INLINE_TEXT_BYTES),
+    sizesInSpan(db, span, SEARCH_FILE_BYTES / CLIP_OVERHEAD, INLINE_TEXT_BYTES),
   );
   let [total, middle] = [0, span.from];
   for (const [rank, bytes] of sizes) {
-    if (total < VOLUME_BYTES / 2) middle = rank;
+    if (total < SEARCH_FILE_BYTES / 2) middle = rank;
     total += bytes + CLIP_OVERHEAD;
-    if (total > VOLUME_BYTES) return middle;
+    if (total > SEARCH_FILE_BYTES) return middle;
   }
   return span.from;
 };
 
-export const hasOutdatedVolume = async (db: Queries) =>
-  (await db.$count(volumes, gt(volumes.changes, 0))) > 0;
+export const hasOutdatedSearchFile = async (db: Queries) =>
+  (await db.$count(searchFiles, gt(searchFiles.changes, 0))) > 0;
 
-/** Keeps the volumes in step with the history. Triggers count each change against the volume that it falls in. */
-export const createVolumeWriter = (database: Database, archive: Archive) => {
+/** Keeps the search files in step with the history. Triggers count each change against the one that it falls in. */
+export const createSearchFileWriter = (database: Database, archive: Archive) => {
   const list = () =>
     database.read((db) =>
-      db.select().from(volumes).orderBy(desc(volumes.firstRank)),
+      db.select().from(searchFiles).orderBy(desc(searchFiles.firstRank)),
     );
 
   const isCurrent = ({ changes, files }: Row) =>
@@ -56,16 +50,16 @@ export const createVolumeWriter = (database: Database, archive: Archive) => {
 
     const clips = found.map(({ head, ...clip }) => clip);
     const chunks = await archive.putClips(clips);
-    const text = volumeTextOf(found);
+    const text = searchTextOf(found);
     const vocabulary = spacedVocabulary(text.lines);
-    const json = volumeFormat.encode({
+    const json = searchFileFormat.encode({
       ...text,
       vocabulary,
       chunks: chunkListOf(chunks),
     });
-    const hash = await archive.putHashed(volumeFile, json);
+    const hash = await archive.putHashed(searchFile, json);
     const files = [
-      volumeFile(hash).name,
+      searchFile(hash).name,
       ...chunks.map((chunk) => chunkFile(chunk.hash).name),
       ...longTextNames(clips),
     ];
@@ -77,30 +71,30 @@ export const createVolumeWriter = (database: Database, archive: Archive) => {
     const firstRank = await firstRankToWrite(database, span);
     const written = await writeFiles({ from: firstRank, before });
 
-    // Changes made meanwhile still count, also against a new volume that they may fall in.
-    const changes = sql`(SELECT changes FROM ${volumes} WHERE first_rank = ${row.firstRank}) - ${row.changes}`;
+    // Changes made meanwhile still count, also against a new search file that they may fall in.
+    const changes = sql`(SELECT changes FROM ${searchFiles} WHERE first_rank = ${row.firstRank}) - ${row.changes}`;
     await database.write(async (db) => {
       await db
-        .insert(volumes)
+        .insert(searchFiles)
         .values({ firstRank, changes, ...written })
         .onConflictDoUpdate({
-          target: volumes.firstRank,
+          target: searchFiles.firstRank,
           set: { changes, ...written },
         });
       if (written.hash === null)
         await db
-          .delete(volumes)
+          .delete(searchFiles)
           .where(
             and(
-              eq(volumes.firstRank, firstRank),
-              gt(volumes.firstRank, 0),
-              eq(volumes.changes, 0),
+              eq(searchFiles.firstRank, firstRank),
+              gt(searchFiles.firstRank, 0),
+              eq(searchFiles.changes, 0),
             ),
           );
     });
   };
 
-  /** Rewrites the newest volume that is out of date. False when none is. */
+  /** Rewrites the newest search file that is out of date. False when none is. */
   const rewriteNext = async () => {
     const rows = await list();
     const at = rows.findIndex((row) => !isCurrent(row));
@@ -111,18 +105,18 @@ export const createVolumeWriter = (database: Database, archive: Archive) => {
       );
     else if (rows.length === 0)
       await database.write((db) =>
-        db.insert(volumes).values({ firstRank: 0, changes: 1, files: [] }),
+        db.insert(searchFiles).values({ firstRank: 0, changes: 1, files: [] }),
       );
     return at >= 0 || rows.length === 0;
   };
 
-  /** The volumes that hold nothing deleted, and the files that they need. */
+  /** The search files that hold nothing deleted, and all that they need in the archive. */
   const current = async () => {
     const rows = await list();
     const kept = rows.filter(isCurrent);
     return {
       catalog: {
-        volumes: kept.flatMap(({ hash }) => hash ?? []),
+        searchFiles: kept.flatMap(({ hash }) => hash ?? []),
         isComplete: kept.length === rows.length,
       },
       files: kept.flatMap(({ files }) => files),
@@ -132,7 +126,7 @@ export const createVolumeWriter = (database: Database, archive: Archive) => {
 
   const dropAll = async () => {
     if ((await list()).length > 0)
-      await database.write((db) => db.delete(volumes));
+      await database.write((db) => db.delete(searchFiles));
   };
 
   return { rewriteNext, current, dropAll };
