@@ -1,8 +1,8 @@
 // Lets Expo load the plugins and the palette, which are TypeScript.
 import "tsx/cjs";
-import type { ExpoConfig } from "expo/config";
 import publisher from "@jackdaw/common/publisher.json";
 import { palettes } from "@jackdaw/common/theme/palette";
+import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const { appId, appGroup, iCloudContainer } = publisher;
@@ -31,7 +31,7 @@ const config: ExpoConfig = {
       JackdawAppGroup: appGroup,
       NSSupportsLiveActivities: true,
       UIBackgroundModes: ["fetch"],
-      BGTaskSchedulerPermittedIdentifiers: ["app.jackdaw.round"],
+      BGTaskSchedulerPermittedIdentifiers: ["app.jackdaw.sync"],
       // Without it, Save Image in the share sheet crashes the app.
       NSPhotoLibraryAddUsageDescription:
         "Jackdaw adds an image to your photos when you choose Save Image.",

@@ -24,7 +24,7 @@ const saveElsewhere = async (page, phone, text) => {
   return rowsOf(tablet);
 };
 
-test("on iOS the tray says how far sync is behind, until the system grants the round", async ({
+test("on iOS the tray says how far sync is behind, until the system grants the sync", async ({
   page,
   phone,
   keyboard,
@@ -43,7 +43,7 @@ test("on iOS the tray says how far sync is behind, until the system grants the r
 
   await phone.inPanel(async () => {
     await expect(phone.panel).toContainText("The keyboard has asked");
-    await phone.button("Run a round", phone.panel).click();
+    await phone.button("Sync now", phone.panel).click();
   });
   await expect(keyboard.tile("from the tablet")).toBeVisible();
   await expect(keyboard.root).not.toContainText("Synced");

@@ -1,6 +1,6 @@
 import {
   borrowServices,
-  runBackgroundRound,
+  runBackgroundSync,
 } from "@jackdaw/app/src/app/borrowServices";
 import { openPhone, settled } from "@jackdaw/common/tests/support/handoff";
 import { memoryDatabaseFolder } from "@jackdaw/dev/src/fakes/memoryDatabase";
@@ -47,15 +47,15 @@ test("a start that fails halfway is undone, and the next one tries afresh", asyn
   expect(log).toEqual(["open", "close", "open"]);
 });
 
-test("a round that waits for the cloud does not hold up the keyboard's next change", async () => {
+test("a sync that waits for the cloud does not hold up the keyboard's next change", async () => {
   const phone = await openPhone();
   const ports = createSleepingPhone({
     handoff: phone.folder,
     archive: phone.archive,
     cloudPlaces: [{ kind: "folder", open: () => new Promise(() => undefined) }],
   });
-  const requestRound = async () => void runBackgroundRound(ports);
-  const tray = await phone.startKeyboard({ requestRound }).open();
+  const requestSync = async () => void runBackgroundSync(ports);
+  const tray = await phone.startKeyboard({ requestSync }).open();
 
   await phone.saveWith(tray, "green tea");
   await settled();

@@ -30,7 +30,7 @@ export const openCore = async (ports: CorePorts) => {
   };
 
   const core = { ...history, entitlement, isPro, onTierChange };
-  const context = { ...ports, ...core, notes: entitlement.notes };
+  const context = { ...ports, ...core, deviceNotes: entitlement.deviceNotes };
   const sync = await createSync(context).catch(async (error: unknown) => {
     await closeHistory();
     throw error;

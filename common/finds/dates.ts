@@ -1,5 +1,5 @@
 import type { Find } from "../clips/find";
-import { isCalledOff, isMoved } from "./changes";
+import { isCalledOff, isMoved } from "./calledOff";
 import { findMoments, readingOf, type Moment } from "./moments";
 import {
   anyOf,

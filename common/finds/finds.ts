@@ -9,7 +9,7 @@ import {
 import { createAlarm } from "../system/alarm";
 import type { Subscribe } from "../system/signal";
 import { createQueue } from "../system/tasks";
-import { isCalledOff } from "./changes";
+import { isCalledOff } from "./calledOff";
 import { mergeFinds, scanText } from "./scan";
 
 /** The rest before each slice of background work, which itself takes about a frame. */

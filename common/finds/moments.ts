@@ -1,7 +1,7 @@
 import { casual, type ParsedResult } from "chrono-node/en";
 import { format } from "date-fns/format";
 import { startOfDay } from "date-fns/startOfDay";
-import { withoutChanges } from "./changes";
+import { withoutChanges } from "./calledOff";
 import {
   dayOf,
   nearestDay,

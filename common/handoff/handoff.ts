@@ -78,12 +78,14 @@ export const createHandoff = (context: HandoffContext) => {
       await folder.remove(name);
       if (isDamaged) faults.record("inbox.damaged");
     }
-    await publisher.drawThumbnails(() => isStopped || rounds.isAskedAgain());
+    await publisher.drawThumbnails(
+      () => isStopped || refreshing.isAskedAgain(),
+    );
   };
 
   const alarm = createAlarm(clock, () => void refresh());
 
-  const rounds = createRerun(async () => {
+  const refreshing = createRerun(async () => {
     if (isStopped) return;
     await Promise.all([
       faults.watch("handoff.settings", sendSettings().then(sendSyncProgress)),
@@ -93,8 +95,8 @@ export const createHandoff = (context: HandoffContext) => {
     alarm.cancel();
     if (lifecycle.isActive()) alarm.ringWithin(WATCH_MS);
   });
-  /** Never rejects: a step that fails leaves its work for the next round. */
-  const refresh = rounds.run;
+  /** Never rejects: a step that fails leaves its work for the next refresh. */
+  const refresh = refreshing.run;
 
   const republish = () => {
     isSnapshotStale = true;

@@ -5,8 +5,20 @@ import { isAnyScanned, pinsAndNewest } from "../history";
 import { longTextNames, openArchive } from "./archive";
 import type { HandoffContext } from "./context";
 import { catalogFile } from "./searchFile";
-import { createSearchFileWriter, hasOutdatedSearchFile } from "./searchFileWriter";
-import { chunkFile, INLINE_TEXT_BYTES, isLeftByVersion1, publishedCount, snapshotFile, thumbnailFile, type SharedClip, type Snapshot } from "./snapshot";
+import {
+  createSearchFileWriter,
+  hasOutdatedSearchFile,
+} from "./searchFileWriter";
+import {
+  chunkFile,
+  INLINE_TEXT_BYTES,
+  isLeftByVersion1,
+  publishedCount,
+  snapshotFile,
+  thumbnailFile,
+  type SharedClip,
+  type Snapshot,
+} from "./snapshot";
 import { inboxReceipts } from "./tables";
 
 /** A long history's first search files are published in parts, so that nobody waits for all of them. */

@@ -3,7 +3,13 @@ import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
 import { clipsInSpan, sizesInSpan, type RankSpan } from "../history";
 import { longTextNames, type Archive } from "./archive";
-import { chunkListOf, spacedVocabulary, searchFile, searchFileFormat, searchTextOf } from "./searchFile";
+import {
+  chunkListOf,
+  searchFile,
+  searchFileFormat,
+  searchTextOf,
+  spacedVocabulary,
+} from "./searchFile";
 import { chunkFile, INLINE_TEXT_BYTES } from "./snapshot";
 import { searchFiles } from "./tables";
 
@@ -33,7 +39,10 @@ export const hasOutdatedSearchFile = async (db: Queries) =>
   (await db.$count(searchFiles, gt(searchFiles.changes, 0))) > 0;
 
 /** Keeps the search files in step with the history. Triggers count each change against the one that it falls in. */
-export const createSearchFileWriter = (database: Database, archive: Archive) => {
+export const createSearchFileWriter = (
+  database: Database,
+  archive: Archive,
+) => {
   const list = () =>
     database.read((db) =>
       db.select().from(searchFiles).orderBy(desc(searchFiles.firstRank)),

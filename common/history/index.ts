@@ -11,5 +11,5 @@ export {
   type RankSpan,
 } from "./forKeyboard";
 export { openHistory, type ClipLibrary, type History } from "./library";
-export { areAllLive, textsBefore } from "./selections";
+export { areAllLive, textsBefore } from "./forSummary";
 export { nextUnscanned, storedLinks, storeFinds } from "./storedFinds";

@@ -4,7 +4,7 @@ import { erasedAt } from "../clips/changes";
 import type { StoredClip } from "../clips/clip";
 import { assetContent, textContent } from "../clips/content";
 import { MAX_TEXT_BYTES, MEBIBYTE } from "../clips/limits";
-import { removalsSchema, textIdSchema } from "../clips/removals";
+import { removalsSchema, textIdSchema } from "../clips/schemas";
 import type { Queries, Transaction } from "../database/connection";
 import { listDamaged, openPages } from "../database/damagedFiles";
 import { pragma, type Database } from "../database/database";

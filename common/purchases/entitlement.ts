@@ -12,7 +12,7 @@ import {
   noteOf,
   withNotes,
   withRefunds,
-  withStoreWord,
+  withStoreAnswer,
 } from "./ledger";
 import { verifyProof } from "./proof";
 
@@ -41,7 +41,7 @@ const entitlementSchema = z.object({
   ledger: z._default(ledgerSchema, []),
 });
 
-type Grounds = Omit<
+type Evidence = Omit<
   z.infer<typeof entitlementSchema>,
   "pro" | "productId" | "purchasedAt" | "lastVerified"
 >;
@@ -67,7 +67,7 @@ export const loadEntitlement = async ({
   );
   const inTurn = createQueue();
 
-  const revise = (change: (grounds: Grounds) => Partial<Grounds> | null) =>
+  const revise = (change: (evidence: Evidence) => Partial<Evidence> | null) =>
     inTurn(async () => {
       const changed = change(store.getState());
       if (!changed) return;
@@ -83,20 +83,20 @@ export const loadEntitlement = async ({
       });
     });
 
-  const gain = ({ held, ledger }: Grounds, purchase: Purchase) => {
+  const gain = ({ held, ledger }: Evidence, purchase: Purchase) => {
     const { proof, purchasedAt } = purchase;
     const knownId = held?.purchasedAt === purchasedAt ? held.id : null;
     const id = knownId ?? verifyProof(proof, trust)?.id ?? null;
     if (id === null) return { held: { id, purchasedAt } };
 
-    const word = { id, purchasedAt, proof, isRefunded: false };
+    const answer = { id, purchasedAt, proof, isRefunded: false };
     return {
       held: { id, purchasedAt },
-      ledger: withStoreWord(ledger, word, clock.now()),
+      ledger: withStoreAnswer(ledger, answer, clock.now()),
     };
   };
 
-  const refund = ({ ledger }: Grounds, refundedId: string) => ({
+  const refund = ({ ledger }: Evidence, refundedId: string) => ({
     held: null,
     refundedId,
     ledger: withRefunds(ledger, ({ id }) => id === refundedId, clock.now()),
@@ -104,7 +104,7 @@ export const loadEntitlement = async ({
 
   /** A store takes back only its own kind of purchase, and only after a week in which no device saw it. */
   const doubt = (
-    { held, ledger, emptySince }: Grounds,
+    { held, ledger, emptySince }: Evidence,
     own: Billing["store"],
   ) => {
     const now = clock.now();
@@ -123,12 +123,12 @@ export const loadEntitlement = async ({
   };
 
   /** A program without a store can hold a purchase only from a test build that ran on the same data. */
-  const disown = ({ held, ledger }: Grounds) => ({
+  const disown = ({ held, ledger }: Evidence) => ({
     held: null,
     ledger: ledger.filter(({ id }) => id !== held?.id),
   });
 
-  const notes: DeviceNotes = {
+  const deviceNotes: DeviceNotes = {
     own: () => {
       const { ledger } = store.getState();
       return ledger.length > 0 ? noteOf(ledger) : null;
@@ -147,20 +147,20 @@ export const loadEntitlement = async ({
 
   return {
     ...store,
-    notes,
+    deviceNotes,
     /** Takes an answer from this device's own store. A desktop has none. */
     record: (answer: Ownership, own?: Billing["store"]) =>
-      revise((grounds) => ({
+      revise((evidence) => ({
         isPending: answer.status === "pending",
         isDeclined:
-          (grounds.isPending || grounds.isDeclined) &&
+          (evidence.isPending || evidence.isDeclined) &&
           (answer.status === "none" || answer.status === "refunded"),
         emptySince: null,
         refundedId: null,
-        ...(answer.status === "owned" && gain(grounds, answer.purchase)),
-        ...(answer.status === "refunded" && refund(grounds, answer.id)),
+        ...(answer.status === "owned" && gain(evidence, answer.purchase)),
+        ...(answer.status === "refunded" && refund(evidence, answer.id)),
         ...(answer.status === "none" &&
-          (own ? doubt(grounds, own) : disown(grounds))),
+          (own ? doubt(evidence, own) : disown(evidence))),
       })),
   };
 };

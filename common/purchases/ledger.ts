@@ -40,17 +40,17 @@ const withEntry = (ledger: Ledger, entry: Entry) =>
  * Enters what this device's own store says, after all that it has heard of that purchase. An owner
  * says so again each day, so that another device's empty answers do not end it.
  */
-export const withStoreWord = (
+export const withStoreAnswer = (
   ledger: Ledger,
-  word: Omit<Entry, "stamp">,
+  answer: Omit<Entry, "stamp">,
   now: number,
 ) => {
-  const known = entryOf(ledger, word.id);
+  const known = entryOf(ledger, answer.id);
   const stamp = nextStamp(now, known?.stamp ?? 0);
   const isSaid =
-    known?.isRefunded === word.isRefunded &&
-    (word.isRefunded || stamp - known.stamp < millisecondsInDay);
-  return isSaid ? ledger : withEntry(ledger, { ...word, stamp });
+    known?.isRefunded === answer.isRefunded &&
+    (answer.isRefunded || stamp - known.stamp < millisecondsInDay);
+  return isSaid ? ledger : withEntry(ledger, { ...answer, stamp });
 };
 
 export const withRefunds = (
@@ -61,7 +61,7 @@ export const withRefunds = (
   ledger
     .filter(isMeant)
     .reduce(
-      (all, entry) => withStoreWord(all, { ...entry, isRefunded: true }, now),
+      (all, entry) => withStoreAnswer(all, { ...entry, isRefunded: true }, now),
       ledger,
     );
 

@@ -11,7 +11,7 @@ import {
   WHOLE,
   type Term,
 } from "./term";
-import { hasDigit, isWordEdge, LETTERS, vocabularyOf } from "./words";
+import { FOLDED_LETTERS, hasDigit, isWordEdge, vocabularyOf } from "./words";
 
 /** Close matches are offered when fewer clips than this match exactly. */
 export const FEW_MATCHES = 10;
@@ -73,7 +73,7 @@ const choiceOf = (term: Term, spellings: Spelling[]) => {
   const words = spellings.map(({ word }) => word);
   // Longest first, or `don` would hide `don't`.
   const pattern = new RegExp(
-    `(?:${words.sort().reverse().join("|")})(?![${LETTERS}])`,
+    `(?:${words.sort().reverse().join("|")})(?![${FOLDED_LETTERS}])`,
     "g",
   );
 

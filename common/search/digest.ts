@@ -20,14 +20,14 @@ export const createDigest = (search: Search, goodEnoughGrade = 0) => {
   const overlap = reach + LONGEST_WORD;
   // It keeps the words of two passages from being near each other.
   const between = " ".repeat(reach + 1);
-  const contest = (scoreOf: (text: string) => number | undefined) => ({
+  const criterion = (scoreOf: (text: string) => number | undefined) => ({
     scoreOf,
     best: { score: Infinity, passage: "", place: 0 },
   });
-  const contests = [
-    contest((text) => search.judge(text)?.grade),
+  const criteria = [
+    criterion((text) => search.judge(text)?.grade),
     ...search.terms.map((term) =>
-      contest((text) => bestOccurrence(text, term)?.fit),
+      criterion((text) => bestOccurrence(text, term)?.fit),
     ),
   ];
   let unread = "";
@@ -35,7 +35,7 @@ export const createDigest = (search: Search, goodEnoughGrade = 0) => {
   let isSettled = false;
 
   const kept = () => {
-    const winners = contests
+    const winners = criteria
       .map(({ best }) => best)
       .sort((a, b) => a.place - b.place);
     return [...new Set(winners.map(({ passage }) => passage))].join(between);
@@ -47,7 +47,7 @@ export const createDigest = (search: Search, goodEnoughGrade = 0) => {
     const passage = unread.slice(0, spaceFrom(unread, end + overlap));
     place += 1;
     let hasWon = false;
-    for (const entry of contests) {
+    for (const entry of criteria) {
       const score = entry.best.score > 0 ? entry.scoreOf(text) : undefined;
       if (score === undefined || score >= entry.best.score) continue;
       entry.best = { score, passage, place };

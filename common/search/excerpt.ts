@@ -1,8 +1,8 @@
 import { PREVIEW_LENGTH } from "../clips/preview";
+import { piecesOf } from "../system/slices";
 import { createDigest } from "./digest";
 import { decodeEscapes, fold } from "./fold";
-import { merged, unfold } from "./highlight";
-import { piecesOf } from "./pieces";
+import { merged, spansInOriginal } from "./highlight";
 import { searchFor, type Search } from "./search";
 import { bestOccurrence, type Span } from "./term";
 
@@ -102,7 +102,7 @@ const spansIn = (line: string, { judge, terms }: Search) => {
     found?.spans ?? terms.flatMap((term) => bestOccurrence(folded, term) ?? []);
   return {
     line,
-    spans: merged(unfold(line, spans)),
+    spans: merged(spansInOriginal(line, spans)),
     count: found ? Infinity : spans.length,
   };
 };

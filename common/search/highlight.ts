@@ -8,7 +8,10 @@ const UNUSUAL = /[ -~]?[^ -~\t\r\n]+/g;
 const ESCAPED_WORD = /(?:[a-z\d]|%[\da-f]{2})+/gi;
 
 /** Takes spans of a text's folded form to the text itself. No character is split. */
-export const unfold = (text: string, spans: readonly Span[]): Span[] => {
+export const spansInOriginal = (
+  text: string,
+  spans: readonly Span[],
+): Span[] => {
   const last = spans.reduce((most, { end }) => Math.max(most, end), 0);
   /** For each folded unit, the character that it comes from. */
   const starts = new Int32Array(last);
@@ -74,7 +77,7 @@ export const matchesIn = (text: string, query: string) => {
   const { terms } = searchFor(query);
   const spans = terms.length > 0 ? occurrencesIn(text, terms) : [];
   return merged([
-    ...(spans.length > 0 ? unfold(text, spans) : []),
+    ...(spans.length > 0 ? spansInOriginal(text, spans) : []),
     ...escapedMatches(text, terms),
   ]);
 };

@@ -78,7 +78,9 @@ export const closeResult = <Item extends Placed>(
 type Graded = Pick<Result<Placed>, "grade" | "item">;
 
 export const compareExact = (a: Graded, b: Graded) =>
-  a.grade - b.grade || a.item.priority - b.item.priority || b.item.rank - a.item.rank;
+  a.grade - b.grade ||
+  a.item.priority - b.item.priority ||
+  b.item.rank - a.item.rank;
 
 /** The best few. The fewer clips a query finds without some word, the likelier that was the wrong one. */
 export const bestClose = <Item extends Placed>(results: Result<Item>[]) => {

@@ -10,10 +10,10 @@ import {
   type Span,
   type Term,
 } from "./term";
-import { isWordEdge, LETTERS, wordsIn } from "./words";
+import { FOLDED_LETTERS, isWordEdge, wordsIn } from "./words";
 
 /** A line break, its indent and some markup still leave a phrase whole. */
-const BETWEEN_TERMS = `[^${LETTERS}]{0,24}`;
+const BETWEEN_TERMS = `[^${FOLDED_LETTERS}]{0,24}`;
 
 /** How much may lie between the first and the last of terms that are near each other. */
 export const nearnessOf = (terms: readonly Term[]) => ({

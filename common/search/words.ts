@@ -1,16 +1,19 @@
 // Folded text has three kinds of character. Letters, digits among them, make words. Gaps are what
 // people leave out or swap as they type. The rest are signs: symbols, emoji and the scripts that
 // write no spaces. The ranges are spelled out, since an index outlives an engine's Unicode tables.
-export const LETTERS =
+export const FOLDED_LETTERS =
   "a-z0-9\u00e0-\u00f6\u00f8-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u064a\u066e-\u06d3\u06d5-\u0963\u0971-\u0dff\u10a0-\u135f\u13a0-\u166c\u1e00-\u1fff";
 export const GAPS =
   "\\s\\-_.,'\"/\\\\():;!?\u00b7\u060c\u066b\u066c\u3001\u3002\u30fb";
 
-const LETTER = new RegExp(`[${LETTERS}]`);
-const WORD = new RegExp(`[${LETTERS}]+`, "g");
-const BETWEEN_WORDS = new RegExp(`([^${LETTERS}]+)`);
+const LETTER = new RegExp(`[${FOLDED_LETTERS}]`);
+const WORD = new RegExp(`[${FOLDED_LETTERS}]+`, "g");
+const BETWEEN_WORDS = new RegExp(`([^${FOLDED_LETTERS}]+)`);
 const GAP_RUN = new RegExp(`[${GAPS}]+`, "g");
-const SPELLED_WORD = new RegExp(`[${LETTERS}]+(?:'[${LETTERS}]+)?`, "g");
+const SPELLED_WORD = new RegExp(
+  `[${FOLDED_LETTERS}]+(?:'[${FOLDED_LETTERS}]+)?`,
+  "g",
+);
 
 /** No word that anyone misspells is longer. */
 const LONGEST_WORD = 30;

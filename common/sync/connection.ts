@@ -2,10 +2,10 @@ import type { Turns } from "../database/connection";
 import { FIRST_DATE, LAST_DATE } from "../system/clock";
 import { troubleOf, type CloudFolder, type CloudPlace } from "./cloudPlace";
 import type { Cycle, SyncContext } from "./context";
+import { createNoteReader, publishNote } from "./cycle/deviceNotes";
 import { exchangeSome } from "./cycle/exchange";
 import { recordUnfinished } from "./cycle/knownFiles";
 import { enterStore, type Consent, type LastMarker } from "./cycle/membership";
-import { createNoteReader, publishNote } from "./cycle/notes";
 import { noteFailure } from "./cycle/outbox";
 import { interruptible } from "./interruptible";
 import { createSchedule } from "./schedule";
@@ -82,7 +82,7 @@ export const createConnection = (
     if (!folder) return { phase: "localOnly" };
     if (!network.isOnline()) return { phase: "offline" };
 
-    // Asked before the listing, which must not predate the end of the last round.
+    // Asked before the listing, which must not predate the end of the last transfers.
     const mayTransfer = transfers.mayStart();
     const cycle = await openCycle(folder, database);
     const question = await enterStore(

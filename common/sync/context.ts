@@ -25,7 +25,7 @@ export interface SyncPorts extends Pick<
 }
 
 export interface SyncContext extends SyncPorts, History {
-  notes: DeviceNotes;
+  deviceNotes: DeviceNotes;
 }
 
 export interface ConnectionContext extends Omit<SyncContext, "database"> {

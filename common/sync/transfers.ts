@@ -7,7 +7,7 @@ import { noteFailure } from "./cycle/outbox";
 
 /** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
 export const createTransfers = (clock: Clock, onNews: () => void) => {
-  let round: Promise<void> | null = null;
+  let running: Promise<void> | null = null;
   let hasNews = false;
   let setback: (Setback & { trouble: CloudTrouble }) | undefined;
 
@@ -27,16 +27,16 @@ export const createTransfers = (clock: Clock, onNews: () => void) => {
   };
 
   const start = (cycle: Cycle) => {
-    round = run(cycle).then((isNews) => {
-      round = null;
+    running = run(cycle).then((isNews) => {
+      running = null;
       hasNews = isNews;
       if (isNews) onNews();
     });
   };
 
-  /** Waits for the round under way, and answers true once if the last one left news. */
+  /** Waits for the run under way, and answers true once if the last one left news. */
   const finish = async () => {
-    await round;
+    await running;
     const answer = hasNews;
     hasNews = false;
     return answer;
@@ -45,7 +45,7 @@ export const createTransfers = (clock: Clock, onNews: () => void) => {
   return {
     start,
     finish,
-    mayStart: () => !round && isRetryDue(setback, clock.now()),
+    mayStart: () => !running && isRetryDue(setback, clock.now()),
     endBackoff: () => {
       if (setback) setback.at = 0;
     },

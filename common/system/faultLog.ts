@@ -31,7 +31,7 @@ export type FaultCode =
   | "keyboard.dictionary"
   | "keyboard.emoji"
   | "keyboard.learning"
-  | "keyboard.round"
+  | "keyboard.sync"
   | "keyboard.replacements"
   | "liveActivity.renew"
   | "picker.request"

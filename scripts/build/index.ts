@@ -7,28 +7,32 @@ import {
   distFolder,
   platformSchema,
 } from "./bundle";
-import { appFaults, keyboardFaults } from "./faults";
+import { appProblems, keyboardProblems } from "./checks";
 
 const PRODUCTS = [
-  { product: "app", build: bundleApp, check: appFaults },
-  { product: "keyboard", build: bundleKeyboard, check: keyboardFaults },
+  { product: "app", build: bundleApp, check: appProblems },
+  { product: "keyboard", build: bundleKeyboard, check: keyboardProblems },
 ];
 
 const results = platformSchema.options.flatMap((platform) => {
   rmSync(distFolder(platform), { recursive: true, force: true });
   return PRODUCTS.map(({ product, build, check }) => {
     const bundle = build(platform, distFolder(platform));
-    return { name: `${platform} ${product}`, ...bundle, faults: check(bundle) };
+    return {
+      name: `${platform} ${product}`,
+      ...bundle,
+      problems: check(bundle),
+    };
   });
 });
 
 console.log();
-for (const { name, bytes, modules, faults } of results) {
+for (const { name, bytes, modules, problems } of results) {
   console.log(
     `${name}: ${(bytes / 1e6).toFixed(2)} MB, ${modules.length} modules`,
   );
-  for (const fault of faults) console.error(`  It ${fault}.`);
-  if (faults.length > 0) process.exitCode = 1;
+  for (const problem of problems) console.error(`  It ${problem}.`);
+  if (problems.length > 0) process.exitCode = 1;
 }
 
 const missing = Object.entries(publisher).flatMap(([key, value]) =>

@@ -39,9 +39,9 @@ export const borrowServices = (ports: AppPorts) => {
   return lend();
 };
 
-/** Rounds may overlap, so that a new clip never waits for another round's large file. Never rejects. */
-export const runBackgroundRound = async (ports: AppPorts) => {
+/** Runs may overlap, so that a new clip never waits for another run's large file. Never rejects. */
+export const runBackgroundSync = async (ports: AppPorts) => {
   const { services, release } = borrowServices(ports);
-  const round = services.then(({ catchUp }) => catchUp()).finally(release);
-  await ports.faults.watch("app.background", round);
+  const syncing = services.then(({ catchUp }) => catchUp()).finally(release);
+  await ports.faults.watch("app.background", syncing);
 };

@@ -11,7 +11,7 @@ import { progressOf } from "@jackdaw/common/sync/status";
 import { loadStoredValue } from "@jackdaw/common/system/storedValue";
 import { t } from "@jackdaw/common/translations/translate";
 import * as z from "zod/mini";
-import { createThumbnailer } from "../common/clips/assets";
+import { createThumbnailer } from "../common/clips/thumbnails";
 import type { AppPorts } from "../common/ports";
 
 const flag = z._default(z.boolean(), false);
@@ -75,7 +75,7 @@ export const createServices = async (ports: AppPorts) => {
   const stopFollowing = ports.lifecycle.onChange(followContactsPermission);
   followContactsPermission();
 
-  /** The background task's round: from the keyboard to the cloud, and back. */
+  /** The background sync: from the keyboard to the cloud, and back. */
   const catchUp = async () => {
     await handoff.refresh();
     // A delete whose Undo lapsed while the app was closed goes out in this round.

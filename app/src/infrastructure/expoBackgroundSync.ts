@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { AppRegistry } from "react-native";
-import { runBackgroundRound } from "../app/borrowServices";
+import { runBackgroundSync } from "../app/borrowServices";
 import type { AppPorts } from "../common/ports";
 
 const TASK = "sync";
@@ -10,11 +10,11 @@ const INTERVAL_MINUTES = 15;
 
 /** Lets clips from other devices reach the keyboard while the app is closed. */
 export const registerBackgroundSync = (ports: AppPorts) => {
-  const runRound = () => runBackgroundRound(ports);
-  defineTask(TASK, () => runRound().then(() => BackgroundTaskResult.Success));
+  const runSync = () => runBackgroundSync(ports);
+  defineTask(TASK, () => runSync().then(() => BackgroundTaskResult.Success));
   // Android's keyboard starts this one. An app that is in front keeps up by itself.
-  AppRegistry.registerHeadlessTask("backgroundRound", () => async () => {
-    if (!ports.lifecycle.isActive()) await runRound();
+  AppRegistry.registerHeadlessTask("backgroundSync", () => async () => {
+    if (!ports.lifecycle.isActive()) await runSync();
   });
   return ports.faults.watch(
     "app.background",

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import type { DocumentPicker } from "../common/ports/files";
-import { incomingFile } from "./pastedFiles";
+import { incomingFile } from "./incomingFile";
 
 export const expoDocumentPicker: DocumentPicker = {
   pick: async () => {

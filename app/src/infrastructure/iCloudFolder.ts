@@ -6,7 +6,7 @@ import type { Clock } from "@jackdaw/common/system/clock";
 import type { Folder } from "@jackdaw/common/system/ports";
 
 const POLL_MS = 250;
-/** Well within the half minute that a background round gets. A file that takes longer counts as late. */
+/** Well within the half minute that a background sync gets. A file that takes longer counts as late. */
 const DOWNLOAD_MS = 10_000;
 /** An upload gets this long, and more for each byte. */
 const UPLOAD_MS = 60_000;

@@ -1,3 +1,9 @@
+import { device } from "@jackdaw/app/native/modules/device";
+import { unescapeText } from "@jackdaw/app/native/modules/device/escapedText";
+import type { SharedItem } from "@jackdaw/common/capture/share";
+import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
+import type { Faults } from "@jackdaw/common/system/faultLog";
+import { createRerun } from "@jackdaw/common/system/tasks";
 import { Directory, File, Paths } from "expo-file-system";
 import * as Linking from "expo-linking";
 import {
@@ -7,15 +13,9 @@ import {
 } from "expo-sharing";
 import { AppState, Platform } from "react-native";
 import { validate as isUuid } from "uuid";
-import { device } from "@jackdaw/app/native/modules/device";
-import { unescapeText } from "@jackdaw/app/native/modules/device/escapedText";
-import type { SharedItem } from "@jackdaw/common/capture/share";
-import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
-import type { Faults } from "@jackdaw/common/system/faultLog";
-import { createRerun } from "@jackdaw/common/system/tasks";
 import type { OnShare, SaveShare } from "../common/ports/files";
 import { expoCrypto } from "./expoCrypto";
-import { incomingFile } from "./pastedFiles";
+import { incomingFile } from "./incomingFile";
 
 /** Clearing a share deletes its files, and a free user may yet buy Pro to save them. */
 const keep = (file: File, folder: Directory) => {

@@ -1,12 +1,12 @@
-import * as Clipboard from "expo-clipboard";
-import { Platform } from "react-native";
 import { device } from "@jackdaw/app/native/modules/device";
 import { escapeText } from "@jackdaw/app/native/modules/device/escapedText";
 import { MAX_FILE_BYTES } from "@jackdaw/common/clips/limits";
+import * as Clipboard from "expo-clipboard";
+import { Platform } from "react-native";
 import type { AppClipboard } from "../common/ports/clipboard";
 import { withinBinderLimit } from "./binderLimit";
+import { incomingFile } from "./incomingFile";
 import { createPasteControl } from "./nativePasteControl";
-import { incomingFile } from "./pastedFiles";
 
 const isIos = Platform.OS === "ios";
 

@@ -1,9 +1,9 @@
-import { requireNativeView } from "expo";
-import type { ViewProps } from "react-native";
 import { device } from "@jackdaw/app/native/modules/device";
 import { unescapeText } from "@jackdaw/app/native/modules/device/escapedText";
+import { requireNativeView } from "expo";
+import type { ViewProps } from "react-native";
 import type { PasteControlProps } from "../common/ports/clipboard";
-import { incomingFile } from "./pastedFiles";
+import { incomingFile } from "./incomingFile";
 
 interface NativeProps extends ViewProps {
   labelColor: string;

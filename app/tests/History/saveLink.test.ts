@@ -1,4 +1,4 @@
-import { followLinks } from "@jackdaw/app/src/features/History/services/saveLink";
+import { followLinks } from "@jackdaw/app/src/features/History/services/followLinks";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { createLinks } from "@jackdaw/dev/src/device/links";
 import fc from "fast-check";

@@ -1,6 +1,6 @@
 import {
   borrowServices,
-  runBackgroundRound,
+  runBackgroundSync,
 } from "@jackdaw/app/src/app/borrowServices";
 import { createSignal } from "@jackdaw/common/system/signal";
 import { settled } from "@jackdaw/common/tests/support/handoff";
@@ -62,7 +62,7 @@ const installApp = async (cloud, now, given) => {
     },
     runRound: () => {
       wake();
-      return runBackgroundRound(ports);
+      return runBackgroundSync(ports);
     },
   };
   await app.open();

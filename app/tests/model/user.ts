@@ -137,7 +137,7 @@ const offerEvents = (offer, { devices, model }) => {
   offer("the app sleeps", 3, app.isOpen, app.sleep);
   offer("the app dies", 2, true, () => app.kill().then(() => pass(HOLD_MS)));
   offer("the app opens", 10, mayWake, app.open);
-  offer("a background round", 12, mayWake, async () => {
+  offer("a background sync", 12, mayWake, async () => {
     await app.runRound();
     model.exchange(["keyboard", "app"], app.isOnline && ["app", "cloud"]);
   });

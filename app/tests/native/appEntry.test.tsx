@@ -56,7 +56,7 @@ test.each(["ios", "android"])(
   },
 );
 
-test("on iOS the background round needs no scene, and a save link that then brings one saves once", async () => {
+test("on iOS the background sync needs no scene, and a save link that then brings one saves once", async () => {
   const { folders, clipboard, expoClipboard, launch } =
     installPhoneSystem("ios");
   const published = () => [...folders["handoff/archive"].values()].join();

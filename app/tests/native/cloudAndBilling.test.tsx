@@ -55,7 +55,7 @@ describe("iCloud", () => {
     expect(cloud.removeFile.mock.calls).toEqual([["icloud", "c"]]);
   });
 
-  test("a read waits for its download, but not for longer than a background round", async () => {
+  test("a read waits for its download, but not for longer than a background sync", async () => {
     const { cloud, account } = start("ios");
     const folder = await account.open();
     cloud.isInICloud
@@ -128,7 +128,7 @@ test("StoreKit's silence keeps an order pending for a day, and its refund names 
   });
 });
 
-test("the background round acknowledges a payment that has cleared meanwhile", async () => {
+test("the background sync acknowledges a payment that has cleared meanwhile", async () => {
   const { JackdawBilling } = installPhoneSystem("android");
   JackdawBilling.currentPurchase.mockResolvedValue({
     purchasedAt: 1,
@@ -138,10 +138,10 @@ test("the background round acknowledges a payment that has cleared meanwhile", a
   const { createPhonePorts } = jest.requireActual(
     "@jackdaw/app/src/infrastructure/phonePorts",
   );
-  const { runBackgroundRound } = jest.requireActual(
+  const { runBackgroundSync } = jest.requireActual(
     "@jackdaw/app/src/app/borrowServices",
   );
 
-  await runBackgroundRound(createPhonePorts());
+  await runBackgroundSync(createPhonePorts());
   expect(JackdawBilling.acknowledge).toHaveBeenCalledWith("slow");
 }, 120_000);

@@ -53,13 +53,13 @@ test("on Android, copies reach the history with neither the keyboard nor the app
   await copy("blue door", NO_FIELD);
   await copy("birthday present", PRIVATE_TAB);
   await copy("green tea", NO_FIELD);
-  expect(native.requestRound).toHaveBeenCalled();
+  expect(native.requestSync).toHaveBeenCalled();
 
   const { handoff, "handoff/archive": archive } =
     installPhoneSystem("android").folders;
   folders.handoff.forEach((text, name) => handoff.set(name, text));
   jest.requireActual("react-native").AppState.currentState = "background";
-  await taskOf("@jackdaw/app/src/index", kotlin("device", "BackgroundRound"))();
+  await taskOf("@jackdaw/app/src/index", kotlin("device", "BackgroundSync"))();
 
   const published = [...archive.values()].join();
   expect([...handoff.keys()].filter(isInbox)).toEqual([]);

@@ -47,7 +47,7 @@ describe("iOS", () => {
 
   test("the app may be given the refresh that the keyboard asks for", () => {
     const [, identifier] = /identifier = "(.+)"/.exec(
-      app.read("native/modules/device/ios/Core/BackgroundRound.swift"),
+      app.read("native/modules/device/ios/Core/BackgroundSync.swift"),
     );
 
     expect(plistAt(settingsOf("Jackdaw").INFOPLIST_FILE)).toMatchObject({

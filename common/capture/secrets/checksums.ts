@@ -16,8 +16,8 @@ const isCardNumber = (number: string) => {
   );
 };
 
-export const holdsCardNumber = (note: string) =>
-  [...note.matchAll(IBAN_OR_CARD)].some(
+export const holdsCardNumber = (text: string) =>
+  [...text.matchAll(IBAN_OR_CARD)].some(
     // Three more digits end a long number, or are the security code of a usual one.
     ([, number]) => number && [number, number.slice(0, 19)].some(isCardNumber),
   );
@@ -28,8 +28,8 @@ const PHRASE_LENGTHS = [12, 15, 18, 21, 24];
 const LABEL_LENGTHS = [0, 1, 2, 3];
 
 /** A wallet's BIP-39 phrase in English, however it is numbered or laid out. */
-export const holdsRecoveryPhrase = (note: string) =>
-  (note.toLowerCase().match(/[a-z]+/g) ?? [])
+export const holdsRecoveryPhrase = (text: string) =>
+  (text.toLowerCase().match(/[a-z]+/g) ?? [])
     .map((word) => (WALLET_WORDS.has(word) ? word : "\n"))
     .join(" ")
     .split("\n")

@@ -1,4 +1,4 @@
-import { anyOf } from "./words";
+import { eitherOf } from "./words";
 
 const PRIVATE_KEY = /-----BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----/;
 
@@ -31,7 +31,7 @@ const LINK = /https?:\/\/[\w.:-]+[/?][^\s"'<>]*/;
 
 // The look ahead spares Hermes from trying each format on each word.
 const LINK_OR_TOKEN = new RegExp(
-  `\\b(?=\\S{7})(?:${LINK.source}|(${anyOf(...Object.values(TOKEN_FORMATS))}))`,
+  `\\b(?=\\S{7})(?:${LINK.source}|(${eitherOf(...Object.values(TOKEN_FORMATS))}))`,
   "g",
 );
 

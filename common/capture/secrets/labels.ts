@@ -7,9 +7,9 @@ import {
   isSpelledOut,
   looksMadeUp,
 } from "./values";
-import { anyOf, PASSWORD } from "./words";
+import { eitherOf, PASSWORD } from "./words";
 
-const SURE_NAMES = anyOf(
+const SURE_NAMES = eitherOf(
   PASSWORD,
   /p(?:s?wd|(?<![a-z]p)(?:\/?w|sk))/,
   // "Pass" also ends other words, and means a ticket or a round.

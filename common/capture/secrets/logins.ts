@@ -1,10 +1,10 @@
 import { isPasswordShaped } from "./passwordShape";
 import { isFilledIn } from "./values";
-import { anyOf } from "./words";
+import { eitherOf } from "./words";
 
 /** Places that hold a password without naming it. Each group is one, and its length is bounded. */
 const PLACES = new RegExp(
-  anyOf(
+  eitherOf(
     // postgres://app:…@host, but not https://host:8080/@name
     /:\/\/(?!user(?:name)?:pass(?:word)?@)[\w.%+@-]{0,64}:(?!\d+\/)((?:(?!:\/\/)\S){1,128})@[\w[]/,
     // app:…@host, but not to:ann@example.com
@@ -38,9 +38,9 @@ const WORD_AND_DIGITS = /^[a-zA-Z][a-z]{3,}\d{1,4}[!@#$%&*?]?$/;
 /** Lines, cells, and what follows an e-mail address on its line. */
 const BREAK = /[\r\n]|\b\t| [/|] |[ :,](?<=@[\w.-]{1,64}\.[a-z]{2,6}.)/;
 
-/** Whether a note has a password straight after a user name. An indented line is code. */
-export const pairsUserAndPassword = (note: string) =>
-  note
+/** Whether a text has a password straight after a user name. An indented line is code. */
+export const pairsUserAndPassword = (text: string) =>
+  text
     .split(BREAK)
     .map((field) => field.replace(/^ (?! )/, "").trimEnd())
     .filter(Boolean)

@@ -1,8 +1,8 @@
-import { anyOf } from "./words";
+import { eitherOf } from "./words";
 
 /** Terms that are much commoner than their letters suggest. A generator seldom draws one. */
 const JARGON = new RegExp(
-  anyOf(
+  eitherOf(
     /[Ii][Pp]v[46]|[IiLlAa]1[018][ny]|[Kk]8s|(?:SHA|Sha|sha|AES|Aes|aes|RSA|Rsa|rsa)\d{3,4}|(?:UTF|Utf|utf)(?:8|16)|[Xx](?:64|86|509)/,
     /HTTPS?|HTML|JSON|HDMI|UUID|USB|SSL|TLS|XML|SQL|Array|Buffer|Config|Data|Error|File|List|Name|Type|User|Value|Cfg|Ctx|Idx|Msg|Ptr|Src|Vpc/,
     /WiFi|FRITZ|[GMk]Hz|^(?:2?4|[25])G(?:Hz)?$/,

@@ -1,10 +1,16 @@
 // Tells the value after a label from the code and prose that only speak of one.
-import { anyOf, CODE_WORDS, GRAMMAR_WORDS, PASSWORD, REMARKS } from "./words";
+import {
+  CODE_WORDS,
+  eitherOf,
+  GRAMMAR_WORDS,
+  PASSWORD,
+  REMARKS,
+} from "./words";
 
 const SHORTEST_VALUE = 4;
 
 const whole = (...patterns: RegExp[]) =>
-  new RegExp(`^(?:${anyOf(...patterns)})$`, "i");
+  new RegExp(`^(?:${eitherOf(...patterns)})$`, "i");
 
 const STAND_IN = whole(
   // Variables and templates

@@ -1,5 +1,5 @@
 /** The source of a pattern that matches whatever one of these does. */
-export const anyOf = (...patterns: RegExp[]) =>
+export const eitherOf = (...patterns: RegExp[]) =>
   patterns.map(({ source }) => source).join("|");
 
 const setOf = (words: string) => new Set(words.trim().split(/\s+/));

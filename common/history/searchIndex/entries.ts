@@ -52,7 +52,9 @@ const except = (entries: SearchEntry[], others: SearchEntry[]) => {
   const known = byRank(others);
   return entries.filter(({ rank, priority, tags, text }) => {
     const other = known.get(rank);
-    return other?.text !== text || other.tags !== tags || other.priority !== priority;
+    return (
+      other?.text !== text || other.tags !== tags || other.priority !== priority
+    );
   });
 };
 
@@ -96,12 +98,12 @@ const readQueue = (db: Queries) =>
     .limit(BATCH_CLIPS);
 
 export const emptyQueue = async (database: Turns) => {
-  for (let round = 0; ; round += 1) {
+  for (let turn = 0; ; turn += 1) {
     const batch = rowsUpTo(BATCH_BYTES, await database.read(readQueue));
     const last = batch.at(-1);
     if (!last) return;
 
-    if (round > 0) await pause();
+    if (turn > 0) await pause();
     const { store } = await prepareEntries(database, ranksOf(batch));
     await database.write(async (db) => {
       await store(db);

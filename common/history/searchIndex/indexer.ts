@@ -36,8 +36,8 @@ export const createSearchIndex = (database: Database) => {
   let isStopped = false;
 
   const repeat = async (step: (turns: Turns) => Promise<boolean>) => {
-    for (let round = 0; !isStopped && (await inTurn(step)); round += 1)
-      if (round > 0) await pause();
+    for (let turn = 0; !isStopped && (await inTurn(step)); turn += 1)
+      if (turn > 0) await pause();
   };
 
   // An edited clip keeps its row id, so its old entry must be out before the new one goes in.

@@ -1,6 +1,5 @@
 // What the two FTS5 tables are given for an entry. To forget it they must be given the same again,
 // so any change here needs a migration that has every entry indexed anew.
-import { piecesOf } from "@jackdaw/common/search/pieces";
 import { GRADED_LENGTH } from "@jackdaw/common/search/search";
 import {
   compoundsIn,
@@ -8,6 +7,7 @@ import {
   withoutGaps,
   wordsIn,
 } from "@jackdaw/common/search/words";
+import { piecesOf } from "@jackdaw/common/system/slices";
 import { pause } from "@jackdaw/common/system/tasks";
 import { sql, type SQL } from "drizzle-orm";
 import type { SearchEntry } from "../tables";

@@ -5,8 +5,8 @@ import { recordFile, removeFile } from "./knownFiles";
 import { removeUnfinished } from "./repair";
 import { abandonedAmong } from "./strays";
 
-/** No transfer starts later than this into a round, so none rests on an old look at the store. */
-const ROUND_MS = 10_000;
+/** No transfer starts later than this after the plan, so none rests on an old look at the store. */
+const PLAN_LIFE_MS = 10_000;
 
 const upload = async ({ files, database, assets }: Cycle, assetRef: string) => {
   const bytes = await assets.read(assetRef);
@@ -29,7 +29,7 @@ const download = async (
   });
 };
 
-/** One round of moving images and files. True when it had any to move, so another should follow. */
+/** Moves images and files for a while. True when it had any to move, so another call should follow. */
 export const moveAssets = async (cycle: Cycle) => {
   const { skipped, clock } = cycle;
   await removeUnfinished(cycle, ["asset"]);
@@ -48,7 +48,7 @@ export const moveAssets = async (cycle: Cycle) => {
       .sort((a, b) => a.byteSize - b.byteSize)
       .map((clip) => () => upload(cycle, clip.assetRef)),
   ];
-  const endsAt = clock.now() + ROUND_MS;
+  const endsAt = clock.now() + PLAN_LIFE_MS;
   for (const transfer of transfers) {
     await transfer();
     if (clock.now() > endsAt) break;

@@ -5,7 +5,7 @@ import {
   removalsSchema,
   stampSchema,
   textIdSchema,
-} from "@jackdaw/common/clips/removals";
+} from "@jackdaw/common/clips/schemas";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { Crypto } from "@jackdaw/common/system/ports";
 import * as z from "zod/mini";

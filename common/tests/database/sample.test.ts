@@ -88,5 +88,7 @@ test("version 6 also keeps names, the order of pins, removals and search files",
   expect(await rowsOf(syncPurged)).toMatchObject([
     { times: { removals: [{ by: "delete" }] } },
   ]);
-  expect(await rowsOf(searchFiles)).toMatchObject([{ hash: expect.any(String) }]);
+  expect(await rowsOf(searchFiles)).toMatchObject([
+    { hash: expect.any(String) },
+  ]);
 });

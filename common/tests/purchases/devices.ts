@@ -21,8 +21,8 @@ export const openDesktop = async (purchaseTrust = testTrust) => {
     relaunch,
     isPro: () => entitlement.getState().pro,
     hear: (...devices) =>
-      entitlement.notes.receive(
-        devices.flatMap((device) => device.entitlement.notes.own() ?? []),
+      entitlement.deviceNotes.receive(
+        devices.flatMap((device) => device.entitlement.deviceNotes.own() ?? []),
       ),
   };
 };

@@ -21,7 +21,7 @@ test("a device's own store needs no trust root", async () => {
   const phone = await openPhone({ trust: publisherTrust });
   await phone.buy();
   expect(phone.isPro()).toBe(true);
-  expect(phone.entitlement.notes.own()).toBeNull();
+  expect(phone.entitlement.deviceNotes.own()).toBeNull();
 });
 
 test.each([

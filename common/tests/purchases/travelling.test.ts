@@ -16,7 +16,7 @@ const refund = async (phone) => {
 };
 
 const altered = (phone, change) => {
-  const note = JSON.parse(phone.entitlement.notes.own());
+  const note = JSON.parse(phone.entitlement.deviceNotes.own());
   return JSON.stringify({
     ...note,
     ledger: [{ ...note.ledger[0], ...change }],
@@ -162,12 +162,12 @@ test("a bare flag, a forged proof or an unknown format unlocks nothing", async (
   const { json } = signGoogleProof(phone.clock.now());
   const desktop = await openDesktop();
 
-  await desktop.entitlement.notes.receive([
+  await desktop.entitlement.deviceNotes.receive([
     "pro",
     JSON.stringify({ version: 1, pro: true }),
     altered(phone, { proof: { ...signGoogleProof(1), json } }),
     altered(phone, { proof: undefined }),
-    phone.entitlement.notes.own().replace('"version":1', '"version":2'),
+    phone.entitlement.deviceNotes.own().replace('"version":1', '"version":2'),
   ]);
   expect(desktop.isPro()).toBe(false);
 });
@@ -178,7 +178,7 @@ test("the proof of one purchase cannot revoke another", async () => {
   await desktop.hear(phone);
 
   const stamp = phone.clock.now() + DAY_MS;
-  await desktop.entitlement.notes.receive([
+  await desktop.entitlement.deviceNotes.receive([
     altered(phone, { isRefunded: true, stamp, proof: signGoogleProof(1) }),
   ]);
   expect(desktop.isPro()).toBe(true);
@@ -190,14 +190,17 @@ test("in whatever order notes arrive, the latest one decides", async () => {
   for (const step of [phone.buy, () => refund(phone), phone.buy]) {
     phone.clock.advance(DAY_MS);
     await step();
-    history.push({ note: phone.entitlement.notes.own(), isPro: phone.isPro() });
+    history.push({
+      note: phone.entitlement.deviceNotes.own(),
+      isPro: phone.isPro(),
+    });
   }
 
   await fc.assert(
     fc.asyncProperty(fc.array(fc.nat(2), { minLength: 1 }), async (order) => {
       const desktop = await openDesktop();
       for (const index of order)
-        await desktop.entitlement.notes.receive([history[index].note]);
+        await desktop.entitlement.deviceNotes.receive([history[index].note]);
       expect(desktop.isPro()).toBe(history[Math.max(...order)].isPro);
     }),
     { numRuns: 30 },

@@ -1,7 +1,7 @@
 import { createDigest } from "@jackdaw/common/search/digest";
 import { fold, searchable } from "@jackdaw/common/search/fold";
-import { piecesOf } from "@jackdaw/common/search/pieces";
 import { searchFor } from "@jackdaw/common/search/search";
+import { piecesOf } from "@jackdaw/common/system/slices";
 import fc from "fast-check";
 import { anyCharacter, find, someWords } from "../support/search";
 

@@ -1,4 +1,4 @@
-import { passagesOf } from "@jackdaw/common/search/pieces";
+import { passagesOf } from "@jackdaw/common/system/slices";
 import fc from "fast-check";
 
 const run = fc

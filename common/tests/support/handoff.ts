@@ -30,7 +30,7 @@ const startKeyboard = (ports) => {
     onSession: sessions.onSession,
     pasteAsset: jest.fn(async () => "inserted"),
     haptic: jest.fn(),
-    requestRound: jest.fn(async () => undefined),
+    requestSync: jest.fn(async () => undefined),
     learning: createMemoryFolder(),
     ...ports,
     handoff: { ...slicedFolder(ports.handoff), ...ports.handoff },

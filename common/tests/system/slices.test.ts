@@ -1,6 +1,6 @@
-import { piecesOf } from "@jackdaw/common/search/pieces";
 import {
   pagesOf,
+  piecesOf,
   WINDOW_OVERLAP,
   windowsOf,
 } from "@jackdaw/common/system/slices";

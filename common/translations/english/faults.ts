@@ -68,7 +68,7 @@ export const faults = {
     "keyboard.dictionary": "Reading the dictionary",
     "keyboard.emoji": "Loading the emoji",
     "keyboard.learning": "Keeping learned words and recent emoji",
-    "keyboard.round": "Asking the app to sync",
+    "keyboard.sync": "Asking the app to sync",
     "keyboard.replacements": "Reading your text replacements",
     "liveActivity.renew": "Renewing the Live Activity",
     "picker.request": "Answering the picker",

@@ -27,7 +27,7 @@ export const startDesktop = async (ports: DesktopPorts) => {
     filePreferences(paths.preferences),
     system,
   );
-  const saver = createSaver(history, paths.spool, clock);
+  const saver = createSaver(history, paths.unsaved, clock);
   const watcher = watchClipboard({
     clipboard,
     history,

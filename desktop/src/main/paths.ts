@@ -17,7 +17,7 @@ export const prepareDataFolder = (root: string) => {
     /** Copies of pasted files, under their own names. */
     pasted: folder("pasted"),
     /** Copied texts that the history has yet to take. */
-    spool: folder("spool"),
+    unsaved: folder("unsaved"),
     preferences: folder("preferences"),
     device: folder("device"),
     instance: folder("instance"),

@@ -1,5 +1,5 @@
 import { numbered } from "@jackdaw/common/tests/support/library";
-import { end, eventually } from "@jackdaw/dev/src/desktop/session";
+import { end, eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { openCopier } from "./support/copier";
 import { describeOnX11, openWithJackdaw } from "./support/display";
 

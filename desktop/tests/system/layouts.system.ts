@@ -1,4 +1,4 @@
-import { eventually } from "@jackdaw/dev/src/desktop/session";
+import { eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { connect } from "./support/copier";
 import { describeOnX11, openWithJackdaw } from "./support/display";
 

@@ -1,7 +1,7 @@
 import { MUTTER_NEEDS, startMutter } from "@jackdaw/dev/src/desktop/displays";
-import { end, eventually } from "@jackdaw/dev/src/desktop/session";
+import { end, eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { openCopier } from "./support/copier";
-import { describeWith, openSession } from "./support/session";
+import { describeWith, openSandbox } from "./support/sandbox";
 
 const NEEDS = {
   ...MUTTER_NEEDS,
@@ -14,9 +14,9 @@ const TEXT = "text/plain;charset=utf-8";
 const [RETURN, DOWN] = [28, 108];
 
 const openMutter = async () => {
-  const session = openSession();
-  const { start, run } = session;
-  const { tap, display, authority } = await startMutter(session);
+  const sandbox = openSandbox();
+  const { start, run } = sandbox;
+  const { tap, display, authority } = await startMutter(sandbox);
   process.env.XAUTHORITY = authority;
   start("foot", ["cat"]);
 
@@ -38,7 +38,7 @@ const openMutter = async () => {
     );
     await expectClipboard(text);
   };
-  return { ...session, tap, display, copy, expectClipboard, expectTakeOver };
+  return { ...sandbox, tap, display, copy, expectClipboard, expectTakeOver };
 };
 
 describeWith(NEEDS, "under mutter", () => {

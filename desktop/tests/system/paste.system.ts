@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { end, eventually } from "@jackdaw/dev/src/desktop/session";
+import { end, eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { openCopier } from "./support/copier";
 import { describeOnX11, openWithJackdaw } from "./support/display";
 

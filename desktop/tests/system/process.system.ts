@@ -4,11 +4,11 @@ import { join } from "node:path";
 import { scratchFolder } from "@jackdaw/common/tests/support/scratch";
 import { defaultShortcut } from "@jackdaw/desktop/src/contracts/shortcut";
 import { grabShortcut } from "@jackdaw/desktop/src/main/platform/x11/keyGrab";
-import { eventually, firstLine } from "@jackdaw/dev/src/desktop/session";
+import { eventually, firstLine } from "@jackdaw/dev/src/desktop/sandbox";
 import { build } from "esbuild";
 import { connect } from "./support/copier";
 import { describeOnX11, openDisplay, openWithJackdaw } from "./support/display";
-import { program } from "./support/session";
+import { program } from "./support/sandbox";
 
 describeOnX11("of the program on X11", () => {
   test("starting again opens the first instance's picker", async () => {
@@ -109,7 +109,7 @@ describeOnX11("of the program on X11", () => {
       encoding: "utf8",
     });
     expect(stderr).toMatch(
-      /^Jackdaw cannot run\. It needs a desktop session.*\n$/,
+      /^Jackdaw cannot run\. It needs a desktop sandbox.*\n$/,
     );
     expect(status).toBe(1);
   });

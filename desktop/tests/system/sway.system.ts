@@ -1,8 +1,8 @@
 import { connectToWayland } from "@jackdaw/desktop/src/main/platform/wayland/connection";
 import { openDataControl } from "@jackdaw/desktop/src/main/platform/wayland/dataControl";
 import { startSway, SWAY_NEEDS } from "@jackdaw/dev/src/desktop/displays";
-import { end, eventually } from "@jackdaw/dev/src/desktop/session";
-import { describeWith, openSession } from "./support/session";
+import { end, eventually } from "@jackdaw/dev/src/desktop/sandbox";
+import { describeWith, openSandbox } from "./support/sandbox";
 
 const NEEDS = {
   ...SWAY_NEEDS,
@@ -22,10 +22,10 @@ const focusedIn = (node) =>
     : [...node.nodes, ...node.floating_nodes].map(focusedIn).find(Boolean);
 
 const openSway = async (options) => {
-  const session = openSession();
-  const { start, run } = session;
-  const socket = await startSway(session);
-  const jackdaw = await session.startJackdaw(options);
+  const sandbox = openSandbox();
+  const { start, run } = sandbox;
+  const socket = await startSway(sandbox);
+  const jackdaw = await sandbox.startJackdaw(options);
 
   const expectFocusOn = (title) =>
     eventually(async () =>
@@ -58,7 +58,7 @@ const openSway = async (options) => {
     await expectFocusOn("Jackdaw");
   };
   return {
-    ...session,
+    ...sandbox,
     socket,
     jackdaw,
     expectFocusOn,

@@ -13,7 +13,7 @@ import {
   filePreferences,
   nodeFolder,
 } from "@jackdaw/desktop/src/main/storage/nodeFolder";
-import { end, eventually } from "@jackdaw/dev/src/desktop/session";
+import { end, eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { createFakeStore } from "@jackdaw/dev/src/fakes/fakeStore";
 import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
 import sharp from "sharp";
@@ -31,7 +31,7 @@ const buyOnPhone = async (syncFolder) => {
     purchaseTrust: testTrust,
   });
   await entitlement.record(await createFakeStore().billing.buy());
-  phone.notes.own = entitlement.notes.own();
+  phone.notes.own = entitlement.deviceNotes.own();
   await phone.sync.runOnce();
 };
 

@@ -3,10 +3,10 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { numbered } from "@jackdaw/common/tests/support/library";
 import { FIRST_FOCUS_MS } from "@jackdaw/desktop/src/main/platform/pickerWindow";
-import { createSession, eventually } from "@jackdaw/dev/src/desktop/session";
+import { createSandbox, eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { startUnderWine, WINE_NEEDS } from "@jackdaw/dev/src/desktop/wine/wine";
 import sharp from "sharp";
-import { describeWith } from "./support/session";
+import { describeWith } from "./support/sandbox";
 
 const WIN_ALT_V = [0x5b, 0x12, 0x56];
 const [RGB, BITFIELDS] = [0, 3];
@@ -38,13 +38,13 @@ const dibOf = (headerBytes, compression, height, [red, green, blue]) => {
 
 describeWith(WINE_NEEDS, "under Wine", () => {
   // A prefix takes long to make, so the tests share one.
-  let session, windows, ask, other;
+  let sandbox, windows, ask, other;
   beforeAll(async () => {
-    session = createSession();
-    windows = await startUnderWine(session);
+    sandbox = createSandbox();
+    windows = await startUnderWine(sandbox);
     ({ ask, other } = windows);
   }, 300_000);
-  afterAll(() => session.close());
+  afterAll(() => sandbox.close());
 
   const newest = async () => (await windows.newestRows(1))[0];
   const saveBy = async (copying) => {
@@ -56,7 +56,7 @@ describeWith(WINE_NEEDS, "under Wine", () => {
     return newest();
   };
   const save = (formats) => saveBy(() => other.copy(formats));
-  const assetOf = ({ assetRef }) => join(session.home, "data/assets", assetRef);
+  const assetOf = ({ assetRef }) => join(sandbox.home, "data/assets", assetRef);
 
   test("Win+Alt+V opens the picker, which stays open and pastes into Notepad", async () => {
     const text = "Crème brûlée\r\nשלום 👩‍💻";
@@ -160,7 +160,7 @@ describeWith(WINE_NEEDS, "under Wine", () => {
   });
 
   test("a copied file is saved, and pasted under its name", async () => {
-    const path = join(session.home, "Łódź.pdf");
+    const path = join(sandbox.home, "Łódź.pdf");
     writeFileSync(path, "%PDF");
     const list = wide(`Z:${path.replaceAll("/", "\\")}\0`);
     const clip = await save({
@@ -186,7 +186,7 @@ describeWith(WINE_NEEDS, "under Wine", () => {
     const key = String.raw`HKCU\Software\Microsoft\Windows\CurrentVersion\Run`;
     await ask.setStartAtLogin(true);
     expect((await ask.status()).startsAtLogin).toBe(true);
-    expect(await session.run("wine", "reg", "query", key)).toMatch(
+    expect(await sandbox.run("wine", "reg", "query", key)).toMatch(
       /Jackdaw +REG_SZ +".*node\.exe" "C:\\My apps\\\\"/,
     );
 

@@ -1,13 +1,13 @@
-// Window systems without a screen. Each serves the programs that its session starts afterwards.
+// Window systems without a screen. Each serves the programs that its sandbox starts afterwards.
 import { chownSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { openRemoteKeyboard } from "./remoteKeyboard";
-import { eventually, firstLine, type Session } from "./session";
+import { eventually, firstLine, type Sandbox } from "./sandbox";
 
 export const X11_NEEDS = { Xvfb: "xvfb", openbox: "openbox" };
 
 /** Resolves to the display's name. */
-export const startX11 = async ({ start, setVariables }: Session) => {
+export const startX11 = async ({ start, setVariables }: Sandbox) => {
   const server = start(
     "Xvfb",
     "-displayfd 1 -screen 0 1280x800x24 -nolisten tcp -noreset".split(" "),
@@ -33,7 +33,7 @@ export const startSway = async ({
   start,
   run,
   setVariables,
-}: Session) => {
+}: Sandbox) => {
   // Sway refuses to run as root.
   const isRoot = process.getuid?.() === 0;
   if (isRoot) chownSync(home, NOBODY, NOBODY);
@@ -70,7 +70,7 @@ export const MUTTER_NEEDS = {
 };
 
 /** GNOME's compositor. `tap` takes a key's evdev code. */
-export const startMutter = async ({ home, start, setVariables }: Session) => {
+export const startMutter = async ({ home, start, setVariables }: Sandbox) => {
   const bus = `unix:path=${join(home, "bus")}`;
   await firstLine(
     start("dbus-daemon", ["--session", "--print-address", `--address=${bus}`])

@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { Clip } from "@jackdaw/common/clips/clip";
 import Sqlite from "better-sqlite3";
-import { end, firstLine, type Session } from "./session";
+import { end, firstLine, type Sandbox } from "./sandbox";
 
 const ALL = -1;
 
@@ -22,13 +22,13 @@ const skipWelcome = (dataFolder: string) => {
   });
 };
 
-/** Runs Jackdaw in a session, and looks into its database from outside. */
+/** Runs Jackdaw in a sandbox, and looks into its database from outside. */
 export const startJackdaw = async (
-  session: Session,
+  sandbox: Sandbox,
   { program, dataFolder, syncFolder, isFirstRun }: Options,
 ) => {
   if (!isFirstRun) skipWelcome(dataFolder);
-  const child = session.start(process.execPath, [program], {
+  const child = sandbox.start(process.execPath, [program], {
     JACKDAW_DATA_DIR: dataFolder,
     JACKDAW_SYNC_DIR: syncFolder,
   });

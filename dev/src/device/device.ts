@@ -1,4 +1,4 @@
-import { runBackgroundRound } from "@jackdaw/app/src/app/borrowServices";
+import { runBackgroundSync } from "@jackdaw/app/src/app/borrowServices";
 import type { AppPorts } from "@jackdaw/app/src/common/ports";
 import type { KeyboardSetup } from "@jackdaw/app/src/common/ports/keyboardSetup";
 import type { Share } from "@jackdaw/common/capture/share";
@@ -118,13 +118,13 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     detectFinds: () => Promise.resolve([]),
   };
 
-  const runRound = () => {
+  const runSync = () => {
     sleep.setState({ isRefreshRequested: false });
-    void runBackgroundRound(ports);
+    void runBackgroundSync(ports);
   };
-  const onRoundRequested = () => {
+  const onSyncRequested = () => {
     if (!sleep.getState().isAsleep) return;
-    if (platform === "android") runRound();
+    if (platform === "android") runSync();
     else sleep.setState({ isRefreshRequested: true });
   };
 
@@ -132,14 +132,14 @@ export const createDevice = (name: string, { isAppAsleep = false } = {}) => {
     name,
     system,
     sleep,
-    runRound,
+    runSync,
     ports,
     keyboard: createKeyboardServices({
       system,
       ports,
       learning,
       onHandoffWritten: lifecycle.leaveAndReturn,
-      onRoundRequested,
+      onSyncRequested,
     }),
     store,
     homeScreen,

@@ -13,7 +13,7 @@ interface Options {
   ports: AppPorts;
   learning: TextFolder;
   onHandoffWritten: () => void;
-  onRoundRequested: () => void;
+  onSyncRequested: () => void;
 }
 
 /** What the device gives its keyboard. On iOS without Full Access, it refuses what iOS refuses. */
@@ -22,7 +22,7 @@ export const createKeyboardServices = ({
   ports: { clock, crypto, clipboard, handoff, archive },
   learning,
   onHandoffWritten,
-  onRoundRequested,
+  onSyncRequested,
 }: Options) => {
   const gated =
     <Args extends unknown[], Result>(
@@ -69,6 +69,6 @@ export const createKeyboardServices = ({
       await gated(clipboard.writeAsset)(asset);
       return "copied";
     },
-    requestRound: gated(() => Promise.resolve().then(onRoundRequested)),
+    requestSync: gated(() => Promise.resolve().then(onSyncRequested)),
   } satisfies Partial<KeyboardHost>;
 };

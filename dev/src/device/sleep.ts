@@ -4,7 +4,7 @@ import { createStore } from "zustand";
 export const createSleep = (isAsleep: boolean) =>
   createStore(() => ({
     isAsleep,
-    /** iOS only: the keyboard has asked for a round, and the system has not granted it yet. */
+    /** iOS only: the keyboard has asked for a sync, and the system has not granted it yet. */
     isRefreshRequested: false,
   }));
 

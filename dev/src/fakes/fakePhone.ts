@@ -3,6 +3,7 @@ import { nodeCrypto } from "@jackdaw/desktop/src/main/storage/nodeCrypto";
 import type { FieldTraits } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 import type { Session } from "@jackdaw/keyboard/src/contracts/session";
+import { PROSE } from "../keyboard/domField";
 import { createFakeClipboard } from "./fakeClipboard";
 import { createFakeField } from "./fakeField";
 import { createFakeSessions } from "./fakeSessions";
@@ -10,7 +11,6 @@ import { fieldReporting, type Reporting } from "./fieldReporting";
 import { createManualClock } from "./manualClock";
 import { createMemoryFolder } from "./memoryFolder";
 import { slicedClipboard, slicedFolder } from "./sliced";
-import { PROSE } from "../keyboard/domField";
 
 const asset = (name: string) =>
   readFileSync(require.resolve(`@jackdaw/keyboard/assets/${name}`));
@@ -98,7 +98,7 @@ export const createFakePhone = ({
     clipboard: slicedClipboard(clipboard, nodeCrypto),
     pasteAsset: () => Promise.resolve("copied"),
     haptic: ignore,
-    requestRound: () => Promise.resolve(),
+    requestSync: () => Promise.resolve(),
     setHeight: ignore,
     switchKeyboard: ignore,
     hideKeyboard: ignore,

@@ -1,8 +1,11 @@
 import type { ClipboardReader } from "@jackdaw/common/capture/clipboard";
 import { textContent } from "@jackdaw/common/clips/content";
-import { piecesOf } from "@jackdaw/common/search/pieces";
 import type { Crypto, TextFolder } from "@jackdaw/common/system/ports";
-import type { SlicedFolder, Slices } from "@jackdaw/common/system/slices";
+import {
+  piecesOf,
+  type SlicedFolder,
+  type Slices,
+} from "@jackdaw/common/system/slices";
 import type {
   HeldText,
   KeyboardHost,

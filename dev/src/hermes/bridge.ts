@@ -55,7 +55,7 @@ export const installBridge = (phone: Phone) => {
     reveal: ignore,
     setHeight: ignore,
     haptic: ignore,
-    requestRound: () => answer(ignore),
+    requestSync: () => answer(ignore),
     replaceText: (_, inserted) => void (counts.inserted += inserted.length),
     dictionaryPath: () => answer(() => "dictionary.bin"),
     textReplacements: () => answer(() => []),

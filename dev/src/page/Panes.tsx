@@ -44,7 +44,7 @@ const AppUnlessAsleep = ({ device }: { device: Device }) =>
     <div className="notice">
       <Notice
         title="Jackdaw is asleep"
-        detail="The keyboard works without it. The app runs only when it is opened, or when the system grants a background round."
+        detail="The keyboard works without it. The app runs only when it is opened, or when the system grants a background sync."
       />
       <button onClick={() => showApp(device)}>Open Jackdaw</button>
     </div>

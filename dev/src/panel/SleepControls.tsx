@@ -18,7 +18,7 @@ export const SleepControls = ({ device }: { device: Device }) => {
             isRefreshRequested ? "The keyboard has asked" : "Not asked for"
           }
         >
-          <Action label="Run a round" onPress={device.runRound} />
+          <Action label="Sync now" onPress={device.runSync} />
         </Row>
       )}
     </Group>

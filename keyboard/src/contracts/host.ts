@@ -62,8 +62,8 @@ export interface KeyboardHost {
   /** Puts an image or file into the field if that takes it, and otherwise on the clipboard. */
   pasteAsset: (asset: StoredAsset) => Promise<"inserted" | "copied">;
   haptic: (strength: "light" | "firm") => void;
-  /** Asks the system to run the app's background round. Android does at once, and iOS when it likes. */
-  requestRound: () => Promise<void>;
+  /** Asks the system to run the app's background sync. Android does at once, and iOS when it likes. */
+  requestSync: () => Promise<void>;
 
   setHeight: (points: number) => void;
   switchKeyboard: () => void;

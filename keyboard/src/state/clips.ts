@@ -7,7 +7,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import type { Tray } from "../engine/clips/tray";
 import {
   codeFor,
-  fillingOf,
+  destinationOf,
   fitCopy,
   newestFirst,
 } from "../engine/offers/fieldFit";
@@ -43,8 +43,8 @@ export const createTrayActions = (
     if (trayOf(view.getState()) === tray) await editing.paste(text, typed);
   };
 
-  const fillingFor = (tray: Tray) =>
-    fillingOf(view.getState().session, tray.getState().isPro);
+  const destinationFor = (tray: Tray) =>
+    destinationOf(view.getState().session, tray.getState().isPro);
 
   const pasteClip = async (tray: Tray, clip: SharedClip, typed?: string) => {
     const result = await tray.paste(clip, (text) => insert(tray, text, typed));
@@ -84,7 +84,7 @@ export const createTrayActions = (
 
     pasteCopied: pasteAction(async (tray) => {
       const outcome = await tray.pasteCopied((copy) =>
-        insert(tray, fitCopy(fillingFor(tray), copy)),
+        insert(tray, fitCopy(destinationFor(tray), copy)),
       );
       // That it was saved shows, since its clip takes the offer's place.
       if (outcome === "saved") revealNewest(tray);
@@ -93,7 +93,7 @@ export const createTrayActions = (
 
     /** Pastes what the field wants of a clip. `typed` found it, and gives way to it. */
     paste: pasteAction((tray, clip: SharedClip, typed?: string) => {
-      const code = codeFor(fillingFor(tray), clip);
+      const code = codeFor(destinationFor(tray), clip);
       return code ? insert(tray, [code], typed) : pasteClip(tray, clip, typed);
     }),
     pasteWhole: pasteAction(pasteClip),

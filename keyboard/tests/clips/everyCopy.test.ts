@@ -35,7 +35,7 @@ test("three copies in a row are three clips, though the keyboard never opened", 
   const { copy, history, host } = await start();
   for (const text of ["one", "two", "three"]) await copy(text);
 
-  expect(host.requestRound).toHaveBeenCalled();
+  expect(host.requestSync).toHaveBeenCalled();
   expect(await history()).toEqual(["three", "two", "one"]);
 });
 

@@ -4,7 +4,7 @@ import {
 } from "@jackdaw/app/native/modules/device/escapedText";
 import { keyboard, listen } from "@jackdaw/app/native/modules/keyboard";
 import type { TextReport } from "@jackdaw/app/native/modules/keyboard/reports";
-import { piecesOf } from "@jackdaw/common/search/pieces";
+import { piecesOf } from "@jackdaw/common/system/slices";
 import type {
   TextContext,
   TextField,

@@ -1,7 +1,7 @@
-import { Platform } from "react-native";
 import { keyboard } from "@jackdaw/app/native/modules/keyboard";
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
+import { Platform } from "react-native";
 import { nativeFolder } from "../nativeFolder";
 import { copyDictionary, mapDictionary } from "./dictionary";
 import { field } from "./field";
@@ -35,7 +35,7 @@ export const nativeHost: KeyboardHost = {
     return "copied";
   },
   haptic: (strength) => keyboard.haptic(strength === "firm"),
-  requestRound: () => keyboard.requestRound(),
+  requestSync: () => keyboard.requestSync(),
 
   setHeight: (points) => keyboard.setHeight(points),
   switchKeyboard: () => keyboard.switchKeyboard(),

@@ -66,7 +66,7 @@ export const install = async ({
     isPro: () => true,
     network: { isOnline: () => true, onChange: () => nothing },
     cloudPlaces: [{ kind: "folder", open: async () => folder }],
-    notes: { own: () => null, receive: async () => undefined },
+    deviceNotes: { own: () => null, receive: async () => undefined },
   };
   const ask = (statement, ...values) => driver.query(statement, values);
   const device = { skew: 0, assets: ports.assets, preferences, faults, ask };

@@ -72,7 +72,7 @@ export const withSync = async (cloud, base, otherPlaces = []) => {
     network,
     preferences: { getItem: preferences.read, setItem: preferences.write },
     cloudPlaces: [cloud.placeFor(network, "icloud"), ...otherPlaces],
-    notes: {
+    deviceNotes: {
       own: () => notes.own,
       receive: async (others) => void notes.heard.push(others),
     },

@@ -2,25 +2,25 @@ import type { IncomingFile } from "@jackdaw/common/clips/content";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { History } from "../history/history";
 import { createBacklog } from "./backlog";
-import { withSpool } from "./spool";
+import { keepUnsavedTexts } from "./unsavedTexts";
 
 export type Saver = ReturnType<typeof createSaver>;
 
 /** Hands copies to the core, and looks after those that it cannot take yet. */
 export const createSaver = (
   { core, faults }: History,
-  spoolFolder: string,
+  unsavedFolder: string,
   clock: Clock,
 ) => {
   const { store, ...backlog } = createBacklog(clock, faults);
-  const spool = withSpool(spoolFolder, clock, (copy) =>
+  const unsaved = keepUnsavedTexts(unsavedFolder, clock, (copy) =>
     store(copy.text, () => core.saveText(copy)),
   );
-  void faults.watch("clip.save", spool.recovered);
+  void faults.watch("clip.save", unsaved.recovered);
 
   return {
     ...backlog,
-    saveText: spool.save,
+    saveText: unsaved.save,
     saveFile: (
       file: Omit<IncomingFile, "read">,
       bytes: Uint8Array,

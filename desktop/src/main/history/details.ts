@@ -1,6 +1,6 @@
 import { storedLinks, type History } from "@jackdaw/common/history";
 import { matchesIn } from "@jackdaw/common/search/highlight";
-import { passagesOf } from "@jackdaw/common/search/pieces";
+import { passagesOf } from "@jackdaw/common/system/slices";
 import type { Requests } from "@jackdaw/desktop/src/contracts/messages";
 
 /** As much as the page lays out within a frame or two. */

@@ -2,7 +2,7 @@ import { t } from "@jackdaw/common/translations/translate";
 import { mdiMagnify } from "@mdi/js";
 import { useEffect, useRef } from "react";
 import { Icon } from "../parts/Icon";
-import { searchFor, useList } from "../state/list";
+import { setSearch, useList } from "../state/list";
 import { useShell } from "../state/shell";
 import { LIST_ID } from "./ClipList";
 
@@ -29,7 +29,7 @@ export const SearchField = () => {
         spellCheck={false}
         autoComplete="off"
         value={search}
-        onChange={({ target }) => searchFor(target.value)}
+        onChange={({ target }) => setSearch(target.value)}
       />
     </label>
   );

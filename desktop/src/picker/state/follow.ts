@@ -1,12 +1,12 @@
 import type { Status } from "@jackdaw/desktop/src/contracts/messages";
-import { refresh, searchFor, startVisit } from "./list";
+import { refresh, setSearch, startVisit } from "./list";
 import { main, news } from "./main";
 import { stopNaming } from "./naming";
 import { followHighlight } from "./preview";
 import { attempt, toasts, useShell } from "./shell";
 
 const isHidden = () => useShell.getState().pane === null;
-const reload = () => (isHidden() ? searchFor("") : refresh());
+const reload = () => (isHidden() ? setSearch("") : refresh());
 const setStatus = (status: Status) => useShell.setState({ status });
 
 /** Keeps the page in step with the main process, also while hidden, so that it opens ready drawn. */
@@ -17,7 +17,7 @@ export const followMain = () => {
   });
   news.clipsChanged.subscribe(reload);
   news.paneChanged.subscribe((pane) => {
-    if (pane === null) searchFor("");
+    if (pane === null) setSearch("");
     else if (isHidden()) startVisit();
     useShell.setState({ pane });
     stopNaming();

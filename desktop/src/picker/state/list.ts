@@ -80,7 +80,7 @@ const loading = createRerun(() =>
 
 export const refresh = () => void loading.run();
 
-export const searchFor = (search: string) => {
+export const setSearch = (search: string) => {
   isSearching = true;
   useList.setState({ query: { search, limit: FIRST_ROWS } });
   refresh();
@@ -89,7 +89,7 @@ export const searchFor = (search: string) => {
 /** The list on show was drawn while hidden, so keys wait until it has the very last copy too. */
 export const startVisit = () => {
   caughtUp = main.catchUp().catch(() => undefined);
-  searchFor("");
+  setSearch("");
 };
 
 export const loadMore = () => {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { createSelectionOwner } from "@jackdaw/desktop/src/main/platform/x11/selectionOwner";
-import { eventually } from "@jackdaw/dev/src/desktop/session";
+import { eventually } from "@jackdaw/dev/src/desktop/sandbox";
 
 /** The X library keeps one table of atoms for all its connections, so each display gets its own copy. */
 export const connect = async (display) => {

@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { startX11, X11_NEEDS } from "@jackdaw/dev/src/desktop/displays";
-import { eventually } from "@jackdaw/dev/src/desktop/session";
-import { describeWith, openSession } from "./session";
+import { eventually } from "@jackdaw/dev/src/desktop/sandbox";
+import { describeWith, openSandbox } from "./sandbox";
 
 const NEEDS = {
   ...X11_NEEDS,
@@ -19,9 +19,9 @@ export const describeOnX11 = (name, defineTests) =>
 
 /** A user at an X display of their own. */
 export const openDisplay = async () => {
-  const session = openSession();
-  const { home, start, run } = session;
-  const display = await startX11(session);
+  const sandbox = openSandbox();
+  const { home, start, run } = sandbox;
+  const display = await startX11(sandbox);
 
   const press = (...keys) => run("xdotool", "key", ...keys);
   const expectFocusOn = (title) =>
@@ -47,7 +47,7 @@ export const openDisplay = async () => {
   };
 
   return {
-    ...session,
+    ...sandbox,
     display,
     press,
     expectFocusOn,

@@ -15,7 +15,7 @@ import { testTrust } from "@jackdaw/dev/src/fakes/testProofs";
 import { createBirpc } from "birpc";
 import { build } from "esbuild";
 import { startX11, X11_NEEDS } from "../displays";
-import type { Session } from "../session";
+import type { Sandbox } from "../sandbox";
 import { channelsOver, LOOPBACK } from "./channels";
 import type { OtherApp } from "./otherApp";
 
@@ -35,26 +35,26 @@ const IN_WINE = ["-c", 'exec wine "$@" </dev/null >>wine.log 2>&1', "sh"];
 const nextMessage = (port: Port) =>
   new Promise((resolve) => port.on("message", resolve));
 
-const prepareWine = async (session: Session) => {
-  await startX11(session);
-  session.setVariables({
-    WINEPREFIX: join(session.home, "prefix"),
+const prepareWine = async (sandbox: Sandbox) => {
+  await startX11(sandbox);
+  sandbox.setVariables({
+    WINEPREFIX: join(sandbox.home, "prefix"),
     WINEDEBUG: "-all",
     // So it downloads nothing, and does not hang after a crash.
     WINEDLLOVERRIDES: "mscoree,mshtml=;winemenubuilder.exe,winedbg.exe=",
     NODE_PATH: `Z:${WINDOWS_NODE}/node_modules`,
   });
-  session.onClose(() =>
-    session.run("sh", "-c", "wineserver -k; wineserver -w"),
+  sandbox.onClose(() =>
+    sandbox.run("sh", "-c", "wineserver -k; wineserver -w"),
   );
-  await session.run("sh", ...IN_WINE, "winecfg", "-v", "win81");
+  await sandbox.run("sh", ...IN_WINE, "winecfg", "-v", "win81");
   await build({
     entryPoints: {
       jackdaw: "@jackdaw/dev/src/desktop/wine/jackdaw.ts",
       otherApp: "@jackdaw/dev/src/desktop/wine/otherApp.ts",
       tray: "@jackdaw/desktop/assets/tray.png",
     },
-    outdir: session.home,
+    outdir: sandbox.home,
     loader: { ".png": "copy" },
     bundle: true,
     platform: "node",
@@ -62,7 +62,7 @@ const prepareWine = async (session: Session) => {
   });
 };
 
-const startScript = async ({ start, onClose }: Session, script: string) => {
+const startScript = async ({ start, onClose }: Sandbox, script: string) => {
   const server = createServer().listen(0, LOOPBACK);
   onClose(() => server.close());
   await once(server, "listening");
@@ -75,21 +75,21 @@ const startScript = async ({ start, onClose }: Session, script: string) => {
 };
 
 /** Runs the Windows adapter, capture and the picker's logic under Wine, with Pro, beside another app. */
-export const startUnderWine = async (session: Session) => {
-  await prepareWine(session);
+export const startUnderWine = async (sandbox: Sandbox) => {
+  await prepareWine(sandbox);
   const { port1, port2 } = new MessageChannel();
   const core = await serveCore(port1, {
-    paths: prepareDataFolder(join(session.home, "data")),
+    paths: prepareDataFolder(join(sandbox.home, "data")),
     syncFolders: { fixed: null, usual: null },
     purchases: {
       trust: testTrust,
       ownership: await createFakeStore().billing.buy(),
     },
   });
-  session.onClose(() => core.close().then(() => port1.close()));
+  sandbox.onClose(() => core.close().then(() => port1.close()));
 
-  const toOther = await startScript(session, "otherApp.js");
-  const toJackdaw = await startScript(session, "jackdaw.js");
+  const toOther = await startScript(sandbox, "otherApp.js");
+  const toJackdaw = await startScript(sandbox, "jackdaw.js");
   toJackdaw("core").on("message", (message) => port2.postMessage(message));
   port2.on("message", toJackdaw("core").postMessage);
 
@@ -112,7 +112,7 @@ export const startUnderWine = async (session: Session) => {
     other: callsOver<OtherApp, object>(toOther("actions"), {}),
     onceOtherHolds: () => nextMessage(toOther("holding")),
     startProgram: (...command: string[]) =>
-      session.start("sh", [...IN_WINE, ...command]),
+      sandbox.start("sh", [...IN_WINE, ...command]),
     newestRows: async (limit: number) =>
       (await ask.list({ search: "", limit })).rows,
   };

@@ -26,7 +26,7 @@ export const addBatch = async (
 ) => {
   const file = newBatchFile(host, prefix);
   await file.write(host.handoff, batch);
-  host.requestRound();
+  host.requestSync();
   return file.name;
 };
 

@@ -6,7 +6,7 @@ import {
   type FieldTraits,
 } from "@jackdaw/keyboard/src/contracts/field";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
-import { guardRounds, type GuardedHost } from "./guardedHost";
+import { guardSyncRequests, type GuardedHost } from "./guardedHost";
 import { openTray } from "./tray";
 import { workOn } from "./work";
 
@@ -27,12 +27,14 @@ interface Circumstances {
  */
 export const createCopyListener = (host: ListeningHost) => {
   const faults = createFaultLog(host.learning, host.clock);
-  const requestRound = guardRounds(host, faults, { isGranted: () => true });
+  const requestSync = guardSyncRequests(host, faults, {
+    isGranted: () => true,
+  });
   const work = workOn(host);
 
   const saveWhileHidden = async (traits: FieldTraits) => {
     const { captureNew, close } = openTray({
-      host: { ...host, faults, requestRound },
+      host: { ...host, faults, requestSync },
       canSave: !isPrivateField(traits),
       autoCaptures: false,
       queues: work.queues,

@@ -22,14 +22,14 @@ import {
   type Session,
 } from "@jackdaw/keyboard/src/contracts/session";
 import { createStore } from "zustand/vanilla";
-import { guardClipboard, guardFolder, guardRounds } from "./guardedHost";
+import { guardClipboard, guardFolder, guardSyncRequests } from "./guardedHost";
 import { openTray, type Tray } from "./tray";
 import { workOn } from "./work";
 
 /** The host without what needs Full Access. Only the gate is handed the whole of it. */
 export type TypingHost = Omit<
   KeyboardHost,
-  "handoff" | "archive" | "clipboard" | "pasteAsset" | "haptic" | "requestRound"
+  "handoff" | "archive" | "clipboard" | "pasteAsset" | "haptic" | "requestSync"
 > & { faults: Faults };
 
 type Obstacle = "noFullAccess" | "switchedOff" | "locked";
@@ -62,7 +62,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
   const permit = { isGranted: () => mayUseFolder, decided: () => decision };
   const handoff = guardFolder(host.handoff, permit);
   const archive = guardFolder(host.archive, permit);
-  const requestRound = guardRounds(host, faults, permit);
+  const requestSync = guardSyncRequests(host, faults, permit);
 
   /** Follows each change to the log, so its own failure cannot go there. */
   const { run: shareFaults } = createRerun(async () => {
@@ -98,7 +98,7 @@ export const createGate = (host: KeyboardHost, faults: FaultLog) => {
         faults,
         handoff,
         archive,
-        requestRound,
+        requestSync,
         ...clipboard,
       },
       canSave: !isPrivateField(session.traits),

@@ -6,11 +6,11 @@ import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
 export type GuardedHost = Pick<
   KeyboardHost,
   "clock" | "crypto" | "handoff" | "archive" | "clipboard" | "pasteAsset"
-> & { faults: Faults; requestRound: () => void };
+> & { faults: Faults; requestSync: () => void };
 
 export type InboxHost = Pick<
   GuardedHost,
-  "clock" | "crypto" | "faults" | "handoff" | "archive" | "requestRound"
+  "clock" | "crypto" | "faults" | "handoff" | "archive" | "requestSync"
 >;
 
 export type Folders = Pick<GuardedHost, "handoff" | "archive">;
@@ -56,10 +56,10 @@ export const guardFolder = (
 });
 
 /** Nothing waits for the system's answer. */
-export const guardRounds =
-  (host: Pick<KeyboardHost, "requestRound">, faults: Faults, permit: Permit) =>
+export const guardSyncRequests =
+  (host: Pick<KeyboardHost, "requestSync">, faults: Faults, permit: Permit) =>
   () =>
-    void faults.watch("keyboard.round", guard(permit, host.requestRound)());
+    void faults.watch("keyboard.sync", guard(permit, host.requestSync)());
 
 export const guardClipboard = (
   { clipboard, pasteAsset }: KeyboardHost,

@@ -128,7 +128,7 @@ export const createInboxWriter = (
   const withdraw = async (name: string) => {
     await handoff.remove(name);
     endUndo(name);
-    host.requestRound();
+    host.requestSync();
   };
 
   return {

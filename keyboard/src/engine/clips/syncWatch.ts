@@ -20,13 +20,9 @@ const noteOn = ({ isOn, syncedAt }: SyncProgress, now: number) => {
 
 /**
  * Returns a function that says how far sync is behind, or null. The keyboard cannot sync, so the
- * first call asks for the app's background round, and later ones do once a minute.
+ * first call asks for the app's background sync, and later ones do once a minute.
  */
-export const createSyncWatch = ({
-  handoff,
-  clock,
-  requestRound,
-}: InboxHost) => {
+export const createSyncWatch = ({ handoff, clock, requestSync }: InboxHost) => {
   let askedAt = -Infinity;
 
   return async () => {
@@ -37,7 +33,7 @@ export const createSyncWatch = ({
       Math.abs(now - askedAt) >= millisecondsInMinute
     ) {
       askedAt = now;
-      requestRound();
+      requestSync();
     }
     return progress && noteOn(progress, now);
   };

@@ -21,8 +21,8 @@ import {
 import type { GuardedHost } from "./guardedHost";
 import { createInboxStore } from "./inboxStore";
 import { createInboxWriter, type Queue } from "./inboxWriter";
-import { createSyncWatch } from "./syncWatch";
 import { trayClips } from "./overlay";
+import { createSyncWatch } from "./syncWatch";
 
 export interface TrayState extends Offers {
   /** `unreadable`: the app must be opened. What the keyboard saved itself may still show. */
@@ -104,7 +104,7 @@ export const openTray = ({
     shown = contents;
     const view = viewOf(contents);
     show({ status, ...view });
-    traySearch.setHoldings({
+    traySearch.setScope({
       clips: view.clips,
       deletedHashes: deletedHashesIn(eventsIn(contents.recent)),
       readRest:

@@ -15,9 +15,9 @@ import { aimOf } from "./learning/touchModel";
 import { createReplacements } from "./replacements";
 import { isWord } from "./spelling";
 import { decodeSwipe } from "./swipe/decodeSwipe";
+import { spellingBefore } from "./taps/contractions";
 import { isAimedAtSpace } from "./taps/space";
 import { suggest } from "./taps/suggest";
-import { twinBefore } from "./taps/twins";
 
 const anyonesAim = aimOf([]);
 
@@ -78,7 +78,7 @@ export const createLanguage = (host: LanguageHost): Language => {
       loaded ? foreignnessOf(vocabularyOf(loaded.dictionary), word, cost) : 0,
     spellingBefore: (word, following) =>
       loaded && !profile()?.vouchesFor(word.text)
-        ? twinBefore(loaded.dictionary, word, following)
+        ? spellingBefore(loaded.dictionary, word, following)
         : null,
     learn: (word, { kept, isInsisted }) => {
       const user = profile();

@@ -66,7 +66,7 @@ export interface Language {
   decodeSwipe: (path: readonly Point[], context: string) => string[];
   /** Nats by which a word is likelier in another language. `cost` is that of its suggestions. */
   foreignness: (word: Omit<TypedWord, "touches">, cost?: number) => number;
-  /** Whether `its` or `it's` was meant, given the next words. Null for a word with no such twin. */
+  /** Whether `its` or `it's` was meant, given the next words. Null for any other word. */
   spellingBefore: (
     word: TypedWord,
     following: readonly string[],

@@ -24,12 +24,15 @@ const SHAPES = {
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** A field, and the tier of whoever fills it in. */
-interface Filling {
+interface Destination {
   kind: FieldTraits["kind"];
   isPro: boolean;
 }
 
-export const fillingOf = (session: Session | null, isPro: boolean): Filling => {
+export const destinationOf = (
+  session: Session | null,
+  isPro: boolean,
+): Destination => {
   const { kind = "text", isOneTimeCode } = session?.traits ?? {};
   return { kind: isOneTimeCode ? "number" : kind, isPro };
 };
@@ -41,24 +44,27 @@ export const findsOf = ({ text, finds }: Scannable) =>
   finds ?? findCodes(text ?? "");
 
 /** The code that goes into this field in place of its whole message. */
-export const codeFor = ({ kind, isPro }: Filling, clip: Scannable) =>
+export const codeFor = ({ kind, isPro }: Destination, clip: Scannable) =>
   isPro && kind === "number"
     ? findsOf(clip).find(({ type }) => type === "code")?.value
     : undefined;
 
 /** What goes into this field of a copy that is not saved yet. */
-export const fitCopy = async function* (filling: Filling, copy: Slices) {
+export const fitCopy = async function* (
+  destination: Destination,
+  copy: Slices,
+) {
   let isFirst = true;
   for await (const slice of copy) {
     const code =
-      isFirst && codeFor(filling, { text: slice.slice(0, MESSAGE_LENGTH) });
+      isFirst && codeFor(destination, { text: slice.slice(0, MESSAGE_LENGTH) });
     isFirst = false;
     yield code || slice;
     if (code) return;
   }
 };
 
-const isOfSort = ({ kind }: Filling, clip: SharedClip) => {
+const isOfSort = ({ kind }: Destination, clip: SharedClip) => {
   if (kind === "text") return false;
   if (kind === "url") return clip.kind === "link";
   return SHAPES[kind].test(
@@ -75,21 +81,21 @@ export const newestFirst = (a: SharedClip, b: SharedClip) =>
  */
 export const clipsForStrip = (
   clips: readonly SharedClip[],
-  filling: Filling & { isEmpty: boolean },
+  destination: Destination & { isEmpty: boolean },
   now: number,
 ) => {
   const byAge = clips
-    .filter((clip) => !isLocked(filling.isPro, clip))
+    .filter((clip) => !isLocked(destination.isPro, clip))
     .sort(newestFirst);
   const newest = byAge.slice(0, STRIP_CLIPS);
-  if (!filling.isEmpty) return newest;
+  if (!destination.isEmpty) return newest;
 
   // A code that is neither recent nor pinned has expired.
   const fitting = byAge.filter(
     (clip) =>
-      isOfSort(filling, clip) ||
+      isOfSort(destination, clip) ||
       ((clip.pinnedAt !== null || newest.includes(clip)) &&
-        codeFor(filling, clip) !== undefined),
+        codeFor(destination, clip) !== undefined),
   );
   const leading = new Set([
     ...fitting.slice(0, 1).filter(({ copiedAt }) => now - copiedAt < FRESH_MS),

@@ -1,7 +1,7 @@
 import { isTextKind } from "@jackdaw/common/clips/clip";
 import type { SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { fold } from "@jackdaw/common/search/fold";
-import { LETTERS } from "@jackdaw/common/search/words";
+import { FOLDED_LETTERS } from "@jackdaw/common/search/words";
 
 // In characters.
 /** Nobody types more of a pin than this to find it. */
@@ -9,11 +9,11 @@ const REACH = 60;
 /** Fewer would offer a pin for every other word. A name was chosen to be typed, so it needs less. */
 const FEWEST = { name: 2, text: 3 };
 
-const BETWEEN_WORDS = new RegExp(`[^${LETTERS}]+`, "g");
-const LEADING_MARKS = new RegExp(`^[^${LETTERS}]*`, "i");
+const BETWEEN_WORDS = new RegExp(`[^${FOLDED_LETTERS}]+`, "g");
+const LEADING_MARKS = new RegExp(`^[^${FOLDED_LETTERS}]*`, "i");
 /** Ends at the first letter or digit after a space. */
 const BEFORE_WORD = new RegExp(
-  `(?:^|\\s)[^\\s${LETTERS}]*(?=[${LETTERS}])`,
+  `(?:^|\\s)[^\\s${FOLDED_LETTERS}]*(?=[${FOLDED_LETTERS}])`,
   "gi",
 );
 

@@ -1,12 +1,23 @@
-import { asOneLine, spacedVocabulary } from "@jackdaw/common/handoff/searchFile";
+import {
+  asOneLine,
+  spacedVocabulary,
+} from "@jackdaw/common/handoff/searchFile";
 import { createDigest } from "@jackdaw/common/search/digest";
 import { searchable } from "@jackdaw/common/search/fold";
-import { piecesOf } from "@jackdaw/common/search/pieces";
-import { GRADED_LENGTH, searchFor, type Search } from "@jackdaw/common/search/search";
+import {
+  GRADED_LENGTH,
+  searchFor,
+  type Search,
+} from "@jackdaw/common/search/search";
 import type { Term } from "@jackdaw/common/search/term";
-import { WINDOW_OVERLAP, windowsOf, type Slices } from "@jackdaw/common/system/slices";
-import { exactContest } from "./contests";
+import {
+  piecesOf,
+  WINDOW_OVERLAP,
+  windowsOf,
+  type Slices,
+} from "@jackdaw/common/system/slices";
 import type { Pace } from "./pace";
+import { exactRanking } from "./rankings";
 import { narrows, sift } from "./sieve";
 
 /** In characters: as much as a phone digests in a few milliseconds. */
@@ -17,13 +28,13 @@ const ANY_PLACE = { priority: 0, rank: 0 };
 /** How well the windows so far have matched the query, and each of its terms. */
 const keepRecords = (search: Search) => {
   const parts = search.terms.map(({ typed }) => searchFor(typed));
-  const contests = (parts.length > 1 ? [search, ...parts] : [search]).map(
-    (it) => exactContest(it, 1),
+  const rankings = (parts.length > 1 ? [search, ...parts] : [search]).map(
+    (it) => exactRanking(it, 1),
   );
 
   const areBeatenBy = (text: string) => {
     const source = { lines: asOneLine(text), vocabulary: () => "" };
-    const won = contests.filter(({ lookups, enter, best }) => {
+    const won = rankings.filter(({ lookups, enter, best }) => {
       const [record] = best();
       if (sift(source, lookups(0)).length > 0) enter(ANY_PLACE, text);
       return best()[0] !== record;
@@ -31,7 +42,7 @@ const keepRecords = (search: Search) => {
     return won.length > 0;
   };
   const haveEveryTerm = () =>
-    contests.slice(-parts.length).every(({ best }) => best().length > 0);
+    rankings.slice(-parts.length).every(({ best }) => best().length > 0);
 
   return { areBeatenBy, haveEveryTerm };
 };

@@ -8,8 +8,8 @@ import {
   type Search,
 } from "@jackdaw/common/search/search";
 import type { Faults } from "@jackdaw/common/system/faultLog";
-import { closeContest, exactContest, type Contest } from "./contests";
 import type { Pace } from "./pace";
+import { closeRanking, exactRanking, type Ranking } from "./rankings";
 import { narrows, sift } from "./sieve";
 import { entryOf, type Entry, type Source, type Sources } from "./sources";
 import { gatherVocabulary } from "./vocabulary";
@@ -28,8 +28,8 @@ export const createScan = (
   search: Search,
   limit: number,
 ) => {
-  const exact = exactContest<Entry>(search, limit);
-  let close: Contest<Entry> | undefined;
+  const exact = exactRanking<Entry>(search, limit);
+  let close: Ranking<Entry> | undefined;
   let isPartial = false;
   const vocabulary = gatherVocabulary(search, sources.spellings);
   const hasFew = () => exact.best().length < FEW_MATCHES;
@@ -39,7 +39,7 @@ export const createScan = (
   /** A source that had no line for one query has none for a narrower one. */
   const propose = (source: Source, lookups: Lookup[]) => {
     if (close) return sift(source, lookups);
-    const earlier = sources.fruitless.get(source.id);
+    const earlier = sources.missingTerms.get(source.id);
     if (
       earlier?.every((was) => search.terms.some((it) => narrows(it, was.text)))
     )
@@ -48,30 +48,30 @@ export const createScan = (
     const proposals = sift(source, lookups);
     const takesAnyMatch = exact.best().length < limit;
     if (takesAnyMatch && proposals.length === 0)
-      sources.fruitless.set(source.id, search.terms);
+      sources.missingTerms.set(source.id, search.terms);
     return proposals;
   };
 
   /** False once no older clip can win. */
-  const searchSource = async (contest: Contest<Entry>, source: Source) => {
-    const lookups = contest.lookups(source.bestPriority);
+  const searchSource = async (ranking: Ranking<Entry>, source: Source) => {
+    const lookups = ranking.lookups(source.bestPriority);
     await pace.rest();
     for (const { index, text } of propose(source, lookups)) {
       if (pace.isDue()) await pace.rest();
       const entry = source.entryAt(index);
-      if (entry && !taken.has(entry.key)) contest.enter(entry, text);
+      if (entry && !taken.has(entry.key)) ranking.enter(entry, text);
     }
     await pace.rest();
     if (!close && hasFew()) vocabulary.add(source.vocabulary);
     return lookups.length > 0;
   };
 
-  const searchLongTexts = async (contest: Contest<Entry>) => {
+  const searchLongTexts = async (ranking: Ranking<Entry>) => {
     for (const long of await sources.longTexts()) {
       const { clip } = long;
       const searchOne = async () => {
         // It may be newer than the results so far, and so win at equal priority.
-        const lookups = contest.lookups(priorityOf(clip) - 1);
+        const lookups = ranking.lookups(priorityOf(clip) - 1);
         const wantsWords = vocabulary.isWanted && hasFew();
         const known = wantsWords ? await long.vocabulary(pace) : "";
         if (!close) vocabulary.add(() => known);
@@ -95,7 +95,7 @@ export const createScan = (
           : search;
         const { text, isDeep } = await long.digestFor(sought, pace);
         const depth = "\n".repeat(isDeep ? GRADED_LENGTH : 1);
-        contest.enter(
+        ranking.enter(
           entryOf(clip, text || undefined),
           name + depth + searchable(text),
         );
@@ -105,17 +105,17 @@ export const createScan = (
     }
   };
 
-  const searchAll = async (contest: Contest<Entry>) => {
+  const searchAll = async (ranking: Ranking<Entry>) => {
     for (const source of sources.shown)
-      if (!(await searchSource(contest, source()))) break;
+      if (!(await searchSource(ranking, source()))) break;
     await onProgress();
 
     for await (const source of sources.older()) {
       if (!source) isPartial = true;
-      else if (!(await searchSource(contest, source))) break;
+      else if (!(await searchSource(ranking, source))) break;
       await onProgress();
     }
-    await searchLongTexts(contest);
+    await searchLongTexts(ranking);
   };
 
   const run = async () => {
@@ -123,7 +123,7 @@ export const createScan = (
     if (!hasFew()) return;
 
     for (const { item } of exact.best()) taken.add(item.key);
-    close = closeContest(
+    close = closeRanking(
       search,
       closeSearchFor(search, vocabulary.finish(), taken.size > 0),
     );

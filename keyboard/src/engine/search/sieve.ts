@@ -6,13 +6,17 @@ import {
   WHOLE,
   type Term,
 } from "@jackdaw/common/search/term";
-import { isWordEdge, LETTERS, withoutGaps } from "@jackdaw/common/search/words";
+import {
+  FOLDED_LETTERS,
+  isWordEdge,
+  withoutGaps,
+} from "@jackdaw/common/search/words";
 import type { Source } from "./sources";
 
 // Judging every clip would take seconds on Hermes. As the app's index does, the sieve proposes a
 // few, and never misses one that matches.
 
-const WORD_EDGE = `(?:(?<![${LETTERS}])|(?![${LETTERS}]))`;
+const WORD_EDGE = `(?:(?<![${FOLDED_LETTERS}])|(?![${FOLDED_LETTERS}]))`;
 
 /** What a line must hold: the pattern, or else one of the words, whole. */
 interface Need {
@@ -40,7 +44,7 @@ const needsOf = ({ terms, spellings, spread, fit, isLiteral }: Lookup) => {
 
   const texts = terms.map(({ text }) => text);
   if (isPhrase(spread) && terms.every(({ words }) => words.length > 0))
-    add(texts.map(sourceOf).join(`[^${LETTERS}]*?`), fit, Infinity);
+    add(texts.map(sourceOf).join(`[^${FOLDED_LETTERS}]*?`), fit, Infinity);
   for (const { typed } of isLiteral ? terms : [])
     add(escaped(typed), INSIDE, typed.length + 1);
   return needs.sort((a, b) => b.rarity - a.rarity);

@@ -1,5 +1,19 @@
-import { catalogFile, keyAt, keyOf, placeIn, spacedVocabulary, searchFile, searchTextOf, type SearchFile } from "@jackdaw/common/handoff/searchFile";
-import { chunkFile, INLINE_TEXT_BYTES, isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
+import {
+  catalogFile,
+  keyAt,
+  keyOf,
+  placeIn,
+  searchFile,
+  searchTextOf,
+  spacedVocabulary,
+  type SearchFile,
+} from "@jackdaw/common/handoff/searchFile";
+import {
+  chunkFile,
+  INLINE_TEXT_BYTES,
+  isLongText,
+  type SharedClip,
+} from "@jackdaw/common/handoff/snapshot";
 import { priorityOf, type Placed } from "@jackdaw/common/search/results";
 import type { Term } from "@jackdaw/common/search/term";
 import { pageOf, slicesOf } from "../clips/clipText";
@@ -33,7 +47,7 @@ export interface Source {
   entryAt: (index: number) => Entry | null;
 }
 
-export interface Holdings {
+export interface SearchScope {
   /** The clips that the tray shows. */
   clips: SharedClip[];
   /** Deleted in the keyboard, and perhaps still in the archive. */
@@ -105,7 +119,10 @@ const loaderOf =
 export type Sources = ReturnType<typeof openSources>;
 
 /** All that a search looks through, from new to old. What is worked out for one query serves the next. */
-export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
+export const openSources = (
+  host: InboxHost,
+  { clips, readRest }: SearchScope,
+) => {
   const isShort = (clip: SharedClip) => !isLongText(clip);
   const longTextsOf = (some: SharedClip[]) =>
     some
@@ -178,7 +195,7 @@ export const openSources = (host: InboxHost, { clips, readRest }: Holdings) => {
     unread: shownLong.map(({ clip }) => entryOf(clip)),
     older,
     /** For each source, terms that no line of it holds together. */
-    fruitless: new Map<string, Term[]>(),
+    missingTerms: new Map<string, Term[]>(),
     spellings: new Map<string, string[]>(),
     longTexts: async () => (await rest()).longTexts,
   };

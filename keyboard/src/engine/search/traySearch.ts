@@ -2,12 +2,23 @@ import type { Match } from "@jackdaw/common/clips/query";
 import { catalogFile } from "@jackdaw/common/handoff/searchFile";
 import { isLongText, type SharedClip } from "@jackdaw/common/handoff/snapshot";
 import { searchable } from "@jackdaw/common/search/fold";
-import { compareExact, exactResult, type Result } from "@jackdaw/common/search/results";
+import {
+  compareExact,
+  exactResult,
+  type Result,
+} from "@jackdaw/common/search/results";
 import { isBlank, searchFor, type Search } from "@jackdaw/common/search/search";
 import type { InboxHost } from "../clips/guardedHost";
 import { createPace, type Pace } from "./pace";
 import { createScan } from "./scan";
-import { entryOf, openSources, type Entry, type Hit, type Holdings, type Sources } from "./sources";
+import {
+  entryOf,
+  openSources,
+  type Entry,
+  type Hit,
+  type SearchScope,
+  type Sources,
+} from "./sources";
 
 /** Results at first. Scrolling to their end asks for twice as many. */
 const FIRST_LIMIT = 24;
@@ -54,7 +65,10 @@ const carryOver = (entries: Entry[], search: Search) => {
 };
 
 /** A result once the clips have changed, so that a pin or a delete does not wait for the scan. */
-const revised = (result: Result<Entry>, { clips, deletedHashes }: Holdings) => {
+const revised = (
+  result: Result<Entry>,
+  { clips, deletedHashes }: SearchScope,
+) => {
   const { clip: was, text } = result.item.hit ?? {};
   const clip = clips.find(({ hash }) => hash === was?.hash);
   if (clip) return { ...result, item: entryOf(clip, text) };
@@ -69,7 +83,7 @@ export const createTraySearch = (
   show: (found: Found | null) => void,
 ) => {
   const { archive, faults } = host;
-  let holdings: Holdings = { clips: [], deletedHashes: [] };
+  let scope: SearchScope = { clips: [], deletedHashes: [] };
   let sources: Sources | undefined;
   let catalog: string | null | undefined;
   let search: Search | null = null;
@@ -132,7 +146,7 @@ export const createTraySearch = (
     running?.stop();
     running = undefined;
     if (!search) return;
-    sources ??= openSources(host, holdings);
+    sources ??= openSources(host, scope);
     const scanning = run(search, sources, expected(sources, search));
     void faults.watch("tray.read", scanning);
   };
@@ -156,13 +170,13 @@ export const createTraySearch = (
       limit *= 2;
       start(() => [...shown]);
     },
-    setHoldings: (latest: Holdings) => {
-      [holdings, sources] = [latest, undefined];
+    setScope: (latest: SearchScope) => {
+      [scope, sources] = [latest, undefined];
       start(() => shown.flatMap((result) => revised(result, latest)));
     },
     /** The app writes the search files after the snapshot, and takes a while over the first ones. */
     followArchive: async () => {
-      if (!search || !holdings.readRest) return;
+      if (!search || !scope.readRest) return;
       const reading = archive.read(catalogFile.name);
       const latest = await faults.watch("tray.read", reading);
       if (latest === catalog) return;

@@ -1,6 +1,6 @@
 import { wordsToRespell } from "@jackdaw/common/search/close";
 import type { Search } from "@jackdaw/common/search/search";
-import { spellingsOf, pastFirstLetter } from "@jackdaw/common/search/spellings";
+import { pastFirstLetter, spellingsOf } from "@jackdaw/common/search/spellings";
 
 /**
  * Gathers, from one source after another, the few words that a query's typos may stand for. `known`

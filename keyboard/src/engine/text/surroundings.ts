@@ -152,7 +152,7 @@ export const describedBy = (
   );
 };
 
-/** Adds what an agreeing report knows beyond our belief. */
+/** Adds what an agreeing report knows beyond our own copy. */
 export const widened = (
   around: Surroundings,
   report: TextContext,

@@ -15,7 +15,7 @@ import { Pill } from "../parts/Pill";
 import { Remark } from "../parts/Remark";
 import { GUTTER } from "../theme";
 import { ClipChip } from "../tray/ClipChip";
-import { useFilling } from "../tray/useFilling";
+import { useDestination } from "../tray/useDestination";
 import { useNotSaved } from "../tray/useNotSaved";
 
 /** A clip takes at most this share of the strip, and this many points. */
@@ -36,14 +36,14 @@ export const ClipOffers = ({ tray, pin }: Props) => {
   const offersPaste = useStore(tray, (state) => state.offersPaste);
   const hasNews = useStore(tray.toasts, ({ news }) => news !== null);
   const notSaved = useNotSaved(tray);
-  const filling = useFilling(tray);
+  const destination = useDestination(tray);
   const isEmpty = useView((state) => state.isFieldEmpty);
   // Addresses and numbers often differ only at their ends.
-  const share = filling.kind === "text" ? CHIP_SHARE : 1;
+  const share = destination.kind === "text" ? CHIP_SHARE : 1;
   const maxWidth = useView(({ width }) => Math.min(width * share, WIDEST_CHIP));
   const offered = useMemo(
-    () => clipsForStrip(clips, { ...filling, isEmpty }, host.clock.now()),
-    [clips, filling, isEmpty, host],
+    () => clipsForStrip(clips, { ...destination, isEmpty }, host.clock.now()),
+    [clips, destination, isEmpty, host],
   );
 
   return (
@@ -56,7 +56,7 @@ export const ClipOffers = ({ tray, pin }: Props) => {
           onPress={() => void actions.pasteCopied()}
         >
           {t(
-            filling.kind === "text" && !notSaved
+            destination.kind === "text" && !notSaved
               ? "tray.pasteCopied"
               : "tray.paste",
           )}
@@ -74,7 +74,7 @@ export const ClipOffers = ({ tray, pin }: Props) => {
           <ClipChip
             key={clip.hash}
             clip={clip}
-            code={codeFor(filling, clip)}
+            code={codeFor(destination, clip)}
             style={{ maxWidth }}
           />
         ))}

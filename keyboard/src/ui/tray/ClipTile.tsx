@@ -15,7 +15,7 @@ import { GUTTER, layout, themed } from "../theme";
 import { AssetPicture } from "./AssetPicture";
 import { Marked, useLine } from "./Match";
 import { useClipPress, type Pastable } from "./useClipPress";
-import { useFilling } from "./useFilling";
+import { useDestination } from "./useDestination";
 
 /** Three rows and the edge of a fourth fit on a phone. */
 export const TILE = { minWidth: 176, height: 56 };
@@ -110,9 +110,9 @@ interface Props {
 export const ClipTile = memo(({ tray, item, width }: Props) => {
   const { host } = useModel();
   const styles = useStyles();
-  const filling = useFilling(tray);
+  const destination = useDestination(tray);
   const clip = item === "copied" ? null : item;
-  const heading = clip && (codeFor(filling, clip) ?? clip.name);
+  const heading = clip && (codeFor(destination, clip) ?? clip.name);
 
   return (
     <Pressable

@@ -1,7 +1,7 @@
 import { Marked } from "@jackdaw/app/src/common/components/Marked";
 import { HeaderButton } from "@jackdaw/app/src/common/components/ScreenHeader";
 import { counted } from "@jackdaw/common/clips/query";
-import { passagesOf } from "@jackdaw/common/search/pieces";
+import { passagesOf } from "@jackdaw/common/system/slices";
 import { t } from "@jackdaw/common/translations/translate";
 import { useMemo } from "react";
 import { View } from "react-native";

@@ -35,8 +35,8 @@ export const Clips = memo(
     const room = roomOf(width, useWindowDimensions().fontScale);
     const [held, setHeld] = useState<ClipSummary | null>(null);
     const selected = useStore(search, (state) => state.selected);
-    const round = useStore(search, (state) => state.round);
-    const { key, onScroll } = useRestart(answer.query, round);
+    const resets = useStore(search, (state) => state.resets);
+    const { key, onScroll } = useRestart(answer.query, resets);
     const { toggleSelected, togglePins } = search.getState();
 
     const select = ({ id }: ClipSummary) =>

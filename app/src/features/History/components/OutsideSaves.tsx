@@ -2,7 +2,7 @@ import { useAppNavigation } from "@jackdaw/app/src/common/routes";
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { StackActions } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { followLinks } from "../services/saveLink";
+import { followLinks } from "../services/followLinks";
 import { useSaving } from "../services/useSaving";
 
 /** Takes in what starts outside the app: shares, and links such as `jackdaw://save`. */

@@ -7,7 +7,7 @@ interface Search {
   isOpen: boolean;
   query: ClipQuery;
   /** Rises with each `end`, which also takes the list back to its top. */
-  round: number;
+  resets: number;
   showsAllPins: boolean;
   /** The ids of the selected clips, in the list's order. Null unless rows are being selected. */
   selected: ReadonlySet<string> | null;
@@ -32,7 +32,7 @@ const AT_REST = {
 export const createSearchStore = () =>
   createStore<Search>((set, get) => ({
     ...AT_REST,
-    round: 0,
+    resets: 0,
     open: () => set({ isOpen: true }),
     // A selection never reaches clips that the list no longer shows.
     narrow: (change) =>
@@ -43,7 +43,7 @@ export const createSearchStore = () =>
       })),
     end: () => {
       Keyboard.dismiss();
-      set(({ round }) => ({ ...AT_REST, round: round + 1 }));
+      set(({ resets }) => ({ ...AT_REST, resets: resets + 1 }));
     },
     togglePins: () => set({ showsAllPins: !get().showsAllPins }),
     select: (ids) => {

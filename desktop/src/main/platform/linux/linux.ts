@@ -4,10 +4,10 @@ import {
   displayName,
   waylandSocket,
 } from "@jackdaw/desktop/src/main/environment";
-import { runProgram } from "../askProgram";
 import { autostartEntry } from "../loginFile";
 import { createPickerWindow } from "../pickerWindow";
 import type { PasteTarget, Platform } from "../platform";
+import { runProgram } from "../runProgram";
 import { openWayland } from "../wayland/wayland";
 import type { WebView } from "../webView";
 import { openX11 } from "../x11/display";

@@ -1,9 +1,9 @@
 import { homedir } from "node:os";
 import { systemClock } from "@jackdaw/common/system/clock";
-import { askProgram, runProgram } from "../askProgram";
 import { launchAgent } from "../loginFile";
 import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
+import { askProgram, runProgram } from "../runProgram";
 import type { WebView } from "../webView";
 import { activateApp, frontmostApp } from "./apps";
 import { openClipboard } from "./clipboard";

@@ -1,9 +1,9 @@
 import publisher from "@jackdaw/common/publisher.json";
 import { t } from "@jackdaw/common/translations/translate";
 import envPaths from "env-paths";
-import { askProgram, runProgram } from "../askProgram";
 import { createPickerWindow } from "../pickerWindow";
 import type { Platform } from "../platform";
+import { askProgram, runProgram } from "../runProgram";
 import type { WebView } from "../webView";
 import { openClipboard } from "./clipboard";
 import { createHotKeys } from "./hotKey";

@@ -13,7 +13,7 @@ import { registerShortcut } from "./shortcut";
 /** The parts of the platform that an X display provides. */
 export const openX11 = async (
   displayName: string,
-  session: { isXWayland: boolean },
+  options: { isXWayland: boolean },
 ) => {
   const x = await connectToX(displayName);
   const primary = await createSelectionOwner(x, "PRIMARY");
@@ -34,7 +34,7 @@ export const openX11 = async (
 
   return {
     gdkBackend: "x11",
-    clipboard: await openClipboard(x, session),
+    clipboard: await openClipboard(x, options),
     focusOwnWindow: (window: Handle) => activate(x, x11IdOf(window)),
     focusedWindow: async () => {
       const window = await focusedAppWindow(x);

@@ -1,6 +1,6 @@
 // Whether to replace what was typed. A wrong correction annoys more than a missed one, so the
 // typed text starts ahead. All constants are in nats unless they say otherwise.
-import { type Context, findWord, type Vocabulary } from "../context";
+import { findWord, type Context, type Vocabulary } from "../context";
 import { costOfLetters } from "../dictionary/letterModel";
 import { costAt, isOffered, NO_NODE } from "../dictionary/lexicon";
 import { keysOf } from "../keys";
@@ -8,9 +8,9 @@ import type { TypedWord } from "../language";
 import { isOffensive } from "../offensive";
 import type { Reading } from "../readings";
 import { hasCapital, isAllCapitals, plainForm } from "../spelling";
+import { contractionOf } from "./contractions";
 import { SWAPPED } from "./mistakes";
 import { missOf, pressesOf } from "./taps";
-import { twinOf } from "./twins";
 
 /** The head start of a word that is in a lexicon. */
 const KNOWN_WORD_LEAD = 2;
@@ -141,7 +141,7 @@ export const shouldReplace = (
   const { text } = typed;
   if (
     DELIBERATE.test(text) ||
-    reading.text === twinOf(text) ||
+    reading.text === contractionOf(text) ||
     isStretched(vocabulary, text) ||
     isOffensive(vocabulary.dictionary, text)
   )

@@ -22,10 +22,10 @@ const start = async (phase, { hasSynced = true } = {}) => {
   const keyboard = phone.startKeyboard();
 
   const requestsAfter = async (action) => {
-    keyboard.host.requestRound.mockClear();
+    keyboard.host.requestSync.mockClear();
     await action();
     await settled();
-    return keyboard.host.requestRound.mock.calls.length;
+    return keyboard.host.requestSync.mock.calls.length;
   };
   return { ...phone, ...keyboard, runApp, requestsAfter };
 };
@@ -73,12 +73,12 @@ test("each change asks, also with sync off, and a delete asks again once it is f
 
 test("a refused request is logged, and costs no clip", async () => {
   const { open, host, faults, saveWith } = await start("ready");
-  host.requestRound.mockRejectedValue(new Error("Not permitted"));
+  host.requestSync.mockRejectedValue(new Error("Not permitted"));
   const tray = await open();
   await saveWith(tray, "lemon tart");
 
   expect(previewsIn(tray)).toContain("lemon tart");
-  expect(faults.getState()).toMatchObject([{ code: "keyboard.round" }]);
+  expect(faults.getState()).toMatchObject([{ code: "keyboard.sync" }]);
 });
 
 test.each([
@@ -101,7 +101,7 @@ test("sync that has never worked says so", async () => {
   expect((await open()).getState().syncNote).toBe("Not synced yet");
 });
 
-test("the note goes once a round has synced, and not when it merely starts", async () => {
+test("the note goes once a sync has ended, and not when it merely starts", async () => {
   const { open, clock, runApp } = await start("ready");
   clock.advance(12 * MINUTE_MS);
   const tray = await open();

@@ -6,13 +6,16 @@ import {
   MARKER,
   scratchFolder,
 } from "@jackdaw/common/tests/support/scratch";
-import { eventually } from "@jackdaw/dev/src/desktop/session";
+import { eventually } from "@jackdaw/dev/src/desktop/sandbox";
 import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
-import { PATIENCE_MS, withSpool } from "../src/main/capture/spool";
+import {
+  PATIENCE_MS,
+  keepUnsavedTexts,
+} from "../src/main/capture/unsavedTexts";
 import { prepareDataFolder } from "../src/main/paths";
 import { openHeadless } from "./support/headless";
 
-const expectSpooled = (folder, texts) =>
+const expectKept = (folder, texts) =>
   eventually(() =>
     expect(
       readdirSync(folder)
@@ -26,14 +29,14 @@ const expectSpooled = (folder, texts) =>
 test("copies that wait for a busy core outlive a kill, in order", async () => {
   const paths = prepareDataFolder(scratchFolder());
   const clock = createManualClock();
-  const { save } = withSpool(
-    paths.spool,
+  const { save } = keepUnsavedTexts(
+    paths.unsaved,
     clock,
     () => new Promise(() => undefined),
   );
   for (const text of numbered(40)) void save({ text });
   clock.advance(PATIENCE_MS);
-  await expectSpooled(paths.spool, numbered(40));
+  await expectKept(paths.unsaved, numbered(40));
 
   const { copy, previews } = await openHeadless({
     folder: paths.root,
@@ -54,20 +57,20 @@ test("a saved text leaves no file, whether its save was quick or slow", async ()
     Promise.resolve(),
     new Promise((resolve) => (finish = resolve)),
   ];
-  const { save } = withSpool(folder, clock, () => saves.shift());
+  const { save } = keepUnsavedTexts(folder, clock, () => saves.shift());
   await save({ text: "quick" });
   void save({ text: "slow" });
   clock.advance(PATIENCE_MS);
-  await expectSpooled(folder, ["slow"]);
+  await expectKept(folder, ["slow"]);
   finish();
-  await expectSpooled(folder, []);
+  await expectKept(folder, []);
 });
 
-test("copies that were spooled, named or pasted, and then cleared, are in no byte of the data folder", async () => {
-  const { root, spool } = prepareDataFolder(scratchFolder());
+test("copies that had to wait, were named or pasted, and then cleared, are in no byte of the data folder", async () => {
+  const { root, unsaved } = prepareDataFolder(scratchFolder());
   const left = { version: 1, text: `left by a kill ${MARKER}` };
-  writeFileSync(join(spool, "0.json"), JSON.stringify(left));
-  writeFileSync(join(spool, "1.json"), JSON.stringify(left).slice(0, -1));
+  writeFileSync(join(unsaved, "0.json"), JSON.stringify(left));
+  writeFileSync(join(unsaved, "1.json"), JSON.stringify(left).slice(0, -1));
   const { history, clock, platform, ask, copy, rows, stop } =
     await openHeadless({ folder: root, isPro: true });
 
@@ -77,10 +80,10 @@ test("copies that were spooled, named or pasted, and then cleared, are in no byt
   await ask.setName({ id, name: MARKER });
   await ask.paste(id);
 
-  await expectSpooled(spool, []);
+  await expectKept(unsaved, []);
   const text = `kept waiting ${MARKER}`;
-  const saving = withSpool(spool, clock, async (waiting) => {
-    await expectSpooled(spool, [text]);
+  const saving = keepUnsavedTexts(unsaved, clock, async (waiting) => {
+    await expectKept(unsaved, [text]);
     await history.core.saveText(waiting);
   }).save({ text });
   clock.advance(PATIENCE_MS);
@@ -94,10 +97,10 @@ test("copies that were spooled, named or pasted, and then cleared, are in no byt
 
 test("the sample of version 1 opens whole, beside a file that was cut short", async () => {
   const folder = scratchFolder();
-  cpSync(join(__dirname, "samples/spool-1"), folder, { recursive: true });
+  cpSync(join(__dirname, "samples/unsaved-1"), folder, { recursive: true });
   writeFileSync(join(folder, "0.json"), '{"version":1,"te');
   const save = jest.fn();
-  await withSpool(folder, createManualClock(), save).recovered;
+  await keepUnsavedTexts(folder, createManualClock(), save).recovered;
 
   expect(save.mock.calls.flat()).toMatchObject([
     { text: "\t a\r\nb\0 Łódź" },

@@ -1,6 +1,6 @@
-import { File } from "expo-file-system";
 import type { PastedFile } from "@jackdaw/app/native/modules/device";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
+import { File } from "expo-file-system";
 
 export const incomingFile = ({
   uri,

@@ -33,7 +33,8 @@ const VERB = /^(is|are|was|were|has|had)$/i;
 /** For each nat by which the second word leans to a noun. */
 const NOUN_WEIGHT = 2;
 
-export const twinOf = (text: string) => CONTRACTIONS.get(text.toLowerCase());
+export const contractionOf = (text: string) =>
+  CONTRACTIONS.get(text.toLowerCase());
 
 const costAfter = (dictionary: Dictionary, word: string, next: string) =>
   contextAfter(dictionary, [findWord(dictionary, word)]).costOf(
@@ -56,14 +57,14 @@ const againstPossessive = (
     : of(next) + NOUN_WEIGHT * Math.min(0, of(further));
 };
 
-/** Which of such twins was meant, given the next word or two. Null for any other word. */
-export const twinBefore = (
+/** Which of the two was meant, given the next word or two. Null for any other word. */
+export const spellingBefore = (
   dictionary: Dictionary,
   typed: TypedWord,
   following: readonly string[],
 ) => {
   const plain = typed.text.toLowerCase();
-  const contraction = twinOf(plain);
+  const contraction = contractionOf(plain);
   if (!contraction || isAllCapitals(typed.text)) return null;
 
   const context = readContext(dictionary, typed.context);

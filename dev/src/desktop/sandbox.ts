@@ -60,10 +60,10 @@ export const end = async (
   clearTimeout(lastResort);
 };
 
-export type Session = ReturnType<typeof createSession>;
+export type Sandbox = ReturnType<typeof createSandbox>;
 
 /** Runs programs in a home folder of their own, cut off from the user's session. */
-export const createSession = (needs: Needs = {}) => {
+export const createSandbox = (needs: Needs = {}) => {
   const missing = describeMissing(needs);
   if (missing) throw new Error(missing);
 

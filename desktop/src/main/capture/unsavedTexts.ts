@@ -20,7 +20,7 @@ const fileSchema = z.object({
  * The core can be busy for seconds, as with a first sync. A text that has to wait for it goes into a
  * file meanwhile, so that a kill does not lose it. This first saves what a kill has left behind.
  */
-export const withSpool = (
+export const keepUnsavedTexts = (
   folder: string,
   clock: Clock,
   save: (copy: TextCopy) => Promise<void>,
@@ -33,7 +33,7 @@ export const withSpool = (
   };
 
   // Whatever keeps this from working, such as a full disk, is the save's to report.
-  const spoolDuring = async (
+  const keepDuring = async (
     saving: Promise<void>,
     { text, isSuspect }: TextCopy,
   ) => {
@@ -47,7 +47,7 @@ export const withSpool = (
     const saving = save(copy);
     const cancel = clock.after(
       PATIENCE_MS,
-      () => void spoolDuring(saving, copy),
+      () => void keepDuring(saving, copy),
     );
     await saving.finally(cancel);
   };

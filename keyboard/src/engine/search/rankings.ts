@@ -18,7 +18,7 @@ import {
 import { vocabularyOf } from "@jackdaw/common/search/words";
 
 /** Keeps the best results of a scan from new to old, and knows what an older clip needs to join them. */
-export interface Contest<Item> {
+export interface Ranking<Item> {
   /** Takes a clip with its `searchable` text. */
   enter: (item: Item, text: string) => void;
   /** An older clip, of this priority or a worse one, can win only by one of these. */
@@ -32,10 +32,10 @@ const covers = (loose: Grade, strict: Grade) =>
   (isPhrase(strict.spread) || !isPhrase(loose.spread)) &&
   (strict.isLiteral ?? !loose.isLiteral);
 
-export const exactContest = <Item extends Placed>(
+export const exactRanking = <Item extends Placed>(
   search: Search,
   limit: number,
-): Contest<Item> => {
+): Ranking<Item> => {
   const graded = exactLookups(search);
   const results: Result<Item>[] = [];
 
@@ -60,10 +60,10 @@ export const exactContest = <Item extends Placed>(
   };
 };
 
-export const closeContest = <Item extends Placed>(
+export const closeRanking = <Item extends Placed>(
   search: Search,
   close: CloseSearch,
-): Contest<Item> => {
+): Ranking<Item> => {
   /** The best that lack each word, or none. How many there are counts too. */
   const groups = new Map<string | undefined, Result<Item>[]>();
 

@@ -15,7 +15,7 @@ const intruders = ({ modules }: Bundle, forbidden: RegExp) => {
   return [...names].map((name) => `must not hold ${name}`);
 };
 
-export const appFaults = (bundle: Bundle) => [
+export const appProblems = (bundle: Bundle) => [
   // Without this, a change in how source maps spell paths would let everything through.
   ...(bundle.modules.some((path) => path.startsWith("/app/src/"))
     ? []
@@ -23,8 +23,8 @@ export const appFaults = (bundle: Bundle) => [
   ...intruders(bundle, NOT_FOR_PHONES),
 ];
 
-export const keyboardFaults = (bundle: Bundle) => [
-  ...appFaults(bundle),
+export const keyboardProblems = (bundle: Bundle) => [
+  ...appProblems(bundle),
   ...intruders(bundle, HEAVYWEIGHT),
   ...(bundle.bytes > MAX_KEYBOARD_BYTES
     ? [`is ${bundle.bytes - MAX_KEYBOARD_BYTES} bytes too large`]

@@ -1,4 +1,4 @@
-import { appFaults, keyboardFaults } from "../../../scripts/build/faults";
+import { appProblems, keyboardProblems } from "../../../scripts/build/checks";
 
 const bundleOf = (...modules) => ({
   bytes: 2_500_000,
@@ -7,7 +7,7 @@ const bundleOf = (...modules) => ({
 
 test("a keyboard of React Native and our own code passes", () => {
   expect(
-    keyboardFaults(
+    keyboardProblems(
       bundleOf(
         "/node_modules/react-native/index.js",
         "/node_modules/react/dev/x.js",
@@ -19,7 +19,7 @@ test("a keyboard of React Native and our own code passes", () => {
 
 test("a stand-in or a test helper fails any release bundle", () => {
   expect(
-    appFaults(
+    appProblems(
       bundleOf("/dev/src/fakes/cloud.ts", "/common/tests/support/seed.ts"),
     ),
   ).toEqual([
@@ -42,18 +42,18 @@ test.each([
     `/node_modules/${library}/b.js`,
   );
 
-  expect(keyboardFaults(bundle)).toEqual([`must not hold ${library}`]);
-  expect(appFaults(bundle)).toEqual([]);
+  expect(keyboardProblems(bundle)).toEqual([`must not hold ${library}`]);
+  expect(appProblems(bundle)).toEqual([]);
 });
 
 test("a keyboard over 2.5 MB fails", () => {
-  expect(keyboardFaults({ ...bundleOf(), bytes: 2_500_100 })).toEqual([
+  expect(keyboardProblems({ ...bundleOf(), bytes: 2_500_100 })).toEqual([
     "is 100 bytes too large",
   ]);
 });
 
 test("paths that the check cannot read fail it", () => {
-  expect(appFaults({ bytes: 1, modules: ["src/index.tsx"] })).toEqual([
+  expect(appProblems({ bytes: 1, modules: ["src/index.tsx"] })).toEqual([
     "lists none of our modules",
   ]);
 });

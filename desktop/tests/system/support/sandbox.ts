@@ -2,16 +2,16 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { startJackdaw } from "@jackdaw/dev/src/desktop/jackdawProcess";
 import {
-  createSession,
+  createSandbox,
   describeMissing,
-} from "@jackdaw/dev/src/desktop/session";
+} from "@jackdaw/dev/src/desktop/sandbox";
 
 export const program = require.resolve("@jackdaw/desktop/dist/test/main.mjs");
 
-const sessions = [];
+const sandboxs = [];
 
 afterEach(async () => {
-  for (const session of sessions.splice(0)) await session.close();
+  for (const sandbox of sandboxs.splice(0)) await sandbox.close();
 });
 
 /** Where a program is missing, the tests are skipped with a word on what to install. In CI they fail. */
@@ -25,20 +25,20 @@ export const describeWith = (needs, name, defineTests) => {
   return describe.skip(name, defineTests);
 };
 
-/** A user's session, which is closed after the test. */
-export const openSession = () => {
-  const session = createSession();
-  sessions.push(session);
-  const dataFolder = join(session.home, "data");
+/** It is closed after the test. */
+export const openSandbox = () => {
+  const sandbox = createSandbox();
+  sandboxs.push(sandbox);
+  const dataFolder = join(sandbox.home, "data");
 
   return {
-    ...session,
-    read: (name) => readFileSync(join(session.home, name), "utf8"),
+    ...sandbox,
+    read: (name) => readFileSync(join(sandbox.home, name), "utf8"),
     startJackdaw: (options = {}) =>
-      startJackdaw(session, { program, dataFolder, ...options }),
+      startJackdaw(sandbox, { program, dataFolder, ...options }),
     /** Whether any of Jackdaw's files holds this text. */
     isOnDisk: (text) =>
-      session
+      sandbox
         .run("sh", "-c", 'grep -rlsF -- "$0" "$1"; true', text, dataFolder)
         .then(Boolean),
   };

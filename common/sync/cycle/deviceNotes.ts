@@ -10,8 +10,8 @@ const ownNotes = async ({ files, database }: Cycle) => {
 };
 
 export const publishNote = async (cycle: Cycle) => {
-  const { files, database, notes, crypto } = cycle;
-  const note = notes.own();
+  const { files, database, deviceNotes, crypto } = cycle;
+  const note = deviceNotes.own();
   if (note === null) return;
 
   const bytes = encodeNote(note);
@@ -31,7 +31,7 @@ export const createNoteReader = () => {
   let passedOn: string | undefined;
 
   return async (cycle: Cycle) => {
-    const { files, skipped, notes } = cycle;
+    const { files, skipped, deviceNotes } = cycle;
     const own = await ownNotes(cycle);
     const newest = [
       ...new Map(
@@ -46,7 +46,7 @@ export const createNoteReader = () => {
 
     const others = newest.flatMap(({ name }) => notesByFile.get(name) ?? []);
     if (JSON.stringify(others) === passedOn) return;
-    await notes.receive(others);
+    await deviceNotes.receive(others);
     passedOn = JSON.stringify(others);
   };
 };
