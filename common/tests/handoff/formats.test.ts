@@ -80,9 +80,10 @@ describe.each([1, 2])("the stored sample of version %d", (version) => {
   });
 });
 
-test("the sample of version 2 also has names, finds and older clips", async () => {
+test("the sample of version 2 also has names, finds, older clips and the last sync", async () => {
   const tray = await (await openSample(LATEST)).startKeyboard().open();
   expect(previewsIn(tray)[0]).toBe("an old pin");
+  expect(tray.getState().syncNote).toMatch(/^Synced 1 h/);
   expect(clipIn(tray, "example.com")).toMatchObject({
     name: "Lemon tart",
     finds: [{ type: "link", value: "https://example.com/tart" }],
