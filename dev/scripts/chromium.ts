@@ -2,6 +2,25 @@ import which from "which";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
 
+const UNWANTED = [
+  // Each new window would spend a second on loading these pages for its address bar.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "PreloadTopChromeWebUI",
+  // This list replaces Playwright's own, which keeps Chromium off the network and its frames prompt.
+  "AimEnabled",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "PaintHolding",
+];
+
 /** Playwright's launch options for the browser at `CHROMIUM_PATH`, or else the one on PATH. */
 export const chromiumOptions = () => {
   const executablePath =
@@ -11,7 +30,7 @@ export const chromiumOptions = () => {
     throw new Error(
       "Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to it.",
     );
-  return { executablePath };
+  return { executablePath, args: [`--disable-features=${UNWANTED.join()}`] };
 };
 
 /** A window with room for both panes, whose user has let the page use the clipboard. */
