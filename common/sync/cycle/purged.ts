@@ -4,12 +4,11 @@ import type { PurgeRecord } from "@jackdaw/common/history";
 import { timesOf, tombstoneFrom } from "../merge/change";
 import { syncFiles, syncPurged } from "../tables";
 
-/** On a device that syncs, a tombstone stays until it has been sent, and is then noted. */
+/** On a device that syncs, a tombstone stays until it has been sent. Any device notes it, as a copy of its data may sync. */
 const choose: PurgeRecord["choose"] = async (db, due) => {
-  if ((await db.$count(syncFiles)) === 0) return due.map(({ id }) => id);
-
+  const isSyncing = (await db.$count(syncFiles)) > 0;
   const purged = due
-    .filter(({ syncState }) => syncState === "synced")
+    .filter(({ syncState }) => !isSyncing || syncState === "synced")
     .map((clip) => ({
       clipId: clip.id,
       deletedAt: clip.updatedAt,

@@ -66,9 +66,7 @@ export const simulate = async (seed) => {
     devices[devices.indexOf(device)] = await join();
   };
   const copyDataFolder = async (device) => {
-    // A device that has never synced keeps no record of a delete beyond its tombstone.
-    if (devices.length < MOST_DEVICES && device.status().lastSyncedAt)
-      devices.push(await join(device));
+    if (devices.length < MOST_DEVICES) devices.push(await join(device));
   };
   const setClock = (device) => (device.skew = dice.pick(SKEWS_MS));
   const mishaps = [
