@@ -18,6 +18,9 @@ export const createThumbnailer = ({
 
       const uri = await images.scaled(asset, THUMBNAIL_PIXELS);
       await assets.write(name, new TextEncoder().encode(uri));
+      // Its clip may have been erased while it was being scaled.
+      if (!(await assets.list()).includes(asset.assetRef))
+        await assets.remove(name);
       return uri;
     });
 };
