@@ -34,8 +34,6 @@ export interface CaptureResult {
   finish?: () => Promise<CaptureResult[]>;
 }
 
-const FAILED: CaptureResult = { outcome: "failed" };
-
 export interface CaptureContext extends TextCaptureContext {
   clipboard: ClipboardReader;
   saveFile: (file: IncomingFile) => Promise<FileOutcome>;
@@ -85,7 +83,9 @@ export const createCapture = (context: CaptureContext) => {
   return {
     /** A system paste control hands its content in. */
     save: async (content: Content = clipboard): Promise<CaptureResult> =>
-      (await faults.watch("clipboard.read", read(content))) ?? FAILED,
+      (await faults.watch("clipboard.read", read(content))) ?? {
+        outcome: "failed",
+      },
     saveAnyway: async (copy: Copy): Promise<CaptureResult> => ({
       outcome: await texts.saveAnyway(copy),
       copy,

@@ -2,7 +2,7 @@ export const clipKinds = ["text", "link", "image", "file"] as const;
 export type ClipKind = (typeof clipKinds)[number];
 
 export const syncStates = ["pending", "synced", "failed"] as const;
-export type SyncState = (typeof syncStates)[number];
+type SyncState = (typeof syncStates)[number];
 
 export interface ClipContent {
   kind: ClipKind;

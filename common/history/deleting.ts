@@ -81,22 +81,23 @@ export const createDeleting = (
     ...before
   }: PinsBefore & { ids: string[] }): Promise<Outcome> => {
     const isKept = and(isAmong(clips.id, ids), isUnerased);
-    const isHidden = and(isKept, isNotNull(clips.deletedAt));
+    const isRestorable = and(isKept, isNotNull(clips.deletedAt));
     let outcome: Outcome =
       (await db.$count(clips, isKept)) < ids.length ? "gone" : "done";
 
     const limitedPins = isPro()
       ? []
-      : await selectClips(db, and(isHidden, isNotNull(clips.pinnedAt))).orderBy(
-          desc(clips.pinnedAt),
-        );
+      : await selectClips(
+          db,
+          and(isRestorable, isNotNull(clips.pinnedAt)),
+        ).orderBy(desc(clips.pinnedAt));
     for (const hidden of limitedPins) {
       const clip = { ...hidden, deletedAt: null };
       const hasRoom = mayPinAgain(false, await countPins(), before);
       await write(hasRoom ? clip : withPin(clip, null, await stamp()));
       if (!hasRoom) outcome = "pinLimit";
     }
-    await update({ deletedAt: null, expiresAt: null }, isHidden);
+    await update({ deletedAt: null, expiresAt: null }, isRestorable);
     return outcome;
   },
 

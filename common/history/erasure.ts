@@ -5,7 +5,7 @@ import type { StoredClip } from "../clips/clip";
 import { isAmong } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import {
-  isHidden,
+  isRestorable,
   isOver,
   isUnerased,
   selectClips,
@@ -29,7 +29,7 @@ export const eraseLapsed = async (db: Queries, now: number) => {
   const lapsed = await selectClips(
     db,
     and(
-      isHidden,
+      isRestorable,
       isOver(clips.expiresAt, now),
       lt(clips.expiresAt, UP_TO_KEYBOARD),
     ),

@@ -23,7 +23,7 @@ export const isLive = sql`${clips.deletedAt} IS NULL`;
 export const isPinned = sql`${isLive} AND ${clips.pinnedAt} IS NOT NULL`;
 export const isUnpinned = sql`${isLive} AND ${clips.pinnedAt} IS NULL`;
 /** Deleted, and within its Undo time. */
-export const isHidden = sql`${clips.deletedAt} IS NOT NULL AND ${clips.hash} IS NOT NULL`;
+export const isRestorable = sql`${clips.deletedAt} IS NOT NULL AND ${clips.hash} IS NOT NULL`;
 // The plus keeps SQLite reading in rank order, where the index of kinds would need a sort.
 export const isText = inArray(
   sql`+${clips.kind}`,

@@ -18,7 +18,7 @@ export interface Transaction {
   purchasedAt: number;
 }
 
-export interface Product {
+interface Product {
   id: string;
   /** As the store formats it, in the user's currency. */
   price: string;

@@ -6,7 +6,7 @@ import { createNoteReader, publishNote } from "./cycle/deviceNotes";
 import { exchangeSome } from "./cycle/exchange";
 import { recordUnfinished } from "./cycle/knownFiles";
 import { enterStore, type Consent, type LastMarker } from "./cycle/membership";
-import { noteFailure } from "./cycle/outbox";
+import { noteFailure } from "./failures";
 import { interruptible } from "./interruptible";
 import { createSchedule } from "./schedule";
 import type { SyncStatus } from "./status";

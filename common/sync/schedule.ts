@@ -1,7 +1,7 @@
 import { createAlarm } from "../system/alarm";
 import type { Clock } from "../system/clock";
 import { createRerun } from "../system/tasks";
-import { backoffMs } from "./backoff";
+import { backoffMs } from "./failures";
 
 export const POLL_MS = 4_000;
 /** Gathers a burst of changes into one cycle. */

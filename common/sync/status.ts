@@ -1,7 +1,7 @@
 import { startOfMinute } from "date-fns/startOfMinute";
 import type { CloudPlace, CloudTrouble } from "./cloudPlace";
 
-export type SyncPhase =
+type SyncPhase =
   /** The first cycle has not ended yet. */
   | "starting"
   | "ready"

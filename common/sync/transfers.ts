@@ -1,9 +1,8 @@
 import type { Clock } from "../system/clock";
-import { isRetryDue, type Setback } from "./backoff";
 import { troubleOf, type CloudTrouble } from "./cloudPlace";
 import type { Cycle } from "./context";
 import { moveAssets } from "./cycle/assets";
-import { noteFailure } from "./cycle/outbox";
+import { isRetryDue, noteFailure, type Setback } from "./failures";
 
 /** Images and files move beside the cycles, with a backoff of their own, so text never waits for them. */
 export const createTransfers = (clock: Clock, onNews: () => void) => {

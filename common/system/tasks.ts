@@ -1,6 +1,8 @@
 /** Lets waiting touches, timers and frames through. */
 export const pause = () => new Promise((resolve) => setTimeout(resolve));
 
+export type Queue = ReturnType<typeof createQueue>;
+
 /** Runs tasks one at a time, in the order given. A failure reaches only its own caller. */
 export const createQueue = () => {
   let last: Promise<unknown> = Promise.resolve();

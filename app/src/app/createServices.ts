@@ -78,7 +78,7 @@ export const createServices = async (ports: AppPorts) => {
   /** The background sync: from the keyboard to the cloud, and back. */
   const catchUp = async () => {
     await handoff.refresh();
-    // A delete whose Undo lapsed while the app was closed goes out in this round.
+    // A delete whose Undo lapsed while the app was closed goes out with this sync.
     await library.tidy();
     // Play refunds a payment that has cleared unless the app acknowledges it within three days.
     await Promise.all([sync.runOnce(), purchases.refresh()]);

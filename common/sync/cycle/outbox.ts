@@ -1,4 +1,4 @@
-import type { ConnectionContext, Cycle } from "../context";
+import type { Cycle } from "../context";
 import { toChange } from "../merge/change";
 import { applyBatches } from "./applyBatches";
 
@@ -43,20 +43,4 @@ export const sendSome = async (
 
   await applyBatches(cycle, [await cycle.store.push(clips.map(toChange))]);
   return true;
-};
-
-/** Marks the waiting clips as failed, unless the call was merely cut off by a stop or a lost network. */
-export const noteFailure = async (
-  { database, library, faults, network, signal }: ConnectionContext,
-  step: "sync.cycle" | "sync.transfer",
-) => {
-  if (signal.aborted || !network.isOnline()) return;
-
-  faults.record(step);
-  const which = step === "sync.cycle" ? "all" : "assets";
-  // On a full disk they stay pending, which is retried just the same.
-  await faults.watch(
-    "sync.mark",
-    database.write((db) => library.syncing.markFailed(db, which)),
-  );
 };

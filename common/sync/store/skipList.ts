@@ -1,6 +1,6 @@
 import type { Clock } from "@jackdaw/common/system/clock";
 import { millisecondsInHour } from "date-fns/constants";
-import { isRetryDue, type Setback } from "../backoff";
+import { isRetryDue, type Setback } from "../failures";
 import type { CloudFile } from "./fileNames";
 
 /** The time that a file has to arrive whole. */

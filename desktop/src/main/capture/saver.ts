@@ -1,6 +1,6 @@
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import type { Clock } from "@jackdaw/common/system/clock";
-import type { History } from "../history/history";
+import type { RemoteHistory } from "../history/history";
 import { createBacklog } from "./backlog";
 import { keepUnsavedTexts } from "./unsavedTexts";
 
@@ -8,7 +8,7 @@ export type Saver = ReturnType<typeof createSaver>;
 
 /** Hands copies to the core, and looks after those that it cannot take yet. */
 export const createSaver = (
-  { core, faults }: History,
+  { core, faults }: RemoteHistory,
   unsavedFolder: string,
   clock: Clock,
 ) => {

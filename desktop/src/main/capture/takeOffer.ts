@@ -2,7 +2,7 @@ import { createCapture } from "@jackdaw/common/capture/capture";
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import { readIfAllowed } from "@jackdaw/common/clips/tier";
 import type { CopyOutcome } from "@jackdaw/desktop/src/contracts/messages";
-import type { History } from "../history/history";
+import type { RemoteHistory } from "../history/history";
 import { FOLDER_TYPE } from "../platform/copiedFiles";
 import type { Offer } from "../platform/platform";
 import type { Saver } from "./saver";
@@ -19,7 +19,7 @@ export interface Taken {
 
 /** Takes an offer through the capture rules. `repeatedText` has been through them already. */
 export const takeOffer = async (
-  { faults, isPro }: History,
+  { faults, isPro }: RemoteHistory,
   saver: Saver,
   offer: Offer,
   repeatedText?: string,

@@ -3,7 +3,7 @@ import { createAlarm } from "@jackdaw/common/system/alarm";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { CopyOutcome } from "@jackdaw/desktop/src/contracts/messages";
 import { createStore } from "zustand/vanilla";
-import type { History } from "../history/history";
+import type { RemoteHistory } from "../history/history";
 import type { Offer, Outgoing, SystemClipboard } from "../platform/platform";
 import type { Settings } from "../settings";
 import type { Saver } from "./saver";
@@ -29,7 +29,7 @@ const wasWithheld = (taken: Taken | null) =>
 
 interface WatcherContext {
   clipboard: SystemClipboard;
-  history: History;
+  history: RemoteHistory;
   saver: Saver;
   settings: Settings;
   clock: Clock;

@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { CoreCalls, CoreEvents, CoreState } from "./coreCalls";
 import { callsOver, type Port } from "./threadCalls";
 
-export type History = Awaited<ReturnType<typeof connectHistory>>;
+export type RemoteHistory = Awaited<ReturnType<typeof connectHistory>>;
 
 /** The history as the main thread sees it. The core runs on a thread of its own. */
 export const connectHistory = async (port: Port) => {

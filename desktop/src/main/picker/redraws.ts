@@ -1,7 +1,7 @@
 import { createAlarm } from "@jackdaw/common/system/alarm";
 import { systemClock } from "@jackdaw/common/system/clock";
 import type { PageEvents } from "@jackdaw/desktop/src/contracts/messages";
-import type { History } from "../history/history";
+import type { RemoteHistory } from "../history/history";
 import type { Picker } from "./picker";
 
 /** How long changes gather before the list is drawn again. */
@@ -9,7 +9,7 @@ const REDRAW_MS = { open: 40, hidden: 250 };
 
 /** Keeps the list drawn while hidden too, so that opening waits for nothing. Returns how to stop. */
 export const keepDrawn = (
-  { history, picker }: { history: History; picker: Picker },
+  { history, picker }: { history: RemoteHistory; picker: Picker },
   page: PageEvents,
 ) => {
   const alarm = createAlarm(systemClock, () => page.clipsChanged());

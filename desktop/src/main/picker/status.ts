@@ -2,7 +2,7 @@ import type { Status } from "@jackdaw/desktop/src/contracts/messages";
 import { quote } from "shell-quote";
 import type { Watcher } from "../capture/watcher";
 import type { GlobalShortcut } from "../globalShortcut";
-import type { History } from "../history/history";
+import type { RemoteHistory } from "../history/history";
 import type { LoginSwitch } from "../loginSwitch";
 import type { Platform } from "../platform/platform";
 import type { Settings } from "../settings";
@@ -13,7 +13,7 @@ export interface StatusSources {
   platform: Platform;
   /** What starts this Jackdaw, or opens its picker if it runs. */
   command: string[];
-  history: History;
+  history: RemoteHistory;
   settings: Settings;
   watcher: Watcher;
   shortcut: GlobalShortcut;

@@ -14,9 +14,9 @@ import {
   type LastCaptureNote,
 } from "@jackdaw/common/handoff/lastCapture";
 import type { Slices } from "@jackdaw/common/system/slices";
+import type { Queue } from "@jackdaw/common/system/tasks";
 import type { HeldText } from "@jackdaw/keyboard/src/contracts/host";
 import type { GuardedHost } from "./guardedHost";
-import type { Queue } from "./inboxWriter";
 
 export interface Offers {
   /** The clipboard holds text that Jackdaw has neither saved nor written. */

@@ -10,7 +10,7 @@ import {
 import { inboxPrefix, isHeld } from "@jackdaw/common/handoff/inbox";
 import { INLINE_TEXT_BYTES } from "@jackdaw/common/handoff/snapshot";
 import { windowsOf, type Slices } from "@jackdaw/common/system/slices";
-import type { createQueue } from "@jackdaw/common/system/tasks";
+import type { Queue } from "@jackdaw/common/system/tasks";
 import type { HeldText } from "@jackdaw/keyboard/src/contracts/host";
 import { addBatch, compactIfDue, newBatchFile } from "./compaction";
 import {
@@ -20,7 +20,6 @@ import {
 } from "./folderReader";
 import type { InboxHost } from "./guardedHost";
 
-export type Queue = ReturnType<typeof createQueue>;
 export type InboxWriter = ReturnType<typeof createInboxWriter>;
 
 /** All of a short text. Of a long one, enough for its kind and preview until the app has taken it. */

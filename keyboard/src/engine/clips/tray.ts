@@ -7,6 +7,7 @@ import {
   thumbnailFile,
   type SharedClip,
 } from "@jackdaw/common/handoff/snapshot";
+import type { Queue } from "@jackdaw/common/system/tasks";
 import { createStore } from "zustand/vanilla";
 import { createTraySearch, type Found } from "../search/traySearch";
 import { pageOf, slicesToPaste } from "./clipText";
@@ -20,7 +21,7 @@ import {
 } from "./folderReader";
 import type { GuardedHost } from "./guardedHost";
 import { createInboxStore } from "./inboxStore";
-import { createInboxWriter, type Queue } from "./inboxWriter";
+import { createInboxWriter } from "./inboxWriter";
 import { trayClips } from "./overlay";
 import { createSyncWatch } from "./syncWatch";
 

@@ -1,6 +1,5 @@
-import { createQueue } from "@jackdaw/common/system/tasks";
+import { createQueue, type Queue } from "@jackdaw/common/system/tasks";
 import type { KeyboardHost } from "@jackdaw/keyboard/src/contracts/host";
-import type { Queue } from "./inboxWriter";
 import type { openTray } from "./tray";
 
 interface Work {

@@ -26,7 +26,7 @@ export interface Swipe {
 }
 
 /** The latest edit, where it changes what the next key does. */
-export type LastEdit =
+type LastEdit =
   | { kind: "correction"; word: RecentWord }
   | Swipe
   | { kind: "space" }

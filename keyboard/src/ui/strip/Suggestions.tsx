@@ -2,7 +2,6 @@ import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import type { TypedPin } from "@jackdaw/keyboard/src/engine/offers/typedPin";
 import type { Suggestion } from "@jackdaw/keyboard/src/engine/typing/suggestions";
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useModel, useView } from "../context";
 import { Carousel } from "../parts/Carousel";
@@ -11,6 +10,7 @@ import { Remark } from "../parts/Remark";
 import { layout } from "../theme";
 import { usePressOrHold } from "../touch/usePressOrHold";
 import { ClipChip } from "../tray/ClipChip";
+import { useBriefState } from "../useBriefState";
 
 /** A pin takes the last of the three places. A correction is never there. */
 const WORDS_BESIDE_PIN = 2;
@@ -59,12 +59,7 @@ interface Props {
 export const Suggestions = ({ suggestions, pin }: Props) => {
   const { forget } = useModel();
   const minWidth = useView(({ width }) => width * LEAST_SHARE);
-  const [forgotten, setForgotten] = useState<Suggestion>();
-  useEffect(() => {
-    const timer =
-      forgotten && setTimeout(() => setForgotten(undefined), FORGOTTEN_MS);
-    return () => clearTimeout(timer);
-  }, [forgotten]);
+  const [forgotten, setForgotten] = useBriefState<Suggestion>(FORGOTTEN_MS);
 
   if (forgotten)
     return (

@@ -1,8 +1,9 @@
 import { MIN_TARGET } from "@jackdaw/common/theme/metrics";
 import { DOUBLE_TAP_MS } from "@jackdaw/keyboard/src/engine/touch/gesture";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { Platform, View, type GestureResponderEvent } from "react-native";
 import { layout } from "../theme";
+import { useBriefState } from "../useBriefState";
 
 // In points.
 /** A finger that travels further has dragged. */
@@ -40,11 +41,9 @@ interface Props {
 /** Makes a double tap one action: for a moment it covers the tapped spot, whatever is drawn there next. */
 export const DoubleTapGuard = ({ keysTop = Infinity, children }: Props) => {
   const landing = useRef({ x: 0, y: 0 });
-  const [tap, setTap] = useState<{ x: number; y: number; isKey: boolean }>();
-  useEffect(() => {
-    const timer = tap && setTimeout(() => setTap(undefined), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [tap]);
+  const [tap, setTap] = useBriefState<{ x: number; y: number; isKey: boolean }>(
+    DOUBLE_TAP_MS,
+  );
 
   const handlers = {
     [ON_LAND]: (event: GestureResponderEvent) => {

@@ -3,27 +3,18 @@ import { useKeyboardSetup } from "@jackdaw/app/src/common/hooks/useKeyboardSetup
 import { useServices } from "@jackdaw/app/src/common/services/context";
 import { t } from "@jackdaw/common/translations/translate";
 import { DOUBLE_TAP_MS } from "@jackdaw/keyboard/src/engine/touch/gesture";
-import { useEffect, useState } from "react";
+import { useBriefState } from "@jackdaw/keyboard/src/ui/useBriefState";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStylesAccess } from "../styles/useStylesAccess";
-
-/** A double tap in the keyboard can open this screen, and its second half is no consent. */
-const useIsNew = () => {
-  const [isNew, setIsNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isNew;
-};
 
 /** Goes under `AccessFacts`, so that nobody meets the system's warning unprepared. */
 export const GrantButton = () => {
   const styles = useStylesAccess();
   const { platform } = useServices().ports;
   const { grantAccess } = useKeyboardSetup();
-  const isNew = useIsNew();
+  // A double tap in the keyboard can open this screen, and its second half is no consent.
+  const [isNew] = useBriefState(DOUBLE_TAP_MS, true);
   return (
     <View style={styles.stack}>
       {platform === "ios" && (
