@@ -55,7 +55,9 @@ test("pins are put in order by arrows and by dragging", async ({
 
   const finger = await createFinger(page, false);
   await finger.land(pins.first().getByTestId("handle"));
-  await finger.slide(160, "y");
+  // The row follows only from the frame in which it is picked up.
+  await finger.slide(20, "y");
+  await finger.slide(300, "y");
   await finger.lift();
   await expect(pins).toHaveText([/tea/, /jam/, /rye/]);
 

@@ -10,7 +10,10 @@ import { createCloud, openDevice, syncAll } from "../sync/support/devices";
 const PAGE = 4096;
 const LONG_TEXT = `long0 ${"and so on, été 東京 ".repeat(600)}`;
 const TEXTS = [
-  ...Array.from({ length: 30 }, (_, n) => `note${n}x ${"word ".repeat(n)}\0!`),
+  ...Array.from(
+    { length: 10 },
+    (_, n) => `note${n}x ${"word ".repeat(20 * n)}\0!`,
+  ),
   LONG_TEXT,
 ];
 
@@ -105,7 +108,6 @@ test.each([
       await device.database.close();
     }
   },
-  120_000,
 );
 
 test("a file that is cut short gives its clips back, once, and goes at the next erasure", async () => {

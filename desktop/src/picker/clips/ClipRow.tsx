@@ -20,10 +20,12 @@ import { Tile } from "./Tile";
 
 /** How many letters a line shows beside the row's buttons. */
 const ROOM = 26;
+/** Narrow letters leave room for as many again. The style cuts off what does not fit. */
+const OVERRUN = 1;
 
 const Line = ({ text, match }: Pick<ListedClip, "match"> & { text: string }) =>
   match ? (
-    <Marked text={excerpt(text, match, ROOM)} query={match.query} />
+    <Marked text={excerpt(text, match, ROOM, OVERRUN)} query={match.query} />
   ) : (
     text
   );
