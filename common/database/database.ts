@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm";
+import { MEBIBYTE } from "../clips/limits";
 import {
   DamageError,
   explain,
@@ -32,9 +33,18 @@ const PRAGMAS = [
   "temp_store = MEMORY",
 ];
 
+/** The log is copied into the database at this size. SQLite's 4 MB would do so after each large commit. */
+const LOG_BYTES = 24 * MEBIBYTE;
+
 export const pragma = async (db: Queries, statement: string) => {
   const [row] = await db.values(sql.raw(`PRAGMA ${statement}`));
   return Number(row?.[0]);
+};
+
+const configure = async (db: Queries) => {
+  for (const setting of PRAGMAS) await pragma(db, setting);
+  const logPages = LOG_BYTES / (await pragma(db, "page_size"));
+  await pragma(db, `wal_autocheckpoint = ${logPages}`);
 };
 
 const migrate = async (db: Queries) => {
@@ -54,8 +64,7 @@ const connect = async (folder: DatabaseFolder, salvage: Salvage) => {
   const driver = await folder.open(DATABASE_NAME).catch(explain);
   const connection = takeTurnsOn(driver);
   try {
-    for (const setting of PRAGMAS)
-      await connection.read((db) => pragma(db, setting));
+    await connection.read(configure);
     await connection.write((db) => migrate(db).then(() => salvage(db)));
     return connection;
   } catch (error) {

@@ -9,7 +9,7 @@ import type { Queries, Turns } from "@jackdaw/common/database/connection";
 import { fold, withDecoded } from "@jackdaw/common/search/fold";
 import { priorityOf } from "@jackdaw/common/search/results";
 import { pause } from "@jackdaw/common/system/tasks";
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, lte, max, sql } from "drizzle-orm";
 import { byRank, isLive, ranksOf, summaryColumns } from "../rows";
 import {
   clips,
@@ -97,7 +97,11 @@ const readQueue = (db: Queries) =>
     .orderBy(searchQueue.position)
     .limit(BATCH_CLIPS);
 
-export const emptyQueue = async (database: Turns) => {
+/** Stops at what is queued now, since a first sync can add clips as fast as they are dealt with. */
+export const workOffQueue = async (database: Turns) => {
+  const [queued] = await database.read((db) =>
+    db.select({ end: max(searchQueue.position) }).from(searchQueue),
+  );
   for (let turn = 0; ; turn += 1) {
     const batch = rowsUpTo(BATCH_BYTES, await database.read(readQueue));
     const last = batch.at(-1);
@@ -111,5 +115,6 @@ export const emptyQueue = async (database: Turns) => {
         .delete(searchQueue)
         .where(lte(searchQueue.position, last.position));
     });
+    if (last.position >= (queued?.end ?? 0)) return;
   }
 };

@@ -7,7 +7,7 @@ import { createStore } from "zustand/vanilla";
 import { readCounters } from "../rows";
 import { searchUnindexed } from "../tables";
 import { addBatch, removeBatch } from "./batches";
-import { emptyQueue } from "./entries";
+import { workOffQueue } from "./entries";
 
 /** Fewer clips are indexed before anyone could read of it. */
 const MANY = 1_000;
@@ -51,10 +51,10 @@ export const createSearchIndex = (database: Database) => {
     /** The percentage of clips that are indexed, while many are not. Otherwise null. */
     progress,
     /** Resolves once a search would see every change made so far. */
-    catchUp: () => inTurn(emptyQueue),
+    catchUp: () => inTurn(workOffQueue),
     /** Resolves once the index also holds no word that has been deleted. */
     forgetDeleted: async () => {
-      await inTurn(emptyQueue);
+      await inTurn(workOffQueue);
       await database.read(dropFormerIndex);
       await repeat(removeBatch);
     },

@@ -4,7 +4,7 @@ import { stampOf } from "../store/fileNames";
 import { applyBatches } from "./applyBatches";
 import { compactSome } from "./compaction";
 import { knownNames } from "./knownFiles";
-import { firstBatch, sendSome } from "./outbox";
+import { sendSome } from "./outbox";
 import { removeUnfinished, resendLost } from "./repair";
 import { claimAssets } from "./strays";
 
@@ -28,11 +28,9 @@ const pullSome = async (cycle: Cycle, known: ReadonlySet<string>) => {
     cycle,
     batches.flatMap(({ changes }) => changes),
   );
-  // Small files are merged together, since one may explain another. A search waits for one commit.
-  for (const waiting = [...batches]; waiting.length > 0;) {
-    const group = waiting.splice(0, firstBatch(waiting).length);
-    await applyBatches(cycle, group).catch(() => applyEach(cycle, group));
-  }
+  // In one commit: one file may explain another, and in a long history each commit rewrites most of an index.
+  if (batches.length > 0)
+    await applyBatches(cycle, batches).catch(() => applyEach(cycle, batches));
   if (
     !files.list("changes").some((file) => skipped.flawOf(file) === "unapplied")
   )

@@ -7,9 +7,8 @@ const PRAGMAS = [
   // The browser has no shared memory, and without it only a sole owner may keep a log.
   "locking_mode = EXCLUSIVE",
   // In a private window each read and write is a trip to another process, so they are made few:
-  // large pages, a log of 128 of them and a cache of 2,048.
+  // large pages, and a cache of 2,048 of them.
   "page_size = 65536",
-  "wal_autocheckpoint = 128",
   "cache_size = 2048",
 ];
 
