@@ -26,6 +26,14 @@ const CLASSES = [
   { members: /\d/, size: 10 },
 ];
 
+/** An id that mixes letters and digits opens with a name, or has groups of one length. These do neither. */
+const areJumbled = (groups: string[]) =>
+  !/^[a-z]{2,}$/i.test(groups[0] ?? "") &&
+  new Set(groups.map(({ length }) => length)).size === groups.length &&
+  groups.some(
+    (group) => /[g-z]/i.test(group) && /\d[a-z]+\d|[a-z]\d+[a-z]/i.test(group),
+  );
+
 /** Forms that are ordinary far more often than the counts, which come from English, can know. */
 const formDoubt = (token: string) => {
   // A word of any language, as a hashtag or at the end of a sentence
@@ -34,9 +42,11 @@ const formDoubt = (token: string) => {
   if (/[a-z]/.test(token) && /[A-Z]/.test(token)) return 0;
   if (!/^[a-z\d]+(?:(?:[-_.:/]|::|#(?=\d{4}))[a-z\d]+)+$/i.test(token))
     return 0;
+  const groups = token.split(/[\W_]+/);
+  if (areJumbled(groups)) return 0;
   const isRegular =
     new Set(token.match(/[\W_]/g)).size === 1 &&
-    token.split(/[\W_]+/).every((group) => group.length > 1);
+    groups.every((group) => group.length > 1);
   return isRegular ? 18 : 6;
 };
 
