@@ -109,7 +109,7 @@ describeOnX11("of the program on X11", () => {
       encoding: "utf8",
     });
     expect(stderr).toMatch(
-      /^Jackdaw cannot run\. It needs a desktop sandbox.*\n$/,
+      /^Jackdaw cannot run\. It needs a desktop session.*\n$/,
     );
     expect(status).toBe(1);
   });
