@@ -48,6 +48,7 @@ export const createFinds = ({
   let isStopped = false;
 
   const scanNext = async () => {
+    await library.giveWay();
     if (!isStopped && (await scanSlice(database))) scanSoon();
   };
 
@@ -57,12 +58,6 @@ export const createFinds = ({
   });
   const scanSoon = () => {
     if (isPro()) alarm.ringWithin(REST_MS);
-  };
-
-  /** Starts the rest again, so that no slice comes between a key and its results. */
-  const postpone = () => {
-    alarm.cancel();
-    scanSoon();
   };
 
   /** Scanned afresh, since copying a clip again moves the day that `tomorrow` counts from. */
@@ -96,5 +91,5 @@ export const createFinds = ({
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 
-  return { of, postpone, stop };
+  return { of, stop };
 };

@@ -94,7 +94,8 @@ export const createPublisher = (context: PublisherContext) => {
 
       const until = clock.now() + SEARCH_FILES_MS;
       if (!isPro) await searchFiles.dropAll();
-      while (isPro && (await searchFiles.rewriteNext()) && clock.now() < until);
+      while (isPro && (await searchFiles.rewriteNext()) && clock.now() < until)
+        await context.library.giveWay();
 
       const { catalog, files, outdatedFiles } = await searchFiles.current();
       await catalogFile.update(context.archive, catalog);

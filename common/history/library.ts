@@ -22,6 +22,7 @@ import { salvage, salvageNoticeOf } from "./salvage";
 import { createSearchIndex } from "./searchIndex/indexer";
 import { createSyncing } from "./syncing";
 import { createUpkeep } from "./upkeep";
+import { putUserFirst } from "./userFirst";
 
 export type ClipLibrary = ReturnType<typeof createClipLibrary>;
 
@@ -38,7 +39,8 @@ const createClipLibrary = (
   purgeRecord: PurgeRecord,
 ) => {
   const { assets, crypto, isPro } = context;
-  const index = createSearchIndex(database);
+  const userFirst = putUserFirst(context.clock);
+  const index = createSearchIndex(database, userFirst.giveWay);
   const upkeep = createUpkeep({
     ...context,
     database,
@@ -120,6 +122,7 @@ const createClipLibrary = (
     salvageNotice: salvageNoticeOf(database, context, events),
     indexing: index.progress,
     ...upkeep,
+    ...userFirst,
   };
 };
 

@@ -26,7 +26,10 @@ const readProgress = async (db: Queries) => {
 export type SearchIndex = ReturnType<typeof createSearchIndex>;
 
 /** Keeps the index in step with the clips, so that neither a save nor a search waits for it. */
-export const createSearchIndex = (database: Database) => {
+export const createSearchIndex = (
+  database: Database,
+  giveWay: () => Promise<void>,
+) => {
   const { setState: setProgress, ...progress } = createStore<number | null>(
     () => null,
   );
@@ -37,7 +40,7 @@ export const createSearchIndex = (database: Database) => {
 
   const repeat = async (step: (turns: Turns) => Promise<boolean>) => {
     for (let turn = 0; !isStopped && (await inTurn(step)); turn += 1)
-      if (turn > 0) await pause();
+      if (turn > 0) await pause().then(giveWay);
   };
 
   // An edited clip keeps its row id, so its old entry must be out before the new one goes in.

@@ -150,5 +150,6 @@ export const applyBatches = async (cycle: Cycle, batches: readonly Batch[]) => {
     await writeMerged(db, cycle.library, known.rows, merged);
     await recordCopies(db, cycle, batches, known, merged);
   });
-  if (changes.length > CHANGES_PER_FRAME) await pause();
+  if (changes.length > CHANGES_PER_FRAME)
+    await pause().then(cycle.library.giveWay);
 };

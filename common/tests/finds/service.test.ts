@@ -69,15 +69,18 @@ test("clips that an earlier release scanned are scanned again", async () => {
 });
 
 test("the scan waits while a search is being typed", async () => {
-  const { saveAll, finds, scanClock, runUntilIdle, stored } = await start();
+  const { saveAll, clock, library, scanClock, runUntilIdle, stored } =
+    await start();
   await saveAll("PIN 7305");
   for (let key = 0; key < 5; key++) {
-    finds.postpone();
+    library.expectUser();
+    clock.advance(200);
     scanClock.advance(200);
     await settled();
   }
   expect(await stored()).toEqual([]);
 
+  clock.advance(1_000);
   await runUntilIdle();
   expect(await stored()).toEqual(["7305"]);
 });

@@ -1,6 +1,9 @@
 import { POLL_MS, SETTLE_MS } from "@jackdaw/common/sync/schedule";
+import { pause } from "@jackdaw/common/system/tasks";
 import { numbered } from "@jackdaw/common/tests/support/library";
 import { SLOW_CALL_MS } from "@jackdaw/dev/src/fakes/fakeCloud";
+import { addHistory } from "@jackdaw/dev/src/samples/history";
+import { numbered } from "../support/library";
 import { openDevice, openPair, syncAll } from "./support/devices";
 
 const states = async (device) =>
@@ -206,4 +209,23 @@ test("each device hears the others' newest notes, and only when they change", as
   expect(tablet.notes.heard).toEqual([[], ["bought"], ["refunded"]]);
   expect(phone.notes.heard).toEqual([[]]);
   expect(cloud.names("note")).toHaveLength(1);
+});
+
+test("a long upload gives way to a search, but a new clip does not wait", async () => {
+  const { cloud, phone } = await openPair();
+  await phone.saveAll("blue door");
+  phone.library.expectUser();
+  await phone.sync.runOnce();
+  expect(cloud.holds("blue door")).toBe(true);
+
+  await phone.wait(1_000);
+  await addHistory(phone, numbered(1_000));
+  phone.library.expectUser();
+  const uploading = phone.sync.runOnce();
+  await pause().then(pause).then(pause);
+  expect(cloud.holds("clip 1000")).toBe(false);
+
+  await phone.wait(1_000);
+  await uploading;
+  expect(cloud.holds("clip 1000")).toBe(true);
 });

@@ -74,7 +74,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
       const { id } = await (isSuspect ? saveSuspect : library.saveText)(text);
       noteApp(id, app);
       // The first look for finds takes half a second, so it waits for a lull in the copying.
-      core.finds.postpone();
+      library.expectUser();
     },
     saveFile: async (
       file: Omit<IncomingFile, "read">,

@@ -9,9 +9,9 @@ import { readPage } from "./page";
 
 /** The last answer stays on screen until the next is whole, and only the newest query is ever answered. */
 export const useHistory = (query: ClipQuery, showsAllPins: boolean) => {
-  const { library, finds } = useServices();
+  const { library } = useServices();
   const view = { query, showsAllPins, isPro: useIsPro() };
-  useEffect(() => finds.postpone(), [finds, query]);
+  useEffect(() => library.expectUser(), [library, query]);
 
   const {
     data: answer,
