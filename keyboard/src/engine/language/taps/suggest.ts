@@ -80,7 +80,10 @@ export const suggest = (
   const offers = worthShowing([...finished, ...unfinished]).map(styled);
   const [best] = finished;
   const correction =
-    mayCorrect && best && styled(best) !== typed.text && shouldReplace(vocabulary, context, typed, best)
+    mayCorrect &&
+    best &&
+    styled(best) !== typed.text &&
+    shouldReplace(vocabulary, context, typed, best)
       ? styled(best)
       : typed.text;
   const cost = best?.cost ?? Infinity;
