@@ -1,6 +1,7 @@
 import { Field } from "@jackdaw/app/src/common/components/Field";
 import { Glyph } from "@jackdaw/app/src/common/components/Glyph";
 import { BUTTON_HEIGHT } from "@jackdaw/app/src/common/components/PillButton";
+import { useServices } from "@jackdaw/app/src/common/services/context";
 import { usePalette } from "@jackdaw/app/src/common/theme/makeStyles";
 import { LONGEST_QUERY } from "@jackdaw/common/search/search";
 import { MIN_TARGET, radius, space } from "@jackdaw/common/theme/metrics";
@@ -23,13 +24,17 @@ const Input = ({ search }: { search: SearchStore }) => {
       maxLength={LONGEST_QUERY}
       value={query.search ?? ""}
       onChangeText={(text) => narrow({ search: text })}
-      onFocus={open}
+      onFocus={() => {
+        library.expectUser();
+        open();
+      }}
       style={[styles.input, isOpen && styles.beforeClear]}
     />
   );
 };
 
 export const SearchField = ({ search }: { search: SearchStore }) => {
+  const { library } = useServices();
   const isOpen = useStore(search, (state) => state.isOpen);
   const { mutedText } = usePalette();
   return (
