@@ -12,6 +12,7 @@ import { useStore } from "zustand";
 import type { SearchStore } from "../services/searchStore";
 
 const Input = ({ search }: { search: SearchStore }) => {
+  const { library } = useServices();
   const { isOpen, query, open, narrow } = useStore(search);
   return (
     <Field
@@ -34,7 +35,6 @@ const Input = ({ search }: { search: SearchStore }) => {
 };
 
 export const SearchField = ({ search }: { search: SearchStore }) => {
-  const { library } = useServices();
   const isOpen = useStore(search, (state) => state.isOpen);
   const { mutedText } = usePalette();
   return (
