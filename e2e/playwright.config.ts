@@ -1,6 +1,10 @@
 import { chromiumOptions, contextOptions } from "@jackdaw/dev/scripts/chromium";
 import { defineConfig } from "@playwright/test";
 
+/** A test ends before optimized code would pay for its compiling. */
+const NO_OPTIMIZING =
+  "--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering";
+
 export default defineConfig({
   globalSetup: "./support/serve.ts",
   outputDir: "../test-results",
@@ -13,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...contextOptions,
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(NO_OPTIMIZING),
     contextOptions: { reducedMotion: "reduce" },
     baseURL: process.env.PAGE_URL,
     actionTimeout: 20_000,

@@ -22,7 +22,7 @@ const UNWANTED = [
 ];
 
 /** Playwright's launch options for the browser at `CHROMIUM_PATH`, or else the one on PATH. */
-export const chromiumOptions = () => {
+export const chromiumOptions = (...flags: string[]) => {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -30,7 +30,10 @@ export const chromiumOptions = () => {
     throw new Error(
       "Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to it.",
     );
-  return { executablePath, args: [`--disable-features=${UNWANTED.join()}`] };
+  return {
+    executablePath,
+    args: [`--disable-features=${UNWANTED.join()}`, ...flags],
+  };
 };
 
 /** A window with room for both panes, whose user has let the page use the clipboard. */

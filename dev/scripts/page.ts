@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import sirv from "sirv";
 import { PROJECT, runExpo } from "./expo";
@@ -14,7 +15,8 @@ export const servePage = async () => {
   if (PAGE_URL) return { url: PAGE_URL, close: () => undefined };
 
   const exitCode = await runExpo(
-    ["export", "--platform", "web"],
+    // By default Metro leaves one of two cores idle.
+    ["export", "--platform", "web", `--max-workers=${availableParallelism()}`],
     ["ignore", "ignore", "inherit"],
   );
   if (exitCode !== 0) throw new Error("The dev page did not build.");
