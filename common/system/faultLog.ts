@@ -31,6 +31,7 @@ export type FaultCode =
   | "keyboard.dictionary"
   | "keyboard.emoji"
   | "keyboard.learning"
+  | "keyboard.notice"
   | "keyboard.sync"
   | "keyboard.replacements"
   | "liveActivity.renew"

@@ -68,6 +68,7 @@ export const faults = {
     "keyboard.dictionary": "Reading the dictionary",
     "keyboard.emoji": "Loading the emoji",
     "keyboard.learning": "Keeping learned words and recent emoji",
+    "keyboard.notice": "Keeping a notice until the keyboard next opens",
     "keyboard.sync": "Asking the app to sync",
     "keyboard.replacements": "Reading your text replacements",
     "liveActivity.renew": "Renewing the Live Activity",

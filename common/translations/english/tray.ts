@@ -70,6 +70,7 @@ export const tray = {
   pasted: {
     copied: "Copied. Hold the text field, then tap Paste",
     locked: "The free tier pastes text and links",
+    cutShort: "Your last paste stopped partway. Some of its text is missing",
     failed: "Could not paste this clip. Try it from the Jackdaw app",
   },
   pinLimit: "You can pin up to {{count}} clips. Unpin one first",

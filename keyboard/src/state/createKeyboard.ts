@@ -8,6 +8,7 @@ import { failSafe } from "../engine/typing/failSafe";
 import type { Suggestion } from "../engine/typing/suggestions";
 import { keepBoardPlaced } from "./board";
 import { createTrayActions } from "./clips";
+import { createCutPasteNotice } from "./cutPaste";
 import { createEditing } from "./editing";
 import { createEmojiPicker } from "./emoji";
 import { createKeys } from "./keys";
@@ -29,7 +30,8 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
   const haptic: Gate["haptic"] = (strength) => gate?.haptic(strength);
 
   const view = createView();
-  const editing = createEditing(view, clock);
+  const cutPaste = createCutPasteNotice(host, view);
+  const editing = createEditing(view, clock, cutPaste.raise);
   const panels = createPanels(view, editing);
   const keys = createKeys({ host, view, editing, panels, haptic });
   const emoji = createEmojiPicker(host, view, editing);
@@ -47,6 +49,7 @@ export const createKeyboard = (fullHost: KeyboardHost) => {
       keepBoardPlaced(view),
       watchTray(view, clock),
       keepTraySearched(view),
+      cutPaste.start(),
       emoji.loadOnDemand(),
       followSessions({
         host,

@@ -9,7 +9,11 @@ import { isSearching, trayOf, type View } from "./view";
 export type Editing = ReturnType<typeof createEditing>;
 
 /** Runs edits through the session's typist, and keeps shift and the strip in step with them. */
-export const createEditing = (view: View, clock: Clock) => {
+export const createEditing = (
+  view: View,
+  clock: Clock,
+  onPasteCut: () => void,
+) => {
   let typist: Typist | null = null;
   const inTurn = createQueue();
   let queued = 0;
@@ -48,6 +52,10 @@ export const createEditing = (view: View, clock: Clock) => {
     return result;
   };
 
+  const leaveField = () => {
+    fieldsLeft += 1;
+  };
+
   /** What waits its turn must not go on into another field, which did not ask for it. */
   const enqueue = (work: (isWanted: () => boolean) => unknown) => {
     const askedAt = fieldsLeft;
@@ -57,25 +65,34 @@ export const createEditing = (view: View, clock: Clock) => {
     }).finally(() => (queued -= 1));
   };
 
+  /** Null unless done at once. During a paste it waits, or it would break into the text. */
+  const afterPaste = <Result>(act: () => Result) => {
+    if (queued === 0) return act();
+    void enqueue((isWanted) => isWanted() && act());
+    return null;
+  };
+
   return {
     updateShift,
     updateOfferSoon,
     maySwipe: () => typist?.rules().swipes ?? false,
 
-    /** Null unless made at once. During a paste it waits, or it would land inside the text. */
-    edit: <Result>(change: (typist: Typist) => Result) => {
-      if (queued === 0) return editNow(change);
-      void enqueue((isWanted) => isWanted() && editNow(change));
-      return null;
-    },
+    afterPaste,
+    edit: <Result>(change: (typist: Typist) => Result) =>
+      afterPaste(() => editNow(change)),
 
     /** `typed` gives way to the text, if it still stands before the cursor. */
     paste: (text: Slices, typed?: string) =>
       enqueue(async (isWanted) => {
         let add: ReturnType<Typist["beginPaste"]> | undefined;
         for await (const slice of text) {
-          if (!isWanted()) return;
-          editNow(({ beginPaste }) => (add ??= beginPaste(typed))(slice));
+          const isAdded =
+            isWanted() &&
+            editNow(({ beginPaste }) => (add ??= beginPaste(typed))(slice));
+          if (isAdded) continue;
+          if (isWanted()) leaveField();
+          if (add) onPasteCut();
+          return;
         }
       }),
 
@@ -88,9 +105,7 @@ export const createEditing = (view: View, clock: Clock) => {
       updateOfferSoon();
     },
 
-    leaveField: () => {
-      fieldsLeft += 1;
-    },
+    leaveField,
 
     handOver: (next: Typist | null) => {
       typist?.end();

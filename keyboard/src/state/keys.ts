@@ -70,8 +70,8 @@ export const createKeys = ({
     backspace,
     shift: tapShift,
     emoji: () => panels.show("emoji"),
-    globe: () => host.switchKeyboard(),
-    hide: () => host.hideKeyboard(),
+    globe: () => editing.afterPaste(host.switchKeyboard),
+    hide: () => editing.afterPaste(host.hideKeyboard),
   };
 
   const tap = (key: Key, touch: Point | null) => {

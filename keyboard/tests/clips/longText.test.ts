@@ -7,6 +7,7 @@ import {
   previewsIn,
 } from "@jackdaw/common/tests/support/handoff";
 import { slicedFolder } from "@jackdaw/dev/src/fakes/sliced";
+import { trayOf } from "@jackdaw/keyboard/src/state/view";
 import fc from "fast-check";
 import { openKeyboard } from "../support/keyboard";
 
@@ -139,8 +140,12 @@ test("a copy is auto-captured though its first session ends during the read", as
 });
 
 describe("during a long paste", () => {
-  const startPasting = async () => {
-    const keyboard = await openKeyboard();
+  const CUT_SHORT =
+    "Your last paste stopped partway. Some of its text is missing";
+  const news = ({ state }) => trayOf(state()).toasts.getState().news?.message;
+
+  const startPasting = async (options) => {
+    const keyboard = await openKeyboard(options);
     keyboard.copy(NOTES);
     await keyboard.clips.saveClipboard();
     const paste = () => keyboard.clips.paste(keyboard.tray().clips[0]);
@@ -159,11 +164,75 @@ describe("during a long paste", () => {
   });
 
   test("turning the phone cuts nothing off", async () => {
-    const { show, settle, text } = await startPasting();
+    const { show, settle, text, state } = await startPasting();
     show({ isLandscape: true });
     await settle();
+    expect([text() === NOTES, news({ state })]).toEqual([true, undefined]);
+  });
+
+  test.each([
+    ["hide", "hideKeyboard"],
+    ["globe", "switchKeyboard"],
+  ])("the %s key waits for the end", async (action, call) => {
+    const { keys, host, hide, settle, text } = await startPasting();
+    host[call].mockImplementation(hide);
+    keys.tap({ action }, null);
+    await settle();
+    expect(host[call]).toHaveBeenCalledTimes(1);
     expect(text() === NOTES).toBe(true);
   });
+
+  test("a keyboard that the system hides says so when it is next seen, once", async () => {
+    const keyboard = await startPasting();
+    keyboard.hide();
+    await keyboard.settle(60_000);
+    await keyboard.reopen({ isDeviceLocked: true });
+    await keyboard.reopen();
+    await keyboard.reopen();
+    expect(news(keyboard)).toBe(CUT_SHORT);
+
+    await keyboard.settle(2_000);
+    await keyboard.reopen();
+    expect(news(keyboard)).toBeUndefined();
+  });
+
+  test("so does the next process", async () => {
+    const { hide, settle, stop, host } = await startPasting();
+    hide();
+    await settle();
+    stop();
+    const alter = (next) => ({ ...next, learning: host.learning });
+    expect(news(await openKeyboard({ alter }))).toBe(CUT_SHORT);
+  });
+
+  test.each(["", "Dear Ann,"])(
+    "a field like it, which starts no session and holds %j, gets none of the rest",
+    async (other) => {
+      const keyboard = await startPasting({ platform: "ios" });
+      keyboard.type("a");
+      keyboard.setText(other);
+      await keyboard.settle();
+      expect([keyboard.text(), news(keyboard)]).toEqual([other, CUT_SHORT]);
+    },
+  );
+
+  test.each(["ios", "android"])(
+    "a field on %s that rewrites lines and quotes gets all of it",
+    async (platform) => {
+      const rewrite = (text) => text.replaceAll("\n", " ").replaceAll('"', "”");
+      const alter = (host) => {
+        const replace = (removed, text) => {
+          host.field.replace(removed, rewrite(text));
+          host.field.requestContext();
+          void Promise.resolve().then(() => host.clock.advance(50));
+        };
+        return { ...host, field: { ...host.field, replace } };
+      };
+      const { settle, text } = await startPasting({ platform, alter });
+      await settle();
+      expect(text() === rewrite(NOTES)).toBe(true);
+    },
+  );
 
   test("a new field gets none of the rest", async () => {
     const { type, reopen, text } = await startPasting();

@@ -11,6 +11,10 @@ import { moveOn, type TypingState } from "./typingState";
 const LONGEST_UNDO = { ios: 4_096, android: 32_768 };
 /** About as much of a paste as a report can vouch for. */
 const SEEN_END = 200;
+/** A report can be this many slices behind. */
+const REPORT_LAG = 4;
+/** Enough to tell one text from another. */
+const TELLING_LETTERS = 16;
 
 /** iOS first reports a paste as it was sent. By now the app has had its say. */
 const CHECK_MS = 120;
@@ -19,6 +23,9 @@ const CHECK_MS = 120;
 const UNSTABLE = /[^\P{Cc}\t\n]/u;
 /** Apps differ in whether Backspace takes such a mark alone, or with its letter. */
 const MARK = /[^\P{M}\ufe0f\u20e3]/u;
+
+/** What is left of a text in any field, however it rewrites spaces, marks and case. */
+const lettersOf = (text: string) => text.toLowerCase().replace(/\P{L}/gu, "");
 
 export interface Paste {
   /** Cut off once it is too long to undo. */
@@ -44,18 +51,34 @@ export const createPasting = (
     if (typing.last?.kind === "paste") field.requestContext();
   });
 
-  /** Returns what takes the text, slice by slice. It is never corrected, learned or counted. */
+  /** Only a report shows that the cursor has left, as for a field of the same kind on iOS. */
+  const isCursorIn = (slices: string[]) => {
+    const { before } = editor.read();
+    if (editor.isEmpty()) return false;
+    if (slices.at(-1)?.endsWith(before)) return true;
+    const end = lettersOf(before).slice(-TELLING_LETTERS);
+    return lettersOf(slices.join("")).includes(end);
+  };
+
+  /**
+   * Returns what takes the text, slice by slice, and says false once the cursor has left it.
+   * It is never corrected, learned or counted.
+   */
   const beginPaste = (over = "") => {
     const typed = editor.surelyEndsWith(over) ? over : "";
     if (typed) typing.draft.clear();
     moveOn(typing);
 
     const paste: Paste = { text: "", typed, earlier: editor.read() };
+    let recent = [paste.earlier.before];
     return (slice: string) => {
+      if (paste.text && !isCursorIn(recent)) return false;
+      recent = [...recent, slice].slice(-REPORT_LAG);
       editor.replace(paste.text ? "" : typed, slice);
       if (paste.text.length <= LONGEST_UNDO[platform]) paste.text += slice;
       typing.last = { kind: "paste", paste };
       check.ringAfter(CHECK_MS);
+      return true;
     };
   };
 
