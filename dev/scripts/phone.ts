@@ -68,7 +68,7 @@ export const drivePhone = (page: Page) => {
     choose: (name: string, label: string) => inPanel(() => select(name, label)),
     press: (name: string) => inPanel(() => button(name, panel).click()),
     setPlatform: (label: "iOS" | "Android") =>
-      relaunchBy(() => select("Manners", label)),
+      relaunchBy(() => select("Platform", label)),
     loadSamples: (count: 26 | 1_000 | 100_000) =>
       relaunchBy(() =>
         button(`${count.toLocaleString("en")} clips`, panel).click(),

@@ -35,7 +35,7 @@ export const SystemControls = ({ device }: { device: Device }) => (
       onChange={(model) => device.system.setState({ model })}
     />
     <Choice
-      label="Manners"
+      label="Platform"
       value={device.ports.platform}
       options={{ ios: "iOS", android: "Android" }}
       onChange={(platform) => {

@@ -67,8 +67,8 @@ export const keyAt = ({ keys, keyWidth, rowHeight }: Board, point: Point) => {
   return letters.length > 0 ? nearestOf(letters) : hit;
 };
 
-export const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(value, most));
+export const clamp = (value: number, min: number, max: number) =>
+  Math.max(min, Math.min(value, max));
 
 /** Where a bubble stands over a key. iOS cuts off whatever leaves the keyboard, so none does. */
 export const frameAbove = (

@@ -15,7 +15,7 @@ import { useBriefState } from "../useBriefState";
 /** A pin takes the last of the three places. A correction is never there. */
 const WORDS_BESIDE_PIN = 2;
 /** Of the keyboard's width. It gives even thirds, unless one word needs more. */
-const LEAST_SHARE = 0.24;
+const MIN_WIDTH_SHARE = 0.24;
 const FORGOTTEN_MS = 1_500;
 
 interface WordProps {
@@ -58,7 +58,7 @@ interface Props {
 /** Long words often differ only in their ends, so none is cut short: the row scrolls. */
 export const Suggestions = ({ suggestions, pin }: Props) => {
   const { forget } = useModel();
-  const minWidth = useView(({ width }) => width * LEAST_SHARE);
+  const minWidth = useView(({ width }) => width * MIN_WIDTH_SHARE);
   const [forgotten, setForgotten] = useBriefState<Suggestion>(FORGOTTEN_MS);
 
   if (forgotten)

@@ -26,7 +26,7 @@ const FRAME_WIDTH = 142;
 /** An average letter of a preview, with its share of what the ends of lines waste. */
 const LETTER_WIDTH = 10.5;
 /** With very large text, a result takes more lines rather than show fewer letters than this. */
-const LEAST_ROOM = 28;
+const MIN_LETTERS = 28;
 
 /** Of the room. Ordinary words are narrower than it allows for, so the text after a match runs on. */
 const OVERRUN = 0.25;
@@ -34,7 +34,7 @@ const OVERRUN = 0.25;
 /** How many letters two lines of a row hold. */
 export const roomOf = (listWidth: number, fontScale: number) =>
   Math.max(
-    LEAST_ROOM,
+    MIN_LETTERS,
     Math.floor((2 * (listWidth - FRAME_WIDTH)) / (LETTER_WIDTH * fontScale)),
   );
 

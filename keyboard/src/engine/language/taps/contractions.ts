@@ -12,7 +12,7 @@ const CONTRACTIONS = new Map(
 );
 
 /** What the words after it must say by themselves. */
-const LEAST_AFTER = 0.2;
+const MIN_EVIDENCE_AFTER = 0.2;
 /** What both sides must say together. The word model knows nothing of how sentences begin. */
 const LEADS: Record<string, { inside: number; atStart: number }> = {
   its: { inside: 3.7, atStart: 1.5 },
@@ -81,7 +81,7 @@ export const spellingBefore = (
       : leaning(plain, following[0] ?? "");
   const lead =
     LEADS[plain]?.[context.startsSentence ? "atStart" : "inside"] ?? USUAL_LEAD;
-  return after > LEAST_AFTER && before + after > lead
+  return after > MIN_EVIDENCE_AFTER && before + after > lead
     ? styleLike(typed.text, contraction)
     : typed.text;
 };
