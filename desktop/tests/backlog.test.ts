@@ -49,7 +49,7 @@ test("those that wait go in before a new copy, and before quitting", async () =>
 test("a password that is cleared while it waits is never stored", async () => {
   const { disk, copy, wait, drop } = open();
   await copy("marzipan");
-  expect(drop("marzipan")).toBe(true);
+  expect(await drop((content) => content === "marzipan")).toBe(true);
   disk.room = Infinity;
   await wait();
   expect(disk.stored).toEqual([]);

@@ -62,6 +62,11 @@ test("an erased clip can be saved anyway for a few minutes, whatever is copied m
   expect((await ask.status()).hasErasedText).toBe(false);
   await ask.saveErased();
   expect(await previews()).toEqual(["marzipan", "blue door"]);
+
+  for (const content of ["toffee", undefined]) await copy(content);
+  await ask.clear({ keepPins: true });
+  await ask.saveErased();
+  expect(await previews()).toEqual([]);
 });
 
 test("nothing is read from an excluded app, also after a restart", async () => {

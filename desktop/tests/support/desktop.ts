@@ -18,7 +18,7 @@ export const openDesktop = async (
   const { port1, port2 } = new MessageChannel();
   const { billing } = createFakeStore({ store: "google" });
   const ownership = await (isPro ? billing.buy() : billing.getEntitlement());
-  await serveCore(port1, {
+  const served = await serveCore(port1, {
     paths,
     syncFolders: { fixed: null, usual: null },
     purchases: { trust: testTrust, ownership },
@@ -55,5 +55,5 @@ export const openDesktop = async (
     await desktop.stop();
     port1.close();
   };
-  return { ...desktop, paths, clock, copy, stop };
+  return { ...desktop, served, paths, clock, copy, stop };
 };

@@ -8,14 +8,17 @@ import { createStore } from "zustand/vanilla";
 export const RETRY_MS = 2_000;
 export const MOST_BYTES = 200 * MEBIBYTE;
 
+type Content = string | Uint8Array;
+
 interface Save {
-  content: string | Uint8Array;
+  content: Content;
   run: () => Promise<unknown>;
 }
 
 /** Holds the copies that could not be stored, as on a full disk, and keeps trying them in order. */
 export const createBacklog = (clock: Clock, faults: Faults) => {
   const waiting = createStore<Save[]>(() => []);
+  const underWay = new Set<Promise<void>>();
   const remove = (isDone: (save: Save) => boolean) =>
     waiting.setState((saves) => saves.filter((save) => !isDone(save)), true);
   const works = ({ run }: Save) =>
@@ -33,9 +36,7 @@ export const createBacklog = (clock: Clock, faults: Faults) => {
   });
   const alarm = createAlarm(clock, () => void retrying.run());
 
-  /** Resolves once it is stored or waiting. Rejects when memory is no place for it either. */
-  const store = async (content: Save["content"], run: Save["run"]) => {
-    const save = { content, run };
+  const storeOrHold = async (save: Save) => {
     if (waiting.getState().length > 0) await retrying.run();
     if (await works(save)) return;
 
@@ -49,13 +50,22 @@ export const createBacklog = (clock: Clock, faults: Faults) => {
 
   return {
     waiting,
-    store,
-    /** False if no such text was waiting. */
-    drop: (text: string) => {
-      const holdsText = ({ content }: Save) => content === text;
-      const wasWaiting = waiting.getState().some(holdsText);
-      remove(holdsText);
-      return wasWaiting;
+    /** Resolves once it is stored or waiting. Rejects when memory is no place for it either. */
+    store: (content: Content, run: Save["run"]) => {
+      const storing = storeOrHold({ content, run });
+      underWay.add(storing);
+      return storing.finally(() => underWay.delete(storing));
+    },
+    /** Once this resolves, such copies are either stored already or never will be. False if none was waiting. */
+    drop: async (isUnwanted: (content: Content) => boolean) => {
+      const dropWaiting = () => {
+        const { length } = waiting.getState();
+        remove(({ content }) => isUnwanted(content));
+        return waiting.getState().length < length;
+      };
+      const wasWaiting = dropWaiting();
+      await Promise.allSettled([...underWay, retrying.finished()]);
+      return dropWaiting() || wasWaiting;
     },
     /** Tries one last time. */
     stop: () => {

@@ -1,6 +1,7 @@
 import type { IncomingFile } from "@jackdaw/common/clips/content";
 import type { Clock } from "@jackdaw/common/system/clock";
 import type { RemoteHistory } from "../history/history";
+import { sha256 } from "../storage/nodeCrypto";
 import { createBacklog } from "./backlog";
 import { keepUnsavedTexts } from "./unsavedTexts";
 
@@ -20,6 +21,18 @@ export const createSaver = (
 
   return {
     ...backlog,
+    /** Before clips are deleted, since a waiting copy of one would bring it back. */
+    dropCopiesOf: async (ids: string[]) => {
+      const clips = await Promise.all(ids.map((id) => core.get(id)));
+      await backlog.drop((content) =>
+        clips.some((clip) =>
+          typeof content === "string"
+            ? clip?.text === content
+            : clip?.byteSize === content.length &&
+              clip.assetRef === sha256(content),
+        ),
+      );
+    },
     saveText: unsaved.save,
     saveFile: (
       file: Omit<IncomingFile, "read">,

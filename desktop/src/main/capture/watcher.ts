@@ -82,7 +82,7 @@ export const watchClipboard = ({
     if (!isBlankText && !(await offer.wasCleared())) return;
 
     const { text } = replaced;
-    const wasWaiting = saver.drop(text);
+    const wasWaiting = await saver.drop((content) => content === text);
     if ((await core.eraseCleared(text)) || wasWaiting) {
       erasedText.setState(text);
       forgetting.ringAfter(SECOND_THOUGHTS_MS);
@@ -137,6 +137,12 @@ export const watchClipboard = ({
     saveErased: async () => {
       const text = erasedText.getState();
       if (text !== null) await saver.saveText({ text });
+      erasedText.setState(null);
+    },
+    dropCopiesOf: saver.dropCopiesOf,
+    /** Lets go of every copy that is held outside the history. */
+    dropAll: async () => {
+      await saver.drop(() => true);
       erasedText.setState(null);
     },
     put: (content: Outgoing) => {
