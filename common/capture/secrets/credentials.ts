@@ -1,6 +1,11 @@
-import { eitherOf } from "./words";
+import type { Clue } from "./scan";
+import { eitherOf, listOf } from "./words";
 
-const PRIVATE_KEY = /-----BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----/;
+export const privateKey: Clue = {
+  openings: ["BEGIN"],
+  pattern: /(?<=-----)BEGIN [A-Z\d ]{0,20}PRIVATE KEY(?: BLOCK)?-----/y,
+  showsSecret: () => true,
+};
 
 // Every length is bounded, which keeps the search linear. Only a token's start has to match.
 const TOKEN_FORMATS = {
@@ -13,7 +18,7 @@ const TOKEN_FORMATS = {
   gitLab: /glpat-[\w-]{20}/,
   google: /AIza[\w-]{35}|ya29\.[\w-]{40}|GOCSPX-[\w-]{28}/,
   huggingFace: /hf_[a-zA-Z\d]{34}/,
-  jwt: /eyJ\w{10,500}\.eyJ[\w-]{10}/,
+  jwt: /\.eyJ[\w-]{10}(?<=\beyJ\w{10,500}.{14})/,
   npm: /npm_[a-zA-Z\d]{36}/,
   openAiAndAnthropic:
     /sk-(?:(?:proj|svcacct|admin|ant)-[\w-]{30}|[a-zA-Z\d]{32})/,
@@ -23,25 +28,24 @@ const TOKEN_FORMATS = {
   shopify: /shp(?:at|ca|pa|ss)_[a-f\d]{32}/,
   slack: /(?:xox[abeprs]|xapp)-\d[\w-]{20}/,
   stripe: /(?:[sr]k_(?:live|test)|whsec)_[a-zA-Z\d]{20}/,
-  telegram: /\d{8,10}:AA[\w-]{33}/,
+  telegram: /(?<=\b\d{8,10}):AA[\w-]{33}/,
 };
 
 /** Links are copied to be used, also those that are signed with a token. */
 const LINK = /https?:\/\/[\w.:-]+[/?][^\s"'<>]*/;
 
-// The look ahead spares Hermes from trying each format on each word.
-const LINK_OR_TOKEN = new RegExp(
-  `\\b(?=\\S{7})(?:${LINK.source}|(${eitherOf(...Object.values(TOKEN_FORMATS))}))`,
-  "g",
-);
-
 /** Documentation shows where a token goes with a run such as `xxxxxxxx`. */
 const PLACEHOLDER = /x{8}/i;
 
-/** Whether a private key or a well-known service's token stands in the text, outside any link. */
-export const holdsCredential = (text: string) => {
-  for (const [, token] of text.matchAll(LINK_OR_TOKEN)) {
-    if (token && !PLACEHOLDER.test(token)) return true;
-  }
-  return PRIVATE_KEY.test(text);
+/** A well-known service's token, outside any link. */
+export const serviceToken: Clue = {
+  openings: listOf(`
+    http AGE otpauth AKIA ASIA doo dop dor gho ghp ghu ghs ghr github glpat AIza ya29 GOCSPX hf_
+    .eyJ npm sk- PuTTY pypi SG. shp xox xapp sk_ rk_ whsec :AA
+  `),
+  pattern: new RegExp(
+    `\\b(?:${LINK.source}|(${eitherOf(...Object.values(TOKEN_FORMATS))}))`,
+    "y",
+  ),
+  showsSecret: ([, token]) => token !== undefined && !PLACEHOLDER.test(token),
 };

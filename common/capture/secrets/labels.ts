@@ -1,4 +1,5 @@
 import { isPasswordShaped } from "./passwordShape";
+import type { Clue } from "./scan";
 import {
   isExpression,
   isFilledIn,
@@ -7,7 +8,7 @@ import {
   isSpelledOut,
   looksMadeUp,
 } from "./values";
-import { eitherOf, PASSWORD } from "./words";
+import { eitherOf, listOf, PASSWORD } from "./words";
 
 const SURE_NAMES = eitherOf(
   PASSWORD,
@@ -34,13 +35,10 @@ const GAP =
 const PURPOSE =
   / (?:for|to|of|on) [^\n:=,]{1,40}?(?=:| is\b)| \([\w .]{1,30}\)/;
 
-/** The first three letters of every name. Hermes rules these out far faster than the names. */
-const START = /(?=[pkwmcshlştba][aswoeöiu/][sdkncytfaw\W]|[п密パ비])/;
-
 const LABEL = new RegExp(
-  `${START.source}(${SURE_NAMES}|(${VAGUE_NAMES.source}))(?:${PURPOSE.source})?` +
+  `(${SURE_NAMES}|(${VAGUE_NAMES.source}))(?:${PURPOSE.source})?` +
     `(?:(${SIGN.source})|(${VERB.source})|${GAP.source})`,
-  "gi",
+  "iy",
 );
 
 /** Characters on each side of a label that are looked at, which keeps the search linear. */
@@ -129,30 +127,29 @@ const restOf = (after: string, sign = "") =>
     .join("")
     .trimEnd();
 
-/** Whether the text itself says that something in it is a password or a key. */
-export const labelsSecret = (text: string) => {
-  for (const match of text.matchAll(LABEL)) {
+/** The text itself says that something in it is a password or a key. */
+export const labelledSecret: Clue = {
+  openings: listOf(`
+    pass pw p/w psw psk key secret token bearer authorization kennwort wachtwoord mot contraseña
+    senha hasło heslo lösenord salasana şifre пароль 密码 密碼 パスワード 비밀번호
+  `),
+  pattern: LABEL,
+  showsSecret: (match) => {
     const [whole, name = "", vagueName, sign, verb] = match;
-    const end = match.index + whole.length;
-    const before = text.slice(Math.max(match.index - REACH, 0), match.index);
+    const { input: text, index: start } = match;
+    const end = start + whole.length;
+    const before = text.slice(Math.max(start - REACH, 0), start);
     const after = text.slice(end, end + REACH);
     const lead = before.slice(before.lastIndexOf("\n") + 1).slice(-LEAD);
 
     const signsLink =
       sign === "=" && IN_LINK.test(lead) && !PASSWORD.test(whole);
-    if (signsLink || OTHER_THING.test(lead)) continue;
-    if (
-      givesValue({
-        lead,
-        name,
-        isVague: name === vagueName,
-        sign,
-        verb,
-        rest: restOf(after, sign),
-      }) &&
+    if (signsLink || OTHER_THING.test(lead)) return false;
+    const isVague = name === vagueName;
+    const rest = restOf(after, sign);
+    return (
+      givesValue({ lead, name, isVague, sign, verb, rest }) &&
       !INVITATION.test(before + whole + after)
-    )
-      return true;
-  }
-  return false;
+    );
+  },
 };

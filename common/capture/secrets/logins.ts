@@ -1,6 +1,7 @@
 import { isPasswordShaped } from "./passwordShape";
+import type { Clue } from "./scan";
 import { isFilledIn } from "./values";
-import { eitherOf } from "./words";
+import { eitherOf, listOf } from "./words";
 
 /** Places that hold a password without naming it. Each group is one, and its length is bounded. */
 const PLACES = new RegExp(
@@ -19,16 +20,19 @@ const PLACES = new RegExp(
     // The text of a network's QR code
     /WIFI:(?:[A-Z]:(?:\\.|[^;\\]){0,64};){0,4}P:(?!;[A-Z;]\W)(.{1,128}?);(?:;|[A-Z]:|$)/,
   ),
-  "g",
+  "y",
 );
 
-/** Whether a password stands in an address, a command or a Wi-Fi code. */
-export const holdsLogin = (text: string) => {
-  for (const [, ...groups] of text.matchAll(PLACES)) {
+/** A password in an address, a command or a Wi-Fi code. */
+export const login: Clue = {
+  openings: listOf(
+    ": curl mysql mariadb sshpass redis login identified with password _password WIFI",
+  ),
+  pattern: PLACES,
+  showsSecret: ([, ...groups]) => {
     const value = groups.join("");
-    if (isFilledIn(value) || isPasswordShaped(value)) return true;
-  }
-  return false;
+    return isFilledIn(value) || isPasswordShaped(value);
+  },
 };
 
 const USER_NAME =

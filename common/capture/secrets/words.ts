@@ -2,7 +2,9 @@
 export const eitherOf = (...patterns: RegExp[]) =>
   patterns.map(({ source }) => source).join("|");
 
-const setOf = (words: string) => new Set(words.trim().split(/\s+/));
+export const listOf = (words: string) => words.trim().split(/\s+/);
+
+const setOf = (words: string) => new Set(listOf(words));
 
 export const PASSWORD =
   /pass(?:word|wd|phrase|wort|ord)|kennwort|wachtwoord|mot de passe|contraseña|senha|hasło|heslo|lösenord|salasana|şifre|пароль|密[码碼]|パスワード|비밀번호/i;

@@ -1,4 +1,5 @@
 import { looksSecret } from "@jackdaw/common/capture/secretShape";
+import { PASSWORD } from "@jackdaw/common/capture/secrets/words";
 import { sampleMixes } from "@jackdaw/dev/src/samples/passwords";
 
 const MADE_UP = [
@@ -175,4 +176,12 @@ test.each([
   "Meeting number: 2550 123 4567\nPassword: Xk7Qp9Lm2Zt",
 ])("saves the invitation or signed link %j", (text) =>
   expect(looksSecret(text)).toBe(false),
+);
+
+test.each(PASSWORD.source.split("|").filter((name) => !/[()[]/.test(name)))(
+  "%s labels a password, in either case",
+  (name) => {
+    for (const spelling of [name, name.toUpperCase()])
+      expect(looksSecret(`${spelling}: sunshine`)).toBe(true);
+  },
 );

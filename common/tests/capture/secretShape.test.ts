@@ -31,11 +31,11 @@ test.each([
   [12, 0.98],
   [16, 0.995],
   [32, 0.995],
-])("stops passwords of %i characters in any mix", (length, least) => {
+])("stops passwords of %i characters in any mix", (length, share) => {
   const passwords = sampleMixes(60, length)
     .filter(({ isLikeIds }) => !isLikeIds)
     .flatMap((mix) => mix.passwords);
-  expect(shareStopped(passwords)).toBeGreaterThan(least);
+  expect(shareStopped(passwords)).toBeGreaterThan(share);
 });
 
 test.each(sampleTokens(1_000, 7))("saves $kind", ({ tokens }) =>
@@ -87,6 +87,14 @@ test.each([
 ])("stops %j", (text) => expect(looksSecret(text)).toBe(true));
 
 test.each([
+  ["age", `AGE-SECRET-KEY-1${random(58).toUpperCase()}`],
+  ["DigitalOcean", `dop_v1_${"0a".repeat(32)}`],
+  ["Hugging Face", `hf_${random(34)}`],
+  ["PuTTY", "PuTTY-User-Key-File-3: ssh-ed25519"],
+  ["PyPI", `pypi-AgE${random(50)}`],
+  ["SendGrid", `SG.${random(22)}.${random(43)}`],
+  ["Shopify", `shpat_${"0a".repeat(16)}`],
+  ["Telegram", `123456789:AA${random(33)}`],
   ["AWS", `AKIA${random(16).toUpperCase()}`],
   ["GitHub", `ghp_${random(36)}`],
   ["GitLab", `glpat-${random(20)}`],
