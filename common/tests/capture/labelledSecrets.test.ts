@@ -178,10 +178,9 @@ test.each([
   expect(looksSecret(text)).toBe(false),
 );
 
-test.each(PASSWORD.source.split("|").filter((name) => !/[()[]/.test(name)))(
-  "%s labels a password, in either case",
-  (name) => {
-    for (const spelling of [name, name.toUpperCase()])
-      expect(looksSecret(`${spelling}: sunshine`)).toBe(true);
-  },
-);
+test.each(
+  PASSWORD.source.split(/\|(?![^(]*\))/).filter((name) => !/[([]/.test(name)),
+)("%s labels a password, in either case", (name) => {
+  for (const spelling of [name, name.toUpperCase()])
+    expect(looksSecret(`${spelling}: sunshine`)).toBe(true);
+});
