@@ -1,14 +1,16 @@
 import { FIRST_DATE, LAST_DATE } from "../system/clock";
 import type { Clip, ClipContent, Removal, StoredClip } from "./clip";
+import { formatTextId, parseTextId } from "./textId";
 
 // Every way a clip changes, as pure functions. `at` is the change's stamp.
 
 /** How a pin or an Undo went. `gone`: its clip is no longer there. */
 export type Outcome = "done" | "pinLimit" | "gone";
 
-type Text = Pick<StoredClip, "textId" | "createdAt">;
+type Text = Pick<StoredClip, "textId" | "createdAt" | "updatedAt">;
 
-const TAG_LENGTH = 8;
+/** With more, an id could outgrow what release 1.0 accepts. */
+const TAG_LENGTH = 5;
 
 /** When its content was last typed or copied. */
 export const savedAt = ({ textId, createdAt }: Text) =>
@@ -23,7 +25,12 @@ export const removalOf = (
   text: Text,
   by: Removal["by"],
   before = savedAt(text) + 1,
-): Removal => ({ textId: text.textId, before, by });
+): Removal => ({
+  textId: text.textId,
+  before,
+  updatedAt: text.updatedAt + 1,
+  by,
+});
 
 export const created = (
   id: string,
@@ -46,6 +53,21 @@ export const created = (
   syncState: "pending",
 });
 
+/** So that a Clear on release 1.0 shows whether it came after seeing the pin. */
+const onNewBranch = (clip: StoredClip): StoredClip => {
+  const pins = [clip, ...clip.removals].map(
+    ({ textId }) => parseTextId(textId).pins,
+  );
+  return {
+    ...clip,
+    textId: formatTextId({
+      ...parseTextId(clip.textId),
+      pins: Math.max(...pins) + 1,
+    }),
+    removals: [...clip.removals, removalOf(clip, "merge")],
+  };
+};
+
 export const withPin = (
   clip: StoredClip,
   pinnedAt: number | null,
@@ -53,7 +75,12 @@ export const withPin = (
 ): StoredClip =>
   clip.pinnedAt === pinnedAt
     ? clip
-    : { ...clip, pinnedAt, pinUpdatedAt: at, syncState: "pending" };
+    : {
+        ...(clip.pinnedAt === null ? onNewBranch(clip) : clip),
+        pinnedAt,
+        pinUpdatedAt: at,
+        syncState: "pending",
+      };
 
 export const withName = (
   clip: StoredClip,
@@ -98,7 +125,11 @@ export const edited = (
   ...clip,
   ...content,
   updatedAt: at,
-  textId: `${at}-${randomId.slice(-TAG_LENGTH)}`,
+  textId: formatTextId({
+    stamp: at,
+    tag: randomId.slice(-TAG_LENGTH),
+    pins: 0,
+  }),
   removals: [...clip.removals, removalOf(clip, "edit")],
   syncState: "pending",
 });

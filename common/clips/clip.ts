@@ -36,20 +36,27 @@ export interface Clip extends ClipContent {
   syncState: SyncState;
 }
 
-export const removalCauses = ["edit", "delete", "clear", "merge"] as const;
+export const removalCauses = [
+  "edit",
+  "delete",
+  "clear",
+  "merge",
+  "unknown",
+] as const;
 
 /** Notes that a clip lost one of its texts. It holds nothing of that text. */
 export interface Removal {
   textId: string;
   /** A copy of the text made from this time on is not meant. */
   before: number;
-  /** A `clear` is one that keeps pins. A `merge` moved the text to a twin. */
+  /** Just after the version that lost it. Release 1.0 is told of it under this stamp. */
+  updatedAt: number;
+  /** A `clear` keeps pins. A `merge` gave the text another id. Release 1.0 leaves it `unknown`. */
   by: (typeof removalCauses)[number];
 }
 
 /** With what sync needs to tell a text that was removed from one that was never seen. */
 export interface StoredClip extends Clip {
-  /** The stamp of the save or edit that gave it its content. An edit adds a random tag. */
   textId: string;
   removals: Removal[];
 }

@@ -3,7 +3,7 @@ import { removalCauses } from "./clip";
 
 export const textIdSchema = z
   .string()
-  .check(z.regex(/^\d{1,13}(?:-\w{1,8})?$/));
+  .check(z.regex(/^\d{1,13}(?:-[\da-z]{0,5}(?:-\d{1,9})?)?$/));
 
 /** Later than any wrong clock, and early enough to leave stamps to follow it. */
 export const stampSchema = z
@@ -14,6 +14,7 @@ export const removalsSchema = z.array(
   z.object({
     textId: textIdSchema,
     before: stampSchema,
+    updatedAt: stampSchema,
     by: z.enum(removalCauses),
   }),
 );

@@ -36,7 +36,7 @@ const tombstoneColumns = (by: Removal["by"], at: number, now: number) => ({
   ...erasedAt(at),
   removals: sql`json_insert(${clips.removals}, '$[#]', json_object(
     'textId', ${textId}, 'before', ifnull(${clips.deletedAt}, ${at}),
-    'by', iif(${isLive}, ${by}, 'delete')))`,
+    'updatedAt', ${clips.updatedAt} + 1, 'by', iif(${isLive}, ${by}, 'delete')))`,
   preview: "",
   expiresAt: tombstoneExpiry(now),
 });

@@ -1,5 +1,6 @@
 import {
   and,
+  between,
   desc,
   eq,
   gte,
@@ -47,6 +48,14 @@ export const createSyncing = (
       db,
       or(hasStemAmong(clips.id, families), isAmong(clips.hash, hashes)),
     ),
+
+  findStartingWith: (db: Queries, start: string): Promise<StoredClip[]> =>
+    selectClips(db, between(clips.id, start, `${start}~`)),
+
+  /** Leaves no tombstone. */
+  drop: async (db: Transaction, ids: string[]) => {
+    await db.delete(clips).where(isAmong(clips.id, ids));
+  },
 
   /** Latest change first. A clip waits for its Undo, its hold and its asset's upload. */
   readyToSend: (db: Queries, { unsentAssets, since, limit }: SendRequest) => {

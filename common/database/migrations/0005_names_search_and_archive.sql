@@ -56,8 +56,9 @@ ALTER TABLE `sync_purged` ADD `times` text;
 ALTER TABLE `sync_strays` ADD `days` integer DEFAULT 0 NOT NULL;
 --> statement-breakpoint
 -- Release 1.0 dropped the names and removals in later releases' change files, whose times have 15
--- digits. Those are forgotten, as `forgetFiles` does it, so that they are read again.
-DELETE FROM sync_files WHERE name GLOB 'jackdaw-changes-????????????-???????????????-*';
+-- digits, and took aliases for ids. Such files are forgotten, as `forgetFiles` does it, and read again.
+DELETE FROM sync_files WHERE name GLOB 'jackdaw-changes-????????????-???????????????-*'
+  OR id IN (SELECT file_id FROM sync_copies WHERE clip_id GLOB '-*');
 --> statement-breakpoint
 UPDATE clips SET sync_state = 'pending' WHERE id IN (
   SELECT clip_id FROM sync_copies WHERE is_current AND file_id NOT IN (SELECT id FROM sync_files)

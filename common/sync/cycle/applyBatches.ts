@@ -3,7 +3,7 @@ import { isAmong, upsertAll } from "@jackdaw/common/database/bulk";
 import type { Queries, Transaction } from "@jackdaw/common/database/connection";
 import type { ClipLibrary } from "@jackdaw/common/history";
 import { pause } from "@jackdaw/common/system/tasks";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Cycle } from "../context";
 import { familyOf, isSameVersion, type Change } from "../merge/change";
 import { reconcile } from "../merge/reconcile";
@@ -19,7 +19,7 @@ type ClipsById = ReadonlyMap<string, StoredClip>;
 type Known = Awaited<ReturnType<typeof readKnown>>;
 
 /** The clips that these changes touch, and their copies in the cloud. */
-const readKnown = async (
+export const readKnown = async (
   db: Queries,
   { syncing }: ClipLibrary,
   changes: readonly Change[],
@@ -27,19 +27,20 @@ const readKnown = async (
   const families = changes.map(familyOf);
   const hashes = changes.flatMap(({ hash }) => hash ?? []);
   const rows = await syncing.findRelated(db, families, hashes);
-  const copies = await db
+  const currentCopies = await db
     .select({
       id: syncCopies.clipId,
       name: syncFiles.name,
-      isCurrent: syncCopies.isCurrent,
-      isErased: syncCopies.isErased,
     })
     .from(syncCopies)
     .innerJoin(syncFiles, eq(syncFiles.id, syncCopies.fileId))
     .where(
-      isAmong(
-        syncCopies.clipId,
-        changes.map(({ id }) => id),
+      and(
+        isAmong(
+          syncCopies.clipId,
+          changes.map(({ id }) => id),
+        ),
+        eq(syncCopies.isCurrent, true),
       ),
     );
 
@@ -57,10 +58,7 @@ const readKnown = async (
   return {
     rows,
     clips: new Map([...purged, ...rows].map((clip) => [clip.id, clip])),
-    inCloud: new Set(
-      copies.flatMap(({ id, isErased }) => (isErased ? [] : id)),
-    ),
-    currentCopies: copies.filter(({ isCurrent }) => isCurrent),
+    currentCopies,
   };
 };
 
@@ -146,7 +144,7 @@ export const applyBatches = async (cycle: Cycle, batches: readonly Batch[]) => {
   const changes = batches.flatMap((batch) => batch.changes);
   await cycle.database.write(async (db) => {
     const known = await readKnown(db, cycle.library, changes);
-    const merged = reconcile(known, changes);
+    const merged = reconcile(known.clips, changes);
     await writeMerged(db, cycle.library, known.rows, merged);
     await recordCopies(db, cycle, batches, known, merged);
   });

@@ -1,6 +1,7 @@
 import type { Cycle } from "../context";
 import type { Batch } from "../store/cloudStore";
 import { stampOf } from "../store/fileNames";
+import { adoptAliased } from "./adoption";
 import { applyBatches } from "./applyBatches";
 import { compactSome } from "./compaction";
 import { knownNames } from "./knownFiles";
@@ -42,6 +43,7 @@ const pullSome = async (cycle: Cycle, known: ReadonlySet<string>) => {
 
 /** One pass of fetching and sending, newest first. True when there is more to do. */
 export const exchangeSome = async (cycle: Cycle) => {
+  await adoptAliased(cycle);
   const known = await cycle.database.read(knownNames);
   // Older changes wait, since the files that are still unread may hold them, or their deletes.
   const since = await pullSome(cycle, known);

@@ -71,17 +71,23 @@ const keyOf = ({ textId, by }: Removal) => `${textId} ${by}`;
 
 /** The latest of each text and cause, in one order. */
 export const joinRemovals = (removals: readonly Removal[]) => {
-  const ordered = [...removals].sort(
-    (a, b) => compareText(keyOf(a), keyOf(b)) || a.before - b.before,
-  );
-  return [
-    ...new Map(ordered.map((removal) => [keyOf(removal), removal])).values(),
-  ];
+  const joined = new Map<string, Removal>();
+  for (const removal of removals) {
+    const other = joined.get(keyOf(removal)) ?? removal;
+    joined.set(keyOf(removal), {
+      ...removal,
+      before: Math.max(removal.before, other.before),
+      updatedAt: Math.max(removal.updatedAt, other.updatedAt),
+    });
+  }
+  return [...joined.values()].sort((a, b) => compareText(keyOf(a), keyOf(b)));
 };
 
 const removalsKey = ({ removals }: Change) =>
   joinRemovals(removals)
-    .map((removal) => `${keyOf(removal)} ${removal.before}`)
+    .map(
+      (removal) => `${keyOf(removal)} ${removal.before} ${removal.updatedAt}`,
+    )
     .join();
 
 export const isSameVersion = (a: Change, b: Change) =>

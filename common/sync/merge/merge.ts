@@ -1,5 +1,7 @@
-import { removalOf, savedAt, touchedAt } from "@jackdaw/common/clips/changes";
+import { removalOf, savedAt } from "@jackdaw/common/clips/changes";
 import type { Removal } from "@jackdaw/common/clips/clip";
+import { branchOf, parseTextId } from "@jackdaw/common/clips/textId";
+import { endsOf } from "./aliases";
 import {
   byContent,
   byCopy,
@@ -13,18 +15,7 @@ import {
   tombstoneFrom,
   type Change,
 } from "./change";
-import { guessRemovals, isPlainCopy, type Clues } from "./unrecorded";
-
-/** Release 1.0 keeps no text ids. For a text that has passed through it, `updatedAt` stands in. */
-const namesTextOf = ({ textId }: Pick<Removal, "textId">, version: Change) =>
-  textId === version.textId ||
-  textId === String(version.updatedAt) ||
-  textId.startsWith(`${version.textId}-`);
-
-/** A clip that its pin has spared from a Clear is stamped after it, and stays when it is unpinned. */
-const isEarlyEnough = (version: Change, { before, by }: Removal) =>
-  savedAt(version) < before &&
-  !(by === "clear" && version.pinUpdatedAt > 0 && version.updatedAt >= before);
+import { gatherRemovals } from "./removals";
 
 /** A pin that the tombstones know nothing of outlasts all but a delete, and a name all but a Clear too. */
 const isSpared = (
@@ -52,6 +43,10 @@ const stampedPast = (version: Change, { before, by }: Removal): Change =>
     ? { ...version, updatedAt: Math.max(version.updatedAt, before) }
     : { ...version, createdAt: Math.max(version.createdAt, before) };
 
+/** As first saved, or as release 1.0 stamps a clip that is copied again. */
+const isPlainCopy = ({ textId, createdAt, updatedAt }: Change) =>
+  updatedAt === createdAt && parseInt(textId) === createdAt;
+
 /** One version for each content, the latest edit first. */
 const distinctTexts = (versions: readonly Change[]) => {
   const hashes = new Set(versions.map(({ hash }) => hash));
@@ -72,21 +67,29 @@ const distinctTexts = (versions: readonly Change[]) => {
 };
 
 /** The latest `updatedAt` wins, so any other outcome is stamped after it. */
-const outcomeOver = (latest: Change, text: Change | undefined): Change => {
+const outcomeOver = (
+  latest: Change,
+  text: Change | undefined,
+  ends: ReadonlyMap<string, number>,
+): Change => {
   const isSame = latest.hash === (text?.hash ?? null);
-  const updatedAt = Math.max(
-    latest.updatedAt + (isSame ? 0 : 1),
-    text?.updatedAt ?? 0,
-  );
+  const updatedAt = latest.updatedAt + (isSame ? 0 : 1);
   return text
-    ? { ...text, updatedAt }
+    ? {
+        ...text,
+        updatedAt: Math.max(
+          updatedAt,
+          text.updatedAt,
+          ends.get(branchOf(text)) ?? 0,
+        ),
+      }
     : tombstoneFrom({ ...latest, updatedAt });
 };
 
 /** Every device gives it the same id, so that it is made only once. */
 const splitOff = (text: Change): Change => ({
   ...text,
-  id: `${familyOf(text)}_${text.textId.replace(/^\d+/, savedAt(text).toString(36))}`,
+  id: `${familyOf(text)}_${savedAt(text).toString(36)}${parseTextId(text.textId).tag}`,
   updatedAt: parseInt(text.textId),
   pinnedAt: null,
   pinUpdatedAt: 0,
@@ -102,53 +105,36 @@ const splitOff = (text: Change): Change => ({
 export const merge = (
   versions: readonly Change[],
   relatives: readonly Change[] = [],
-  clues: Clues = {},
 ): [clip: Change, ...splitOff: Change[]] => {
   const texts = versions.filter(({ hash }) => hash !== null);
   const tombstones = versions.filter(({ hash }) => hash === null);
-  const guesses = guessRemovals(versions, clues);
-  const removals = [
-    ...versions.flatMap((version) =>
-      guesses.has(version) ? [] : version.removals,
-    ),
-    ...relatives
-      .flatMap((relative) => relative.removals)
-      .filter(
-        (removal) =>
-          removal.by !== "merge" &&
-          texts.some(
-            (text) =>
-              namesTextOf(removal, text) && isEarlyEnough(text, removal),
-          ),
-      ),
-  ];
-
-  // A plain copy's text id may be unknown to the others, so any later removal is taken to mean it.
-  const removalsOf = (text: Change) =>
-    removals
-      .filter((removal) => namesTextOf(removal, text) || isPlainCopy(text))
-      .concat(guesses.get(text) ?? [])
-      .filter((removal) => isEarlyEnough(text, removal));
+  const removals = gatherRemovals(versions, relatives);
   const spare = () =>
     texts
       .filter((text) =>
         isSpared(text, tombstones, [
-          ...removalsOf(text),
-          ...removals.filter(({ before }) => before > touchedAt(text)),
+          ...removals.of(text),
+          ...removals.after(text),
         ]),
       )
       .sort((a, b) => byContent(b, a))
       .slice(0, 1)
-      .map((text) => removalsOf(text).reduce(stampedPast, text));
+      .map((text) => removals.of(text).reduce(stampedPast, text));
 
-  const standing = texts.filter((text) => removalsOf(text).length === 0);
-  const kept = distinctTexts(standing.length > 0 ? standing : spare());
-  // Two devices may have typed the same text, which goes on under one of its ids.
-  const duplicates = standing.filter(
-    (text) => !kept.some((other) => namesTextOf(other, text)),
+  const standing = texts.filter((text) => removals.of(text).length === 0);
+  const [winner, ...losers] = distinctTexts(
+    standing.length > 0 ? standing : spare(),
+  );
+  const ends = endsOf(removals.all);
+  const isOpen = (text: Change) =>
+    standing.includes(text) ||
+    (ends.get(branchOf(text)) ?? 0) <= text.updatedAt;
+  // Only the winner's branch goes on. Another's text was removed, is split off, or was typed twice.
+  const ending = texts.filter(
+    (text) => isOpen(text) && !(winner && branchOf(text) === branchOf(winner)),
   );
 
-  const outcome = outcomeOver(latestBy(byContent, versions), kept[0]);
+  const outcome = outcomeOver(latestBy(byContent, versions), winner, ends);
   const { pinnedAt, pinUpdatedAt } = latestBy(byPin, versions);
   const { name, nameUpdatedAt } = latestBy(byName, versions);
   const clip = {
@@ -158,9 +144,9 @@ export const merge = (
     name: outcome.hash === null ? null : name,
     nameUpdatedAt,
     removals: joinRemovals([
-      ...removals,
-      ...duplicates.map((text) => removalOf(text, "merge")),
+      ...removals.all,
+      ...ending.map((text) => removalOf(text, "merge")),
     ]),
   };
-  return [clip, ...kept.slice(1).map(splitOff)];
+  return [clip, ...losers.map(splitOff)];
 };

@@ -13,14 +13,9 @@ import {
   type Change,
 } from "./change";
 import { merge } from "./merge";
-import { clearsAmong } from "./unrecorded";
 
 /** What this device has of the clips that some changes touch, of their families and of their twins. */
-interface Local {
-  clips: ReadonlyMap<string, StoredClip>;
-  /** The clips whose present content is in some cloud file. */
-  inCloud: ReadonlySet<string>;
-}
+type Local = ReadonlyMap<string, StoredClip>;
 
 const addTo = (groups: Map<string, Change[]>, key: string, change: Change) => {
   const group = groups.get(key);
@@ -54,13 +49,9 @@ const receive = (
   ];
 };
 
-const mergeFamilies = (
-  { clips, inCloud }: Local,
-  changes: readonly Change[],
-) => {
+const mergeFamilies = (clips: Local, changes: readonly Change[]) => {
   const families = groupBy([...clips.values(), ...changes], familyOf);
   const arrived = groupBy(changes, ({ id }) => id);
-  const clears = clearsAmong(changes);
 
   const mergeClip = (id: string): ReturnType<typeof merge> => {
     const own = clips.get(id);
@@ -77,13 +68,8 @@ const mergeFamilies = (
     )
       return [first];
 
-    if (!own) return merge(versions, relatives, { clears });
-    return receive(own, (version) =>
-      merge([version, ...versions], relatives, {
-        clears,
-        unsent: inCloud.has(id) ? undefined : version,
-      }),
-    );
+    if (!own) return merge(versions, relatives);
+    return receive(own, (version) => merge([version, ...versions], relatives));
   };
 
   const merged = new Map<string, StoredClip>();
@@ -131,7 +117,7 @@ export const reconcile = (local: Local, changes: readonly Change[]) => {
     const clip = merged.get(change.id);
     if (clip && isSameVersion(clip, change)) clip.syncState = "synced";
   }
-  for (const own of local.clips.values()) {
+  for (const own of local.values()) {
     const clip = merged.get(own.id) ?? own;
     const isNewlySent =
       clip.syncState === "synced" && own.syncState !== "synced";

@@ -6,9 +6,11 @@ import {
   stampSchema,
   textIdSchema,
 } from "@jackdaw/common/clips/schemas";
+import { branchOf } from "@jackdaw/common/clips/textId";
 import { parseJson } from "@jackdaw/common/system/json";
 import type { Crypto } from "@jackdaw/common/system/ports";
 import * as z from "zod/mini";
+import { aliasOf, endsOf, removalsIn, unaliased } from "../merge/aliases";
 import { timesOf, tombstoneFrom, type Change } from "../merge/change";
 
 const FORMAT = 1;
@@ -22,7 +24,13 @@ const label = z
 
 // Release 1.0 neither writes nor reads the fields that may be left out.
 const times = {
-  id: z.string().check(z.regex(/^[\dA-Za-z-]{1,40}(?:_[\w-]{1,23})?$/)),
+  id: z
+    .string()
+    .check(
+      z.regex(
+        /^(?:-[\da-z]{0,5}(?:-\d{1,9})?_)?[\dA-Za-z][\dA-Za-z-]{0,39}(?:_[\da-z]{1,14})?$/,
+      ),
+    ),
   createdAt: stampSchema,
   updatedAt: stampSchema,
   pinnedAt: z.nullable(stampSchema),
@@ -40,7 +48,12 @@ const live = {
 
 // Kind and hash are left out and worked out on arrival, so a file cannot lie about them.
 const entrySchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("tombstone"), ...times }),
+  z.object({
+    type: z.literal("tombstone"),
+    ...times,
+    deletedAt: z.optional(stampSchema),
+    isFormer: z.optional(z.boolean()),
+  }),
   z.object({
     type: z.literal("text"),
     ...live,
@@ -77,23 +90,47 @@ const contentOf = (change: Change) => {
     : { type: "asset", sourceDevice, assetRef, fileName, mimeType, byteSize };
 };
 
-const entryOf = (change: Change) => {
-  const { name, nameUpdatedAt, textId, removals, updatedAt } = change;
-  return {
+/** The change, and for release 1.0 a tombstone on each of its former branches. */
+const entriesOf = (change: Change) => {
+  const { id, name, nameUpdatedAt, textId, removals, updatedAt } = change;
+  const branch = branchOf(change);
+  const ends = endsOf(removalsIn(change));
+  const entry = {
     ...timesOf(change),
     ...contentOf(change),
+    id: aliasOf(id, branch),
+    // So early that on release 1.0 it yields to an edit that has yet to be sent.
+    ...(change.hash === null && {
+      updatedAt: ends.get(branch) ?? 0,
+      deletedAt: updatedAt,
+    }),
     name: name ?? undefined,
     nameUpdatedAt: nameUpdatedAt || undefined,
     textId: textId === String(updatedAt) ? undefined : textId,
     removals: removals.length > 0 ? removals : undefined,
   };
+  ends.delete(branch);
+  const former = [...ends].map(([ended, endedAt]) => ({
+    type: "tombstone",
+    isFormer: true,
+    id: aliasOf(id, ended),
+    createdAt: change.createdAt,
+    updatedAt: endedAt,
+    pinnedAt: null,
+    pinUpdatedAt: 0,
+  }));
+  return [entry, ...former];
 };
 
 const changeOf = async (
   entry: z.infer<typeof entrySchema>,
   crypto: Crypto,
 ): Promise<Change> => {
-  if (entry.type === "tombstone") return tombstoneFrom(entry);
+  if (entry.type === "tombstone")
+    return tombstoneFrom({
+      ...entry,
+      updatedAt: entry.deletedAt ?? entry.updatedAt,
+    });
 
   const content = await (entry.type === "text"
     ? textContent(entry.text, crypto)
@@ -115,7 +152,7 @@ const isSound = ({ text, byteSize, textId, updatedAt }: Change) =>
 export const encodeMarker = () => encode({});
 
 export const encodeChanges = (changes: readonly Change[]) =>
-  encode({ changes: changes.map(entryOf) });
+  encode({ changes: changes.flatMap(entriesOf) });
 
 /** Null unless the whole file is sound. */
 export const decodeChanges = async (bytes: Uint8Array, crypto: Crypto) => {
@@ -123,9 +160,11 @@ export const decodeChanges = async (bytes: Uint8Array, crypto: Crypto) => {
   if (!entries) return null;
 
   const changes = await Promise.all(
-    entries.map((entry) => changeOf(entry, crypto)),
+    entries
+      .filter((entry) => !("isFormer" in entry))
+      .map((entry) => changeOf(entry, crypto)),
   );
-  return changes.every(isSound) ? changes : null;
+  return changes.every(isSound) ? changes.map(unaliased) : null;
 };
 
 export const encodeNote = (note: string) => encode({ note });

@@ -1,175 +1,179 @@
-// A device on release 1.0 shares the folder. Its files hold only the fields that it knows.
-import { join } from "node:path";
-import migrations from "@jackdaw/common/database/migrations/statements.json";
+// A device on release 1.0 shares the folder.
 import { parseFileName } from "@jackdaw/common/sync/store/fileNames";
-import { connectBetterSqlite } from "@jackdaw/desktop/src/main/storage/betterSqlite";
-import { sql } from "drizzle-orm";
-import { scratchFolder } from "../support/scratch";
+import { createManualClock } from "@jackdaw/dev/src/fakes/manualClock";
 import {
+  createCloud,
   DAY_MS,
   openDevice,
-  openPair,
-  plant,
   syncAll,
   whileApart,
 } from "./support/devices";
+import { openLastRelease } from "./support/lastRelease";
 
-const open = async () => {
-  const pair = await openPair("milk", "tea");
-  const [milk, tea] = (await pair.phone.rows()).map(
-    ({
-      id,
-      createdAt,
-      updatedAt,
-      pinnedAt,
-      pinUpdatedAt,
-      sourceDevice,
-      text,
-    }) => ({
-      type: "text",
-      id,
-      createdAt,
-      updatedAt,
-      pinnedAt,
-      pinUpdatedAt,
-      sourceDevice,
-      text,
-    }),
-  );
-  const oldSends = async (...changes) => {
-    await plant(pair.cloud, JSON.stringify({ format: 1, changes }));
-    await syncAll(pair.phone, pair.tablet);
-    return pair.tablet.previews();
+/** A pinned one has a star. */
+const shown = (clips) =>
+  clips.map(({ text, pinnedAt }) => text + (pinnedAt ? "*" : "")).sort();
+
+/** Both have "milk", which the phone first saved as `first`. */
+const open = async (first = "milk") => {
+  const cloud = createCloud();
+  const phone = await openDevice(cloud);
+  const { library, clock } = phone;
+  const old = openLastRelease(cloud, clock);
+  const [id] = await phone.saveAll(first);
+  await library.editText(id, "milk");
+
+  /** The phone's time stands still but for this. */
+  const later = () => phone.wait(1_000);
+  const meet = async () => {
+    await phone.network.set(true);
+    for (let round = 0; round < 2; round += 1) {
+      await phone.sync.runOnce();
+      await old.sync();
+    }
+    await later();
+    expect(shown(old.live())).toEqual(shown(await phone.live()));
+    return shown(old.live());
   };
-  return {
-    ...pair,
-    milk,
-    tea,
-    oldSends,
-    later: pair.phone.clock.now() + 5_000,
+  await meet();
+
+  const onPhone = {
+    edit: () => library.editText(id, "eggs"),
+    pin: () => library.pin(id),
+    delete: () => phone.erase(id),
+    clear: () => library.clear({ keepPins: true }),
   };
+  return { cloud, phone, old, id, onPhone, later, meet };
 };
 
-test("a name outlasts its edit, in a file that it never takes for abandoned", async () => {
-  const { cloud, phone, tablet, milk, oldSends, later } = await open();
-  await phone.library.setName(milk.id, "Shopping");
-  await phone.library.editText(milk.id, "milk, eggs");
-  await syncAll(phone);
+describe.each([
+  ["milk", "online"],
+  ["mlik", "offline"],
+])("of a clip first saved as %s, with the phone %s", (first, state) => {
+  const isPhoneOnline = state === "online";
 
-  expect(await oldSends({ ...milk, text: "eggs", updatedAt: later })).toEqual([
-    "tea",
-    "eggs",
-  ]);
-  expect(await tablet.library.get(milk.id)).toMatchObject({ name: "Shopping" });
+  test.each([
+    ["edit", "edit", ["eggs", "tea"]],
+    ["edit", "copy", ["eggs", "milk"]],
+    ["edit", "pin", ["eggs*"]],
+    ["edit", "delete", ["eggs"]],
+    ["edit", "clear", ["eggs"]],
+    ["pin", "edit", ["tea*"]],
+    ["pin", "clear", ["milk*"]],
+    ["delete", "edit", ["tea"]],
+    ["delete", "pin", []],
+    ["clear", "edit", ["tea"]],
+  ])(
+    "the phone's %s and its %s leave %j, whichever is later",
+    async (newDeed, oldDeed, left) => {
+      for (const isPhoneFirst of [true, false]) {
+        const { phone, old, onPhone, later, meet } = await open(first);
+        await phone.network.set(isPhoneOnline);
+        const deeds = [onPhone[newDeed], () => old[oldDeed]("milk", "tea")];
+        for (const deed of isPhoneFirst ? deeds : deeds.reverse()) {
+          await deed();
+          await later();
+        }
+        await (isPhoneOnline ? phone.sync.runOnce() : old.sync());
+        expect(await meet()).toEqual(left);
+      }
+    },
+  );
+
+  test.each([
+    ["edit", ["tea*"]],
+    ["delete", []],
+  ])("its %s takes a text and a pin that it has seen", async (deed, left) => {
+    const { cloud, old, onPhone, meet } = await open(first);
+    await onPhone.pin();
+    await meet();
+    old[deed]("milk", "tea");
+    expect(await meet()).toEqual(left);
+    expect(cloud.holds("milk")).toBe(false);
+  });
+});
+
+test("its delete of the old text leaves its own edit of it", async () => {
+  const { old, onPhone, later, phone, meet } = await open();
+  await onPhone.pin();
+  await phone.sync.runOnce();
+  await phone.network.set(false);
+  await later();
+  old.edit("milk", "tea");
+  await old.sync();
+  await later();
+  old.delete("milk");
+  expect(await meet()).toEqual(["tea*"]);
+});
+
+test("a name outlasts its edit, in a file that it never takes for abandoned", async () => {
+  const { cloud, phone, old, id, meet } = await open();
+  await phone.library.setName(id, "Shopping");
+  await meet();
+  old.edit("milk", "tea");
+
+  expect(await meet()).toEqual(["tea"]);
+  expect(await phone.library.get(id)).toMatchObject({ name: "Shopping" });
   for (const name of cloud.names("changes"))
     expect(parseFileName(name).writtenAt).toBeGreaterThan(
-      later + 36_500 * DAY_MS,
+      phone.clock.now() + 36_500 * DAY_MS,
     );
 });
 
-test("its copy of the old text does not undo an edit", async () => {
-  const { phone, milk, oldSends, later } = await open();
-  await phone.library.editText(milk.id, "milk, eggs");
-  await syncAll(phone);
-  expect(
-    await oldSends({ ...milk, createdAt: later, updatedAt: later }),
-  ).toEqual(["milk", "tea", "milk, eggs"]);
-});
-
-test("its Clear takes neither a pin nor an edit that it never saw", async () => {
-  const { phone, milk, tea, oldSends, later } = await open();
-  await phone.library.pin(milk.id);
-  await phone.library.editText(tea.id, "green tea");
-  const tombstones = [milk, tea].map((clip) => ({
-    ...clip,
-    type: "tombstone",
-    updatedAt: later,
-  }));
-  expect(await oldSends(...tombstones)).toEqual(["milk", "green tea"]);
-});
-
-test("its pin does not bring back a deleted edit", async () => {
-  const { cloud, phone, milk, oldSends, later } = await open();
-  await phone.library.editText(milk.id, "eggs");
-  const { updatedAt } = await phone.library.get(milk.id);
-  await phone.erase(milk.id);
-
-  const pinned = {
-    ...milk,
-    text: "eggs",
-    updatedAt,
-    pinnedAt: later,
-    pinUpdatedAt: later,
-  };
-  expect(await oldSends(pinned)).toEqual(["tea"]);
-  expect(cloud.holds("eggs")).toBe(false);
-});
-
 test("what it stamped by a clock 30 years ahead arrives, and new clips still go on top", async () => {
-  const { phone, milk, oldSends } = await open();
-  const at = Date.UTC(2057, 0);
-  await oldSends({ ...milk, createdAt: at, updatedAt: at });
+  const { cloud, phone } = await open();
+  const old = openLastRelease(cloud, createManualClock(Date.UTC(2057, 0)));
+  await old.sync();
+  old.edit("milk", "tea");
+  old.copy("tea");
+  await old.sync();
+  await syncAll(phone);
   await phone.saveAll("newer");
-  expect(await phone.previews()).toEqual(["newer", "milk", "tea"]);
+  expect(await phone.previews()).toEqual(["newer", "tea"]);
 });
 
-/** Leaves of the device's database what release 1.0 would have stored, and opens that. */
-const upgraded = async ({ database, sync, clock }, cloud) => {
-  await sync.stop();
-  const folder = scratchFolder();
-  const copy = join(folder, "copy.db");
-  await database.read((db) => db.run(sql`VACUUM INTO ${copy}`));
+describe("once it is upgraded, with a clip that the phone edited and named", () => {
+  /** Does one thing before the upgrade and one after it, both before it next syncs. */
+  const outcome = async (before, after) => {
+    const { cloud, phone, old, id, meet } = await open("mlik");
+    await phone.library.setName(id, "Shopping");
+    await meet();
+    before?.(old);
 
-  const { query, close } = await connectBetterSqlite(join(folder, "clips.db"));
-  const run = (statement, ...values) => query(statement, values);
-  for (const statement of migrations.slice(0, 5).flat()) await run(statement);
-  await run("PRAGMA user_version = 5");
-  await run("ATTACH ? AS today", copy);
-  for (const table of ["clips", "sync_files", "sync_copies"]) {
-    const columns = await run("SELECT name FROM pragma_table_info(?)", table);
-    await run(`INSERT INTO ${table} SELECT ${columns} FROM today.${table}`);
-  }
-  await close();
-  return openDevice(cloud, { folder, clock, deviceName: "Tablet" });
-};
-
-describe("once it is upgraded, after it has read a later release's files", () => {
-  const openUpgraded = async () => {
-    const { cloud, phone, tablet, milk, tea } = await open();
-    await phone.library.editText(milk.id, "milk, eggs");
-    await phone.library.setName(tea.id, "Drink");
-    await syncAll(phone, tablet);
-
-    // Offline at its first launch.
     const gate = { isOpen: false };
     const placeFor = ({ isOnline }, kind) =>
       cloud.placeFor({ isOnline: () => gate.isOpen && isOnline() }, kind);
-    const device = await upgraded(tablet, { placeFor });
-    const after = (work) =>
-      whileApart([device, phone], async () => {
-        await work?.(device.library, milk.id);
-        gate.isOpen = true;
-      });
-    return { phone, tablet: device, tea, after };
+    const tablet = await openDevice(
+      { placeFor },
+      { folder: await old.store(), clock: phone.clock },
+    );
+    await whileApart([tablet, phone], async () => {
+      const [clip] = await tablet.live();
+      await after?.(tablet.library, clip.id);
+      gate.isOpen = true;
+    });
+
+    expect(await tablet.live()).toEqual(await phone.live());
+    for (const clip of await tablet.live())
+      expect(clip).toMatchObject({ id, name: "Shopping" });
+    return shown(await tablet.live());
   };
 
-  test("it shows the names that they held", async () => {
-    const { tablet, tea, after } = await openUpgraded();
-    await after();
-    expect(await tablet.library.get(tea.id)).toMatchObject({ name: "Drink" });
-    expect(await tablet.previews()).toEqual(["tea", "milk, eggs"]);
+  test.each([
+    ["nothing", undefined, ["milk"]],
+    ["edit", (old) => old.edit("milk", "tea"), ["tea"]],
+    ["pin", (old) => old.pin("milk"), ["milk*"]],
+    ["delete", (old) => old.delete("milk"), []],
+  ])("it sends what it had left unsent: %s", async (_, before, left) => {
+    expect(await outcome(before)).toEqual(left);
   });
 
   test.each([
-    ["delete", (library, id) => library.erase(id), ["tea"]],
-    ["edit", (library, id) => library.editText(id, "eggs"), ["tea", "eggs"]],
+    ["edit", (library, id) => library.editText(id, "tea"), ["tea"]],
+    ["pin", (library, id) => library.pin(id), ["milk*"]],
+    ["delete", (library, id) => library.erase(id), []],
     ["Clear", (library) => library.clear({ keepPins: true }), []],
-  ])("its %s removes a text that they edited", async (_, work, left) => {
-    const { phone, tablet, after } = await openUpgraded();
-    await after(work);
-    expect([await phone.previews(), await tablet.previews()]).toEqual([
-      left,
-      left,
-    ]);
+  ])("its first %s reaches that clip", async (_, after, left) => {
+    expect(await outcome(undefined, after)).toEqual(left);
   });
 });

@@ -89,12 +89,7 @@ test("twins leave exactly one live clip of each content, pinned if any was", () 
           withPin(created(`${id}`, contentOf(text), "Phone", at), pin, pin),
         ),
       );
-      const result = [
-        ...reconcile(
-          { clips: new Map(), inCloud: new Set() },
-          changes,
-        ).values(),
-      ];
+      const result = [...reconcile(new Map(), changes).values()];
       for (const { hash } of changes) {
         const twins = changes.filter((change) => change.hash === hash);
         const kept = result.filter((clip) => clip.hash === hash);
