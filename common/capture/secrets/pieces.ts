@@ -52,12 +52,15 @@ const writtenPieces = (run: string): Piece[] =>
 /** The lengths of the serial numbers that are joined to a name without a symbol. */
 const SERIAL_LENGTHS = [4, 5, 6];
 
+/** A number is no id. Nor is a long run of letters in one case, since a machine would have drawn a digit. */
+const NO_ID = /^(?:\d*|[a-z]{7,}|[A-Z]{7,})$/;
+
 /** The ways to read a run of letters and digits: as words and numbers, as an id, or as one and then the other. */
 export const readingsOf = (run: string): Piece[][] => [
   writtenPieces(run),
   ...[run.length, ...SERIAL_LENGTHS.filter((length) => length + 2 < run.length)]
     .map((length) => run.slice(-length))
-    .filter((text) => /\D/.test(text))
+    .filter((text) => !NO_ID.test(text))
     .flatMap((text) =>
       IDS.filter(({ form }) => form.test(text)).map(({ kind, bitsEach }) => [
         ...writtenPieces(run.slice(0, -text.length)),

@@ -68,6 +68,8 @@ test.each([
   "sci9^r8xq*mx1hyo",
   "9ykxtgo4_vpsho89",
   "YR6RBT55X02_3C9W",
+  "jjabxpwd-btcwafo",
+  "CGM_ABFXFCOTXNQU",
   "0^xc89&r$1lnkyuh",
   "9q</u|YCQq+;dit,35B]",
   'k2="Zr7\\u{Qe;w9xP',
