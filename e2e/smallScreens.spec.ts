@@ -38,6 +38,11 @@ test("on a small phone, upright or on its side, each screen shows what it is for
   await app.getByLabel("Search clips").fill("green");
   await app.getByText("2 clips").waitFor();
   await expectInSight(rows.last());
+  await expectInSight(button("Paste"));
+  await page.setViewportSize({ width: 320, height: 568 });
+  // The query needs the whole row.
+  await expect(button("Paste")).toHaveCount(0);
+  await page.setViewportSize({ width: 800, height: 360 });
   await detailsOf(rows.first()).tap();
   await expectInSight(app.getByText(/ characters$/));
 

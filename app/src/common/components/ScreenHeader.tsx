@@ -50,6 +50,7 @@ export const ScreenHeader = ({
       role="heading"
       variant={onBack ? "titleLarge" : "headlineSmall"}
       numberOfLines={1}
+      maxFontSizeMultiplier={1.5}
       style={styles.title}
     >
       {title}

@@ -12,7 +12,7 @@ import { SyncBanner } from "@jackdaw/app/src/features/Sync";
 import { space } from "@jackdaw/common/theme/metrics";
 import { t } from "@jackdaw/common/translations/translate";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { useFirstPins } from "../services/usePinOrder";
 import { useSaving } from "../services/useSaving";
@@ -69,14 +69,23 @@ const Header = ({ search }: Pick<PaneProps, "search">) => {
   );
 };
 
-const Toolbar = ({ search }: Pick<PaneProps, "search">) => {
+/** In points, at the usual text size. Below it, Paste would leave a query only a few letters. */
+const WIDTH_FOR_BOTH = 350;
+
+const Toolbar = ({
+  search,
+  width,
+}: Pick<PaneProps, "search"> & { width: number }) => {
   const styles = useStylesHistoryScreen();
   const isSearching = useStore(search, ({ isOpen }) => isOpen);
+  const isCramped = width < WIDTH_FOR_BOTH * useWindowDimensions().fontScale;
   return (
     <>
       <View style={styles.toolbar}>
         <SearchField search={search} />
-        <PasteButton onSaved={search.getState().end} />
+        {!(isSearching && isCramped) && (
+          <PasteButton onSaved={search.getState().end} />
+        )}
       </View>
       {isSearching ? (
         <FilterChips search={search} />
@@ -112,7 +121,7 @@ export const HistoryPane = (props: PaneProps) => {
     >
       <ToastArea>
         {isSelecting ? <SelectionHeader search={search} /> : header}
-        {!(isLow && isSelecting) && <Toolbar search={search} />}
+        {!(isLow && isSelecting) && <Toolbar search={search} width={width} />}
         <IndexingNote />
         <Results {...props} width={width} />
       </ToastArea>
