@@ -284,3 +284,18 @@ test("the selection starts on the very last copy, however many pins there are, a
   answer("blue door");
   await expect.poll(pasted).toEqual(["clip 2", "blue door"]);
 });
+
+test("a banner follows the indexing, and is not read out at each step", async ({
+  page,
+  openPicker,
+}) => {
+  const { history } = await openPicker();
+  const banner = page
+    .getByRole("status")
+    .filter({ hasText: "Updating search" });
+  history.state.setState({ indexing: 42 });
+  await expect(banner).toContainText("42%");
+  await expect(banner).toHaveAttribute("aria-live", "off");
+  history.state.setState({ indexing: null });
+  await expect(banner).toHaveCount(0);
+});

@@ -93,6 +93,7 @@ export const Notice = () => {
       {notice && <Banner {...notice} />}
       {status && status.indexing !== null && (
         <Banner
+          isProgress
           icon={mdiMagnify}
           text={t("clip.indexing", { percent: status.indexing })}
         />
