@@ -20,8 +20,10 @@ export type TextProblem = "empty" | "textTooLarge";
 // and the mark that stands for a picture in formatted text.
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufffc]/u;
 
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+
 export const utf8Length = (text: string) =>
-  new TextEncoder().encode(text).length;
+  BEYOND_ASCII.test(text) ? new TextEncoder().encode(text).length : text.length;
 
 export const textKind = (text: string) => (isLink(text) ? "link" : "text");
 

@@ -1,4 +1,5 @@
-import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import { Column, getTableColumns, is, sql, type SQL } from "drizzle-orm";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Queries } from "./connection";
 
@@ -54,6 +55,36 @@ export const upsertAll = async <Table extends SQLiteTable>(
     INSERT INTO ${table} (${sql.raw(names)})
     SELECT ${sql.raw(picks)} FROM json_each(${JSON.stringify(values)}) WHERE true
     ON CONFLICT (${sql.identifier(key.name)}) DO UPDATE SET ${sql.join(assignments, sql`, `)}`);
+};
+
+/**
+ * For lists of short rows, given what follows `FROM`. Each row comes as one JSON text, since a
+ * driver's cost, and drizzle's, is in the number of values. Only plain columns are decoded.
+ */
+export const selectRows = async <
+  Fields extends Record<string, SQLiteColumn | SQL>,
+>(
+  db: Queries,
+  fields: Fields,
+  source: SQL,
+) => {
+  const readers = Object.entries(fields).map(([name, field]) => ({
+    name,
+    column: is(field, Column) ? field : null,
+  }));
+  const rows = await db.values<[string]>(
+    sql`SELECT json_array(${sql.join(Object.values(fields), sql`, `)}) FROM ${source}`,
+  );
+  return rows.map(([json]) => {
+    const values = JSON.parse(json) as unknown[];
+    const row: Record<string, unknown> = {};
+    readers.forEach(({ name, column }, at) => {
+      const value = values[at];
+      row[name] =
+        column && value !== null ? column.mapFromDriverValue(value) : value;
+    });
+    return row as SelectResultFields<Fields>;
+  });
 };
 
 /** The rows that `isAmong` found, in the order in which they were asked for. */

@@ -5,6 +5,11 @@ import type { SqlDriver, SqlValue } from "./driver";
 
 export type Queries = SqliteRemoteDatabase;
 
+export interface Reading extends Queries {
+  /** Another object after each write, so what was read under one still holds. */
+  edition: object;
+}
+
 export interface Transaction extends Queries {
   /** A task runs once, however often it is given, and not at all after a rollback. */
   afterCommit: (task: () => void) => void;
@@ -13,7 +18,7 @@ export interface Transaction extends Queries {
 /** Work takes turns on the one connection, so a turn must never wait for another turn. */
 export interface Turns {
   /** A turn outside any transaction. */
-  read: <Result>(work: (db: Queries) => Promise<Result>) => Promise<Result>;
+  read: <Result>(work: (db: Reading) => Promise<Result>) => Promise<Result>;
   /** A turn that commits whole or not at all. */
   write: <Result>(
     work: (db: Transaction) => Promise<Result>,
@@ -46,7 +51,7 @@ export const takeTurnsOn = (driver: SqlDriver): Connection => {
     drizzle(async (sql, params: SqlValue[]) => ({
       rows: await driver.query(sql, params),
     })),
-    { afterCommit: (task: () => void) => void tasks.add(task) },
+    { edition: {}, afterCommit: (task: () => void) => void tasks.add(task) },
   );
 
   const commit: Turns["write"] = async (work) => {
@@ -67,6 +72,7 @@ export const takeTurnsOn = (driver: SqlDriver): Connection => {
     write: (work) =>
       inTurn(async () => {
         tasks = new Set();
+        db.edition = {};
         const result = await commit(work).catch(explain);
         tasks.forEach((task) => task());
         return result;

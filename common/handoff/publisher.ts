@@ -63,11 +63,11 @@ export const createPublisher = (context: PublisherContext) => {
   /** False if some search files are left for the next call. */
   const publish = async () => {
     const isPro = context.isPro();
-    const { clips, ...facts } = await database.read((db) =>
-      takeSnapshot(db, { isPro, deviceName }),
-    );
-    const archive = await openArchive(context);
-    const searchFiles = createSearchFileWriter(database, archive);
+    const [archive, { clips, ...facts }] = await Promise.all([
+      openArchive(context),
+      database.read((db) => takeSnapshot(db, { isPro, deviceName })),
+    ]);
+    const searchFiles = createSearchFileWriter(context, archive);
     const images = isPro ? clips.filter(({ kind }) => kind === "image") : [];
     const thumbnailOf = ({ hash }: SharedClip) => thumbnailFile(hash).name;
     undrawn = images.filter((image) => !archive.has(thumbnailOf(image)));
@@ -94,8 +94,7 @@ export const createPublisher = (context: PublisherContext) => {
 
       const until = clock.now() + SEARCH_FILES_MS;
       if (!isPro) await searchFiles.dropAll();
-      while (isPro && (await searchFiles.rewriteNext()) && clock.now() < until)
-        await context.library.giveWay();
+      while (isPro && (await searchFiles.rewriteNext()) && clock.now() < until);
 
       const { catalog, files, outdatedFiles } = await searchFiles.current();
       await catalogFile.update(context.archive, catalog);

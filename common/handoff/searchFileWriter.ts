@@ -1,7 +1,12 @@
 import { and, desc, eq, gt, sql } from "drizzle-orm";
 import type { Queries } from "../database/connection";
 import type { Database } from "../database/database";
-import { clipsInSpan, sizesInSpan, type RankSpan } from "../history";
+import {
+  clipsInSpan,
+  sizesInSpan,
+  type History,
+  type RankSpan,
+} from "../history";
 import { longTextNames, type Archive } from "./archive";
 import {
   chunkListOf,
@@ -40,7 +45,7 @@ export const hasOutdatedSearchFile = async (db: Queries) =>
 
 /** Keeps the search files in step with the history. Triggers count each change against the one that it falls in. */
 export const createSearchFileWriter = (
-  database: Database,
+  { database, library }: History,
   archive: Archive,
 ) => {
   const list = () =>
@@ -76,6 +81,7 @@ export const createSearchFileWriter = (
   };
 
   const rewrite = async (row: Row, before: number) => {
+    await library.giveWay();
     const span = { from: row.firstRank, before };
     const firstRank = await firstRankToWrite(database, span);
     const written = await writeFiles({ from: firstRank, before });

@@ -1,7 +1,7 @@
-import { and, desc, eq, gte, lt, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, lt, sql, type SQL } from "drizzle-orm";
 import { clipKinds } from "../clips/clip";
 import type { Find } from "../clips/find";
-import { isAmong } from "../database/bulk";
+import { isAmong, selectRows } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import {
   isLive,
@@ -31,21 +31,24 @@ export const hiddenForKeyboard = (db: Queries) =>
     .from(clips)
     .where(isUpToKeyboard);
 
-/** A longer text is given as null. */
-const columnsUpTo = (maxTextBytes: number) => {
-  const text: SQL<string | null> =
-    sql`iif(${clips.byteSize} <= ${maxTextBytes}, ${clips.text}, NULL)`.mapWith(
-      clips.text,
-    );
-  const isScanned = clips.isScannedForFinds;
-  return { ...liveColumns, hash: liveHash, text, isScanned };
-};
+/** A longer text is given as null, and any other as it is stored. */
+const columnsUpTo = (maxTextBytes: number) => ({
+  ...liveColumns,
+  hash: liveHash,
+  text: sql<
+    string | null
+  >`iif(${clips.byteSize} <= ${maxTextBytes}, ${clips.text}, NULL)`,
+  isScanned: clips.isScannedForFinds,
+});
+
+interface StoredRow {
+  id: string;
+  text: string | null;
+  isScanned: boolean;
+}
 
 /** A clip that has not been scanned gets no list, so that it can be told from one with no finds. */
-const withFinds = async <Row extends { id: string; isScanned: boolean }>(
-  db: Queries,
-  rows: Row[],
-) => {
+const withFinds = async <Row extends StoredRow>(db: Queries, rows: Row[]) => {
   const ids = rows.filter(({ isScanned }) => isScanned).map(({ id }) => id);
   const lists = new Map(
     ids.map((id) => [id, Array<Pick<Find, "type" | "value">>()]),
@@ -67,6 +70,7 @@ const withFinds = async <Row extends { id: string; isScanned: boolean }>(
   }
   return rows.map(({ isScanned, ...row }) => ({
     ...row,
+    text: row.text && (JSON.parse(row.text) as string),
     finds: lists.get(row.id),
   }));
 };
@@ -90,16 +94,15 @@ export const pinsAndNewest = async (
   db: Queries,
   { limit, isPro, maxTextBytes }: NewestRequest,
 ) => {
-  const select = (condition: SQL | undefined) =>
-    db.select(columnsUpTo(maxTextBytes)).from(clips).where(condition);
+  const select = (clauses: SQL) =>
+    selectRows(db, columnsUpTo(maxTextBytes), sql`${clips} WHERE ${clauses}`);
 
-  const pins = await select(isPinned).orderBy(
-    desc(clips.pinnedAt),
-    desc(clips.rank),
+  const pins = await select(
+    sql`${isPinned} ORDER BY ${clips.pinnedAt} DESC, ${clips.rank} DESC`,
   );
-  const newest = await select(and(isUnpinned, isPro ? undefined : isText))
-    .orderBy(desc(clips.rank))
-    .limit(limit);
+  const newest = await select(
+    sql`${and(isUnpinned, isPro ? undefined : isText)} ORDER BY ${clips.rank} DESC LIMIT ${limit}`,
+  );
   // The keyboard hides what it has deleted, and needs it for Undo.
   const rows = [...pins, ...newest, ...(await select(isUpToKeyboard))];
 
@@ -144,10 +147,10 @@ export const clipsInSpan = async (
   // SQLite would end the text at a NUL.
   const head = sql<string | null>`iif(${clips.byteSize} > ${maxTextBytes},
     substr(replace(${clips.text}, '\\u0000', '\\u0020') ->> '$', 1, ${maxTextBytes}), NULL)`;
-  const rows = await db
-    .select({ ...columnsUpTo(maxTextBytes), head })
-    .from(clips)
-    .where(isInSpan(span))
-    .orderBy(desc(clips.rank));
+  const rows = await selectRows(
+    db,
+    { ...columnsUpTo(maxTextBytes), head },
+    sql`${clips} WHERE ${isInSpan(span)} ORDER BY ${clips.rank} DESC`,
+  );
   return withFinds(db, rows);
 };

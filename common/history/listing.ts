@@ -18,8 +18,9 @@ import {
   isText,
   isUnpinned,
   readCounters,
-  summaryColumns,
+  selectSummaries,
 } from "./rows";
+import type { Backlog } from "./searchIndex/backlog";
 import { candidatesIn } from "./searchIndex/candidates";
 import { countMatches, findBest } from "./searchIndex/finder";
 import { rowsOf } from "./searchIndex/previews";
@@ -55,33 +56,37 @@ export const browsing = (
   filter: ClipFilter,
 ): Listing => {
   const fits = passes(filter);
-  const select = (...conditions: (SQL | undefined)[]) =>
-    db
-      .select({ ...summaryColumns, rank: clips.rank })
-      .from(clips)
-      .where(and(...conditions));
+  const select = async (
+    limit: number,
+    order: SQL,
+    ...conditions: (SQL | undefined)[]
+  ) =>
+    limit > 0
+      ? selectSummaries(
+          db,
+          sql`${and(...conditions)} ORDER BY ${order} LIMIT ${limit}`,
+        )
+      : [];
 
   return {
     page: async (after, limit) => {
       const { pinnedAt, rank } = after && "rank" in after ? after : START;
       const isPastPins = pinnedAt === null;
-      const pins = isPastPins
-        ? []
-        : await select(
-            isPinned,
-            // Spelled so that SQLite reads the few pins, and not every clip of a device.
-            fits && sql`(${fits}) IS TRUE`,
-            sql`(${clips.pinnedAt}, ${clips.rank}) < (${pinnedAt}, ${rank})`,
-          )
-            .orderBy(desc(clips.pinnedAt), desc(clips.rank))
-            .limit(limit);
+      const pins = await select(
+        isPastPins ? 0 : limit,
+        sql`${clips.pinnedAt} DESC, ${clips.rank} DESC`,
+        isPinned,
+        // Spelled so that SQLite reads the few pins, and not every clip of a device.
+        fits && sql`(${fits}) IS TRUE`,
+        sql`(${clips.pinnedAt}, ${clips.rank}) < (${pinnedAt}, ${rank})`,
+      );
       const others = await select(
+        filter.pinnedOnly ? 0 : limit - pins.length,
+        desc(clips.rank),
         isPro ? isUnpinned : isFreeRecent,
         fits,
         lt(clips.rank, isPastPins ? rank : START.rank),
-      )
-        .orderBy(desc(clips.rank))
-        .limit(filter.pinnedOnly ? 0 : limit - pins.length);
+      );
 
       const rows = [...pins, ...others];
       const last = rows[limit - 1];
@@ -116,8 +121,9 @@ export const searching = (
   isPro: boolean,
   filter: ClipFilter,
   search: Search,
+  backlog: Backlog,
 ): Listing => {
-  const candidates = candidatesIn(db, filter);
+  const candidates = candidatesIn(db, filter, backlog);
   const find = async (limit: number) =>
     isPro
       ? findBest(db, candidates, search, limit)

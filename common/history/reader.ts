@@ -1,20 +1,28 @@
 import { startOfMonth } from "date-fns/startOfMonth";
 import { and, eq, gt, lt, max, min } from "drizzle-orm";
 import type { Clip, ClipSummary } from "../clips/clip";
-import type { ClipQuery, PageRequest } from "../clips/query";
+import { MOST_COUNTED, type ClipQuery, type PageRequest } from "../clips/query";
 import { inOrderOf, isAmong } from "../database/bulk";
-import type { Queries } from "../database/connection";
+import type { Queries, Reading } from "../database/connection";
 import type { Database } from "../database/database";
 import { isBlank, searchFor } from "../search/search";
 import type { LibraryContext } from "./context";
 import { filterOf } from "./filter";
 import { browsing, countsOf, searching, type Listing } from "./listing";
 import { isLive, summaryColumns } from "./rows";
-import { hasQueued } from "./searchIndex/entries";
+import { createBacklogReader } from "./searchIndex/backlog";
 import type { SearchIndex } from "./searchIndex/indexer";
 import { clips } from "./tables";
 
 const PAGE_SIZE = 50;
+/** Each write makes a search of unindexed clips start over, so after this many steps it keeps its turn. */
+const MOST_STEPS = 50;
+
+interface Patience {
+  /** How many matches to look for among unindexed clips, a step in each turn, before the answer. */
+  readAhead?: number;
+  signal?: AbortSignal;
+}
 
 const isLiveAmong = (ids: string[]) => and(isAmong(clips.id, ids), isLive);
 
@@ -49,22 +57,39 @@ export const createClipReader = (
   index: SearchIndex,
   { clock, isPro }: LibraryContext,
 ) => {
+  const readBacklog = createBacklogReader();
+
   const ask = async <Answer>(
-    { search = "", ...query }: ClipQuery,
+    { search: typed = "", ...query }: ClipQuery,
     answer: (listing: Listing) => Promise<Answer>,
+    { readAhead = 0, signal }: Patience = {},
   ): Promise<Answer> => {
     const filter = filterOf(query, clock.now());
-    if (isBlank(search))
+    if (isBlank(typed))
       return database.read((db) => answer(browsing(db, isPro(), filter)));
 
-    const read = (db: Queries) =>
-      answer(searching(db, isPro(), filter, searchFor(search)));
+    const search = searchFor(typed);
     return database.inSeveralTurns(async (turns) => {
-      // Each turn can wait behind a long write, so a search takes only one unless entries are behind.
-      const answered = await turns.read(async (db) =>
-        (await hasQueued(db)) ? null : read(db),
-      );
-      return answered ?? index.catchUp().then(() => turns.read(read));
+      let hasCaughtUp = false;
+      let stepsLeft = MOST_STEPS;
+      // Each turn can wait behind a long write, so a search takes only one unless the index is behind.
+      const attempt = async (db: Reading) => {
+        const backlog = await readBacklog(db, filter);
+        if (backlog.isBehind && !hasCaughtUp) return "behind";
+        if (stepsLeft-- > 0 && !(await backlog.siftToward(search, readAhead)))
+          return "sifting";
+        return {
+          value: await answer(searching(db, isPro(), filter, search, backlog)),
+        };
+      };
+
+      for (;;) {
+        const outcome = await turns.read(attempt);
+        if (typeof outcome === "object") return outcome.value;
+        if (signal?.aborted) throw new Error("The answer is no longer wanted");
+        if (outcome === "behind") await index.catchUp();
+        hasCaughtUp = true;
+      }
     });
   };
 
@@ -73,8 +98,12 @@ export const createClipReader = (
       query: ClipQuery = {},
       { after = null, limit = PAGE_SIZE }: PageRequest = {},
     ) => ask(query, ({ page }) => page(after, limit)),
-    count: (query: ClipQuery = {}) =>
-      ask(query, (listing) => countsOf(listing, isPro())),
+    /** Among many unindexed clips this takes long, so it lets other work through, and can be called off. */
+    count: (query: ClipQuery = {}, signal?: AbortSignal) =>
+      ask(query, (listing) => countsOf(listing, isPro()), {
+        readAhead: MOST_COUNTED + 1,
+        signal,
+      }),
     idsOf: (query: ClipQuery) => ask(query, ({ ids }) => ids()),
     /** The names of the devices that clips came from. */
     devices: () => database.read((db) => readDevices(db)),

@@ -10,7 +10,7 @@ import {
 } from "../clips/clip";
 import { HOLD_MS, TOMBSTONE_DAYS } from "../clips/limits";
 import { previewOf } from "../clips/preview";
-import { upsertAll } from "../database/bulk";
+import { selectRows, upsertAll } from "../database/bulk";
 import type { Queries } from "../database/connection";
 import { clips, counters } from "./tables";
 
@@ -64,6 +64,14 @@ export const summaryColumns = {
   preview: clips.preview,
   copiedAt: clips.copiedAt,
 };
+
+/** Rows for a list, given what follows `WHERE`. */
+export const selectSummaries = (db: Queries, clauses: SQL) =>
+  selectRows(
+    db,
+    { ...summaryColumns, rank: clips.rank },
+    sql`${clips} WHERE ${clauses}`,
+  );
 
 export const textId = sql<string>`ifnull(${clips.textId}, CAST(${clips.updatedAt} AS TEXT))`;
 

@@ -1,81 +1,57 @@
 import { selectEach } from "@jackdaw/common/database/bulk";
 import type { Queries } from "@jackdaw/common/database/connection";
-import type { Candidate } from "@jackdaw/common/search/results";
 import type { Lookup, Search } from "@jackdaw/common/search/search";
 import { sql, type SQL } from "drizzle-orm";
-import { passes, type ClipFilter } from "../filter";
-import { clips, searchEntries, searchUnindexed } from "../tables";
+import type { ClipFilter } from "../filter";
+import { clips } from "../tables";
+import type { Backlog } from "./backlog";
+import { entryAt, holdsTerms, readCandidates } from "./entryRows";
 import { expressionOf } from "./expressions";
 import { rankOf } from "./tokens";
-
-/** This many unindexed clips are judged one by one, and so are found just as indexed ones are. */
-const MOST_AT_HAND = 200;
-
-// GLOB scans a long entry faster than instr does. In brackets, its wildcards are plain text.
-const holdsTerms = ({ terms }: Search) => {
-  const patterns = terms.map(
-    ({ text }) => `*${text.replace(/[*?[]/g, "[$&]")}*`,
-  );
-  return sql`NOT EXISTS (
-    SELECT 1 FROM json_each(${JSON.stringify(patterns)}) WHERE entry.text NOT GLOB value)`;
-};
 
 export type Candidates = ReturnType<typeof candidatesIn>;
 
 /** The ways to read the entries of clips that pass a filter. */
-export const candidatesIn = (db: Queries, filter: ClipFilter) => {
-  const condition = passes(filter);
-  const entryAt = (rank: SQL) => sql`
-    ${condition && sql`CROSS JOIN ${clips} ON ${clips.rank} = ${rank} AND ${condition}`}
-    CROSS JOIN ${searchEntries} AS entry ON entry.rank = ${rank}`;
-
-  const read = async (source: SQL, text = sql`entry.text`) => {
-    const rows = await db.values<[number, number, string]>(
-      sql`SELECT entry.rank, entry.priority, ${text} FROM ${source}`,
-    );
-    return rows.map(([rank, priority, text]): Candidate => ({
-      rank,
-      priority,
-      text,
-    }));
+export const candidatesIn = (
+  db: Queries,
+  filter: ClipFilter,
+  unindexed: Backlog,
+) => {
+  const hits = (lookup: Lookup, except: Set<number>, limit: number) => {
+    const { table, expression } = expressionOf(lookup, filter);
+    const rank = rankOf(sql`hit.rowid`);
+    return sql`${sql.raw(table)}(${expression}) AS hit ${entryAt(rank, filter)}
+      WHERE ${rank} NOT IN (${selectEach([...except])})
+      ORDER BY hit.rowid LIMIT ${limit}`;
   };
-
-  const newestUnindexed = (isWanted: SQL, limit: number) =>
-    read(sql`${searchUnindexed} AS waiting ${entryAt(sql`waiting.rank`)}
-      WHERE ${isWanted} ORDER BY waiting.rank DESC LIMIT ${limit}`);
 
   return {
     where: (isWanted: SQL) =>
-      read(
-        sql`(SELECT rank FROM ${clips} WHERE ${isWanted}) AS chosen ${entryAt(sql`chosen.rank`)}`,
+      readCandidates(
+        db,
+        sql`(SELECT rank FROM ${clips} WHERE ${isWanted}) AS chosen ${entryAt(sql`chosen.rank`, filter)}`,
       ),
 
-    /** The newest few, and of any others those that hold the terms letter for letter. */
-    unindexed: async (search: Search, limit: number) => {
-      const atHand = await newestUnindexed(sql`true`, MOST_AT_HAND);
-      const last = atHand[MOST_AT_HAND - 1];
-      if (!last) return atHand;
+    unindexed,
 
-      const isOlderMatch = sql`waiting.rank < ${last.rank} AND ${holdsTerms(search)}`;
-      return [...atHand, ...(await newestUnindexed(isOlderMatch, limit))];
-    },
+    /** In the order of results. */
+    indexed: (...which: Parameters<typeof hits>) =>
+      readCandidates(db, hits(...which)),
 
-    /** In the order of results. A text that is `surelyMatching` is left unread, and given as empty. */
-    indexed: (
-      lookup: Lookup,
-      except: Set<number>,
-      limit: number,
-      surelyMatching?: Search,
+    /** The ranks of the same, and only the texts that do not hold the terms letter for letter. */
+    indexedToCount: async (
+      search: Search,
+      ...which: Parameters<typeof hits>
     ) => {
-      const { table, expression } = expressionOf(lookup, filter);
-      const rank = rankOf(sql`hit.rowid`);
-      return read(
-        sql`${sql.raw(table)}(${expression}) AS hit ${entryAt(rank)}
-          WHERE ${rank} NOT IN (${selectEach([...except])})
-          ORDER BY hit.rowid LIMIT ${limit}`,
-        surelyMatching &&
-          sql`iif(${holdsTerms(surelyMatching)}, '', entry.text)`,
-      );
+      const [[ranks, doubtful] = ["[]", "[]"]] = await db.values<
+        [string, string]
+      >(sql`
+        SELECT json_group_array(rank), json_group_array(text) FILTER (WHERE text IS NOT NULL) FROM (
+          SELECT entry.rank, iif(${holdsTerms(search)}, NULL, entry.text) AS text FROM ${hits(...which)})`);
+      return {
+        ranks: JSON.parse(ranks) as number[],
+        doubtful: JSON.parse(doubtful) as string[],
+      };
     },
   };
 };

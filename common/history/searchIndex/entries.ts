@@ -26,9 +26,6 @@ import { mapPieces } from "./tokens";
 export const BATCH_CLIPS = 500;
 export const BATCH_BYTES = 256 * 1024;
 
-export const hasQueued = async (db: Queries) =>
-  (await db.$count(searchQueue)) > 0;
-
 const entriesFor = async (database: Turns, ranks: number[]) => {
   const sources = await database.read((db) =>
     db

@@ -12,7 +12,6 @@ import {
   compareExact,
   exactResult,
   MOST_CLOSE_MATCHES,
-  vocabularyOfAll,
   type Candidate,
   type Placed,
   type Result,
@@ -23,6 +22,7 @@ import {
   type Search,
 } from "@jackdaw/common/search/search";
 import { BEGINNING, INSIDE } from "@jackdaw/common/search/term";
+import { ranksOf } from "../rows";
 import type { Candidates } from "./candidates";
 import { wordsLike } from "./vocabulary";
 
@@ -54,14 +54,13 @@ const createTally = (
 
 const findExact = async (
   candidates: Candidates,
-  unindexed: Candidate[],
   search: Search,
   limit: number,
 ) => {
   const { results, add, take } = createTally(candidates, (placed, text) =>
     exactResult(search, placed, text),
   );
-  add(unindexed);
+  add(await candidates.unindexed.candidatesFor(search, limit));
   const lookups = exactLookups(search);
 
   /** How many places of the page a clip from here on could still take. */
@@ -102,19 +101,19 @@ const findExact = async (
 const findClose = async (
   db: Queries,
   candidates: Candidates,
-  unindexed: Candidate[],
   search: Search,
   exact: Result<Placed>[],
 ) => {
   const indexedWords = await wordsLike(db, wordsToRespell(search));
-  const vocabulary = new Set(indexedWords.concat(vocabularyOfAll(unindexed)));
+  const { atHand, wordsAtHand } = candidates.unindexed;
+  const vocabulary = new Set(indexedWords.concat(wordsAtHand()));
   const close = closeSearchFor(search, vocabulary, exact.length > 0);
   const { results, add, take } = createTally(
     candidates,
     (placed, text) => closeResult(close, placed, text),
     new Set(exact.map(({ item }) => item.rank)),
   );
-  add(unindexed);
+  add(atHand);
   const isFullBefore = (cost: number) =>
     results.filter((result) => result.cost < cost).length >= MOST_CLOSE_MATCHES;
 
@@ -139,13 +138,9 @@ export const findBest = async (
   limit: number,
 ) => {
   const enough = Math.max(limit, FEW_MATCHES);
-  const unindexed = await candidates.unindexed(search, enough);
-  const exact = await findExact(candidates, unindexed, search, enough);
+  const exact = await findExact(candidates, search, enough);
   if (exact.length >= FEW_MATCHES) return exact;
-  return [
-    ...exact,
-    ...(await findClose(db, candidates, unindexed, search, exact)),
-  ];
+  return [...exact, ...(await findClose(db, candidates, search, exact))];
 };
 
 /** How many clips match exactly, up to a limit. */
@@ -159,14 +154,22 @@ export const countMatches = async (
     fit: INSIDE,
     terms: search.terms,
   };
-  const unindexed = await candidates.unindexed(search, limit);
-  const seen = new Set(unindexed.map(({ rank }) => rank));
-  let count = unindexed.filter(({ text }) => search.judge(text)).length;
+  const { atHand, olderMatches } = candidates.unindexed;
+  const older = await olderMatches(search, limit);
+  const seen = new Set(ranksOf(atHand).concat(older));
+  let count =
+    atHand.filter(({ text }) => search.judge(text)).length + older.length;
   while (count < limit) {
-    const proposed = await candidates.indexed(lookup, seen, limit, search);
-    count += proposed.filter(({ text }) => !text || search.judge(text)).length;
-    if (proposed.length < limit) break;
-    proposed.forEach(({ rank }) => seen.add(rank));
+    const { ranks, doubtful } = await candidates.indexedToCount(
+      search,
+      lookup,
+      seen,
+      limit,
+    );
+    count +=
+      ranks.length - doubtful.filter((text) => !search.judge(text)).length;
+    if (ranks.length < limit) break;
+    ranks.forEach((rank) => seen.add(rank));
   }
   return Math.min(count, limit);
 };

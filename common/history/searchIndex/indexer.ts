@@ -38,16 +38,22 @@ export const createSearchIndex = (
     queue(() => database.inSeveralTurns(work));
   let isStopped = false;
 
-  const repeat = async (step: (turns: Turns) => Promise<boolean>) => {
-    for (let turn = 0; !isStopped && (await inTurn(step)); turn += 1)
+  const removeAll = async () => {
+    for (let turn = 0; !isStopped && (await inTurn(removeBatch)); turn += 1)
       if (turn > 0) await pause().then(giveWay);
   };
 
   // An edited clip keeps its row id, so its old entry must be out before the new one goes in.
-  const step = async (turns: Turns) => {
-    const hasWorked = (await removeBatch(turns)) || (await addBatch(turns));
-    setProgress(hasWorked ? await turns.read(readProgress) : null);
-    return hasWorked;
+  const step = async (turns: Turns) =>
+    !isStopped && ((await removeBatch(turns)) || addBatch(turns));
+
+  const indexAll = async () => {
+    for (let turn = 0; !isStopped; turn += 1) {
+      const share = await database.read(readProgress);
+      setProgress(share);
+      if (share !== null || turn > 1) await pause().then(giveWay);
+      if (!(await inTurn(step))) return;
+    }
   };
 
   return {
@@ -59,10 +65,10 @@ export const createSearchIndex = (
     forgetDeleted: async () => {
       await inTurn(workOffQueue);
       await database.read(dropFormerIndex);
-      await repeat(removeBatch);
+      await removeAll();
     },
     /** Resolves once every entry is indexed, which can take minutes. */
-    complete: createRerun(() => repeat(step)).run,
+    complete: createRerun(indexAll).run,
     stop: () => {
       isStopped = true;
     },

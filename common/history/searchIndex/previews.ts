@@ -8,7 +8,7 @@ import { merged } from "@jackdaw/common/search/highlight";
 import type { Placed, Result } from "@jackdaw/common/search/results";
 import { searchFor } from "@jackdaw/common/search/search";
 import type { Span } from "@jackdaw/common/search/term";
-import { byRank, summaryColumns } from "../rows";
+import { byRank, selectSummaries } from "../rows";
 import { clips } from "../tables";
 
 const readTexts = (db: Queries, ranks: number[]) =>
@@ -42,16 +42,9 @@ const around = (text: string, spans: Span[]) =>
 
 /** The rows of these results, each with a preview that shows its match. A text is read only if need be. */
 export const rowsOf = async (db: Queries, results: Result<Placed>[]) => {
+  const ranks = results.map(({ item }) => item.rank);
   const summaries = byRank(
-    await db
-      .select({ ...summaryColumns, rank: clips.rank })
-      .from(clips)
-      .where(
-        isAmong(
-          clips.rank,
-          results.map(({ item }) => item.rank),
-        ),
-      ),
+    await selectSummaries(db, isAmong(clips.rank, ranks)),
   );
   const found = results.flatMap(({ item, spans, query, grade, isClose }) => {
     const clip = summaries.get(item.rank);

@@ -142,12 +142,17 @@ const recordCopies = async (
  */
 export const applyBatches = async (cycle: Cycle, batches: readonly Batch[]) => {
   const changes = batches.flatMap((batch) => batch.changes);
+  const giveWay = async () => {
+    if (changes.length > CHANGES_PER_FRAME)
+      await pause().then(cycle.library.giveWay);
+  };
+
+  await giveWay();
   await cycle.database.write(async (db) => {
     const known = await readKnown(db, cycle.library, changes);
     const merged = reconcile(known.clips, changes);
     await writeMerged(db, cycle.library, known.rows, merged);
     await recordCopies(db, cycle, batches, known, merged);
   });
-  if (changes.length > CHANGES_PER_FRAME)
-    await pause().then(cycle.library.giveWay);
+  await giveWay();
 };

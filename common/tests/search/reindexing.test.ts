@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { connectBetterSqlite } from "@jackdaw/desktop/src/main/storage/betterSqlite";
 import { addHistory } from "@jackdaw/dev/src/samples/history";
 import { sql } from "drizzle-orm";
+import { pause } from "../../system/tasks";
 import { numbered, openLibrary } from "../support/library";
 import { scratchFolder } from "../support/scratch";
 
@@ -36,7 +37,7 @@ test("a released history is searched whole while it is indexed anew, also across
   expect(await first.previews({ search: "lodz" })).toEqual([
     "Crème brûlée in Łódź",
   ]);
-  first.library.indexing.subscribe(first.library.stop);
+  first.library.indexing.subscribe((share) => share && first.library.stop());
   await first.library.indexAll();
   expect(first.library.indexing.getState()).toBe(24);
   await first.database.close();
@@ -49,7 +50,7 @@ test("a released history is searched whole while it is indexed anew, also across
   library.indexing.subscribe((share) => shares.push(share));
   await library.indexAll();
 
-  expect(shares).toEqual([49, null]);
+  expect(shares).toEqual([24, 49, null]);
   expect(await library.idsOf({ search: "clip" })).toHaveLength(1_998);
   expect(await previews({ search: "creme bruule" })).toHaveLength(1);
   const tables = await database.read((db) =>
@@ -75,4 +76,63 @@ test("after a mass deletion, and its Undo, search is right at every step", async
   expect(await found()).toEqual([400, ["lemon tart"]]);
   await library.indexAll();
   expect(await found()).toEqual([400, ["lemon tart"]]);
+});
+
+/** Oldest last: a rare word among more clips than a search reads in one step. */
+const unindexedHistory = async () => {
+  const device = await openLibrary();
+  device.library.stop();
+  const texts = numbered(4_300);
+  await addHistory(device, [...texts, "marble arch", "marmalade", "a marmot"]);
+  return device;
+};
+
+test("unindexed clips are all found as a query grows, shrinks and is filtered, and after they change", async () => {
+  const { library, previews, saveAll } = await unindexedHistory();
+  const counted = async (query) => (await library.count(query)).visible;
+  for (const search of ["clip", "clip 4", "clip 42"])
+    expect((await library.list({ search })).clips).toHaveLength(50);
+  expect(await counted({ search: "clip 42" })).toBe(
+    numbered(4_300).filter((text) => text.includes("42")).length,
+  );
+  expect(await previews({ search: "clip 4299" })).toEqual(["clip 4299"]);
+
+  expect(await counted({ search: "mar" })).toBe(3);
+  expect(await previews({ search: "marmo" })).toEqual(["a marmot"]);
+  expect(await previews({ search: "marm" })).toEqual(["marmalade", "a marmot"]);
+  expect(await previews({ search: "arch mar" })).toEqual(["marble arch"]);
+  expect(await counted({ search: "marm", pinnedOnly: true })).toBe(0);
+
+  const [id] = await library.idsOf({ search: "marm" });
+  await library.editText(id, "jam");
+  await saveAll("marmite");
+  expect(await previews({ search: "marm" })).toEqual(["marmite", "a marmot"]);
+  expect(await counted({ search: "jam" })).toBe(1);
+
+  const finished = [];
+  const stopper = new AbortController();
+  const calledOff = library.count({ search: "arch" }, stopper.signal);
+  stopper.abort();
+  await Promise.all([
+    expect(calledOff).rejects.toThrow("no longer wanted"),
+    counted({ search: "ble" }).then((count) => finished.push(count)),
+    library.list({ search: "clip" }).then(() => finished.push("next key")),
+  ]);
+  expect(finished).toEqual(["next key", 1]);
+});
+
+test("a long indexing does not begin while the user types", async () => {
+  const { library, clock } = await openLibrary({
+    folder: await releasedHistory(),
+  });
+  library.expectUser();
+  const indexing = library.indexAll();
+  await library.tidy();
+  await pause().then(pause).then(pause);
+  expect(library.indexing.getState()).toBe(0);
+
+  library.indexing.subscribe(library.stop);
+  clock.advance(1_000);
+  await indexing;
+  expect(library.indexing.getState()).toBe(24);
 });

@@ -50,6 +50,7 @@ export const serveCore = async (port: Port, setup: HistorySetup) => {
   };
 
   const list: Requests["list"] = async ({ search, limit }) => {
+    if (search) library.expectUser();
     // However many pins there are, the newest clip is among the first rows.
     const pins = search
       ? 0

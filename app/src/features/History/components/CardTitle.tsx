@@ -15,7 +15,7 @@ const useResultCount = ({ query, items, hasMore }: HistoryAnswer) => {
   const { library } = useServices();
   const { data } = useQuery({
     queryKey: [CLIPS_KEY, "count", query],
-    queryFn: () => library.count(query),
+    queryFn: ({ signal }) => library.count(query, signal),
     enabled: hasMore,
     placeholderData: keepPreviousData,
   });
