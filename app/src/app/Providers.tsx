@@ -1,5 +1,6 @@
 import type { Faults } from "@jackdaw/common/system/faultLog";
 import {
+  notifyManager,
   QueryCache,
   QueryClient,
   QueryClientProvider,
@@ -9,6 +10,9 @@ import { keepClipsFresh } from "../common/clips/freshness";
 import { ServicesContext } from "../common/services/context";
 import { announceToasts } from "../common/services/toasts";
 import type { Services } from "./createServices";
+
+// By default an answer waits for a timer before it is drawn, which on a phone takes a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * All data is on the device, so nothing waits for a network or goes stale by itself. An answer that

@@ -2,6 +2,7 @@ import { answerOf } from "@jackdaw/app/src/features/History/services/answer";
 import { readPage } from "@jackdaw/app/src/features/History/services/page";
 import { describeHidden } from "@jackdaw/common/clips/query";
 import { openLibrary } from "@jackdaw/common/tests/support/library";
+import { QueryClient } from "@tanstack/react-query";
 
 const cards = (...pages) =>
   answerOf({ pages })
@@ -22,7 +23,12 @@ const openHistory = async (pins, others) => {
   for (const id of await saveAll(...pins)) await library.pin(id);
   await saveAll(...others);
   return (query, showsAllPins = false) =>
-    readPage(library, { query, isPro: true, showsAllPins }, null);
+    readPage(
+      library,
+      new QueryClient(),
+      { query, isPro: true, showsAllPins },
+      null,
+    );
 };
 
 test("pins and the rest have a card each, and a clip on two pages shows once", async () => {

@@ -46,6 +46,8 @@ export const ShortList = ({ answer, renderItem, onScroll }: ListProps) => {
 
 /** Points of list drawn beyond the screen. A search draws less, since each key redraws all of it. */
 const DRAW_AHEAD = { browsing: 250, searching: 40 };
+/** Rows that are kept for reuse are redrawn at each key too. */
+const SPARE_ROWS = 1;
 
 /** About two screenfuls. */
 const TOP_ROWS = 20;
@@ -68,6 +70,7 @@ export const EndlessList = ({
     aria-label={t("history.list")}
     data={answer.items}
     drawDistance={DRAW_AHEAD[answer.isNarrowed ? "searching" : "browsing"]}
+    maxItemsInRecyclePool={SPARE_ROWS}
     keyExtractor={keyOf}
     renderItem={renderItem}
     onEndReached={onEndReached}

@@ -1,3 +1,4 @@
+import { CLIPS_KEY } from "@jackdaw/app/src/common/clips/freshness";
 import {
   PAST_PINS,
   type ClipQuery,
@@ -5,6 +6,7 @@ import {
 } from "@jackdaw/common/clips/query";
 import type { ClipLibrary } from "@jackdaw/common/history";
 import { isBlank } from "@jackdaw/common/search/search";
+import type { QueryClient } from "@tanstack/react-query";
 
 // In clips.
 /** A history this short is drawn whole, as the free tier's is, so buying Pro only adds rows to it. */
@@ -30,35 +32,47 @@ interface HistoryView {
   showsAllPins: boolean;
 }
 
+/** Kept until the clips change, so that it does not come between each key and its results. */
+const countAll = (library: ClipLibrary, client: QueryClient) =>
+  client.query({
+    queryKey: [CLIPS_KEY, "all"],
+    queryFn: () => library.count(),
+    gcTime: Infinity,
+  });
+
 export type HistoryPage = Awaited<ReturnType<typeof readPage>>;
 
 export const readPage = async (
   library: ClipLibrary,
+  client: QueryClient,
   { query, isPro, showsAllPins }: HistoryView,
   after: Cursor | null,
 ) => {
-  const isShort = !isPro || (await library.count()).visible <= SHORT_HISTORY;
+  const isShort =
+    !isPro || (await countAll(library, client)).visible <= SHORT_HISTORY;
   const isNarrowed = !isBlank(query.search) || isFiltered(query);
-  const pins =
-    isNarrowed || after
-      ? []
-      : (await library.list({ pinnedOnly: true }, { limit: FEW_PINS + 1 }))
-          .clips;
+  const startsWithPins = !isNarrowed && !after;
+  const limitsPins = startsWithPins && !showsAllPins;
+  // Asked for together, so that no other work comes between them.
+  const [{ clips: pins }, { clips, next }] = await Promise.all([
+    startsWithPins
+      ? library.list({ pinnedOnly: true }, { limit: FEW_PINS + 1 })
+      : { clips: [] },
+    library.list(query, {
+      after: limitsPins ? PAST_PINS : after,
+      limit: limitOf(isShort, after),
+    }),
+  ]);
   const hasManyPins = pins.length > FEW_PINS;
-  const hidesPins = hasManyPins && !showsAllPins;
-  const { clips, next } = await library.list(query, {
-    after: hidesPins ? PAST_PINS : after,
-    limit: limitOf(isShort, after),
-  });
 
   return {
-    clips: hidesPins ? [...pins.slice(0, FEW_PINS), ...clips] : clips,
+    clips: limitsPins ? [...pins.slice(0, FEW_PINS), ...clips] : clips,
     next,
     query,
     isNarrowed,
     isShort,
     hasManyPins,
-    hidesPins,
+    hidesPins: hasManyPins && limitsPins,
     /** Null with Pro, which hides nothing. */
     freeCounts: isPro ? null : await library.count(query),
   };

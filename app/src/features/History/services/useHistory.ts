@@ -22,7 +22,8 @@ export const useHistory = (query: ClipQuery, showsAllPins: boolean) => {
     refetch,
   } = useInfiniteQuery({
     queryKey: [...LISTS_KEY, view],
-    queryFn: ({ pageParam }) => readPage(library, view, pageParam),
+    queryFn: ({ client, pageParam }) =>
+      readPage(library, client, view, pageParam),
     initialPageParam: null as Cursor | null,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
