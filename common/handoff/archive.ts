@@ -1,8 +1,8 @@
 import { utf8Length } from "../clips/content";
 import type { HandoffContext } from "./context";
+import { wrap } from "./format";
 import {
   chunkFile,
-  chunkFormat,
   isLongText,
   longTextFile,
   type SharedClip,
@@ -12,7 +12,8 @@ import {
 const CHUNK_BYTES = 40 * 1024;
 
 interface Sized {
-  clip: SharedClip;
+  hash: string;
+  json: string;
   bytes: number;
 }
 
@@ -21,17 +22,21 @@ const cut = (clips: Sized[]): Sized[][] => {
   const bytes = clips.reduce((sum, each) => sum + each.bytes, 0);
   if (bytes <= CHUNK_BYTES || clips.length === 1) return [clips];
 
-  const lowest = clips
-    .slice(1)
-    .reduce((a, b) => (b.clip.hash < a.clip.hash ? b : a));
+  const lowest = clips.slice(1).reduce((a, b) => (b.hash < a.hash ? b : a));
   const at = clips.indexOf(lowest);
   return [clips.slice(0, at), clips.slice(at)].flatMap(cut);
 };
 
+const sized = (clip: SharedClip): Sized => {
+  const json = JSON.stringify(clip);
+  return { hash: clip.hash, json, bytes: utf8Length(json) };
+};
+
+/** Each is a list of its clips' JSON. */
 const chunksOf = (clips: readonly SharedClip[]) =>
-  cut(clips.map((clip) => ({ clip, bytes: utf8Length(JSON.stringify(clip)) })))
+  cut(clips.map(sized))
     .filter((chunk) => chunk.length > 0)
-    .map((chunk) => chunk.map(({ clip }) => clip));
+    .map((chunk) => chunk.map(({ json }) => json));
 
 export const longTextNames = (clips: readonly SharedClip[]) =>
   clips.filter(isLongText).map(({ hash }) => longTextFile(hash).name);
@@ -47,7 +52,7 @@ export const openArchive = async ({
   const present = new Set(await folder.list());
 
   const put = async (name: string, json: string) => {
-    if (!present.has(name)) await folder.write(name, json);
+    await folder.write(name, json);
     present.add(name);
   };
 
@@ -57,8 +62,9 @@ export const openArchive = async ({
     json: string,
   ) => {
     const hash = await crypto.sha256(json);
+    const { name } = fileOf(hash);
     // A file with no percent sign crosses a phone's bridge as it is.
-    await put(fileOf(hash).name, json.replaceAll("%", "\\u0025"));
+    if (!present.has(name)) await put(name, json.replaceAll("%", "\\u0025"));
     return hash;
   };
 
@@ -70,13 +76,12 @@ export const openArchive = async ({
 
   const putClips = async (clips: readonly SharedClip[]) => {
     for (const clip of clips.filter(isLongText)) await putLongText(clip);
-    const chunks = [];
-    for (const chunk of chunksOf(clips))
-      chunks.push({
-        hash: await putHashed(chunkFile, chunkFormat.encode(chunk)),
+    return Promise.all(
+      chunksOf(clips).map(async (chunk) => ({
+        hash: await putHashed(chunkFile, wrap(`[${chunk.join()}]`)),
         count: chunk.length,
-      });
-    return chunks;
+      })),
+    );
   };
 
   const removeAllBut = async (names: readonly string[]) => {

@@ -15,6 +15,10 @@ const laterFormat = z.object({ version: z.int().check(z.gt(VERSION)) });
 export const isFromLaterRelease = (json: string) =>
   parseJson(laterFormat, json) !== null;
 
+/** A file's text, given its content's JSON. */
+export const wrap = (json: string) =>
+  `{"version":${VERSION},"content":${json}}`;
+
 /** One kind of file in the hand-off folder. A missing, damaged or later file decodes to null. */
 export const defineFormat = <Content>(schema: z.ZodMiniType<Content>) => {
   const envelope = z.object({
@@ -23,8 +27,7 @@ export const defineFormat = <Content>(schema: z.ZodMiniType<Content>) => {
   });
   const decode = (json: string | null): Content | null =>
     parseJson(envelope, json)?.content ?? null;
-  const encode = (content: Content) =>
-    JSON.stringify({ version: VERSION, content });
+  const encode = (content: Content) => wrap(JSON.stringify(content));
 
   const named = (name: string) => ({
     name,

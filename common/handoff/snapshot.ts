@@ -69,7 +69,7 @@ export const snapshotFile = defineFormat(snapshotSchema).named("snapshot.json");
 
 // The rest is in the archive.
 
-export const chunkFormat = defineFormat(z.array(sharedClipSchema));
+const chunkFormat = defineFormat(z.array(sharedClipSchema));
 
 /** Named for its content, so it never changes. */
 export const chunkFile = (hash: string) =>

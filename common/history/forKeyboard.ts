@@ -54,11 +54,11 @@ const withFinds = async <Row extends StoredRow>(db: Queries, rows: Row[]) => {
     ids.map((id) => [id, Array<Pick<Find, "type" | "value">>()]),
   );
   const { clipId, type, value } = clipFinds;
-  const found = await db
-    .select({ id: clipId, type, value })
-    .from(clipFinds)
-    .where(isAmong(clipId, ids))
-    .orderBy(sql`${type} <> 'code'`, clipFinds.start);
+  const found = await selectRows(
+    db,
+    { id: clipId, type, value },
+    sql`${clipFinds} WHERE ${isAmong(clipId, ids)} ORDER BY ${type} <> 'code', ${clipFinds.start}`,
+  );
 
   for (const { id, ...find } of found) {
     const list = lists.get(id) ?? [];

@@ -3,7 +3,13 @@ import { catalogFile, searchFile } from "@jackdaw/common/handoff/searchFile";
 import { chunkFile } from "@jackdaw/common/handoff/snapshot";
 import { addHistory } from "@jackdaw/dev/src/samples/history";
 import fc from "fast-check";
-import { intercepted, longText, openPhone, settled } from "../support/handoff";
+import {
+  intercepted,
+  longText,
+  openPhone,
+  previewsIn,
+  settled,
+} from "../support/handoff";
 import { numbered } from "../support/library";
 
 /** As long as a text can be without a file of its own. */
@@ -40,6 +46,20 @@ test("saving one clip, new or old, rewrites at most 512 KB", async () => {
     expect(bytes).toBeGreaterThan(text.length);
     expect(bytes).toBeLessThan(512_000);
   }
+});
+
+test("a save reaches the tray while the user types, and its search file follows in the lull", async () => {
+  const phone = await openPhone();
+  await phone.startApp();
+  phone.library.expectUser();
+  await phone.saveAll("tea");
+  await settled();
+  expect(previewsIn(await phone.startKeyboard().open())).toEqual(["tea"]);
+  expect(phone.allOnDisk()).not.toContain("search-");
+
+  phone.clock.advance(1_000);
+  await settled();
+  expect(await archived(phone.archive)).toMatchObject([{ text: "tea" }]);
 });
 
 test("the search files hold just the history, whatever changes while they are written", async () => {

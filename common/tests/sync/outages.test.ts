@@ -224,6 +224,8 @@ test("a long upload gives way to a search, but a new clip does not wait", async 
   const uploading = phone.sync.runOnce();
   await pause().then(pause).then(pause);
   expect(cloud.holds("clip 1000")).toBe(false);
+  const [first] = (await phone.library.list({ search: "clip 2" })).clips;
+  expect(first.syncState).toBe("pending");
 
   await phone.wait(1_000);
   await uploading;

@@ -45,7 +45,7 @@ export const launch = () => {
     await runErrand(device, (count) =>
       say(
         `Adding ${count.toLocaleString("en")} sample clips`,
-        "Jackdaw opens once they are saved and indexed. The largest sample takes about half a minute.",
+        "Jackdaw opens once they are saved. The largest sample takes about half a minute.",
       ),
     );
     if (device.ports.platform === "android") announceCopies(device);
