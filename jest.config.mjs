@@ -11,6 +11,15 @@ const shared = {
 const ES_MODULES =
   "uuid|mime|@noble|@scure|@peculiar|asn1js|micro-rsa-dsa-dh|stemmer";
 
+// These have no Flow and no worklets, so they can do without the much slower Babel.
+const PLAIN_COMPONENTS =
+  "react-native-(paper|svg|screens)|@react-navigation|standard-navigation|@shopify";
+
+const swc = [
+  "@swc/jest",
+  { jsc: { target: "es2022", transform: { react: { runtime: "automatic" } } } },
+];
+
 export default {
   // Generous, so that a busy machine makes a test slow and never wrong.
   testTimeout: 120_000,
@@ -21,10 +30,20 @@ export default {
       ...shared,
       displayName: "rules",
       testMatch: ["<rootDir>/*/tests/**/*.test.ts"],
-      transform: {
-        "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
-      },
+      transform: { "\\.(ts|m?js)$": swc },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+      // Jest's sandbox is slow to look up a global, and hot loops use these.
+      sandboxInjectedGlobals: [
+        "Array",
+        "JSON",
+        "Map",
+        "Math",
+        "Number",
+        "Object",
+        "Set",
+        "String",
+        "Symbol",
+      ],
       setupFiles: ["<rootDir>/common/tests/support/seed.ts"],
     },
     {
@@ -33,8 +52,13 @@ export default {
       testMatch: ["<rootDir>/*/tests/**/*.test.tsx"],
       preset: "jest-expo",
       resolver: "react-native-worklets/jest/resolver",
+      transform: {
+        [`/node_modules/(${ES_MODULES}|${PLAIN_COMPONENTS})/.*\\.(tsx?|js)$`]:
+          swc,
+        "<rootDir>/(common|keyboard/src/engine)/.*\\.ts$": swc,
+      },
       transformIgnorePatterns: [
-        `/node_modules/(?!(${ES_MODULES}|@?react-native.*|@?expo.*|@react-navigation|standard-navigation|@shopify)/)`,
+        `/node_modules/(?!(${ES_MODULES}|${PLAIN_COMPONENTS}|@?react-native.*|@?expo.*)/)`,
         "/node_modules/(@react-native/babel-preset|react-native-reanimated/plugin)/",
       ],
     },

@@ -3,8 +3,35 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
+import { build } from "esbuild";
 import sirv from "sirv";
 import { PROJECT, runExpo } from "./expo";
+
+const DIST = join(PROJECT, "dist");
+const SCRIPTS = join(DIST, "_expo/static/js/web");
+
+const buildPage = async () => {
+  const exitCode = await runExpo(
+    // By default Metro leaves one of two cores idle.
+    [
+      "export",
+      "--platform=web",
+      "--no-minify",
+      `--max-workers=${availableParallelism()}`,
+    ],
+    ["ignore", "ignore", "inherit"],
+  );
+  if (exitCode !== 0) throw new Error("The dev page did not build.");
+
+  // Metro's own minifier would take a third of the build.
+  await build({
+    entryPoints: [join(SCRIPTS, "*.js")],
+    outdir: SCRIPTS,
+    allowOverwrite: true,
+    minify: true,
+    logLevel: "error",
+  });
+};
 
 /**
  * Builds the dev page for production and serves it on `PORT`, or on any free port. With `PAGE_URL`
@@ -14,14 +41,8 @@ export const servePage = async () => {
   const { PAGE_URL, PORT = 0 } = process.env;
   if (PAGE_URL) return { url: PAGE_URL, close: () => undefined };
 
-  const exitCode = await runExpo(
-    // By default Metro leaves one of two cores idle.
-    ["export", "--platform", "web", `--max-workers=${availableParallelism()}`],
-    ["ignore", "ignore", "inherit"],
-  );
-  if (exitCode !== 0) throw new Error("The dev page did not build.");
-
-  const server = createServer(sirv(join(PROJECT, "dist"), { etag: true }));
+  await buildPage();
+  const server = createServer(sirv(DIST, { etag: true }));
   await once(server.listen(Number(PORT), "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;
   return {

@@ -1,7 +1,12 @@
-import * as preview from "@jackdaw/common/clips/preview";
+import { titleOf } from "@jackdaw/common/clips/preview";
 import { Keyboard } from "@jackdaw/keyboard/src/ui/Keyboard";
 import { act, create } from "react-test-renderer";
 import { createSpiedPhone } from "../support/keyboard";
+
+jest.mock("@jackdaw/common/clips/preview", () => {
+  const preview = jest.requireActual("@jackdaw/common/clips/preview");
+  return { ...preview, titleOf: jest.fn(preview.titleOf) };
+});
 
 // Drawn by React Native's own components, which the browser tests never run.
 const draw = async (facts = {}) => {
@@ -102,12 +107,11 @@ test("a screen reader types, picks an accent and moves the cursor", async () => 
 
 test("an error in the strip or the tray stops no key", async () => {
   const { host, named, run, copy, text, count, texts } = await draw();
-  const faults = [
-    jest.spyOn(console, "error").mockImplementation(),
-    jest.spyOn(preview, "titleOf").mockImplementation(() => {
-      throw new Error("Broken");
-    }),
-  ];
+  const logging = jest.spyOn(console, "error").mockImplementation();
+  const realTitleOf = titleOf.getMockImplementation();
+  titleOf.mockImplementation(() => {
+    throw new Error("Broken");
+  });
   const pressAround = (node) =>
     node.props.onPress ? run(node.props.onPress) : pressAround(node.parent);
 
@@ -123,7 +127,8 @@ test("an error in the strip or the tray stops no key", async () => {
   for (const key of ["Backspace", "Backspace", "h", "i"])
     await run(named(key).props.onAccessibilityTap);
   expect(text()).toBe("hi");
-  faults.forEach((fault) => fault.mockRestore());
+  logging.mockRestore();
+  titleOf.mockImplementation(realTitleOf);
 });
 
 test("the host hears of the height, the globe key and readiness, and no text scales", async () => {
