@@ -7,7 +7,7 @@ export type Queries = SqliteRemoteDatabase;
 
 export interface Reading extends Queries {
   /** Another object after each write, so what was read under one still holds. */
-  edition: object;
+  revision: object;
 }
 
 export interface Transaction extends Queries {
@@ -51,7 +51,7 @@ export const takeTurnsOn = (driver: SqlDriver): Connection => {
     drizzle(async (sql, params: SqlValue[]) => ({
       rows: await driver.query(sql, params),
     })),
-    { edition: {}, afterCommit: (task: () => void) => void tasks.add(task) },
+    { revision: {}, afterCommit: (task: () => void) => void tasks.add(task) },
   );
 
   const commit: Turns["write"] = async (work) => {
@@ -72,7 +72,7 @@ export const takeTurnsOn = (driver: SqlDriver): Connection => {
     write: (work) =>
       inTurn(async () => {
         tasks = new Set();
-        db.edition = {};
+        db.revision = {};
         const result = await commit(work).catch(explain);
         tasks.forEach((task) => task());
         return result;

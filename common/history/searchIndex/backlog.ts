@@ -81,13 +81,13 @@ const readBacklog = async (db: Queries, filter: ClipFilter) => {
 
 /** Gives the backlog of the clips that pass a filter. */
 export const createBacklogReader = () => {
-  let last: { edition: object; key: string; backlog: Backlog } | undefined;
+  let last: { revision: object; key: string; backlog: Backlog } | undefined;
 
   return async (db: Reading, filter: ClipFilter) => {
-    const { edition } = db;
+    const { revision } = db;
     const key = JSON.stringify(filter);
-    if (last?.edition !== edition || last.key !== key)
-      last = { edition, key, backlog: await readBacklog(db, filter) };
+    if (last?.revision !== revision || last.key !== key)
+      last = { revision, key, backlog: await readBacklog(db, filter) };
     return last.backlog;
   };
 };
