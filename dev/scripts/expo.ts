@@ -7,7 +7,7 @@ import { build } from "esbuild";
 export const PROJECT = join(__dirname, "..");
 const PUBLIC = join(PROJECT, "public");
 
-/** What the page loads beside its bundle. Built apart, so that Metro needs no configuration. */
+/** What the page loads beside its bundle. Built apart, so that Metro needs no resolver of ours. */
 const fillPublicFolder = async () => {
   await build({
     entryPoints: [join(PROJECT, "src/browser/sqliteWorker.ts")],
