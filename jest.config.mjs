@@ -13,7 +13,7 @@ const ES_MODULES =
 
 // These have no Flow and no worklets, so they can do without the much slower Babel.
 const PLAIN_COMPONENTS =
-  "react-native-(paper|svg|screens)|@react-navigation|standard-navigation|@shopify";
+  "react-native-(paper|svg|screens|sortables|reanimated|gesture-handler)|@react-navigation|standard-navigation|@shopify";
 
 const swc = [
   "@swc/jest",
