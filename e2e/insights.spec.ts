@@ -10,6 +10,7 @@ const itemIn = ({ app }, list: string, name: string) =>
     .getByRole("list", { name: list })
     .getByRole("listitem", { name, exact: true });
 
+test.use({ timezoneId: "UTC" });
 test.beforeEach(({ page }) => page.clock.setFixedTime(WEDNESDAY));
 
 test("acceptance 11: 60 words in 2 active minutes show as 30 words per minute", async ({

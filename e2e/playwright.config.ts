@@ -5,6 +5,12 @@ import { defineConfig } from "@playwright/test";
 const NO_OPTIMIZING =
   "--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering";
 
+/** Tests move the clock on by hours, and across midnight an age would read "yesterday". */
+const zoneAtNoon = () => {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
+};
+
 export default defineConfig({
   globalSetup: "./support/serve.ts",
   outputDir: "../test-results",
@@ -17,6 +23,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...contextOptions,
+    timezoneId: zoneAtNoon(),
     launchOptions: chromiumOptions(NO_OPTIMIZING),
     contextOptions: { reducedMotion: "reduce" },
     baseURL: process.env.PAGE_URL,
