@@ -5,6 +5,13 @@ import { defineConfig } from "@playwright/test";
 const NO_OPTIMIZING =
   "--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering";
 
+/** Each frame and each file would otherwise cross to another process. */
+const FEWER_PROCESSES = [
+  "--disable-gpu",
+  "--in-process-gpu",
+  "--enable-features=NetworkServiceInProcess2",
+];
+
 /** Tests move the clock on by hours, and across midnight an age would read "yesterday". */
 const zoneAtNoon = () => {
   const hoursBehind = new Date().getUTCHours() - 12;
@@ -24,7 +31,7 @@ export default defineConfig({
   use: {
     ...contextOptions,
     timezoneId: zoneAtNoon(),
-    launchOptions: chromiumOptions(NO_OPTIMIZING),
+    launchOptions: chromiumOptions(NO_OPTIMIZING, ...FEWER_PROCESSES),
     contextOptions: { reducedMotion: "reduce" },
     baseURL: process.env.PAGE_URL,
     actionTimeout: 20_000,

@@ -1,6 +1,13 @@
 import which from "which";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+/** The quickest first. */
+const NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome",
+];
 
 const UNWANTED = [
   // Each new window would spend a second on loading these pages for its address bar.
