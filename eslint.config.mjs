@@ -1,6 +1,5 @@
 import { readdirSync } from "node:fs";
 import js from "@eslint/js";
-import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
@@ -85,6 +84,11 @@ const outsideKeyboard = [
   heavyweights,
 ];
 
+const untranslatedText = {
+  selector: "JSXText[value=/\\S/]",
+  message: "Put this text in common/translations.",
+};
+
 /** What the types allow, and the Hermes of this React Native does not have. */
 const lacking = { message: "Hermes lacks this." };
 const membersOf = (object, ...properties) =>
@@ -103,7 +107,7 @@ const withoutGlobals = (...names) => ({
     ].map((name) => ({ name, ...lacking })),
   ],
 });
-const onHermes = {
+const onPhones = {
   ...withoutGlobals(),
   "no-restricted-properties": [
     "error",
@@ -119,6 +123,7 @@ const onHermes = {
   ],
   "no-restricted-syntax": [
     "error",
+    untranslatedText,
     {
       selector:
         "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]",
@@ -175,14 +180,13 @@ export default defineConfig(
     files: ["{app,desktop,dev,keyboard}/src/**"],
   },
   {
-    files: ["{app,desktop,keyboard}/src/**/*.tsx"],
-    plugins: { react },
-    rules: { "react/jsx-no-literals": "error" },
+    files: ["desktop/src/**/*.tsx"],
+    rules: { "no-restricted-syntax": ["error", untranslatedText] },
   },
   {
     files: ["{app,keyboard}/src/**", "{app/native,common}/**/*.ts"],
     ignores: tests,
-    rules: onHermes,
+    rules: onPhones,
   },
   // Expo adds these to the app. The keyboard does without Expo.
   {
