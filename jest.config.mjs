@@ -55,7 +55,6 @@ export default {
       transform: {
         [`/node_modules/(${ES_MODULES}|${PLAIN_COMPONENTS})/.*\\.(tsx?|js)$`]:
           swc,
-        "<rootDir>/(common|keyboard/src/engine)/.*\\.ts$": swc,
       },
       transformIgnorePatterns: [
         `/node_modules/(?!(${ES_MODULES}|${PLAIN_COMPONENTS}|@?react-native.*|@?expo.*)/)`,
