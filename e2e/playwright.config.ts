@@ -5,12 +5,8 @@ import { defineConfig } from "@playwright/test";
 const NO_OPTIMIZING =
   "--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering";
 
-/** Each frame and each file would otherwise cross to another process. */
-const FEWER_PROCESSES = [
-  "--disable-gpu",
-  "--in-process-gpu",
-  "--enable-features=NetworkServiceInProcess2",
-];
+/** Without a graphics card Chromium would emulate one, which is slower than drawing plainly. */
+const NO_GPU = "--disable-gpu";
 
 /** Tests move the clock on by hours, and across midnight an age would read "yesterday". */
 const zoneAtNoon = () => {
@@ -31,7 +27,7 @@ export default defineConfig({
   use: {
     ...contextOptions,
     timezoneId: zoneAtNoon(),
-    launchOptions: chromiumOptions(NO_OPTIMIZING, ...FEWER_PROCESSES),
+    launchOptions: chromiumOptions(NO_OPTIMIZING, NO_GPU),
     contextOptions: { reducedMotion: "reduce" },
     baseURL: process.env.PAGE_URL,
     actionTimeout: 20_000,
