@@ -4,9 +4,9 @@ const MAX_KEYBOARD_BYTES = 2_500_000;
 
 const NOT_FOR_PHONES = /^\/(?:dev|desktop|scripts|e2e|\w+\/tests)\/.*/;
 
-/** What the keyboard has no memory to spare for. Expo's bundler adds `expo/virtual` to every bundle. */
+/** What the keyboard has no memory to spare for. Expo's bundler adds `expo/virtual` and its `require` to every bundle. */
 const HEAVYWEIGHT =
-  /(?<=\/node_modules\/)(?:expo[\w-]*|react-native-[\w-]+|@react-navigation|@tanstack|@shopify|drizzle-orm|libphonenumber-js)(?=\/(?!virtual\/))|^\/common\/database\/.*/;
+  /(?<=\/node_modules\/)(?:expo[\w-]*|react-native-[\w-]+|@react-navigation|@tanstack|@shopify|drizzle-orm|libphonenumber-js)(?=\/(?!virtual\/|node_modules\/))|^\/common\/database\/.*/;
 
 const intruders = ({ modules }: Bundle, forbidden: RegExp) => {
   const names = new Set(

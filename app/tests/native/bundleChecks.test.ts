@@ -12,6 +12,7 @@ test("a keyboard of React Native and our own code passes", () => {
         "/node_modules/react-native/index.js",
         "/node_modules/react/dev/x.js",
         "/node_modules/expo/virtual/streams.js",
+        "/node_modules/expo/node_modules/@expo/cli/build/metro-require/require.js",
       ),
     ),
   ).toEqual([]);
