@@ -6,7 +6,7 @@ const NOT_FOR_PHONES = /^\/(?:dev|desktop|scripts|e2e|\w+\/tests)\/.*/;
 
 /** What the keyboard has no memory to spare for. Expo's bundler adds `expo/virtual` and its `require` to every bundle. */
 const HEAVYWEIGHT =
-  /(?<=\/node_modules\/)(?:expo[\w-]*|react-native-[\w-]+|@react-navigation|@tanstack|@shopify|drizzle-orm|libphonenumber-js)(?=\/(?!virtual\/|node_modules\/))|^\/common\/database\/.*/;
+  /(?<=\/node_modules\/)(?:expo[\w-]*|react-native-[\w-]+|@react-navigation|@tanstack|@shopify|drizzle-orm|libphonenumber-js)(?=\/(?!virtual\/|.*\/metro-require\/require\.js$))|^\/common\/database\/.*/;
 
 const intruders = ({ modules }: Bundle, forbidden: RegExp) => {
   const names = new Set(
